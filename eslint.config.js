@@ -1,0 +1,82 @@
+import js from '@eslint/js';
+import query from '@tanstack/eslint-plugin-query';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**'];
+const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+
+/** Forbids the given import patterns in the given files. A later entry replaces an earlier one. */
+const forbid = (files, group, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+const BACKEND = ['@ar-clothing/server', '@ar-clothing/tryon', '@ar-clothing/tryon/*'];
+const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `../**/${name}/**`]);
+const appLayer = (name, above, more = []) =>
+  forbid(
+    [`${APP}/${name}/**`],
+    [...BACKEND, ...layers(...above), ...more],
+    'App imports run one way: navigation, screen, hook, service, client.',
+  );
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.data',
+    'test-results',
+    'apps/mobile/android',
+    'apps/mobile/ios',
+  ]),
+  {
+    ignores: ['apps/mobile/**'],
+    extends: [js.configs.recommended, tseslint.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['apps/mobile/**'],
+    extends: [expo, query.configs['flat/recommended']],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    // tsc resolves every import; these rules would parse each package again.
+    rules: Object.fromEntries(
+      ['no-unresolved', 'named', 'namespace', 'default', 'export']
+        .concat('no-named-as-default', 'no-named-as-default-member')
+        .map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-console': 'error',
+      eqeqeq: 'error',
+    },
+  },
+
+  forbid(['packages/contract/**'], ['@ar-clothing/*', 'node:*'], 'The contract stands alone.'),
+  forbid(
+    ['packages/tryon/**'],
+    ['@ar-clothing/server', '@ar-clothing/mobile', 'fastify', 'drizzle-orm', 'pg'],
+    'The engine knows nothing of HTTP, the database or users.',
+  ),
+  forbid(
+    [`${SERVER}/platform/**`],
+    ['**/features/**', '**/sandbox/**'],
+    'The platform knows no feature.',
+  ),
+  forbid([`${SERVER}/features/**`], ['**/sandbox/**'], 'Only start-up code imports the sandbox.'),
+
+  forbid([`${APP}/**`], BACKEND, 'The app reaches the server over HTTP alone.'),
+  appLayer('screens', ['services'], ['axios']),
+  appLayer('components', ['screens', 'navigation', 'services', 'stores'], ['axios']),
+  appLayer('hooks', ['screens', 'components'], ['axios']),
+  appLayer('services', ['screens', 'navigation', 'components', 'hooks', 'providers']),
+  appLayer('stores', ['screens', 'navigation', 'components', 'hooks', 'providers']),
+  appLayer('utils', ['screens', 'navigation', 'components', 'hooks', 'services', 'stores']),
+);

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages/*,apps/server}/src/**/__tests__/**/*.test.ts'],
+    // The engine's child process inherits these, so it runs from source too.
+    execArgv: ['--import', 'tsx'],
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
