@@ -1,0 +1,2 @@
+export * from './garments.ts';
+export * from './limits.ts';

@@ -1,0 +1,12 @@
+export type FailureCode = 'no_person' | 'body_not_visible' | 'garment_unusable';
+
+/** A picture that the engine refuses. The message tells its owner why, and how to retake it. */
+export class TryOnFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'TryOnFailure';
+  }
+}

@@ -1,0 +1,10 @@
+export const clamp = (value: number, low: number, high: number): number =>
+  value < low ? low : value > high ? high : value;
+
+export const mix = (a: number, b: number, t: number): number => a + (b - a) * t;
+
+/** Rises smoothly from 0 at `from` to 1 at `to`; `to` may be the smaller. */
+export function smoothstep(from: number, to: number, value: number): number {
+  const t = clamp((value - from) / (to - from), 0, 1);
+  return t * t * (3 - 2 * t);
+}

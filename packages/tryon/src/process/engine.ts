@@ -1,0 +1,35 @@
+import type { CollarPoints, GarmentCut } from '@ar-clothing/contract';
+
+export interface GarmentReading {
+  /** What `render` needs. Opaque, and valid for one `ENGINE_VERSION`. */
+  stored: Uint8Array;
+  /** The garment's front alone, as a transparent PNG. */
+  cutout: Uint8Array;
+  /** In the cut-out's pixels; null for trousers and skirts. */
+  collar: CollarPoints | null;
+}
+
+export interface RenderRequest {
+  /** Names the photo in the engine's memory, so that the next garment on it is quick. */
+  photoId: string;
+  photo: Uint8Array;
+  /** A `GarmentReading`'s `stored` bytes. */
+  garment: Uint8Array;
+}
+
+/**
+ * The engine, in a child process that takes one call at a time. A refusal rejects with a
+ * `TryOnFailure`. Aborting a running call kills the child; the next call starts a new one.
+ */
+export interface Engine {
+  readGarment(image: Uint8Array, cut: GarmentCut, signal?: AbortSignal): Promise<GarmentReading>;
+  /** Resolves to a JPEG of the whole photo. */
+  render(request: RenderRequest, signal?: AbortSignal): Promise<Uint8Array>;
+  forgetPhoto(photoId: string): void;
+  close(): Promise<void>;
+}
+
+export interface EngineOptions {
+  /** A folder whose weight files replace the packaged ones of the same name. */
+  weightsDir?: string;
+}
