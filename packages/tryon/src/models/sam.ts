@@ -1,0 +1,91 @@
+import type { Point } from '../geometry/point.ts';
+import { fromPicture, toPicture } from '../picture/open.ts';
+import type { Box } from '../raster/box.ts';
+import type { Field, Picture, Size } from '../raster/types.ts';
+import type { OnnxModel } from './onnx.ts';
+
+const INPUT_SIDE = 1024;
+const MEAN = [123.675, 116.28, 103.53];
+const SPREAD = [58.395, 57.12, 57.375];
+const NO_MASK = { data: new Float32Array(256 * 256), dims: [1, 1, 256, 256] };
+const Label = { Padding: -1, Outside: 0, Inside: 1, BoxStart: 2, BoxEnd: 3 } as const;
+
+/** In the pixels of the embedded picture. */
+export interface Prompt {
+  inside: Point[];
+  outside?: Point[];
+  box?: Box;
+}
+
+/**
+ * Logits over the whole picture, positive inside the prompted thing. `size` must have the picture's
+ * proportions. The model itself resolves 256 cells along the long side.
+ */
+export type Segment = (prompt: Prompt, size?: Size) => Promise<Field>;
+
+/** MobileSAM. Embedding takes about a second; each prompt after it takes a small part of that. */
+export interface Sam {
+  embed(picture: Picture): Promise<Segment>;
+}
+
+/** Colour planes, with the picture at the top left. Alpha is ignored. */
+async function encoderInput(picture: Picture, zoom: number): Promise<Float32Array> {
+  const [width, height] = [picture.width, picture.height].map((side) =>
+    Math.max(1, Math.round(side * zoom)),
+  );
+  const { data } =
+    zoom === 1
+      ? picture
+      : await toPicture(fromPicture(picture).resize(width, height, { fit: 'fill' }));
+  const input = new Float32Array(3 * INPUT_SIDE * INPUT_SIDE);
+  for (let channel = 0; channel < 3; channel++) {
+    const [mean, gain] = [MEAN[channel], 1 / SPREAD[channel]];
+    for (let y = 0; y < height; y++) {
+      const row = (channel * INPUT_SIDE + y) * INPUT_SIDE;
+      for (let x = 0; x < width; x++) {
+        input[row + x] = (data[(y * width + x) * 4 + channel] - mean) * gain;
+      }
+    }
+  }
+  return input;
+}
+
+function labelledPoints({ inside, outside = [], box }: Prompt) {
+  return [
+    ...inside.map(({ x, y }) => ({ x, y, label: Label.Inside })),
+    ...outside.map(({ x, y }) => ({ x, y, label: Label.Outside })),
+    ...(box
+      ? [
+          { x: box.left, y: box.top, label: Label.BoxStart },
+          { x: box.left + box.width, y: box.top + box.height, label: Label.BoxEnd },
+        ]
+      : [{ x: 0, y: 0, label: Label.Padding }]),
+  ];
+}
+
+export const createSam = (encoder: OnnxModel, decoder: OnnxModel): Sam => ({
+  async embed(picture) {
+    const zoom = INPUT_SIDE / Math.max(picture.width, picture.height);
+    const embedding = await encoder({
+      input: { data: await encoderInput(picture, zoom), dims: [1, 3, INPUT_SIDE, INPUT_SIDE] },
+    });
+    return async (prompt, { width, height } = picture) => {
+      const points = labelledPoints(prompt);
+      const data = await decoder({
+        image_embeddings: { data: embedding, dims: [1, 256, 64, 64] },
+        point_coords: {
+          data: Float32Array.from(points.flatMap(({ x, y }) => [x * zoom, y * zoom])),
+          dims: [1, points.length, 2],
+        },
+        point_labels: {
+          data: Float32Array.from(points, ({ label }) => label),
+          dims: [1, points.length],
+        },
+        mask_input: NO_MASK,
+        has_mask_input: { data: Float32Array.of(0), dims: [1] },
+        orig_im_size: { data: Float32Array.of(height, width), dims: [2] },
+      });
+      return { width, height, data };
+    };
+  },
+});

@@ -1,0 +1,68 @@
+import { newField, newMask } from './create.ts';
+import type { Field, Mask } from './types.ts';
+
+function blurRows({ width, height, data }: Field, radius: number, out: Float32Array): void {
+  const share = 1 / (2 * radius + 1);
+  const last = width - 1;
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    let sum = 0;
+    for (let x = -radius; x <= radius; x++) sum += data[row + (x < 0 ? 0 : x > last ? last : x)];
+    for (let x = 0; x < width; x++) {
+      out[row + x] = sum * share;
+      const entering = x + radius + 1;
+      sum += data[row + (entering > last ? last : entering)];
+      sum -= data[row + (x > radius ? x - radius : 0)];
+    }
+  }
+}
+
+function blurColumns({ width, height, data }: Field, radius: number, out: Float32Array): void {
+  const share = 1 / (2 * radius + 1);
+  const sums = new Float64Array(width);
+  for (let y = -radius; y <= radius; y++) {
+    const row = Math.min(Math.max(y, 0), height - 1) * width;
+    for (let x = 0; x < width; x++) sums[x] += data[row + x];
+  }
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    const entering = Math.min(y + radius + 1, height - 1) * width;
+    const leaving = Math.max(y - radius, 0) * width;
+    for (let x = 0; x < width; x++) {
+      const sum = sums[x];
+      out[row + x] = sum * share;
+      sums[x] = sum + data[entering + x] - data[leaving + x];
+    }
+  }
+}
+
+function blurInPasses({ width, height, data }: Field | Mask, radii: number[]): Field {
+  const result = { width, height, data: new Float32Array(data) };
+  const rows = newField(result);
+  for (const radius of radii.filter((each) => each > 0)) {
+    blurRows(result, radius, rows.data);
+    blurColumns(rows, radius, result.data);
+  }
+  return result;
+}
+
+/** The mean of the square within `radius`, with edges repeated. Any radius costs the same. */
+export const boxBlur = (source: Field | Mask, radius: number): Field =>
+  blurInPasses(source, [Math.round(radius)]);
+
+/** Close to a Gaussian blur: three box blurs whose variances add up to sigma squared. */
+export function blur(source: Field | Mask, sigma: number): Field {
+  let variance = sigma * sigma;
+  const radii = [3, 2, 1].map((passesLeft) => {
+    const radius = Math.round((Math.sqrt(1 + (12 * Math.max(variance, 0)) / passesLeft) - 1) / 2);
+    variance -= (radius * (radius + 1)) / 3;
+    return radius;
+  });
+  return blurInPasses(source, radii);
+}
+
+export function feather(mask: Mask, sigma: number): Mask {
+  const soft = newMask(mask);
+  new Uint8ClampedArray(soft.data.buffer).set(blur(mask, sigma).data);
+  return soft;
+}

@@ -1,0 +1,66 @@
+import type { Point } from '../geometry/point.ts';
+import { clamp } from '../geometry/scalar.ts';
+import type { Field, Mask, Picture, Size } from './types.ts';
+
+export interface Box extends Size {
+  left: number;
+  top: number;
+}
+
+/** The whole pixels round the points and a margin, kept inside the frame and never empty. */
+export function boxAround(points: Point[], margin: number, frame: Size): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const left = clamp(Math.floor(Math.min(...xs) - margin), 0, frame.width - 1);
+  const top = clamp(Math.floor(Math.min(...ys) - margin), 0, frame.height - 1);
+  const right = clamp(Math.ceil(Math.max(...xs) + margin), left, frame.width - 1);
+  const bottom = clamp(Math.ceil(Math.max(...ys) + margin), top, frame.height - 1);
+  return { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+/** The box round a mask's non-zero pixels, if it has any. */
+export function boundsOf(mask: Mask, margin = 0): Box | undefined {
+  const { width, height, data } = mask;
+  const [low, high] = [
+    { x: width, y: -1 },
+    { x: -1, y: -1 },
+  ];
+  for (let y = 0; y < height; y++) {
+    let [first, last] = [0, width - 1];
+    while (first < width && !data[y * width + first]) first++;
+    if (first === width) continue;
+    while (!data[y * width + last]) last--;
+    if (low.y < 0) low.y = y;
+    high.y = y;
+    low.x = Math.min(low.x, first);
+    high.x = Math.max(high.x, last);
+  }
+  return high.y < 0 ? undefined : boxAround([low, high], margin, mask);
+}
+
+type Raster = Picture | Mask | Field;
+
+const channelsOf = ({ width, height, data }: Raster) => data.length / (width * height);
+
+/** A copy of the part inside a box, which must lie within the raster. */
+export function crop<T extends Raster>(source: T, { left, top, width, height }: Box): T {
+  const channels = channelsOf(source);
+  const length = width * height * channels;
+  const data =
+    source.data instanceof Float32Array ? new Float32Array(length) : new Uint8Array(length);
+  for (let y = 0; y < height; y++) {
+    const start = ((top + y) * source.width + left) * channels;
+    data.set(source.data.subarray(start, start + width * channels), y * width * channels);
+  }
+  return { width, height, data } as T;
+}
+
+/** Writes a cropped part back, in place, and returns the target. */
+export function paste<T extends Raster>(target: T, part: T, { left, top }: Box): T {
+  const channels = channelsOf(part);
+  const row = part.width * channels;
+  for (let y = 0; y < part.height; y++) {
+    const start = ((top + y) * target.width + left) * channels;
+    target.data.set(part.data.subarray(y * row, (y + 1) * row), start);
+  }
+  return target;
+}

@@ -1,0 +1,58 @@
+import type { Field, Mask, Picture, Size } from './types.ts';
+
+export const newMask = ({ width, height }: Size): Mask => ({
+  width,
+  height,
+  data: new Uint8Array(width * height),
+});
+
+export const newField = ({ width, height }: Size): Field => ({
+  width,
+  height,
+  data: new Float32Array(width * height),
+});
+
+export const newPicture = ({ width, height }: Size): Picture => ({
+  width,
+  height,
+  data: new Uint8Array(width * height * 4),
+});
+
+/** 255 where the test holds, and 0 elsewhere. */
+export function maskWhere(size: Size, test: (index: number) => boolean): Mask {
+  const mask = newMask(size);
+  const { data } = mask;
+  for (let i = 0; i < data.length; i++) if (test(i)) data[i] = 255;
+  return mask;
+}
+
+export function fieldOf(size: Size, value: (index: number) => number): Field {
+  const field = newField(size);
+  const { data } = field;
+  for (let i = 0; i < data.length; i++) data[i] = value(i);
+  return field;
+}
+
+/** 255 where the label is one of those given. */
+export function maskOfLabels(labels: Mask, ...wanted: number[]): Mask {
+  const table = new Uint8Array(256);
+  for (const label of wanted) table[label] = 255;
+  const mask = newMask(labels);
+  const { data } = mask;
+  for (let i = 0; i < data.length; i++) data[i] = table[labels.data[i]];
+  return mask;
+}
+
+export function invert(mask: Mask): Mask {
+  const inverse = newMask(mask);
+  const { data } = inverse;
+  for (let i = 0; i < data.length; i++) data[i] = 255 - mask.data[i];
+  return inverse;
+}
+
+/** How many pixels are at least half covered. */
+export function area({ data }: Mask): number {
+  let count = 0;
+  for (let i = 0; i < data.length; i++) count += data[i] >> 7;
+  return count;
+}
