@@ -1,0 +1,84 @@
+import { TryOnFailure } from '../failure.ts';
+import { openPicture, toPicture } from '../picture/open.ts';
+import { fillUnknown } from '../raster/fill.ts';
+import type { Mask, Picture } from '../raster/types.ts';
+
+/** The segmenter's input size. */
+const SIDE = 1024;
+/** Ground added all round, so that a garment touching the frame still has an outline. */
+const MARGIN = 24;
+/** How far into the photo the ground is sampled. */
+const RIM = 12;
+/** A rim pixel this far from the rim's usual colour, in any channel, is cloth or clutter. */
+const GROUND_RANGE = 40;
+/** An image with this share of clear pixels was cut out by its author. */
+const CLEAR_SHARE = 0.05;
+
+/** A flat-lay in the middle of a square, whatever its own size and shape. */
+export interface Canvas {
+  picture: Picture;
+  /** The ground as the photo's rim shows it, continued smoothly across the square. */
+  ground: Picture;
+  /** Set where the photo lies. */
+  photo: Mask;
+  /** Whether the picture's alpha already outlines the garment. */
+  precut: boolean;
+}
+
+export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
+  const source = await decode(bytes);
+  const left = (SIDE - source.width) >> 1;
+  const top = (SIDE - source.height) >> 1;
+  const square = { width: SIDE, height: SIDE };
+  const picture = { ...square, data: new Uint8Array(4 * SIDE * SIDE) };
+  const photo = { ...square, data: new Uint8Array(SIDE * SIDE) };
+  const rim: number[] = [];
+  let clear = 0;
+  for (let y = 0; y < source.height; y++) {
+    const start = (top + y) * SIDE + left;
+    picture.data.set(
+      source.data.subarray(4 * y * source.width, 4 * (y + 1) * source.width),
+      4 * start,
+    );
+    photo.data.fill(255, start, start + source.width);
+    for (let x = 0; x < source.width; x++) {
+      if (picture.data[4 * (start + x) + 3] < 128) clear++;
+      if (Math.min(x, y, source.width - 1 - x, source.height - 1 - y) < RIM) rim.push(start + x);
+    }
+  }
+  if (clear > CLEAR_SHARE * source.width * source.height) {
+    return { picture, ground: picture, photo, precut: true };
+  }
+  const ground = fillUnknown(picture, groundAmong(rim, picture));
+  for (let i = 0; i < photo.data.length; i++) {
+    if (!photo.data[i])
+      for (let c = 0; c < 3; c++) picture.data[4 * i + c] = ground.data[4 * i + c];
+    picture.data[4 * i + 3] = 255;
+  }
+  return { picture, ground, photo, precut: false };
+}
+
+async function decode(bytes: Uint8Array): Promise<Picture> {
+  const side = SIDE - 2 * MARGIN;
+  try {
+    return await toPicture(
+      openPicture(bytes).resize(side, side, { fit: 'inside', withoutEnlargement: false }),
+    );
+  } catch {
+    throw new TryOnFailure(
+      'garment_unusable',
+      'This file could not be read as a picture. Save it again as a JPEG or PNG.',
+    );
+  }
+}
+
+function groundAmong(rim: number[], { width, height, data }: Picture): Mask {
+  const usual = [0, 1, 2].map(
+    (c) => Uint8Array.from(rim, (i) => data[4 * i + c]).sort()[rim.length >> 1],
+  );
+  const known = new Uint8Array(width * height);
+  for (const i of rim) {
+    if (usual.every((value, c) => Math.abs(data[4 * i + c] - value) < GROUND_RANGE)) known[i] = 255;
+  }
+  return { width, height, data: known };
+}
