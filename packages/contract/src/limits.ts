@@ -47,6 +47,7 @@ export const PRODUCT = {
   maxPriceMinor: 1_000_000_000,
   lowStockBelow: 3,
   maxSearch: 100,
+  maxWishlisted: 500,
 } as const;
 
 export const ORDER = {

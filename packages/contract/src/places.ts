@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { idSchema, optionalText, requiredText } from './common.ts';
+import { ACCOUNT, PLACE } from './limits.ts';
+
+export const positionShape = {
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+};
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+/** 0,0 is open sea, and what a failed location fix looks like. */
+export const isRealPosition = ({ lat, lng }: Partial<Position>) => lat !== 0 || lng !== 0;
+export const NO_POSITION = { message: '0, 0 is not a real location', path: ['lat'] };
+
+const placeShape = {
+  line1: requiredText(PLACE.maxLine),
+  city: requiredText(PLACE.maxCity),
+  ...positionShape,
+};
+export type Place = z.infer<z.ZodObject<typeof placeShape>>;
+
+const addressFields = z.object({
+  label: requiredText(PLACE.maxLabel),
+  ...placeShape,
+  postcode: optionalText(PLACE.maxPostcode).nullish(),
+  isDefault: z.boolean().optional(),
+});
+
+/** `POST /addresses`. `PATCH /addresses/:id` takes any of its fields; `DELETE` removes one. */
+export const addressInputSchema = addressFields.refine(isRealPosition, NO_POSITION);
+export const addressPatchSchema = addressFields.partial();
+export type AddressInput = z.infer<typeof addressInputSchema>;
+
+export const addressSchema = addressFields.extend({
+  id: idSchema,
+  userId: idSchema,
+  postcode: z.string().nullable(),
+  isDefault: z.boolean(),
+});
+export type Address = z.infer<typeof addressSchema>;
+
+/** `PUT /shop`. The pickup point comes whole, or is left out and stays as it was. */
+export const shopInputSchema = z
+  .object(placeShape)
+  .partial()
+  .extend({ name: requiredText(ACCOUNT.maxName) })
+  .refine(isRealPosition, NO_POSITION)
+  .refine(
+    ({ line1, city, lat, lng }) =>
+      new Set([line1, city, lat, lng].map((part) => part === undefined)).size === 1,
+    { message: 'A pickup point needs a street, a city and a location', path: ['line1'] },
+  );
+export type ShopInput = z.infer<typeof shopInputSchema>;
+
+/** `GET /shop`. The pickup point's fields are null until it is set. */
+export const shopSchema = z.object({
+  name: z.string(),
+  line1: z.string().nullable(),
+  city: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type Shop = z.infer<typeof shopSchema>;
