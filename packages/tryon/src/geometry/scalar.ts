@@ -8,3 +8,5 @@ export function smoothstep(from: number, to: number, value: number): number {
   const t = clamp((value - from) / (to - from), 0, 1);
   return t * t * (3 - 2 * t);
 }
+
+export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));

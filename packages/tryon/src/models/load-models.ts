@@ -5,6 +5,8 @@ import { readWeights, WEIGHTS, type WeightsFile } from './weights.ts';
 
 export interface Models {
   poseDetector: ImageModel;
+  /** A quarter of the cost of `poseLandmarks`, and good enough to aim it. */
+  roughLandmarks: ImageModel;
   poseLandmarks: ImageModel;
   personMask: ImageModel;
   sam: Sam;
@@ -30,6 +32,7 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
 
   return {
     poseDetector: await timed(loadImageModel, WEIGHTS.poseDetector),
+    roughLandmarks: await timed(loadImageModel, WEIGHTS.roughLandmarks),
     poseLandmarks: await timed(loadImageModel, WEIGHTS.poseLandmarks),
     personMask: await timed(loadImageModel, WEIGHTS.personMask),
     sam: createSam(

@@ -10,6 +10,11 @@ export const WEIGHTS = {
     file: 'pose_solution_packed_assets.data',
     sha256: 'a63c614bef30d35947f13be361820b1e4e3bec9cfeebf4d11216a18373108e85',
   },
+  roughLandmarks: {
+    from: '@mediapipe/pose',
+    file: 'pose_landmark_full.tflite',
+    sha256: 'e9a5c5cb17f736fafd4c2ec1da3b3d331d6edbe8a0d32395855aeb2cdfd64b9f',
+  },
   poseLandmarks: {
     from: '@mediapipe/pose',
     file: 'pose_landmark_heavy.tflite',
