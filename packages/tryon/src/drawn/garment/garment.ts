@@ -1,0 +1,74 @@
+import type { GarmentCut, GarmentKind } from '@ar-clothing/contract';
+import { point, type Pair, type Point } from '../../geometry/point.ts';
+import { backdrop, CANVAS, flip, group, toPng } from '../svg.ts';
+import type { GarmentDesign } from './design.ts';
+import { skirtPattern, trouserPattern } from './lower.ts';
+import type { PairedPoints, Pattern, SinglePoints } from './pattern.ts';
+import { upperPattern } from './upper.ts';
+
+const PATTERNS: Record<GarmentKind, (design: GarmentDesign) => Pattern> = {
+  top: upperPattern,
+  dress: upperPattern,
+  trousers: trouserPattern,
+  skirt: skirtPattern,
+};
+const SHARE_OF_FRAME = 0.88;
+const MOST_PIXELS_PER_CM = 11;
+const CLOSE_UP_PIXELS_PER_CM = 19;
+
+export interface Staging {
+  /** The colour behind the garment; transparent when left out. */
+  ground?: string;
+  /** A soft shadow on the ground. */
+  shadow?: boolean;
+  /** Shows the neck or waistband from close by. */
+  closeUp?: boolean;
+}
+
+export interface DrawnGarment {
+  /** A PNG. */
+  image: Buffer;
+  width: number;
+  height: number;
+  cut: GarmentCut;
+  /** In pixels. A point that this kind of garment lacks is left out. */
+  points: SinglePoints & PairedPoints<Pair<Point>>;
+}
+
+const withShadow = (svg: string) =>
+  `<filter id="drop" color-interpolation-filters="sRGB"><feDropShadow dx="3" dy="9" stdDeviation="9" flood-color="#2a1e18" flood-opacity=".26"/></filter><g filter="url(#drop)">${svg}</g>`;
+
+function placeAll<T>(named: object, place: (p: Point) => T) {
+  const present = Object.entries(named).filter(([, p]) => p);
+  return Object.fromEntries(present.map(([name, p]) => [name, place(p)]));
+}
+
+/** Draws a garment laid flat and seen from the front. */
+export async function drawGarment(
+  design: GarmentDesign,
+  staging: Staging = {},
+): Promise<DrawnGarment> {
+  const pattern = PATTERNS[design.kind](design);
+  const fitted =
+    SHARE_OF_FRAME * Math.min(CANVAS.width / 2 / pattern.halfWidth, CANVAS.height / pattern.height);
+  // In half pixels to the centimetre, so that print tiles meet on whole pixels.
+  const zoom = staging.closeUp
+    ? CLOSE_UP_PIXELS_PER_CM
+    : Math.min(MOST_PIXELS_PER_CM, Math.floor(fitted * 2) / 2);
+  const top = staging.closeUp ? 150 : Math.round((CANVAS.height - pattern.height * zoom) / 2);
+  const place = (p: Point) => point(CANVAS.width / 2 + p.x * zoom, top + p.y * zoom);
+  const garment = group(`translate(${CANVAS.width / 2} ${top}) scale(${zoom})`, pattern.svg);
+  const image = await toPng(
+    staging.ground ? backdrop(staging.ground) : '',
+    staging.shadow ? withShadow(garment) : garment,
+  );
+  return {
+    image,
+    ...CANVAS,
+    cut: { kind: design.kind, sleeve: design.sleeve, length: design.length },
+    points: {
+      ...placeAll(pattern.single, place),
+      ...placeAll(pattern.paired, (p) => ({ left: place(flip(p)), right: place(p) })),
+    } as DrawnGarment['points'],
+  };
+}

@@ -1,0 +1,3 @@
+export { drawFigure, SKIN_TONES, type DrawnFigure, type FigureOptions } from './figure/figure.ts';
+export { drawGarment, type DrawnGarment } from './garment/garment.ts';
+export type { GarmentDesign, Print } from './garment/design.ts';
