@@ -38,9 +38,10 @@ export interface DrawnGarment {
 const withShadow = (svg: string) =>
   `<filter id="drop" color-interpolation-filters="sRGB"><feDropShadow dx="3" dy="9" stdDeviation="9" flood-color="#2a1e18" flood-opacity=".26"/></filter><g filter="url(#drop)">${svg}</g>`;
 
-function placeAll<T>(named: object, place: (p: Point) => T) {
+function placeAll<Named extends object, T>(named: Named, place: (p: Point) => T) {
   const present = Object.entries(named).filter(([, p]) => p);
-  return Object.fromEntries(present.map(([name, p]) => [name, place(p)]));
+  const placed = present.map(([name, p]) => [name, place(p)]);
+  return Object.fromEntries(placed) as { [Name in keyof Named]: T };
 }
 
 /** Draws a garment laid flat and seen from the front. */
@@ -69,6 +70,6 @@ export async function drawGarment(
     points: {
       ...placeAll(pattern.single, place),
       ...placeAll(pattern.paired, (p) => ({ left: place(flip(p)), right: place(p) })),
-    } as DrawnGarment['points'],
+    },
   };
 }

@@ -56,7 +56,7 @@ function lemons(): string {
     fill('M0 -3.6C3.2 -3 3.4 2 .6 3.4Q0 4.3 -.6 3.4C-3.4 2 -3.2 -3 0 -3.6Z', '#f5cd3d') +
     stroke('M-1.5 -1.5Q-2 0 -1.4 1.4', '#fdeea8', 0.4);
   return [
-    ...[-75, -30, 15, 60].map((turn) => at(-2, 19.5, turn, 1.7, fill(LEAF, GREEN))),
+    ...[-5, 65].map((turn) => at(-5, 19.6, turn, 1.9, fill(LEAF, GREEN))),
     at(-3, 23.5, -28, 1.35, lemon),
     oval(4.2, 25.5, 4.3, 4.3, '#f0b92b'),
     oval(4.2, 25.5, 3.8, 3.8, '#fff8dc'),
