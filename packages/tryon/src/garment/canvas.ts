@@ -1,7 +1,7 @@
-import { TryOnFailure } from '../failure.ts';
 import { openPicture, toPicture } from '../picture/open.ts';
 import { fillUnknown } from '../raster/fill.ts';
 import type { Mask, Picture } from '../raster/types.ts';
+import { unusable } from './refusal.ts';
 
 /** The segmenter's input size. */
 const SIDE = 1024;
@@ -21,6 +21,8 @@ export interface Canvas {
   ground: Picture;
   /** Set where the photo lies. */
   photo: Mask;
+  /** The indices of the photo's outermost pixels. */
+  rim: number[];
   /** Whether the picture's alpha already outlines the garment. */
   precut: boolean;
 }
@@ -47,7 +49,7 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
     }
   }
   if (clear > CLEAR_SHARE * source.width * source.height) {
-    return { picture, ground: picture, photo, precut: true };
+    return { picture, ground: picture, photo, rim, precut: true };
   }
   const ground = fillUnknown(picture, groundAmong(rim, picture));
   for (let i = 0; i < photo.data.length; i++) {
@@ -55,7 +57,7 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
       for (let c = 0; c < 3; c++) picture.data[4 * i + c] = ground.data[4 * i + c];
     picture.data[4 * i + 3] = 255;
   }
-  return { picture, ground, photo, precut: false };
+  return { picture, ground, photo, rim, precut: false };
 }
 
 async function decode(bytes: Uint8Array): Promise<Picture> {
@@ -65,10 +67,7 @@ async function decode(bytes: Uint8Array): Promise<Picture> {
       openPicture(bytes).resize(side, side, { fit: 'inside', withoutEnlargement: false }),
     );
   } catch {
-    throw new TryOnFailure(
-      'garment_unusable',
-      'This file could not be read as a picture. Save it again as a JPEG or PNG.',
-    );
+    throw unusable('unreadable');
   }
 }
 
