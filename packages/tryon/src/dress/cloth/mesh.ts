@@ -1,0 +1,29 @@
+import { cross, subtract, type Point } from '../../geometry/point.ts';
+
+export interface Vertex {
+  /** In the garment's texture. */
+  from: Point;
+  /** In the photo. */
+  to: Point;
+  /** The way the cloth faces here, as seen: no length towards the camera, 1 at the outline. */
+  slope: Point;
+  /** From 0 to 1; fades one piece into the piece beneath it. */
+  opacity: number;
+}
+
+/** Rows of equal length. Later rows are drawn over earlier ones. */
+export type Mesh = Vertex[][];
+
+export type Triangle = [Vertex, Vertex, Vertex];
+
+export const trianglesOf = (mesh: Mesh): Triangle[] =>
+  mesh.slice(1).flatMap((below, row) =>
+    below.slice(1).flatMap((_, i): Triangle[] => [
+      [mesh[row][i], mesh[row][i + 1], below[i]],
+      [mesh[row][i + 1], below[i + 1], below[i]],
+    ]),
+  );
+
+/** Twice the signed area, in the texture or in the photo. */
+export const areaOf = ([a, b, c]: Triangle, space: 'from' | 'to'): number =>
+  cross(subtract(b[space], a[space]), subtract(c[space], a[space]));

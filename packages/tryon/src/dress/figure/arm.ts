@@ -1,0 +1,116 @@
+import { Region, type Body } from '../../body/types.ts';
+import { forBothSides, scale, type Pair, type Point, type Side } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { frameAt } from './limb.ts';
+import { ARM_REGION, OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
+import type { Arm } from './types.ts';
+
+const POSITIONS = steps(0, 2, 25);
+/** An average arm's radius in spans, at the shoulder, biceps, elbow, forearm and wrist. */
+const MODEL = { at: [0, 0.45, 1, 1.3, 2], radius: [0.17, 0.16, 0.13, 0.13, 0.085] };
+/** Arms run from this much thinner to this much thicker than the model. */
+const GIRTH = { least: 0.8, most: 1.55 };
+/** A worn sleeve is about this much wider than the arm in it. */
+const SLEEVE_BULK = 1.15;
+/** An edge further out than this many model radii belongs to something else. */
+const SEARCH = 2.4;
+/** How far a worn sleeve's outline may pull an edge beyond the arm's radius. */
+const MOST_BULGE = 1.35;
+
+/** Distances from the bone to the edges that can be seen. */
+interface Crossing {
+  outer?: number;
+  inner?: number;
+  isBare: boolean;
+}
+
+type Bones = Pick<Arm, 'joints' | 'outward'>;
+
+const modelRadius = (body: Body, position: number) =>
+  body.span * interpolate(MODEL.at, MODEL.radius, position);
+
+function crossArm(body: Body, side: Side, bones: Bones, position: number): Crossing {
+  const { centre, out } = frameAt(bones, position);
+  const radius = modelRadius(body, position);
+  const isBare = position > body.wornSleeve[side];
+  const inside = isBare ? [ARM_REGION[side]] : [ARM_REGION[side], Region.UpperCloth];
+  // A joint can be estimated a little off its arm.
+  const start = [0, 0.5, -0.5, 1, -1]
+    .map((shift) => shift * radius)
+    .find((shift) => inside.includes(regionAt(body, stepFrom(centre, out, shift))));
+  if (start === undefined) return { isBare };
+
+  const edge = (sign: number) => {
+    const from = stepFrom(centre, out, start);
+    const { length, stoppedBy } = walk(body, from, scale(out, sign), inside, SEARCH * radius);
+    const isHidden = [undefined, OUT_OF_FRAME, Region.Hair, Region.Face].includes(stoppedBy);
+    return isHidden ? undefined : length + sign * start;
+  };
+  return { outer: edge(1), inner: edge(-1), isBare };
+}
+
+/** How much thicker than the model this person's arms are. */
+function girthOf(body: Body, crossings: Crossing[][]): number {
+  const ratios = crossings.flatMap((arm) =>
+    arm.flatMap(({ outer, inner, isBare }, i) => {
+      if (outer === undefined || POSITIONS[i] < 0.3) return [];
+      const radius = (outer + (inner ?? outer)) / 2 / (isBare ? 1 : SLEEVE_BULK);
+      return [radius / modelRadius(body, POSITIONS[i])];
+    }),
+  );
+  return clamp(median([...ratios, 1, 1]), GIRTH.least, GIRTH.most);
+}
+
+/** Fills the unseen values from the seen ones on either side. */
+function bridge(values: (number | undefined)[], fallback: number): number[] {
+  const seen = values.flatMap((value, i) => (value === undefined ? [] : [{ i, value }]));
+  if (seen.length < 2) return values.map(() => fallback);
+  const [xs, ys] = [seen.map(({ i }) => i), seen.map(({ value }) => value)];
+  return values.map((_, i) => interpolate(xs, ys, i));
+}
+
+function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'outer' | 'inner'> {
+  const radii = POSITIONS.map((position) => girth * modelRadius(body, position));
+  const inRadii = (edge: 'outer' | 'inner', other: 'outer' | 'inner') =>
+    crossings.map((crossing, i) => {
+      const [own, facing] = [crossing[edge], crossing[other]];
+      if (own === undefined) return facing && clamp(2 - facing / radii[i], 0.7, 1.3);
+      // An arm that lies far off its bone is not bulging.
+      const offCentre = Math.max(0, 1 - (facing ?? Infinity) / radii[i]);
+      return clamp(own / radii[i], 0.1, (crossing.isBare ? 1.6 : MOST_BULGE) + offCentre);
+    });
+  const inPixels = (ratios: (number | undefined)[]) =>
+    smoothSeries(bridge(ratios, 1), 3).map((ratio, i) => ratio * radii[i]);
+  return { outer: inPixels(inRadii('outer', 'inner')), inner: inPixels(inRadii('inner', 'outer')) };
+}
+
+/** A forearm is behind the trunk when its hand should be over the body, and no hand is there. */
+function isBehind(body: Body, side: Side, joints: Point[]): boolean {
+  const { elbow, wrist } = body.pose;
+  const hand = steps(1.8, 2.4, 7).map((position) => regionAt(body, atIndex(joints, position)));
+  const showsHand = hand.some((region) => region === Region.LeftArm || region === Region.RightArm);
+  if (showsHand || hand.includes(OUT_OF_FRAME)) return false;
+  const isBare = body.wornSleeve[side] < 1.5;
+  return isBare || wrist[side].z > elbow[side].z;
+}
+
+export function measureArms(body: Body): Pair<Arm> {
+  const { shoulder, elbow, wrist } = body.pose;
+  const bones = forBothSides(
+    (side): Bones => ({
+      joints: [shoulder[side], elbow[side], wrist[side]],
+      outward: SIGN[side] > 0 ? -1 : 1,
+    }),
+  );
+  const crossings = forBothSides((side) =>
+    POSITIONS.map((position) => crossArm(body, side, bones[side], position)),
+  );
+  const girth = girthOf(body, [crossings.left, crossings.right]);
+  return forBothSides((side) => ({
+    ...bones[side],
+    ...edgesOf(body, crossings[side], girth),
+    isBehind: isBehind(body, side, bones[side].joints),
+  }));
+}

@@ -1,0 +1,32 @@
+import { scale, subtract, turned, unit, type Point } from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { valueAt } from '../../geometry/series.ts';
+import type { Limb } from './types.ts';
+
+export type Edge = 'outer' | 'inner';
+type Bones = Pick<Limb, 'joints' | 'outward'>;
+
+export interface LimbFrame {
+  centre: Point;
+  /** Unit vectors along the bone, and square to it towards the outer edge. */
+  along: Point;
+  out: Point;
+}
+
+export function frameAt({ joints, outward }: Bones, position: number): LimbFrame {
+  const bone = position > 1 ? 1 : 0;
+  const along = unit(subtract(joints[bone + 1], joints[bone]));
+  return { centre: atIndex(joints, position), along, out: scale(turned(along), outward) };
+}
+
+export const reachAt = (limb: Limb, edge: Edge, position: number): number =>
+  valueAt(limb[edge], (position / 2) * (limb[edge].length - 1));
+
+export const radiusAt = (limb: Limb, position: number): number =>
+  (reachAt(limb, 'outer', position) + reachAt(limb, 'inner', position)) / 2;
+
+/** The position along the limb nearest to `p`, and the distance from there in limb radii. */
+export function locate(limb: Limb, p: Point): { position: number; radii: number } {
+  const { index, distance } = nearestOn(limb.joints, p);
+  return { position: index, radii: distance / radiusAt(limb, index) };
+}

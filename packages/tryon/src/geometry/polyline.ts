@@ -1,0 +1,48 @@
+import { between, distance, dot, subtract, type Point } from './point.ts';
+import { clamp } from './scalar.ts';
+
+export const lengthOf = (line: readonly Point[]): number =>
+  line.reduce((sum, p, i) => (i ? sum + distance(line[i - 1], p) : 0), 0);
+
+/** The point at a fractional index; beyond either end, the end segment carries straight on. */
+export function atIndex(line: readonly Point[], index: number): Point {
+  const first = clamp(Math.floor(index), 0, line.length - 2);
+  return between(line[first], line[first + 1], index - first);
+}
+
+/** The fractional index that lies `length` along the line; beyond the end it carries on. */
+export function indexAtLength(line: readonly Point[], length: number): number {
+  let left = length;
+  for (let i = 0; ; i++) {
+    const step = distance(line[i], line[i + 1]);
+    if (left <= step || i === line.length - 2) return i + (step ? left / step : 0);
+    left -= step;
+  }
+}
+
+/** `count` points, evenly spaced along the line, both ends included. */
+export function resample(line: readonly Point[], count: number): Point[] {
+  const step = lengthOf(line) / (count - 1);
+  return Array.from({ length: count }, (_, i) => atIndex(line, indexAtLength(line, i * step)));
+}
+
+/** Rounds off corners and jitter. The ends stay where they are. */
+export function smoothLine(line: readonly Point[], passes: number): Point[] {
+  if (passes <= 0) return [...line];
+  const smoothed = line.map((p, i) =>
+    i === 0 || i === line.length - 1 ? p : between(p, between(line[i - 1], line[i + 1])),
+  );
+  return smoothLine(smoothed, passes - 1);
+}
+
+/** The fractional index of the line's nearest point to `p`, and how far away that is. */
+export function nearestOn(line: readonly Point[], p: Point): { index: number; distance: number } {
+  let best = { index: 0, distance: Infinity };
+  for (let i = 0; i < line.length - 1; i++) {
+    const step = subtract(line[i + 1], line[i]);
+    const t = clamp(dot(subtract(p, line[i]), step) / (dot(step, step) || 1), 0, 1);
+    const away = distance(p, between(line[i], line[i + 1], t));
+    if (away < best.distance) best = { index: i + t, distance: away };
+  }
+  return best;
+}

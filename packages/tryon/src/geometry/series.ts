@@ -1,0 +1,31 @@
+import { clamp, mix } from './scalar.ts';
+
+/** `count` evenly spaced numbers, both ends included. */
+export const steps = (from: number, to: number, count: number): number[] =>
+  Array.from({ length: count }, (_, i) => mix(from, to, i / (count - 1)));
+
+/** The value at a fractional index, held beyond either end. */
+export function valueAt(values: ArrayLike<number>, index: number): number {
+  const first = clamp(Math.floor(index), 0, values.length - 2);
+  return mix(values[first], values[first + 1], clamp(index - first, 0, 1));
+}
+
+/** Straight lines through the knots, whose `xs` must rise; held beyond either end. */
+export function interpolate(xs: readonly number[], ys: readonly number[], x: number): number {
+  let i = 0;
+  while (i < xs.length - 2 && x > xs[i + 1]) i++;
+  return mix(ys[i], ys[i + 1], clamp((x - xs[i]) / (xs[i + 1] - xs[i] || 1), 0, 1));
+}
+
+/** Each pass averages every value with its neighbours. */
+export function smoothSeries(values: readonly number[], passes: number): number[] {
+  if (passes <= 0) return [...values];
+  const smoothed = values.map((v, i) => ((values[i - 1] ?? v) + 2 * v + (values[i + 1] ?? v)) / 4);
+  return smoothSeries(smoothed, passes - 1);
+}
+
+/** The value that `share` of the others lie below; NaN when there are none. */
+export const quantile = (values: ArrayLike<number>, share: number): number =>
+  Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? NaN;
+
+export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
