@@ -1,11 +1,12 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { point } from '../geometry/point.ts';
-import type { Prompt, Sam } from '../models/sam.ts';
+import { point, type Point } from '../geometry/point.ts';
+import type { Sam } from '../models/sam.ts';
 import { blur } from '../raster/blur.ts';
 import { type Box, boundsOf } from '../raster/box.ts';
 import { keepComponents } from '../raster/components.ts';
 import { area, fieldOf, maskWhere } from '../raster/create.ts';
 import { erode } from '../raster/morphology.ts';
+import { indexAt } from '../raster/resample.ts';
 import type { Field, Mask } from '../raster/types.ts';
 import type { Canvas } from './canvas.ts';
 import { unusable } from './refusal.ts';
@@ -24,14 +25,16 @@ export async function segmentGarment(sam: Sam, canvas: Canvas, cut: GarmentCut):
   const boxes = likelyBoxes(canvas);
   if (boxes.length === 0) throw unusable('empty');
   const segment = await sam.embed(canvas.picture);
-  let best = await segment(promptFor(boxes[0], cut));
-  if (boxes.length === 1) return best;
-  for (const box of boxes.slice(1)) {
-    const other = await segment(promptFor(box, cut));
-    if (merit(other, canvas) > merit(best, canvas)) best = other;
-  }
-  const found = boundsOf(mainShape(best), 6);
-  return found ? segment(promptFor(found, cut)) : best;
+  const tries: Field[] = [];
+  for (const box of boxes) tries.push(await segment({ box, inside: [] }));
+  const merits = tries.map((logits) => merit(logits, canvas));
+  const first = tries[merits.indexOf(Math.max(...merits))];
+  const found = mainShape(first);
+  const box = boxes.length === 1 ? boxes[0] : boundsOf(found, 6);
+  if (!box) throw unusable('empty');
+  // A box alone can drop pale patches, and points alone can pick out a print; two opinions agree.
+  const second = await segment({ box, inside: spotsOn(found, box, cut) });
+  return fieldOf(first, (i) => first.data[i] + Math.max(second.data[i], -SURE_LOGIT));
 }
 
 export const mainShape = (logits: Field): Mask =>
@@ -70,15 +73,15 @@ function likelyBoxes({ picture, ground, photo, rim }: Canvas): Box[] {
   return standsOut ? [standsOut, ...insets] : insets;
 }
 
-function promptFor(box: Box, { kind }: GarmentCut): Prompt {
+/** Places that are cloth on any garment of the kind, and seldom printed. */
+function spotsOn(found: Mask, box: Box, { kind }: GarmentCut): Point[] {
   const spots =
     kind === 'trousers'
-      ? [point(0.5, 0.12), point(0.3, 0.5), point(0.7, 0.5)]
-      : [point(0.5, 0.45), point(0.4, 0.62), point(0.6, 0.62)];
-  return {
-    box,
-    inside: spots.map(({ x, y }) => point(box.left + x * box.width, box.top + y * box.height)),
-  };
+      ? [point(0.5, 0.12), point(0.3, 0.3), point(0.7, 0.3)]
+      : [point(0.33, 0.25), point(0.67, 0.25), point(0.5, 0.75)];
+  return spots
+    .map(({ x, y }) => point(box.left + x * box.width, box.top + y * box.height))
+    .filter((spot) => found.data[indexAt(found, spot)] > 0);
 }
 
 /** High for a large, sure shape that keeps clear of the photo's rim. */
