@@ -17,6 +17,14 @@ export interface RenderRequest {
   garment: Uint8Array;
 }
 
+/** What the running child has used since it started. */
+export interface EngineUsage {
+  /** Wall time inside model runs. */
+  modelMs: number;
+  memoryBytes: number;
+  peakMemoryBytes: number;
+}
+
 /**
  * The engine, in a child process that takes one call at a time. A refusal rejects with a
  * `TryOnFailure`. Aborting a running call kills the child; the next call starts a new one.
@@ -26,6 +34,7 @@ export interface Engine {
   /** Resolves to a JPEG of the whole photo. */
   render(request: RenderRequest, signal?: AbortSignal): Promise<Uint8Array>;
   forgetPhoto(photoId: string): void;
+  usage(): Promise<EngineUsage>;
   close(): Promise<void>;
 }
 

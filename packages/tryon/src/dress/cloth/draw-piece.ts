@@ -1,3 +1,4 @@
+import type { Body } from '../../body/types.ts';
 import { Panel, type Garment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { boxAround, type Box } from '../../raster/box.ts';
@@ -20,6 +21,8 @@ export interface Layer extends Box {
 const MOST_TAPS = 5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 2.5;
+/** In spans: the clear border that a layer keeps for its shadow. */
+const SHADOW_ROOM = 0.06;
 
 /** A vertex value as a plane over the photo: `x * plane[0] + y * plane[1] + plane[2]`. */
 type Plane = [number, number, number];
@@ -76,7 +79,11 @@ function shareOfPanel(garment: Garment, panel: number, u: number, v: number, rea
 
 function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle, frame: Size): void {
   const [a, b, c] = triangle;
-  const edges = [planeOf(triangle, 1, 0, 0), planeOf(triangle, 0, 1, 0), planeOf(triangle, 0, 0, 1)];
+  const edges = [
+    planeOf(triangle, 1, 0, 0),
+    planeOf(triangle, 0, 1, 0),
+    planeOf(triangle, 0, 0, 1),
+  ];
   const us = planeOf(triangle, a.from.x, b.from.x, c.from.x);
   const vs = planeOf(triangle, a.from.y, b.from.y, c.from.y);
   const slopeXs = planeOf(triangle, a.slope.x, b.slope.x, c.slope.x);
@@ -120,9 +127,9 @@ function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle, frame:
 }
 
 /** Draws the piece's panel through its mesh. Cloth that is folded over faces away, and is left out. */
-export function drawPiece(garment: Garment, piece: Piece, frame: Size): Layer {
+export function drawPiece(garment: Garment, piece: Piece, { photo: frame, span }: Body): Layer {
   const corners = piece.mesh.flat().map((vertex) => vertex.to);
-  const box = boxAround(corners, 1, frame);
+  const box = boxAround(corners, SHADOW_ROOM * span, frame);
   const pixels = box.width * box.height;
   const layer: Layer = {
     ...box,

@@ -98,12 +98,10 @@ function isBehind(body: Body, side: Side, joints: Point[]): boolean {
 
 export function measureArms(body: Body): Pair<Arm> {
   const { shoulder, elbow, wrist } = body.pose;
-  const bones = forBothSides(
-    (side): Bones => ({
-      joints: [shoulder[side], elbow[side], wrist[side]],
-      outward: SIGN[side] > 0 ? -1 : 1,
-    }),
-  );
+  const bones = forBothSides((side): Bones => ({
+    joints: [shoulder[side], elbow[side], wrist[side]],
+    outward: SIGN[side] > 0 ? -1 : 1,
+  }));
   const crossings = forBothSides((side) =>
     POSITIONS.map((position) => crossArm(body, side, bones[side], position)),
   );

@@ -38,7 +38,12 @@ const MOST_LEAN = 0.3;
 /** Below this level the legs may part, so background no longer ends a slice. */
 const CROTCH = 0.1;
 
-const TRUNK_REGIONS: number[] = [Region.UpperCloth, Region.LowerCloth, Region.TorsoSkin, Region.LegSkin];
+const TRUNK_REGIONS: number[] = [
+  Region.UpperCloth,
+  Region.LowerCloth,
+  Region.TorsoSkin,
+  Region.LegSkin,
+];
 
 /** A level is -1 at the shoulders, 0 at the hips, 1 at the knees and 2 at the ankles. */
 export function depthOfLevel({ depth }: Pick<Trunk, 'depth'>, level: number): number {
@@ -99,7 +104,9 @@ function spineOf({ pose, span, photo }: Body): Point[] {
 /** The angle of the line through a pair of joints, trusted less the more it is foreshortened. */
 function leanOf({ left, right }: Pair<Point>, square: number, fullWidth: number): number {
   const lean = Math.atan2(right.y - left.y, Math.abs(right.x - left.x)) - square;
-  return square + clamp(lean, -MOST_LEAN, MOST_LEAN) * Math.min(1, distance(left, right) / fullWidth);
+  return (
+    square + clamp(lean, -MOST_LEAN, MOST_LEAN) * Math.min(1, distance(left, right) / fullWidth)
+  );
 }
 
 /** The least and most that the trunk can reach along one ray, given what hides it. */
@@ -158,7 +165,10 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, breadth: number): Trun
   const knee = hip + distance(spine[1], spine[2]);
   const depth = { hip, knee, ankle: knee + distance(spine[2], spine[3]) };
   const spacing = SPACING * body.span;
-  const depths = Array.from({ length: Math.ceil(depth.ankle / spacing) + 4 }, (_, i) => i * spacing);
+  const depths = Array.from(
+    { length: Math.ceil(depth.ankle / spacing) + 4 },
+    (_, i) => i * spacing,
+  );
 
   const square = Math.atan2(spine[0].x - spine[1].x, spine[1].y - spine[0].y);
   const atShoulders = leanOf(body.pose.shoulder, square, body.span);

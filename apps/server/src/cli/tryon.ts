@@ -1,0 +1,96 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { GARMENT_KINDS, LENGTHS, SLEEVES } from '@ar-clothing/contract';
+import { startEngine, TryOnFailure, type Engine } from '@ar-clothing/tryon';
+import { Command, Option } from 'commander';
+import { z } from 'zod';
+import { createJobRunner, tryonJobSchema, type TryonJob } from './tryon-job.ts';
+
+const MEGABYTE = 1024 * 1024;
+
+interface Options extends Partial<TryonJob> {
+  batch?: string;
+  weights?: string;
+}
+
+const messageOf = (error: unknown) =>
+  error instanceof z.ZodError
+    ? z.prettifyError(error)
+    : error instanceof Error
+      ? error.message
+      : String(error);
+
+const codeOf = (error: unknown) => (error instanceof TryOnFailure ? error.code : 'service_failed');
+
+async function readJobs({ batch, ...single }: Options): Promise<TryonJob[]> {
+  if (batch) return z.array(tryonJobSchema).parse(JSON.parse(await readFile(batch, 'utf8')));
+  if (!single.person || !single.garment) throw new Error('give --person and --garment, or --batch');
+  return [tryonJobSchema.parse(single)];
+}
+
+async function runSingle(engine: Engine, job: TryonJob): Promise<void> {
+  process.stderr.write('Loading the models and rendering…\n');
+  await writeFile(job.out, await createJobRunner(engine)(job));
+  process.stdout.write(`${job.out}\n`);
+}
+
+/** Prints one line of JSON for each job. A job that fails does not stop the rest. */
+async function runBatch(engine: Engine, jobs: TryonJob[]): Promise<void> {
+  const render = createJobRunner(engine);
+  let before = await engine.usage();
+  for (const [index, job] of jobs.entries()) {
+    if (process.stderr.isTTY) process.stderr.write(`${index + 1}/${jobs.length}\r`);
+    const start = performance.now();
+    const outcome = await render(job)
+      .then((picture) => writeFile(job.out, picture))
+      .then(
+        () => ({ out: job.out }),
+        (error: unknown) => ({ error: codeOf(error), message: messageOf(error) }),
+      );
+    const ms = Math.round(performance.now() - start);
+    const usage = await engine.usage();
+    const figures = {
+      ms,
+      modelMs: Math.round(Math.max(0, usage.modelMs - before.modelMs)),
+      memoryMb: Math.round(usage.memoryBytes / MEGABYTE),
+      peakMemoryMb: Math.round(usage.peakMemoryBytes / MEGABYTE),
+    };
+    process.stdout.write(`${JSON.stringify({ ...outcome, ...figures })}\n`);
+    before = usage;
+  }
+}
+
+async function tryOn(options: Options): Promise<void> {
+  const jobs = await readJobs(options);
+  const engine = startEngine({ weightsDir: options.weights });
+  try {
+    await (options.batch ? runBatch(engine, jobs) : runSingle(engine, jobs[0]));
+  } finally {
+    await engine.close();
+  }
+}
+
+const choice = (flags: string, description: string, choices: readonly string[]) =>
+  new Option(flags, description).choices(choices);
+
+export const tryonCommand = (): Command =>
+  new Command('tryon')
+    .description('put a garment on a photo, with no server')
+    .option('--person <file>', 'photo of the person, JPEG or PNG')
+    .option('--garment <file>', 'flat-lay of the garment, JPEG or PNG')
+    .addOption(choice('--kind <kind>', 'top unless given', GARMENT_KINDS))
+    .addOption(choice('--sleeve <sleeve>', 'short for a top or dress unless given', SLEEVES))
+    .addOption(choice('--length <length>', 'usual for the kind unless given', LENGTHS))
+    .option('--out <file>', 'JPEG to write', 'tryon.jpg')
+    .addOption(
+      new Option(
+        '--batch <file>',
+        'JSON array of {person, garment, kind, sleeve, length, out}; prints a JSON line for each',
+      ).conflicts(['person', 'garment', 'kind', 'sleeve', 'length', 'out']),
+    )
+    .option('--weights <dir>', 'folder whose weight files replace the packaged ones')
+    .action((options: Options, command: Command) =>
+      tryOn(options).catch((error: unknown) => {
+        const label = error instanceof TryOnFailure ? error.code : 'error';
+        command.error(`${label}: ${messageOf(error)}`);
+      }),
+    );

@@ -1,0 +1,55 @@
+import type { GarmentKind } from '@ar-clothing/contract';
+import { Region, type Body } from '../body/types.ts';
+import type { Garment } from '../garment/types.ts';
+import type { Picture } from '../raster/types.ts';
+import { checkFit, checkVisible, guardCoverage } from './checks.ts';
+import { coverOf } from './cloth/cover.ts';
+import { drawPiece } from './cloth/draw-piece.ts';
+import { composite } from './composite.ts';
+import { measureFigure } from './figure/measure-figure.ts';
+import { readWornShading, type WornShading } from './light/folds.ts';
+import { lightLayer } from './light/light-layer.ts';
+import { readScene } from './light/scene.ts';
+import { fitLower } from './lower/fit-lower.ts';
+import { headMask, hideBehindTrunk, keepSkinInFront } from './occlusion.ts';
+import { oncePerBody } from './once-per-body.ts';
+import { makeUnderlay } from './underlay/make-underlay.ts';
+import { fitUpper } from './upper/fit-upper.ts';
+
+const figureOf = oncePerBody(measureFigure);
+const sceneOf = oncePerBody(readScene);
+const headOf = oncePerBody(headMask);
+const wornTop = oncePerBody((body) => readWornShading(body, Region.UpperCloth));
+
+/** The worn cloth whose folds each kind borrows. A skirt must not show the creases of trousers. */
+const WORN_SHADING: Partial<Record<GarmentKind, (body: Body) => WornShading>> = {
+  top: wornTop,
+  dress: wornTop,
+  trousers: oncePerBody((body) => readWornShading(body, Region.LowerCloth)),
+};
+
+/** The photo with the garment on. Throws a `TryOnFailure` rather than give a broken picture. */
+export function dress(body: Body, garment: Garment): Picture {
+  const { cut, shape } = garment;
+  checkVisible(body, cut);
+
+  const figure = figureOf(body);
+  const fit =
+    shape.hangsFrom === 'shoulders'
+      ? fitUpper(body, figure, garment, shape)
+      : fitLower(body, figure, garment, shape);
+  checkFit(fit);
+
+  const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body));
+  const sleeves = layers.filter(({ piece }) => piece.isSleeve);
+  for (const sleeve of sleeves) hideBehindTrunk(sleeve, layers[0], body, figure);
+  const cover = coverOf(layers, body.photo);
+  guardCoverage(cover, figure, cut);
+
+  const sleeveCover = coverOf(sleeves, body.photo);
+  const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
+
+  for (const sleeve of sleeves) keepSkinInFront(sleeve, body, figure, fit);
+  for (const layer of layers) lightLayer(layer, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
+  return composite(body, underlay, layers, headOf(body));
+}

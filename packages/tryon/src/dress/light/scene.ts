@@ -1,0 +1,65 @@
+import { Region, type Body } from '../../body/types.ts';
+import { clamp, mix } from '../../geometry/scalar.ts';
+import { median, quantile } from '../../geometry/series.ts';
+import type { Rgb } from '../../raster/lab.ts';
+
+/** The photo's light, as far as new cloth should share it. */
+export interface Scene {
+  /** What the flat-lay's white and black become, from 0 to 255. */
+  white: Rgb;
+  black: number;
+  /** From -1 (lit from the picture's left) to 1 (from its right). */
+  sideLight: number;
+  /** The camera's noise, in levels of 255. */
+  grain: number;
+}
+
+/** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
+const STRIDE = 37;
+/** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
+const EXPOSURE = { bright: 228, follow: 0.6, least: 0.68 };
+/** Cloth takes this share of the highlights' colour cast, up to a limit, so that its colour stays true. */
+const CAST = { follow: 0.35, most: 0.06 };
+const MOST_BLACK = 14;
+const MOST_GRAIN = 3;
+
+const lightnessAt = (data: Uint8Array, i: number) =>
+  0.3 * data[4 * i] + 0.59 * data[4 * i + 1] + 0.11 * data[4 * i + 2];
+
+/** Compares the face's two halves: skin is the one surface whose colour is known to be even. */
+function sideLightOf({ photo, pose }: Body, face: number[]): number {
+  const half = (sign: number) =>
+    median(
+      face
+        .filter((i) => sign * ((i % photo.width) - pose.nose.x) > 0)
+        .map((i) => lightnessAt(photo.data, i)),
+    );
+  const [left, right] = [half(-1), half(1)];
+  return clamp((4 * (right - left)) / (right + left), -1, 1) || 0;
+}
+
+export function readScene(body: Body): Scene {
+  const { data, width, height } = body.photo;
+  const count = Math.floor((width * height - 2) / STRIDE);
+  const pixels = Array.from({ length: count }, (_, n) => 1 + n * STRIDE);
+  const lightness = pixels.map((i) => lightnessAt(data, i));
+  const highlight = quantile(lightness, 0.98);
+  const exposure = clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
+
+  const threshold = quantile(lightness, 0.9);
+  const brightest = pixels.filter((_, n) => lightness[n] >= threshold);
+  const tint = [0, 1, 2].map((k) => median(brightest.map((i) => data[4 * i + k])) + 1);
+  const cast = (k: number) => Math.min(CAST.most, CAST.follow * (1 - tint[k] / Math.max(...tint)));
+  const whiteOf = (k: number) => 255 * exposure * (1 - cast(k));
+
+  const face = pixels.filter((i) => body.regions.data[i] === Region.Face);
+  const roughness = face.map((i) =>
+    Math.abs(lightnessAt(data, i) - (lightnessAt(data, i - 1) + lightnessAt(data, i + 1)) / 2),
+  );
+  return {
+    white: [whiteOf(0), whiteOf(1), whiteOf(2)],
+    black: Math.min(quantile(lightness, 0.003) / 3, MOST_BLACK),
+    sideLight: sideLightOf(body, face),
+    grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Sleeve } from '@ar-clothing/contract';
+import type { Body } from '../../body/types.ts';
+import { Panel, type Garment, type UpperShape } from '../../garment/types.ts';
+import { distance, forBothSides, point, SIDES, type Side } from '../../geometry/point.ts';
+import { lengthOf } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { steps } from '../../geometry/series.ts';
+import { levelOfDepth } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { Fit, Piece } from '../types.ts';
+import { measureFlatTorso } from './flat-torso.ts';
+import { hangOn } from './hang.ts';
+import { fitSleeve } from './sleeve.ts';
+import { mapTorso } from './torso-map.ts';
+
+/** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
+const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
+  none: { from: 0, to: 0, toCover: 0 },
+  short: { from: 0.42, to: 0.85, toCover: 1 },
+  three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
+  long: { from: 1.93, to: 2, toCover: 2.3 },
+};
+/** How far along the arm a new cuff overlaps an old one. */
+const CUFF_OVERLAP = 0.07;
+/** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
+const SHOULDER_CAP = 0.15;
+const GRID = { columns: 33, rows: 49 };
+const SLEEVE_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
+
+function cuffPosition(sleeve: Sleeve, natural: number, worn: number): number {
+  const { from, to, toCover } = CUFFS[sleeve];
+  const declared = clamp(natural, from, to);
+  return worn + CUFF_OVERLAP <= toCover ? Math.max(declared, worn + CUFF_OVERLAP) : declared;
+}
+
+/** Fits a top or a dress. */
+export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: UpperShape): Fit {
+  const { cut } = garment;
+  const { sleeves } = shape;
+  const flat = measureFlatTorso(garment, shape.torso);
+  const hang = hangOn(body, figure, flat, cut.length);
+  const torso = mapTorso(body, figure, flat, hang, cut);
+  const { left, top, width, height } = flat.bounds;
+  const mesh = steps(top - 2, top + height + 2, GRID.rows).map((y) =>
+    steps(left - 2, left + width + 2, GRID.columns).map((x) => torso(point(x, y))),
+  );
+  const bodyPiece: Piece = { panel: Panel.Body, mesh, isSleeve: false };
+  const hem = levelOfDepth(figure.trunk, hang.hemDepth);
+  if (!sleeves) return { pieces: [bodyPiece], sleeveEnd: { left: 0, right: 0 }, hem };
+
+  const { shoulder, elbow, wrist } = body.pose;
+  const upperArm = Math.max(...SIDES.map((side) => distance(shoulder[side], elbow[side])));
+  const flatLength = (lengthOf(sleeves.left.outer) + lengthOf(sleeves.right.outer)) / 2;
+  const natural = (flatLength * hang.scale) / upperArm - SHOULDER_CAP;
+  const sleeveEnd = forBothSides((side) =>
+    cuffPosition(cut.sleeve, natural, body.wornSleeve[side]),
+  );
+  const sleeve = (side: Side): Piece => ({
+    panel: SLEEVE_PANEL[side],
+    isSleeve: true,
+    mesh: fitSleeve({
+      tube: sleeves[side],
+      arm: figure.arms[side],
+      end: sleeveEnd[side],
+      span: body.span,
+      scale: hang.scale,
+      torso,
+    }),
+  });
+  const depthOf = (side: Side) => elbow[side].z + wrist[side].z;
+  const farFirst = SIDES.toSorted((a, b) => depthOf(b) - depthOf(a));
+  return { pieces: [bodyPiece, ...farFirst.map(sleeve)], sleeveEnd, hem };
+}

@@ -1,0 +1,61 @@
+import { Panel, type Garment, type TorsoShape } from '../../garment/types.ts';
+import { between, forBothSides, type Pair, type Side } from '../../geometry/point.ts';
+import { resample, smoothLine } from '../../geometry/polyline.ts';
+import { interpolate, quantile, steps } from '../../geometry/series.ts';
+import { boundsOf, type Box } from '../../raster/box.ts';
+import { maskOfLabels } from '../../raster/create.ts';
+import { SIGN } from '../figure/probe.ts';
+
+/** The body panel of a flat-lay, measured in texture pixels. */
+export interface FlatTorso {
+  shape: TorsoShape;
+  bounds: Box;
+  neckY: number;
+  armpitY: Pair<number>;
+  /** Most of the hem lies below this row. */
+  hemY: number;
+  centreAt(y: number): number;
+  /** From the centre to the side seam, or higher up, to the line from armpit to shoulder. */
+  halfWidthAt(side: Side, y: number): number;
+}
+
+/** Side seams are smoothed this much, so that frills and pleats keep their own outline. */
+const SEAM = { points: 24, passes: 8 };
+
+function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
+  const bottoms = steps(left, right, 21).map((x) => {
+    let y = bounds.top + bounds.height - 1;
+    while (y > bounds.top && panels.data[y * panels.width + Math.round(x)] !== Panel.Body) y--;
+    return y;
+  });
+  return quantile(bottoms, 0.25);
+}
+
+export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso {
+  const { panels } = garment;
+  const bounds = boundsOf(maskOfLabels(panels, Panel.Body), 3) ?? { left: 0, top: 0, ...panels };
+  const seams = forBothSides((side) => {
+    const line = smoothLine(resample(shape.seam[side], SEAM.points), SEAM.passes);
+    return { xs: line.map(({ x }) => x), ys: line.map(({ y }) => y) };
+  });
+  const neck = between(shape.neck.left, shape.neck.right);
+  const corners = forBothSides((side) => shape.seam[side][shape.seam[side].length - 1]);
+  const hem = between(corners.left, corners.right);
+  const centreAt = (y: number) => interpolate([neck.y, hem.y], [neck.x, hem.x], y);
+  const armpitY = forBothSides((side) => shape.seam[side][0].y);
+
+  function halfWidthAt(side: Side, y: number): number {
+    const [shoulder, armpit] = [shape.shoulder[side], shape.seam[side][0]];
+    const x =
+      y < armpit.y && garment.cut.sleeve !== 'none'
+        ? interpolate([shoulder.y, armpit.y], [shoulder.x, armpit.x], y)
+        : interpolate(seams[side].ys, seams[side].xs, y);
+    return Math.max(SIGN[side] * (x - centreAt(y)), bounds.width / 10);
+  }
+
+  const hemY = Math.max(
+    hemOf(garment, corners.left.x, corners.right.x, bounds),
+    (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
+  );
+  return { shape, bounds, neckY: neck.y, armpitY, hemY, centreAt, halfWidthAt };
+}

@@ -1,0 +1,135 @@
+import type { GarmentCut } from '@ar-clothing/contract';
+import type { Body } from '../../body/types.ts';
+import { forBothSides, point, scale, type Point, type Side } from '../../geometry/point.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
+import type { Vertex } from '../cloth/mesh.ts';
+import { SIGN } from '../figure/probe.ts';
+import { fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { FlatTorso } from './flat-torso.ts';
+import type { Hang } from './hang.ts';
+
+/**
+ * Where a point of the body panel lands. Rows keep their order downwards and points keep their
+ * order along each row, so the cloth cannot fold over.
+ */
+export type TorsoMap = (from: Point) => Vertex;
+
+/** In spans: the gap between body and cloth, and how far the chest's middle stands before the spine. */
+const EASE = 0.018;
+const CHEST_FORWARD = 0.16;
+/** Cloth that is wider than the body hangs in folds, and shows this share of its flat width. */
+const DRAPE = 0.86;
+/** Loose cloth narrows downwards by at most this many pixels for each pixel of drop. */
+const MOST_TAPER = 0.16;
+/** The middle of a row may be this much denser or sparser than its average; the sides make up for it. */
+const CENTRE_DENSITY = { least: 0.82, most: 1.3 };
+/** In spans: a hem curves down this far at the front. */
+const HEM_SAG = 0.03;
+const ROWS = 48;
+
+/** From 0 at the centre to 1 at the side, with slope `density` at the centre. */
+const wrap = (u: number, density: number) =>
+  u < 1 ? density * u + (1 - density) * u ** 3 : 1 + (u - 1) * Math.min(density, 1);
+
+export function mapTorso(
+  body: Body,
+  figure: Figure,
+  flat: FlatTorso,
+  hang: Hang,
+  cut: GarmentCut,
+): TorsoMap {
+  const { span } = body;
+  const { trunk } = figure;
+  const { shape } = flat;
+  const lines = forBothSides((side) => ({
+    neck: fromShoulders(trunk, figure.shoulders[side].neck),
+    tip: fromShoulders(trunk, figure.shoulders[side].tip),
+  }));
+  const neckCentre = (lines.left.neck.across + lines.right.neck.across) / 2;
+  const { reach: chest } = sliceAt(trunk, 0.55 * span);
+  const front = clamp(CHEST_FORWARD * span * figure.turn, -chest.left / 2, chest.right / 2);
+  const centreAt = (depth: number) => mix(neckCentre, front, smoothstep(0, 0.6 * span, depth));
+
+  /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
+  const sides = forBothSides((side) => {
+    const ys = steps(flat.armpitY[side], flat.hemY, ROWS);
+    const reaches: number[] = [];
+    ys.forEach((y, row) => {
+      const depth = hang.depthAt(y);
+      const snug = sliceAt(trunk, depth).reach[side] + EASE * span;
+      const loose = DRAPE * hang.scale * flat.halfWidthAt(side, y);
+      const hung = row ? reaches[row - 1] - MOST_TAPER * (depth - hang.depthAt(ys[row - 1])) : 0;
+      reaches.push(Math.max(snug, loose, hung));
+    });
+    return smoothSeries(reaches, 6);
+  });
+
+  function sideAt(side: Side, y: number): number {
+    const armpitY = flat.armpitY[side];
+    const reach = valueAt(sides[side], ((y - armpitY) / (flat.hemY - armpitY)) * (ROWS - 1));
+    if (y >= armpitY) return reach;
+    const tip = SIGN[side] * lines[side].tip.across;
+    const { x, y: shoulderY } = shape.shoulder[side];
+    // A strap or a sleeveless shoulder keeps its own place, as long as that is on the shoulder.
+    const share = (SIGN[side] * (x - flat.centreAt(shoulderY))) / flat.halfWidthAt(side, shoulderY);
+    const top = cut.sleeve === 'none' ? Math.min(reach, tip / Math.max(share, 0.1)) : tip;
+    return interpolate([shoulderY, armpitY], [top, reach], y);
+  }
+
+  function place({ x, y }: Point) {
+    const offset = x - flat.centreAt(y);
+    const side: Side = offset < 0 ? 'left' : 'right';
+    const centre = centreAt(hang.depthAt(y));
+    const flatHalf = flat.halfWidthAt(side, y);
+    const half = Math.max(sideAt(side, y) - SIGN[side] * centre, 0.1 * span);
+    const density = clamp(
+      (hang.scale * flatHalf) / half,
+      CENTRE_DENSITY.least,
+      CENTRE_DENSITY.most,
+    );
+    const share = SIGN[side] * wrap(Math.abs(offset) / flatHalf, density);
+    return { across: centre + share * half, share };
+  }
+
+  // The collar is moved out to clear the neck, and the top edge is laid on the shoulder line.
+  const anchors = forBothSides((side) => {
+    const { neck, tip } = lines[side];
+    const sign = SIGN[side];
+    const onLine = (across: number) =>
+      interpolate([sign * neck.across, sign * tip.across], [neck.depth, tip.depth], sign * across);
+    const collar = place(shape.neck[side]).across;
+    const shoulder = place(shape.shoulder[side]).across;
+    const shift = sign * clamp(sign * (neck.across - collar), 0, 0.15 * span);
+    const lift = (across: number, y: number) => {
+      const room = 0.5 * (hang.depthAt(flat.armpitY[side]) - hang.depthAt(y));
+      return clamp(onLine(across) - EASE * span - hang.depthAt(y), -0.25 * span, room);
+    };
+    const isNarrow = Math.abs(shoulder - collar) < 2 * Math.abs(shift);
+    return {
+      shift: [isNarrow ? shift : 0, shift],
+      lift: [lift(shoulder, shape.shoulder[side].y), lift(collar + shift, shape.neck[side].y)],
+    };
+  });
+  const tops = [shape.shoulder.left, shape.neck.left, shape.neck.right, shape.shoulder.right];
+  const [xs, ys] = [tops.map(({ x }) => x), tops.map(({ y }) => y)];
+  const shifts = [...anchors.left.shift, ...anchors.right.shift.toReversed()];
+  const lifts = [...anchors.left.lift, ...anchors.right.lift.toReversed()];
+  const armpitY = (flat.armpitY.left + flat.armpitY.right) / 2;
+
+  return (from) => {
+    const { across, share } = place(from);
+    const nearTop = interpolate([interpolate(xs, ys, from.x), armpitY], [1, 0], from.y);
+    const sag = HEM_SAG * span * smoothstep(armpitY, flat.hemY, from.y);
+    const depth =
+      hang.depthAt(from.y) +
+      nearTop * interpolate(xs, lifts, from.x) +
+      sag * (1 - Math.min(1, share * share));
+    const to = onTrunk(trunk, across + nearTop * interpolate(xs, shifts, from.x), depth);
+    // The armhole faces the camera, as the sleeve that is sewn to it does.
+    const round = cut.sleeve === 'none' ? 1 : mix(1, 0.45, smoothstep(0, 0.5, nearTop));
+    const slope = scale(point(round * clamp(share, -1, 1), -0.7 * nearTop ** 3), 0.95);
+    return { from, to, slope, opacity: 1 };
+  };
+}

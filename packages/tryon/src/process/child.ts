@@ -1,0 +1,55 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
+import { TryOnFailure } from '../failure.ts';
+import type { EngineOptions } from './engine.ts';
+import type { Call, CallName, Calls, Reply } from './protocol.ts';
+
+/** One run of the engine's process, seen from its parent. It takes one call at a time. */
+export interface Child {
+  isAlive(): boolean;
+  call<Name extends CallName>(call: Call<Name>): Promise<Calls[Name]['output']>;
+  kill(): Promise<void>;
+}
+
+export function forkChild({ weightsDir }: EngineOptions): Child {
+  const child = fork(
+    new URL('./engine-child.js', import.meta.url),
+    weightsDir ? [weightsDir] : [],
+    {
+      serialization: 'advanced',
+      // The model runtimes print notices, which must stay out of the parent's own output.
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    },
+  );
+  // A render must never slow the API's answers.
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+
+  const gone = new AbortController();
+  const exited = new Promise<void>((resolve) => {
+    const end = (cause: unknown) => {
+      gone.abort(new Error(`The try-on engine stopped (${String(cause)}).`));
+      resolve();
+    };
+    child.on('exit', (code, signal) => end(signal ?? `exit code ${code}`)).on('error', end);
+  });
+
+  return {
+    isAlive: () => !gone.signal.aborted && !child.killed,
+
+    async call<Name extends CallName>(call: Call<Name>) {
+      child.send(call);
+      const [reply] = (await once(child, 'message', { signal: gone.signal }).catch(() => {
+        throw gone.signal.reason;
+      })) as [Reply<Name>];
+      if ('output' in reply) return reply.output;
+      const { code, message } = reply.error;
+      throw code ? new TryOnFailure(code, message) : new Error(message);
+    },
+
+    kill() {
+      child.kill('SIGKILL');
+      return exited;
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { blur } from './blur.ts';
+import { newField } from './create.ts';
+import { sample } from './resample.ts';
+import type { Field, Mask } from './types.ts';
+
+/** A smooth field kept at a fraction of the resolution: each cell is `step` pixels square. */
+export interface Coarse extends Field {
+  step: number;
+}
+
+/** The mean of each cell. */
+export function coarsen({ width, height, data }: Field | Mask, step: number): Coarse {
+  const cells = newField({ width: Math.ceil(width / step), height: Math.ceil(height / step) });
+  for (let row = 0, cell = 0; row < cells.height; row++) {
+    const bottom = Math.min(height, (row + 1) * step);
+    for (let left = 0; left < width; left += step, cell++) {
+      const right = Math.min(width, left + step);
+      let sum = 0;
+      for (let y = row * step; y < bottom; y++) {
+        for (let x = left; x < right; x++) sum += data[y * width + x];
+      }
+      cells.data[cell] = sum / ((bottom - row * step) * (right - left));
+    }
+  }
+  return { ...cells, step };
+}
+
+/** A wide blur, worked out on cells about half its size. */
+export function coarseBlur(source: Field | Mask, sigma: number): Coarse {
+  const step = Math.max(1, Math.round(sigma / 2));
+  return { ...blur(coarsen(source, step), sigma / step), step };
+}
+
+/** The value at a pixel of the full-size raster. */
+export const coarseAt = (field: Coarse, x: number, y: number): number =>
+  sample(field, (x + 0.5) / field.step - 0.5, (y + 0.5) / field.step - 0.5);
