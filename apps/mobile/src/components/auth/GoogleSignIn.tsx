@@ -1,0 +1,58 @@
+import { FormikProvider } from 'formik';
+import { StyleSheet, View } from 'react-native';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { type GoogleStep, useGoogleSignIn, useGoogleStepForm } from '@/hooks/use-google';
+import { PasswordField, RoleField } from './AuthFields';
+
+function StepSheet({ step, onClose }: { step: GoogleStep; onClose: () => void }) {
+  const form = useGoogleStepForm(step);
+  const isNew = step.needs === 'role';
+  return (
+    <Sheet visible title={isNew ? 'Choose your role' : 'Link your account'} onClose={onClose}>
+      <FormikProvider value={form}>
+        <Text color="body">
+          {isNew
+            ? 'One more step to create your account.'
+            : 'This e-mail address already has an account. Enter its password once to link Google to it.'}
+        </Text>
+        {isNew ? <RoleField /> : <PasswordField onSubmit={form.submit} />}
+        <Notice message={form.failure} />
+        <Button
+          label={isNew ? 'Create account' : 'Link and sign in'}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </FormikProvider>
+    </Sheet>
+  );
+}
+
+export function GoogleSignIn() {
+  const google = useGoogleSignIn();
+  if (!google.offered) return null;
+  return (
+    <>
+      <View style={styles.rule}>
+        <View style={styles.line} />
+        <Text variant="caption" color="muted">
+          or
+        </Text>
+        <View style={styles.line} />
+      </View>
+      <Button
+        variant="outline"
+        icon="logo-google"
+        label="Continue with Google"
+        busy={google.busy}
+        onPress={google.start}
+      />
+      {google.step && <StepSheet step={google.step} onClose={google.cancel} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+});

@@ -1,0 +1,91 @@
+import type { User } from '@ar-clothing/contract';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Card, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
+import { ROLE_LABELS } from '@/constants/roles';
+import { colors, radius, shadow, space } from '@/constants/theme';
+import { useChangeAvatar } from '@/hooks/use-profile';
+
+const initialsOf = (name: string) =>
+  name
+    .split(/\s+/, 2)
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase();
+
+export function ProfileCard({ user }: { user: User }) {
+  const avatar = useChangeAvatar();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label="Change profile photo"
+        disabled={avatar.isPending}
+        onPress={() => setChoosing(true)}
+      >
+        {user.avatarKey && !avatar.isPending ? (
+          <Picture personal thumbnail mediaKey={user.avatarKey} label="" style={styles.avatar} />
+        ) : (
+          <View aria-hidden style={[styles.avatar, styles.centre]}>
+            {avatar.isPending ? (
+              <ActivityIndicator color={colors.accent} />
+            ) : (
+              <Text variant="display" color="accentDeep">
+                {initialsOf(user.name)}
+              </Text>
+            )}
+          </View>
+        )}
+        <View style={[styles.camera, styles.centre]}>
+          <Icon name="camera-outline" size={16} />
+        </View>
+      </Touchable>
+      <View style={styles.words}>
+        <Text variant="title" color="heading" numberOfLines={2}>
+          {user.name}
+        </Text>
+        <Text color="body" numberOfLines={2}>
+          {user.email}
+        </Text>
+        <Text variant="caption" color="muted">
+          {ROLE_LABELS[user.role]}
+        </Text>
+      </View>
+      <PictureSourceSheet
+        visible={choosing}
+        title="Profile photo"
+        onClose={() => setChoosing(false)}
+        onPicked={([picture]) => avatar.mutate(picture)}
+      >
+        {user.avatarKey !== null && (
+          <MenuRow
+            danger
+            icon="trash-outline"
+            label="Remove photo"
+            onPress={() => {
+              setChoosing(false);
+              avatar.mutate(null);
+            }}
+          />
+        )}
+      </PictureSourceSheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  avatar: { width: 80, height: 80, borderRadius: radius.round, backgroundColor: colors.accentTint },
+  camera: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    width: 28,
+    height: 28,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    ...shadow,
+  },
+  words: { flex: 1, gap: 2 },
+});

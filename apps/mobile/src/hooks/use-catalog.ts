@@ -1,0 +1,52 @@
+import type { Page, Product, ProductQuery } from '@ar-clothing/contract';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { catalogService } from '@/services/catalogService';
+import { keptOffline } from '@/services/queryClient';
+import { usePagedQuery } from './use-paged-query';
+
+export const catalogKeys = {
+  /** Every paged list of products, the retailer's own included. */
+  lists: ['products'],
+  product: (id: string) => ['product', id],
+  wishlist: ['wishlist'],
+};
+
+export const useCategories = () =>
+  useQuery({
+    queryKey: ['categories'],
+    queryFn: catalogService.categories,
+    staleTime: 5 * 60 * 1000,
+    ...keptOffline,
+  });
+
+export const useProducts = (filter: Omit<ProductQuery, 'cursor'>) =>
+  usePagedQuery({
+    queryKey: [...catalogKeys.lists, filter],
+    fetchPage: (cursor) => catalogService.products({ ...filter, cursor }),
+    ...(filter.q ? {} : keptOffline),
+  });
+
+/** Every product that a list has already brought to this phone. */
+export function listedProducts(client: QueryClient) {
+  const lists = client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey: catalogKeys.lists });
+  return lists
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+    .concat(client.getQueryData<Product[]>(catalogKeys.wishlist) ?? []);
+}
+
+/** Opens at once, and offline, with a list's copy of the product while a fresh one is fetched. */
+export function useProduct(id: string) {
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: catalogKeys.product(id),
+    queryFn: () => catalogService.product(id),
+    initialData: () => listedProducts(client).find((product) => product.id === id),
+    initialDataUpdatedAt: 0,
+    ...keptOffline,
+  });
+}

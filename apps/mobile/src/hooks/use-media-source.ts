@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { bearer } from '@/services/client';
+import { mediaUrl } from '@/services/mediaService';
+import { useSessionStore } from '@/stores/session';
+
+export type MediaOptions = {
+  thumbnail?: boolean;
+  /** An avatar or a try-on picture: sent with the owner's token and never cached on disk. */
+  personal?: boolean;
+};
+
+export function useMediaSource(key: string | null | undefined, options: MediaOptions = {}) {
+  const { thumbnail, personal } = options;
+  const token = useSessionStore((session) => (personal ? session.token : null));
+  // In a browser, each new source object with headers is downloaded again.
+  return useMemo(() => {
+    if (!key) return undefined;
+    const uri = mediaUrl(key, thumbnail ? 'thumb' : undefined);
+    return token ? { uri, headers: bearer(token) } : { uri };
+  }, [key, thumbnail, token]);
+}

@@ -1,0 +1,22 @@
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
+import { accountScreens } from './accountScreens';
+import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+
+function RetailerTabs() {
+  return (
+    <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RetailerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Tabs" component={RetailerTabs} />
+      <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+      {accountScreens}
+    </Stack.Navigator>
+  );
+}

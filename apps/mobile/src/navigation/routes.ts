@@ -1,0 +1,47 @@
+import type { Address } from '@ar-clothing/contract';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Shop: undefined;
+  Wishlist: undefined;
+  Cart: undefined;
+  Orders: undefined;
+  Dashboard: undefined;
+  Products: undefined;
+  Deliveries: undefined;
+  History: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email: string };
+  Pending: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EditProfile: undefined;
+  Addresses: undefined;
+  AddressEditor: { address?: Address } | undefined;
+  ShopDetails: undefined;
+  Inbox: undefined;
+
+  ProductDetail: { productId: string };
+  ProductEditor: { productId?: string } | undefined;
+  PhotoTryOn: { productId: string };
+  MyTryOns: undefined;
+  LiveTryOn: { productId: string };
+
+  Checkout: undefined;
+  Payment: { paymentUrl: string; paymentRef: string; orderIds: string[] };
+  OrderDetail: { orderId: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** Reaches any stack route, from a tab too. A tab is `popTo('Tabs', { screen: 'Cart' })`. */
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();

@@ -1,0 +1,130 @@
+import { formatMoney, type Product } from '@ar-clothing/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PhotoCarousel } from '@/components/catalog/PhotoCarousel';
+import { SizeChooser } from '@/components/catalog/SizeChooser';
+import { WishlistHeart } from '@/components/catalog/WishlistHeart';
+import {
+  AmountRow,
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  Screen,
+  Skeleton,
+  Text,
+  Unloaded,
+} from '@/components/ui';
+import { radius, space } from '@/constants/theme';
+import { useProduct } from '@/hooks/use-catalog';
+import { useOnline } from '@/hooks/use-online';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
+import { hasCode } from '@/utils/errors';
+import { stockLabel } from '@/utils/stock';
+
+const TITLE = 'Product';
+
+function TryOnButtons({ productId }: { productId: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.pair}>
+      <Button
+        variant="outline"
+        icon="sparkles-outline"
+        label="Try on photo"
+        disabled={!useOnline()}
+        onPress={() => navigation.navigate('PhotoTryOn', { productId })}
+        style={styles.fill}
+      />
+      <Button
+        variant="outline"
+        icon="videocam-outline"
+        label="Try on live"
+        onPress={() => navigation.navigate('LiveTryOn', { productId })}
+        style={styles.fill}
+      />
+    </View>
+  );
+}
+
+function ProductDetail({ product }: { product: Product }) {
+  const [variantId, setVariantId] = useState<string>();
+  const pictures = new Set([...product.photoKeys, product.coverKey ?? []].flat());
+  return (
+    <Screen
+      title={TITLE}
+      padded={false}
+      headerRight={<WishlistHeart product={product} />}
+      footer={product.tryOnImageUrl !== null && <TryOnButtons productId={product.id} />}
+    >
+      <PhotoCarousel mediaKeys={[...pictures]} name={product.name} />
+      <View style={styles.body}>
+        <View style={styles.summary}>
+          <View style={styles.shop}>
+            <Icon name="storefront-outline" size={14} color="muted" />
+            <Text variant="label" color="muted" numberOfLines={1} style={styles.fill}>
+              {product.shopName}
+            </Text>
+          </View>
+          <Text role="heading" variant="title" color="heading">
+            {product.name}
+          </Text>
+          <Text variant="heading" color="accent">
+            {formatMoney(product.priceMinor, product.currency)}
+          </Text>
+        </View>
+        <SizeChooser variants={product.variants} value={variantId} onChange={setVariantId} />
+        <Card title="Details">
+          {!!product.description && <Text color="body">{product.description}</Text>}
+          {!!product.colour && <AmountRow label="Colour" amount={product.colour} />}
+          {product.variants.map(({ id, size, stock }) => (
+            <AmountRow key={id} label={`Size ${size}`} amount={stockLabel(stock)} />
+          ))}
+        </Card>
+      </View>
+    </Screen>
+  );
+}
+
+export function ProductDetailScreen({ navigation, route }: ScreenProps<'ProductDetail'>) {
+  const product = useProduct(route.params.productId);
+  useRefetchOnFocus(product.refetch);
+  const withdrawn = hasCode(product.error, 'not_found');
+  if (product.data && !withdrawn)
+    return <ProductDetail key={product.data.id} product={product.data} />;
+  return (
+    <Screen title={TITLE}>
+      {withdrawn ? (
+        <EmptyState
+          icon="shirt-outline"
+          title="No longer available"
+          message="The retailer has taken this product out of the shop."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <Unloaded
+          query={product}
+          skeleton={
+            <View style={styles.skeleton}>
+              <Skeleton style={styles.pictureSkeleton} />
+              <Skeleton />
+              <Skeleton style={styles.priceSkeleton} />
+            </View>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: space.lg, gap: space.lg },
+  summary: { gap: space.xs },
+  shop: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pair: { flexDirection: 'row', gap: space.sm },
+  fill: { flex: 1 },
+  skeleton: { gap: space.lg },
+  pictureSkeleton: { height: 380, borderRadius: radius.photo },
+  priceSkeleton: { width: '40%' },
+});

@@ -1,0 +1,27 @@
+import type {
+  Category,
+  Page,
+  Product,
+  ProductInput,
+  ProductPatch,
+  ProductQuery,
+  ProductStatus,
+  WishlistItem,
+} from '@ar-clothing/contract';
+import { api } from './client';
+
+export const catalogService = {
+  categories: async () => (await api.get<Page<Category>>('/categories')).items,
+  products: (params: ProductQuery) => api.get<Page<Product>>('/products', { params }),
+  product: (id: string) => api.get<Product>(`/products/${id}`),
+
+  ownProducts: (status: ProductStatus, cursor?: string) =>
+    api.get<Page<Product>>('/shop/products', { params: { status, cursor } }),
+  addProduct: (product: ProductInput) => api.post<Product>('/products', product),
+  changeProduct: (id: string, patch: ProductPatch) => api.patch<Product>(`/products/${id}`, patch),
+
+  wishlist: async () =>
+    (await api.get<Page<WishlistItem>>('/wishlist')).items.map(({ product }) => product),
+  addToWishlist: (productId: string) => api.put(`/wishlist/${productId}`),
+  removeFromWishlist: (productId: string) => api.delete(`/wishlist/${productId}`),
+};

@@ -1,0 +1,4 @@
+import type { ShopConfig } from '@ar-clothing/contract';
+import { api } from './client';
+
+export const fetchShopConfig = () => api.get<ShopConfig>('/config');

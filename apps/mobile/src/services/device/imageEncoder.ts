@@ -1,0 +1,34 @@
+import { PICTURE } from '@ar-clothing/contract';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { UserError } from '@/utils/errors';
+import type { PickedPicture } from './imagePicker';
+
+/** A file on this device that the server accepts. */
+export type EncodedPicture = { uri: string; type: 'image/jpeg' | 'image/png' };
+
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif/;
+
+/**
+ * Re-encodes a picked picture, upright and no larger than the server keeps it, because pickers
+ * hand over HEIC under a JPEG's name. What may be transparent becomes a PNG.
+ */
+export async function encodePicture({ uri, mimeType }: PickedPicture): Promise<EncodedPicture> {
+  const asPng = MAY_BE_TRANSPARENT.test(mimeType ?? '');
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    let image = await context.renderAsync();
+    if (Math.max(image.width, image.height) > PICTURE.longSide) {
+      context.resize({ [image.width > image.height ? 'width' : 'height']: PICTURE.longSide });
+      image.release();
+      image = await context.renderAsync();
+    }
+    const format = asPng ? SaveFormat.PNG : SaveFormat.JPEG;
+    const saved = await image.saveAsync({ format, compress: 0.92 });
+    image.release();
+    return { uri: saved.uri, type: asPng ? 'image/png' : 'image/jpeg' };
+  } catch {
+    throw new UserError("That file can't be read as a picture. Choose a JPEG or a PNG.");
+  } finally {
+    context.release();
+  }
+}

@@ -1,0 +1,25 @@
+import * as ImagePicker from 'expo-image-picker';
+
+export type PictureSource = 'camera' | 'library';
+
+/** As the system hands it over: any size, any format. */
+export type PickedPicture = { uri: string; width: number; height: number; mimeType?: string };
+
+export type PickOutcome =
+  { status: 'picked'; pictures: PickedPicture[] } | { status: 'cancelled' } | { status: 'denied' };
+
+/** The system's library picker needs no permission; only the camera can be denied. */
+export async function pickPictures(source: PictureSource, limit = 1): Promise<PickOutcome> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { status: 'denied' };
+  }
+  const options: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+  const result = await (source === 'camera'
+    ? ImagePicker.launchCameraAsync(options)
+    : ImagePicker.launchImageLibraryAsync({
+        ...options,
+        allowsMultipleSelection: limit > 1,
+        selectionLimit: limit,
+      }));
+  return result.canceled ? { status: 'cancelled' } : { status: 'picked', pictures: result.assets };
+}

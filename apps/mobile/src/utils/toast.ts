@@ -1,0 +1,20 @@
+import Toast from 'react-native-toast-message';
+import { messageOf } from './errors';
+
+type Extras = { detail?: string; onPress?: () => void };
+
+function show(type: 'success' | 'info' | 'error', message: string, extras: Extras = {}) {
+  const onPress = () => {
+    Toast.hide();
+    extras.onPress?.();
+  };
+  Toast.show({ type, text1: message, text2: extras.detail, onPress });
+}
+
+export const toast = {
+  success: (message: string, extras?: Extras) => show('success', message, extras),
+  info: (message: string, extras?: Extras) => show('info', message, extras),
+  /** Takes a message, or whatever was thrown. */
+  error: (problem: unknown) =>
+    show('error', typeof problem === 'string' ? problem : messageOf(problem)),
+};
