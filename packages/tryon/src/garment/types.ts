@@ -47,3 +47,9 @@ export interface Garment {
   panels: Mask;
   shape: UpperShape | LowerShape;
 }
+
+/** How a garment is put together. */
+export type Pattern = Pick<Garment, 'panels' | 'shape'>;
+
+/** Every side seam has this many points, evenly spaced. */
+export const SEAM_POINTS = 16;

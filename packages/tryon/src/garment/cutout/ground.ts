@@ -1,8 +1,8 @@
-import { blur } from '../raster/blur.ts';
-import { fieldOf, maskWhere } from '../raster/create.ts';
-import { fillUnknown } from '../raster/fill.ts';
-import { toLab } from '../raster/lab.ts';
-import type { Field, Mask, Picture } from '../raster/types.ts';
+import { blur } from '../../raster/blur.ts';
+import { fieldOf, maskWhere } from '../../raster/create.ts';
+import { fillUnknown } from '../../raster/fill.ts';
+import { toLab } from '../../raster/lab.ts';
+import type { Field, Mask, Picture } from '../../raster/types.ts';
 
 /** Shadows change lightness and keep hue, so lightness counts for less. */
 const LIGHTNESS_WEIGHT = 0.7;
@@ -23,8 +23,12 @@ export function contrastWithGround(picture: Picture, ground: Mask): GroundContra
   const compare = (known: Mask) => {
     const guess = toLab(fillUnknown(picture, known));
     const [l, a, b] = [guess.l, guess.a, guess.b].map((plane) => blur(plane, 8).data);
-    const tint = fieldOf(picture, (i) => Math.sqrt((seen.a.data[i] - a[i]) ** 2 + (seen.b.data[i] - b[i]) ** 2)).data;
-    const apart = fieldOf(picture, (i) => Math.sqrt((LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i])) ** 2 + tint[i] ** 2));
+    const tint = fieldOf(picture, (i) =>
+      Math.sqrt((seen.a.data[i] - a[i]) ** 2 + (seen.b.data[i] - b[i]) ** 2),
+    ).data;
+    const apart = fieldOf(picture, (i) =>
+      Math.sqrt((LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i])) ** 2 + tint[i] ** 2),
+    );
     return { apart, tint };
   };
   const first = compare(ground).apart;
@@ -37,7 +41,10 @@ export function contrastWithGround(picture: Picture, ground: Mask): GroundContra
 
 /** The mean of a field over the given pixels, within about `sigma` of each pixel. */
 export function meanNear(values: Field, among: Mask, sigma: number): Float32Array {
-  const sum = blur(fieldOf(values, (i) => (among.data[i] ? values.data[i] : 0)), sigma).data;
+  const sum = blur(
+    fieldOf(values, (i) => (among.data[i] ? values.data[i] : 0)),
+    sigma,
+  ).data;
   const weight = blur(among, sigma).data;
   return fieldOf(values, (i) => (255 * sum[i]) / (weight[i] + 0.01)).data;
 }

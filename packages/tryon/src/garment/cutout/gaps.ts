@@ -1,6 +1,6 @@
-import { findComponents } from '../raster/components.ts';
-import { maskWhere, newMask } from '../raster/create.ts';
-import type { Mask } from '../raster/types.ts';
+import { findComponents } from '../../raster/components.ts';
+import { maskWhere, newMask } from '../../raster/create.ts';
+import type { Mask } from '../../raster/types.ts';
 import type { GroundContrast } from './ground.ts';
 
 /** Ground seen through a gap matches the ground outside this closely, grain aside. */
@@ -20,12 +20,16 @@ const LOWEST_CLOSED_GAP = 60;
 export function findGaps(shape: Mask, { apart, grain }: GroundContrast): Mask {
   const { width } = shape;
   const isGround = (i: number) => apart[i] < SAME_COLOUR + 2.5 * grain[i];
+  const isCloth = (i: number) => apart[i] > OTHER_COLOUR + 3 * grain[i];
   const tall = tallRuns(maskWhere(shape, isGround));
-  const { ids, parts } = findComponents(maskWhere(shape, (i) => tall.data[i] > 0 && shape.data[i] > 0));
+  const { ids, parts } = findComponents(
+    maskWhere(shape, (i) => tall.data[i] > 0 && shape.data[i] > 0),
+  );
   const patches = parts.map(() => ({ top: Infinity, bottom: 0, sides: 0, banks: 0, mouth: 0 }));
   const hasBank = (from: number, step: number) => {
-    for (let k = 1; k <= BANK; k++) {
-      if (apart[from + k * step] > OTHER_COLOUR + 3 * grain[from]) return true;
+    for (let i = from + step, shaded = 0; shape.data[i] && shaded < BANK; i += step) {
+      if (isCloth(i)) return true;
+      if (!isGround(i)) shaded++;
     }
     return false;
   };
@@ -49,7 +53,14 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast): Mask {
     if (banks < 0.8 * sides || sides < height) return false;
     return mouth > 0 ? slenderness > 1.2 : height > LOWEST_CLOSED_GAP && slenderness > 7;
   });
-  return maskWhere(shape, (i) => ids[i] > 0 && isGap[ids[i] - 1]);
+  const gaps = maskWhere(shape, (i) => ids[i] > 0 && isGap[ids[i] - 1]);
+  // Compression noise and shade hide a gap's narrow tip from the strict test.
+  for (let i = gaps.data.length - width - 1; i > 0; i--) {
+    const below = gaps.data[i + width] || gaps.data[i + width - 1] || gaps.data[i + width + 1];
+    const narrow = () => isCloth(i - BANK) && isCloth(i + BANK);
+    if (!isCloth(i) && below && narrow() && shape.data[i]) gaps.data[i] = 255;
+  }
+  return gaps;
 }
 
 function tallRuns(mask: Mask): Mask {

@@ -1,7 +1,7 @@
-import { openPicture, toPicture } from '../picture/open.ts';
-import { fillUnknown } from '../raster/fill.ts';
-import type { Mask, Picture } from '../raster/types.ts';
-import { unusable } from './refusal.ts';
+import { openPicture, toPicture } from '../../picture/open.ts';
+import { fillUnknown } from '../../raster/fill.ts';
+import type { Mask, Picture } from '../../raster/types.ts';
+import { unusable } from '../refusal.ts';
 
 /** The segmenter's input size. */
 const SIDE = 1024;

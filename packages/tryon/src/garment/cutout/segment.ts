@@ -1,15 +1,15 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { point, type Point } from '../geometry/point.ts';
-import type { Sam } from '../models/sam.ts';
-import { blur } from '../raster/blur.ts';
-import { type Box, boundsOf } from '../raster/box.ts';
-import { keepComponents } from '../raster/components.ts';
-import { area, fieldOf, maskWhere } from '../raster/create.ts';
-import { erode } from '../raster/morphology.ts';
-import { indexAt } from '../raster/resample.ts';
-import type { Field, Mask } from '../raster/types.ts';
+import { point, type Point } from '../../geometry/point.ts';
+import type { Sam } from '../../models/sam.ts';
+import { blur } from '../../raster/blur.ts';
+import { type Box, boundsOf } from '../../raster/box.ts';
+import { keepComponents } from '../../raster/components.ts';
+import { area, fieldOf, maskWhere } from '../../raster/create.ts';
+import { erode } from '../../raster/morphology.ts';
+import { indexAt } from '../../raster/resample.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import type { Canvas } from './canvas.ts';
-import { unusable } from './refusal.ts';
+import { unusable } from '../refusal.ts';
 
 /** The faintest step in colour that counts as an edge, in 8-bit levels over two pixels. */
 const FAINTEST_EDGE = 1.6;
@@ -19,6 +19,8 @@ const PLAIN_GRAIN = 1.5;
 const INSETS = [0.03, 0.1, 0.18];
 /** A sure mask hardly changes between these logits and their negatives. */
 const SURE_LOGIT = 2;
+/** A second opinion that enlarges the garment by more than this has taken in the ground. */
+const MOST_GROWTH = 1.25;
 
 /** The segmenter's logits for the garment, positive on cloth. */
 export async function segmentGarment(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise<Field> {
@@ -32,9 +34,10 @@ export async function segmentGarment(sam: Sam, canvas: Canvas, cut: GarmentCut):
   const found = mainShape(first);
   const box = boxes.length === 1 ? boxes[0] : boundsOf(found, 6);
   if (!box) throw unusable('empty');
-  // A box alone can drop pale patches, and points alone can pick out a print; two opinions agree.
+  // A box alone can drop pale patches. Points bring them back, unless they lead somewhere else.
   const second = await segment({ box, inside: spotsOn(found, box, cut) });
-  return fieldOf(first, (i) => first.data[i] + Math.max(second.data[i], -SURE_LOGIT));
+  const both = fieldOf(first, (i) => Math.max(first.data[i], second.data[i]));
+  return area(mainShape(both)) < MOST_GROWTH * area(found) ? both : first;
 }
 
 export const mainShape = (logits: Field): Mask =>
@@ -45,24 +48,44 @@ export const mainShape = (logits: Field): Mask =>
 
 function likelyBoxes({ picture, ground, photo, rim }: Canvas): Box[] {
   const { width } = picture;
-  const difference = (i: number, c: number) => Math.abs(picture.data[4 * i + c] - ground.data[4 * i + c]);
-  const grey = blur(fieldOf(picture, (i) => picture.data[4 * i + 1] + picture.data[4 * i + 2]), 1.4).data;
-  const step = (i: number) => Math.hypot(grey[i + 1] - grey[i - 1], grey[i + width] - grey[i - width]) / 2;
+  const difference = (i: number, c: number) =>
+    Math.abs(picture.data[4 * i + c] - ground.data[4 * i + c]);
+  const grey = blur(
+    fieldOf(picture, (i) => picture.data[4 * i + 1] + picture.data[4 * i + 2]),
+    1.4,
+  ).data;
+  const step = (i: number) =>
+    Math.hypot(grey[i + 1] - grey[i - 1], grey[i + width] - grey[i - width]) / 2;
   const inner = erode(photo, 5);
-  const grain = Float32Array.from(rim.filter((i) => inner.data[i]), step).sort();
+  const grain = Float32Array.from(
+    rim.filter((i) => inner.data[i]),
+    step,
+  ).sort();
   const usualGrain = grain[Math.floor(0.7 * grain.length)];
   const boxOf = (mask: Mask, smallest: number) =>
-    boundsOf(keepComponents(mask, (part, largest) => part.area > Math.max(150, smallest * largest)), 4);
+    boundsOf(
+      keepComponents(mask, (part, largest) => part.area > Math.max(150, smallest * largest)),
+      4,
+    );
   if (usualGrain < PLAIN_GRAIN) {
     const threshold = Math.max(FAINTEST_EDGE, 4 * usualGrain);
-    const box = boxOf(maskWhere(picture, (i) => inner.data[i] > 0 && step(i) > threshold), 0.005);
+    const box = boxOf(
+      maskWhere(picture, (i) => inner.data[i] > 0 && step(i) > threshold),
+      0.005,
+    );
     if (!box) return [];
     const frame = boundsOf(photo)!;
     if (box.width * box.height < 0.93 * frame.width * frame.height) return [box];
   }
-  const apart = blur(fieldOf(picture, (i) => difference(i, 0) + difference(i, 1) + difference(i, 2)), 8);
+  const apart = blur(
+    fieldOf(picture, (i) => difference(i, 0) + difference(i, 1) + difference(i, 2)),
+    8,
+  );
   const usual = Float32Array.from(rim, (i) => apart.data[i]).sort()[Math.floor(0.9 * rim.length)];
-  const standsOut = boxOf(maskWhere(picture, (i) => apart.data[i] > 2.5 * usual + 20), 0.2);
+  const standsOut = boxOf(
+    maskWhere(picture, (i) => apart.data[i] > 2.5 * usual + 20),
+    0.2,
+  );
   const { left, top, width: across, height: down } = boundsOf(photo)!;
   const insets = INSETS.map((share) => ({
     left: left + share * across,
@@ -78,7 +101,7 @@ function spotsOn(found: Mask, box: Box, { kind }: GarmentCut): Point[] {
   const spots =
     kind === 'trousers'
       ? [point(0.5, 0.12), point(0.3, 0.3), point(0.7, 0.3)]
-      : [point(0.33, 0.25), point(0.67, 0.25), point(0.5, 0.75)];
+      : [point(0.3, 0.2), point(0.7, 0.2), point(0.5, 0.75)];
   return spots
     .map(({ x, y }) => point(box.left + x * box.width, box.top + y * box.height))
     .filter((spot) => found.data[indexAt(found, spot)] > 0);

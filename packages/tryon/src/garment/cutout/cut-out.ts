@@ -1,12 +1,12 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { clamp, smoothstep } from '../geometry/scalar.ts';
-import type { Sam } from '../models/sam.ts';
-import { blur } from '../raster/blur.ts';
-import { fillHoles, findComponents, keepComponents } from '../raster/components.ts';
-import { area, fieldOf, invert, maskWhere } from '../raster/create.ts';
-import { distanceTo } from '../raster/distance.ts';
-import { dilate } from '../raster/morphology.ts';
-import type { Mask, Picture } from '../raster/types.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import type { Sam } from '../../models/sam.ts';
+import { blur } from '../../raster/blur.ts';
+import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
+import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { dilate } from '../../raster/morphology.ts';
+import type { Mask, Picture } from '../../raster/types.ts';
 import type { Canvas } from './canvas.ts';
 import { findGaps } from './gaps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
@@ -29,7 +29,10 @@ export async function cutOut(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise
 }
 
 const tidy = (mask: Mask): Mask =>
-  fillHoles(keepComponents(mask, (part, largest) => part.area > 0.03 * largest), 40);
+  fillHoles(
+    keepComponents(mask, (part, largest) => part.area > 0.03 * largest),
+    40,
+  );
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -40,17 +43,28 @@ export function refineByColour(picture: Picture, rough: Mask): Mask {
   const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
   const whole = withMissedCloth(solid, contrast);
   const gaps = findGaps(whole, contrast);
-  return settleRim(maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]), contrast);
+  return settleRim(
+    maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]),
+    contrast,
+  );
 }
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
   const near = dilate(shape, 2);
   const { ids, parts } = findComponents(
-    maskWhere(shape, (i) => !shape.data[i] && (apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i])),
+    maskWhere(
+      shape,
+      (i) =>
+        !shape.data[i] &&
+        (apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i]),
+    ),
   );
   const touches = new Set(ids.filter((id, i) => id > 0 && near.data[i] > 0));
   const largest = 0.08 * area(shape);
-  return maskWhere(shape, (i) => shape.data[i] > 0 || (touches.has(ids[i]) && parts[ids[i] - 1].area < largest));
+  return maskWhere(
+    shape,
+    (i) => shape.data[i] > 0 || (touches.has(ids[i]) && parts[ids[i] - 1].area < largest),
+  );
 }
 
 function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
@@ -59,7 +73,11 @@ function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
   const core = maskWhere(shape, (i) => inside[i] > 3);
   const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
   const contrast = meanNear({ ...shape, data: apart }, core, 6);
-  const pale = meanNear(fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))), maskWhere(shape, (i) => inside[i] > RIM), 14);
+  const pale = meanNear(
+    fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))),
+    maskWhere(shape, (i) => inside[i] > RIM),
+    14,
+  );
   const vote = fieldOf(shape, (i) => {
     const byShape = clamp((inside[i] - outside[i]) / RIM, -1, 1);
     if (Math.abs(byShape) === 1) return byShape;
@@ -73,5 +91,11 @@ function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
   const smooth = blur(vote, 0.9).data;
   // Where colour decides nothing, the segmenter's ragged edge is rounded off.
   const rounded = blur(vote, 3).data;
-  return maskWhere(shape, (i) => (apart[i] > DEEPEST_SHADOW ? smooth[i] : smooth[i] + 2 * rounded[i] * smoothstep(0.08, 0.25, pale[i])) > 0);
+  return maskWhere(
+    shape,
+    (i) =>
+      (apart[i] > DEEPEST_SHADOW
+        ? smooth[i]
+        : smooth[i] + 2 * rounded[i] * smoothstep(0.08, 0.25, pale[i])) > 0,
+  );
 }

@@ -1,0 +1,72 @@
+import { steps } from '../../geometry/series.ts';
+import { fromPicture, toPicture } from '../../picture/open.ts';
+import { boundsOf, crop } from '../../raster/box.ts';
+import { maskWhere } from '../../raster/create.ts';
+import type { Mask, Picture } from '../../raster/types.ts';
+
+/** The furthest a flat-lay may be turned, in degrees. */
+const MOST_TILT = 30;
+/** Turning blurs the print a little, so it must make the outline this much more symmetric. */
+const WORTH_TURNING = 0.012;
+/** Clear pixels left round the garment. */
+const MARGIN = 12;
+/** Symmetry is judged on every so many pixels. */
+const STRIDE = 7;
+
+/** An upright garment. */
+export interface Flat {
+  picture: Picture;
+  mask: Mask;
+  /** The column about which it is most nearly symmetric. */
+  axis: number;
+  /** The share of the cloth whose mirror image is cloth too. */
+  symmetry: number;
+}
+
+export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
+  const mirrors = steps(-MOST_TILT, MOST_TILT, 2 * MOST_TILT + 1).map(mirrorFinder(mask));
+  const best = mirrors.reduce((a, b) => (b.symmetry > a.symmetry ? b : a));
+  const tilt = best.symmetry > mirrors[MOST_TILT].symmetry + WORTH_TURNING ? best.tilt : 0;
+
+  const data = Uint8Array.from(picture.data);
+  mask.data.forEach((value, i) => (data[4 * i + 3] = value));
+  const cutout = { ...picture, data };
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  const upright = tilt
+    ? await toPicture(fromPicture(cutout).rotate(-tilt, { background }))
+    : cutout;
+  const cloth = maskWhere(upright, (i) => upright.data[4 * i + 3] > 127);
+  const box = boundsOf(cloth, MARGIN)!;
+  const cropped = crop(cloth, box);
+  const { axis, symmetry } = mirrorFinder(cropped)(0);
+  return { picture: crop(upright, box), mask: cropped, axis: Math.round(axis), symmetry };
+}
+
+/** For a tilt, clockwise in degrees, finds the best mirror line near the cloth's centre. */
+function mirrorFinder({ width, height, data }: Mask) {
+  const xs: number[] = [];
+  const ys: number[] = [];
+  for (let y = 0; y < height; y += STRIDE) {
+    for (let x = (y % STRIDE ** 2) / STRIDE; x < width; x += STRIDE) {
+      if (!data[y * width + x]) continue;
+      xs.push(x);
+      ys.push(y);
+    }
+  }
+  return (tilt: number) => {
+    const [nx, ny] = [Math.cos((tilt * Math.PI) / 180), Math.sin((tilt * Math.PI) / 180)];
+    const centre = xs.reduce((sum, x, i) => sum + x * nx + ys[i] * ny, 0) / xs.length;
+    let best = { tilt, axis: centre, symmetry: 0 };
+    for (const shift of [0, -3, 3, -6, 6, -10, 10, -15, 15]) {
+      let matched = 0;
+      for (let i = 0; i < xs.length; i++) {
+        const away = 2 * (xs[i] * nx + ys[i] * ny - centre - shift);
+        const x = Math.round(xs[i] - away * nx);
+        if (x >= 0 && x < width && data[Math.round(ys[i] - away * ny) * width + x]) matched++;
+      }
+      const symmetry = matched / xs.length;
+      if (symmetry > best.symmetry) best = { tilt, axis: centre + shift, symmetry };
+    }
+    return best;
+  };
+}

@@ -1,0 +1,51 @@
+import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
+import type { Flat } from '../cutout/straighten.ts';
+
+/** One side of a garment, seen as if it were the right: `x` runs outwards from the axis. */
+export interface Half {
+  width: number;
+  height: number;
+  has(x: number, y: number): boolean;
+  /** By row, the outermost cloth; -1 where there is none. */
+  outer: number[];
+  /** By column, the first and last row of cloth; `height` and -1 where there is none. */
+  top: number[];
+  bottom: number[];
+  /** The same point in the texture's pixels. */
+  place(p: Point): Point;
+}
+
+export function halvesOf({ mask, axis }: Flat): Pair<Half> {
+  const { height } = mask;
+  const width = Math.max(axis + 1, mask.width - axis);
+  return forBothSides((side) => {
+    const outwards = side === 'left' ? -1 : 1;
+    const has = (x: number, y: number) => {
+      const column = axis + outwards * x;
+      return column >= 0 && column < mask.width && mask.data[y * mask.width + column] > 0;
+    };
+    const outer = new Array<number>(height).fill(-1);
+    const top = new Array<number>(width).fill(height);
+    const bottom = new Array<number>(width).fill(-1);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        if (!has(x, y)) continue;
+        outer[y] = x;
+        top[x] = Math.min(top[x], y);
+        bottom[x] = y;
+      }
+    }
+    const place = ({ x, y }: Point) => point(axis + outwards * x, y);
+    return { width, height, has, outer, top, bottom, place };
+  });
+}
+
+/** The whole number from `from` to `to` that scores highest. */
+export function bestOf(from: number, to: number, score: (value: number) => number): number {
+  let [best, highest] = [Math.round(from), -Infinity];
+  for (let value = Math.round(from); value <= to; value++) {
+    const mark = score(value);
+    if (mark > highest) [best, highest] = [value, mark];
+  }
+  return best;
+}

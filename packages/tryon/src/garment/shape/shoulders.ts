@@ -1,0 +1,49 @@
+import { point, type Point } from '../../geometry/point.ts';
+import { clamp, mix } from '../../geometry/scalar.ts';
+import { bestOf, type Half } from './half.ts';
+
+// Lengths are in chests: the distance from the axis to the armpit.
+/** A dip this deep between the top of the neck and the shoulder is the foot of a collar or hood. */
+const COLLAR_DIP = 0.045;
+/** The shoulder line never drops further than this below the neck. */
+const SHOULDER_DROP = 0.6;
+
+/** In a half's coordinates. */
+export interface ShoulderPoints {
+  /** The outer corner of the garment's highest part: a collar's top, or else the same as `neck`. */
+  crest: Point;
+  neck: Point;
+  shoulder: Point;
+}
+
+export function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): ShoulderPoints {
+  const chest = armpit.x;
+  const top = (x: number) => half.top[Math.min(Math.round(x), half.width - 1)];
+  const at = (x: number) => point(x, top(x));
+  const slope = clamp((top(0.95 * chest) - top(0.65 * chest)) / (0.3 * chest), 0.2, 0.5);
+  const crest = at(
+    bestOf(0.15 * chest, (hasSleeves ? 0.8 : 0.95) * chest, (x) => 0.55 * slope * x - top(x)),
+  );
+  const drop = crest.y + SHOULDER_DROP * chest;
+  const shoulder = hasSleeves
+    ? at(chest)
+    : at(bestOf(crest.x, chest, (x) => (top(x) > drop ? -Infinity : x - 0.9 * top(x))));
+  const dip = (x: number) =>
+    top(x) - mix(crest.y, shoulder.y, (x - crest.x) / (shoulder.x - crest.x || 1));
+  const foot = bestOf(crest.x, Math.min(0.75 * chest, shoulder.x), dip);
+  const neck = dip(foot) > COLLAR_DIP * chest ? at(foot) : crest;
+  if (!hasSleeves && shoulder.x - neck.x < 0.3 * chest) {
+    // A strap's highest point can be anywhere across it; the neck opening starts at its inner edge.
+    const inner = at(bestOf(0.1 * chest, neck.x, (x) => -x - 1.5 * top(x)));
+    return {
+      crest: inner,
+      neck: inner,
+      shoulder: point(Math.max(shoulder.x, inner.x + 4), shoulder.y),
+    };
+  }
+  return {
+    crest,
+    neck,
+    shoulder: point(shoulder.x, Math.min(shoulder.y, neck.y + SHOULDER_DROP * chest)),
+  };
+}

@@ -1,0 +1,133 @@
+import type { GarmentCut } from '@ar-clothing/contract';
+import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
+import { median } from '../../geometry/series.ts';
+import type { EdgeAt } from './edges.ts';
+import { bestOf, type Half } from './half.ts';
+
+// Lengths are in chests: the distance from the axis to the armpit.
+/** Tees, blouses and dresses alike have their armpit about this far below the top of the shoulder. */
+const ARMPIT_DEPTH = 1.22;
+const SLEEVELESS_ARMPIT_DEPTH = 1.3;
+/** The least distance from the back of the neck to the cuff. */
+const SLEEVE_REACH = { none: 0, short: 1.3, three_quarter: 2.6, long: 3.1 };
+/** A sleeve lying against the body shows between these widths. */
+const NARROWEST_SLEEVE = 0.2;
+const WIDEST_SLEEVE = 0.55;
+
+/** The seam is traced through every so many rows. */
+const ROW_STEP = 8;
+/** What a row of the seam costs, by what it passes through. */
+const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 2, Slope: 4 };
+
+/**
+ * Each side seam from armpit to hem, in its half's coordinates. It is the cheapest near-upright
+ * path that follows the outline where the body has one, and leaves room for the declared sleeve
+ * where that lies against the body.
+ */
+export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentCut): Pair<Point[]> {
+  const { left, right } = halves;
+  const middle = Math.ceil(0.25 * left.width);
+  const hem = median([...left.bottom.slice(0, middle), ...right.bottom.slice(0, middle)]);
+  const tables = forBothSides((side) => costsToHem(halves[side], edgeAt, cut, hem));
+  const armpitRow = (chest: number) => {
+    const from = Math.round((cut.sleeve === 'none' ? 0.3 : 0.65) * chest);
+    const top = Math.min(...left.top.slice(from, chest), ...right.top.slice(from, chest));
+    const depth = cut.sleeve === 'none' ? SLEEVELESS_ARMPIT_DEPTH : ARMPIT_DEPTH;
+    return Math.floor(Math.min(top + depth * chest, top + 0.75 * (hem - top), hem) / ROW_STEP);
+  };
+  const merit = (half: Half, table: Float32Array[], x: number, row: number) => {
+    const y = row * ROW_STEP;
+    if (cut.sleeve === 'none') return -Math.abs(half.outer[y] - x);
+    const room = Math.max(...half.outer.slice(0, y + 1)) / x - 1;
+    return -(table[row]?.[x] ?? Infinity) - 300 * Math.max(0, NARROWEST_SLEEVE - room);
+  };
+  const startFor = (side: keyof Pair<Half>, chest: number, row: number) => {
+    const score = (x: number) =>
+      merit(halves[side], tables[side], x, row) - (12 * Math.abs(x - chest)) / chest;
+    const x = bestOf(0.92 * chest, 1.08 * chest, score);
+    return { x, score: score(x) };
+  };
+  const chest =
+    2 *
+    bestOf(0.12 * left.width, left.width / 2, (halfChest) => {
+      const row = armpitRow(2 * halfChest);
+      return (
+        startFor('left', 2 * halfChest, row).score + startFor('right', 2 * halfChest, row).score
+      );
+    });
+  const row = armpitRow(chest);
+  return forBothSides((side) => {
+    const path = follow(tables[side], startFor(side, chest, row).x, row);
+    const seam = trimAtHem(path, halves[side], chest);
+    return cut.sleeve === 'none' ? seam : climbToArmpit(seam, halves[side], chest);
+  });
+}
+
+const slopeCost = (shift: number) => Cost.Slope * (shift / ROW_STEP) ** 2;
+
+/** For each traced row and column, the cost of the cheapest path from there down to the hem. */
+function costsToHem(half: Half, edgeAt: EdgeAt, cut: GarmentCut, hem: number): Float32Array[] {
+  const neck = Math.min(...half.top);
+  let furthest = 0;
+  const reach = half.outer.map(
+    (x, y) => (furthest = Math.max(furthest, x < 0 ? 0 : Math.hypot(x, y - neck))),
+  );
+  const table: Float32Array[] = [];
+  for (let row = Math.floor(hem / ROW_STEP); row >= 0; row--) {
+    const y = row * ROW_STEP;
+    const costs = new Float32Array(half.width);
+    let pastBody = false;
+    for (let x = 1; x < half.width; x++) {
+      const sleeve = half.outer[y] / x - 1;
+      if (!half.has(x, y)) {
+        costs[x] = Cost.Air;
+        pastBody ||= x > 0.2 * half.width && half.has(x - 1, y);
+      } else if (pastBody) costs[x] = Cost.Sleeve;
+      else if (sleeve < NARROWEST_SLEEVE && reach[y] < SLEEVE_REACH[cut.sleeve] * x)
+        costs[x] = Cost.Sleeve;
+      else if (!half.has(x + 3, y) || !half.has(x + 1, y)) costs[x] = Cost.Outline;
+      else {
+        const crease = Math.max(0, edgeAt(half.place(point(x, y)).x, y, 1, 0));
+        costs[x] = Cost.Crease * crease + Math.min(0.5, Math.max(0, sleeve - WIDEST_SLEEVE));
+      }
+      if (table[row + 1]) {
+        const next = nextColumn(table[row + 1], x);
+        costs[x] += table[row + 1][next] + slopeCost(next - x);
+      }
+    }
+    costs[0] = Infinity;
+    table[row] = costs;
+  }
+  return table;
+}
+
+const nextColumn = (below: Float32Array, x: number): number =>
+  bestOf(
+    Math.max(1, x - ROW_STEP),
+    Math.min(below.length - 1, x + ROW_STEP),
+    (next) => -below[next] - slopeCost(next - x),
+  );
+
+function follow(table: Float32Array[], x: number, firstRow: number): Point[] {
+  const path = [point(x, firstRow * ROW_STEP)];
+  for (let row = firstRow + 1; row < table.length; row++) {
+    path.push(point(nextColumn(table[row], path[path.length - 1].x), row * ROW_STEP));
+  }
+  return path;
+}
+
+/** A curved hem leaves the side before its lowest point. */
+function trimAtHem(path: Point[], half: Half, chest: number): Point[] {
+  const slack = Math.round(0.08 * chest);
+  const last = path.findLastIndex(({ x, y }) => half.has(x - slack, y));
+  return path.slice(0, Math.max(2, last + 1));
+}
+
+/** Sleeves spread wide show the true armpit, which may be higher than usual. */
+function climbToArmpit(seam: Point[], half: Half, chest: number): Point[] {
+  const [{ x, y }] = seam;
+  const isOpen = (row: number) => [1, 2, 3, 4, 6, 8].some((out) => !half.has(x + out, row));
+  let armpit = y;
+  while (y - armpit < 0.35 * chest && isOpen(armpit - 1)) armpit--;
+  return armpit < y ? [point(x, armpit), ...seam] : seam;
+}
