@@ -38,6 +38,7 @@ export default defineConfig(
     ignores: ['apps/mobile/**'],
     extends: [js.configs.recommended, tseslint.configs.recommended],
     languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   {
     files: ['apps/mobile/**'],

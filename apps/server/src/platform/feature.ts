@@ -1,0 +1,10 @@
+import type { Api } from './http/api.ts';
+import type { Worker } from './queue.ts';
+
+/** What a feature adds to a running shop. */
+export interface Feature {
+  routes?(api: Api): void | Promise<void>;
+  workers?: Worker[];
+  /** Each settles what is due by the clock. Several processes may run one at the same moment. */
+  sweeps?: (() => Promise<void>)[];
+}

@@ -1,0 +1,29 @@
+import type { Currency } from '@ar-clothing/contract';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Db } from './database.ts';
+import type { FileStore } from './files.ts';
+import type { SendMail } from './mail.ts';
+import type { Queue } from './queue.ts';
+
+export interface ShopSettings {
+  currency: Currency;
+  /** The shop's day, for the try-on limit and the dashboard, starts at midnight here. */
+  timeZone: string;
+  /** The origin at which phones reach the shop. A sandbox knows it only once it listens. */
+  publicUrl(): string;
+  /** The addresses of proxies whose forwarding headers are believed. */
+  trustedProxies: string[];
+  limitsLoopback: boolean;
+}
+
+/** What every feature may be handed. */
+export interface Platform {
+  db: Db;
+  clock: Clock;
+  queue: Queue;
+  files: FileStore;
+  sendMail: SendMail;
+  settings: ShopSettings;
+  log: Logger;
+}
