@@ -1,0 +1,89 @@
+import type { Product, ProductInput, ProductPatch } from '@ar-clothing/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../platform/database.ts';
+import { invalidField, notFound } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { lockUser } from '../accounts/users.ts';
+import { claimMedia } from '../media/store.ts';
+import { attachGarment } from '../tryon/garments.ts';
+import { viewProduct } from './products.ts';
+import { saveVariants } from './save-variants.ts';
+import { searchTermsOf } from './search.ts';
+import { categories, products, type ProductRow } from './tables.ts';
+
+async function categoryById(tx: Db, id: string) {
+  const [category] = await tx.select().from(categories).where(eq(categories.id, id));
+  if (!category) throw invalidField('categoryId', 'Choose one of the categories');
+  return category;
+}
+
+function checkPublishable({ variants, coverKey }: Product): void {
+  if (variants.length === 0) throw invalidField('variants', 'Add at least one size to publish');
+  if (!coverKey) throw invalidField('photoKeys', 'Add a photo or a try-on image to publish');
+}
+
+async function applyPatch(
+  platform: Platform,
+  tx: Db,
+  before: ProductRow,
+  { variants, tryOn, ...fields }: ProductPatch,
+): Promise<Product> {
+  const now = platform.clock.now();
+  const { id, retailerId } = before;
+  const wanted = { ...before, ...fields };
+  const { defaultCut } = await categoryById(tx, wanted.categoryId);
+
+  const photos = { keys: fields.photoKeys ?? [], ownerId: retailerId, field: 'photoKeys' };
+  await claimMedia(tx, now, { ...photos, purpose: 'product' });
+  const garment = tryOn && (await attachGarment(platform, tx, retailerId, tryOn, defaultCut));
+  if (variants) await saveVariants(tx, id, variants);
+
+  const isFirstPublish = wanted.status === 'active' && !before.firstPublishedAt;
+  await tx
+    .update(products)
+    .set({
+      ...fields,
+      garmentId: garment && garment.id,
+      searchTerms: searchTermsOf(wanted),
+      firstPublishedAt: isFirstPublish ? now : undefined,
+    })
+    .where(eq(products.id, id));
+
+  const product = await viewProduct(tx, id, retailerId);
+  if (product.status === 'active') checkPublishable(product);
+  return product;
+}
+
+export const createProduct = (platform: Platform, retailerId: string, input: ProductInput) =>
+  platform.db.transaction(async (tx) => {
+    await lockUser(tx, retailerId);
+    const [draft] = await tx
+      .insert(products)
+      .values({
+        retailerId,
+        categoryId: (await categoryById(tx, input.categoryId)).id,
+        name: input.name,
+        priceMinor: input.priceMinor,
+        currency: platform.settings.currency,
+        searchTerms: '',
+        createdAt: platform.clock.now(),
+      })
+      .returning();
+    return applyPatch(platform, tx, draft, input);
+  });
+
+export const changeProduct = (
+  platform: Platform,
+  retailerId: string,
+  id: string,
+  patch: ProductPatch,
+) =>
+  platform.db.transaction(async (tx) => {
+    await lockUser(tx, retailerId);
+    const [before] = await tx
+      .select()
+      .from(products)
+      .where(and(eq(products.id, id), eq(products.retailerId, retailerId)));
+    if (!before) throw notFound('product');
+    return applyPatch(platform, tx, before, patch);
+  });

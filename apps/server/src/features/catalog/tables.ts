@@ -1,0 +1,90 @@
+import type { GarmentCut, ProductStatus } from '@ar-clothing/contract';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, seqColumn, timeColumn } from '../../platform/columns.ts';
+import { userIdColumn } from '../accounts/tables.ts';
+import { garments } from '../tryon/tables.ts';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const categories = pgTable('categories', {
+  id: idColumn(),
+  name: text().notNull().unique(),
+  sort: integer().notNull(),
+  defaultCut: jsonb().$type<GarmentCut>().notNull(),
+});
+
+/** Spelled out, not a parameter, so that the planner sees that the partial indexes apply. */
+export const isListed = sql`"products"."status" = 'active'`;
+
+export const products = pgTable(
+  'products',
+  {
+    id: idColumn(),
+    seq: seqColumn(),
+    retailerId: userIdColumn(),
+    categoryId: uuid()
+      .notNull()
+      .references(() => categories.id),
+    name: text().notNull(),
+    description: text().notNull().default(''),
+    priceMinor: integer().notNull(),
+    currency: text().notNull(),
+    colour: text().notNull().default(''),
+    photoKeys: text().array().notNull().default([]),
+    garmentId: uuid().references(() => garments.id),
+    status: text().$type<ProductStatus>().notNull().default('draft'),
+    searchTerms: tsvector().notNull(),
+    firstPublishedAt: timeColumn(),
+    createdAt: timeColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.seq).where(isListed),
+    index().on(table.categoryId, table.seq).where(isListed),
+    index().on(table.retailerId, table.seq),
+    index().on(table.garmentId),
+    // Without the pending list, a search costs the same right after many saves.
+    index().using('gin', table.searchTerms).with({ fastupdate: false }).where(isListed),
+  ],
+);
+export type ProductRow = typeof products.$inferSelect;
+
+export const productIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => products.id);
+
+/** Whoever changes several variants' stock in one transaction locks them in order of id. */
+export const variants = pgTable(
+  'variants',
+  {
+    id: idColumn(),
+    productId: productIdColumn(),
+    size: text().notNull(),
+    /** Units that can be bought now; reserved ones are already taken off. */
+    stock: integer().notNull(),
+    sort: integer().notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.productId), check('stock_not_negative', sql`${table.stock} >= 0`)],
+);
+
+export const wishlistItems = pgTable(
+  'wishlist_items',
+  { userId: userIdColumn(), productId: productIdColumn(), addedAt: timeColumn().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.productId] }),
+    index().on(table.productId),
+  ],
+);

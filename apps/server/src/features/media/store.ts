@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns';
+import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import sharp from 'sharp';
+import type { Db } from '../../platform/database.ts';
+import { invalidField } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { EncodedPicture } from './clean-picture.ts';
+import { media, type MediaPurpose } from './tables.ts';
+
+/** How long an upload waits to be used, such as in a product editor left open. */
+const UNCLAIMED_DAYS = 7;
+const THUMBNAIL_SIDE = 512;
+const PURGE_BATCH = 200;
+const LONG_AGO = new Date(0);
+
+export const thumbnailName = (key: string) => `${key}.thumb`;
+
+export const isReadable = (now: Date) => or(isNull(media.expiresAt), gt(media.expiresAt, now));
+
+export interface NewMedia {
+  ownerId: string;
+  purpose: MediaPurpose;
+  expiresAt?: Date;
+}
+
+/** Stores a file that expires unless it is claimed. Never call it inside a transaction. */
+export async function storeMedia(
+  { db, files, clock }: Platform,
+  { bytes, extension }: EncodedPicture | { bytes: Uint8Array; extension: 'bin' },
+  { expiresAt = addDays(clock.now(), UNCLAIMED_DAYS), ...row }: NewMedia,
+): Promise<string> {
+  const key = `${randomUUID()}.${extension}`;
+  await db.insert(media).values({ key, expiresAt, ...row });
+  await files.write(key, bytes);
+  if (extension !== 'bin') {
+    const thumbnail = sharp(bytes)
+      .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .webp({ effort: 2 });
+    await files.write(thumbnailName(key), await thumbnail.toBuffer());
+  }
+  return key;
+}
+
+interface Claim {
+  keys: string[];
+  ownerId: string;
+  purpose: MediaPurpose;
+  /** The request field that the keys came in. */
+  field: string;
+}
+
+/** Keeps uploads for good, refusing any key that is not this user's own upload for this purpose. */
+export async function claimMedia(tx: Db, now: Date, { keys, ownerId, purpose, field }: Claim) {
+  if (keys.length === 0) return;
+  const claimed = await tx
+    .update(media)
+    .set({ expiresAt: null })
+    .where(
+      and(
+        inArray(media.key, keys),
+        eq(media.ownerId, ownerId),
+        eq(media.purpose, purpose),
+        isReadable(now),
+      ),
+    )
+    .returning({ key: media.key });
+  if (claimed.length !== new Set(keys).size) {
+    throw invalidField(field, 'That picture is not one of your uploads. Add it again.');
+  }
+}
+
+/** Makes files unreadable as `tx` commits; `purgeMedia` then removes them. */
+export async function discardMedia(tx: Db, which: SQL): Promise<void> {
+  await tx.update(media).set({ expiresAt: LONG_AGO }).where(which);
+}
+
+export async function purgeMedia({ db, files, clock }: Platform): Promise<void> {
+  for (;;) {
+    const due = await db
+      .select({ key: media.key })
+      .from(media)
+      .where(lte(media.expiresAt, clock.now()))
+      .limit(PURGE_BATCH);
+    if (due.length === 0) return;
+    const keys = due.map(({ key }) => key);
+    await Promise.all(keys.flatMap((key) => [files.remove(key), files.remove(thumbnailName(key))]));
+    await db.delete(media).where(inArray(media.key, keys));
+  }
+}
