@@ -1,0 +1,55 @@
+import { mkdir } from 'node:fs/promises';
+import { trustGoogle } from './features/accounts/google.ts';
+import { createFeatures } from './features/index.ts';
+import { systemClock } from './platform/clock.ts';
+import { openPostgres } from './platform/database.ts';
+import type { LiveEnvironment } from './platform/environment.ts';
+import { folderStore } from './platform/files.ts';
+import { createLog } from './platform/log.ts';
+import { smtpSender } from './platform/mail.ts';
+import type { Platform } from './platform/platform.ts';
+import { openQueue } from './platform/queue.ts';
+import { openShop } from './shop.ts';
+
+export interface Duties {
+  serves: boolean;
+  works: boolean;
+}
+
+/** Starts one process of a live shop: real services only. */
+export async function startLive(env: LiveEnvironment, { serves, works }: Duties) {
+  const log = createLog(env.LOG_LEVEL ?? 'info');
+  await mkdir(env.MEDIA_DIR, { recursive: true, mode: 0o700 });
+  const database = await openPostgres(env.DATABASE_URL, log);
+  const platform: Platform = {
+    db: database.db,
+    clock: systemClock,
+    queue: await openQueue(database, log),
+    files: folderStore(env.MEDIA_DIR),
+    sendMail: smtpSender(env.SMTP_URL, env.MAIL_FROM),
+    settings: {
+      currency: env.CURRENCY,
+      timeZone: env.SHOP_TIME_ZONE,
+      publicUrl: () => env.PUBLIC_URL,
+      trustedProxies: env.TRUSTED_PROXIES,
+      limitsLoopback: true,
+    },
+    log,
+  };
+  const features = createFeatures(platform, {
+    google: trustGoogle(env.GOOGLE_CLIENT_IDS),
+    googleStandIn: null,
+  });
+  const shop = await openShop(platform, features);
+  if (works) await shop.work();
+  if (serves) await shop.api.listen({ host: env.HOST, port: env.PORT });
+  log.info({ serves, works }, 'ready');
+
+  return {
+    async close() {
+      await shop.close();
+      await database.close();
+      log.info('stopped');
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { buildServer, buildWebApp } from './ready.js';
+
+await buildServer();
+await buildWebApp();

@@ -1,0 +1,24 @@
+// Runs with nothing installed, so it uses Node's own modules only.
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+const QUIET_TOOLS = {
+  DO_NOT_TRACK: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  // Its script only fetches GPU libraries; the CPU runtime is inside the package.
+  ONNXRUNTIME_NODE_INSTALL: 'skip',
+};
+
+/** Runs one of our own command lines, and ends this process if it fails. */
+export function run(commandLine, { cwd = ROOT, env = {}, stdout = 'inherit' } = {}) {
+  const { status } = spawnSync(commandLine, {
+    cwd,
+    shell: true,
+    stdio: ['inherit', stdout, 'inherit'],
+    env: { ...process.env, ...QUIET_TOOLS, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
