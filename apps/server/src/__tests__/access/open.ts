@@ -1,0 +1,15 @@
+export const openRules = {
+  'GET /health': { who: 'public' },
+  'GET /config': { who: 'public' },
+  'GET /admin': { who: 'public' },
+  'POST /admin/login': { who: 'public' },
+  'POST /admin/logout': { who: 'public' },
+  'GET /admin/:slug': { who: 'admin' },
+  'POST /admin/:slug': { who: 'admin' },
+  'POST /sandbox/users': { who: 'loopback' },
+  'POST /sandbox/clock': { who: 'loopback' },
+  'GET /sandbox/mail': { who: 'loopback' },
+  'POST /sandbox/google': { who: 'loopback' },
+  'GET /sandbox/google/authorize': { who: 'loopback' },
+  'POST /sandbox/google/authorize': { who: 'loopback' },
+};

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+const serverUrl = process.env.TEST_DATABASE_URL;
+
+/** Races need PostgreSQL: the embedded database has one connection. */
+export const onPostgres = Boolean(serverUrl);
+
+async function onServer(statement) {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new, empty database on the PostgreSQL server that TEST_DATABASE_URL names. */
+export async function createDatabase() {
+  const name = `ar_test_${randomUUID().replaceAll('-', '')}`;
+  await onServer(`create database ${name}`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => onServer(`drop database ${name} with (force)`) };
+}

@@ -1,0 +1,58 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect } from 'vitest';
+import { createLog } from '../../platform/log.ts';
+import { untilIdle } from '../../sandbox/idle.ts';
+import { startSandbox } from '../../sandbox/start.ts';
+import { backOffice, sandboxClient } from './client.ts';
+import { createDatabase, onPostgres } from './database.ts';
+
+/**
+ * Runs a sandbox for the tests of one file or block: on PostgreSQL where TEST_DATABASE_URL is set,
+ * and otherwise on PGlite. `restart` needs `{ restarts: true }`. A logged error fails the file,
+ * unless a test takes it out of `errors`.
+ */
+export function useShop({ restarts = false, ...options } = {}) {
+  let sandbox, database, dataDir;
+  const errors = [];
+  const log = createLog('error', { write: (line) => errors.push(JSON.parse(line)) });
+
+  async function start() {
+    const settings = { port: 0, currency: 'PKR', timeZone: 'Asia/Karachi', log };
+    sandbox = await startSandbox({ ...settings, dataDir, databaseUrl: database?.url, ...options });
+  }
+
+  beforeAll(async () => {
+    if (onPostgres) database = await createDatabase();
+    if (restarts) dataDir = await mkdtemp(join(tmpdir(), 'ar-test-'));
+    await start();
+  });
+
+  afterAll(async () => {
+    await sandbox?.close();
+    const logged = [...errors];
+    await database?.drop();
+    if (dataDir) await rm(dataDir, { recursive: true });
+    expect(logged).toEqual([]);
+  });
+
+  const client = sandboxClient(() => sandbox.url);
+  return {
+    ...client,
+    errors,
+    get sandbox() {
+      return sandbox;
+    },
+    get db() {
+      return sandbox.platform.db;
+    },
+    office: () => backOffice(client.nobody, sandbox.admin),
+    /** Waits until the worker has nothing left to do. */
+    idle: () => untilIdle(sandbox.platform.queue),
+    async restart() {
+      await sandbox.close();
+      await start();
+    },
+  };
+}

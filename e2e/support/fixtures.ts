@@ -1,0 +1,38 @@
+import { test as base, expect } from '@playwright/test';
+import { launchSandbox } from '../../apps/server/src/__tests__/support/command.ts';
+import { createDatabase, onPostgres } from '../../apps/server/src/__tests__/support/database.ts';
+import { signIn } from './sign-in.ts';
+
+export const test = base.extend({
+  /** An empty shop of the test's own, with the API helpers of the server's tests. */
+  // eslint-disable-next-line no-empty-pattern
+  async shop({}, use) {
+    const database = onPostgres ? await createDatabase() : undefined;
+    const flags = database ? ['--data', test.info().outputPath('data')] : ['--memory'];
+    const shop = await launchSandbox(flags, { env: { DATABASE_URL: database?.url ?? '' } });
+    await use(shop);
+    await shop.stop();
+    await database?.drop();
+  },
+
+  baseURL: ({ shop }, use) => use(shop.url),
+
+  /** Opens the app on a phone of its own: freshly installed, or signed in as `account`. */
+  async phone({ browser, shop }, use) {
+    const contexts = [];
+    const crashes = [];
+    await use(async (account, contextOptions) => {
+      const context = await browser.newContext({ baseURL: shop.url, ...contextOptions });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error));
+      await page.goto('/');
+      if (account) await signIn(page, account);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };
