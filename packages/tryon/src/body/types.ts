@@ -39,6 +39,8 @@ export const Region = {
   Shoes: 9,
 } as const;
 
+export const ARM_REGION: Pair<number> = { left: Region.LeftArm, right: Region.RightArm };
+
 /** A photo, read once. Points are in the photo's pixels. */
 export interface Body {
   photo: Picture;

@@ -21,7 +21,11 @@ export interface Prompt {
  * Logits over the whole picture, positive inside the prompted thing. `size` must have the picture's
  * proportions. The model itself resolves 256 cells along the long side.
  */
-export type Segment = (prompt: Prompt, size?: Size) => Promise<Field>;
+export interface Segment {
+  (prompt: Prompt, size?: Size): Promise<Field>;
+  /** The embedding: 256 planes of 64 by 64 cells, with the picture at the top left. */
+  features: Float32Array;
+}
 
 /** MobileSAM. Embedding takes about a second; each prompt after it takes a small part of that. */
 export interface Sam {
@@ -69,7 +73,7 @@ export const createSam = (encoder: OnnxModel, decoder: OnnxModel): Sam => ({
     const embedding = await encoder({
       input: { data: await encoderInput(picture, zoom), dims: [1, 3, INPUT_SIDE, INPUT_SIDE] },
     });
-    return async (prompt, { width, height } = picture) => {
+    const segment = async (prompt: Prompt, { width, height }: Size = picture) => {
       const points = labelledPoints(prompt);
       const data = await decoder({
         image_embeddings: { data: embedding, dims: [1, 256, 64, 64] },
@@ -87,5 +91,6 @@ export const createSam = (encoder: OnnxModel, decoder: OnnxModel): Sam => ({
       });
       return { width, height, data };
     };
+    return Object.assign(segment, { features: embedding });
   },
 });

@@ -1,5 +1,5 @@
 import { newField, newMask } from './create.ts';
-import type { Field, Mask } from './types.ts';
+import type { Field, Mask, Picture } from './types.ts';
 
 function blurRows({ width, height, data }: Field, radius: number, out: Float32Array): void {
   const share = 1 / (2 * radius + 1);
@@ -65,4 +65,16 @@ export function feather(mask: Mask, sigma: number): Mask {
   const soft = newMask(mask);
   new Uint8ClampedArray(soft.data.buffer).set(blur(mask, sigma).data);
   return soft;
+}
+
+/** A box blur of red, green and blue. */
+export function blurPicture(picture: Picture, radius: number): Picture {
+  const blurred = { ...picture, data: new Uint8Array(picture.data) };
+  const plane = newMask(picture);
+  for (let channel = 0; channel < 3; channel++) {
+    for (let i = 0; i < plane.data.length; i++) plane.data[i] = picture.data[4 * i + channel];
+    const { data } = boxBlur(plane, radius);
+    for (let i = 0; i < data.length; i++) blurred.data[4 * i + channel] = data[i] + 0.5;
+  }
+  return blurred;
 }

@@ -1,0 +1,133 @@
+import { SIDES } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { blur } from '../../raster/blur.ts';
+import { keepComponents } from '../../raster/components.ts';
+import { fieldOf, maskOfLabels, newField, newMask } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { fillUnknown } from '../../raster/fill.ts';
+import { toLab } from '../../raster/lab.ts';
+import { erode } from '../../raster/morphology.ts';
+import type { Field, Mask } from '../../raster/types.ts';
+import { headAxes, spineAxes } from '../skeleton.ts';
+import { dropIslands } from './drop-islands.ts';
+import type { Evidence } from './gather-evidence.ts';
+import { Material, UNDECIDED } from './material.ts';
+import { paletteOf } from './palette.ts';
+import type { Scene } from './scene.ts';
+
+const MATERIALS = Object.values(Material);
+
+/** Logits beyond this say no more. */
+const LOGIT_LIMIT = 4;
+const OUTLINE_WEIGHT = 0.5;
+/** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
+const BACKDROP = { bonus: 6, spread: 2.2 };
+/** The score of a colour is the log of its share in a palette, which counts as at least this. */
+const LEAST_SHARE = 0.0005;
+const COLOUR_WEIGHT = 1.1;
+/** Score lost for each span between a pixel and the nearest sure one of a material. */
+const DISTANCE_COST = 14;
+/** Sure patches smaller than this, in square spans, are noise. */
+const LEAST_PATCH = 0.004;
+
+/** One logit field a material, silenced where the pose rules that material out. */
+function claimsOf(scene: Scene, evidence: Evidence): Field[] {
+  const { width, height, pose, outline } = scene;
+  const { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves } = evidence;
+  const [head, spine] = [headAxes(pose), spineAxes(pose)];
+  const shins = Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2));
+  const claims = MATERIALS.map(() => newField(scene));
+  const limit = (logit: number, isAllowed = true) =>
+    isAllowed ? clamp(logit, -LOGIT_LIMIT, LOGIT_LIMIT) : -3 * LOGIT_LIMIT;
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++) {
+      const down = spine.down(x, y);
+      const offFace = Math.abs(head.across(x, y));
+      const isOnHead = head.down(x, y) < 1 && offFace < 1.4;
+      const limbs = Math.max(bareLegs.data[i], bareArms.left.data[i], bareArms.right.data[i]);
+      const skin = Math.max(face.data[i], limbs);
+      const sleeve = Math.max(sleeves.left.data[i], sleeves.right.data[i]);
+      const isTaken = Math.max(skin, hair.data[i], lower.data[i]) > 0;
+      const upper = isTaken ? top.data[i] : Math.max(top.data[i], sleeve);
+      claims[Material.Hair].data[i] = limit(hair.data[i], offFace < 3.5 && down < 0.8);
+      claims[Material.Skin].data[i] = limit(skin);
+      claims[Material.Upper].data[i] = limit(upper, down < 1.5 && !isOnHead);
+      claims[Material.Lower].data[i] = limit(lower.data[i], down > 0.4);
+      claims[Material.Shoes].data[i] = limit(shoes.data[i], y > shins);
+
+      let part = -LOGIT_LIMIT;
+      for (let k = 1; k < claims.length; k++) part = Math.max(part, claims[k].data[i]);
+      const someone = limit(Math.max(person.data[i], part)) + OUTLINE_WEIGHT * outline.data[i];
+      // Among pixels that no part claims, being on the person is all that tells them apart.
+      claims[Material.Background].data[i] = -someone;
+      if (part > 0 || someone <= 0) continue;
+      claims[Material.Background].data[i] += part;
+    }
+  }
+  return claims;
+}
+
+/** Pixels that one material alone claims. */
+function sureLabels(scene: Scene, claims: Field[]): Mask {
+  const labels = newMask(scene);
+  for (let i = 0; i < labels.data.length; i++) {
+    let [sure, claimants] = [UNDECIDED, 0];
+    for (let k = 0; k < claims.length; k++) {
+      if (claims[k].data[i] > 0) claimants++;
+      if (claims[k].data[i] > 1.5) sure = k;
+    }
+    labels.data[i] = claimants === 1 ? sure : UNDECIDED;
+  }
+  return labels;
+}
+
+function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask, skin: Field) {
+  const { bins, span } = scene;
+  const patches = keepComponents(
+    maskOfLabels(sure, material),
+    ({ area }) => area > LEAST_PATCH * span * span,
+  );
+  const palette = paletteOf(bins, (i) => patches.data[i] > 0).map(
+    (share) => COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(share, 0.15)),
+  );
+  const away = distanceTo(patches).data;
+  const isSkin = material === Material.Skin;
+  const reach = material === Material.Background || isSkin ? 0.15 : 1;
+  const score = fieldOf(scene, (i) => {
+    const colour = palette[bins[i]] + (isSkin ? 2 * skin.data[i] - 1 : 0);
+    return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
+  });
+  return blur(score, 1.2);
+}
+
+/** Opens the gaps beside arms and between legs, which every model tends to bridge. */
+function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
+  const { picture, colours } = scene;
+  const expected = toLab(fillUnknown(picture, erode(maskOfLabels(sure, Material.Background), 3)));
+  const misfit = blur(
+    fieldOf(scene, (i) => {
+      const l = colours.l.data[i] - expected.l.data[i];
+      const a = colours.a.data[i] - expected.a.data[i];
+      const b = colours.b.data[i] - expected.b.data[i];
+      return Math.min((l * l + a * a + b * b) / BACKDROP.spread ** 2, 8);
+    }),
+    1.5,
+  );
+  for (let i = 0; i < score.length; i++) score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2);
+}
+
+/** Gives each pixel the material with the best sum of claim, colour and nearness. */
+export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
+  const claims = claimsOf(scene, evidence);
+  const sure = sureLabels(scene, claims);
+  const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence.skin).data);
+  favourBackdrop(scene, sure, scores[Material.Background]);
+  const labels = newMask(scene);
+  for (let i = 0; i < labels.data.length; i++) {
+    let best = 0;
+    for (let k = 1; k < scores.length; k++) if (scores[k][i] > scores[best][i]) best = k;
+    labels.data[i] = best;
+  }
+  dropIslands(scene, labels, claims);
+  return labels;
+}

@@ -1,0 +1,123 @@
+import { type Pair, type Point, point, type Side, SIDES } from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { steps } from '../../geometry/series.ts';
+import { boxAround } from '../../raster/box.ts';
+import { maskWhere } from '../../raster/create.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import type { Field, Mask } from '../../raster/types.ts';
+import { armBones, headAxes, legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
+import type { Palette } from './palette.ts';
+import { absent, pointOf, readAt, type Scene } from './scene.ts';
+
+/** Forearms and hands lie within this many spans of their bones. */
+const FOREARM_REACH = 0.2;
+/** A colour that makes up this share of the top counts as the top's. */
+const TOP_COLOUR_SHARE = 0.05;
+/** A point with less skin likeness than this is safe to prompt as cloth. */
+const NOT_SKIN = 0.15;
+
+const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
+  SIDES.every(
+    (side) => nearestOn(armBones(pose, side).slice(1), at).distance > FOREARM_REACH * span,
+  );
+
+/** The pixels of the torso between two levels, without the forearms that cross it. */
+export function torsoPatch(scene: Scene, from: number, to: number): Mask {
+  const spine = spineAxes(scene.pose);
+  const reach = (0.45 * scene.span) / spine.unit;
+  return maskWhere(scene, (i) => {
+    if (scene.outline.data[i] < 1) return false;
+    const at = pointOf(scene, i);
+    const down = spine.down(at.x, at.y);
+    const isOnTorso = down > from && down < to && Math.abs(spine.across(at.x, at.y)) < reach;
+    return isOnTorso && clearOfForearms(scene, at);
+  });
+}
+
+/** How far down the spine the chest starts: higher where the frame shows no more. */
+export function chestLevel(scene: Scene): number {
+  const bottom = point(middle(scene.pose.shoulder).x, scene.height);
+  return Math.min(0.22, spineAxes(scene.pose).down(bottom.x, bottom.y) - 0.1);
+}
+
+/** Points that are on the top, whatever its cut. */
+export function chestPoints(scene: Scene): Point[] {
+  const level = chestLevel(scene);
+  return [
+    onTorso(scene.pose, 0, level + 0.08),
+    ...[-1, 1].map((across) => onTorso(scene.pose, 0.75 * across, level + 0.05)),
+    ...[-1, 1].map((across) => onTorso(scene.pose, 0.9 * across, 0.5)),
+  ].filter((at) => inFrame(scene, at) && clearOfForearms(scene, at));
+}
+
+export function findTop(
+  scene: Scene,
+  { face, hair, skin }: Record<'face' | 'hair' | 'skin', Field>,
+): Promise<Field> {
+  const { pose, outline } = scene;
+  const isFree = (at: Point) =>
+    readAt(outline, at) > 2 && readAt(face, at) < 0 && readAt(hair, at) < 0;
+  const outskirts = SIDES.flatMap((side) => [
+    onTorso(pose, side === 'left' ? -0.75 : 0.75, 0.02),
+    ...[0.25, 0.7].map((at) => atIndex(armBones(pose, side), at)),
+  ]);
+  const chest = chestPoints(scene);
+  const inside = [...chest, ...outskirts].filter((at) => isFree(at) && readAt(skin, at) < NOT_SKIN);
+  const knees = SIDES.map((side) => atIndex(legBones(pose, side), 0.6));
+  return scene.segment({
+    inside: inside.length > 1 ? inside : chest,
+    outside: [headAxes(pose).at(0, 0.5), ...knees.filter((at) => clearOfForearms(scene, at))],
+  });
+}
+
+/** `hems` tells how far down each leg the cloth reaches. */
+export async function findLower(
+  scene: Scene,
+  topColours: Palette,
+  hems: Pair<number>,
+): Promise<Field> {
+  const { pose, span, bins, outline } = scene;
+  const isUsable = (at: Point) =>
+    inFrame(scene, at) && readAt(outline, at) > 0 && clearOfForearms(scene, at);
+  const isUnlikeTop = (at: Point) => topColours[bins[indexAt(scene, at)]] < TOP_COLOUR_SHARE;
+  const onLegs = (places: number[]) =>
+    SIDES.flatMap((side) =>
+      places.filter((at) => at < hems[side] - 0.1).map((at) => atIndex(legBones(pose, side), at)),
+    ).filter(isUsable);
+
+  const spine = spineAxes(pose);
+  const atFrame = SIDES.filter((side) => hems[side] >= 2)
+    .map((side) => point(pose.hip[side].x, scene.height - 1 - 0.03 * span))
+    .filter((at) => isUsable(at) && spine.down(at.x, at.y) > (isUnlikeTop(at) ? 0.7 : 1.15));
+  // A top may reach over the hips, so the lowest cloth in view is the surest.
+  const thighs = onLegs([0.45, 0.8, 1.3, 1.7]);
+  const hips = onLegs([0.15]);
+  const choices = [
+    thighs.length > 1 ? [...thighs, ...hips.filter(isUnlikeTop)] : [],
+    atFrame,
+    hips,
+  ];
+  const inside = choices.find((points) => points.length > 0);
+  if (!inside) return absent(scene);
+  return scene.segment({ inside, outside: [headAxes(pose).at(0, 0.5), ...chestPoints(scene)] });
+}
+
+export async function findShoes(scene: Scene, person: Field): Promise<Field> {
+  const legs = SIDES.map((side) => legBones(scene.pose, side));
+  const inside = legs
+    .flatMap((bones) => [2.45, 2.8].map((at) => atIndex(bones, at)))
+    .filter((at) => inFrame(scene, at) && readAt(person, at) > 0);
+  if (inside.length === 0) return absent(scene);
+  return scene.segment({ inside, outside: legs.map((bones) => atIndex(bones, 1.4)) });
+}
+
+/** An arm in its sleeve, which tells that sleeve from the same cloth on the torso. */
+export function findSleeve(scene: Scene, side: Side, end: number): Promise<Field> {
+  const bones = armBones(scene.pose, side);
+  const inside = steps(0.4, Math.min(end, 2) - 0.15, 4).map((at) => atIndex(bones, at));
+  return scene.segment({
+    inside,
+    outside: chestPoints(scene).filter((at) => nearestOn(bones, at).distance > 0.3 * scene.span),
+    box: boxAround([bones[0], ...inside, atIndex(bones, end)], 0.19 * scene.span, scene),
+  });
+}

@@ -1,0 +1,84 @@
+import { type Point, SIDES } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
+import { steps } from '../../geometry/series.ts';
+import { maskWhere } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import type { Field } from '../../raster/types.ts';
+import { armBones, headAxes, onTorso } from '../skeleton.ts';
+import { paletteOf } from './palette.ts';
+import { absent, pointOf, readAt, type Scene } from './scene.ts';
+
+/** The skin of the face, the neck and whatever the neckline shows. */
+export function findFace(scene: Scene, skin: Field): Promise<Field> {
+  const head = headAxes(scene.pose);
+  const neck = [head.at(0, 2.1)].filter((at) => readAt(skin, at) > 0.4);
+  return scene.segment({
+    inside: [head.at(-0.4, 0.5), head.at(0.4, 0.5), head.at(0, 1.3), ...neck],
+    outside: [head.at(0, -1.45), onTorso(scene.pose, 0, 0.4)],
+  });
+}
+
+/** Places round the face, in head units, in each of which one point of hair is sought. */
+const ROUND_FACE = [
+  { across: [-0.7, 0.7], down: [-2.2, -0.8] },
+  { across: [-2, -0.7], down: [-1.2, 0] },
+  { across: [0.7, 2], down: [-1.2, 0] },
+  { across: [-2, -0.8], down: [0.3, 1.3] },
+  { across: [0.8, 2], down: [0.3, 1.3] },
+];
+const OVER_SHOULDERS = [2, 3, 4].flatMap((down) => [
+  { across: [-2.2, -0.4], down: [down - 0.3, down + 0.3] },
+  { across: [0.4, 2.2], down: [down - 0.3, down + 0.3] },
+]);
+/** A point is prompted only this deep inside likely hair, in head units. */
+const LEAST_DEPTH = 0.12;
+
+function deepestPoints(scene: Scene, places: typeof ROUND_FACE, isHair: (i: number) => boolean) {
+  const head = headAxes(scene.pose);
+  const depth = distanceTo(maskWhere(scene, (i) => !isHair(i)));
+  return places.flatMap(({ across, down }): Point[] =>
+    steps(down[0], down[1], 9)
+      .flatMap((y) => steps(across[0], across[1], 13).map((x) => head.at(x, y)))
+      .filter((at) => inFrame(scene, at) && readAt(depth, at) > LEAST_DEPTH * head.unit)
+      .sort((a, b) => readAt(depth, b) - readAt(depth, a))
+      .slice(0, 1),
+  );
+}
+
+/** Hair, or whatever covers it: a hat, a hood or a scarf stays on as hair does. */
+export async function findHair(scene: Scene, person: Field, face: Field): Promise<Field> {
+  const { pose, span, bins } = scene;
+  const head = headAxes(pose);
+  const arms = SIDES.map((side) => armBones(pose, side).slice(1));
+  const isFree = (i: number) => person.data[i] > 0 && face.data[i] < 0;
+  const crown = maskWhere(scene, (i) => {
+    if (!isFree(i)) return false;
+    const { x, y } = pointOf(scene, i);
+    if (head.down(x, y) > 1.3 || Math.abs(head.across(x, y)) > 2.2) return false;
+    return arms.every((bones) => nearestOn(bones, { x, y }).distance > 0.12 * span);
+  });
+  const onHead = deepestPoints(scene, ROUND_FACE, (i) => crown.data[i] > 0);
+  if (onHead.length === 0) return absent(scene);
+
+  const hairColours = paletteOf(bins, (i) => crown.data[i] > 0);
+  const chest = new Set(
+    steps(0.3, 0.6, 20).flatMap((down) =>
+      steps(-1, 1, 30).map((across) => indexAt(scene, onTorso(pose, across, down))),
+    ),
+  );
+  const clothColours = paletteOf(bins, (i) => chest.has(i));
+  const isLong = (at: Point) =>
+    onHead.some(
+      ({ x, y }) => head.down(x, y) > 0.25 && head.across(x, y) * head.across(at.x, at.y) > 0,
+    );
+  const hanging = deepestPoints(
+    scene,
+    OVER_SHOULDERS,
+    (i) => isFree(i) && hairColours[bins[i]] > 0.004 + 3 * clothColours[bins[i]],
+  ).filter(isLong);
+  return scene.segment({
+    inside: [...onHead, ...hanging],
+    outside: [head.at(0, 0.5), head.at(0, 1.3), onTorso(pose, 0, 0.5)],
+  });
+}

@@ -1,0 +1,85 @@
+import { type Point, SIDES } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
+import { smoothstep } from '../../geometry/scalar.ts';
+import { newMask } from '../../raster/create.ts';
+import type { Mask } from '../../raster/types.ts';
+import { armBones, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
+import { ARM_REGION, Region } from '../types.ts';
+import type { Evidence } from './gather-evidence.ts';
+import { Material } from './material.ts';
+import { pointOf, type Scene } from './scene.ts';
+
+const REGION_OF_MATERIAL = {
+  [Material.Background]: Region.Background,
+  [Material.Hair]: Region.Hair,
+  [Material.Skin]: Region.TorsoSkin,
+  [Material.Upper]: Region.UpperCloth,
+  [Material.Lower]: Region.LowerCloth,
+  [Material.Shoes]: Region.Shoes,
+} as Record<number, number>;
+
+/** Half the thickness of each part, in spans. */
+const RADIUS = { torso: 0.33, head: 0.2, arm: 0.12, leg: 0.16 };
+/** Being claimed by a part's prompt counts as being this many spans nearer to it. */
+const CLAIM_BONUS = 0.25;
+/** The jaw, in head units: half an ellipse that hangs from the level of the cheekbones. */
+const JAW = { from: 0.3, depth: 1.4, halfWidth: 1.3 };
+
+function faceTest({ pose }: Scene): (at: Point) => boolean {
+  const head = headAxes(pose);
+  const ears = middle(pose.ear);
+  const turn = head.across(ears.x, ears.y);
+  return ({ x, y }) => {
+    const depth = Math.max(0, head.down(x, y) - JAW.from) / JAW.depth;
+    // On a turned head the jaw runs from the chin back towards the ears.
+    const across = head.across(x, y) - turn * Math.max(0, 1 - depth);
+    return depth === 0 || Math.hypot(depth, across / JAW.halfWidth) < 1;
+  };
+}
+
+/** Divides the skin among face, torso, arms and legs, by the nearest bone and by the prompts. */
+export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): Mask {
+  const { pose, span } = scene;
+  const { face, bareArms, bareLegs } = evidence;
+  const [head, spine] = [headAxes(pose), spineAxes(pose)];
+  const parts = [
+    {
+      region: Region.TorsoSkin,
+      bones: [head.at(0, -0.5), spine.at(0, 0)],
+      radius: RADIUS.head,
+      claim: face,
+    },
+    {
+      region: Region.TorsoSkin,
+      bones: [spine.at(0, 0.05), spine.at(0, 0.75)],
+      radius: RADIUS.torso,
+      claim: face,
+    },
+    ...SIDES.flatMap((side) => [
+      {
+        region: ARM_REGION[side],
+        bones: armBones(pose, side),
+        radius: RADIUS.arm,
+        claim: bareArms[side],
+      },
+      { region: Region.LegSkin, bones: legBones(pose, side), radius: RADIUS.leg, claim: bareLegs },
+    ]),
+  ];
+  const isFace = faceTest(scene);
+  const regions = newMask(scene);
+  materials.data.forEach((material, i) => {
+    regions.data[i] = REGION_OF_MATERIAL[material];
+    if (material !== Material.Skin) return;
+    const at = pointOf(scene, i);
+    let least = Infinity;
+    for (const { region, bones, radius, claim } of parts) {
+      const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
+      const cost = nearestOn(bones, at).distance / span - radius - bonus;
+      if (cost >= least) continue;
+      least = cost;
+      regions.data[i] = region;
+    }
+    if (regions.data[i] === Region.TorsoSkin && isFace(at)) regions.data[i] = Region.Face;
+  });
+  return regions;
+}

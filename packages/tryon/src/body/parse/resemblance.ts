@@ -1,0 +1,53 @@
+import { point } from '../../geometry/point.ts';
+import { newField } from '../../raster/create.ts';
+import { indexAt, resize } from '../../raster/resample.ts';
+import type { Field, Size } from '../../raster/types.ts';
+import type { Scene } from './scene.ts';
+
+const CHANNELS = 256;
+/** The segmenter describes the scene in this many cells along its long side. */
+const CELLS = 64;
+
+type Where = (index: number) => boolean;
+
+function cellsOf({ width, height }: Size) {
+  const step = Math.max(width, height) / CELLS;
+  return { step, width: Math.round(width / step), height: Math.round(height / step) };
+}
+
+function meanFeatures(scene: Scene, where: Where): Float32Array {
+  const { step, width, height } = cellsOf(scene);
+  const cells: number[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (where(indexAt(scene, point((x + 0.5) * step, (y + 0.5) * step))))
+        cells.push(y * CELLS + x);
+    }
+  }
+  return Float32Array.from({ length: CHANNELS }, (_, channel) => {
+    let sum = 0;
+    for (const cell of cells) sum += scene.features[channel * CELLS * CELLS + cell];
+    return sum / (cells.length || 1);
+  });
+}
+
+/**
+ * Where each pixel lies between two samples by the segmenter's own features, which see texture and
+ * shape as well as colour: about 0 for what is like `unlike`, about 1 for what is like `like`.
+ */
+export function resemblance(scene: Scene, like: Where, unlike: Where): Field {
+  const [to, from] = [like, unlike].map((where) => meanFeatures(scene, where));
+  const gap = to.reduce((sum, value, channel) => sum + (value - from[channel]) ** 2, 0) || 1;
+  const cells = newField(cellsOf(scene));
+  const { width, height, data } = cells;
+  for (let channel = 0; channel < CHANNELS; channel++) {
+    const weight = (to[channel] - from[channel]) / gap;
+    for (let y = 0; y < height; y++) {
+      const row = (channel * CELLS + y) * CELLS;
+      for (let x = 0; x < width; x++) {
+        data[y * width + x] += (scene.features[row + x] - from[channel]) * weight;
+      }
+    }
+  }
+  return resize(cells, scene);
+}

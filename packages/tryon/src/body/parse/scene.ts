@@ -1,0 +1,142 @@
+import { dot, type Point, point, scale, subtract, turned } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import type { Models } from '../../models/load-models.ts';
+import type { Prompt } from '../../models/sam.ts';
+import { fromPicture, toPicture } from '../../picture/open.ts';
+import { type Box, boxAround, crop } from '../../raster/box.ts';
+import { fieldOf, newField } from '../../raster/create.ts';
+import { type LabPlanes, toLab } from '../../raster/lab.ts';
+import { inFrame, resize, sample } from '../../raster/resample.ts';
+import type { Field, Picture, Size } from '../../raster/types.ts';
+import type { Silhouette } from '../pose/find-pose.ts';
+import { inPhoto } from '../pose/view.ts';
+import { armBones, headAxes, legBones, movePose, spanOf } from '../skeleton.ts';
+import type { Pose } from '../types.ts';
+import { binColours, type ColourBins } from './palette.ts';
+
+/** The long side of the grid on which regions are decided; edges are settled on the photo later. */
+const GRID_SIDE = 448;
+/** Room round the person, in spans. */
+const MARGIN = 0.35;
+const MASK_SIDE = 256;
+
+/** The person, cropped from the photo and brought to one size. All in it is in grid pixels. */
+export interface Scene extends Size {
+  /** The part of the photo that it shows. */
+  box: Box;
+  picture: Picture;
+  colours: LabPlanes;
+  bins: ColourBins;
+  pose: Pose;
+  span: number;
+  /** A coarse outline of the person, as logits. It bridges narrow gaps. */
+  outline: Field;
+  features: Float32Array;
+  segment(prompt: Prompt): Promise<Field>;
+}
+
+function boxRoundPerson(photo: Size, pose: Pose, { view, logits }: Silhouette): Box {
+  const head = headAxes(pose);
+  const corners: Point[] = [head.at(-1.5, -2), head.at(1.5, -2)];
+  for (const side of ['left', 'right'] as const) {
+    corners.push(...armBones(pose, side), ...legBones(pose, side));
+  }
+  for (let y = 0; y < logits.height; y += 2) {
+    for (let x = 0; x < logits.width; x += 2) {
+      if (logits.data[y * logits.width + x] <= 0) continue;
+      corners.push(inPhoto(view, x / logits.width, y / logits.height));
+    }
+  }
+  const shown = corners.filter((corner) => inFrame(photo, corner));
+  return boxAround([pose.nose, ...shown], MARGIN * spanOf(pose), photo);
+}
+
+function silhouetteOnGrid({ view, logits }: Silhouette, box: Box, size: Size): Field {
+  const field = newField(size);
+  const zoom = size.height / box.height;
+  const down = scale(view.up, -logits.width / dot(view.up, view.up));
+  const across = scale(turned(down), -1);
+  const corner = subtract(point(box.left, box.top), inPhoto(view, 0, 0));
+  for (let row = 0, i = 0; row < size.height; row++) {
+    for (let column = 0; column < size.width; column++, i++) {
+      const x = corner.x + column / zoom;
+      const y = corner.y + row / zoom;
+      field.data[i] = sample(
+        logits,
+        x * across.x + y * across.y - 0.5,
+        x * down.x + y * down.y - 0.5,
+      );
+    }
+  }
+  return field;
+}
+
+/** The pose's outline knows which person is meant; the mask model's is surer of pale cloth. */
+function joinOutlines(posed: Field, mask: Float32Array): Field {
+  const logits = mask.map((share) => Math.log((share + 0.02) / (1.02 - share)));
+  const anyone = resize({ width: MASK_SIDE, height: MASK_SIDE, data: logits }, posed);
+  return fieldOf(posed, (i) => (clamp(posed.data[i], -8, 5) + anyone.data[i]) / 2);
+}
+
+export async function setScene(
+  models: Models,
+  photo: Picture,
+  pose: Pose,
+  silhouette: Silhouette,
+): Promise<Scene> {
+  const box = boxRoundPerson(photo, pose, silhouette);
+  const zoom = GRID_SIDE / Math.max(box.width, box.height);
+  const [width, height] = [box.width, box.height].map((side) => Math.ceil(side * zoom - 0.01));
+  const size = { width, height };
+  const person = crop(photo, box);
+  const [small, maskInput] = await Promise.all([
+    toPicture(fromPicture(person).resize(width, height, { fit: 'fill' })),
+    fromPicture(person)
+      .resize(MASK_SIDE, MASK_SIDE, { fit: 'fill' })
+      .removeAlpha()
+      .raw()
+      .toBuffer(),
+  ]);
+  const [mask] = await models.personMask(new Float32Array(maskInput).map((value) => value / 255));
+  const segment = await models.sam.embed(person);
+  const colours = toLab(small);
+  const inCrop = (points: Point[]) =>
+    points.filter((at) => inFrame(size, at)).map((at) => scale(at, 1 / zoom));
+  return {
+    ...size,
+    box,
+    picture: small,
+    colours,
+    bins: binColours(colours),
+    pose: movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom)),
+    span: spanOf(pose) * zoom,
+    outline: joinOutlines(silhouetteOnGrid(silhouette, box, size), mask),
+    features: segment.features,
+    segment: ({ inside, outside = [], box: bounds }) =>
+      segment(
+        {
+          inside: inCrop(inside),
+          outside: inCrop(outside),
+          box: bounds && {
+            left: bounds.left / zoom,
+            top: bounds.top / zoom,
+            width: bounds.width / zoom,
+            height: bounds.height / zoom,
+          },
+        },
+        size,
+      ),
+  };
+}
+
+export const readAt = (field: Field, { x, y }: Point): number => sample(field, x, y);
+
+export const pointOf = ({ width }: Size, index: number): Point =>
+  point(index % width, Math.floor(index / width));
+
+/** The logits of something that is not there. */
+export function absent(size: Size): Field {
+  const field = newField(size);
+  field.data.fill(-10);
+  return field;
+}

@@ -1,0 +1,71 @@
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { median, steps } from '../../geometry/series.ts';
+import { fieldOf } from '../../raster/create.ts';
+import type { Lab, LabPlanes } from '../../raster/lab.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import type { Field } from '../../raster/types.ts';
+import { headAxes } from '../skeleton.ts';
+import { paletteOf } from './palette.ts';
+import { resemblance } from './resemblance.ts';
+import type { Scene } from './scene.ts';
+
+/** Shade scales L* + 16, a* and b* alike, so their ratios stay the same all over one skin. */
+const LIGHTNESS_OFFSET = 16;
+/** How far skin strays from the face, in the log of saturation and in radians of hue. */
+const SPREAD = { paler: 0.55, richer: 0.5, hue: 0.3 };
+
+export const medianColour = ({ l, a, b }: LabPlanes, pixels: number[]): Lab =>
+  [l, a, b].map(({ data }) => median(pixels.map((i) => data[i]))) as Lab;
+
+/** The colour of the cheeks and nose; of the chin and neck where the frame cuts those off. */
+export function faceColour(scene: Scene): Lab {
+  const head = headAxes(scene.pose);
+  const patch = (from: number, to: number) =>
+    steps(from, to, 7)
+      .flatMap((down) => steps(-0.5, 0.5, 11).map((across) => head.at(across, down)))
+      .filter((at) => inFrame(scene, at));
+  const cheeks = patch(0.25, 0.7);
+  const points = cheeks.length > 20 ? cheeks : [scene.pose.nose, ...patch(1.2, 1.9)];
+  return medianColour(
+    scene.colours,
+    points.map((at) => indexAt(scene, at)),
+  );
+}
+
+/** From 0 to 1: how well each pixel's colour fits this skin, in light or in shade. */
+export function skinLikeness({ l, a, b }: LabPlanes, [skinL, skinA, skinB]: Lab): Field {
+  const skinChroma = Math.hypot(skinA, skinB) + 1;
+  const skinLight = skinL + LIGHTNESS_OFFSET;
+  return fieldOf(l, (i) => {
+    const light = (l.data[i] + LIGHTNESS_OFFSET) / skinLight;
+    const along = (a.data[i] * skinA + b.data[i] * skinB) / skinChroma + 1;
+    if (along <= 0) return 0;
+    const hue = (b.data[i] * skinA - a.data[i] * skinB) / skinChroma / along / SPREAD.hue;
+    const saturation = Math.log(along / skinChroma / Math.sqrt(light));
+    const stray = saturation / (saturation < 0 ? SPREAD.paler : SPREAD.richer);
+    const lit = smoothstep(0.3, 0.55, light) * smoothstep(2.1, 1.5, light);
+    return lit * Math.exp(-(hue * hue + stray * stray) / 2);
+  });
+}
+
+/** A colour that makes up this share of a garment is as likely to be that garment as skin. */
+const EVEN_SHARE = 0.06;
+
+/** Skin likeness, lowered for what has the colour or the look of a garment, which may be tan. */
+export function unlikeCloth(
+  scene: Scene,
+  likeness: Field,
+  face: Field,
+  isCloth: (index: number) => boolean,
+): Field {
+  const cloth = paletteOf(scene.bins, isCloth);
+  if (!cloth.some(Boolean)) return likeness;
+  const look = resemblance(scene, (i) => face.data[i] > 1, isCloth);
+  // The look is coarse, so it only has a say on colours that the garment has too.
+  return fieldOf(scene, (i) => {
+    if (likeness.data[i] < 0.02) return 0;
+    const shared = cloth[scene.bins[i]] / EVEN_SHARE;
+    const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
+    return (likeness.data[i] * byLook) / (1 + shared * shared);
+  });
+}

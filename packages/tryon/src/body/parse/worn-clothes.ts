@@ -1,0 +1,45 @@
+import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
+import { quantile } from '../../geometry/series.ts';
+import type { Mask } from '../../raster/types.ts';
+import { armBones, legBones } from '../skeleton.ts';
+import { ARM_REGION, Region } from '../types.ts';
+import { pointOf, type Scene } from './scene.ts';
+
+/** Less skin than this, in square spans, is a slip of the parse. */
+const LEAST_SKIN = 0.003;
+
+/** Where along the bones a limb's skin starts, if it shows at all. */
+function skinStart(
+  scene: Scene,
+  regions: Mask,
+  region: number,
+  bones: Point[],
+  rival: Point[] = [],
+) {
+  const places: number[] = [];
+  regions.data.forEach((label, i) => {
+    if (label !== region) return;
+    const at = pointOf(scene, i);
+    const { index, distance } = nearestOn(bones, at);
+    if (distance < Math.min(0.3 * scene.span, nearestOn(rival, at).distance)) places.push(index);
+  });
+  const least = LEAST_SKIN * scene.span ** 2;
+  return places.length < least ? undefined : Math.min(2, quantile(places, least / places.length));
+}
+
+export function wornSleeves(scene: Scene, regions: Mask): Pair<number> {
+  const ends = forBothSides((side) =>
+    skinStart(scene, regions, ARM_REGION[side], armBones(scene.pose, side)),
+  );
+  // An arm that shows no skin at all may be hidden, and most likely wears what the other does.
+  return { left: ends.left ?? ends.right ?? 2, right: ends.right ?? ends.left ?? 2 };
+}
+
+export function wornHems(scene: Scene, regions: Mask): Pair<number> {
+  const [left, right] = SIDES.map((side) => legBones(scene.pose, side));
+  return {
+    left: skinStart(scene, regions, Region.LegSkin, left, right) ?? 2,
+    right: skinStart(scene, regions, Region.LegSkin, right, left) ?? 2,
+  };
+}
