@@ -8,4 +8,5 @@ export * from './garments.ts';
 export * from './limits.ts';
 export * from './media.ts';
 export * from './money.ts';
+export * from './notifications.ts';
 export * from './places.ts';

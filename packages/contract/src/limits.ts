@@ -69,3 +69,10 @@ export const DELIVERY = {
   maxWrongCodes: 5,
   lockMs: 10 * MINUTE,
 } as const;
+
+export const NOTIFICATION = {
+  pollMs: 10 * SECOND,
+  keepDays: 90,
+  maxPushToken: 512,
+  maxPlatform: 20,
+} as const;
