@@ -8,13 +8,15 @@ import type { Figure } from './types.ts';
 
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
+/** The pose model overstates depth about twofold. */
+const DEPTH_TRUST = 0.5;
 
 /** The share of its full width that a chest shows, for the sine of its turn. */
 export const breadthOf = (turn: number): number =>
   Math.sqrt(1 - turn * turn * (1 - CHEST_DEPTH * CHEST_DEPTH));
 
 function turnOf({ pose: { shoulder } }: Body): number {
-  const away = shoulder.right.z - shoulder.left.z;
+  const away = DEPTH_TRUST * (shoulder.right.z - shoulder.left.z);
   return clamp(away / Math.hypot(away, distance(shoulder.left, shoulder.right)), -0.9, 0.9);
 }
 

@@ -112,14 +112,15 @@ function leanOf({ left, right }: Pair<Point>, square: number, fullWidth: number)
 /** The least and most that the trunk can reach along one ray, given what hides it. */
 function boundsAlong(body: Body, arms: Pair<Arm>, from: Point, direction: Point, level: number) {
   const limit = body.span * interpolate(MODEL.level, MODEL.most, level);
+  const stride = 1 + body.span / 200;
   let seen = 0;
   let passedArm = false;
-  for (let length = 0; length < limit; length += 1 + body.span / 200) {
+  for (let length = 0; length < limit; length += stride) {
     const p = stepFrom(from, direction, length);
     const region = regionAt(body, p);
     if (region === OUT_OF_FRAME) return { least: seen, most: limit };
     if (region === Region.Background && level < CROTCH) {
-      if (seen > 0) return { least: seen, most: length };
+      if (seen > 0) return { least: seen, most: length - stride / 2 };
     } else if (region === Region.UpperCloth) {
       const radii = Math.min(
         ...SIDES.map((side) => {

@@ -9,7 +9,7 @@ const ROUNDNESS = 0.3;
 const SIDE_LIGHT = 0.14;
 const TOP_LIGHT = 0.07;
 /** Offsets the shading's average darkening, so that the cloth's usual colour stays true. */
-const LIFT = 1.03;
+const LIFT = 1.02;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
 const SHEEN = 26;
 /** Whites above this level are eased down, which leaves room for folds to show on them. */

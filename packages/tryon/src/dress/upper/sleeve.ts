@@ -12,6 +12,7 @@ import {
 import { atIndex, lengthOf, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
+import { EASE } from '../cloth/drape.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
 import { frameAt, radiusAt, reachAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
@@ -29,8 +30,7 @@ export interface SleeveRequest {
   torso: TorsoMap;
 }
 
-/** In spans: the gap between arm and cloth, and how far a sleeve takes to leave its seam. */
-const EASE = 0.018;
+/** In spans: how far a sleeve takes to leave its seam. */
 const ROOT_LENGTH = 0.3;
 /** A round sleeve shows this share of its flat width, and at most this many arm widths. */
 const DRAPE = 0.78;

@@ -2,7 +2,8 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { forBothSides, point, scale, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
+import { interpolate, steps, valueAt } from '../../geometry/series.ts';
+import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
@@ -16,22 +17,11 @@ import type { Hang } from './hang.ts';
  */
 export type TorsoMap = (from: Point) => Vertex;
 
-/** In spans: the gap between body and cloth, and how far the chest's middle stands before the spine. */
-const EASE = 0.018;
-const CHEST_FORWARD = 0.16;
-/** Cloth that is wider than the body hangs in folds, and shows this share of its flat width. */
-const DRAPE = 0.86;
-/** Loose cloth narrows downwards by at most this many pixels for each pixel of drop. */
-const MOST_TAPER = 0.16;
-/** The middle of a row may be this much denser or sparser than its average; the sides make up for it. */
-const CENTRE_DENSITY = { least: 0.82, most: 1.3 };
+/** In spans: how far the chest's middle stands before the spine. */
+const CHEST_FORWARD = 0.22;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
 const ROWS = 48;
-
-/** From 0 at the centre to 1 at the side, with slope `density` at the centre. */
-const wrap = (u: number, density: number) =>
-  u < 1 ? density * u + (1 - density) * u ** 3 : 1 + (u - 1) * Math.min(density, 1);
 
 export function mapTorso(
   body: Body,
@@ -53,18 +43,15 @@ export function mapTorso(
   const centreAt = (depth: number) => mix(neckCentre, front, smoothstep(0, 0.6 * span, depth));
 
   /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
-  const sides = forBothSides((side) => {
-    const ys = steps(flat.armpitY[side], flat.hemY, ROWS);
-    const reaches: number[] = [];
-    ys.forEach((y, row) => {
-      const depth = hang.depthAt(y);
-      const snug = sliceAt(trunk, depth).reach[side] + EASE * span;
-      const loose = DRAPE * hang.scale * flat.halfWidthAt(side, y);
-      const hung = row ? reaches[row - 1] - MOST_TAPER * (depth - hang.depthAt(ys[row - 1])) : 0;
-      reaches.push(Math.max(snug, loose, hung));
-    });
-    return smoothSeries(reaches, 6);
-  });
+  const sides = forBothSides((side) =>
+    drapeSide(
+      steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => ({
+        depth: hang.depthAt(y),
+        snug: sliceAt(trunk, hang.depthAt(y)).reach[side] + EASE * span,
+        flat: hang.scale * flat.halfWidthAt(side, y),
+      })),
+    ),
+  );
 
   function sideAt(side: Side, y: number): number {
     const armpitY = flat.armpitY[side];
@@ -84,12 +71,7 @@ export function mapTorso(
     const centre = centreAt(hang.depthAt(y));
     const flatHalf = flat.halfWidthAt(side, y);
     const half = Math.max(sideAt(side, y) - SIGN[side] * centre, 0.1 * span);
-    const density = clamp(
-      (hang.scale * flatHalf) / half,
-      CENTRE_DENSITY.least,
-      CENTRE_DENSITY.most,
-    );
-    const share = SIGN[side] * wrap(Math.abs(offset) / flatHalf, density);
+    const share = SIGN[side] * wrapRow(Math.abs(offset) / flatHalf, (hang.scale * flatHalf) / half);
     return { across: centre + share * half, share };
   }
 

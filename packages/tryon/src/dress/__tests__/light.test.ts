@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { Region } from '../../body/types.ts';
+import { coarseAt } from '../../raster/coarse.ts';
+import { readWornShading } from '../light/folds.ts';
+import { readScene } from '../light/scene.ts';
+import { COLOURS, dummyBody } from './dummy.ts';
+
+function shadeAt(topColourAt, x, y) {
+  const { shade } = readWornShading(dummyBody({ topColourAt }), Region.UpperCloth);
+  return coarseAt(shade, x, y);
+}
+
+describe('folds borrowed from the worn top', () => {
+  it('keeps a crease', () => {
+    const creased = ({ x }) => COLOURS.top.map((v) => (Math.abs(x - 230) < 2 ? 0.8 * v : v));
+    expect(shadeAt(creased, 230, 220)).toBeLessThan(-0.04);
+  });
+
+  it('leaves out a print', () => {
+    const printed = ({ x, y }) =>
+      Math.hypot(x - 235, y - 200) < 15 ? [250, 250, 250] : COLOURS.top;
+    for (const x of [218, 221, 235]) expect(shadeAt(printed, x, 200)).toBeCloseTo(0, 2);
+  });
+
+  it('takes nothing from stripes', () => {
+    const striped = ({ y }) => (y % 12 < 6 ? [250, 250, 250] : COLOURS.top);
+    for (const y of [200, 206]) expect(shadeAt(striped, 240, y)).toBeCloseTo(0, 2);
+  });
+});
+
+describe('the scene', () => {
+  it('leaves white alone in a bright photo, and dims and warms it under a dim lamp', () => {
+    const body = dummyBody();
+    expect(readScene(body).white).toEqual([255, 255, 255]);
+    body.photo.data = body.photo.data.map((v, i) => v * [0.7, 0.6, 0.45, 1][i % 4]);
+    const [red, , blue] = readScene(body).white;
+    expect(red).toBeLessThan(220);
+    expect(blue).toBeLessThan(red);
+  });
+});
