@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { ROLES } from '@ar-clothing/contract';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { startLive } from '../live.ts';
 import {
@@ -8,6 +9,7 @@ import {
   SetupError,
 } from '../platform/environment.ts';
 import { createLog } from '../platform/log.ts';
+import { DEMO_PASSWORD, demoEmail } from '../sandbox/demo/seed.ts';
 import { startSandbox } from '../sandbox/start.ts';
 import { print, report } from './output.ts';
 import { closeOnSignal } from './shutdown.ts';
@@ -37,7 +39,7 @@ async function serveSandbox({ port = DEFAULT_PORT, data, memory, lan, demo }: Se
   }
   const env = readEnvironment(sandboxEnvironment, process.env);
   const dataDir = memory ? undefined : resolve(data ?? `.data/${demo ? 'demo' : 'sandbox'}`);
-  report('Opening the database…');
+  report(demo ? 'Opening the database and stocking the demo shop…' : 'Opening the database…');
   const sandbox = await startSandbox({
     port,
     lan,
@@ -58,6 +60,9 @@ async function serveSandbox({ port = DEFAULT_PORT, data, memory, lan, demo }: Se
     '',
     `  App          ${url}`,
     ...(lan ? [`  On a phone   ${platform.settings.publicUrl()}`] : []),
+    ...(demo
+      ? ROLES.map((role) => `    ${role.padEnd(11)}${demoEmail(role)} / ${DEMO_PASSWORD}`)
+      : []),
     `  Back office  ${url}/admin  ${admin.email} / ${admin.password}`,
     `  API          ${url}/docs`,
     `  Data         ${dataDir ?? 'in memory'}`,

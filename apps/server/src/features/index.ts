@@ -8,6 +8,7 @@ import type { GoogleTrust } from './accounts/google.ts';
 import { adminFeature } from './admin/feature.ts';
 import type { OfficePage } from './admin/office-page.tsx';
 import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
+import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { statusFeature } from './status/feature.ts';
 
@@ -24,6 +25,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
 
   return [
     statusFeature(platform, services.googleStandIn),
+    liveFeature,
     catalogFeature(platform),
     accountsFeature(platform, services.google, deletionParts),
     adminFeature(platform, officePages),

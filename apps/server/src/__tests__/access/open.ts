@@ -1,6 +1,7 @@
 export const openRules = {
   'GET /health': { who: 'public' },
   'GET /config': { who: 'public' },
+  'GET /live/pose/:file': { who: 'public' },
   'GET /admin': { who: 'public' },
   'POST /admin/login': { who: 'public' },
   'POST /admin/logout': { who: 'public' },
