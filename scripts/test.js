@@ -1,0 +1,40 @@
+import { findChromium } from './chromium.js';
+import { buildServer, buildWebApp, install } from './ready.js';
+import { run } from './run.js';
+
+const WORKSPACES = ['packages/contract', 'packages/tryon', 'apps/server', 'apps/mobile'];
+
+const STAGES = {
+  lint() {
+    run('npx prettier --check .');
+    run('npx eslint --max-warnings 0 .');
+  },
+  types() {
+    for (const workspace of WORKSPACES) run(`npx tsc -p ${workspace}`);
+  },
+  async server() {
+    await buildServer();
+    await buildWebApp();
+    run('npx vitest run', { env: { TEST_DATABASE_URL: '' } });
+    if (process.env.TEST_DATABASE_URL) run('npx vitest run apps/server');
+    else console.log('Set TEST_DATABASE_URL to run the API and race tests on PostgreSQL too.');
+  },
+  app: () => run('npm test --workspace apps/mobile'),
+  async browser() {
+    await buildServer();
+    await buildWebApp();
+    run('npx playwright test', { env: { CHROMIUM_PATH: await findChromium() } });
+  },
+};
+
+const asked = process.argv.slice(2);
+if (asked.some((name) => !Object.hasOwn(STAGES, name))) {
+  console.log(`Usage: npm test -- [${Object.keys(STAGES).join('] [')}]`);
+  process.exit(asked.includes('--help') ? 0 : 1);
+}
+
+await install();
+for (const name of asked.length > 0 ? asked : Object.keys(STAGES)) {
+  console.log(`\n== ${name} ==`);
+  await STAGES[name]();
+}
