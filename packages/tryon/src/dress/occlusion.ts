@@ -1,4 +1,4 @@
-import { Region, type Body } from '../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../body/types.ts';
 import { point, SIDES, type Side } from '../geometry/point.ts';
 import { smoothstep } from '../geometry/scalar.ts';
 import { Panel } from '../garment/types.ts';
@@ -8,7 +8,6 @@ import { maskOfLabels, maskWhere } from '../raster/create.ts';
 import type { Mask } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import { locate } from './figure/limb.ts';
-import { ARM_REGION } from './figure/probe.ts';
 import type { Figure } from './figure/types.ts';
 import type { Fit } from './types.ts';
 

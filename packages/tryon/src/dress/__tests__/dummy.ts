@@ -1,11 +1,11 @@
 // A body and a garment painted straight from their measurements, so that no model has to run.
-import { Region } from '../../body/types.ts';
+import { ARM_REGION, Region } from '../../body/types.ts';
 import { Panel } from '../../garment/types.ts';
 import { add, between, forBothSides, point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { newMask, newPicture } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
-import { ARM_REGION, SIGN } from '../figure/probe.ts';
+import { SIGN } from '../figure/probe.ts';
 
 export const SPAN = 100;
 export const COLOURS = {

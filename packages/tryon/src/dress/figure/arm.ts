@@ -1,10 +1,10 @@
-import { Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import { forBothSides, scale, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { frameAt } from './limb.ts';
-import { ARM_REGION, OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
+import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';
 
 const POSITIONS = steps(0, 2, 25);

@@ -1,11 +1,9 @@
-import { Region, type Body } from '../../body/types.ts';
+import type { Body } from '../../body/types.ts';
 import { add, scale, type Pair, type Point } from '../../geometry/point.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 
 /** What `regionAt` gives beyond the photo's edge. */
 export const OUT_OF_FRAME = -1;
-
-export const ARM_REGION: Pair<number> = { left: Region.LeftArm, right: Region.RightArm };
 
 /** The sign of a distance across the body on each side. */
 export const SIGN: Pair<1 | -1> = { left: -1, right: 1 };

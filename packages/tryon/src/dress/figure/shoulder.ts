@@ -1,9 +1,9 @@
-import { Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import { between, scale, subtract, unit, type Point, type Side } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { frameAt, reachAt } from './limb.ts';
-import { ARM_REGION, SIGN, stepFrom, walk } from './probe.ts';
+import { SIGN, stepFrom, walk } from './probe.ts';
 import { fromShoulders, onTrunk } from './trunk.ts';
 import type { Arm, ShoulderLine, Trunk } from './types.ts';
 

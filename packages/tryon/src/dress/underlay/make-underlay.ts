@@ -1,9 +1,8 @@
-import { Region } from '../../body/types.ts';
+import { ARM_REGION, Region } from '../../body/types.ts';
 import { point, SIDES } from '../../geometry/point.ts';
 import { feather } from '../../raster/blur.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { locate } from '../figure/limb.ts';
-import { ARM_REGION } from '../figure/probe.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 
 /** Nearer the shoulder than this, an arm's skin lies beneath straps and armholes. */

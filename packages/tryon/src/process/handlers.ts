@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import sharp from 'sharp';
+import { readBody } from '../body/read-body.ts';
+import type { Body } from '../body/types.ts';
+import { dress } from '../dress/dress.ts';
+import { readGarment } from '../garment/read-garment.ts';
+import { cutoutOf, restoreGarment, storeGarment } from '../garment/stored.ts';
+import type { Garment } from '../garment/types.ts';
+import { loadModels } from '../models/load-models.ts';
+import { fromPicture } from '../picture/open.ts';
+import type { EngineOptions } from './engine.ts';
+import type { CallName, Calls } from './protocol.ts';
+
+export type Handlers = {
+  [Name in CallName]: (input: Calls[Name]['input']) => Promise<Calls[Name]['output']>;
+};
+
+/** A body with its derived fields takes about 15 MB, and a garment about 4 MB. */
+const REMEMBERED = { bodies: 6, garments: 8 };
+/** Full colour resolution keeps thin coloured lettering sharp. */
+const JPEG = { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false };
+
+async function recall<T extends object>(
+  cache: LRUCache<string, T>,
+  key: string,
+  make: () => Promise<T>,
+) {
+  const value = cache.get(key) ?? (await make());
+  cache.set(key, value);
+  return value;
+}
+
+/** The engine's work, inside its own process. The models start loading at once. */
+export function createHandlers(options: EngineOptions): Handlers {
+  // libvips would otherwise keep copies of photos that have been forgotten.
+  sharp.cache(false);
+  const loading = loadModels(options);
+  // Each call that needs the models reports a failure to load them.
+  loading.catch(() => undefined);
+  const bodies = new LRUCache<string, Body>({ max: REMEMBERED.bodies });
+  const garments = new LRUCache<string, Garment>({ max: REMEMBERED.garments });
+
+  return {
+    async readGarment({ image, cut }) {
+      const garment = await readGarment(await loading, image, cut);
+      return { stored: storeGarment(garment), ...(await cutoutOf(garment)) };
+    },
+
+    async render({ photoId, photo, garment: stored }) {
+      const key = createHash('sha256').update(stored).digest('hex');
+      const garment = await recall(garments, key, async () => restoreGarment(stored));
+      const body = await recall(bodies, photoId, async () => readBody(await loading, photo));
+      return fromPicture(dress(body, garment)).jpeg(JPEG).toBuffer();
+    },
+
+    async forgetPhoto(photoId) {
+      bodies.delete(photoId);
+    },
+
+    usage: async () => ({
+      modelMs: (await loading).elapsedMs(),
+      memoryBytes: process.memoryUsage.rss(),
+      peakMemoryBytes: 1024 * process.resourceUsage().maxRSS,
+    }),
+  };
+}
