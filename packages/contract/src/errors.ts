@@ -17,6 +17,8 @@ export const ERROR_STATUS = {
   too_large: 413,
   unsupported_type: 415,
   role_required: 422,
+  wrong_code: 422,
+  code_locked: 423,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

@@ -10,6 +10,7 @@ import type { OfficePage } from './admin/office-page.tsx';
 import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
+import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
 import { statusFeature } from './status/feature.ts';
 
 /** What differs between a sandbox and a live shop, beyond the platform. */
@@ -20,13 +21,14 @@ export interface Services {
 
 /** Every feature of the shop. Sweeps run in this order. */
 export function createFeatures(platform: Platform, services: Services): Feature[] {
-  const deletionParts: DeletionPart[] = [catalogDeletion];
+  const deletionParts: DeletionPart[] = [catalogDeletion, notificationsDeletion];
   const officePages: OfficePage[] = [approvalsPage(platform), deletionsPage(platform)];
 
   return [
     statusFeature(platform, services.googleStandIn),
     liveFeature,
     catalogFeature(platform),
+    notificationsFeature(platform),
     accountsFeature(platform, services.google, deletionParts),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.

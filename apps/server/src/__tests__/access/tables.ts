@@ -1,5 +1,6 @@
 import { accountRules } from './accounts.ts';
 import { catalogRules } from './catalog.ts';
+import { notificationRules } from './notifications.ts';
 import { openRules } from './open.ts';
 
 /**
@@ -7,4 +8,4 @@ import { openRules } from './open.ts';
  * 'loopback'. `owned(shop)` makes something of one user's and gives `{ owner, path, body }`: a
  * request that works for them and is a 404 for others. `shared` marks an id that nobody owns.
  */
-export const ACCESS_TABLES = [openRules, accountRules, catalogRules];
+export const ACCESS_TABLES = [openRules, accountRules, catalogRules, notificationRules];

@@ -5,6 +5,7 @@ import { invalidField, notFound } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { lockUser } from '../accounts/users.ts';
 import { claimMedia } from '../media/store.ts';
+import { queueDeal, queueNewArrival } from '../notifications/announcements.ts';
 import { attachGarment } from '../tryon/garments.ts';
 import { viewProduct } from './products.ts';
 import { saveVariants } from './save-variants.ts';
@@ -50,7 +51,11 @@ async function applyPatch(
     .where(eq(products.id, id));
 
   const product = await viewProduct(tx, id, retailerId);
-  if (product.status === 'active') checkPublishable(product);
+  if (product.status === 'active') {
+    checkPublishable(product);
+    if (isFirstPublish) await queueNewArrival(platform, tx, id);
+    else if (product.priceMinor < before.priceMinor) await queueDeal(platform, tx, before);
+  }
   return product;
 }
 

@@ -34,8 +34,12 @@ export function addNotificationRoutes(api: Api, platform: Platform): void {
     },
   );
 
-  api.post('/push-tokens', { config, schema: { body: pushTokenSchema } }, async (request, reply) => {
-    await savePushToken(platform.db, bearerToken(request), request.body);
-    return reply.status(204).send();
-  });
+  api.post(
+    '/push-tokens',
+    { config, schema: { body: pushTokenSchema } },
+    async (request, reply) => {
+      await savePushToken(platform.db, bearerToken(request), request.body);
+      return reply.status(204).send();
+    },
+  );
 }
