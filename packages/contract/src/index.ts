@@ -11,4 +11,5 @@ export * from './limits.ts';
 export * from './media.ts';
 export * from './money.ts';
 export * from './notifications.ts';
+export * from './orders.ts';
 export * from './places.ts';

@@ -7,3 +7,6 @@ export const timeColumn = () => timestamp({ withTimezone: true, precision: 3 });
 
 /** Orders a list, and is its cursor. */
 export const seqColumn = () => bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity();
+
+/** A sum in minor units. The largest cart is far past 32 bits, and well within a safe number. */
+export const amountColumn = () => bigint({ mode: 'number' }).notNull();
