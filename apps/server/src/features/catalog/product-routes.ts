@@ -8,13 +8,19 @@ import {
   productQuerySchema,
   productSchema,
 } from '@ar-clothing/contract';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from '../../platform/http/api.ts';
 import { wholeList } from '../../platform/paging.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { signedIn } from '../accounts/access.ts';
 import { listCategories } from './categories.ts';
 import { browseProducts, listOwnProducts, viewProduct } from './products.ts';
-import { changeProduct, createProduct } from './save-product.ts';
+import { changeProduct, createProduct, type Saver } from './save-product.ts';
+
+const saverOf = (request: FastifyRequest): Saver => ({
+  retailerId: signedIn(request).id,
+  saveKey: request.headers['idempotency-key']?.toString(),
+});
 
 export function addProductRoutes(api: Api, platform: Platform): void {
   const { db } = platform;
@@ -50,7 +56,7 @@ export function addProductRoutes(api: Api, platform: Platform): void {
     '/products',
     { config: retailers, schema: { body: productInputSchema, response: { 201: productSchema } } },
     async (request, reply) =>
-      reply.status(201).send(await createProduct(platform, signedIn(request).id, request.body)),
+      reply.status(201).send(await createProduct(platform, saverOf(request), request.body)),
   );
 
   api.patch(
@@ -63,6 +69,6 @@ export function addProductRoutes(api: Api, platform: Platform): void {
         response: { 200: productSchema },
       },
     },
-    (request) => changeProduct(platform, signedIn(request).id, request.params.id, request.body),
+    (request) => changeProduct(platform, saverOf(request), request.params.id, request.body),
   );
 }

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { invalidField, notFound } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { digest } from '../../platform/tokens.ts';
 import { lockUser } from '../accounts/users.ts';
 import { claimMedia } from '../media/store.ts';
 import { queueDeal, queueNewArrival } from '../notifications/announcements.ts';
@@ -10,7 +11,13 @@ import { attachGarment } from '../tryon/garments.ts';
 import { viewProduct } from './products.ts';
 import { saveVariants } from './save-variants.ts';
 import { searchTermsOf } from './search.ts';
-import { categories, products, type ProductRow } from './tables.ts';
+import { categories, products, productSaves, type ProductRow } from './tables.ts';
+
+export interface Saver {
+  retailerId: string;
+  /** The request's Idempotency-Key. */
+  saveKey?: string;
+}
 
 async function categoryById(tx: Db, id: string) {
   const [category] = await tx.select().from(categories).where(eq(categories.id, id));
@@ -59,13 +66,29 @@ async function applyPatch(
   return product;
 }
 
-export const createProduct = (platform: Platform, retailerId: string, input: ProductInput) =>
-  platform.db.transaction(async (tx) => {
+/** Runs a save, unless one with this key was made already: its answer may have been lost. */
+const saveOnce = (
+  db: Db,
+  { retailerId, saveKey }: Saver,
+  save: (tx: Db) => Promise<Product>,
+): Promise<Product> =>
+  db.transaction(async (tx) => {
     await lockUser(tx, retailerId);
+    if (!saveKey) return save(tx);
+    const keyHash = digest(`${retailerId} ${saveKey}`);
+    const [made] = await tx.select().from(productSaves).where(eq(productSaves.keyHash, keyHash));
+    if (made) return viewProduct(tx, made.productId, retailerId);
+    const product = await save(tx);
+    await tx.insert(productSaves).values({ keyHash, productId: product.id });
+    return product;
+  });
+
+export const createProduct = (platform: Platform, saver: Saver, input: ProductInput) =>
+  saveOnce(platform.db, saver, async (tx) => {
     const [draft] = await tx
       .insert(products)
       .values({
-        retailerId,
+        retailerId: saver.retailerId,
         categoryId: (await categoryById(tx, input.categoryId)).id,
         name: input.name,
         priceMinor: input.priceMinor,
@@ -77,18 +100,12 @@ export const createProduct = (platform: Platform, retailerId: string, input: Pro
     return applyPatch(platform, tx, draft, input);
   });
 
-export const changeProduct = (
-  platform: Platform,
-  retailerId: string,
-  id: string,
-  patch: ProductPatch,
-) =>
-  platform.db.transaction(async (tx) => {
-    await lockUser(tx, retailerId);
+export const changeProduct = (platform: Platform, saver: Saver, id: string, patch: ProductPatch) =>
+  saveOnce(platform.db, saver, async (tx) => {
     const [before] = await tx
       .select()
       .from(products)
-      .where(and(eq(products.id, id), eq(products.retailerId, retailerId)));
+      .where(and(eq(products.id, id), eq(products.retailerId, saver.retailerId)));
     if (!before) throw notFound('product');
     return applyPatch(platform, tx, before, patch);
   });

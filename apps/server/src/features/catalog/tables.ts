@@ -65,6 +65,11 @@ export const productIdColumn = () =>
     .notNull()
     .references(() => products.id);
 
+export const productSaves = pgTable('product_saves', {
+  keyHash: text().primaryKey(),
+  productId: productIdColumn(),
+});
+
 /** Whoever changes several variants' stock in one transaction locks them in order of id. */
 export const variants = pgTable(
   'variants',

@@ -77,6 +77,23 @@ describe('publishing', () => {
 });
 
 describe('saving sizes', () => {
+  test('a save that is sent again after a lost answer is applied once', async () => {
+    const retailer = await shop.as('retailer');
+    const twice = (send) => Promise.all([ok(send()), ok(send())]);
+    const { id: categoryId } = await categoryNamed(retailer, 'Tops');
+    const input = {
+      name: 'Once',
+      categoryId,
+      priceMinor: 900,
+      variants: [{ size: 'M', stock: 2 }],
+    };
+    const [made] = await twice(() => retailer.post('/products', input, { 'idempotency-key': 'a' }));
+    const patch = { variants: [{ ...made.variants[0], stock: 12, stockSeen: 2 }] };
+    await twice(() => retailer.patch(`/products/${made.id}`, patch, { 'idempotency-key': 'b' }));
+    const { items } = await ok(retailer.get('/shop/products'));
+    expect(items).toMatchObject([{ id: made.id, variants: [{ stock: 12 }] }]);
+  });
+
   test('units sold while the editor was open stay sold', async () => {
     const retailer = await shop.as('retailer');
     const product = await publish(retailer);
