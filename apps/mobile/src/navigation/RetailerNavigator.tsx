@@ -1,3 +1,5 @@
+import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
+import { ProductsScreen } from '@/screens/catalog/ProductsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
 import { accountScreens } from './accountScreens';
@@ -6,6 +8,7 @@ import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
 function RetailerTabs() {
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Products" component={ProductsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
@@ -15,6 +18,7 @@ export function RetailerNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={RetailerTabs} />
+      <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
       <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
       {accountScreens}
     </Stack.Navigator>

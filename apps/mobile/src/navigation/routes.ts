@@ -11,7 +11,7 @@ export type TabRoutes = {
   Cart: undefined;
   Orders: undefined;
   Dashboard: undefined;
-  Products: undefined;
+  Products: { status: 'active' | 'draft' } | undefined;
   Deliveries: undefined;
   History: undefined;
   Profile: undefined;

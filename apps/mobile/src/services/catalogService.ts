@@ -2,8 +2,6 @@ import type {
   Category,
   Page,
   Product,
-  ProductInput,
-  ProductPatch,
   ProductQuery,
   ProductStatus,
   WishlistItem,
@@ -17,8 +15,7 @@ export const catalogService = {
 
   ownProducts: (status: ProductStatus, cursor?: string) =>
     api.get<Page<Product>>('/shop/products', { params: { status, cursor } }),
-  addProduct: (product: ProductInput) => api.post<Product>('/products', product),
-  changeProduct: (id: string, patch: ProductPatch) => api.patch<Product>(`/products/${id}`, patch),
+  archiveProduct: (id: string) => api.patch(`/products/${id}`, { status: 'archived' }),
 
   wishlist: async () =>
     (await api.get<Page<WishlistItem>>('/wishlist')).items.map(({ product }) => product),

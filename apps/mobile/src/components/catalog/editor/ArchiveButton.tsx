@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { ConfirmSheet, IconButton } from '@/components/ui';
+import { useArchiveProduct } from '@/hooks/use-own-products';
+import { messageOf } from '@/utils/errors';
+
+type Props = { productId: string; onArchived: () => void };
+
+export function ArchiveButton({ productId, onArchived }: Props) {
+  const [asking, setAsking] = useState(false);
+  const archive = useArchiveProduct();
+  return (
+    <>
+      <IconButton icon="archive-outline" label="Archive product" onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        visible={asking}
+        title="Archive this product?"
+        message="It leaves the shop and your lists. Orders already placed are not affected. To hide it only for a while, move it to your drafts."
+        confirmLabel="Archive"
+        busy={archive.isPending}
+        error={archive.error ? messageOf(archive.error) : undefined}
+        onConfirm={() => archive.mutate(productId, { onSuccess: () => setAsking(false) })}
+        onClose={() => !archive.isPending && setAsking(false)}
+        onClosed={() => archive.isSuccess && onArchived()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
+import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
+import { sampleCategory, sampleProduct } from '@/__tests__/support/samples';
+import { ProductDetailScreen } from '../ProductDetailScreen';
+import { ShopScreen } from '../ShopScreen';
+
+const tee = sampleProduct();
+const dress = sampleProduct({ id: 'product-2', name: 'Red dress', tryOnImageUrl: null });
+const shopApi = (routes) =>
+  fakeApi({ 'GET /categories': page([sampleCategory]), 'GET /wishlist': page([]), ...routes });
+
+test('a failed load, an empty shop and a search without matches each say so', async () => {
+  const api = shopApi({ 'GET /products': refusal('internal') });
+  renderScreen(ShopScreen);
+  await screen.findByText("Couldn't load");
+  api.routes['GET /products'] = page([]);
+  await press('Retry');
+  await screen.findByText('No products yet');
+  await type('Search products', ' silk ');
+  await screen.findByText('No matches');
+  expect(api.sent('GET /products').at(-1).params.q).toBe('silk');
+});
+
+test('the next page joins the grid', async () => {
+  shopApi({ 'GET /products': ({ params }) => (params.cursor ? page([dress]) : page([tee], '7')) });
+  renderScreen(ShopScreen);
+  await press('Show more');
+  await screen.findByText('Red dress');
+  expect(screen.getByText('Striped tee')).toBeOnTheScreen();
+  expect(screen.getAllByText('Try-on')).toHaveLength(1);
+});
+
+test('without a connection, search looks through the products already held', async () => {
+  const api = shopApi({ 'GET /products': page([tee, dress]) });
+  renderScreen(ShopScreen);
+  await screen.findByText('Striped tee');
+  api.routes['GET /products'] = NO_CONNECTION;
+  await type('Search products', 'DRES');
+  await waitFor(() => expect(screen.queryByText('Striped tee')).toBeNull());
+  expect(await screen.findByText('Red dress')).toBeOnTheScreen();
+});
+
+test('a heart that could not be saved empties again', async () => {
+  const api = shopApi({ 'GET /products': page([tee]), 'PUT /wishlist/product-1': NO_CONNECTION });
+  renderScreen(ShopScreen);
+  await screen.findByText('Striped tee');
+  api.routes['GET /wishlist'] = NO_CONNECTION;
+  await press('Add to wishlist');
+  await screen.findByText(/Can't reach the shop/);
+  expect(await screen.findByRole('button', { name: 'Add to wishlist' })).toBeOnTheScreen();
+});
+
+function openDetail(answer) {
+  shopApi({ 'GET /products/product-1': answer });
+  renderScreen(ProductDetailScreen, { params: { productId: 'product-1' } });
+}
+
+test('offline, photo try-on is disabled and live try-on is not', async () => {
+  openDetail(tee);
+  expect(await screen.findByRole('button', { name: 'Try on photo' })).toBeEnabled();
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: 'Try on photo' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Try on live' })).toBeEnabled();
+});
+
+test('a product without a try-on image offers neither try-on', async () => {
+  openDetail(dress);
+  await screen.findByText('Red dress');
+  expect(screen.queryByText(/Try on/)).toBeNull();
+});
+
+test('a withdrawn product says so', async () => {
+  openDetail(refusal('not_found'));
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});

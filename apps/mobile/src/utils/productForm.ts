@@ -1,0 +1,129 @@
+import {
+  type GarmentInput,
+  parsePrice,
+  priceToText,
+  type Product,
+  PRODUCT,
+  type ProductInput,
+  productInputSchema,
+  requiredText,
+  toAsciiDigits,
+} from '@ar-clothing/contract';
+import { array, lazy, object, string } from 'yup';
+import { contractRule, textRule } from './validation';
+
+export type SizeRow = {
+  rowKey: number;
+  id?: string;
+  size: string;
+  stock: string;
+  stockSeen?: number;
+};
+
+export type ProductValues = {
+  name: string;
+  categoryId: string;
+  description: string;
+  price: string;
+  colour: string;
+  /** What the pressed button asks for. */
+  status: 'draft' | 'active';
+  variants: SizeRow[];
+  photoKeys: string[];
+  tryOn: GarmentInput | null;
+};
+
+export const blankSizeRow = (rows: SizeRow[]): SizeRow => ({
+  rowKey: Math.max(-1, ...rows.map(({ rowKey }) => rowKey)) + 1,
+  size: '',
+  stock: '',
+});
+
+const isFilled = ({ size, stock }: Partial<SizeRow>) => Boolean(size?.trim() || stock?.trim());
+
+const sizeKey = (size = '') => size.trim().toLowerCase();
+
+/** NaN unless the text is a whole number, with or without grouped thousands. */
+function parseStock(typed: string) {
+  const text = toAsciiDigits(typed).trim();
+  return /^(\d+|\d{1,3}([, ]\d{3})+)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+}
+
+const sizeRowSchema = (rows: Partial<SizeRow>[]) =>
+  object({
+    size: contractRule(requiredText(PRODUCT.maxSizeLabel), 'Enter a size').test(
+      'once',
+      'Listed more than once',
+      (size) => !sizeKey(size) || rows.filter((r) => sizeKey(r.size) === sizeKey(size)).length < 2,
+    ),
+    stock: textRule((text) =>
+      parseStock(text) <= PRODUCT.maxStock
+        ? undefined
+        : `Enter a whole number up to ${PRODUCT.maxStock.toLocaleString('en')}`,
+    ),
+  });
+
+const { shape } = productInputSchema;
+
+export const productFormSchema = lazy(({ status, variants, tryOn }: ProductValues) =>
+  object({
+    name: contractRule(shape.name, "Enter the product's name"),
+    categoryId: string().required('Choose a category'),
+    description: contractRule(shape.description),
+    colour: contractRule(shape.colour),
+    price: textRule((text) => {
+      const price = parsePrice(text);
+      return 'problem' in price ? price.problem : undefined;
+    }),
+    variants:
+      status === 'active' && !variants.some(isFilled)
+        ? array().test('some', 'Add at least one size to publish', () => false)
+        : array(lazy((row) => (isFilled(row) ? sizeRowSchema(variants) : object()))),
+    photoKeys: array().min(
+      status === 'active' && !tryOn ? 1 : 0,
+      'Add a photo or a try-on image to publish',
+    ),
+  }),
+);
+
+export function toProductValues(product?: Product): ProductValues {
+  const rows = (product?.variants ?? []).map(({ id, size, stock }, rowKey) => ({
+    rowKey,
+    id,
+    size,
+    stock: String(stock),
+    stockSeen: stock,
+  }));
+  const garment = product?.tryOn;
+  return {
+    name: product?.name ?? '',
+    categoryId: product?.categoryId ?? '',
+    description: product?.description ?? '',
+    price: product ? priceToText(product.priceMinor) : '',
+    colour: product?.colour ?? '',
+    status: product?.status === 'active' ? 'active' : 'draft',
+    variants: rows.length > 0 ? rows : [blankSizeRow([])],
+    photoKeys: product?.photoKeys ?? [],
+    tryOn: garment
+      ? {
+          imageKey: garment.imageKey,
+          kind: garment.kind,
+          sleeve: garment.sleeve,
+          length: garment.length,
+        }
+      : null,
+  };
+}
+
+/** For values that have passed `productFormSchema`. */
+export function toProductInput({ price, variants, ...fields }: ProductValues): ProductInput {
+  const parsed = parsePrice(price);
+  if ('problem' in parsed) throw new Error(parsed.problem);
+  return {
+    ...fields,
+    priceMinor: parsed.minor,
+    variants: variants
+      .filter(isFilled)
+      .map(({ id, size, stock, stockSeen }) => ({ id, size, stock: parseStock(stock), stockSeen })),
+  };
+}
