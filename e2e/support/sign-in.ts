@@ -1,8 +1,20 @@
 import { PASSWORD } from '../../apps/server/src/__tests__/support/client.ts';
 
+/** Restarts the app with the account's session stored, as if it had signed in earlier. */
+export async function signIn(page, { token, user }) {
+  await page.evaluate(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    [
+      ['session-token', token],
+      ['session-user', JSON.stringify(user)],
+    ],
+  );
+  await page.reload();
+}
+
 /** Signs in from the Welcome screen, as an account that has a password. */
-export async function signIn(page, { user }) {
-  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+export async function signInWithPassword(page, email, password = PASSWORD) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }

@@ -1,6 +1,6 @@
 import type { Product, ProductStatus } from '@ar-clothing/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { catalogService } from '@/services/catalogService';
 import { createProductSaver } from '@/services/productSaver';
 import { keptOffline } from '@/services/queryClient';
@@ -56,13 +56,23 @@ export function useProductEditor(product: Product | undefined, onSaved: (saved: 
     );
   });
 
+  // Formik validates the values of the last render, so the submit waits for the next one.
+  const [presses, setPresses] = useState(0);
+  const submit = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (presses > 0) submit();
+  }, [presses]);
+
   return {
     form,
     queue,
     uploading: queue.uploads.some(({ problem }) => !problem),
     saveAs(status: ProductValues['status']) {
       if (queue.uploads.length > 0) toast.error('A picture has not uploaded. Retry or remove it.');
-      else void form.setFieldValue('status', status, false).then(form.submit);
+      else {
+        void form.setFieldValue('status', status, false);
+        setPresses(presses + 1);
+      }
     },
   };
 }

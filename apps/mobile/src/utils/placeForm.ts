@@ -1,7 +1,6 @@
 import {
   addressSchema,
   isRealPosition,
-  NO_POSITION,
   type Place,
   positionShape,
   toAsciiDigits,
@@ -31,8 +30,10 @@ const positionOf = ({ lat, lng }: Partial<PlaceValues>) => ({
 export const placeRules = {
   line1: contractRule(addressSchema.shape.line1, 'Enter the street address'),
   city: contractRule(addressSchema.shape.city, 'Enter the city'),
-  lat: coordinateRule('lat', '31.5204').test('real', NO_POSITION.message, (_lat, { parent }) =>
-    isRealPosition(positionOf(parent)),
+  lat: coordinateRule('lat', '31.5204').test(
+    'real',
+    '0, 0 is not a real location',
+    (_lat, { parent }) => isRealPosition(positionOf(parent)),
   ),
   lng: coordinateRule('lng', '74.3587'),
 };
