@@ -1,25 +1,18 @@
-import { SIDES } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { fieldOf, maskOfLabels, newField, newMask } from '../../raster/create.ts';
+import { fieldOf, maskOfLabels, newMask } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { headAxes, spineAxes } from '../skeleton.ts';
+import { claimsOf } from './claims.ts';
 import { dropIslands } from './drop-islands.ts';
 import type { Evidence } from './gather-evidence.ts';
-import { Material, UNDECIDED } from './material.ts';
+import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
 
-const MATERIALS = Object.values(Material);
-
-/** Logits beyond this say no more. */
-const LOGIT_LIMIT = 4;
-const OUTLINE_WEIGHT = 0.5;
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
 const BACKDROP = { bonus: 6, spread: 2.2 };
 /** The score of a colour is the log of its share in a palette, which counts as at least this. */
@@ -30,43 +23,6 @@ const DISTANCE_COST = 14;
 /** Sure patches smaller than this, in square spans, are noise. */
 const LEAST_PATCH = 0.004;
 
-/** One logit field a material, silenced where the pose rules that material out. */
-function claimsOf(scene: Scene, evidence: Evidence): Field[] {
-  const { width, height, pose, outline } = scene;
-  const { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves } = evidence;
-  const [head, spine] = [headAxes(pose), spineAxes(pose)];
-  const shins = Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2));
-  const claims = MATERIALS.map(() => newField(scene));
-  const limit = (logit: number, isAllowed = true) =>
-    isAllowed ? clamp(logit, -LOGIT_LIMIT, LOGIT_LIMIT) : -3 * LOGIT_LIMIT;
-  for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++) {
-      const down = spine.down(x, y);
-      const offFace = Math.abs(head.across(x, y));
-      const isOnHead = head.down(x, y) < 1 && offFace < 1.4;
-      const limbs = Math.max(bareLegs.data[i], bareArms.left.data[i], bareArms.right.data[i]);
-      const skin = Math.max(face.data[i], limbs);
-      const sleeve = Math.max(sleeves.left.data[i], sleeves.right.data[i]);
-      const isTaken = Math.max(skin, hair.data[i], lower.data[i]) > 0;
-      const upper = isTaken ? top.data[i] : Math.max(top.data[i], sleeve);
-      claims[Material.Hair].data[i] = limit(hair.data[i], offFace < 3.5 && down < 0.8);
-      claims[Material.Skin].data[i] = limit(skin);
-      claims[Material.Upper].data[i] = limit(upper, down < 1.5 && !isOnHead);
-      claims[Material.Lower].data[i] = limit(lower.data[i], down > 0.4);
-      claims[Material.Shoes].data[i] = limit(shoes.data[i], y > shins);
-
-      let part = -LOGIT_LIMIT;
-      for (let k = 1; k < claims.length; k++) part = Math.max(part, claims[k].data[i]);
-      const someone = limit(Math.max(person.data[i], part)) + OUTLINE_WEIGHT * outline.data[i];
-      // Among pixels that no part claims, being on the person is all that tells them apart.
-      claims[Material.Background].data[i] = -someone;
-      if (part > 0 || someone <= 0) continue;
-      claims[Material.Background].data[i] += part;
-    }
-  }
-  return claims;
-}
-
 /** Pixels that one material alone claims. */
 function sureLabels(scene: Scene, claims: Field[]): Mask {
   const labels = newMask(scene);
@@ -76,7 +32,8 @@ function sureLabels(scene: Scene, claims: Field[]): Mask {
       if (claims[k].data[i] > 0) claimants++;
       if (claims[k].data[i] > 1.5) sure = k;
     }
-    labels.data[i] = claimants === 1 ? sure : UNDECIDED;
+    const isDoubtful = sure === Material.Background && scene.outline.data[i] > 0;
+    labels.data[i] = claimants === 1 && !isDoubtful ? sure : UNDECIDED;
   }
   return labels;
 }
@@ -94,7 +51,7 @@ function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask,
   const isSkin = material === Material.Skin;
   const reach = material === Material.Background || isSkin ? 0.15 : 1;
   const score = fieldOf(scene, (i) => {
-    const colour = palette[bins[i]] + (isSkin ? 2 * skin.data[i] - 1 : 0);
+    const colour = palette[bins[i]] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
     return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
   });
   return blur(score, 1.2);
@@ -119,6 +76,7 @@ function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */
 export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   const claims = claimsOf(scene, evidence);
+
   const sure = sureLabels(scene, claims);
   const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence.skin).data);
   favourBackdrop(scene, sure, scores[Material.Background]);

@@ -1,7 +1,7 @@
 import { findComponents, keepComponents } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { Material, UNDECIDED } from './material.ts';
+import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import type { Scene } from './scene.ts';
 
 /** Patches smaller than this, in square spans, take the material round them. */
@@ -37,7 +37,7 @@ export function dropIslands({ span }: Scene, labels: Mask, claims: Field[]): voi
   );
   for (let i = 0; i < data.length; i++) if (!person.data[i]) data[i] = Material.Background;
 
-  for (const material of Object.values(Material)) {
+  for (const material of MATERIALS) {
     const { ids, parts } = findComponents(maskOfLabels(labels, material));
     const claimed = new Int32Array(parts.length + 1);
     for (let i = 0; i < data.length; i++) if (claims[material].data[i] > 0) claimed[ids[i]]++;

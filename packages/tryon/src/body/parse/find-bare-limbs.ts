@@ -4,16 +4,22 @@ import { steps } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { onTorso } from '../skeleton.ts';
-import { chestPoints } from './find-clothes.ts';
+import { chestPoints } from './find-top.ts';
 import { absent, readAt, type Scene } from './scene.ts';
 
 /** Skin is sought this many spans to either side of a bone, which may be a little misplaced. */
-const SEARCH_REACH = 0.13;
+const SEARCH_REACH = 0.15;
 const STEP = 0.05;
 /** A place counts towards a bare stretch when its skin likeness is above this. */
 const BARE_LIKENESS = 0.4;
 /** The least total excess over that: less is a print or a glint. */
 const LEAST_EVIDENCE = 0.7;
+
+interface Place {
+  at: number;
+  where: Point;
+  likeness: number;
+}
 
 export interface BareStretch {
   /** Where along the bones the skin starts. */
@@ -21,17 +27,36 @@ export interface BareStretch {
   points: Point[];
 }
 
-/** The stretch of a limb, up to `end`, that looks most like skin. */
-export function findBareStretch(
+/** The run of places with the most evidence, and then the best runs to either side of it. */
+function stretchesOf(places: Place[]): BareStretch[] {
+  let best = { first: 0, last: 0, evidence: 0 };
+  for (let last = 0, first = 0, evidence = 0; last < places.length; last++) {
+    if (evidence <= 0) [first, evidence] = [last, 0];
+    evidence += places[last].likeness - BARE_LIKENESS;
+    if (evidence > best.evidence) best = { first, last, evidence };
+  }
+  if (best.evidence < LEAST_EVIDENCE) return [];
+  const bare = places.slice(best.first, best.last + 1).filter((p) => p.likeness > BARE_LIKENESS);
+  const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 6)) + 1);
+  const points = picks.map((share) => bare[Math.floor(share * bare.length)].where);
+  return [
+    ...stretchesOf(places.slice(0, best.first)),
+    { from: places[best.first].at, points },
+    ...stretchesOf(places.slice(best.last + 1)),
+  ];
+}
+
+/** The stretches of a limb, between two places on it, that look like skin. */
+export function findBareStretches(
   scene: Scene,
   skin: Field,
   bones: Point[],
   [start, end]: [number, number],
-): BareStretch | undefined {
+): BareStretch[] {
   const places = steps(start, end, Math.round((end - start) / STEP) + 1).map((at) => {
     const centre = atIndex(bones, at);
     const across = turned(unit(subtract(atIndex(bones, at + STEP), centre)));
-    const [best] = steps(-1, 1, 11)
+    const [best] = steps(-1, 1, 17)
       .map((offset) => {
         const where = add(centre, scale(across, offset * SEARCH_REACH * scene.span));
         const likeness = inFrame(scene, where) ? readAt(skin, where) : 0;
@@ -41,26 +66,11 @@ export function findBareStretch(
     return best;
   });
 
-  let best = { first: 0, last: 0, evidence: 0 };
-  for (let last = 0, first = 0, evidence = 0; last < places.length; last++) {
-    if (evidence <= 0) [first, evidence] = [last, 0];
-    evidence += places[last].likeness - BARE_LIKENESS;
-    if (evidence > best.evidence) best = { first, last, evidence };
-  }
-  if (best.evidence < LEAST_EVIDENCE) return undefined;
-  const bare = places.slice(best.first, best.last + 1).filter((p) => p.likeness > BARE_LIKENESS);
-  const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 5)) + 1);
-  return {
-    from: places[best.first].at,
-    points: picks.map((share) => bare[Math.floor(share * bare.length)].where),
-  };
+  return stretchesOf(places);
 }
 
-export async function segmentBare(
-  scene: Scene,
-  stretches: (BareStretch | undefined)[],
-): Promise<Field> {
-  const inside = stretches.flatMap((stretch) => stretch?.points ?? []);
+export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promise<Field> {
+  const inside = stretches.flatMap((stretch) => stretch.points);
   if (inside.length === 0) return absent(scene);
   const outside = [...chestPoints(scene).slice(0, 1), onTorso(scene.pose, 0, 1)].filter((cloth) =>
     inside.every((skin) => distance(skin, cloth) > 0.3 * scene.span),

@@ -51,7 +51,8 @@ export async function findHair(scene: Scene, person: Field, face: Field): Promis
   const { pose, span, bins } = scene;
   const head = headAxes(pose);
   const arms = SIDES.map((side) => armBones(pose, side).slice(1));
-  const isFree = (i: number) => person.data[i] > 0 && face.data[i] < 0;
+  const isFree = (i: number) =>
+    Math.max(person.data[i], scene.outline.data[i] - 2) > 0 && face.data[i] < 0;
   const crown = maskWhere(scene, (i) => {
     if (!isFree(i)) return false;
     const { x, y } = pointOf(scene, i);

@@ -16,6 +16,7 @@ export function findPerson(scene: Scene): Promise<Field> {
   const points = [head.at(0, 0.5), head.at(0, -1.2), onTorso(pose, 0, 0.3), ...limbs];
   return scene.segment({
     inside: points.filter((at) => readAt(outline, at) > 2),
+
     box: boundsOf(
       maskWhere(scene, (i) => outline.data[i] > 0),
       0.03 * span,

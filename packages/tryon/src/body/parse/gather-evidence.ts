@@ -1,22 +1,16 @@
-import { forBothSides, type Pair, SIDES } from '../../geometry/point.ts';
+import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { blur } from '../../raster/blur.ts';
 import { fieldOf } from '../../raster/create.ts';
 import { inFrame } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
-import { findBareStretch, segmentBare } from './find-bare-limbs.ts';
-import {
-  chestLevel,
-  findLower,
-  findShoes,
-  findSleeve,
-  findTop,
-  torsoPatch,
-} from './find-clothes.ts';
+import { findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findFace, findHair } from './find-head.ts';
+import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
-import { paletteOf } from './palette.ts';
-import { absent, type Scene } from './scene.ts';
+import { chestLevel, findSleeve, findTop, torsoPatch } from './find-top.ts';
+import { absent, pointOf, type Scene } from './scene.ts';
 import { faceColour, skinLikeness, unlikeCloth } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
@@ -31,15 +25,46 @@ export interface Evidence {
   bareArms: Pair<Field>;
   /** Asked for only where the sleeve nears the elbow. */
   sleeves: Pair<Field>;
-  /** From 0 to 1: how much a pixel looks like this person's skin, and not like their clothes. */
+  /** From 0 to 1: how well a pixel's colour fits this person's skin. */
+  likeness: Field;
+  /** The same, lowered where it could as well be their clothes. */
   skin: Field;
+}
+
+/** Past this place on the arm a sleeve needs a prompt of its own. */
+const LONG_SLEEVE = 1.1;
+
+async function findArms(
+  scene: Scene,
+  skin: Field,
+): Promise<Pick<Evidence, 'bareArms' | 'sleeves'>> {
+  const { pose, span } = scene;
+  const stretches = forBothSides((side) => {
+    const other = side === 'left' ? 'right' : 'left';
+    const hand = [2, 3.4].map((at) => atIndex(armBones(pose, other), at));
+    const isOtherHand = (at: Point) =>
+      pose.wrist[other].visibility > 0.5 && nearestOn(hand, at).distance < 0.13 * span;
+    return findBareStretches(scene, skin, armBones(pose, side), [0, 3.4]).filter(
+      ({ points }) => !points.every(isOtherHand),
+    );
+  });
+  const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
+  const bareArms = forBothSides(() => absent(scene));
+  const sleeves = { ...bareArms };
+  for (const side of SIDES) {
+    bareArms[side] = await segmentBare(scene, stretches[side]);
+    if (Math.min(cuffs.left, cuffs.right) < LONG_SLEEVE || !inFrame(scene, pose.elbow[side]))
+      continue;
+    sleeves[side] = await findSleeve(scene, side, cuffs[side]);
+  }
+  return { bareArms, sleeves };
 }
 
 /** Prompts for one part after another, each answer helping to place the next prompt. */
 export async function gatherEvidence(scene: Scene): Promise<Evidence> {
-  const { pose, span, bins, outline } = scene;
+  const { pose, span, outline } = scene;
   const likeness = skinLikeness(scene.colours, faceColour(scene));
-  const smooth = (field: Field) => blur(field, 0.012 * span);
+  const smooth = (field: Field) => blur(field, 0.009 * span);
 
   const person = await findPerson(scene);
   const face = await findFace(scene, smooth(likeness));
@@ -61,32 +86,27 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
   });
 
   const hips = torsoPatch(scene, 0.9, 1.15);
-  const legSkin = onLimbs(skinBeside((i) => hips.data[i] > 0));
-  const legs = forBothSides((side) =>
-    findBareStretch(scene, legSkin, legBones(pose, side), [0.25, 2.1]),
-  );
-  const topColours = paletteOf(bins, (i) => top.data[i] > 1 && isFree(i));
-  const lower = await findLower(
-    scene,
-    topColours,
-    forBothSides((side) => legs[side]?.from ?? 2),
-  );
-  const bareLegs = await segmentBare(scene, [legs.left, legs.right]);
-  const shoes = await findShoes(scene, person);
+  const [notTop, notHips] = [
+    skinBeside((i) => top.data[i] > 1),
+    skinBeside((i) => hips.data[i] > 0),
+  ];
+  const skin = fieldOf(scene, (i) => Math.min(notTop.data[i], notHips.data[i]));
+  const { bareArms, sleeves } = await findArms(scene, onLimbs(skin));
 
-  const [notTop, notLower] = [top, lower].map((cloth) =>
-    skinBeside((i) => cloth.data[i] > 1 && bareLegs.data[i] < 0),
+  const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
+  const hands = SIDES.map((side) => [1, 2, 3.6].map((at) => atIndex(armBones(pose, side), at)));
+  const nearHand = (i: number) =>
+    hands.some((hand) => nearestOn(hand, pointOf(scene, i)).distance < 0.22 * span);
+  const legSkin = onLimbs(fieldOf(scene, (i) => (isArm(i) && nearHand(i) ? 0 : skin.data[i])));
+  const legs = forBothSides((side) =>
+    findBareStretches(scene, legSkin, legBones(pose, side), [0.25, 2]),
   );
-  const skin = fieldOf(scene, (i) => Math.min(notTop.data[i], notLower.data[i]));
-  const armSkin = onLimbs(skin);
-  const bareArms = forBothSides(() => absent(scene));
-  const sleeves = { ...bareArms };
-  for (const side of SIDES) {
-    const stretch = findBareStretch(scene, armSkin, armBones(pose, side), [0, 3.4]);
-    const cuff = Math.min(stretch?.from ?? 2, 2);
-    bareArms[side] = await segmentBare(scene, [stretch]);
-    if (cuff > 0.9 && inFrame(scene, pose.elbow[side]))
-      sleeves[side] = await findSleeve(scene, side, cuff);
-  }
-  return { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves, skin };
+  const bareLegs = await segmentBare(scene, [...legs.left, ...legs.right]);
+  const lower = await findLower(scene, top, smooth(skin), [
+    bareArms.left,
+    bareArms.right,
+    bareLegs,
+  ]);
+  const shoes = await findShoes(scene, person);
+  return { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves, skin, likeness };
 }

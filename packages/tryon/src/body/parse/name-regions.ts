@@ -2,7 +2,7 @@ import { type Point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
-import type { Mask } from '../../raster/types.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -22,8 +22,18 @@ const REGION_OF_MATERIAL = {
 const RADIUS = { torso: 0.33, head: 0.2, arm: 0.12, leg: 0.16 };
 /** Being claimed by a part's prompt counts as being this many spans nearer to it. */
 const CLAIM_BONUS = 0.25;
+/** The same for the arm that lies over the other where they cross. */
+const FRONT_BONUS = 0.07;
 /** The jaw, in head units: half an ellipse that hangs from the level of the cheekbones. */
-const JAW = { from: 0.3, depth: 1.4, halfWidth: 1.3 };
+const JAW = { from: 0.3, depth: 1.48, halfWidth: 1.45 };
+
+interface Part {
+  region: number;
+  bones: Point[];
+  radius: number;
+  claim: Field;
+  isUnderArms?: boolean;
+}
 
 function faceTest({ pose }: Scene): (at: Point) => boolean {
   const head = headAxes(pose);
@@ -42,7 +52,8 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
   const { pose, span } = scene;
   const { face, bareArms, bareLegs } = evidence;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
-  const parts = [
+  const front = pose.wrist.left.visibility > pose.wrist.right.visibility ? 'left' : 'right';
+  const parts: Part[] = [
     {
       region: Region.TorsoSkin,
       bones: [head.at(0, -0.5), spine.at(0, 0)],
@@ -52,6 +63,7 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     {
       region: Region.TorsoSkin,
       bones: [spine.at(0, 0.05), spine.at(0, 0.75)],
+      isUnderArms: true,
       radius: RADIUS.torso,
       claim: face,
     },
@@ -59,7 +71,7 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
       {
         region: ARM_REGION[side],
         bones: armBones(pose, side),
-        radius: RADIUS.arm,
+        radius: RADIUS.arm + (side === front ? FRONT_BONUS : 0),
         claim: bareArms[side],
       },
       { region: Region.LegSkin, bones: legBones(pose, side), radius: RADIUS.leg, claim: bareLegs },
@@ -72,7 +84,11 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     if (material !== Material.Skin) return;
     const at = pointOf(scene, i);
     let least = Infinity;
-    for (const { region, bones, radius, claim } of parts) {
+    const isArm =
+      Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
+      spine.down(at.x, at.y) > 0.25;
+    for (const { region, bones, radius, claim, isUnderArms } of parts) {
+      if (isUnderArms && isArm) continue;
       const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
       const cost = nearestOn(bones, at).distance / span - radius - bonus;
       if (cost >= least) continue;

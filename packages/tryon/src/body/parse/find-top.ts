@@ -1,20 +1,20 @@
-import { type Pair, type Point, point, type Side, SIDES } from '../../geometry/point.ts';
+import { type Point, point, type Side, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
+import { colourDistance, labAt } from '../../raster/lab.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
-import type { Palette } from './palette.ts';
-import { absent, pointOf, readAt, type Scene } from './scene.ts';
+import { pointOf, readAt, type Scene } from './scene.ts';
 
 /** Forearms and hands lie within this many spans of their bones. */
 const FOREARM_REACH = 0.2;
-/** A colour that makes up this share of the top counts as the top's. */
-const TOP_COLOUR_SHARE = 0.05;
 /** A point with less skin likeness than this is safe to prompt as cloth. */
 const NOT_SKIN = 0.15;
+/** In CIE76: two points this close in colour are taken for one cloth. */
+const SAME_CLOTH = 7;
 
 const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
   SIDES.every(
@@ -62,53 +62,23 @@ export function findTop(
     ...[0.25, 0.7].map((at) => atIndex(armBones(pose, side), at)),
   ]);
   const chest = chestPoints(scene);
-  const inside = [...chest, ...outskirts].filter((at) => isFree(at) && readAt(skin, at) < NOT_SKIN);
+  const colourAt = (at: Point) => labAt(scene.colours, indexAt(scene, at));
+  const offChest = (at: Point) =>
+    Math.min(...chest.map((each) => colourDistance(colourAt(each), colourAt(at))));
+  const thighs = SIDES.flatMap((side) => [0.2, 0.4].map((at) => atIndex(legBones(pose, side), at)));
+  // An arm across the waist cuts the top in two.
+  const offThighs = Math.min(...thighs.map(offChest));
+  const belly = [-1.1, 0, 1.1]
+    .map((across) => onTorso(pose, across, 0.8))
+    .filter((at) => offThighs > 2 * SAME_CLOTH && offChest(at) < SAME_CLOTH);
+  const inside = [...chest, ...outskirts, ...belly].filter(
+    (at) => isFree(at) && readAt(skin, at) < NOT_SKIN,
+  );
   const knees = SIDES.map((side) => atIndex(legBones(pose, side), 0.6));
   return scene.segment({
     inside: inside.length > 1 ? inside : chest,
     outside: [headAxes(pose).at(0, 0.5), ...knees.filter((at) => clearOfForearms(scene, at))],
   });
-}
-
-/** `hems` tells how far down each leg the cloth reaches. */
-export async function findLower(
-  scene: Scene,
-  topColours: Palette,
-  hems: Pair<number>,
-): Promise<Field> {
-  const { pose, span, bins, outline } = scene;
-  const isUsable = (at: Point) =>
-    inFrame(scene, at) && readAt(outline, at) > 0 && clearOfForearms(scene, at);
-  const isUnlikeTop = (at: Point) => topColours[bins[indexAt(scene, at)]] < TOP_COLOUR_SHARE;
-  const onLegs = (places: number[]) =>
-    SIDES.flatMap((side) =>
-      places.filter((at) => at < hems[side] - 0.1).map((at) => atIndex(legBones(pose, side), at)),
-    ).filter(isUsable);
-
-  const spine = spineAxes(pose);
-  const atFrame = SIDES.filter((side) => hems[side] >= 2)
-    .map((side) => point(pose.hip[side].x, scene.height - 1 - 0.03 * span))
-    .filter((at) => isUsable(at) && spine.down(at.x, at.y) > (isUnlikeTop(at) ? 0.7 : 1.15));
-  // A top may reach over the hips, so the lowest cloth in view is the surest.
-  const thighs = onLegs([0.45, 0.8, 1.3, 1.7]);
-  const hips = onLegs([0.15]);
-  const choices = [
-    thighs.length > 1 ? [...thighs, ...hips.filter(isUnlikeTop)] : [],
-    atFrame,
-    hips,
-  ];
-  const inside = choices.find((points) => points.length > 0);
-  if (!inside) return absent(scene);
-  return scene.segment({ inside, outside: [headAxes(pose).at(0, 0.5), ...chestPoints(scene)] });
-}
-
-export async function findShoes(scene: Scene, person: Field): Promise<Field> {
-  const legs = SIDES.map((side) => legBones(scene.pose, side));
-  const inside = legs
-    .flatMap((bones) => [2.45, 2.8].map((at) => atIndex(bones, at)))
-    .filter((at) => inFrame(scene, at) && readAt(person, at) > 0);
-  if (inside.length === 0) return absent(scene);
-  return scene.segment({ inside, outside: legs.map((bones) => atIndex(bones, 1.4)) });
 }
 
 /** An arm in its sleeve, which tells that sleeve from the same cloth on the torso. */
