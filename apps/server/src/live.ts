@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { startEngine } from '@ar-clothing/tryon';
 import { trustGoogle } from './features/accounts/google.ts';
 import { createFeatures } from './features/index.ts';
 import { systemClock } from './platform/clock.ts';
@@ -39,6 +40,7 @@ export async function startLive(env: LiveEnvironment, { serves, works }: Duties)
   const features = createFeatures(platform, {
     google: trustGoogle(env.GOOGLE_CLIENT_IDS),
     googleStandIn: null,
+    tryOn: { startEngine: () => startEngine({ weightsDir: env.TRYON_WEIGHTS_DIR }) },
   });
   const shop = await openShop(platform, features);
   if (works) await shop.work();

@@ -45,13 +45,14 @@ export async function openShop(platform: Platform, features: Feature[]): Promise
     routes,
     sweep: sweeper.sweep,
     async work() {
+      for (const feature of features) await feature.start?.();
       for (const worker of workers) await queue.work(worker);
       sweeper.start();
     },
     async close() {
       await api.close();
       await sweeper.stop();
-      await queue.close();
+      await Promise.all([queue.close(), ...features.map((feature) => feature.stop?.())]);
     },
   };
 }

@@ -7,7 +7,8 @@ import { mediaKeySchema } from './media.ts';
 export const PRODUCT_STATUSES = ['draft', 'active', 'archived'] as const;
 export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
 
-export const GARMENT_STATUSES = ['reading', 'ready', 'unusable'] as const;
+/** `unchecked`: the reading broke off through no fault of the image; the first try-on redoes it. */
+export const GARMENT_STATUSES = ['reading', 'ready', 'unusable', 'unchecked'] as const;
 
 export const categorySchema = z.object({
   id: idSchema,
@@ -30,7 +31,7 @@ export type Variant = z.infer<typeof variantSchema>;
 export const garmentSchema = garmentCutSchema.extend({
   imageKey: z.string(),
   status: z.enum(GARMENT_STATUSES),
-  /** Why an `unusable` image cannot be used, and how to retake it. */
+  /** Why the image is `unusable`, or fits the drawn figure badly, and how to retake it. */
   problem: z.string().nullable(),
   cutoutKey: z.string().nullable(),
   collar: collarPointsSchema.nullable(),

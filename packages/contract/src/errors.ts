@@ -19,9 +19,12 @@ export const ERROR_STATUS = {
   role_required: 422,
   wrong_code: 422,
   code_locked: 423,
+  garment_unusable: 422,
   rate_limited: 429,
+  daily_limit: 429,
   internal: 500,
   unavailable: 503,
+  busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

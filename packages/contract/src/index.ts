@@ -13,3 +13,4 @@ export * from './money.ts';
 export * from './notifications.ts';
 export * from './orders.ts';
 export * from './places.ts';
+export * from './tryon.ts';

@@ -12,16 +12,19 @@ import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
 import { statusFeature } from './status/feature.ts';
+import { tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
+import type { TryOnService } from './tryon/service.ts';
 
 /** What differs between a sandbox and a live shop, beyond the platform. */
 export interface Services {
   google: GoogleTrust;
+  tryOn: TryOnService;
   googleStandIn: ShopConfig['googleStandIn'];
 }
 
 /** Every feature of the shop. Sweeps run in this order. */
 export function createFeatures(platform: Platform, services: Services): Feature[] {
-  const deletionParts: DeletionPart[] = [catalogDeletion, notificationsDeletion];
+  const deletionParts: DeletionPart[] = [catalogDeletion, notificationsDeletion, tryOnDeletion];
   const officePages: OfficePage[] = [approvalsPage(platform), deletionsPage(platform)];
 
   return [
@@ -29,6 +32,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     liveFeature,
     catalogFeature(platform),
     notificationsFeature(platform),
+    tryOnFeature(platform, services.tryOn),
     accountsFeature(platform, services.google, deletionParts),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.

@@ -7,4 +7,8 @@ export interface Feature {
   workers?: Worker[];
   /** Each settles what is due by the clock. Several processes may run one at the same moment. */
   sweeps?: (() => Promise<void>)[];
+  /** In a process that works: before it takes its first job. */
+  start?(): Promise<void>;
+  /** As the process stops taking jobs. It ends whatever would keep a job running. */
+  stop?(): Promise<void>;
 }

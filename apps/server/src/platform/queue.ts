@@ -40,9 +40,17 @@ const DEFAULTS: QueueOptions = {
   deleteAfterSeconds: 3600,
 };
 const STOP_TIMEOUT_MS = 10_000;
+/** How often the jobs of workers whose heartbeat has stopped are handed to others. */
+const SUPERVISE_SECONDS = 10;
 
 export async function openQueue({ db, queueConnection }: Database, log: Logger): Promise<Queue> {
-  const boss = new PgBoss({ ...queueConnection, useListenNotify: true, schedule: false });
+  const boss = new PgBoss({
+    ...queueConnection,
+    useListenNotify: true,
+    schedule: false,
+    superviseIntervalSeconds: SUPERVISE_SECONDS,
+    monitorIntervalSeconds: SUPERVISE_SECONDS,
+  });
   boss.on('error', (err) => log.error({ err }, 'queue error'));
   await boss.start();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays, addMinutes } from 'date-fns';
 import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import sharp from 'sharp';
 import type { Db } from '../../platform/database.ts';
@@ -10,6 +10,7 @@ import { media, type MediaPurpose } from './tables.ts';
 
 /** How long an upload waits to be used, such as in a product editor left open. */
 const UNCLAIMED_DAYS = 7;
+const BRIEF_MINUTES = 5;
 const THUMBNAIL_SIDE = 512;
 const PURGE_BATCH = 200;
 const LONG_AGO = new Date(0);
@@ -17,6 +18,8 @@ const LONG_AGO = new Date(0);
 export const thumbnailName = (key: string) => `${key}.thumb`;
 
 export const isReadable = (now: Date) => or(isNull(media.expiresAt), gt(media.expiresAt, now));
+
+type NewFile = EncodedPicture | { bytes: Uint8Array; extension: 'bin' };
 
 export interface NewMedia {
   ownerId: string;
@@ -27,7 +30,7 @@ export interface NewMedia {
 /** Stores a file that expires unless it is claimed. Never call it inside a transaction. */
 export async function storeMedia(
   { db, files, clock }: Platform,
-  { bytes, extension }: EncodedPicture | { bytes: Uint8Array; extension: 'bin' },
+  { bytes, extension }: NewFile,
   { expiresAt = addDays(clock.now(), UNCLAIMED_DAYS), ...row }: NewMedia,
 ): Promise<string> {
   const key = `${randomUUID()}.${extension}`;
@@ -41,6 +44,19 @@ export async function storeMedia(
   }
   return key;
 }
+
+/** Stores a file that is about to be kept, and soon goes if the process dies before that. */
+export const storeBriefly = (
+  platform: Platform,
+  file: NewFile,
+  ownerId: string,
+  purpose: MediaPurpose,
+) =>
+  storeMedia(platform, file, {
+    ownerId,
+    purpose,
+    expiresAt: addMinutes(platform.clock.now(), BRIEF_MINUTES),
+  });
 
 interface Claim {
   keys: string[];
@@ -70,10 +86,17 @@ export async function claimMedia(tx: Db, now: Date, { keys, ownerId, purpose, fi
   }
 }
 
+/** Keeps files until then or, with null, for good. */
+export async function keepMedia(tx: Db, keys: string[], expiresAt: Date | null): Promise<void> {
+  if (keys.length > 0) await tx.update(media).set({ expiresAt }).where(inArray(media.key, keys));
+}
+
 /** Makes files unreadable as `tx` commits; `purgeMedia` then removes them. */
 export async function discardMedia(tx: Db, which: SQL): Promise<void> {
   await tx.update(media).set({ expiresAt: LONG_AGO }).where(which);
 }
+
+export const discardKeys = (tx: Db, keys: string[]) => keepMedia(tx, keys, LONG_AGO);
 
 export async function purgeMedia({ db, files, clock }: Platform): Promise<void> {
   for (;;) {

@@ -5,9 +5,10 @@ import type {
   GarmentLength,
   Sleeve,
 } from '@ar-clothing/contract';
-import { jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { idColumn } from '../../platform/columns.ts';
-import { media } from '../media/tables.ts';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { idColumn, timeColumn } from '../../../platform/columns.ts';
+import { media } from '../../media/tables.ts';
 
 /** One try-on image, read as one cut. */
 export const garments = pgTable(
@@ -24,7 +25,18 @@ export const garments = pgTable(
     problem: text(),
     cutoutKey: text(),
     collar: jsonb().$type<CollarPoints>(),
+    /** The engine that found it ready or unusable. */
+    engineVersion: integer(),
+    readingKey: text(),
+    previewKey: text(),
+    /** Set while a worker's check is awaited; the sweep gives up on it at this time. */
+    checkBy: timeColumn(),
   },
-  (table) => [unique().on(table.imageKey, table.kind, table.sleeve, table.length)],
+  (table) => [
+    unique().on(table.imageKey, table.kind, table.sleeve, table.length),
+    index()
+      .on(table.checkBy)
+      .where(sql`check_by is not null`),
+  ],
 );
 export type GarmentRow = typeof garments.$inferSelect;

@@ -1,0 +1,50 @@
+import type { Feature } from '../../platform/feature.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { DeletionPart } from '../accounts/deletion.ts';
+import { hostEngine } from './engine-host.ts';
+import { endOverdueChecks, queueAllChecks } from './garments/check.ts';
+import { createGarmentReader } from './garments/read.ts';
+import { addGarmentRoutes } from './garments/routes.ts';
+import { garments } from './garments/tables.ts';
+import { checkGarmentWorker } from './garments/worker.ts';
+import { createPresence } from './jobs/capacity.ts';
+import { deleteAllJobs, dropExpiredJobs, timeOutJobs } from './jobs/records.ts';
+import { addJobRoutes } from './jobs/routes.ts';
+import { renderWorker } from './jobs/worker.ts';
+import type { TryOnService } from './service.ts';
+import type { Workshop } from './workshop.ts';
+
+export function tryOnFeature(platform: Platform, service: TryOnService): Feature {
+  const host = hostEngine(platform, service.startEngine);
+  const presence = createPresence(platform);
+  const workshop: Workshop = {
+    host,
+    readGarment: createGarmentReader(platform, host),
+    standIn: () => service.standIn?.(),
+  };
+
+  return {
+    routes(api) {
+      addJobRoutes(api, platform, service);
+      addGarmentRoutes(api, platform);
+    },
+    workers: [renderWorker(platform, workshop, presence), checkGarmentWorker(platform, workshop)],
+    sweeps: [
+      () => timeOutJobs(platform),
+      () => dropExpiredJobs(platform),
+      () => endOverdueChecks(platform),
+      host.forgetDeletedPhotos,
+    ],
+    async start() {
+      await presence.start();
+      await queueAllChecks(platform);
+      // In a shop with nothing to try on yet, the first garment's check starts the engine.
+      if ((await platform.db.$count(garments)) > 0) host.warmUp();
+    },
+    async stop() {
+      await Promise.all([host.stop(), presence.stop()]);
+    },
+  };
+}
+
+export const tryOnDeletion: DeletionPart = { onRequest: (tx, { id }) => deleteAllJobs(tx, id) };
