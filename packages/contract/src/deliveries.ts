@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema, requiredText, timeSchema } from './common.ts';
+import { idSchema, timeSchema } from './common.ts';
 import { toAsciiDigits } from './digits.ts';
-import { DELIVERY, ORDER } from './limits.ts';
+import { DELIVERY } from './limits.ts';
 import { isRealPosition, NO_POSITION, positionShape } from './places.ts';
 
 export const DELIVERY_STATUSES = [
@@ -75,6 +75,3 @@ export const deliverSchema = z.object({
     .overwrite((typed) => toAsciiDigits(typed).replace(/\s/g, ''))
     .regex(new RegExp(`^\\d{${DELIVERY.codeLength}}$`), `Enter all ${DELIVERY.codeLength} digits`),
 });
-
-/** `POST /deliveries/:id/fail`. */
-export const failDeliverySchema = z.object({ reason: requiredText(ORDER.maxReason) });
