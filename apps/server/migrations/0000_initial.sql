@@ -266,7 +266,36 @@ CREATE TABLE "garments" (
 	"problem" text,
 	"cutout_key" text,
 	"collar" jsonb,
+	"engine_version" integer,
+	"reading_key" text,
+	"preview_key" text,
+	"check_by" timestamp (3) with time zone,
 	CONSTRAINT "garments_imageKey_kind_sleeve_length_unique" UNIQUE("image_key","kind","sleeve","length")
+);
+--> statement-breakpoint
+CREATE TABLE "tryon_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "tryon_jobs_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"product_name" text NOT NULL,
+	"garment_id" uuid NOT NULL,
+	"idempotency_key" text,
+	"input_photo_key" text NOT NULL,
+	"reuses_photo" boolean NOT NULL,
+	"result_key" text,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"error" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tryon_jobs_userId_idempotencyKey_unique" UNIQUE("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "tryon_workers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"new_photo_ms" integer NOT NULL,
+	"reused_photo_ms" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_counters" (
@@ -309,6 +338,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_retailer_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "garments" ADD CONSTRAINT "garments_image_key_media_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tryon_jobs" ADD CONSTRAINT "tryon_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tryon_jobs" ADD CONSTRAINT "tryon_jobs_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tryon_jobs" ADD CONSTRAINT "tryon_jobs_garment_id_garments_id_fk" FOREIGN KEY ("garment_id") REFERENCES "public"."garments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reset_links_user_id_index" ON "reset_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -341,4 +373,8 @@ CREATE INDEX "payments_customer_id_expires_at_index" ON "payments" USING btree (
 CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("customer_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
 CREATE INDEX "refunds_status_due_at_index" ON "refunds" USING btree ("status","due_at") WHERE status <> 'refunded';--> statement-breakpoint
+CREATE INDEX "garments_check_by_index" ON "garments" USING btree ("check_by") WHERE check_by is not null;--> statement-breakpoint
+CREATE INDEX "tryon_jobs_user_id_seq_index" ON "tryon_jobs" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "tryon_jobs_created_at_index" ON "tryon_jobs" USING btree ("created_at") WHERE status in ('queued', 'processing');--> statement-breakpoint
+CREATE INDEX "tryon_jobs_expires_at_index" ON "tryon_jobs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_resets_at_index" ON "rate_counters" USING btree ("resets_at");
