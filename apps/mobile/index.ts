@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
+import { startCrashReports } from '@/services/device/crashReports';
 
+startCrashReports();
 registerRootComponent(App);

@@ -1,15 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner, ToastHost } from '@/components/ui';
+import { EmptyState, OfflineBanner, ToastHost } from '@/components/ui';
+import { settings } from '@/constants/settings';
 import { useAppReady } from '@/hooks/use-app-ready';
 import { useOnline } from '@/hooks/use-online';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AppProviders } from '@/providers/AppProviders';
+import { CrashBoundary } from '@/providers/CrashBoundary';
 
 function Shell() {
   const ready = useAppReady();
   const online = useOnline();
   if (!ready) return null;
+  if (settings.apiProblem) {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        title="This build has no server"
+        message={settings.apiProblem}
+      />
+    );
+  }
   return (
     <View role="main" style={styles.shell}>
       <OfflineBanner offline={!online}>
@@ -22,10 +33,12 @@ function Shell() {
 
 export function App() {
   return (
-    <AppProviders>
-      <StatusBar style="dark" />
-      <Shell />
-    </AppProviders>
+    <CrashBoundary>
+      <AppProviders>
+        <StatusBar style="dark" />
+        <Shell />
+      </AppProviders>
+    </CrashBoundary>
   );
 }
 

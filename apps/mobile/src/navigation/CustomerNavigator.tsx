@@ -1,6 +1,7 @@
 import { ProductDetailScreen } from '@/screens/catalog/ProductDetailScreen';
 import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { WishlistScreen } from '@/screens/catalog/WishlistScreen';
+import { LiveTryOnScreen } from '@/screens/live/LiveTryOnScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
@@ -20,6 +21,7 @@ export function CustomerNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+      <Stack.Screen name="LiveTryOn" component={LiveTryOnScreen} />
       {accountScreens}
     </Stack.Navigator>
   );

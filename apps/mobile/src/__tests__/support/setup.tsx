@@ -16,6 +16,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-media-library', () => ({
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  Asset: { create: jest.fn() },
+}));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

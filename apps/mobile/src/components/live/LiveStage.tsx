@@ -1,0 +1,103 @@
+import { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
+import { type Ref, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { colors, radius, space } from '@/constants/theme';
+import type { Tracking } from '@/hooks/use-face-tracking';
+import { coverBox, hang, onStage, type Size } from '@/utils/live/anchor';
+import type { Wearable } from '@/utils/live/wearable';
+import { GarmentOverlay } from './GarmentOverlay';
+
+const HINTS = {
+  starting: 'Starting the camera…',
+  no_face: 'No face seen. Face the camera in good light.',
+  too_close: 'Move back until your shoulders show.',
+  no_picture: "This garment's picture didn't load.",
+};
+/** With the neck lower on the stage than this, hardly any of the garment shows. */
+const LOWEST_NECK = 0.85;
+
+type Props = {
+  /** The camera picture and the garment, without the hint. */
+  ref: Ref<View>;
+  garment: Wearable;
+  tracking: Tracking;
+  /** A snapshot, shown in place of the moving picture. */
+  frozen?: { uri: string; picture: Size };
+  onCameraReady: (camera: CameraView | null) => void;
+  onCameraError: () => void;
+};
+
+export function LiveStage({ ref, garment, tracking, frozen, onCameraReady, onCameraError }: Props) {
+  const camera = useRef<CameraView>(null);
+  const [stage, setStage] = useState<Size>({ width: 0, height: 0 });
+  const [unloaded, setUnloaded] = useState<string>();
+  const anchor =
+    typeof tracking === 'string' ? undefined : onStage(tracking.anchor, tracking.picture, stage);
+
+  function hint() {
+    if (typeof tracking === 'string') return HINTS[tracking];
+    if (unloaded === garment.cutoutKey) return HINTS.no_picture;
+    if (anchor && anchor.y > stage.height * LOWEST_NECK) return HINTS.too_close;
+  }
+
+  return (
+    <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+      <CameraView
+        ref={camera}
+        facing="front"
+        pictureSize="1280x720"
+        animateShutter={false}
+        onCameraReady={() => onCameraReady(camera.current)}
+        onMountError={onCameraError}
+        style={StyleSheet.absoluteFill}
+      />
+      <View ref={ref} collapsable={false} testID="live-stage" style={styles.layers}>
+        {frozen && (
+          <View style={[styles.mirrored, coverBox(frozen.picture, stage)]}>
+            <Image
+              source={{ uri: frozen.uri }}
+              accessibilityLabel="Your snapshot"
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        )}
+        {anchor && (
+          <GarmentOverlay
+            key={garment.cutoutKey}
+            garment={garment}
+            placement={hang(garment.collar, garment.sleeve, anchor)}
+            onError={() => setUnloaded(garment.cutoutKey)}
+            onLoad={() => setUnloaded(undefined)}
+          />
+        )}
+      </View>
+      {!!hint() && (
+        <View style={styles.hint}>
+          <Text role="alert" variant="label" centered>
+            {hint()}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.heading },
+  layers: { flex: 1, overflow: 'hidden' },
+  // Like the preview, which is a mirror on every platform.
+  mirrored: { position: 'absolute', transform: [{ scaleX: -1 }] },
+  hint: {
+    position: 'absolute',
+    top: space.lg,
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,61 @@
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import { render, screen } from '@testing-library/react-native';
+import { press } from '@/__tests__/support/render';
+import { Text } from '@/components/ui';
+import { reportCrash, startCrashReports } from '@/services/device/crashReports';
+import { CrashBoundary } from '../CrashBoundary';
+
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+}));
+
+const PERSONAL = 'No parcel for customer@example.com\n  at 2 Canal Road';
+const textOf = (error) => `${error.message} ${error.stack}`;
+
+afterEach(() => jest.restoreAllMocks());
+
+it('runs without Firebase', () => {
+  getCrashlytics.mockImplementationOnce(() => {
+    throw new Error('No Firebase App');
+  });
+  startCrashReports();
+  reportCrash(new Error('lost'));
+  expect(recordError).not.toHaveBeenCalled();
+});
+
+it('reports where a screen failed but not what it said, and starts again', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  startCrashReports();
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error(PERSONAL);
+    return <Text>Shop</Text>;
+  }
+  render(
+    <CrashBoundary>
+      <Fragile />
+    </CrashBoundary>,
+  );
+  const [, report] = recordError.mock.lastCall;
+  expect(report.stack).toContain('Fragile');
+  expect(textOf(report)).not.toMatch(/example\.com|Canal/);
+
+  broken = false;
+  await press('Start again');
+  expect(screen.getByText('Shop')).toBeTruthy();
+});
+
+it.each([new Error(PERSONAL), PERSONAL])(
+  'cleans an uncaught error in a release build',
+  (thrown) => {
+    const send = jest.fn();
+    jest.replaceProperty(globalThis, '__DEV__', false);
+    jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(send);
+    const install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation(() => undefined);
+    startCrashReports();
+    install.mock.lastCall[0](thrown, true);
+    expect(send).toHaveBeenCalledWith(expect.any(Error), true);
+    expect(textOf(send.mock.lastCall[0])).not.toMatch(/example\.com|Canal/);
+  },
+);

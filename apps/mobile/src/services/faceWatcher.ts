@@ -1,0 +1,74 @@
+import type { CameraView } from 'expo-camera';
+import { anchorOf, smoothed, type Anchor, type Size } from '@/utils/live/anchor';
+import { discardStill, takeStill, type Still } from './device/cameraStill';
+import { loadFaceFinder } from './device/faceFinder';
+
+/** An anchor, and the size of the camera picture that it is measured in. */
+export type Sighting = { anchor: Anchor; picture: Size };
+export type Snapshot = Sighting & { uri: string };
+
+const SAMPLE_WIDTH = 480;
+const REST_MS = 30;
+const RETRY_MS = 250;
+/** A camera refuses pictures for a moment after it starts or resumes. */
+const REFUSALS_ALLOWED = 40;
+/** A blink or a blurred picture must not take the garment off. */
+const MISSES_ALLOWED = 2;
+
+const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** The camera and the detector each take one picture at a time. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+async function sightingIn({ uri, width, height }: Still): Promise<Sighting | undefined> {
+  const face = await (await loadFaceFinder())(uri);
+  return face && { anchor: anchorOf(face), picture: { width, height } };
+}
+
+/** Reports where the wearer is, or that nobody is, until `signal` aborts. Keeps no picture. */
+export async function watchFace(
+  camera: CameraView,
+  report: (sighting: Sighting | undefined) => void,
+  signal: AbortSignal,
+) {
+  let anchor: Anchor | undefined;
+  let refusals = 0;
+  let misses = 0;
+
+  async function sample() {
+    const still = await takeStill(camera, SAMPLE_WIDTH).catch((error: unknown) => {
+      if (++refusals > REFUSALS_ALLOWED) throw error;
+    });
+    if (!still) return;
+    refusals = 0;
+    const seen = await sightingIn(still).finally(() => discardStill(still.uri));
+    misses = seen ? 0 : misses + 1;
+    if (signal.aborted || (!seen && misses <= MISSES_ALLOWED)) return;
+    anchor = seen && smoothed(anchor, seen.anchor);
+    report(seen && anchor && { ...seen, anchor });
+  }
+
+  while (!signal.aborted) {
+    await inTurn(sample);
+    await rest(refusals ? RETRY_MS : REST_MS);
+  }
+}
+
+/** A full-size picture with the wearer found in it. The caller discards it. */
+export const takeSnapshot = (camera: CameraView): Promise<Snapshot | undefined> =>
+  inTurn(async () => {
+    const still = await takeStill(camera);
+    let seen: Sighting | undefined;
+    try {
+      seen = await sightingIn(still);
+      return seen && { ...seen, uri: still.uri };
+    } finally {
+      if (!seen) discardStill(still.uri);
+    }
+  });
