@@ -4,7 +4,9 @@ import type { Mask, Picture } from '../raster/types.ts';
 import { checkCutOut } from './checks.ts';
 import { layOnCanvas } from './cutout/canvas.ts';
 import { cutOut } from './cutout/cut-out.ts';
+import { withoutHanger } from './cutout/hanger.ts';
 import { straighten } from './cutout/straighten.ts';
+import { findLabel } from './label.ts';
 import { fitLowerShape } from './shape/lower.ts';
 import { fitUpperShape } from './shape/upper.ts';
 import { makeTexture } from './texture.ts';
@@ -23,10 +25,12 @@ export async function readGarment(
 }
 
 export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut): Promise<Garment> {
-  const flat = await straighten(picture, mask);
+  const flat = await straighten(picture, withoutHanger(picture, mask));
   const { shape, panels } = (hangsFromShoulders(cut.kind) ? fitUpperShape : fitLowerShape)(
     flat,
     cut,
   );
-  return { cut, texture: makeTexture(flat.picture, panels), panels, shape };
+  const label =
+    shape.hangsFrom === 'shoulders' ? findLabel(flat.picture, panels, shape.torso) : undefined;
+  return { cut, texture: makeTexture(flat.picture, panels, label), panels, shape };
 }

@@ -1,101 +1,32 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import type { Sam } from '../../models/sam.ts';
-import { blur } from '../../raster/blur.ts';
-import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
-import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
-import { distanceTo } from '../../raster/distance.ts';
-import { dilate } from '../../raster/morphology.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
+import { boundsOf, crop, paste } from '../../raster/box.ts';
+import { fillHoles, keepComponents } from '../../raster/components.ts';
+import { maskWhere, newMask } from '../../raster/create.ts';
+import type { Mask } from '../../raster/types.ts';
 import type { Canvas } from './canvas.ts';
-import { findGaps } from './gaps.ts';
-import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
-import { mainShape, segmentGarment } from './segment.ts';
+import { refineOnPatternedGround } from './patterned-ground.ts';
+import { refineOnPlainGround } from './plain-ground.ts';
+import { segmentGarment } from './segment.ts';
 
-/** The segmenter's outline is good to about this many pixels. */
-const RIM = 7;
-/** Pixels within this colour distance of the ground, grain aside, may be ground. */
-const SAME_COLOUR = 2.5;
-/** No shadow takes the ground further than this, or tints it by more than the second. */
-const DEEPEST_SHADOW = 32;
-const SHADOW_TINT = 9;
+/** How far round the segmenter's outline the ground is studied, and missed straps are looked for. */
+const SURROUNDINGS = 160;
+/** Holes of up to this many pixels are noise. */
+const PINHOLE = 40;
 
 /** The pixels of the canvas that are cloth. */
 export async function cutOut(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise<Mask> {
   const { picture, photo } = canvas;
   if (canvas.precut) return tidy(maskWhere(picture, (i) => picture.data[4 * i + 3] > 127));
-  const refined = refineByColour(picture, mainShape(await segmentGarment(sam, canvas, cut)));
+  const { rough, onPlainGround } = await segmentGarment(sam, canvas, cut);
+  const box = boundsOf(rough, SURROUNDINGS)!;
+  const refine = onPlainGround ? refineOnPlainGround : refineOnPatternedGround;
+  const refined = paste(newMask(rough), refine(crop(picture, box), crop(rough, box), cut), box);
   return tidy(maskWhere(picture, (i) => refined.data[i] > 0 && photo.data[i] > 0));
 }
 
 const tidy = (mask: Mask): Mask =>
   fillHoles(
     keepComponents(mask, (part, largest) => part.area > 0.03 * largest),
-    40,
+    PINHOLE,
   );
-
-/**
- * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
- * brings back thin straps, opens the gaps beside sleeves and between legs, and settles the rim.
- */
-export function refineByColour(picture: Picture, rough: Mask): Mask {
-  const solid = fillHoles(rough);
-  const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
-  const whole = withMissedCloth(solid, contrast);
-  const gaps = findGaps(whole, contrast);
-  return settleRim(
-    maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]),
-    contrast,
-  );
-}
-
-function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
-  const near = dilate(shape, 2);
-  const { ids, parts } = findComponents(
-    maskWhere(
-      shape,
-      (i) =>
-        !shape.data[i] &&
-        (apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i]),
-    ),
-  );
-  const touches = new Set(ids.filter((id, i) => id > 0 && near.data[i] > 0));
-  const largest = 0.08 * area(shape);
-  return maskWhere(
-    shape,
-    (i) => shape.data[i] > 0 || (touches.has(ids[i]) && parts[ids[i] - 1].area < largest),
-  );
-}
-
-function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
-  const outside = distanceTo(shape).data;
-  const inside = distanceTo(invert(shape)).data;
-  const core = maskWhere(shape, (i) => inside[i] > 3);
-  const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
-  const contrast = meanNear({ ...shape, data: apart }, core, 6);
-  const pale = meanNear(
-    fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))),
-    maskWhere(shape, (i) => inside[i] > RIM),
-    14,
-  );
-  const vote = fieldOf(shape, (i) => {
-    const byShape = clamp((inside[i] - outside[i]) / RIM, -1, 1);
-    if (Math.abs(byShape) === 1) return byShape;
-    const noise = noiseAt(i);
-    const trust = smoothstep(noise, 3 * noise, contrast[i]) * smoothstep(0.25, 0.08, pale[i]);
-    const halfway = Math.min(contrast[i] / 2, DEEPEST_SHADOW + noise);
-    // Pale parts of a print are cloth as long as the segmenter agrees.
-    const threshold = inside[i] > 3 ? Math.min(halfway, 2 * noise) : halfway;
-    return byShape + 2 * trust * clamp(apart[i] / (threshold + 0.01) - 1, -1, 1);
-  });
-  const smooth = blur(vote, 0.9).data;
-  // Where colour decides nothing, the segmenter's ragged edge is rounded off.
-  const rounded = blur(vote, 3).data;
-  return maskWhere(
-    shape,
-    (i) =>
-      (apart[i] > DEEPEST_SHADOW
-        ? smooth[i]
-        : smooth[i] + 2 * rounded[i] * smoothstep(0.08, 0.25, pale[i])) > 0,
-  );
-}

@@ -19,11 +19,20 @@ const PLAIN_GRAIN = 1.5;
 const INSETS = [0.03, 0.1, 0.18];
 /** A sure mask hardly changes between these logits and their negatives. */
 const SURE_LOGIT = 2;
-/** A second opinion that enlarges the garment by more than this has taken in the ground. */
-const MOST_GROWTH = 1.25;
+/** A second opinion that changes the garment's area by more than this has gone astray. */
+const MOST_CHANGE = 0.25;
 
-/** The segmenter's logits for the garment, positive on cloth. */
-export async function segmentGarment(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise<Field> {
+export interface Segmented {
+  rough: Mask;
+  onPlainGround: boolean;
+}
+
+/** The garment as the segmenter sees it. */
+export async function segmentGarment(
+  sam: Sam,
+  canvas: Canvas,
+  cut: GarmentCut,
+): Promise<Segmented> {
   const boxes = likelyBoxes(canvas);
   if (boxes.length === 0) throw unusable('empty');
   const segment = await sam.embed(canvas.picture);
@@ -32,15 +41,18 @@ export async function segmentGarment(sam: Sam, canvas: Canvas, cut: GarmentCut):
   const merits = tries.map((logits) => merit(logits, canvas));
   const first = tries[merits.indexOf(Math.max(...merits))];
   const found = mainShape(first);
-  const box = boxes.length === 1 ? boxes[0] : boundsOf(found, 6);
-  if (!box) throw unusable('empty');
+  if (area(found) === 0) throw unusable('empty');
+  const onPlainGround = boxes.length === 1;
+  const box = onPlainGround ? boxes[0] : boundsOf(found, 6)!;
   // A box alone can drop pale patches. Points bring them back, unless they lead somewhere else.
   const second = await segment({ box, inside: spotsOn(found, box, cut) });
-  const both = fieldOf(first, (i) => Math.max(first.data[i], second.data[i]));
-  return area(mainShape(both)) < MOST_GROWTH * area(found) ? both : first;
+  const join = onPlainGround ? Math.max : (a: number, b: number) => a + b;
+  const both = mainShape(fieldOf(first, (i) => join(first.data[i], second.data[i])));
+  const agree = Math.abs(area(both) / area(found) - 1) < MOST_CHANGE;
+  return { rough: agree ? both : found, onPlainGround };
 }
 
-export const mainShape = (logits: Field): Mask =>
+const mainShape = (logits: Field): Mask =>
   keepComponents(
     maskWhere(logits, (i) => logits.data[i] > 0),
     (part, largest) => part.area > 0.05 * largest,

@@ -1,9 +1,11 @@
 import { blur } from '../../raster/blur.ts';
-import { newField } from '../../raster/create.ts';
+import { fieldOf, newField } from '../../raster/create.ts';
+import { erode } from '../../raster/morphology.ts';
+import type { Field } from '../../raster/types.ts';
 import type { Flat } from '../cutout/straighten.ts';
 
 /** Gradients as weak as this, in 8-bit levels a pixel, are half believed. */
-const NOISE = 1.5;
+const NOISE = 1;
 /** How far a line may lie from an edge and still be on it. */
 const TOLERANCE = 1.5;
 
@@ -13,16 +15,26 @@ const TOLERANCE = 1.5;
  */
 export type EdgeAt = (x: number, y: number, normalX: number, normalY: number) => number;
 
-export function findEdges({ picture, mask }: Flat): EdgeAt {
+export interface Edges {
+  at: EdgeAt;
+  /** Slightly blurred brightness, from 0 to 255. */
+  grey: Field;
+}
+
+/** The edges within the cloth. Its outline is not among them. */
+export function findEdges({ picture, mask }: Flat): Edges {
   const { width, height } = picture;
+  const inner = erode(mask, 4);
   const tensor = [newField(picture), newField(picture), newField(picture)];
-  const plane = newField(picture);
-  for (let channel = 0; channel < 4; channel++) {
-    for (let i = 0; i < plane.data.length; i++) {
-      plane.data[i] = mask.data[i] ? picture.data[4 * i + channel] : 0;
-    }
-    const { data } = blur(plane, 1);
+  const grey = newField(picture);
+  for (let channel = 0; channel < 3; channel++) {
+    const { data } = blur(
+      fieldOf(picture, (i) => picture.data[4 * i + channel]),
+      1,
+    );
     for (let i = width; i < data.length - width; i++) {
+      grey.data[i] += data[i] / 3;
+      if (!inner.data[i]) continue;
       const dx = (data[i + 1] - data[i - 1]) / 2;
       const dy = (data[i + width] - data[i - width]) / 2;
       tensor[0].data[i] += (dx * dx) / 3;
@@ -31,7 +43,7 @@ export function findEdges({ picture, mask }: Flat): EdgeAt {
     }
   }
   const [xx, xy, yy] = tensor.map((field) => blur(field, TOLERANCE).data);
-  return (x, y, nx, ny) => {
+  const at: EdgeAt = (x, y, nx, ny) => {
     if (x < 0 || y < 0 || x > width - 1 || y > height - 1) return 0;
     const i = Math.round(y) * width + Math.round(x);
     const energy = nx * nx * xx[i] + 2 * nx * ny * xy[i] + ny * ny * yy[i];
@@ -39,4 +51,5 @@ export function findEdges({ picture, mask }: Flat): EdgeAt {
     const along = Math.sqrt(Math.abs(xx[i] + yy[i] - energy));
     return (across - along) / (across + along + NOISE);
   };
+  return { at, grey };
 }

@@ -7,6 +7,10 @@ import { bestOf, type Half } from './half.ts';
 const COLLAR_DIP = 0.045;
 /** The shoulder line never drops further than this below the neck. */
 const SHOULDER_DROP = 0.6;
+/** The top of a strap is level to within this. */
+const STRAP_END = 0.04;
+/** Straps may lean out this far. */
+const STRAP_REACH = 1.2;
 
 /** In a half's coordinates. */
 export interface ShoulderPoints {
@@ -22,24 +26,28 @@ export function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): Sh
   const at = (x: number) => point(x, top(x));
   const slope = clamp((top(0.95 * chest) - top(0.65 * chest)) / (0.3 * chest), 0.2, 0.5);
   const crest = at(
-    bestOf(0.15 * chest, (hasSleeves ? 0.8 : 0.95) * chest, (x) => 0.55 * slope * x - top(x)),
+    bestOf(
+      0.15 * chest,
+      (hasSleeves ? 0.8 : STRAP_REACH) * chest,
+      (x) => (hasSleeves ? 0.55 * slope : 0.1) * x - top(x),
+    ),
   );
   const drop = crest.y + SHOULDER_DROP * chest;
   const shoulder = hasSleeves
     ? at(chest)
-    : at(bestOf(crest.x, chest, (x) => (top(x) > drop ? -Infinity : x - 0.9 * top(x))));
+    : at(
+        bestOf(crest.x, STRAP_REACH * chest, (x) => (top(x) > drop ? -Infinity : x - 0.9 * top(x))),
+      );
   const dip = (x: number) =>
     top(x) - mix(crest.y, shoulder.y, (x - crest.x) / (shoulder.x - crest.x || 1));
   const foot = bestOf(crest.x, Math.min(0.75 * chest, shoulder.x), dip);
   const neck = dip(foot) > COLLAR_DIP * chest ? at(foot) : crest;
   if (!hasSleeves && shoulder.x - neck.x < 0.3 * chest) {
     // A strap's highest point can be anywhere across it; the neck opening starts at its inner edge.
-    const inner = at(bestOf(0.1 * chest, neck.x, (x) => -x - 1.5 * top(x)));
-    return {
-      crest: inner,
-      neck: inner,
-      shoulder: point(Math.max(shoulder.x, inner.x + 4), shoulder.y),
-    };
+    let x = crest.x;
+    while (x > 0.15 * chest && top(x - 1) < crest.y + STRAP_END * chest) x--;
+    const inner = at(x);
+    return { crest: inner, neck: inner, shoulder: point(Math.max(shoulder.x, x + 4), shoulder.y) };
   }
   return {
     crest,

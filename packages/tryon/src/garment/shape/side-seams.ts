@@ -13,11 +13,14 @@ const SLEEVE_REACH = { none: 0, short: 1.3, three_quarter: 2.6, long: 3.1 };
 /** A sleeve lying against the body shows between these widths. */
 const NARROWEST_SLEEVE = 0.2;
 const WIDEST_SLEEVE = 0.55;
+/** At the armpit it shows at least this wide, and the shoulder above has dropped no more than this. */
+const SLEEVE_ROOM = 0.25;
+const SHOULDER_DROP = 0.26;
 
 /** The seam is traced through every so many rows. */
 const ROW_STEP = 8;
 /** What a row of the seam costs, by what it passes through. */
-const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 2, Slope: 4 };
+const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 2, Slope: 4, Misfit: 100 };
 
 /**
  * Each side seam from armpit to hem, in its half's coordinates. It is the cheapest near-upright
@@ -39,7 +42,9 @@ export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentC
     const y = row * ROW_STEP;
     if (cut.sleeve === 'none') return -Math.abs(half.outer[y] - x);
     const room = Math.max(...half.outer.slice(0, y + 1)) / x - 1;
-    return -(table[row]?.[x] ?? Infinity) - 300 * Math.max(0, NARROWEST_SLEEVE - room);
+    const drop = (half.top[x] - half.top[Math.round(0.55 * x)]) / x;
+    const misfit = Math.max(0, SLEEVE_ROOM - room) + Math.max(0, drop - SHOULDER_DROP);
+    return -(table[row]?.[x] ?? Infinity) - Cost.Misfit * misfit;
   };
   const startFor = (side: keyof Pair<Half>, chest: number, row: number) => {
     const score = (x: number) =>

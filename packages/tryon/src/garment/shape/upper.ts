@@ -19,15 +19,14 @@ import { findSleeve } from './sleeve.ts';
 /** Fits a top or a dress of the declared cut, and leaves the inside of its neck out of the panels. */
 export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern {
   const halves = halvesOf(flat);
-  const edgeAt = findEdges(flat);
+  const edges = findEdges(flat);
   const hasSleeves = cut.sleeve !== 'none';
-  const seams = traceSideSeams(halves, edgeAt, cut);
+  const seams = traceSideSeams(halves, edges.at, cut);
   const chest = (seams.left[0].x + seams.right[0].x) / 2;
   const shoulders = forBothSides((side) => findShoulder(halves[side], seams[side][0], hasSleeves));
-  const neckline = findNeckline(halves, shoulders, chest, edgeAt);
-  if (neckline.length === 0) throw unusable('shapeless');
+  const neckline = findNeckline(halves, shoulders, chest, edges);
 
-  const front = withoutNeckOpening(flat.mask, neckline);
+  const front = neckline.length === 1 ? flat.mask : withoutNeckOpening(flat.mask, neckline);
   const panels = { ...front, data: front.data.map((value) => (value ? Panel.Body : Panel.None)) };
   const sleeves = hasSleeves
     ? forBothSides((side) => {

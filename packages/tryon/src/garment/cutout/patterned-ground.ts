@@ -1,0 +1,55 @@
+import { clamp } from '../../geometry/scalar.ts';
+import { blur } from '../../raster/blur.ts';
+import { fillHoles, keepComponents } from '../../raster/components.ts';
+import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { dilate, open } from '../../raster/morphology.ts';
+import type { Mask, Picture } from '../../raster/types.ts';
+import { paletteOf } from '../palette.ts';
+
+/** The segmenter's outline is good to about this many pixels. */
+const RIM = 6;
+/** The ground is sampled this far out, which takes in the garment's shadow. */
+const SAMPLED = 60;
+/** Colour is no guide when more than this share of the garment looks like ground. */
+const MOST_LIKE_GROUND = 0.3;
+/** A closed patch of ground is a gap from this many pixels up. */
+const SMALLEST_GAP = 500;
+
+/**
+ * A floor or a bed has no one colour, so pixels go to the palette that suits them better: that of
+ * the ground nearby, or that of the garment.
+ */
+export function refineOnPatternedGround(picture: Picture, rough: Mask): Mask {
+  const solid = fillHoles(rough);
+  const outside = distanceTo(solid).data;
+  const inside = distanceTo(invert(solid)).data;
+  const ground = paletteOf(picture, (i) => outside[i] > 3 && outside[i] < SAMPLED);
+  const oddsWithin = (isCloth: (i: number) => boolean) => {
+    const cloth = paletteOf(picture, isCloth);
+    return fieldOf(rough, (i) => (cloth(i) - ground(i)) / (cloth(i) + ground(i) + 0.002));
+  };
+  // Gaps that the segmenter paved over spoil the garment's palette, so it is taken twice.
+  const first = blur(
+    oddsWithin((i) => inside[i] > RIM),
+    4,
+  ).data;
+  const odds = oddsWithin((i) => inside[i] > RIM && first[i] > 0);
+  const [fine, broad] = [blur(odds, 1).data, blur(odds, 3).data];
+
+  const likeGround = open(
+    maskWhere(rough, (i) => !solid.data[i] || broad[i] < -0.4),
+    3,
+  );
+  const gaps = keepComponents(likeGround, (part) => part.area > SMALLEST_GAP);
+  const shape = maskWhere(rough, (i) => solid.data[i] > 0 && !gaps.data[i]);
+  if (area(shape) < (1 - MOST_LIKE_GROUND) * area(solid)) return solid;
+
+  const depth = distanceTo(invert(shape)).data;
+  const near = dilate(shape, 2).data;
+  const vote = fieldOf(rough, (i) =>
+    near[i] ? clamp(depth[i] / RIM, 0, 1.5) - 0.3 + fine[i] : -1,
+  );
+  const smooth = blur(vote, 1.5).data;
+  return maskWhere(rough, (i) => smooth[i] > 0 || (outside[i] > 0 && fine[i] > 0.5));
+}

@@ -1,0 +1,88 @@
+import type { GarmentCut } from '@ar-clothing/contract';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { blur } from '../../raster/blur.ts';
+import { fillHoles, findComponents } from '../../raster/components.ts';
+import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { close, dilate } from '../../raster/morphology.ts';
+import type { Mask, Picture } from '../../raster/types.ts';
+import { findGaps } from './gaps.ts';
+import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
+
+/** The segmenter's outline is good to about this many pixels. */
+const RIM = 7;
+/** The radius of the bites that it takes out of pale cloth. */
+const BITE = 24;
+/** Pixels within this colour distance of the ground, grain aside, may be ground. */
+const SAME_COLOUR = 2.5;
+/** No shadow takes the ground further than this, or tints it by more than the second. */
+const DEEPEST_SHADOW = 32;
+const SHADOW_TINT = 9;
+
+/**
+ * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
+ * brings back thin straps, opens the gaps beside sleeves and between legs, and settles the rim.
+ */
+export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentCut): Mask {
+  const solid = fillHoles(rough);
+  const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
+  const whole = withMissedCloth(solid, contrast);
+  const gaps = findGaps(whole, contrast, cut);
+  return settleRim(
+    maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]),
+    contrast,
+  );
+}
+
+function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
+  const near = dilate(shape, 2);
+  const { ids, parts } = findComponents(
+    maskWhere(
+      shape,
+      (i) =>
+        !shape.data[i] &&
+        (apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i]),
+    ),
+  );
+  const touches = new Set(ids.filter((id, i) => id > 0 && near.data[i] > 0));
+  const largest = 0.08 * area(shape);
+  return maskWhere(
+    shape,
+    (i) => shape.data[i] > 0 || (touches.has(ids[i]) && parts[ids[i] - 1].area < largest),
+  );
+}
+
+function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
+  const outside = distanceTo(shape).data;
+  const inside = distanceTo(invert(shape)).data;
+  const core = maskWhere(shape, (i) => inside[i] > 3);
+  const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
+  const contrast = meanNear({ ...shape, data: apart }, core, 6);
+  const pale = meanNear(
+    fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))),
+    maskWhere(shape, (i) => inside[i] > RIM),
+    14,
+  );
+  const vote = fieldOf(shape, (i) => {
+    const byShape = clamp((inside[i] - outside[i]) / RIM, -1, 1);
+    if (Math.abs(byShape) === 1) return byShape;
+    const noise = noiseAt(i);
+    const trust = smoothstep(noise, 3 * noise, contrast[i]) * smoothstep(0.25, 0.08, pale[i]);
+    const halfway = Math.min(contrast[i] / 2, DEEPEST_SHADOW + noise);
+    // Pale parts of a print are cloth as long as the segmenter agrees.
+    const threshold = inside[i] > 3 ? Math.min(halfway, 2 * noise) : halfway;
+    return byShape + 2 * trust * clamp(apart[i] / (threshold + 0.01) - 1, -1, 1);
+  });
+  const smooth = blur(vote, 0.9).data;
+  // In pale cloth colour decides little, so the segmenter's ragged edge is mended and rounded off.
+  const mended = close(shape, BITE).data;
+  const isBitten = (i: number) => mended[i] > 0 && pale[i] > 0.25 && apart[i] > noiseAt(i) / 2;
+  const rounded = blur(
+    fieldOf(shape, (i) => (!shape.data[i] && isBitten(i) ? 0.6 : vote.data[i])),
+    3,
+  ).data;
+  return maskWhere(shape, (i) => {
+    const doubt = apart[i] > DEEPEST_SHADOW ? 0 : smoothstep(0.08, 0.25, pale[i]);
+    return mix(smooth[i], rounded[i], doubt) > 0;
+  });
+}
