@@ -1,4 +1,7 @@
 import { Region, type Body } from '../body/types.ts';
+import { point } from '../geometry/point.ts';
+import { nearestOn } from '../geometry/polyline.ts';
+import { smoothstep } from '../geometry/scalar.ts';
 import { crop } from '../raster/box.ts';
 import { coarseAt, coarseBlur } from '../raster/coarse.ts';
 import type { Mask, Picture } from '../raster/types.ts';
@@ -8,19 +11,29 @@ import type { Underlay } from './types.ts';
 /** A contact shadow: its darkest, and in spans, its softness and how far below its caster it falls. */
 const CLOTH_SHADOW = { depth: 0.4, softness: 0.022, drop: 0.012 };
 const BODY_SHADOW = { depth: 0.36, softness: 0.035, drop: 0.025 };
+/** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
+const SEAM_REACH = { none: 0.05, full: 0.16 };
 
 /** Darkens the person, and cloth already laid, just outside a layer's edge. */
 function castShadow(picture: Picture, layer: Layer, body: Body, front: Mask, laid: Uint8Array) {
   const { width, height, left, top, alpha } = layer;
   const shadow = coarseBlur({ width, height, data: alpha }, CLOTH_SHADOW.softness * body.span);
+  const [root] = layer.piece.mesh;
+  const seam = [root[1].to, root[root.length - 3].to];
   const drop = CLOTH_SHADOW.drop * body.span;
   for (let y = 0, i = 0; y < height; y++) {
     for (let x = 0, at = (top + y) * picture.width + left; x < width; x++, i++, at++) {
       if (alpha[i] > 0.99 || (body.regions.data[at] === Region.Background && !laid[at])) continue;
       const isErased = body.regions.data[at] === Region.UpperCloth && !laid[at];
       const exposed = isErased ? 0.5 : 1 - front.data[at] / 255;
-      const dark = CLOTH_SHADOW.depth * exposed * coarseAt(shadow, x, y - drop);
+      let dark = CLOTH_SHADOW.depth * exposed * coarseAt(shadow, x, y - drop);
       if (dark < 0.004) continue;
+      if (layer.piece.isSleeve)
+        dark *= smoothstep(
+          SEAM_REACH.none,
+          SEAM_REACH.full,
+          nearestOn(seam, point(left + x, top + y)).distance / body.span,
+        );
       for (let k = 4 * at; k < 4 * at + 3; k++)
         picture.data[k] = picture.data[k] * (1 - dark) + 0.5;
     }

@@ -3,6 +3,7 @@ import { Region, type Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
 import type { Picture } from '../raster/types.ts';
 import { checkFit, checkVisible, guardCoverage } from './checks.ts';
+import { closeArmpit } from './cloth/close-armpit.ts';
 import { coverOf } from './cloth/cover.ts';
 import { drawPiece } from './cloth/draw-piece.ts';
 import { composite } from './composite.ts';
@@ -42,7 +43,10 @@ export function dress(body: Body, garment: Garment): Picture {
 
   const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body));
   const sleeves = layers.filter(({ piece }) => piece.isSleeve);
-  for (const sleeve of sleeves) hideBehindTrunk(sleeve, layers[0], body, figure);
+  for (const sleeve of sleeves) {
+    closeArmpit(layers[0], sleeve, body);
+    hideBehindTrunk(sleeve, layers[0], body, figure);
+  }
   const cover = coverOf(layers, body.photo);
   guardCoverage(cover, figure, cut);
 

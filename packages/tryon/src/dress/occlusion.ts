@@ -1,12 +1,12 @@
 import { ARM_REGION, Region, type Body } from '../body/types.ts';
 import { point, SIDES, type Side } from '../geometry/point.ts';
-import { smoothstep } from '../geometry/scalar.ts';
+import { mix, smoothstep } from '../geometry/scalar.ts';
 import { Panel } from '../garment/types.ts';
 import { feather } from '../raster/blur.ts';
 import { crop } from '../raster/box.ts';
 import { maskOfLabels, maskWhere } from '../raster/create.ts';
 import type { Mask } from '../raster/types.ts';
-import type { Layer } from './cloth/draw-piece.ts';
+import { indexIn, type Layer } from './cloth/draw-piece.ts';
 import { locate } from './figure/limb.ts';
 import type { Figure } from './figure/types.ts';
 import type { Fit } from './types.ts';
@@ -44,18 +44,19 @@ export function keepSkinInFront(sleeve: Layer, body: Body, figure: Figure, fit: 
   feather(skin, EDGE_SOFTNESS).data.forEach((cover, i) => (sleeve.alpha[i] *= 1 - cover / 255));
 }
 
-/** Takes out of a sleeve the part of a forearm that is behind the trunk or the worn trousers. */
+/** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
 export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure): void {
   const arm = figure.arms[sideOfSleeve(sleeve)];
-  if (!arm.isBehind) return;
+  if (!arm.isBehind && !arm.isFar) return;
   const regions = crop(body.regions, sleeve);
   sleeve.alpha.forEach((alpha, i) => {
     if (alpha === 0) return;
     const p = point(sleeve.left + (i % sleeve.width), sleeve.top + Math.floor(i / sleeve.width));
-    const [x, y] = [p.x - trunk.left, p.y - trunk.top];
-    const isOnTrunk = x >= 0 && y >= 0 && x < trunk.width && y < trunk.height;
-    const cloth = isOnTrunk ? trunk.alpha[y * trunk.width + x] : 0;
+    const at = indexIn(trunk, p.x, p.y);
+    const cloth = at < 0 ? 0 : trunk.alpha[at];
     const hidden = regions.data[i] === Region.LowerCloth ? 1 : cloth;
-    if (hidden > 0) sleeve.alpha[i] *= 1 - hidden * smoothstep(0.7, 1, locate(arm, p).position);
+    if (hidden === 0) return;
+    const onForearm = smoothstep(0.75, 1, locate(arm, p).position);
+    sleeve.alpha[i] *= 1 - hidden * mix(Number(arm.isFar), Number(arm.isBehind), onForearm);
   });
 }

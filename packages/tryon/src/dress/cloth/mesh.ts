@@ -7,8 +7,12 @@ export interface Vertex {
   to: Point;
   /** The way the cloth faces here, as seen: no length towards the camera, 1 at the outline. */
   slope: Point;
-  /** From 0 to 1; fades one piece into the piece beneath it. */
+  /** Clear at 0 and below, and opaque at 1 and above. */
   opacity: number;
+  /** The height of modelled folds, from -1 to 1. */
+  fold?: number;
+  /** At 1, cloth is drawn even where the texture is clear, so that no hole shows the body. */
+  solid?: number;
 }
 
 /** Rows of equal length. Later rows are drawn over earlier ones. */

@@ -1,9 +1,16 @@
 import { ARM_REGION, Region, type Body } from '../../body/types.ts';
-import { forBothSides, scale, type Pair, type Point, type Side } from '../../geometry/point.ts';
+import {
+  distance,
+  forBothSides,
+  scale,
+  type Pair,
+  type Point,
+  type Side,
+} from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
-import { frameAt } from './limb.ts';
+import { bendOf, frameAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';
 
@@ -18,6 +25,12 @@ const SLEEVE_BULK = 1.15;
 const SEARCH = 2.4;
 /** How far a worn sleeve's outline may pull an edge beyond the arm's radius. */
 const MOST_BULGE = 1.35;
+/** Up to this position the outline is the shoulder's, and says nothing of the arm's thickness. */
+const SHOULDER_CAP = 0.3;
+/** The crook of a right-angled elbow reaches this many radii along each bone. */
+const CROOK = 1.7;
+/** The far upper arm is behind the chest once the body is turned this much. */
+const FAR_TURN = 0.4;
 
 /** Distances from the bone to the edges that can be seen. */
 interface Crossing {
@@ -48,19 +61,23 @@ function crossArm(body: Body, side: Side, bones: Bones, position: number): Cross
     const isHidden = [undefined, OUT_OF_FRAME, Region.Hair, Region.Face].includes(stoppedBy);
     return isHidden ? undefined : length + sign * start;
   };
-  return { outer: edge(1), inner: edge(-1), isBare };
+  const crossing = { outer: edge(1), inner: edge(-1), isBare };
+  // Inside a bent elbow, the walk runs on into the arm's other half.
+  const { angle, inside: crook } = bendOf(bones);
+  const isInCrook = distance(centre, bones.joints[1]) < CROOK * radius * Math.tan(angle / 2);
+  return isInCrook ? { ...crossing, [crook]: undefined } : crossing;
 }
 
 /** How much thicker than the model this person's arms are. */
-function girthOf(body: Body, crossings: Crossing[][]): number {
+function girthOf(body: Body, crossings: Crossing[][], likely: number): number {
   const ratios = crossings.flatMap((arm) =>
     arm.flatMap(({ outer, inner, isBare }, i) => {
-      if (outer === undefined || POSITIONS[i] < 0.3) return [];
+      if (outer === undefined || POSITIONS[i] < SHOULDER_CAP) return [];
       const radius = (outer + (inner ?? outer)) / 2 / (isBare ? 1 : SLEEVE_BULK);
       return [radius / modelRadius(body, POSITIONS[i])];
     }),
   );
-  return clamp(median([...ratios, 1, 1]), GIRTH.least, GIRTH.most);
+  return clamp(median([...ratios, likely, likely, likely]), GIRTH.least, GIRTH.most);
 }
 
 /** Fills the unseen values from the seen ones on either side. */
@@ -76,7 +93,10 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
   const inRadii = (edge: 'outer' | 'inner', other: 'outer' | 'inner') =>
     crossings.map((crossing, i) => {
       const [own, facing] = [crossing[edge], crossing[other]];
-      if (own === undefined) return facing && clamp(2 - facing / radii[i], 0.7, 1.3);
+      if (own === undefined) {
+        const isBelowCap = facing !== undefined && POSITIONS[i] > SHOULDER_CAP;
+        return isBelowCap ? clamp(2 - facing / radii[i], 0.7, 1.15) : undefined;
+      }
       // An arm that lies far off its bone is not bulging.
       const offCentre = Math.max(0, 1 - (facing ?? Infinity) / radii[i]);
       return clamp(own / radii[i], 0.1, (crossing.isBare ? 1.6 : MOST_BULGE) + offCentre);
@@ -87,16 +107,20 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
 }
 
 /** A forearm is behind the trunk when its hand should be over the body, and no hand is there. */
-function isBehind(body: Body, side: Side, joints: Point[]): boolean {
+function isBehind(body: Body, side: Side, joints: Point[], away: number): boolean {
   const { elbow, wrist } = body.pose;
   const hand = steps(1.8, 2.4, 7).map((position) => regionAt(body, atIndex(joints, position)));
   const showsHand = hand.some((region) => region === Region.LeftArm || region === Region.RightArm);
-  if (showsHand || hand.includes(OUT_OF_FRAME)) return false;
+  if (showsHand) return false;
+  if (away > FAR_TURN) return true;
+  if (hand.includes(OUT_OF_FRAME)) return false;
+  if (away < -FAR_TURN) return false;
   const isBare = body.wornSleeve[side] < 1.5;
   return isBare || wrist[side].z > elbow[side].z;
 }
 
-export function measureArms(body: Body): Pair<Arm> {
+/** `likelyGirth` stands in for the arms' thickness where their edges cannot be seen. */
+export function measureArms(body: Body, turn: number, likelyGirth: number): Pair<Arm> {
   const { shoulder, elbow, wrist } = body.pose;
   const bones = forBothSides((side): Bones => ({
     joints: [shoulder[side], elbow[side], wrist[side]],
@@ -105,10 +129,11 @@ export function measureArms(body: Body): Pair<Arm> {
   const crossings = forBothSides((side) =>
     POSITIONS.map((position) => crossArm(body, side, bones[side], position)),
   );
-  const girth = girthOf(body, [crossings.left, crossings.right]);
+  const girth = girthOf(body, [crossings.left, crossings.right], likelyGirth);
   return forBothSides((side) => ({
     ...bones[side],
     ...edgesOf(body, crossings[side], girth),
-    isBehind: isBehind(body, side, bones[side].joints),
+    isFar: SIGN[side] * turn > FAR_TURN,
+    isBehind: isBehind(body, side, bones[side].joints, SIGN[side] * turn),
   }));
 }

@@ -1,5 +1,6 @@
-import { scale, subtract, turned, unit, type Point } from '../../geometry/point.ts';
+import { dot, scale, subtract, turned, unit, type Point } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import type { Limb } from './types.ts';
 
@@ -17,6 +18,15 @@ export function frameAt({ joints, outward }: Bones, position: number): LimbFrame
   const bone = position > 1 ? 1 : 0;
   const along = unit(subtract(joints[bone + 1], joints[bone]));
   return { centre: atIndex(joints, position), along, out: scale(turned(along), outward) };
+}
+
+/** How far the middle joint is bent, in radians, and which edge is on the inside of the bend. */
+export function bendOf(bones: Bones): { angle: number; inside: Edge } {
+  const [upper, lower] = [frameAt(bones, 0), frameAt(bones, 2)];
+  return {
+    angle: Math.acos(clamp(dot(upper.along, lower.along), -1, 1)),
+    inside: dot(lower.along, upper.out) > 0 ? 'outer' : 'inner',
+  };
 }
 
 export const reachAt = (limb: Limb, edge: Edge, position: number): number =>

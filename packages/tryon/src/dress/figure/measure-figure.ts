@@ -1,19 +1,15 @@
 import type { Body } from '../../body/types.ts';
-import { distance, forBothSides } from '../../geometry/point.ts';
+import { distance } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { measureArms } from './arm.ts';
-import { measureShoulder } from './shoulder.ts';
-import { measureTrunk } from './trunk.ts';
+import { measureShoulders } from './shoulder.ts';
+import { breadthOf, depthOfLevel, measureTrunk, sliceAt } from './trunk.ts';
 import type { Figure } from './types.ts';
 
-/** A chest is about this deep for its width. */
-const CHEST_DEPTH = 0.75;
+/** In spans, clothes included. */
+const USUAL_WAIST = 1;
 /** The pose model overstates depth about twofold. */
 const DEPTH_TRUST = 0.5;
-
-/** The share of its full width that a chest shows, for the sine of its turn. */
-export const breadthOf = (turn: number): number =>
-  Math.sqrt(1 - turn * turn * (1 - CHEST_DEPTH * CHEST_DEPTH));
 
 function turnOf({ pose: { shoulder } }: Body): number {
   const away = DEPTH_TRUST * (shoulder.right.z - shoulder.left.z);
@@ -22,8 +18,15 @@ function turnOf({ pose: { shoulder } }: Body): number {
 
 export function measureFigure(body: Body): Figure {
   const turn = turnOf(body);
-  const arms = measureArms(body);
-  const trunk = measureTrunk(body, arms, breadthOf(turn));
-  const shoulders = forBothSides((side) => measureShoulder(body, trunk, arms[side], side));
+  // Arms and trunk hide each other's edges, so each is measured with the other's help.
+  const roughTrunk = measureTrunk(body, measureArms(body, turn, 1), turn);
+  const { reach } = sliceAt(roughTrunk, depthOfLevel(roughTrunk, -0.3));
+  const arms = measureArms(
+    body,
+    turn,
+    (reach.left + reach.right) / (USUAL_WAIST * breadthOf(turn) * body.span),
+  );
+  const trunk = measureTrunk(body, arms, turn);
+  const shoulders = measureShoulders(body, trunk, arms, turn);
   return { trunk, shoulders, arms, turn };
 }

@@ -37,6 +37,11 @@ const BENEATH_ARM = 0.05;
 const MOST_LEAN = 0.3;
 /** Below this level the legs may part, so background no longer ends a slice. */
 const CROTCH = 0.1;
+const RIBS = -0.52;
+/** A chest is about this deep for its width. */
+const CHEST_DEPTH = 0.75;
+/** Past this turn, the arms lie over the trunk and not beside it, so the outline is the trunk's. */
+const SIDE_ON = 0.8;
 
 const TRUNK_REGIONS: number[] = [
   Region.UpperCloth,
@@ -44,6 +49,10 @@ const TRUNK_REGIONS: number[] = [
   Region.TorsoSkin,
   Region.LegSkin,
 ];
+
+/** The share of its full width that a chest shows, for the sine of its turn. */
+export const breadthOf = (turn: number): number =>
+  Math.sqrt(1 - turn * turn * (1 - CHEST_DEPTH * CHEST_DEPTH));
 
 /** A level is -1 at the shoulders, 0 at the hips, 1 at the knees and 2 at the ankles. */
 export function depthOfLevel({ depth }: Pick<Trunk, 'depth'>, level: number): number {
@@ -110,7 +119,13 @@ function leanOf({ left, right }: Pair<Point>, square: number, fullWidth: number)
 }
 
 /** The least and most that the trunk can reach along one ray, given what hides it. */
-function boundsAlong(body: Body, arms: Pair<Arm>, from: Point, direction: Point, level: number) {
+function boundsAlong(
+  body: Body,
+  sleeves: WornSleeve[],
+  from: Point,
+  direction: Point,
+  level: number,
+) {
   const limit = body.span * interpolate(MODEL.level, MODEL.most, level);
   const stride = 1 + body.span / 200;
   let seen = 0;
@@ -123,9 +138,9 @@ function boundsAlong(body: Body, arms: Pair<Arm>, from: Point, direction: Point,
       if (seen > 0) return { least: seen, most: length - stride / 2 };
     } else if (region === Region.UpperCloth) {
       const radii = Math.min(
-        ...SIDES.map((side) => {
-          const place = locate(arms[side], p);
-          return place.position <= body.wornSleeve[side] + 0.1 ? place.radii : Infinity;
+        ...sleeves.map(({ arm, end }) => {
+          const place = locate(arm, p);
+          return place.position <= end + 0.1 ? place.radii : Infinity;
         }),
       );
       // Beyond an arm, cloth near it is more likely its sleeve than the trunk again.
@@ -136,10 +151,14 @@ function boundsAlong(body: Body, arms: Pair<Arm>, from: Point, direction: Point,
   return { least: seen, most: level < CROTCH || seen === 0 ? limit : seen };
 }
 
-function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], breadth: number) {
+function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: number) {
+  const sleeves =
+    Math.abs(turn) > SIDE_ON
+      ? []
+      : SIDES.map((each) => ({ arm: arms[each], end: body.wornSleeve[each] }));
   const bounds = rows.map(({ centre, across, level }) => ({
-    ...boundsAlong(body, arms, centre, scale(across, SIGN[side]), level),
-    model: breadth * body.span * interpolate(MODEL.level, MODEL.reach, level),
+    ...boundsAlong(body, sleeves, centre, scale(across, SIGN[side]), level),
+    model: breadthOf(turn) * body.span * interpolate(MODEL.level, MODEL.reach, level),
   }));
   const beneath = BENEATH_ARM * body.span;
   const lastSeen = rows.findLastIndex(({ centre }) => inFrame(body.photo, centre));
@@ -150,7 +169,18 @@ function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], breadth
     i < lastSeen || lastSeen < 1 ? reach : Math.max(reach, reaches[lastSeen - 1]),
   );
   const steady = continued.map((_, i) => median(continued.slice(Math.max(0, i - 2), i + 3)));
-  return smoothSeries(steady, 3);
+  // Above the ribs, any extra width is a sleeve.
+  const ribs = rows.findIndex(({ level }) => level > RIBS);
+  const chest = Math.max(steady[ribs] + beneath, bounds[0].model);
+  return smoothSeries(
+    steady.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach)),
+    3,
+  );
+}
+
+interface WornSleeve {
+  arm: Arm;
+  end: number;
 }
 
 interface Row {
@@ -159,8 +189,7 @@ interface Row {
   level: number;
 }
 
-/** `breadth` is the share of its full width that a turned body shows. */
-export function measureTrunk(body: Body, arms: Pair<Arm>, breadth: number): Trunk {
+export function measureTrunk(body: Body, arms: Pair<Arm>, turn: number): Trunk {
   const spine = spineOf(body);
   const hip = distance(spine[0], spine[1]);
   const knee = hip + distance(spine[1], spine[2]);
@@ -183,7 +212,7 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, breadth: number): Trun
     const angle = interpolate([-0.85, 0, 1], [atShoulders, atHips, 0], level);
     return { centre, level, across: point(Math.cos(angle), Math.sin(angle)) };
   });
-  const reaches = forBothSides((side) => reachesOf(body, arms, side, rows, breadth));
+  const reaches = forBothSides((side) => reachesOf(body, arms, side, rows, turn));
   const slices = rows.map(({ centre, across }, i) => ({
     centre,
     across,

@@ -29,6 +29,8 @@ export interface Limb {
 }
 
 export interface Arm extends Limb {
+  /** The upper arm is behind the trunk, on the far side of a turned body. */
+  isFar: boolean;
   /** The forearm passes behind the trunk. */
   isBehind: boolean;
 }

@@ -1,5 +1,5 @@
 import type { Body } from '../../body/types.ts';
-import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { median, quantile } from '../../geometry/series.ts';
 import { blur, boxBlur } from '../../raster/blur.ts';
 import { coarsen, type Coarse } from '../../raster/coarse.ts';
@@ -9,14 +9,16 @@ import type { Field } from '../../raster/types.ts';
 /** Folds are read at about this many cells to a span. */
 const CELLS_PER_SPAN = 110;
 /** Blur radii in spans: finer than `weave` is the old cloth's own texture, wider than `fold` is form. */
-const BAND = { weave: 0.011, fold: 0.07, form: 0.45 };
+const BAND = { weave: 0.014, fold: 0.07, form: 0.45 };
 /** Added before taking logarithms, so that noise in black cloth is not read as folds. */
 const BLACK_LEVEL = 22;
 /** Cloth this far from the commonest colour is print, not shadow. */
 const PRINT = { hue: 0.085, darker: 0.5, lighter: 0.42, margin: 0.025 };
 /** Each band is scaled towards this strength (a log ratio), by no more than its gain. */
-const FOLDS = { strength: 0.075, gain: 1.5, darkest: -0.24, lightest: 0.12 };
+const FOLDS = { strength: 0.06, gain: 1.2, darkest: -0.16, lightest: 0.08 };
 const FORM = { strength: 0.085, gain: 1.2, darkest: -0.2, lightest: 0.1 };
+/** Folds run in lines, within `reach` spans; heather, lace and buttons do not. */
+const LINE = { reach: 0.045, mottled: 0.35, clear: 0.6, certain: 0.75 };
 /** Between these shares of plain cloth, a patterned garment's folds go from unusable to trusted. */
 const PLAIN_SHARE = { none: 0.55, full: 0.8 };
 
@@ -35,6 +37,27 @@ function weightedBlur(values: Field, weights: Field, sigma: number): Field {
     sigma,
   );
   return fieldOf(values, (i) => sums.data[i] / Math.max(total.data[i], 1e-4));
+}
+
+/** From 0 where the shading has no direction, to 1 where it runs in lines (the structure tensor). */
+function lineness({ width, height, data }: Field, weights: Field, sigma: number): Field {
+  const slope = (i: number, step: number) =>
+    weights.data[i] * (data[i + step] - data[i - step]) || 0;
+  const [xx, yy, xy] = [
+    [1, 1],
+    [width, width],
+    [1, width],
+  ].map(
+    ([a, b]) =>
+      blur(
+        fieldOf({ width, height }, (i) => slope(i, a) * slope(i, b)),
+        sigma,
+      ).data,
+  );
+  return fieldOf(
+    { width, height },
+    (i) => Math.hypot(xx[i] - yy[i], 2 * xy[i]) / (xx[i] + yy[i] + 1e-7),
+  );
 }
 
 const valuesWhere = (values: Field, weights: Field) =>
@@ -73,6 +96,7 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
   const [weave, fold, form] = [BAND.weave, BAND.fold, BAND.form].map((sigma) =>
     weightedBlur(light, plain, Math.max(0.9, sigma * cells)),
   );
+  const lines = lineness(weave, plain, LINE.reach * cells);
   const band = (fine: Field, wide: Field, limits: typeof FOLDS, fade: number) => {
     const detail = fieldOf(red, (i) => fine.data[i] - wide.data[i]);
     const strength = quantile(valuesWhere(detail, plain).map(Math.abs), 0.9);
@@ -83,5 +107,10 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
       smoothstep(0.15, 0.85, presence.data[i]);
   };
   const [folds, forms] = [band(weave, fold, FOLDS, 0.02), band(fold, form, FORM, BAND.fold)];
-  return { shade: { ...fieldOf(red, (i) => folds(i) + forms(i)), step }, trust };
+  const clarity = smoothstep(LINE.mottled, LINE.clear, median(valuesWhere(lines, plain)));
+  const shade = fieldOf(red, (i) => {
+    const isFold = clarity * smoothstep(LINE.mottled, LINE.certain, lines.data[i]);
+    return isFold * folds(i) + mix(0.5, 1, clarity) * forms(i);
+  });
+  return { shade: { ...shade, step }, trust: trust * clarity };
 }

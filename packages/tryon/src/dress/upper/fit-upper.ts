@@ -24,7 +24,7 @@ const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
 const CUFF_OVERLAP = 0.07;
 /** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
 const SHOULDER_CAP = 0.15;
-const GRID = { columns: 33, rows: 49 };
+const GRID = { columns: 49, rows: 65 };
 const SLEEVE_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
 function cuffPosition(sleeve: Sleeve, natural: number, worn: number): number {

@@ -2,9 +2,8 @@ import type { GarmentLength } from '@ar-clothing/contract';
 import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { quantile, steps, valueAt } from '../../geometry/series.ts';
-import { breadthOf } from '../figure/measure-figure.ts';
 import { regionAt } from '../figure/probe.ts';
-import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { breadthOf, depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 

@@ -5,6 +5,7 @@ import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, steps, valueAt } from '../../geometry/series.ts';
 import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
+import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
@@ -21,6 +22,12 @@ export type TorsoMap = (from: Point) => Vertex;
 const CHEST_FORWARD = 0.22;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
+/** In spans: how far a fold moves the print and the outline. */
+const FOLD_HEIGHT = 0.007;
+/** Cloth narrower than `width` spans is a strap, and sits at most this far from neck to tip. */
+const STRAP = { width: 0.1, furthest: 0.6 };
+/** In spans: cloth rests this far above the shoulder line. */
+const THICKNESS = 0.01;
 const ROWS = 48;
 
 export function mapTorso(
@@ -37,6 +44,12 @@ export function mapTorso(
     neck: fromShoulders(trunk, figure.shoulders[side].neck),
     tip: fromShoulders(trunk, figure.shoulders[side].tip),
   }));
+  const outline = [lines.left.tip, lines.left.neck, lines.right.neck, lines.right.tip];
+  const [acrosses, depths] = [
+    outline.map(({ across }) => across),
+    outline.map(({ depth }) => depth),
+  ];
+  const shoulderDepth = (across: number) => interpolate(acrosses, depths, across);
   const neckCentre = (lines.left.neck.across + lines.right.neck.across) / 2;
   const { reach: chest } = sliceAt(trunk, 0.55 * span);
   const front = clamp(CHEST_FORWARD * span * figure.turn, -chest.left / 2, chest.right / 2);
@@ -61,7 +74,9 @@ export function mapTorso(
     const { x, y: shoulderY } = shape.shoulder[side];
     // A strap or a sleeveless shoulder keeps its own place, as long as that is on the shoulder.
     const share = (SIGN[side] * (x - flat.centreAt(shoulderY))) / flat.halfWidthAt(side, shoulderY);
-    const top = cut.sleeve === 'none' ? Math.min(reach, tip / Math.max(share, 0.1)) : tip;
+    const isStrap = Math.abs(x - shape.neck[side].x) * hang.scale < STRAP.width * span;
+    const furthest = isStrap ? mix(SIGN[side] * lines[side].neck.across, tip, STRAP.furthest) : tip;
+    const top = cut.sleeve === 'none' ? Math.min(reach, furthest / Math.max(share, 0.1)) : tip;
     return interpolate([shoulderY, armpitY], [top, reach], y);
   }
 
@@ -77,16 +92,14 @@ export function mapTorso(
 
   // The collar is moved out to clear the neck, and the top edge is laid on the shoulder line.
   const anchors = forBothSides((side) => {
-    const { neck, tip } = lines[side];
+    const { neck } = lines[side];
     const sign = SIGN[side];
-    const onLine = (across: number) =>
-      interpolate([sign * neck.across, sign * tip.across], [neck.depth, tip.depth], sign * across);
     const collar = place(shape.neck[side]).across;
     const shoulder = place(shape.shoulder[side]).across;
     const shift = sign * clamp(sign * (neck.across - collar), 0, 0.15 * span);
     const lift = (across: number, y: number) => {
       const room = 0.5 * (hang.depthAt(flat.armpitY[side]) - hang.depthAt(y));
-      return clamp(onLine(across) - EASE * span - hang.depthAt(y), -0.25 * span, room);
+      return clamp(shoulderDepth(across) - THICKNESS * span - hang.depthAt(y), -0.25 * span, room);
     };
     const isNarrow = Math.abs(shoulder - collar) < 2 * Math.abs(shift);
     return {
@@ -108,10 +121,19 @@ export function mapTorso(
       hang.depthAt(from.y) +
       nearTop * interpolate(xs, lifts, from.x) +
       sag * (1 - Math.min(1, share * share));
-    const to = onTrunk(trunk, across + nearTop * interpolate(xs, shifts, from.x), depth);
+    const fold = hangingFolds(share, depth / span);
+    const ripple = FOLD_HEIGHT * span * fold;
+    const to = onTrunk(
+      trunk,
+      across + nearTop * interpolate(xs, shifts, from.x) + ripple * share,
+      depth + ripple,
+    );
     // The armhole faces the camera, as the sleeve that is sewn to it does.
     const round = cut.sleeve === 'none' ? 1 : mix(1, 0.45, smoothstep(0, 0.5, nearTop));
     const slope = scale(point(round * clamp(share, -1, 1), -0.7 * nearTop ** 3), 0.95);
-    return { from, to, slope, opacity: 1 };
+    // The loop of a strap, which a flat-lay shows whole, goes behind the shoulder.
+    const above = (shoulderDepth(across) - depth) / span;
+    const isLoop = cut.sleeve === 'none' && (across < acrosses[1] || across > acrosses[2]);
+    return { from, to, slope, opacity: isLoop ? 1 - (above - THICKNESS) / THICKNESS / 2 : 1, fold };
   };
 }
