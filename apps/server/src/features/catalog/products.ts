@@ -11,7 +11,7 @@ import { notFound } from '../../platform/errors.ts';
 import { beforeCursor, PAGE_FETCH, toPage } from '../../platform/paging.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { garments } from '../tryon/garments/tables.ts';
-import { matchesSearch } from './search.ts';
+import { searchPage } from './search.ts';
 import { isListed, products, variants } from './tables.ts';
 
 const { searchTerms: _, ...productColumns } = getTableColumns(products);
@@ -54,18 +54,22 @@ export async function loadProducts(
   }));
 }
 
-const loadPage = async (db: Db, cursor: string | undefined, ...filters: (SQL | undefined)[]) =>
-  toPage(await loadProducts(db, and(beforeCursor(products.seq, cursor), ...filters), PAGE_FETCH));
+const loadPage = async (db: Db, where: SQL | undefined) =>
+  toPage(await loadProducts(db, where, PAGE_FETCH));
 
-export const browseProducts = (db: Db, query: ProductQuery): Promise<Page<Product>> =>
-  loadPage(
-    db,
-    query.cursor,
+const offersTryOn = sql`exists (select from ${garments}
+  where ${garments.id} = ${products.garmentId} and ${garments.status} <> 'unusable')`;
+
+export async function browseProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {
+  const { cursor, categoryId, tryOn, q } = query;
+  const among = and(
     isListed,
-    query.categoryId ? eq(products.categoryId, query.categoryId) : undefined,
-    query.q ? matchesSearch(query.q) : undefined,
-    query.tryOn && ne(garments.status, 'unusable'),
+    beforeCursor(products.seq, cursor),
+    categoryId ? eq(products.categoryId, categoryId) : undefined,
+    tryOn && offersTryOn,
   );
+  return loadPage(db, q ? inArray(products.id, await searchPage(db, q, among)) : among);
+}
 
 export const listOwnProducts = (
   db: Db,
@@ -74,9 +78,11 @@ export const listOwnProducts = (
 ): Promise<Page<Product>> =>
   loadPage(
     db,
-    cursor,
-    eq(products.retailerId, retailerId),
-    status ? eq(products.status, status) : ne(products.status, 'archived'),
+    and(
+      eq(products.retailerId, retailerId),
+      beforeCursor(products.seq, cursor),
+      status ? eq(products.status, status) : ne(products.status, 'archived'),
+    ),
   );
 
 /** A listed product, or any of the viewer's own. */

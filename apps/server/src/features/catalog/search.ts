@@ -1,4 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../platform/database.ts';
+import { PAGE_FETCH } from '../../platform/paging.ts';
 import { products } from './tables.ts';
 
 // Every ending of every word is indexed, and a search matches the start of an ending: together,
@@ -7,6 +9,9 @@ import { products } from './tables.ts';
 
 /** Longer than any real word; it bounds the index for scripts that are written without spaces. */
 const MAX_TERM_LETTERS = 24;
+
+/** A word that is in fewer than a page of this many products is rare enough for the index. */
+const NEWEST_SCANNED = 1000;
 
 /** Accents, Arabic vowel marks and invisible joiners, which people leave out when they search. */
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|\p{Cf}/gu;
@@ -36,9 +41,40 @@ export function searchTermsOf({ name, colour = '' }: { name: string; colour?: st
 }
 
 /** Matches products whose name or colour holds every word of the search. */
-export function matchesSearch(search: string): SQL {
+function matchesSearch(search: string): SQL {
   const words = fold(search).split(NOT_A_LETTER).filter(Boolean);
   if (words.length === 0) return sql`false`;
   const query = words.map((word) => `'${toTerm([...word])}':*`).join(' & ');
   return sql`${products.searchTerms} @@ ${query}::tsquery`;
+}
+
+/**
+ * The ids for one page of a search. A common word fills it soonest from the newest products, and a
+ * rare one from the index. The planner cannot tell which a part of a word is, so this tries both.
+ */
+export async function searchPage(db: Db, search: string, among?: SQL): Promise<string[]> {
+  const matches = matchesSearch(search);
+  const newest = db
+    .select({ id: products.id, seq: products.seq, isMatch: matches.as('is_match') })
+    .from(products)
+    .where(among)
+    .orderBy(desc(products.seq))
+    .limit(NEWEST_SCANNED)
+    .as('newest');
+  let found = await db
+    .select({ id: newest.id })
+    .from(newest)
+    .where(sql`${newest.isMatch}`)
+    .orderBy(desc(newest.seq))
+    .limit(PAGE_FETCH);
+  if (found.length < PAGE_FETCH) {
+    found = await db
+      .select({ id: products.id })
+      .from(products)
+      .where(and(among, matches))
+      // As a sum, so that the planner cannot walk the whole list in order instead.
+      .orderBy(sql`${products.seq} + 0 desc`)
+      .limit(PAGE_FETCH);
+  }
+  return found.map(({ id }) => id);
 }

@@ -1,3 +1,4 @@
+import { drawGarment } from '@ar-clothing/tryon/drawn';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -164,6 +165,20 @@ describe('browsing', () => {
       expect(await namesFor({ q })).toEqual([]);
     },
   );
+
+  test('the list can be kept to products that offer try-on', async () => {
+    const retailer = await shop.as('retailer');
+    const garment = await drawGarment({
+      kind: 'top',
+      sleeve: 'short',
+      length: 'hip',
+      colour: '#336699',
+    });
+    await publish(retailer, { name: 'Wearable', garment });
+    await publish(retailer, { name: 'Wearable, photo only' });
+    expect(await namesFor({ tryOn: 'true' })).toEqual(['Wearable']);
+    expect(await namesFor({ tryOn: 'true', q: 'wear' })).toEqual(['Wearable']);
+  });
 
   test('pages run from the newest, and a new product does not shift them', async () => {
     const first = await browse({ q: 'paged' });
