@@ -13,7 +13,7 @@ export interface Position {
 
 /** 0,0 is open sea, and what a failed location fix looks like. */
 export const isRealPosition = ({ lat, lng }: Partial<Position>) => lat !== 0 || lng !== 0;
-export const NO_POSITION = { message: '0, 0 is not a real location', path: ['lat'] };
+export const NO_POSITION = { error: '0, 0 is not a real location', path: ['lat'] };
 
 const placeShape = {
   line1: requiredText(PLACE.maxLine),

@@ -56,7 +56,7 @@ export const changeAddress = (db: Db, userId: string, id: string, patch: Partial
   db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const { lat, lng, postcode } = { ...(await ownAddress(tx, userId, id)), ...patch };
-    if (!isRealPosition({ lat, lng })) throw invalidField('lat', NO_POSITION.message);
+    if (!isRealPosition({ lat, lng })) throw invalidField('lat', NO_POSITION.error);
     await tx
       .update(addresses)
       .set({ ...patch, postcode: postcode || null })

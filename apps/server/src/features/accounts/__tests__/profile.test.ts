@@ -58,6 +58,9 @@ describe('the profile', () => {
       expect((await retailer.post('/addresses', { ...ADDRESS, ...position })).status).toBe(400);
       expect((await retailer.put('/shop', { ...SHOP, ...position })).status).toBe(400);
     }
+    const { id } = await ok(retailer.post('/addresses', ADDRESS));
+    const moved = await retailer.patch(`/addresses/${id}`, { lat: 0, lng: 0 });
+    expect(moved.body.fields).toEqual({ lat: '0, 0 is not a real location' });
     await ok(retailer.put('/shop', SHOP));
     expect(await ok(retailer.put('/shop', { name: 'Renamed' }))).toEqual({
       ...SHOP,
