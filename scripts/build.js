@@ -1,4 +1,5 @@
-import { buildServer, buildWebApp } from './ready.js';
+import { buildServer, buildWebApp, install } from './ready.js';
 
+await install();
 await buildServer();
 await buildWebApp();
