@@ -9,7 +9,7 @@ import { drawPiece } from './cloth/draw-piece.ts';
 import { composite } from './composite.ts';
 import { measureFigure } from './figure/measure-figure.ts';
 import { readWornShading, type WornShading } from './light/folds.ts';
-import { lightLayer } from './light/light-layer.ts';
+import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
 import { fitLower } from './lower/fit-lower.ts';
 import { headMask, hideBehindTrunk, keepSkinInFront } from './occlusion.ts';
@@ -54,6 +54,6 @@ export function dress(body: Body, garment: Garment): Picture {
   const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
 
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, figure, fit);
-  for (const layer of layers) lightLayer(layer, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
+  lightCloth(layers, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body));
 }

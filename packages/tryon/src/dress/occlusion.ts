@@ -49,8 +49,9 @@ export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure:
   const arm = figure.arms[sideOfSleeve(sleeve)];
   if (!arm.isBehind && !arm.isFar) return;
   const regions = crop(body.regions, sleeve);
+  const skin = ARM_REGION[sideOfSleeve(sleeve)];
   sleeve.alpha.forEach((alpha, i) => {
-    if (alpha === 0) return;
+    if (alpha === 0 || regions.data[i] === skin) return;
     const p = point(sleeve.left + (i % sleeve.width), sleeve.top + Math.floor(i / sleeve.width));
     const at = indexIn(trunk, p.x, p.y);
     const cloth = at < 0 ? 0 : trunk.alpha[at];

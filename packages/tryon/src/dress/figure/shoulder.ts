@@ -10,7 +10,7 @@ import {
   type Side,
 } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { median } from '../../geometry/series.ts';
+import { median, quantile } from '../../geometry/series.ts';
 import { frameAt, reachAt } from './limb.ts';
 import { SIGN, stepFrom, walk } from './probe.ts';
 import { fromShoulders, onTrunk } from './trunk.ts';
@@ -26,6 +26,8 @@ const TOWARDS_HEAD = 0.4;
 const TIP = { least: 0.08, most: 0.23 };
 /** The tip lies this far round from straight up towards the arm's outer edge. */
 const TIP_TURN = 0.42;
+/** In spans: the most that a shoulder rises above the straight line from neck to tip. */
+const MOST_CROWN = 0.035;
 /** Seen from the side, the back stands out beyond the joints, so the limits grow by this share. */
 const SIDE_ON_ROOM = 0.9;
 
@@ -77,6 +79,12 @@ function sightNeckHeight(body: Body, trunk: Trunk, side: Side, neck: number, tip
   return { seen: heights('isSeen'), atLeast: median(heights('isHidden')) || 0 };
 }
 
+function crestOf(body: Body, trunk: Trunk, side: Side, halfway: Point): Point {
+  const most = MOST_CROWN * body.span;
+  const { length, isSeen } = toOutline(body, side, halfway, upOf(trunk), 3 * most);
+  return stepFrom(halfway, upOf(trunk), isSeen ? Math.min(length, most) : most / 4);
+}
+
 export function measureShoulders(
   body: Body,
   trunk: Trunk,
@@ -95,8 +103,9 @@ export function measureShoulders(
     median([...sightings.left.seen, ...sightings.right.seen]) || NECK_HEIGHT.usual * span;
   return forBothSides((side) => {
     const { seen, atLeast } = sightings[side];
-    const height = seen.length ? median(seen) : Math.max(usual, atLeast);
+    const height = seen.length ? quantile(seen, 0.7) : Math.max(usual, atLeast);
     const bounded = clamp(height, NECK_HEIGHT.least * span, NECK_HEIGHT.most * room * span);
-    return { neck: onTrunk(trunk, necks[side], -bounded), tip: tips[side] };
+    const [neck, tip] = [onTrunk(trunk, necks[side], -bounded), tips[side]];
+    return { neck, crest: crestOf(body, trunk, side, between(neck, tip)), tip };
   });
 }

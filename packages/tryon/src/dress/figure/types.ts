@@ -38,6 +38,8 @@ export interface Arm extends Limb {
 /** Where the top of a shoulder runs, from the base of the neck to the tip. */
 export interface ShoulderLine {
   neck: Point;
+  /** Halfway. */
+  crest: Point;
   tip: Point;
 }
 

@@ -1,9 +1,10 @@
 import { Panel, type Garment, type TorsoShape } from '../../garment/types.ts';
-import { between, forBothSides, type Pair, type Side } from '../../geometry/point.ts';
+import { between, forBothSides, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { interpolate, quantile, steps } from '../../geometry/series.ts';
 import { boundsOf, type Box } from '../../raster/box.ts';
 import { maskOfLabels } from '../../raster/create.ts';
+import { indexAt } from '../../raster/resample.ts';
 import { SIGN } from '../figure/probe.ts';
 
 /** The body panel of a flat-lay, measured in texture pixels. */
@@ -11,6 +12,8 @@ export interface FlatTorso {
   shape: TorsoShape;
   bounds: Box;
   neckY: number;
+  /** On the top edge, halfway from neck to shoulder. */
+  crest: Pair<Point>;
   armpitY: Pair<number>;
   /** Most of the hem lies below this row. */
   hemY: number;
@@ -21,6 +24,8 @@ export interface FlatTorso {
 
 /** Side seams are smoothed this much, so that frills and pleats keep their own outline. */
 const SEAM = { points: 24, passes: 8 };
+/** A shoulder seam bows by at most this share of its width; anything higher is a frill or a hood. */
+const MOST_CROWN = 0.12;
 
 function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
   const bottoms = steps(left, right, 21).map((x) => {
@@ -29,6 +34,13 @@ function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): n
     return y;
   });
   return quantile(bottoms, 0.25);
+}
+
+function crestOf({ panels }: Garment, neck: Point, shoulder: Point): Point {
+  const { x, y } = between(neck, shoulder);
+  const reach = MOST_CROWN * Math.abs(shoulder.x - neck.x);
+  const isCloth = (row: number) => panels.data[indexAt(panels, { x, y: row })] !== Panel.None;
+  return { x, y: steps(y - reach, y + reach, 25).find(isCloth) ?? y };
 }
 
 export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso {
@@ -53,9 +65,10 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     return Math.max(SIGN[side] * (x - centreAt(y)), bounds.width / 10);
   }
 
+  const crest = forBothSides((side) => crestOf(garment, shape.neck[side], shape.shoulder[side]));
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
     (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
   );
-  return { shape, bounds, neckY: neck.y, armpitY, hemY, centreAt, halfWidthAt };
+  return { shape, bounds, neckY: neck.y, crest, armpitY, hemY, centreAt, halfWidthAt };
 }

@@ -48,7 +48,7 @@ const MOST_GATHER = 0.48;
 /** In spans: how far the mesh runs past edges and cuff, so that the cloth's own outline shows. */
 const OVERSHOOT = 0.16;
 /** In spans: how far folds push the outline in and out. */
-const FOLD_HEIGHT = 0.008;
+const FOLD_HEIGHT = 0.005;
 const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
 const EDGE = { points: 32, passes: 3 };

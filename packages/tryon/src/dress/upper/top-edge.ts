@@ -1,0 +1,84 @@
+import type { Body } from '../../body/types.ts';
+import { between, forBothSides, type Point } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { interpolate } from '../../geometry/series.ts';
+import { SIGN } from '../figure/probe.ts';
+import { fromShoulders } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { FlatTorso } from './flat-torso.ts';
+import type { Hang } from './hang.ts';
+
+/** In spans: cloth rests this far above the shoulder line. */
+export const THICKNESS = 0.012;
+/** In spans: the most that the collar is moved sideways, and the top edge upwards. */
+const MOST_SHIFT = 0.12;
+const MOST_LIFT = 0.25;
+/** A neck opening is this much narrower round a neck than it lies in the flat-lay. */
+const NECK_CLOSING = 0.88;
+/** A standing collar leans with the neck, by at most this many pixels across for each one up. */
+const MOST_LEAN = 0.45;
+
+/** The body's shoulder lines, as distances across and down the trunk. */
+export function shoulderOutline({ pose }: Body, { trunk, shoulders }: Figure) {
+  const lines = forBothSides((side) => ({
+    neck: fromShoulders(trunk, shoulders[side].neck),
+    crest: fromShoulders(trunk, shoulders[side].crest),
+    tip: fromShoulders(trunk, shoulders[side].tip),
+  }));
+  const { left, right } = lines;
+  const knots = [left.tip, left.crest, left.neck, right.neck, right.crest, right.tip];
+  const [acrosses, depths] = [knots.map(({ across }) => across), knots.map(({ depth }) => depth)];
+  const depthAt = (across: number) => interpolate(acrosses, depths, across);
+  const neckCentre = (left.neck.across + right.neck.across) / 2;
+  const head = fromShoulders(trunk, between(pose.ear.left, pose.ear.right));
+  const rise = Math.max(depthAt(neckCentre) - head.depth, 1);
+  const neckLean = clamp((head.across - neckCentre) / rise, -MOST_LEAN, MOST_LEAN);
+  return { ...lines, neckCentre, neckLean, depthAt };
+}
+export type ShoulderOutline = ReturnType<typeof shoulderOutline>;
+
+/**
+ * What the garment's top edge must move by to go round the neck and lie on the shoulders, for each
+ * column of the flat-lay. `acrossOf` says where a point would land otherwise.
+ */
+export function settleTopEdge(
+  span: number,
+  outline: ShoulderOutline,
+  flat: FlatTorso,
+  hang: Hang,
+  acrossOf: (from: Point) => number,
+): (x: number) => { y: number; shift: number; lift: number } {
+  const { neck, shoulder } = flat.shape;
+  const opening = (NECK_CLOSING * hang.scale * (neck.right.x - neck.left.x)) / 2;
+  const knots = forBothSides((side) => {
+    const sign = SIGN[side];
+    const [collar, end] = [acrossOf(neck[side]), acrossOf(shoulder[side])];
+    const neckWidth = sign * (outline[side].neck.across - outline.neckCentre);
+    const wanted =
+      outline.neckCentre +
+      sign * Math.max(neckWidth, Math.min(opening, sign * (collar - outline.neckCentre)));
+    const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
+    // A strap moves as one; a wider shoulder keeps its tip in place.
+    const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
+    const knot = (from: Point, by: number) => {
+      const depth = hang.depthAt(from.y);
+      const room = (hang.depthAt(flat.armpitY[side]) - depth) / 2;
+      const lift = outline.depthAt(acrossOf(from) + by) - THICKNESS * span - depth;
+      return { ...from, shift: by, lift: clamp(lift, -MOST_LIFT * span, room) };
+    };
+    return [
+      knot(shoulder[side], endShift),
+      knot(flat.crest[side], (shift + endShift) / 2),
+      knot(neck[side], shift),
+    ];
+  });
+  const row = [...knots.left, ...knots.right.toReversed()];
+  const [xs, ys, shifts, lifts] = (['x', 'y', 'shift', 'lift'] as const).map((key) =>
+    row.map((knot) => knot[key]),
+  );
+  return (x) => ({
+    y: interpolate(xs, ys, x),
+    shift: interpolate(xs, shifts, x),
+    lift: interpolate(xs, lifts, x),
+  });
+}
