@@ -5,6 +5,7 @@ export const ERROR_STATUS = {
   invalid_request: 400,
   invalid_credentials: 400,
   invalid_google_token: 400,
+  invalid_signature: 400,
   image_damaged: 400,
   unauthenticated: 401,
   approval_required: 403,
@@ -14,6 +15,10 @@ export const ERROR_STATUS = {
   email_taken: 409,
   password_required: 409,
   conflict: 409,
+  cart_empty: 409,
+  out_of_stock: 409,
+  price_changed: 409,
+  pickup_required: 409,
   too_large: 413,
   unsupported_type: 415,
   role_required: 422,
@@ -34,6 +39,8 @@ export const errorBodySchema = z.object({
   message: z.string(),
   /** What is wrong with each field, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** The cart lines that ask for more units than there are. */
+  lines: z.array(z.object({ variantId: z.uuid(), available: z.int() })).optional(),
   /** When a limit or a lock ends. */
   resetsAt: z.iso.datetime().optional(),
 });

@@ -55,7 +55,10 @@ export const ORDER = {
   maxCartLines: 100,
   deliveryFeeMinor: 200,
   paymentWindowMs: 15 * MINUTE,
+  maxAbandonedPayments: 60,
+  pollMs: 2 * SECOND,
   maxReason: 300,
+  lowStockShown: 100,
   dashboardDays: 30,
 } as const;
 

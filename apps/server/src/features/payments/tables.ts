@@ -5,6 +5,10 @@ import { amountColumn, timeColumn } from '../../platform/columns.ts';
 import { userIdColumn } from '../accounts/tables.ts';
 import { orders } from '../orders/tables.ts';
 
+/** Spelled out, not parameters, so that the planner sees that the partial indexes apply. */
+export const isOpen = sql`"payments"."status" = 'open'`;
+export const isUnsettled = sql`"refunds"."status" <> 'refunded'`;
+
 /** One payment covers all orders of one checkout; they are paid or cancelled together. */
 export const payments = pgTable(
   'payments',
@@ -31,9 +35,7 @@ export const payments = pgTable(
   },
   (table) => [
     index().on(table.customerId, table.expiresAt),
-    uniqueIndex('payments_one_open')
-      .on(table.customerId)
-      .where(sql`status = 'open'`),
+    uniqueIndex('payments_one_open').on(table.customerId).where(isOpen),
     index()
       .on(table.checkAt)
       .where(sql`check_at is not null`),
@@ -59,6 +61,6 @@ export const refunds = pgTable(
   (table) => [
     index()
       .on(table.status, table.dueAt)
-      .where(sql`status <> 'refunded'`),
+      .where(isUnsettled),
   ],
 );

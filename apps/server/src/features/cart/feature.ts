@@ -1,0 +1,36 @@
+import { cartEditSchema, cartSchema, idSchema, priceCart } from '@ar-clothing/contract';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Feature } from '../../platform/feature.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { signedIn } from '../accounts/access.ts';
+import type { DeletionPart } from '../accounts/deletion.ts';
+import { loadCartLines, setCartLine } from './cart.ts';
+import { cartLines } from './tables.ts';
+
+export const cartFeature = ({ db }: Platform): Feature => ({
+  routes(api) {
+    const config = { access: ['customer'] } as const;
+    const response = { 200: cartSchema };
+    const params = z.object({ variantId: idSchema });
+    const cartOf = async (userId: string) => priceCart(await loadCartLines(db, userId));
+
+    api.get('/cart', { config, schema: { response } }, (request) => cartOf(signedIn(request).id));
+
+    api.put(
+      '/cart/lines/:variantId',
+      { config, schema: { params, body: cartEditSchema, response } },
+      async (request) => {
+        const { id } = signedIn(request);
+        await setCartLine(db, id, request.params.variantId, request.body);
+        return cartOf(id);
+      },
+    );
+  },
+});
+
+export const cartDeletion: DeletionPart = {
+  async onErase(tx, { id }) {
+    await tx.delete(cartLines).where(eq(cartLines.userId, id));
+  },
+};

@@ -1,0 +1,54 @@
+import { CANCELLABLE_STATUSES } from '@ar-clothing/contract';
+import { and, eq, inArray } from 'drizzle-orm';
+import { ApiError } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { UserRow } from '../accounts/tables.ts';
+import { openDelivery } from '../deliveries/order-hooks.ts';
+import { lockPayments } from '../payments/lock.ts';
+import { isOpen, payments } from '../payments/tables.ts';
+import { callOff, cancelPayment } from './cancel.ts';
+import { moveStock } from './stock.ts';
+import { orders } from './tables.ts';
+import { lockOrder, moveOrder, wrongStatus } from './transition.ts';
+import { isSeenBy } from './view.ts';
+
+const BY_CUSTOMER = 'Cancelled by the customer';
+
+export const acceptOrder = (platform: Platform, retailer: UserRow, id: string) =>
+  platform.db.transaction(async (tx) => {
+    await lockOrder(tx, id, isSeenBy(retailer));
+    await moveOrder(platform, tx, id, 'accepted');
+  });
+
+export const rejectOrder = (platform: Platform, retailer: UserRow, id: string, reason: string) =>
+  platform.db.transaction(async (tx) => {
+    const order = await lockOrder(tx, id, isSeenBy(retailer));
+    await callOff(platform, tx, order, 'rejected', reason);
+    await moveStock(tx, [order]);
+  });
+
+export const readyOrder = (platform: Platform, retailer: UserRow, id: string) =>
+  platform.db.transaction(async (tx) => {
+    await lockOrder(tx, id, isSeenBy(retailer));
+    const order = await moveOrder(platform, tx, id, 'ready');
+    if (!retailer.pickup) {
+      throw new ApiError('pickup_required', 'Add your pickup point, so that a partner can find it');
+    }
+    await openDelivery(tx, platform.clock.now(), order);
+  });
+
+/** An unpaid order takes the others of its checkout with it, as they share one payment. */
+export const cancelOrder = (platform: Platform, customer: UserRow, id: string) =>
+  platform.db.transaction(async (tx) => {
+    const paymentRef = tx
+      .select({ ref: orders.paymentRef })
+      .from(orders)
+      .where(and(eq(orders.id, id), isSeenBy(customer)));
+    const [unpaid] = await lockPayments(tx, and(inArray(payments.ref, paymentRef), isOpen));
+    if (unpaid) return moveStock(tx, await cancelPayment(platform, tx, unpaid, BY_CUSTOMER));
+
+    const order = await lockOrder(tx, id, isSeenBy(customer));
+    if (!CANCELLABLE_STATUSES.includes(order.status)) throw wrongStatus(order);
+    await callOff(platform, tx, order, 'cancelled', BY_CUSTOMER);
+    await moveStock(tx, [order]);
+  });

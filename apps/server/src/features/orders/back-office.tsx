@@ -1,0 +1,82 @@
+import { formatMoney, ORDER, orderLabel, reasonSchema, UNDER_WAY_STATUSES } from '@ar-clothing/contract';
+import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { invalidField } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { shopNameSql, users } from '../accounts/tables.ts';
+import { Action, ROWS_SHOWN, shopTime, Table, type OfficePage } from '../admin/office-page.tsx';
+import { cancelAndRefund } from './cancel.ts';
+import { orders } from './tables.ts';
+
+const customers = alias(users, 'customers');
+const isUnderWay = inArray(orders.status, UNDER_WAY_STATUSES);
+
+const hasClosedParty = sql<boolean>`exists (
+  select from ${users} party
+  where party.id in (${orders.customerId}, ${orders.retailerId}) and party.closed_at is not null)`;
+
+const matches = (typed: string) =>
+  sql`starts_with(${orders.id}::text, ${typed.replace('#', '').toLowerCase()})
+    or ${customers.email} = ${typed.toLowerCase()}`;
+
+export function ordersPage(platform: Platform): OfficePage {
+  const { db, settings } = platform;
+  return {
+    slug: 'orders',
+    title: 'Orders',
+    waiting: () => db.$count(orders, and(eq(orders.status, 'picked_up'), hasClosedParty)),
+
+    actions: {
+      async cancel(id, fields) {
+        const { data } = reasonSchema.safeParse(fields);
+        if (!data) throw invalidField('reason', `Give a reason, up to ${ORDER.maxReason} characters`);
+        await db.transaction((tx) => cancelAndRefund(platform, tx, id, data.reason));
+      },
+    },
+
+    async render({ q }) {
+      const found = await db
+        .select({ order: orders, shop: shopNameSql, email: customers.email, hasClosedParty })
+        .from(orders)
+        .innerJoin(users, eq(users.id, orders.retailerId))
+        .innerJoin(customers, eq(customers.id, orders.customerId))
+        .where(and(isUnderWay, q ? sql`(${matches(q)})` : undefined))
+        .orderBy(desc(hasClosedParty), asc(orders.seq))
+        .limit(ROWS_SHOWN);
+      return (
+        <>
+          <form>
+            <p>
+              <input name="q" value={q} aria-label="Order number or e-mail" placeholder="Order number or e-mail" />{' '}
+              <button class="secondary">Find</button>
+            </p>
+          </form>
+          <Table
+            empty={q ? 'No order under way matches.' : 'No order is under way.'}
+            headings={['Order', 'Customer and shop', 'Status', 'Total', 'The customer reads the reason']}
+            rows={found.map(({ order, shop, email, hasClosedParty }) => [
+              <>
+                {orderLabel(order.id)}
+                <br />
+                {shopTime(order.createdAt, settings)}
+              </>,
+              <>
+                {email}
+                <br />
+                {shop}
+              </>,
+              <>
+                {order.status.replace('_', ' ')}
+                {hasClosedParty && <strong> (an account is being deleted)</strong>}
+              </>,
+              formatMoney(order.totalMinor, order.currency),
+              <Action name="cancel" id={order.id} label="Cancel and refund" secondary>
+                <input name="reason" aria-label="Reason" placeholder="Reason" maxLength={ORDER.maxReason} required />
+              </Action>,
+            ])}
+          />
+        </>
+      );
+    },
+  };
+}

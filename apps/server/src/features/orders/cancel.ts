@@ -1,0 +1,51 @@
+import { UNDER_WAY_STATUSES } from '@ar-clothing/contract';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../platform/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { closeDelivery } from '../deliveries/order-hooks.ts';
+import { oweRefund } from '../payments/refunds.ts';
+import { payments, type PaymentRow } from '../payments/tables.ts';
+import { moveStock } from './stock.ts';
+import { orders, type OrderRow } from './tables.ts';
+import { lockOrder, lockOrders, moveOrder, wrongStatus } from './transition.ts';
+
+/** Ends a locked, paid order and owes its refund. The caller moves the stock. */
+export async function callOff(
+  platform: Platform,
+  tx: Db,
+  order: OrderRow,
+  to: 'rejected' | 'cancelled',
+  reason: string,
+): Promise<void> {
+  await moveOrder(platform, tx, order.id, to, reason);
+  await closeDelivery(tx, platform.clock.now(), order.id);
+  await oweRefund(platform, tx, order.id);
+}
+
+/** Cancels a locked, open payment and gives its orders, whose stock the caller puts back. */
+export async function cancelPayment(
+  platform: Platform,
+  tx: Db,
+  { ref, expiresAt }: PaymentRow,
+  reason: string,
+): Promise<OrderRow[]> {
+  // SafePay cannot be told to close its page, so money may still arrive.
+  await tx
+    .update(payments)
+    .set({ status: 'cancelled', checkAt: expiresAt })
+    .where(eq(payments.ref, ref));
+  const cancelled: OrderRow[] = [];
+  for (const { id } of await lockOrders(tx, eq(orders.paymentRef, ref))) {
+    cancelled.push(await moveOrder(platform, tx, id, 'cancelled', reason));
+  }
+  return cancelled;
+}
+
+/** For the back office: ends any paid order that is not delivered. */
+export async function cancelAndRefund(platform: Platform, tx: Db, id: string, reason: string) {
+  const order = await lockOrder(tx, id);
+  if (!UNDER_WAY_STATUSES.includes(order.status)) throw wrongStatus(order);
+  await callOff(platform, tx, order, 'cancelled', reason);
+  // Goods that have left the shop are not on its shelves.
+  if (order.status !== 'picked_up') await moveStock(tx, [order]);
+}

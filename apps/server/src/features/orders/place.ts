@@ -1,0 +1,38 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { DELIVERY, type AddressSnapshot, type CartGroup, type CartLine } from '@ar-clothing/contract';
+import type { Db } from '../../platform/database.ts';
+import type { PaymentRow } from '../payments/tables.ts';
+import { orderEvents, orderLines, orders } from './tables.ts';
+
+const status = 'pending_payment' as const;
+
+const newDeliveryCode = () =>
+  String(randomInt(10 ** DELIVERY.codeLength)).padStart(DELIVERY.codeLength, '0');
+
+/** Writes one unpaid order for each retailer's part of a cart. */
+export async function placeOrders(
+  tx: Db,
+  at: Date,
+  { ref, customerId, currency }: PaymentRow,
+  groups: CartGroup<CartLine>[],
+  addressSnapshot: AddressSnapshot,
+): Promise<void> {
+  const shared = { customerId, currency, addressSnapshot, status, createdAt: at, updatedAt: at };
+  const placed = groups.map((group) => ({
+    ...group,
+    ...shared,
+    id: randomUUID(),
+    paymentRef: ref,
+    deliveryCode: newDeliveryCode(),
+  }));
+
+  await tx.insert(orders).values(placed);
+  await tx.insert(orderEvents).values(placed.map(({ id }) => ({ orderId: id, status, at })));
+  await tx
+    .insert(orderLines)
+    .values(
+      placed.flatMap(({ id, lines }) =>
+        lines.map((line, sort) => ({ ...line, orderId: id, sort, nameSnapshot: line.name })),
+      ),
+    );
+}

@@ -1,0 +1,72 @@
+import {
+  checkoutInputSchema,
+  checkoutSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  ORDER,
+  type Checkout,
+} from '@ar-clothing/contract';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '../../platform/errors.ts';
+import type { Feature } from '../../platform/feature.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { worker } from '../../platform/queue.ts';
+import { signedIn } from '../accounts/access.ts';
+import { orders } from '../orders/tables.ts';
+import { loadOrders, viewOrder } from '../orders/view.ts';
+import { checkOut } from './checkout.ts';
+import { SEND_REFUND, sendRefund, sweepRefunds } from './refunds.ts';
+import type { SafePay } from './safepay.ts';
+import { CHECK_PAYMENT, checkPayment, expirePayments, queueDueChecks } from './settle.ts';
+import { isOpen, payments, type PaymentRow } from './tables.ts';
+import { addWebhookRoute } from './webhook.ts';
+
+export function paymentsFeature(platform: Platform, safePay: SafePay): Feature {
+  const { db } = platform;
+  const config = { access: ['customer'] } as const;
+
+  async function toCheckout(request: FastifyRequest, payment: PaymentRow): Promise<Checkout> {
+    const isCovered = eq(orders.paymentRef, payment.ref);
+    const covered = await loadOrders(db, signedIn(request), isCovered, ORDER.maxCartLines);
+    return {
+      paymentUrl: safePay.pageUrl(payment, `${request.protocol}://${request.host}`),
+      paymentRef: payment.ref,
+      orders: covered.reverse(),
+    };
+  }
+
+  return {
+    workers: [
+      worker(SEND_REFUND, ({ orderId }) => sendRefund(platform, safePay, orderId)),
+      worker(CHECK_PAYMENT, ({ ref }) => checkPayment(platform, safePay, ref)),
+    ],
+    sweeps: [expirePayments, queueDueChecks, sweepRefunds].map((sweep) => () => sweep(platform)),
+
+    async routes(api) {
+      const schema = { body: checkoutInputSchema, headers: idempotencyHeadersSchema };
+      api.post(
+        '/checkout',
+        { config, schema: { ...schema, response: { 201: checkoutSchema } } },
+        async (request, reply) => {
+          const key = request.headers['idempotency-key'];
+          const payment = await checkOut(platform, safePay, signedIn(request), request.body, key);
+          return reply.status(201).send(await toCheckout(request, payment));
+        },
+      );
+
+      api.get(
+        '/orders/:id/payment',
+        { config, schema: { params: idParamsSchema, response: { 200: checkoutSchema } } },
+        async (request) => {
+          const { paymentRef } = await viewOrder(db, signedIn(request), request.params.id);
+          const [open] = await db.select().from(payments).where(and(eq(payments.ref, paymentRef), isOpen));
+          if (!open) throw new ApiError('conflict', 'This order is no longer waiting for payment');
+          return toCheckout(request, open);
+        },
+      );
+
+      await addWebhookRoute(api, platform, safePay);
+    },
+  };
+}
