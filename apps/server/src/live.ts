@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { startEngine } from '@ar-clothing/tryon';
 import { trustGoogle } from './features/accounts/google.ts';
 import { createFeatures } from './features/index.ts';
+import { SAFEPAY_ADDRESSES, safePayClient } from './features/payments/safepay.ts';
 import { systemClock } from './platform/clock.ts';
 import { openPostgres } from './platform/database.ts';
 import type { LiveEnvironment } from './platform/environment.ts';
@@ -16,6 +17,16 @@ export interface Duties {
   serves: boolean;
   works: boolean;
 }
+
+const safePayOf = (env: LiveEnvironment) =>
+  safePayClient({
+    environment: env.SAFEPAY_ENVIRONMENT,
+    apiKey: env.SAFEPAY_API_KEY,
+    secretKey: env.SAFEPAY_SECRET_KEY,
+    webhookSecret: env.SAFEPAY_WEBHOOK_SECRET,
+    apiUrl: env.SAFEPAY_API_URL ?? SAFEPAY_ADDRESSES[env.SAFEPAY_ENVIRONMENT].apiUrl,
+    pageUrl: env.SAFEPAY_PAGE_URL ?? SAFEPAY_ADDRESSES[env.SAFEPAY_ENVIRONMENT].pageUrl,
+  });
 
 /** Starts one process of a live shop: real services only. */
 export async function startLive(env: LiveEnvironment, { serves, works }: Duties) {
@@ -40,6 +51,7 @@ export async function startLive(env: LiveEnvironment, { serves, works }: Duties)
   const features = createFeatures(platform, {
     google: trustGoogle(env.GOOGLE_CLIENT_IDS),
     googleStandIn: null,
+    safePay: safePayOf(env),
     tryOn: { startEngine: () => startEngine({ weightsDir: env.TRYON_WEIGHTS_DIR }) },
   });
   const shop = await openShop(platform, features);

@@ -34,3 +34,8 @@ export interface Page<Item> {
 }
 
 export const messageSchema = z.object({ message: z.string() });
+
+/** A repeat that carries the same key gets the first call's answer. */
+export const idempotencyHeadersSchema = z.looseObject({
+  'idempotency-key': z.string().min(1).max(200).optional(),
+});

@@ -7,10 +7,18 @@ import { accountsFeature } from './accounts/feature.ts';
 import type { GoogleTrust } from './accounts/google.ts';
 import { adminFeature } from './admin/feature.ts';
 import type { OfficePage } from './admin/office-page.tsx';
+import { cartDeletion, cartFeature } from './cart/feature.ts';
 import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
+import { dashboardFeature } from './dashboard/feature.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
+import { ordersPage } from './orders/back-office.tsx';
+import { ordersDeletion } from './orders/deletion.ts';
+import { ordersFeature } from './orders/feature.ts';
+import { refundsPage } from './payments/back-office.tsx';
+import { paymentsFeature } from './payments/feature.ts';
+import type { SafePay } from './payments/safepay.ts';
 import { statusFeature } from './status/feature.ts';
 import { tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
 import type { TryOnService } from './tryon/service.ts';
@@ -18,19 +26,35 @@ import type { TryOnService } from './tryon/service.ts';
 /** What differs between a sandbox and a live shop, beyond the platform. */
 export interface Services {
   google: GoogleTrust;
+  safePay: SafePay;
   tryOn: TryOnService;
   googleStandIn: ShopConfig['googleStandIn'];
 }
 
 /** Every feature of the shop. Sweeps run in this order. */
 export function createFeatures(platform: Platform, services: Services): Feature[] {
-  const deletionParts: DeletionPart[] = [catalogDeletion, notificationsDeletion, tryOnDeletion];
-  const officePages: OfficePage[] = [approvalsPage(platform), deletionsPage(platform)];
+  const deletionParts: DeletionPart[] = [
+    catalogDeletion,
+    cartDeletion,
+    ordersDeletion(platform),
+    notificationsDeletion,
+    tryOnDeletion,
+  ];
+  const officePages: OfficePage[] = [
+    approvalsPage(platform),
+    ordersPage(platform),
+    refundsPage(platform),
+    deletionsPage(platform),
+  ];
 
   return [
     statusFeature(platform, services.googleStandIn),
     liveFeature,
     catalogFeature(platform),
+    cartFeature(platform),
+    paymentsFeature(platform, services.safePay),
+    ordersFeature(platform),
+    dashboardFeature(platform),
     notificationsFeature(platform),
     tryOnFeature(platform, services.tryOn),
     accountsFeature(platform, services.google, deletionParts),

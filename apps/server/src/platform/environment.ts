@@ -19,6 +19,11 @@ function isTimeZone(timeZone: string): boolean {
 
 const databaseUrl = urlWith(/^postgres(ql)?$/, 'postgres://user:password@host/database');
 
+/** Keys and card details go to these addresses, so plain HTTP is for this machine alone. */
+const secureUrl = z
+  .url({ error: 'must look like https://example.com' })
+  .regex(/^(https:|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$))/, 'must use https');
+
 export const databaseEnvironment = z.object({ DATABASE_URL: databaseUrl });
 
 export const sandboxEnvironment = z.object({
@@ -44,6 +49,12 @@ export const liveEnvironment = sandboxEnvironment.extend({
   SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: required,
   GOOGLE_CLIENT_IDS: commaList.default([]),
+  SAFEPAY_ENVIRONMENT: z.enum(['production', 'sandbox'], 'must be production or sandbox'),
+  SAFEPAY_API_KEY: required,
+  SAFEPAY_SECRET_KEY: required,
+  SAFEPAY_WEBHOOK_SECRET: required,
+  SAFEPAY_API_URL: secureUrl.optional(),
+  SAFEPAY_PAGE_URL: secureUrl.optional(),
 });
 export type LiveEnvironment = z.infer<typeof liveEnvironment>;
 

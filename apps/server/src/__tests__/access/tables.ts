@@ -2,6 +2,7 @@ import { accountRules } from './accounts.ts';
 import { catalogRules } from './catalog.ts';
 import { notificationRules } from './notifications.ts';
 import { openRules } from './open.ts';
+import { orderRules } from './orders.ts';
 import { tryOnRules } from './tryon.ts';
 
 /**
@@ -9,4 +10,11 @@ import { tryOnRules } from './tryon.ts';
  * 'loopback'. `owned(shop)` makes something of one user's and gives `{ owner, path, body }`: a
  * request that works for them and is a 404 for others. `shared` marks an id that nobody owns.
  */
-export const ACCESS_TABLES = [openRules, accountRules, catalogRules, notificationRules, tryOnRules];
+export const ACCESS_TABLES = [
+  openRules,
+  accountRules,
+  catalogRules,
+  orderRules,
+  notificationRules,
+  tryOnRules,
+];

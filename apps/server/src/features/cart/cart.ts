@@ -7,7 +7,7 @@ import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
 import { orderLines, orders } from '../orders/tables.ts';
 import { isOpen, payments } from '../payments/tables.ts';
-import { garments } from '../tryon/tables.ts';
+import { garments } from '../tryon/garments/tables.ts';
 import { cartLines } from './tables.ts';
 
 const isOnSale = sql`${isListed} and not ${variants.archived}`;

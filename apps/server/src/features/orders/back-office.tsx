@@ -1,4 +1,10 @@
-import { formatMoney, ORDER, orderLabel, reasonSchema, UNDER_WAY_STATUSES } from '@ar-clothing/contract';
+import {
+  formatMoney,
+  ORDER,
+  orderLabel,
+  reasonSchema,
+  UNDER_WAY_STATUSES,
+} from '@ar-clothing/contract';
 import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { invalidField } from '../../platform/errors.ts';
@@ -29,7 +35,8 @@ export function ordersPage(platform: Platform): OfficePage {
     actions: {
       async cancel(id, fields) {
         const { data } = reasonSchema.safeParse(fields);
-        if (!data) throw invalidField('reason', `Give a reason, up to ${ORDER.maxReason} characters`);
+        if (!data)
+          throw invalidField('reason', `Give a reason, up to ${ORDER.maxReason} characters`);
         await db.transaction((tx) => cancelAndRefund(platform, tx, id, data.reason));
       },
     },
@@ -47,13 +54,24 @@ export function ordersPage(platform: Platform): OfficePage {
         <>
           <form>
             <p>
-              <input name="q" value={q} aria-label="Order number or e-mail" placeholder="Order number or e-mail" />{' '}
+              <input
+                name="q"
+                value={q}
+                aria-label="Order number or e-mail"
+                placeholder="Order number or e-mail"
+              />{' '}
               <button class="secondary">Find</button>
             </p>
           </form>
           <Table
             empty={q ? 'No order under way matches.' : 'No order is under way.'}
-            headings={['Order', 'Customer and shop', 'Status', 'Total', 'The customer reads the reason']}
+            headings={[
+              'Order',
+              'Customer and shop',
+              'Status',
+              'Total',
+              'The customer reads the reason',
+            ]}
             rows={found.map(({ order, shop, email, hasClosedParty }) => [
               <>
                 {orderLabel(order.id)}
@@ -71,7 +89,13 @@ export function ordersPage(platform: Platform): OfficePage {
               </>,
               formatMoney(order.totalMinor, order.currency),
               <Action name="cancel" id={order.id} label="Cancel and refund" secondary>
-                <input name="reason" aria-label="Reason" placeholder="Reason" maxLength={ORDER.maxReason} required />
+                <input
+                  name="reason"
+                  aria-label="Reason"
+                  placeholder="Reason"
+                  maxLength={ORDER.maxReason}
+                  required
+                />
               </Action>,
             ])}
           />

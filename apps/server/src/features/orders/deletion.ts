@@ -8,7 +8,8 @@ import { moveStock } from './stock.ts';
 import { orders, type OrderRow } from './tables.ts';
 import { lockOrders } from './transition.ts';
 
-const involves = (userId: string) => or(eq(orders.customerId, userId), eq(orders.retailerId, userId));
+const involves = (userId: string) =>
+  or(eq(orders.customerId, userId), eq(orders.retailerId, userId));
 
 export const ordersDeletion = (platform: Platform): DeletionPart => ({
   async onRequest(tx, { id, role }) {

@@ -21,11 +21,15 @@ function addReading(api: Api, { db }: Platform): void {
   const config = { access: ['customer', 'retailer'] } as const;
   const response = { 200: pageSchema(orderSchema) };
 
-  api.get('/orders', { config, schema: { querystring: orderQuerySchema, response } }, async (request) => {
-    const { cursor, status } = request.query;
-    const where = and(beforeCursor(orders.seq, cursor), status && inArray(orders.status, status));
-    return toPage(await loadOrders(db, signedIn(request), where));
-  });
+  api.get(
+    '/orders',
+    { config, schema: { querystring: orderQuerySchema, response } },
+    async (request) => {
+      const { cursor, status } = request.query;
+      const where = and(beforeCursor(orders.seq, cursor), status && inArray(orders.status, status));
+      return toPage(await loadOrders(db, signedIn(request), where));
+    },
+  );
 
   api.get('/orders/:id', { config, schema }, (request) =>
     viewOrder(db, signedIn(request), request.params.id),

@@ -1,5 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DELIVERY, type AddressSnapshot, type CartGroup, type CartLine } from '@ar-clothing/contract';
+import {
+  DELIVERY,
+  type AddressSnapshot,
+  type CartGroup,
+  type CartLine,
+} from '@ar-clothing/contract';
 import type { Db } from '../../platform/database.ts';
 import type { PaymentRow } from '../payments/tables.ts';
 import { orderEvents, orderLines, orders } from './tables.ts';

@@ -6,7 +6,7 @@ import {
   type AddressSnapshot,
   type CheckoutInput,
 } from '@ar-clothing/contract';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds, min } from 'date-fns';
 import { and, arrayContains, asc, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError } from '../../platform/errors.ts';
@@ -31,6 +31,13 @@ interface Attempt extends CheckoutInput {
 
 type Quote = Awaited<ReturnType<typeof quoteCart>>;
 
+const MAX_KEYS = 100;
+
+const tooManyTries = (unpaid: PaymentRow[]) =>
+  new ApiError('rate_limited', 'Too many unpaid checkouts. Try again in a few minutes.', {
+    resetsAt: min(unpaid.map(({ expiresAt }) => expiresAt)).toISOString(),
+  });
+
 /** The customer's open payment, those abandoned within their window, and any with this key. */
 const bearsOn = ({ customer, keys }: Attempt, now: Date) =>
   and(
@@ -51,7 +58,12 @@ async function snapshotAddress(db: Db, { customer, addressId }: Attempt): Promis
 }
 
 /** The cart as it can be bought now for the agreed total, or the reason why it cannot. */
-async function quoteCart({ settings }: Platform, db: Db, attempt: Attempt, address: AddressSnapshot) {
+async function quoteCart(
+  { settings }: Platform,
+  db: Db,
+  attempt: Attempt,
+  address: AddressSnapshot,
+) {
   const cart = priceCart(await loadCartLines(db, attempt.customer.id));
   if (cart.lines.length === 0) throw new ApiError('cart_empty', 'Your cart is empty');
   if (cart.lines.some(isShort)) throw outOfStock(cart.lines.filter(isShort));
@@ -68,10 +80,12 @@ async function quoteCart({ settings }: Platform, db: Db, attempt: Attempt, addre
 /** The open payment, if it is for this same cart. It then answers this attempt's key too. */
 async function resume(db: Db, now: Date, earlier: PaymentRow[], { keys }: Attempt, quote: Quote) {
   const same = earlier.find(
-    ({ status, basket, expiresAt }) => status === 'open' && basket === quote.basket && expiresAt > now,
+    ({ status, basket, expiresAt }) =>
+      status === 'open' && basket === quote.basket && expiresAt > now,
   );
   if (!same) return undefined;
   for (const key of keys) {
+    if (same.requestKeys.length >= MAX_KEYS) throw tooManyTries([same]);
     await db
       .update(payments)
       .set({ requestKeys: sql`array_append(${payments.requestKeys}, ${key})` })
@@ -114,7 +128,9 @@ const reserve = (
     if (resumed) return resumed;
 
     const open = earlier.find(({ status }) => status === 'open');
-    const replaced = open ? await cancelPayment(platform, tx, open, 'A newer checkout replaced it') : [];
+    const replaced = open
+      ? await cancelPayment(platform, tx, open, 'A newer checkout replaced it')
+      : [];
     const [payment] = await tx
       .insert(payments)
       .values({
@@ -163,11 +179,6 @@ export async function checkOut(
   const resumed = await resume(db, clock.now(), earlier, attempt, quote);
   if (resumed) return resumed;
 
-  if (earlier.length >= ORDER.maxAbandonedPayments) {
-    const resetsAt = new Date(Math.min(...earlier.map(({ expiresAt }) => expiresAt.getTime())));
-    throw new ApiError('rate_limited', 'Too many unpaid checkouts. Try again in a few minutes.', {
-      resetsAt: resetsAt.toISOString(),
-    });
-  }
+  if (earlier.length >= ORDER.maxAbandonedPayments) throw tooManyTries(earlier);
   return reserve(platform, attempt, quote, await startSession(platform, safePay, quote.totalMinor));
 }

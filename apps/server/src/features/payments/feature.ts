@@ -60,7 +60,10 @@ export function paymentsFeature(platform: Platform, safePay: SafePay): Feature {
         { config, schema: { params: idParamsSchema, response: { 200: checkoutSchema } } },
         async (request) => {
           const { paymentRef } = await viewOrder(db, signedIn(request), request.params.id);
-          const [open] = await db.select().from(payments).where(and(eq(payments.ref, paymentRef), isOpen));
+          const [open] = await db
+            .select()
+            .from(payments)
+            .where(and(eq(payments.ref, paymentRef), isOpen));
           if (!open) throw new ApiError('conflict', 'This order is no longer waiting for payment');
           return toCheckout(request, open);
         },

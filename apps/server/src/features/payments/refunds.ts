@@ -27,7 +27,11 @@ export async function oweRefund(platform: Platform, tx: Db, orderId: string, pro
 /** Makes the matching refunds owed, each with a job. Gives how many there were. */
 export const queueRefunds = (platform: Platform, where: SQL | undefined): Promise<number> =>
   platform.db.transaction(async (tx) => {
-    const free = tx.select({ id: refunds.orderId }).from(refunds).where(where).for('update', { skipLocked: true });
+    const free = tx
+      .select({ id: refunds.orderId })
+      .from(refunds)
+      .where(where)
+      .for('update', { skipLocked: true });
     const queued = await tx
       .update(refunds)
       .set({ status: 'owed', problem: null, dueAt: retryTime(platform) })

@@ -51,7 +51,10 @@ export class SafePayError extends Error {
 
 const answerSchema = z.object({
   data: z.unknown().optional(),
-  status: z.object({ errors: z.array(z.string()).nullish() }).optional().catch(undefined),
+  status: z
+    .object({ errors: z.array(z.string()).nullish() })
+    .optional()
+    .catch(undefined),
   error: z.string().optional().catch(undefined),
   message: z.string().optional().catch(undefined),
 });
@@ -99,7 +102,12 @@ async function readAnswer<Data>(response: Response, schema: z.ZodType<Data>): Pr
 
 /** SafePay's v3 API: the four calls of a hosted checkout, its page, and its webhooks' signature. */
 export function safePayClient(settings: SafePaySettings) {
-  async function call<Data>(path: string, schema: z.ZodType<Data>, body?: object, timeoutMs = CALL_TIMEOUT_MS) {
+  async function call<Data>(
+    path: string,
+    schema: z.ZodType<Data>,
+    body?: object,
+    timeoutMs = CALL_TIMEOUT_MS,
+  ) {
     const response = await fetch(new URL(path, settings.apiUrl), {
       method: body ? 'POST' : 'GET',
       headers: { [SECRET_HEADER]: settings.secretKey, 'content-type': 'application/json' },

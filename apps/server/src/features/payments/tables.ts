@@ -58,9 +58,5 @@ export const refunds = pgTable(
     problem: text(),
     createdAt: timeColumn().notNull(),
   },
-  (table) => [
-    index()
-      .on(table.status, table.dueAt)
-      .where(isUnsettled),
-  ],
+  (table) => [index().on(table.status, table.dueAt).where(isUnsettled)],
 );

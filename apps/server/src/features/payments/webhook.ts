@@ -62,13 +62,17 @@ export async function addWebhookRoute(api: Api, platform: Platform, safePay: Saf
   await api.register(async (raw: Api) => {
     // The signature covers the bytes as they were sent.
     raw.removeAllContentTypeParsers();
-    raw.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    raw.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+      done(null, body),
+    );
 
     raw.post(
       '/webhooks/safepay',
       { config: { access: 'public' }, schema: { response: { 200: messageSchema } } },
       async ({ body, headers }) => {
-        if (!(body instanceof Buffer && safePay.isSigned(body, String(headers[SIGNATURE_HEADER])))) {
+        if (!(
+          body instanceof Buffer && safePay.isSigned(body, String(headers[SIGNATURE_HEADER]))
+        )) {
           throw new ApiError('invalid_signature', 'The signature does not match');
         }
         const known = readEvent(body);

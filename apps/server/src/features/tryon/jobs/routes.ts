@@ -1,4 +1,5 @@
 import {
+  idempotencyHeadersSchema,
   idParamsSchema,
   pageQuerySchema,
   pageSchema,
@@ -7,7 +8,6 @@ import {
   tryOnReuseSchema,
   tryOnUploadSchema,
 } from '@ar-clothing/contract';
-import { z } from 'zod';
 import { invalidField } from '../../../platform/errors.ts';
 import type { Api } from '../../../platform/http/api.ts';
 import { readUpload } from '../../../platform/http/upload.ts';
@@ -20,7 +20,7 @@ import { countTries, lastPhotoKey } from './allowance.ts';
 import { deleteJob, listJobs, toJob, viewJob } from './records.ts';
 import { createSubmitter } from './submit.ts';
 
-const headers = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() });
+const headers = idempotencyHeadersSchema;
 
 export function addJobRoutes(api: Api, platform: Platform, service: TryOnService): void {
   const config = { access: ['customer'] } as const;
