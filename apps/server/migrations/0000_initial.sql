@@ -370,9 +370,9 @@ CREATE INDEX "orders_retailer_id_paid_at_index" ON "orders" USING btree ("retail
 CREATE INDEX "orders_payment_ref_index" ON "orders" USING btree ("payment_ref");--> statement-breakpoint
 CREATE INDEX "orders_status_seq_index" ON "orders" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "payments_customer_id_expires_at_index" ON "payments" USING btree ("customer_id","expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("customer_id") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("customer_id") WHERE "payments"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
-CREATE INDEX "refunds_status_due_at_index" ON "refunds" USING btree ("status","due_at") WHERE status <> 'refunded';--> statement-breakpoint
+CREATE INDEX "refunds_status_due_at_index" ON "refunds" USING btree ("status","due_at") WHERE "refunds"."status" <> 'refunded';--> statement-breakpoint
 CREATE INDEX "garments_check_by_index" ON "garments" USING btree ("check_by") WHERE check_by is not null;--> statement-breakpoint
 CREATE INDEX "tryon_jobs_user_id_seq_index" ON "tryon_jobs" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "tryon_jobs_created_at_index" ON "tryon_jobs" USING btree ("created_at") WHERE status in ('queued', 'processing');--> statement-breakpoint
