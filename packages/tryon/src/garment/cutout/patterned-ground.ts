@@ -3,7 +3,7 @@ import { blur } from '../../raster/blur.ts';
 import { fillHoles, keepComponents } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { dilate, open } from '../../raster/morphology.ts';
+import { close, dilate, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 
@@ -13,8 +13,6 @@ const RIM = 6;
 const SAMPLED = 60;
 /** Colour is no guide when more than this share of the garment looks like ground. */
 const MOST_LIKE_GROUND = 0.3;
-/** A closed patch of ground is a gap from this many pixels up. */
-const SMALLEST_GAP = 500;
 
 /**
  * A floor or a bed has no one colour, so pixels go to the palette that suits them better: that of
@@ -41,7 +39,8 @@ export function refineOnPatternedGround(picture: Picture, rough: Mask): Mask {
     maskWhere(rough, (i) => !solid.data[i] || broad[i] < -0.4),
     3,
   );
-  const gaps = keepComponents(likeGround, (part) => part.area > SMALLEST_GAP);
+  // Patches that do not join the ground outside are prints of its colour.
+  const gaps = keepComponents(likeGround, (part) => part.touchesFrame);
   const shape = maskWhere(rough, (i) => solid.data[i] > 0 && !gaps.data[i]);
   if (area(shape) < (1 - MOST_LIKE_GROUND) * area(solid)) return solid;
 
@@ -51,5 +50,9 @@ export function refineOnPatternedGround(picture: Picture, rough: Mask): Mask {
     near[i] ? clamp(depth[i] / RIM, 0, 1.5) - 0.3 + fine[i] : -1,
   );
   const smooth = blur(vote, 1.5).data;
-  return maskWhere(rough, (i) => smooth[i] > 0 || (outside[i] > 0 && fine[i] > 0.5));
+  const straps = close(
+    maskWhere(rough, (i) => outside[i] > 0 && fine[i] > 0.2),
+    3,
+  ).data;
+  return maskWhere(rough, (i) => smooth[i] > 0 || straps[i] > 0);
 }

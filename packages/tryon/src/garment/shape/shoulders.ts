@@ -40,7 +40,7 @@ export function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): Sh
       );
   const dip = (x: number) =>
     top(x) - mix(crest.y, shoulder.y, (x - crest.x) / (shoulder.x - crest.x || 1));
-  const foot = bestOf(crest.x, Math.min(0.75 * chest, shoulder.x), dip);
+  const foot = bestOf(crest.x, Math.min(0.82 * chest, shoulder.x), dip);
   const neck = dip(foot) > COLLAR_DIP * chest ? at(foot) : crest;
   if (!hasSleeves && shoulder.x - neck.x < 0.3 * chest) {
     // A strap's highest point can be anywhere across it; the neck opening starts at its inner edge.

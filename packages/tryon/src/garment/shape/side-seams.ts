@@ -6,7 +6,7 @@ import { bestOf, type Half } from './half.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
 /** Tees, blouses and dresses alike have their armpit about this far below the top of the shoulder. */
-const ARMPIT_DEPTH = 1.22;
+const ARMPIT_DEPTH = 1.17;
 const SLEEVELESS_ARMPIT_DEPTH = 1.3;
 /** The least distance from the back of the neck to the cuff. */
 const SLEEVE_REACH = { none: 0, short: 1.3, three_quarter: 2.6, long: 3.1 };
@@ -15,12 +15,14 @@ const NARROWEST_SLEEVE = 0.2;
 const WIDEST_SLEEVE = 0.55;
 /** At the armpit it shows at least this wide, and the shoulder above has dropped no more than this. */
 const SLEEVE_ROOM = 0.25;
-const SHOULDER_DROP = 0.26;
+const SHOULDER_DROP = 0.14;
+/** The body widens by at most this much in the next chest down; a hood's edge would lead further. */
+const FLARE = 0.15;
 
 /** The seam is traced through every so many rows. */
 const ROW_STEP = 8;
 /** What a row of the seam costs, by what it passes through. */
-const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 2, Slope: 4, Misfit: 100 };
+const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 4, Slope: 3.5, Misfit: 100 };
 
 /**
  * Each side seam from armpit to hem, in its half's coordinates. It is the cheapest near-upright
@@ -33,7 +35,7 @@ export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentC
   const hem = median([...left.bottom.slice(0, middle), ...right.bottom.slice(0, middle)]);
   const tables = forBothSides((side) => costsToHem(halves[side], edgeAt, cut, hem));
   const armpitRow = (chest: number) => {
-    const from = Math.round((cut.sleeve === 'none' ? 0.3 : 0.65) * chest);
+    const from = Math.round((cut.sleeve === 'none' ? 0.3 : 0.8) * chest);
     const top = Math.min(...left.top.slice(from, chest), ...right.top.slice(from, chest));
     const depth = cut.sleeve === 'none' ? SLEEVELESS_ARMPIT_DEPTH : ARMPIT_DEPTH;
     return Math.floor(Math.min(top + depth * chest, top + 0.75 * (hem - top), hem) / ROW_STEP);
@@ -42,9 +44,14 @@ export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentC
     const y = row * ROW_STEP;
     if (cut.sleeve === 'none') return -Math.abs(half.outer[y] - x);
     const room = Math.max(...half.outer.slice(0, y + 1)) / x - 1;
-    const drop = (half.top[x] - half.top[Math.round(0.55 * x)]) / x;
-    const misfit = Math.max(0, SLEEVE_ROOM - room) + Math.max(0, drop - SHOULDER_DROP);
-    return -(table[row]?.[x] ?? Infinity) - Cost.Misfit * misfit;
+    const drop = (half.top[x] - half.top[Math.round(0.78 * x)]) / x;
+    if (!(table[row]?.[x] < Infinity)) return -Infinity;
+    const flare = follow(table, x, row, Math.round(x / ROW_STEP)).at(-1)!.x / x - 1;
+    const misfit = [SLEEVE_ROOM - room, drop - SHOULDER_DROP, 2 * (flare - FLARE)].reduce(
+      (sum, excess) => sum + Math.max(0, excess),
+      0,
+    );
+    return -table[row][x] - Cost.Misfit * misfit;
   };
   const startFor = (side: keyof Pair<Half>, chest: number, row: number) => {
     const score = (x: number) =>
@@ -113,9 +120,9 @@ const nextColumn = (below: Float32Array, x: number): number =>
     (next) => -below[next] - slopeCost(next - x),
   );
 
-function follow(table: Float32Array[], x: number, firstRow: number): Point[] {
+function follow(table: Float32Array[], x: number, firstRow: number, rows = Infinity): Point[] {
   const path = [point(x, firstRow * ROW_STEP)];
-  for (let row = firstRow + 1; row < table.length; row++) {
+  for (let row = firstRow + 1; row < table.length && path.length <= rows; row++) {
     path.push(point(nextColumn(table[row], path[path.length - 1].x), row * ROW_STEP));
   }
   return path;

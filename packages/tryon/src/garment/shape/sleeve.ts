@@ -25,7 +25,10 @@ export interface Sleeve {
 export function findSleeve(half: Half, shoulder: Point, seam: Point[]): Sleeve | undefined {
   const border = [shoulder, ...seam];
   const [ys, xs] = [border.map(({ y }) => y), border.map(({ x }) => x)];
-  const borderAt = half.outer.map((_, y) => interpolate(ys, xs, y));
+  // Below the hem there is no body, so a wide cuff may reach in past the seam.
+  const middle = Math.round(seam[0].x / 2);
+  const hem = Math.max(...half.bottom.slice(0, middle), ys[ys.length - 1]);
+  const borderAt = half.outer.map((_, y) => (y > hem ? middle : interpolate(ys, xs, y)));
   const beyond = maskWhere(half, (i) => {
     const [x, y] = [i % half.width, Math.floor(i / half.width)];
     return x > borderAt[y] && half.has(x, y);
