@@ -65,6 +65,7 @@ export const ORDER = {
 export const DELIVERY = {
   radiusKm: 10,
   locationEveryMs: 30 * SECOND,
+  pollMs: 5 * SECOND,
   activeWithinMs: 5 * MINUTE,
   nextOfferMs: 30 * SECOND,
   alertAfterMs: 20 * MINUTE,

@@ -1,0 +1,40 @@
+import { type Delivery, formatDistance, orderLabel } from '@ar-clothing/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AmountRow, Card, Text } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useMoney } from '@/hooks/use-shop-config';
+import { DeliveryChip } from './DeliveryChip';
+import { Route } from './Route';
+
+/** An offer or an active job. */
+export function DeliveryCard({ delivery, children }: { delivery: Delivery; children?: ReactNode }) {
+  const money = useMoney();
+  return (
+    <Card>
+      <View style={styles.head}>
+        <Text role="heading" variant="heading" color="heading">
+          Order {orderLabel(delivery.orderId)}
+        </Text>
+        <DeliveryChip status={delivery.status} />
+      </View>
+      <Route delivery={delivery} />
+      <View style={styles.figures}>
+        <AmountRow label="Distance" amount={formatDistance(delivery.distanceKm)} />
+        <AmountRow total label="Your fee" amount={money(delivery.feeMinor)} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  figures: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.track },
+});

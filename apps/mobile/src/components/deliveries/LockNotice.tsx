@@ -1,0 +1,16 @@
+import { Notice, Text } from '@/components/ui';
+
+const asClock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+export function LockNotice({ secondsLeft }: { secondsLeft: number }) {
+  if (secondsLeft === 0) return null;
+  return (
+    <Notice message="Too many wrong codes. Code entry is locked.">
+      {/* Apart from the alert, which would otherwise be read out every second. */}
+      <Text role="timer" variant="heading" color="accentDeep">
+        Try again in {asClock(secondsLeft)}
+      </Text>
+    </Notice>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Delivery } from '@ar-clothing/contract';
+import { StyleSheet, View } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAccept } from '@/hooks/use-availability';
+import { useDecline } from '@/hooks/use-deliveries';
+import { useOnline } from '@/hooks/use-online';
+import { DeliveryCard } from './DeliveryCard';
+
+export function OfferCard({ offer, needsLocation }: { offer: Delivery; needsLocation: boolean }) {
+  const online = useOnline();
+  const accept = useAccept(offer);
+  const decline = useDecline(offer);
+  return (
+    <DeliveryCard delivery={offer}>
+      <View style={styles.actions}>
+        <Button
+          variant="outline"
+          label="Decline"
+          busy={decline.isPending}
+          disabled={!online || accept.isPending}
+          onPress={decline.mutate}
+          style={styles.action}
+        />
+        <Button
+          label="Accept"
+          busy={accept.isPending}
+          disabled={!online || needsLocation || decline.isPending}
+          onPress={accept.mutate}
+          style={styles.action}
+        />
+      </View>
+      {needsLocation && (
+        <Text variant="caption" color="muted" centered>
+          Allow location access to accept this delivery.
+        </Text>
+      )}
+    </DeliveryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.md },
+  action: { flex: 1 },
+});

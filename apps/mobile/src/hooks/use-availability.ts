@@ -1,0 +1,122 @@
+import { DELIVERY, type Delivery, isActiveJob, type Position } from '@ar-clothing/contract';
+import {
+  type QueryClient,
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { deliveryService } from '@/services/deliveryService';
+import { currentLocation, locationIfAllowed, mayUseLocation } from '@/services/device/location';
+import { keptOffline } from '@/services/queryClient';
+import { toast } from '@/utils/toast';
+import { currentDeliveriesQuery, DELIVERIES_KEY, useDeliveryStep } from './use-deliveries';
+
+const STATUS_KEY = ['partner-status'];
+const SHARING_KEY = ['location-sharing'];
+
+const statusQuery = queryOptions({
+  queryKey: STATUS_KEY,
+  queryFn: deliveryService.status,
+  ...keptOffline,
+});
+
+async function report(client: QueryClient, jobId: string | undefined, position: Position) {
+  if (jobId) return deliveryService.reportLocation(jobId, position);
+  // The switch may have gone off while the phone was finding its position.
+  const isSwitching = client.isMutating({ mutationKey: STATUS_KEY }) > 0;
+  if (isSwitching || !client.getQueryData(statusQuery.queryKey)?.available) return;
+  await deliveryService.setStatus({ available: true, ...position });
+}
+
+/** Each fetch sends the position, and gives whether there was one to send. */
+const sharingQuery = (jobId: string | undefined) =>
+  queryOptions({
+    queryKey: [...SHARING_KEY, jobId],
+    queryFn: async ({ client }) => {
+      const outcome = await locationIfAllowed();
+      if (outcome.status === 'found') {
+        await report(client, jobId, outcome.position).catch(() =>
+          // The job may have been cancelled.
+          client.invalidateQueries({ queryKey: DELIVERIES_KEY }),
+        );
+      }
+      return outcome.status;
+    },
+  });
+
+function useDuty() {
+  const available = useQuery(statusQuery).data?.available;
+  const jobId = useQuery(currentDeliveriesQuery).data?.find(isActiveJob)?.id;
+  return { available, jobId, isSharing: available === true || jobId !== undefined };
+}
+
+/** Call once, above the partner's screens. React Query stops the repeats in the background. */
+export function useLocationSharing() {
+  const { jobId, isSharing } = useDuty();
+  useQuery({
+    ...sharingQuery(jobId),
+    enabled: isSharing,
+    refetchInterval: DELIVERY.locationEveryMs,
+  });
+}
+
+function useAvailableSwitch() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationKey: STATUS_KEY,
+    mutationFn: async (available: boolean) => {
+      const outcome = available ? await currentLocation() : undefined;
+      if (outcome && outcome.status !== 'found') return outcome.status;
+      const status = await deliveryService.setStatus(
+        outcome ? { available: true, ...outcome.position } : { available: false },
+      );
+      await client.cancelQueries({ queryKey: STATUS_KEY });
+      client.setQueryData(statusQuery.queryKey, status);
+      await client.invalidateQueries({ queryKey: currentDeliveriesQuery.queryKey });
+      return outcome?.status;
+    },
+    onError: (error) => {
+      toast.error(error);
+      void client.invalidateQueries({ queryKey: STATUS_KEY });
+    },
+  });
+}
+
+/** The Available switch, and what keeps the position from going out, if anything does. */
+export function useAvailability() {
+  const client = useQueryClient();
+  const { available, jobId, isSharing } = useDuty();
+  const sharing = useQuery({ ...sharingQuery(jobId), enabled: false });
+  const change = useAvailableSwitch();
+  const askAgain = useMutation({
+    mutationFn: currentLocation,
+    onSuccess: () => client.invalidateQueries({ queryKey: SHARING_KEY }),
+  });
+  const status = isSharing ? sharing.data : change.data;
+  return {
+    /** Undefined until it is known. */
+    available: change.isPending ? change.variables : available,
+    isChanging: change.isPending,
+    change: (on: boolean) => change.mutate(on),
+    problem: status === 'found' ? undefined : status,
+    retry: () => (isSharing ? askAgain.mutate() : change.mutate(true)),
+    isRetrying: askAgain.isPending,
+    refresh: () => client.invalidateQueries({ queryKey: STATUS_KEY }),
+  };
+}
+
+export type Availability = ReturnType<typeof useAvailability>;
+
+export function useAccept({ id }: Delivery) {
+  const client = useQueryClient();
+  const run = useDeliveryStep();
+  return useMutation({
+    mutationFn: async () => {
+      if (await mayUseLocation()) return run(() => deliveryService.accept(id));
+      // Permission went since the last report. A new report brings up the explanation.
+      return client.invalidateQueries({ queryKey: SHARING_KEY });
+    },
+    onError: toast.error,
+  });
+}

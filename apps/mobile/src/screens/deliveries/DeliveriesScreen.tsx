@@ -1,0 +1,46 @@
+import { DELIVERY } from '@ar-clothing/contract';
+import { AvailabilityPanel } from '@/components/deliveries/AvailabilityPanel';
+import { DeliveryCard } from '@/components/deliveries/DeliveryCard';
+import { JobActions } from '@/components/deliveries/JobActions';
+import { OfferCard } from '@/components/deliveries/OfferCard';
+import { type EmptyStateProps, PagedList, Screen } from '@/components/ui';
+import { useAvailability } from '@/hooks/use-availability';
+import { useCurrentDeliveries } from '@/hooks/use-deliveries';
+
+const WAITING: EmptyStateProps = {
+  icon: 'bicycle-outline',
+  title: 'No offers yet',
+  message: `Keep the app open. Parcels within ${DELIVERY.radiusKm} km appear here when they are ready.`,
+};
+
+const OFF_DUTY: EmptyStateProps = {
+  icon: 'moon-outline',
+  title: 'You are off duty',
+  message: 'Use the switch above when you are ready to deliver.',
+};
+
+export function DeliveriesScreen() {
+  const { query, job, lockEndsAt } = useCurrentDeliveries();
+  const availability = useAvailability();
+  const refetch = () => Promise.all([query.refetch(), availability.refresh()]);
+  return (
+    <Screen
+      title="Deliveries"
+      scroll={false}
+      footer={job && <JobActions key={job.id} job={job} lockEndsAt={lockEndsAt} />}
+    >
+      <PagedList
+        query={{ data: query.data, error: query.error, refetch }}
+        header={<AvailabilityPanel availability={availability} hasJob={job !== undefined} />}
+        empty={availability.available ? WAITING : OFF_DUTY}
+        renderItem={(delivery) =>
+          delivery.status === 'offered' ? (
+            <OfferCard offer={delivery} needsLocation={availability.problem === 'denied'} />
+          ) : (
+            <DeliveryCard delivery={delivery} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
