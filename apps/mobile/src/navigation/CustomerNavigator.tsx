@@ -1,3 +1,4 @@
+import { usePush } from '@/hooks/use-notifications';
 import { ProductDetailScreen } from '@/screens/catalog/ProductDetailScreen';
 import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { WishlistScreen } from '@/screens/catalog/WishlistScreen';
@@ -5,6 +6,7 @@ import { LiveTryOnScreen } from '@/screens/live/LiveTryOnScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { useOpenNotification } from './use-open-notification';
 
 function CustomerTabs() {
   return (
@@ -17,6 +19,7 @@ function CustomerTabs() {
 }
 
 export function CustomerNavigator() {
+  usePush(useOpenNotification());
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />

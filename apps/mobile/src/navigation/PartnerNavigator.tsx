@@ -1,16 +1,25 @@
+import { useLocationSharing } from '@/hooks/use-availability';
+import { usePush } from '@/hooks/use-notifications';
+import { DeliveriesScreen } from '@/screens/deliveries/DeliveriesScreen';
+import { HistoryScreen } from '@/screens/deliveries/HistoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { useOpenNotification } from './use-open-notification';
 
 function PartnerTabs() {
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Deliveries" component={DeliveriesScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }
 
 export function PartnerNavigator() {
+  usePush(useOpenNotification());
+  useLocationSharing();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PartnerTabs} />

@@ -1,9 +1,11 @@
+import { usePush } from '@/hooks/use-notifications';
 import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
 import { ProductsScreen } from '@/screens/catalog/ProductsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { useOpenNotification } from './use-open-notification';
 
 function RetailerTabs() {
   return (
@@ -15,6 +17,7 @@ function RetailerTabs() {
 }
 
 export function RetailerNavigator() {
+  usePush(useOpenNotification());
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={RetailerTabs} />

@@ -1,3 +1,4 @@
+import { InboxScreen } from '@/screens/notifications/InboxScreen';
 import { AddressEditorScreen } from '@/screens/profile/AddressEditorScreen';
 import { AddressesScreen } from '@/screens/profile/AddressesScreen';
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
@@ -9,5 +10,6 @@ export const accountScreens = (
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Addresses" component={AddressesScreen} />
     <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
+    <Stack.Screen name="Inbox" component={InboxScreen} />
   </>
 );

@@ -29,6 +29,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').notificationsMock);
 // The stock mock never reports a dismissal, as iOS does.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { useEffect, useEffectEvent } = jest.requireActual('react');

@@ -30,7 +30,7 @@ function LastPosition({ delivery, destination }: { delivery: Delivery; destinati
         <Text variant="strong">
           Your parcel is {formatDistance(distanceKm(partner, destination))} away
         </Text>
-        <Text color="muted">Last seen {formatMoment(lastSeenAt)}</Text>
+        <Text color="muted">Last seen: {formatMoment(lastSeenAt)}</Text>
       </View>
     </>
   );

@@ -47,7 +47,12 @@ export function TripSketch(trip: Trip) {
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.track },
+  ground: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.track,
+  },
   pin: { position: 'absolute' },
   note: { position: 'absolute', left: space.sm, bottom: space.xs },
 });

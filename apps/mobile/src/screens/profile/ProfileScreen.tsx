@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { InboxRow } from '@/components/notifications/InboxRow';
 import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
 import { NotificationToggles } from '@/components/profile/NotificationToggles';
 import { ProfileCard } from '@/components/profile/ProfileCard';
@@ -17,6 +18,7 @@ export function ProfileScreen() {
     <Screen title="Profile">
       <ProfileCard user={user} />
       <RowGroup title="Account">
+        <InboxRow onPress={() => navigation.navigate('Inbox')} />
         <MenuRow
           icon="person-outline"
           label="Name and phone"

@@ -10,7 +10,9 @@ const FRESH_FIX = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 async function locate(mayAsk: boolean): Promise<LocationOutcome> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const { status } = await (mayAsk ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync());
+    const { status } = await (mayAsk
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
     if (status !== Location.PermissionStatus.GRANTED) return { status: 'denied' };
     const { coords } = await Promise.race([
       Location.getCurrentPositionAsync({ ...FRESH_FIX, mayShowUserSettingsDialog: mayAsk }),
