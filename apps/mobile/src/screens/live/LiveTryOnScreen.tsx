@@ -76,24 +76,29 @@ export function LiveTryOnScreen({ navigation, route }: ScreenProps<'LiveTryOn'>)
   }
   const opened = wearableOf(data);
   if (opened) return <WithCamera opened={opened} />;
-  if (data.tryOn && !hangsFromShoulders(data.tryOn.kind)) {
+  const isForLegs = data.tryOn && !hangsFromShoulders(data.tryOn.kind);
+  if (isBeingRead && !isForLegs) {
     return (
       <Message
-        icon="sparkles-outline"
-        title="Try this one on a photo"
-        message="Live try-on shows tops and dresses. To see trousers and skirts on you, use a full-length photo."
-        action={{
-          label: 'Try on photo',
-          onPress: () => navigation.replace('PhotoTryOn', { productId }),
-        }}
+        icon="time-outline"
+        title="Getting this garment ready"
+        message="It is new in the shop. The camera will open in a moment."
       />
     );
   }
-  return isBeingRead ? (
+  return data.tryOnImageUrl ? (
     <Message
-      icon="time-outline"
-      title="Getting this garment ready"
-      message="It is new in the shop. The camera will open in a moment."
+      icon="sparkles-outline"
+      title="Try this one on a photo"
+      message={
+        isForLegs
+          ? 'Live try-on shows tops and dresses. To see trousers and skirts on you, use a full-length photo.'
+          : "This garment isn't ready for the live camera."
+      }
+      action={{
+        label: 'Try on photo',
+        onPress: () => navigation.replace('PhotoTryOn', { productId }),
+      }}
     />
   ) : (
     <Message

@@ -2,6 +2,7 @@ import type { GarmentCut, GarmentKind } from '@ar-clothing/contract';
 import { point, type Pair, type Point } from '../../geometry/point.ts';
 import { backdrop, CANVAS, flip, group, toPng } from '../svg.ts';
 import type { GarmentDesign } from './design.ts';
+import { photographed } from './ground.ts';
 import { skirtPattern, trouserPattern } from './lower.ts';
 import type { PairedPoints, Pattern, SinglePoints } from './pattern.ts';
 import { upperPattern } from './upper.ts';
@@ -35,9 +36,6 @@ export interface DrawnGarment {
   points: SinglePoints & PairedPoints<Pair<Point>>;
 }
 
-const withShadow = (svg: string) =>
-  `<filter id="drop" color-interpolation-filters="sRGB"><feDropShadow dx="3" dy="9" stdDeviation="9" flood-color="#2a1e18" flood-opacity=".26"/></filter><g filter="url(#drop)">${svg}</g>`;
-
 function placeAll<Named extends object, T>(named: Named, place: (p: Point) => T) {
   const present = Object.entries(named).filter(([, p]) => p);
   const placed = present.map(([name, p]) => [name, place(p)]);
@@ -59,10 +57,11 @@ export async function drawGarment(
   const top = staging.closeUp ? 150 : Math.round((CANVAS.height - pattern.height * zoom) / 2);
   const place = (p: Point) => point(CANVAS.width / 2 + p.x * zoom, top + p.y * zoom);
   const garment = group(`translate(${CANVAS.width / 2} ${top}) scale(${zoom})`, pattern.svg);
-  const image = await toPng(
-    staging.ground ? backdrop(staging.ground) : '',
-    staging.shadow ? withShadow(garment) : garment,
-  );
+  const { ground, shadow } = staging;
+  const image =
+    ground && shadow
+      ? await photographed(await toPng(garment), ground)
+      : await toPng(ground ? backdrop(ground) : '', garment);
   return {
     image,
     ...CANVAS,

@@ -1,0 +1,122 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { drawFigure, drawGarment } from '@ar-clothing/tryon/drawn';
+import sharp from 'sharp';
+import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
+import { emptyRoom, fakeCameraFlags, FRAME, frameOf, writeFilm } from './support/fake-camera.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const FILM = join(tmpdir(), `ar-live-${process.pid}.mjpeg`);
+const NEAR = { left: 10, top: 30, zoom: 0.8 };
+const FAR = { left: 230, top: 260, zoom: 0.62 };
+const PATIENT = { timeout: 120_000, intervals: [100] };
+const TEE = { kind: 'top', sleeve: 'short', length: 'hip' };
+
+let figure;
+
+test.use({
+  launchOptions: { executablePath: process.env.CHROMIUM_PATH, args: fakeCameraFlags(FILM) },
+});
+
+test.beforeAll(async () => {
+  figure = await drawFigure({ framing: 'half' });
+});
+test.afterAll(() => rm(FILM, { force: true }));
+
+async function openLiveTryOn({ shop, phone }, permissions) {
+  const retailer = await shop.as('retailer');
+  for (const [name, colour] of [
+    ['Blue tee', '#2040d0'],
+    ['Red tee', '#d02020'],
+  ]) {
+    await publish(retailer, { name, garment: await drawGarment({ ...TEE, colour }) });
+  }
+  const page = await phone(await shop.as('customer'), { permissions });
+  const requests = [];
+  page.on('request', (request) => request.url().startsWith('http') && requests.push(request));
+  await page.getByText('Red tee').click();
+  expect(requests.filter((request) => request.url().includes('/live/pose/'))).toEqual([]);
+  requests.length = 0;
+  await page.getByRole('button', { name: 'Try on live' }).click();
+  return { page, requests };
+}
+
+/** Where one of the figure's points shows on the stage, which mirrors the film and crops its sides. */
+function shownAt(stage, { left, top, zoom }, { x, y }) {
+  const cover = Math.max(stage.width / FRAME.width, stage.height / FRAME.height);
+  return {
+    x: stage.width / 2 - (left + x * zoom - FRAME.width / 2) * cover,
+    y: stage.height / 2 + (top + y * zoom - FRAME.height / 2) * cover,
+  };
+}
+
+test('check 8: Camera denied', async ({ shop, phone }) => {
+  await writeFilm(FILM, [[await frameOf(figure, NEAR), 1]]);
+  const { page } = await openLiveTryOn({ shop, phone }, []);
+  await expect(page.getByText('Live try-on needs the camera')).toBeVisible(PATIENT);
+  await page.getByRole('button', { name: 'Open settings' }).click();
+  await expect(page.getByText('Allow access in the site settings')).toBeVisible();
+
+  await page.context().grantPermissions(['camera']);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('img', { name: 'Red tee on you' })).toBeVisible(PATIENT);
+});
+
+test('the garment follows a moving figure, and nothing is uploaded', async ({ shop, phone }) => {
+  await writeFilm(FILM, [
+    [await frameOf(figure, NEAR), 4],
+    [await frameOf(figure, FAR), 4],
+    [await emptyRoom(figure).jpeg().toBuffer(), 4],
+  ]);
+  const { page, requests } = await openLiveTryOn({ shop, phone }, ['camera']);
+  const garment = page.getByRole('img', { name: 'Red tee on you' });
+  await garment.waitFor(PATIENT);
+  const stage = await page.getByTestId('live-stage').boundingBox();
+
+  for (const place of [NEAR, FAR]) {
+    const neck = shownAt(stage, place, figure.points.neck);
+    const elbows = Object.values(figure.points.elbow).map((elbow) => shownAt(stage, place, elbow));
+    const armsApart = Math.abs(elbows[0].x - elbows[1].x);
+    await expect(async () => {
+      const box = await garment.boundingBox({ timeout: 1000 });
+      expect(Math.abs(box.x + box.width / 2 - stage.x - neck.x)).toBeLessThan(12);
+      expect(Math.abs(box.y - stage.y - neck.y)).toBeLessThan(15);
+      expect(box.width / armsApart).toBeGreaterThan(1.1);
+      expect(box.width / armsApart).toBeLessThan(1.7);
+    }).toPass(PATIENT);
+  }
+  await page.getByText('No face seen').waitFor(PATIENT);
+
+  expect(requests.some((request) => request.url().includes('/live/pose/'))).toBe(true);
+  const leaving = requests.filter(
+    (request) => !request.url().startsWith(shop.url) || !['GET', 'HEAD'].includes(request.method()),
+  );
+  expect(leaving.map((request) => request.url())).toEqual([]);
+});
+
+test('a saved snapshot shows the chosen garment on the mirrored figure', async ({
+  shop,
+  phone,
+}) => {
+  await writeFilm(FILM, [[await frameOf(figure, FAR), 1]]);
+  const { page, requests } = await openLiveTryOn({ shop, phone }, ['camera']);
+  await page.getByRole('radio', { name: 'Blue tee' }).click(PATIENT);
+  await page.getByRole('img', { name: 'Blue tee on you' }).waitFor(PATIENT);
+  await page.getByRole('button', { name: 'Take snapshot' }).click();
+  await page.getByRole('img', { name: 'Your snapshot' }).waitFor();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  const saved = sharp(await (await download).path());
+  const { data, info } = await saved.raw().toBuffer({ resolveWithObject: true });
+  const colourAt = (point) => {
+    const { x, y } = shownAt(info, FAR, point);
+    const at = (Math.round(y) * info.width + Math.round(x)) * info.channels;
+    return { red: data[at], blue: data[at + 2] };
+  };
+  const [chest, cheek] = [figure.points.chest, figure.points.cheek.left].map(colourAt);
+  expect(chest.blue - chest.red).toBeGreaterThan(100);
+  expect(cheek.red - cheek.blue).toBeGreaterThan(50);
+  expect(requests.filter((request) => request.postData() !== null)).toEqual([]);
+});
