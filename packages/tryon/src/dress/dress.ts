@@ -12,13 +12,14 @@ import { readWornShading, type WornShading } from './light/folds.ts';
 import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
 import { fitLower } from './lower/fit-lower.ts';
-import { headMask, hideBehindTrunk, keepSkinInFront } from './occlusion.ts';
+import { headMask, hideBehindTrunk, keepSkinInFront, skinPositions } from './occlusion.ts';
 import { oncePerBody } from './once-per-body.ts';
 import { makeUnderlay } from './underlay/make-underlay.ts';
 import { fitUpper } from './upper/fit-upper.ts';
 
 const figureOf = oncePerBody(measureFigure);
 const sceneOf = oncePerBody(readScene);
+const skinOf = oncePerBody((body) => skinPositions(body, figureOf(body)));
 const headOf = oncePerBody(headMask);
 const wornTop = oncePerBody((body) => readWornShading(body, Region.UpperCloth));
 
@@ -53,7 +54,7 @@ export function dress(body: Body, garment: Garment): Picture {
   const sleeveCover = coverOf(sleeves, body.photo);
   const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
 
-  for (const sleeve of sleeves) keepSkinInFront(sleeve, body, figure, fit);
+  for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
   lightCloth(layers, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body));
 }

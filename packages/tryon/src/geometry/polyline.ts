@@ -1,4 +1,4 @@
-import { between, distance, dot, subtract, type Point } from './point.ts';
+import { between, distance, type Point } from './point.ts';
 import { clamp } from './scalar.ts';
 
 export const lengthOf = (line: readonly Point[]): number =>
@@ -37,12 +37,16 @@ export function smoothLine(line: readonly Point[], passes: number): Point[] {
 
 /** The fractional index of the line's nearest point to `p`, and how far away that is. */
 export function nearestOn(line: readonly Point[], p: Point): { index: number; distance: number } {
-  let best = { index: 0, distance: Infinity };
+  let [index, least] = [0, Infinity];
   for (let i = 0; i < line.length - 1; i++) {
-    const step = subtract(line[i + 1], line[i]);
-    const t = clamp(dot(subtract(p, line[i]), step) / (dot(step, step) || 1), 0, 1);
-    const away = distance(p, between(line[i], line[i + 1], t));
-    if (away < best.distance) best = { index: i + t, distance: away };
+    const { x, y } = line[i];
+    const dx = line[i + 1].x - x;
+    const dy = line[i + 1].y - y;
+    const t = clamp(((p.x - x) * dx + (p.y - y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+    const squared = (x + t * dx - p.x) ** 2 + (y + t * dy - p.y) ** 2;
+    if (squared >= least) continue;
+    index = i + t;
+    least = squared;
   }
-  return best;
+  return { index, distance: Math.sqrt(least) };
 }

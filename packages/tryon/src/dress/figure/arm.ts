@@ -24,7 +24,9 @@ const SLEEVE_BULK = 1.15;
 /** An edge further out than this many model radii belongs to something else. */
 const SEARCH = 2.4;
 /** How far a worn sleeve's outline may pull an edge beyond the arm's radius. */
-const MOST_BULGE = 1.35;
+const MOST_BULGE = 1.3;
+/** The same for bare skin. */
+const MOST_MUSCLE = 1.45;
 /** Up to this position the outline is the shoulder's, and says nothing of the arm's thickness. */
 const SHOULDER_CAP = 0.3;
 /** The crook of a right-angled elbow reaches this many radii along each bone. */
@@ -99,7 +101,7 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
       }
       // An arm that lies far off its bone is not bulging.
       const offCentre = Math.max(0, 1 - (facing ?? Infinity) / radii[i]);
-      return clamp(own / radii[i], 0.1, (crossing.isBare ? 1.6 : MOST_BULGE) + offCentre);
+      return clamp(own / radii[i], 0.1, (crossing.isBare ? MOST_MUSCLE : MOST_BULGE) + offCentre);
     });
   const inPixels = (ratios: (number | undefined)[]) =>
     smoothSeries(bridge(ratios, 1), 3).map((ratio, i) => ratio * radii[i]);

@@ -35,8 +35,12 @@ const MODEL = {
 const BENEATH_ARM = 0.05;
 /** The shoulder and hip lines lean at most this far from square to the spine, in radians. */
 const MOST_LEAN = 0.3;
+/** Slices follow this share of that lean; all of it would skew prints. */
+const LEAN_FOLLOWED = 0.4;
 /** Below this level the legs may part, so background no longer ends a slice. */
 const CROTCH = 0.1;
+/** On the far side the trunk hides the arm, so it is as wide as it looks, or this share of the model. */
+const FAR_SIDE = 0.8;
 const RIBS = -0.52;
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
@@ -114,7 +118,10 @@ function spineOf({ pose, span, photo }: Body): Point[] {
 function leanOf({ left, right }: Pair<Point>, square: number, fullWidth: number): number {
   const lean = Math.atan2(right.y - left.y, Math.abs(right.x - left.x)) - square;
   return (
-    square + clamp(lean, -MOST_LEAN, MOST_LEAN) * Math.min(1, distance(left, right) / fullWidth)
+    square +
+    LEAN_FOLLOWED *
+      clamp(lean, -MOST_LEAN, MOST_LEAN) *
+      Math.min(1, distance(left, right) / fullWidth)
   );
 }
 
@@ -163,7 +170,10 @@ function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: n
   const beneath = BENEATH_ARM * body.span;
   const lastSeen = rows.findLastIndex(({ centre }) => inFrame(body.photo, centre));
   const reaches = bounds.map(({ least, most, model }) =>
-    Math.min(most, Math.max(least + beneath, model)),
+    Math.min(
+      most,
+      arms[side].isFar ? Math.max(least, FAR_SIDE * model) : Math.max(least + beneath, model),
+    ),
   );
   const continued = reaches.map((reach, i) =>
     i < lastSeen || lastSeen < 1 ? reach : Math.max(reach, reaches[lastSeen - 1]),

@@ -49,6 +49,8 @@ const MOST_GATHER = 0.48;
 const OVERSHOOT = 0.16;
 /** In spans: how far folds push the outline in and out. */
 const FOLD_HEIGHT = 0.005;
+/** In spans: how much further along the arm the middle of a cuff is than its corners. */
+const CUFF_CURVE = 0.02;
 const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
 const EDGE = { points: 32, passes: 3 };
@@ -162,10 +164,16 @@ export function fitSleeve(request: SleeveRequest): Mesh {
       const bow = subtract(seam[i].to, between(seam[0].to, seam[seam.length - 1].to, column));
       const facing = unit(subtract(outer[row].to, inner[row].to));
       const position = mix(outer[row].position, inner[row].position, column);
+      const sewn = stepFrom(between(outer[row].to, inner[row].to, column), bow, 1 - free);
+      const curve =
+        CUFF_CURVE *
+        request.span *
+        smoothstep(last - 12, last, row) *
+        (0.6 - (1 - 2 * column) ** 2);
       const isRim = column === 0 || column === 1 || row > last - 3;
       return {
         from: between(outer[row].from, inner[row].from, column),
-        to: stepFrom(between(outer[row].to, inner[row].to, column), bow, 1 - free),
+        to: stepFrom(sewn, frameAt(arm, position).along, curve),
         slope: between(seam[i].slope, scale(facing, 0.95 * (1 - 2 * column)), free),
         opacity: 1,
         fold: free * limbFolds(column, position, arm.outward),

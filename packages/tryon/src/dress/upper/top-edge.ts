@@ -11,7 +11,7 @@ import type { Hang } from './hang.ts';
 /** In spans: cloth rests this far above the shoulder line. */
 export const THICKNESS = 0.012;
 /** In spans: the most that the collar is moved sideways, and the top edge upwards. */
-const MOST_SHIFT = 0.12;
+const MOST_SHIFT = 0.17;
 const MOST_LIFT = 0.25;
 /** A neck opening is this much narrower round a neck than it lies in the flat-lay. */
 const NECK_CLOSING = 0.88;
@@ -49,14 +49,15 @@ export function settleTopEdge(
   acrossOf: (from: Point) => number,
 ): (x: number) => { y: number; shift: number; lift: number } {
   const { neck, shoulder } = flat.shape;
-  const opening = (NECK_CLOSING * hang.scale * (neck.right.x - neck.left.x)) / 2;
+  const opening = Math.min(
+    NECK_CLOSING * hang.scale * (neck.right.x - neck.left.x),
+    acrossOf(neck.right) - acrossOf(neck.left),
+  );
   const knots = forBothSides((side) => {
     const sign = SIGN[side];
     const [collar, end] = [acrossOf(neck[side]), acrossOf(shoulder[side])];
     const neckWidth = sign * (outline[side].neck.across - outline.neckCentre);
-    const wanted =
-      outline.neckCentre +
-      sign * Math.max(neckWidth, Math.min(opening, sign * (collar - outline.neckCentre)));
+    const wanted = outline.neckCentre + sign * Math.max(neckWidth, opening / 2);
     const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
     // A strap moves as one; a wider shoulder keeps its tip in place.
     const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;

@@ -43,9 +43,8 @@ export function mapTorso(
   const { shape } = flat;
   const outline = shoulderOutline(body, figure);
   const { reach: chest } = sliceAt(trunk, 0.55 * span);
-  const front = clamp(CHEST_FORWARD * span * figure.turn, -chest.left / 2, chest.right / 2);
-  const centreAt = (depth: number) =>
-    mix(outline.neckCentre, front, smoothstep(0, 0.6 * span, depth));
+  const front = mix(CHEST_FORWARD * span * figure.turn, outline.neckCentre, 0.3);
+  const centre = clamp(front, -chest.left / 2, chest.right / 2);
 
   /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
   const sides = forBothSides((side) =>
@@ -77,7 +76,6 @@ export function mapTorso(
   function place({ x, y }: Point) {
     const offset = x - flat.centreAt(y);
     const side: Side = offset < 0 ? 'left' : 'right';
-    const centre = centreAt(hang.depthAt(y));
     const flatHalf = flat.halfWidthAt(side, y);
     const half = Math.max(sideAt(side, y) - SIGN[side] * centre, 0.1 * span);
     const share = SIGN[side] * wrapRow(Math.abs(offset) / flatHalf, (hang.scale * flatHalf) / half);
@@ -96,7 +94,7 @@ export function mapTorso(
     const depth =
       hang.depthAt(from.y) + nearTop * top.lift + sag * (1 - Math.min(1, share * share));
     const lean = outline.neckLean * hang.scale * Math.max(0, flat.neckY - from.y);
-    const across = unsettled + nearTop * top.shift + lean;
+    const across = unsettled + nearTop ** 2 * top.shift + lean;
     const fold = hangingFolds(share, depth / span);
     const ripple = FOLD_HEIGHT * span * fold;
 
