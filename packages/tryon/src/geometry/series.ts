@@ -29,3 +29,11 @@ export const quantile = (values: ArrayLike<number>, share: number): number =>
   Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? NaN;
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+
+/** Fills the unseen values from the seen ones on either side. */
+export function bridge(values: (number | undefined)[], fallback: number): number[] {
+  const seen = values.flatMap((value, i) => (value === undefined ? [] : [{ i, value }]));
+  if (seen.length < 2) return values.map(() => fallback);
+  const [xs, ys] = [seen.map(({ i }) => i), seen.map(({ value }) => value)];
+  return values.map((_, i) => interpolate(xs, ys, i));
+}

@@ -9,7 +9,7 @@ import {
 } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { bridge, interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { bendOf, frameAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';
@@ -80,14 +80,6 @@ function girthOf(body: Body, crossings: Crossing[][], likely: number): number {
     }),
   );
   return clamp(median([...ratios, likely, likely, likely]), GIRTH.least, GIRTH.most);
-}
-
-/** Fills the unseen values from the seen ones on either side. */
-function bridge(values: (number | undefined)[], fallback: number): number[] {
-  const seen = values.flatMap((value, i) => (value === undefined ? [] : [{ i, value }]));
-  if (seen.length < 2) return values.map(() => fallback);
-  const [xs, ys] = [seen.map(({ i }) => i), seen.map(({ value }) => value)];
-  return values.map((_, i) => interpolate(xs, ys, i));
 }
 
 function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'outer' | 'inner'> {

@@ -1,11 +1,20 @@
 import type { Body } from '../../body/types.ts';
-import { TryOnFailure } from '../../failure.ts';
 import type { Garment, LowerShape } from '../../garment/types.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Fit } from '../types.ts';
+import { measureFlatLower } from './flat-lower.ts';
+import { measureLegs } from './legs.ts';
+import { seatOn } from './seat.ts';
+import { fitSkirt } from './skirt.ts';
+import { fitTrousers } from './trousers.ts';
 
-type FitLower = (body: Body, figure: Figure, garment: Garment, shape: LowerShape) => Fit;
-
-export const fitLower: FitLower = () => {
-  throw new TryOnFailure('garment_unusable', 'Only tops and dresses can be tried on.');
-};
+/** Fits trousers, shorts or a skirt. */
+export function fitLower(body: Body, figure: Figure, garment: Garment, shape: LowerShape): Fit {
+  const flat = measureFlatLower(garment, shape);
+  const legs = measureLegs(body, figure);
+  const seat = seatOn(body, figure, legs, flat);
+  const { length } = garment.cut;
+  return shape.legs
+    ? fitTrousers({ body, figure, legs, seat }, flat, shape.legs, length)
+    : fitSkirt(body, figure, legs, flat, seat, length);
+}

@@ -1,0 +1,169 @@
+import { Region, type Body } from '../../body/types.ts';
+import {
+  between,
+  distance,
+  dot,
+  forBothSides,
+  type Pair,
+  point,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  subtract,
+  turned,
+  unit,
+} from '../../geometry/point.ts';
+import { atIndex, smoothLine } from '../../geometry/polyline.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import {
+  bridge,
+  interpolate,
+  median,
+  smoothSeries,
+  steps,
+  valueAt,
+} from '../../geometry/series.ts';
+import { inFrame } from '../../raster/resample.ts';
+import { regionAt, SIGN, stepFrom, walk } from '../figure/probe.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+
+/** A leg is measured from the hip (0) through the knee (1) to a little past the ankle (2). */
+const LAST = 2.25;
+const POSITIONS = steps(0, LAST, 46);
+/** An average leg's radius in spans, at the hip, thigh, knee, calf and ankle. */
+const MODEL = { at: [0, 0.3, 1, 1.35, 1.9], radius: [0.27, 0.26, 0.17, 0.165, 0.11] };
+const GIRTH = { least: 0.85, most: 1.6 };
+/** An edge further out than this many model radii belongs to a skirt, or to something else. */
+const SEARCH = 2.3;
+/** How far worn cloth may pull an edge beyond the leg's radius. Trousers stand off the ankle most. */
+const MOST_BULGE = { at: [0.3, 1, 2], radii: [1.25, 1.3, 1.55] };
+const LEG_REGIONS = [Region.LowerCloth, Region.LegSkin];
+
+/** A cut across a leg. */
+export interface Ring {
+  centre: Point;
+  /** A unit vector away from the other leg. */
+  out: Point;
+  outer: number;
+  inner: number;
+}
+
+export type Leg = (position: number) => Ring;
+
+type Axis = Pick<Ring, 'centre' | 'out'>[];
+
+/** A smooth line through the joints. Out of frame, a leg carries on beside the trunk's own line. */
+function axisOf({ pose, photo, span }: Body, { trunk }: Figure, side: Side): Axis {
+  const hips = sliceAt(trunk, trunk.depth.hip);
+  const halfHips = Math.max(distance(pose.hip.left, pose.hip.right) / 2, 0.12 * span);
+  const guess = (level: number, share: number) =>
+    onTrunk(trunk, SIGN[side] * share * halfHips, depthOfLevel(trunk, level));
+  const seesKnees = SIDES.every((each) => inFrame(photo, pose.knee[each]));
+  const knee = seesKnees ? pose.knee[side] : guess(1, 0.9);
+  const below = point(knee.x, knee.y + trunk.depth.ankle - trunk.depth.knee);
+  const ankle =
+    seesKnees && pose.ankle[side].y < photo.height + 0.3 * span ? pose.ankle[side] : below;
+  const joints = [guess(0, 1), knee, ankle];
+  const centres = smoothLine(
+    POSITIONS.map((position) => atIndex(joints, position)),
+    10,
+  );
+  return centres.map((centre, i) => {
+    const along = unit(subtract(atIndex(centres, i + 3), atIndex(centres, i - 3)));
+    const square = scale(turned(along), -SIGN[side]);
+    return {
+      centre,
+      out: unit(
+        between(scale(hips.across, SIGN[side]), square, smoothstep(0.15, 0.75, POSITIONS[i])),
+      ),
+    };
+  });
+}
+
+const modelRadius = ({ span }: Body, i: number) =>
+  span * interpolate(MODEL.at, MODEL.radius, POSITIONS[i]);
+
+/** From the axis to each edge that shows against the background. */
+function edgesSeen(body: Body, own: Axis, other: Axis) {
+  return own.map(({ centre, out }, i) => {
+    const radius = modelRadius(body, i);
+    const start = [0, 0.5, -0.5]
+      .map((shift) => shift * radius)
+      .find((shift) =>
+        LEG_REGIONS.some((region) => region === regionAt(body, stepFrom(centre, out, shift))),
+      );
+    const apart = dot(subtract(centre, other[i].centre), out);
+    const edge = (sign: number, limit: number) => {
+      if (start === undefined) return undefined;
+      const { length, stoppedBy } = walk(
+        body,
+        stepFrom(centre, out, start),
+        scale(out, sign),
+        LEG_REGIONS,
+        limit,
+      );
+      return stoppedBy === Region.Background ? length + sign * start : undefined;
+    };
+    return {
+      outer: edge(1, SEARCH * radius),
+      inner: edge(-1, clamp(apart, radius, SEARCH * radius)),
+      apart,
+    };
+  });
+}
+
+/** Both legs as they are under the worn clothes: built on the joints, bounded by the outline. */
+export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
+  const axes = forBothSides((side) => axisOf(body, figure, side));
+  const seen = {
+    left: edgesSeen(body, axes.left, axes.right),
+    right: edgesSeen(body, axes.right, axes.left),
+  };
+  const thighs = SIDES.flatMap((side) =>
+    seen[side].flatMap(({ outer, inner }, i) =>
+      outer === undefined || POSITIONS[i] > 1
+        ? []
+        : [(outer + (inner ?? outer)) / 2 / modelRadius(body, i)],
+    ),
+  );
+  const girth = clamp(median([...thighs, 1]), GIRTH.least, GIRTH.most);
+  const radii = POSITIONS.map((_, i) => girth * modelRadius(body, i));
+
+  return forBothSides((side) => {
+    const bounded = (length: number | undefined, facing: number | undefined, i: number) => {
+      if (length === undefined) return undefined;
+      // A leg that lies off its bone is not bulging.
+      const offCentre = Math.max(0, 1 - (facing ?? Infinity) / radii[i]);
+      return clamp(
+        length / radii[i],
+        0.3,
+        interpolate(MOST_BULGE.at, MOST_BULGE.radii, POSITIONS[i]) + offCentre,
+      );
+    };
+    const inPixels = (ratios: (number | undefined)[]) =>
+      smoothSeries(bridge(ratios, 1), 8).map((ratio, i) => ratio * radii[i]);
+    const outer = inPixels(seen[side].map((ring, i) => bounded(ring.outer, ring.inner, i)));
+    const inner = inPixels(
+      seen[side].map(
+        (ring, i) =>
+          bounded(ring.inner, ring.outer, i) ??
+          (POSITIONS[i] > 1.8 ? undefined : clamp(ring.apart / 2 / radii[i], 0.95, 1.2)),
+      ),
+    );
+    const [centres, outs] = [
+      axes[side].map(({ centre }) => centre),
+      axes[side].map(({ out }) => out),
+    ];
+    return (position) => {
+      const index = (position / LAST) * (POSITIONS.length - 1);
+      return {
+        centre: atIndex(centres, index),
+        out: unit(atIndex(outs, index)),
+        outer: valueAt(outer, index),
+        inner: valueAt(inner, index),
+      };
+    };
+  });
+}

@@ -1,0 +1,193 @@
+import type { GarmentLength } from '@ar-clothing/contract';
+import type { Body } from '../../body/types.ts';
+import { Panel, type Tube } from '../../garment/types.ts';
+import {
+  add,
+  between,
+  forBothSides,
+  type Pair,
+  point,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  subtract,
+} from '../../geometry/point.ts';
+import { atIndex, smoothLine } from '../../geometry/polyline.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { interpolate, smoothSeries, steps } from '../../geometry/series.ts';
+import { EASE } from '../cloth/drape.ts';
+import type { Mesh, Vertex } from '../cloth/mesh.ts';
+import { limbFolds } from '../cloth/wrinkles.ts';
+import { SIGN, stepFrom } from '../figure/probe.ts';
+import { depthOfLevel, levelOfDepth, onTrunk } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { Fit, Piece } from '../types.ts';
+import { columnOf, type FlatLower } from './flat-lower.ts';
+import { hemPosition } from './hem.ts';
+import type { Leg } from './legs.ts';
+import { CROTCH, type Seat } from './seat.ts';
+
+const ROWS = { seat: 12, leg: 44 };
+/** Across one half, from the fly or inseam (0) to the side seam (1), and a little past each. */
+const COLUMNS = steps(0, 1, 13);
+const OVERSHOOT = 0.14;
+/** A leg that is wider than the wearer's shows this share of its flat width. */
+const DRAPE = 0.9;
+/** In spans: the waistband dips, and a hem curves, this far at the front. */
+const SAG = { waist: 0.025, hem: 0.02 };
+const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
+
+interface Wearer {
+  body: Body;
+  figure: Figure;
+  legs: Pair<Leg>;
+  seat: Seat;
+}
+
+/** One row of one half of the trousers: its two ends in the flat-lay, and in the photo. */
+interface Row {
+  y: number;
+  flat: { inner: number; outer: number };
+  inner: Point;
+  outer: Point;
+  position: number;
+}
+
+/** Each half is a strip from waist to hem. Above the crotch the two share the fly. */
+export function fitTrousers(
+  wearer: Wearer,
+  flat: FlatLower,
+  tubes: Pair<Tube>,
+  length: GarmentLength,
+): Fit {
+  const { body, figure, seat } = wearer;
+  const crotchY = tubes.left.inner[0].y;
+  const natural = levelOfDepth(
+    figure.trunk,
+    depthOfLevel(figure.trunk, CROTCH) + seat.scale * (flat.hemY - crotchY),
+  );
+  const hems = forBothSides((side) =>
+    hemPosition(
+      length,
+      natural,
+      length === 'ankle' ? body.wornHem[side] : Math.max(body.wornHem.left, body.wornHem.right),
+    ),
+  );
+  const halves = forBothSides((side) => {
+    const hips = seatRows(wearer, flat, crotchY, side);
+    const rows = [
+      ...hips,
+      ...legRows(wearer, flat, tubes[side], side, hems[side], hips[hips.length - 1]),
+    ];
+    const outers = smoothLine(
+      rows.map(({ outer }) => outer),
+      5,
+    );
+    return rows.map((row, i) => ({ ...row, outer: outers[i] }));
+  });
+
+  const across = (side: Side, row: Row, columns: number[]) =>
+    columns.map((column) => vertexOf(row, side, column, body.span, hems[side]));
+  const seatMesh: Mesh = halves.left
+    .slice(0, ROWS.seat)
+    .map((left, i) => [
+      ...across('left', left, [...COLUMNS, 1 + OVERSHOOT]).toReversed(),
+      ...across('right', halves.right[i], [...COLUMNS.slice(1), 1 + OVERSHOOT]),
+    ]);
+  const leg = (side: Side): Piece => ({
+    panel: LEG_PANEL[side],
+    isSleeve: false,
+    mesh: halves[side]
+      .slice(ROWS.seat - 2)
+      .map((row) => across(side, row, [-OVERSHOOT, ...COLUMNS, 1 + OVERSHOOT])),
+  });
+  const { knee, ankle } = body.pose;
+  const farFirst = SIDES.toSorted((a, b) => knee[b].z + ankle[b].z - knee[a].z - ankle[a].z);
+  return {
+    pieces: [...farFirst.map(leg), { panel: Panel.Body, mesh: seatMesh, isSleeve: false }],
+    sleeveEnd: { left: 0, right: 0 },
+    hem: Math.min(hems.left, hems.right),
+  };
+}
+
+function seatRows(
+  { figure: { trunk }, seat }: Wearer,
+  flat: FlatLower,
+  crotchY: number,
+  side: Side,
+): Row[] {
+  const crotchDepth = depthOfLevel(trunk, CROTCH);
+  return steps(0, crotchY, ROWS.seat).map((y) => {
+    const depth = mix(seat.waistDepth, crotchDepth, (y - flat.waistY) / (crotchY - flat.waistY));
+    const half = flat.halfWidthAt(side, y);
+    const reach = Math.max(seat.snugAt(side, depth), DRAPE * seat.scale * half);
+    const middle = (seat.snugAt('right', depth) - seat.snugAt('left', depth)) / 4;
+    return {
+      y,
+      flat: { inner: flat.centreAt(y), outer: flat.centreAt(y) + SIGN[side] * half },
+      inner: onTrunk(trunk, middle, depth),
+      outer: onTrunk(trunk, SIGN[side] * reach, depth),
+      position: levelOfDepth(trunk, depth),
+    };
+  });
+}
+
+function legRows(
+  { body, legs, seat }: Wearer,
+  flat: FlatLower,
+  tube: Tube,
+  side: Side,
+  hem: number,
+  crotch: Row,
+): Row[] {
+  const [innerAt, outerAt] = [columnOf(tube.inner), columnOf(tube.outer)];
+  const hemY = (tube.inner[tube.inner.length - 1].y + tube.outer[tube.outer.length - 1].y) / 2;
+  const ys = steps(crotch.y, flat.bottom, ROWS.leg);
+  const positions = ys.map((y) => mix(CROTCH, hem, (y - crotch.y) / (hemY - crotch.y)));
+  const rings = positions.map(legs[side]);
+  const slack = smoothSeries(
+    rings.map(({ outer, inner }, i) => {
+      const own = DRAPE * seat.scale * Math.abs(outerAt(ys[i]) - innerAt(ys[i]));
+      return Math.max(EASE * body.span, (own - outer - inner) / 2);
+    }),
+    12,
+  );
+  const edge = (name: 'inner' | 'outer') => {
+    const sign = name === 'outer' ? 1 : -1;
+    const line = smoothLine(
+      rings.map((ring, i) => stepFrom(ring.centre, ring.out, sign * (ring[name] + slack[i]))),
+      8,
+    );
+    // The leg starts exactly on the seat's last row.
+    const miss = subtract(crotch[name], atIndex(line, 0));
+    return line.map((p, i) => add(p, scale(miss, smoothstep(CROTCH + 0.45, CROTCH, positions[i]))));
+  };
+  const [inner, outer] = [edge('inner'), edge('outer')];
+  return ys
+    .map((y, i) => ({
+      y,
+      flat: { inner: innerAt(y), outer: outerAt(y) },
+      inner: inner[i],
+      outer: outer[i],
+      position: positions[i],
+    }))
+    .slice(1);
+}
+
+function vertexOf(row: Row, side: Side, column: number, span: number, hem: number): Vertex {
+  const held = clamp(column, 0, 1);
+  const parted = smoothstep(CROTCH - 0.15, CROTCH + 0.15, row.position);
+  const sag = interpolate(
+    [-0.3, CROTCH, hem],
+    [SAG.waist * (1 - held * held), 0, SAG.hem * 4 * held * (1 - held)],
+    row.position,
+  );
+  return {
+    from: point(mix(row.flat.inner, row.flat.outer, column), row.y),
+    to: add(between(row.inner, row.outer, column), point(0, sag * span)),
+    slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
+    opacity: 1,
+    fold: 0.7 * parted * limbFolds(held, row.position, SIGN[side] + 4),
+  };
+}
