@@ -13,7 +13,9 @@ import { pointOf, type Scene } from './scene.ts';
 const LOGIT_LIMIT = 4;
 /** Skin darker than this L* has too little colour to be judged by it. */
 const SHADE_LIGHTNESS = 30;
-const OUTLINE_WEIGHT = 0.5;
+/** Down the spine, where a top most often ends. */
+const WAIST = 0.95;
+const OUTLINE_WEIGHT = 0.9;
 
 /** One logit field a material, silenced where the pose rules that material out. */
 function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
@@ -34,7 +36,7 @@ function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
       const legs = shoes.data[i] > 0 && y > ankles ? -LOGIT_LIMIT : bareLegs.data[i];
       const limbs = Math.max(legs, bareArms.left.data[i], bareArms.right.data[i]);
       // A prompt for skin readily takes in a collar, a cuff or a lock of hair.
-      const isShade = scene.colours.l.data[i] < SHADE_LIGHTNESS && limbs > 0;
+      const isShade = scene.colours.l.data[i] < SHADE_LIGHTNESS && limbs > Math.max(0, legs);
       const mostSkin =
         isOnHead || isShade
           ? LOGIT_LIMIT
@@ -47,6 +49,13 @@ function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
       claims[Material.Skin].data[i] = limit(skin);
       claims[Material.Upper].data[i] = limit(upper, down < 1.5 && !isOnHead);
       claims[Material.Lower].data[i] = limit(lower.data[i], down > 0.4);
+      // Where both garments claim a pixel, or neither does, the waist divides them.
+      if (upper * lower.data[i] > 0)
+        claims[down < WAIST ? Material.Lower : Material.Upper].data[i] -= clamp(
+          20 * Math.abs(down - WAIST),
+          0,
+          3,
+        );
       claims[Material.Shoes].data[i] = limit(shoes.data[i], y > shins);
 
       let part = -LOGIT_LIMIT;
@@ -61,11 +70,15 @@ function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
   return claims;
 }
 
-/** Hands to the hair those locks beside the neck that were taken for skin, or for nothing. */
+/** By colour, gives the hair the locks beside the neck, and takes a collar or the throat from it. */
 function claimLooseHair(scene: Scene, { face, hair, top }: Evidence, claims: Field[]): void {
   const { bins, pose } = scene;
   const head = headAxes(pose);
-  const hairColours = paletteOf(bins, (i) => hair.data[i] > 1 && face.data[i] < 0);
+  const hairColours = paletteOf(bins, (i) => {
+    if (hair.data[i] < 1 || face.data[i] > 0) return false;
+    const { x, y } = pointOf(scene, i);
+    return head.down(x, y) < 1.5;
+  });
   const skinColours = paletteOf(bins, (i) => {
     if (face.data[i] < 2) return false;
     const { x, y } = pointOf(scene, i);
@@ -73,9 +86,15 @@ function claimLooseHair(scene: Scene, { face, hair, top }: Evidence, claims: Fie
   });
   const topColours = paletteOf(bins, (i) => top.data[i] > 1 && hair.data[i] < 0);
   bins.forEach((bin, i) => {
-    if (hairColours[bin] < 0.01 + 8 * (skinColours[bin] + topColours[bin])) return;
+    const isHairColour = hairColours[bin] > 0.01 + 8 * (skinColours[bin] + topColours[bin]);
+    if (!isHairColour && hair.data[i] < 0) return;
     const { x, y } = pointOf(scene, i);
     const [across, down] = [Math.abs(head.across(x, y)), head.down(x, y)];
+    const isCollar = down > 1.3 && topColours[bin] > 4 * hairColours[bin];
+    const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
+    if (isCollar || isThroat)
+      claims[Material.Hair].data[i] = Math.min(claims[Material.Hair].data[i], -2);
+    if (!isHairColour || isThroat) return;
     if (across < 0.6 || across > 2.4 || down < 0.5 || down > 4) return;
     if (claims[Material.Background].data[i] > 0) return;
     if (claims[Material.Skin].data[i] > 0 && face.data[i] < 0) return;

@@ -14,7 +14,7 @@ import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
 
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
-const BACKDROP = { bonus: 6, spread: 2.2 };
+const BACKDROP = { bonus: 8, penalty: 1.5, spread: 2.2 };
 /** The score of a colour is the log of its share in a palette, which counts as at least this. */
 const LEAST_SHARE = 0.0005;
 const COLOUR_WEIGHT = 1.1;
@@ -70,7 +70,8 @@ function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
     }),
     1.5,
   );
-  for (let i = 0; i < score.length; i++) score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2);
+  for (let i = 0; i < score.length; i++)
+    score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2) - BACKDROP.penalty;
 }
 
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */

@@ -42,10 +42,9 @@ async function findArms(
   const stretches = forBothSides((side) => {
     const other = side === 'left' ? 'right' : 'left';
     const hand = [2, 3.4].map((at) => atIndex(armBones(pose, other), at));
-    const isOtherHand = (at: Point) =>
-      pose.wrist[other].visibility > 0.5 && nearestOn(hand, at).distance < 0.13 * span;
+    const isOtherHand = (at: Point) => nearestOn(hand, at).distance < 0.2 * span;
     return findBareStretches(scene, skin, armBones(pose, side), [0, 3.4]).filter(
-      ({ points }) => !points.every(isOtherHand),
+      ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),
     );
   });
   const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));

@@ -1,0 +1,109 @@
+import type { Body } from '../../body/types.ts';
+import { distance, dot, type Point, scale, subtract } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
+import { mix } from '../../geometry/scalar.ts';
+import { smoothSeries, steps, valueAt } from '../../geometry/series.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { frameAt, reachAt } from '../figure/limb.ts';
+import { regionAt, stepFrom, walk } from '../figure/probe.ts';
+import type { Limb } from '../figure/types.ts';
+import { colourOf, medianRgb, mixRgb } from './patch.ts';
+import { bump, shadeSkin } from './skin.ts';
+
+/** Where a limb is sampled across its width, from the inner edge to the outer. */
+const ACROSS = steps(-0.92, 0.92, 11);
+/** How much of a painted limb's shading is copied from the bare part, where there is one. */
+const COPIED = 0.9;
+
+export interface LimbPlace {
+  /** Runs on below 0 before the first joint. */
+  position: number;
+  /** From -1 at the inner edge to 1 at the outer. */
+  across: number;
+  /** Pixels from the outline; negative outside. */
+  depth: number;
+}
+
+export function placeOnLimb(limb: Limb, p: Point): LimbPlace {
+  const { index, distance: away } = nearestOn(limb.joints, p);
+  const { centre, along, out } = frameAt(limb, index);
+  const offset = subtract(p, centre);
+  const [outer, inner] = [reachAt(limb, 'outer', index), reachAt(limb, 'inner', index)];
+  const [shift, radius] = [(outer - inner) / 2, (outer + inner) / 2];
+  if (index > 0 && index < 2) {
+    const sideways = Math.sign(dot(offset, out)) * away - shift;
+    return { position: index, across: sideways / radius, depth: radius - Math.abs(sideways) };
+  }
+  const [beyond, sideways] = [dot(offset, along), dot(offset, out) - shift];
+  return {
+    position: index + beyond / distance(limb.joints[0], limb.joints[1]),
+    across: sideways / radius,
+    depth: radius - Math.hypot(index ? 0 : beyond, sideways),
+  };
+}
+
+/** The colours across a limb: those of its bare part past `hem`, or else of a lit cylinder. */
+export function limbColours(
+  body: Body,
+  limb: Limb,
+  region: number,
+  hem: number,
+  sideLight: number,
+): (across: number) => Rgb {
+  const towardsRight = Math.sign(frameAt(limb, 0.5).out.x);
+  const seen = ACROSS.map((across) =>
+    steps(hem + 0.1, hem + 0.45, 14).flatMap((position) => {
+      const { centre, out } = frameAt(limb, position);
+      const offset = mix(
+        -reachAt(limb, 'inner', position),
+        reachAt(limb, 'outer', position),
+        (across + 1) / 2,
+      );
+      const p = stepFrom(centre, out, offset);
+      return regionAt(body, p) === region ? [colourOf(body.photo, indexAt(body.photo, p))] : [];
+    }),
+  );
+  const isSeen = seen.flat().length > 40;
+  const tone = isSeen ? medianRgb(seen.flat()) : body.skinTone;
+  const colours = ACROSS.map((across, k) => {
+    const lean = 0.16 * sideLight * towardsRight * across;
+    const cylinder = shadeSkin(
+      tone,
+      0.66 +
+        0.38 * Math.sqrt(1 - across * across) +
+        0.06 * bump(across - 0.3 * sideLight * towardsRight, 0.3) +
+        lean,
+    );
+    return isSeen && seen[k].length > 3 ? mixRgb(cylinder, medianRgb(seen[k]), COPIED) : cylinder;
+  });
+  const channels = [0, 1, 2].map((k) =>
+    smoothSeries(
+      colours.map((colour) => colour[k]),
+      1,
+    ),
+  );
+  return (across) => {
+    const index = ((across / 0.92 + 1) / 2) * (ACROSS.length - 1);
+    return [valueAt(channels[0], index), valueAt(channels[1], index), valueAt(channels[2], index)];
+  };
+}
+
+/** The distances from the bone to both edges of the given regions, if the limb is there. */
+export function edgesAt(
+  body: Body,
+  limb: Pick<Limb, 'joints' | 'outward'>,
+  position: number,
+  regions: number[],
+  limit: number,
+) {
+  const { centre, out } = frameAt(limb, position);
+  const start = [0, 0.2, -0.2, 0.4, -0.4]
+    .map((share) => share * limit)
+    .find((offset) => regions.includes(regionAt(body, stepFrom(centre, out, offset))));
+  if (start === undefined) return undefined;
+  const reach = (sign: number) =>
+    walk(body, stepFrom(centre, out, start), scale(out, sign), regions, limit).length +
+    sign * start;
+  return { outer: reach(1), inner: reach(-1) };
+}

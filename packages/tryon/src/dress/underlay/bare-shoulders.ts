@@ -1,0 +1,154 @@
+import { headAxes, middle } from '../../body/skeleton.ts';
+import { type Body, Region } from '../../body/types.ts';
+import {
+  between,
+  cross,
+  forBothSides,
+  type Point,
+  point,
+  type Side,
+  subtract,
+} from '../../geometry/point.ts';
+import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { median } from '../../geometry/series.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import { SIGN } from '../figure/probe.ts';
+import { fromShoulders } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { Scene } from '../light/scene.ts';
+import { colourOf, type Dab, medianRgb, mixRgb } from './patch.ts';
+import { bump, shadeSkin } from './skin.ts';
+
+/**
+ * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
+ * neckline opens below it shows a plain under-layer.
+ */
+export const SKIN_LIMIT = 0.17;
+/** The neck's half width in spans, where a collar hides it. */
+const NECK_HALF_WIDTH = 0.165;
+/** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
+const CLOTH_THICKNESS = 0.014;
+const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [236, 233, 229], dark: [34, 33, 36] };
+
+/** Across and down from between the shoulder joints, in spans. */
+function inSpans({ span }: Body, { trunk }: Figure, p: Point): Point {
+  const { across, depth } = fromShoulders(trunk, p);
+  return point(across / span, depth / span);
+}
+
+/** The outline from under one ear, down the neck and along the shoulder to the armpit. */
+function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
+  const local = (p: Point) => inSpans(body, figure, p);
+  const [neck, tip] = [local(figure.shoulders[side].neck), local(figure.shoulders[side].tip)];
+  const head = headAxes(body.pose);
+  const ears = middle(body.pose.ear);
+  const nape = local(head.at(0.7 * head.across(ears.x, ears.y), 0.9));
+  const base = local(between(figure.shoulders.left.neck, figure.shoulders.right.neck));
+  const sign = SIGN[side];
+  const joint = local(body.pose.shoulder[side]);
+  const lowered = (p: Point) => point(p.x, p.y + CLOTH_THICKNESS);
+  const corners = [
+    point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
+    point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
+    lowered(between(neck, tip, 0.08)),
+    lowered(between(neck, tip, 0.96)),
+    point(joint.x + sign * 0.04, joint.y + 0.1),
+    point(joint.x - sign * 0.02, joint.y + 0.75),
+  ];
+  return smoothLine(resample(corners, 44), 2);
+}
+
+/** Light on the collarbones and the hollows round them, as a change from 1. */
+function relief({ x, y }: Point, notch: Point, sideLight: number): number {
+  const [out, below] = [Math.abs(x - notch.x), y - notch.y];
+  const fromBone = below + 0.13 * out - 0.012 * Math.sin(out * 15);
+  const alongBone = smoothstep(0.02, 0.07, out) * smoothstep(0.44, 0.2, out);
+  const collarbone =
+    0.11 * bump(fromBone, 0.02) -
+    0.11 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
+    0.05 * bump(fromBone - 0.045, 0.03);
+  const hollow = -0.12 * bump(out, 0.035) * bump(below + 0.015, 0.035);
+  const onNeck = smoothstep(-0.02, -0.14, below);
+  const roundNeck = -0.17 * onNeck * bump(out - 0.18, 0.075);
+  const tendons = 0.035 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
+  const breastbone =
+    0.07 * bump(out, 0.2) * bump(below - 0.17, 0.1) -
+    0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
+  return (
+    breastbone +
+    alongBone * collarbone +
+    hollow +
+    roundNeck +
+    tendons +
+    0.2 * sideLight * (x - notch.x) * (1 + onNeck)
+  );
+}
+
+/** The tone of the neck where the light reaches it. Little of it may show, so the face has a say. */
+function neckTone({ photo, regions, skinTone, span }: Body): Rgb {
+  const [neck, face] = [Region.TorsoSkin, Region.Face].map((region) => {
+    const colours: Rgb[] = [];
+    for (let i = 0; i < regions.data.length; i += 11) {
+      if (regions.data[i] === region) colours.push(colourOf(photo, i));
+    }
+    const lit = colours.sort((a, b) => b[1] - a[1]).slice(0, Math.ceil(0.7 * colours.length));
+    return {
+      tone: lit.length > 10 ? medianRgb(lit) : skinTone,
+      area: (11 * colours.length) / span ** 2,
+    };
+  });
+  return mixRgb(
+    mixRgb(face.tone, skinTone, 0.4),
+    neck.tone,
+    0.7 * smoothstep(0.02, 0.12, neck.area),
+  );
+}
+
+function underLayerColour({ photo, regions }: Body, white: Rgb): Rgb {
+  const greens: number[] = [];
+  for (let i = 0; i < regions.data.length; i += 41) {
+    if (regions.data[i] === Region.UpperCloth) greens.push(photo.data[4 * i + 1]);
+  }
+  const colour = median(greens) > 120 ? UNDER_LAYER.pale : UNDER_LAYER.dark;
+  return colour.map((value, k) => (value * white[k]) / 255) as Rgb;
+}
+
+/** Paints the neck and shoulders, and the under-layer beneath them. Undefined is off the body. */
+export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }: Scene) {
+  const { span } = body;
+  const outlines = forBothSides((side) => outlineOf(body, figure, side));
+  const neck = inSpans(
+    body,
+    figure,
+    between(figure.shoulders.left.neck, figure.shoulders.right.neck),
+  );
+  const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
+  const [tone, plain] = [neckTone(body), underLayerColour(body, white)];
+  const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
+
+  return (p: Point): (Dab & { isSkin: boolean }) | undefined => {
+    const at = inSpans(body, figure, p);
+    if (at.y > 0.75 || Math.abs(at.x) > 0.8) return undefined;
+    const side = at.x < neck.x ? 'left' : 'right';
+    const line = outlines[side];
+    const { index, distance: away } = nearestOn(line, at);
+    const tangent = subtract(atIndex(line, index + 0.3), atIndex(line, index - 0.3));
+    const depth = away * Math.sign(SIGN[side] * cross(tangent, subtract(at, atIndex(line, index))));
+    const alpha = smoothstep(-0.9, 0.9, depth * span);
+    if (alpha === 0) return undefined;
+
+    const underChin =
+      0.22 *
+      bump(at.x - chin.x, 0.24) *
+      smoothstep(0.15, -0.02, at.y - chin.y + 1.5 * (at.x - chin.x) ** 2);
+    const rounding = 0.13 * smoothstep(0.07, 0, depth);
+    const skin = shadeSkin(tone, 1.01 + relief(at, notch, sideLight) - underChin - rounding);
+    const belowLimit = at.y - SKIN_LIMIT + 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
+    const clothed = smoothstep(-1.5, 0, belowLimit * span);
+    const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005) - rounding;
+    const cloth = mixRgb([0, 0, 0], plain, binding);
+    const shaded = mixRgb([0, 0, 0], skin, 1 - 0.12 * bump(belowLimit, 0.012));
+    return { colour: mixRgb(shaded, cloth, clothed), alpha, isSkin: clothed === 0 };
+  };
+}

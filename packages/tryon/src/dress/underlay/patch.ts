@@ -1,0 +1,77 @@
+import { type Point, point } from '../../geometry/point.ts';
+import { clamp, mix } from '../../geometry/scalar.ts';
+import { median } from '../../geometry/series.ts';
+import type { Box } from '../../raster/box.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import type { Mask, Picture, Size } from '../../raster/types.ts';
+
+/** Paint for one box of the photo; its alpha is the painted thing's outline. */
+export interface Patch {
+  box: Box;
+  picture: Picture;
+}
+
+export interface SkinPatch extends Patch {
+  /** The painted limbs that lie in front of the new cloth. */
+  front: Mask;
+  /** Where a painted limb's outline replaces the real one's, round the worn cuff or hem. */
+  limbs: Mask;
+}
+
+/** A colour and its coverage from 0 to 1. */
+export interface Dab {
+  colour: Rgb;
+  alpha: number;
+}
+
+export const pointAt = ({ width }: Size, index: number): Point =>
+  point(index % width, Math.floor(index / width));
+
+/** Visits each pixel of a box, with its index in the box and in the frame. */
+export function eachInBox(
+  box: Box,
+  frame: Size,
+  visit: (inBox: number, inPhoto: number, x: number, y: number) => void,
+): void {
+  for (let y = box.top, i = 0; y < box.top + box.height; y++) {
+    for (let x = box.left; x < box.left + box.width; x++, i++) visit(i, y * frame.width + x, x, y);
+  }
+}
+
+/** Moves a pixel's colour towards that of a pixel of another picture. */
+export function blendPixel(
+  target: Picture,
+  to: number,
+  source: Picture,
+  from: number,
+  share: number,
+): void {
+  for (let k = 0; k < 3; k++) {
+    target.data[4 * to + k] = mix(target.data[4 * to + k], source.data[4 * from + k], share) + 0.5;
+  }
+}
+
+/** Lays a dab over what a patch already holds. */
+export function addDab({ data }: Picture, index: number, { colour, alpha }: Dab): void {
+  const total = mix(data[4 * index + 3] / 255, 1, alpha);
+  if (total === 0) return;
+  for (let k = 0; k < 3; k++) {
+    data[4 * index + k] = clamp(mix(data[4 * index + k], colour[k], alpha / total), 0, 255);
+  }
+  data[4 * index + 3] = Math.round(255 * total);
+}
+
+export const colourOf = ({ data }: Picture, index: number): Rgb => [
+  data[4 * index],
+  data[4 * index + 1],
+  data[4 * index + 2],
+];
+
+export const medianRgb = (colours: Rgb[]): Rgb =>
+  [0, 1, 2].map((k) => median(colours.map((colour) => colour[k]))) as Rgb;
+
+export const mixRgb = (a: Rgb, b: Rgb, t: number): Rgb => [
+  mix(a[0], b[0], t),
+  mix(a[1], b[1], t),
+  mix(a[2], b[2], t),
+];

@@ -1,0 +1,48 @@
+import { type Body, Region } from '../../body/types.ts';
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { boxBlur } from '../../raster/blur.ts';
+import { boundsOf, crop } from '../../raster/box.ts';
+import { area, maskOfLabels, maskWhere } from '../../raster/create.ts';
+import { fillUnknown } from '../../raster/fill.ts';
+import type { Picture } from '../../raster/types.ts';
+import { oncePerBody } from '../once-per-body.ts';
+import type { UnderlayRequest } from '../types.ts';
+import { blendPixel, eachInBox, type Patch } from './patch.ts';
+
+/** Hair at least this dense, out of 255, shows its own colour. */
+const DENSE = 250;
+
+/** The hair's colour where it is thin over the worn top, without that top showing through. */
+const strandsOf = oncePerBody(({ photo, regions, hair }: Body): Patch | undefined => {
+  const near = boundsOf(hair, 2);
+  if (!near) return undefined;
+  const [matte, labels] = [crop(hair, near), crop(regions, near)];
+  const overCloth = boxBlur(maskOfLabels(labels, Region.UpperCloth), 5).data;
+  const thin = maskWhere(
+    near,
+    (i) => matte.data[i] > 0 && matte.data[i] < DENSE && overCloth[i] > 1,
+  );
+  if (area(thin) === 0) return undefined;
+  const picture = fillUnknown(
+    crop(photo, near),
+    maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 60),
+  );
+  thin.data.forEach((isThin, i) => (picture.data[4 * i + 3] = isThin));
+  return { box: near, picture };
+});
+
+/** Redraws the thin hair that lay on the worn top, so that it carries none of its colour. In place. */
+export function restoreStrands(picture: Picture, { body, cover }: UnderlayRequest): void {
+  const strands = strandsOf(body);
+  if (!strands) return;
+  eachInBox(strands.box, picture, (i, inPhoto) => {
+    if (!strands.picture.data[4 * i + 3]) return;
+    const density = body.hair.data[inPhoto] / 255;
+    // Over new cloth the compositor thins the hair; elsewhere it is thinned here.
+    const isErased = body.regions.data[inPhoto] === Region.UpperCloth;
+    const share = isErased
+      ? mix(density, 1, cover.data[inPhoto] / 255)
+      : smoothstep(1, 0.7, density);
+    blendPixel(picture, inPhoto, strands.picture, i, share);
+  });
+}
