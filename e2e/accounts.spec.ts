@@ -83,6 +83,25 @@ test('check 12: Data deletion', async ({ shop, phone }) => {
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(customer.user.id);
 });
 
+test('a forgotten password is reset from the mailed link', async ({ shop, phone, page: mail }) => {
+  const { user } = await shop.signUp('customer');
+  const page = await phone();
+  await field(page, 'E-mail').fill(user.email);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send reset link').click();
+  await expect(text(page, 'If the account exists, a link was sent')).toBeVisible();
+
+  const [sent] = (await ok(shop.nobody.get('/sandbox/mail'))).items;
+  await mail.goto(/http\S+/.exec(sent.text)[0]);
+  await mail.getByLabel(/password/i).fill('a new password');
+  await button(mail, 'Save password').click();
+  await expect(button(mail, 'Save password')).toBeHidden();
+
+  await button(page, 'Back to sign in').click();
+  await signInWithPassword(page, user.email, 'a new password');
+  await expect(heading(page, 'Shop')).toBeVisible();
+});
+
 test('a new Google user picks a role, and confirms deletion with Google', async ({ phone }) => {
   const page = await phone();
   await chooseGoogleAccount(page, 'Continue with Google', 'partner@gmail.com');

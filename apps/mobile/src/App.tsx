@@ -24,9 +24,11 @@ function Shell() {
   return (
     <View role="main" style={styles.shell}>
       <OfflineBanner offline={!online}>
-        <RootNavigator />
+        <View style={styles.shell}>
+          <RootNavigator />
+          <ToastHost />
+        </View>
       </OfflineBanner>
-      <ToastHost />
     </View>
   );
 }

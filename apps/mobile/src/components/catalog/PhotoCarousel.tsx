@@ -1,41 +1,45 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Picture, Text } from '@/components/ui';
-import { colors, radius, size, space } from '@/constants/theme';
+import { colors, PHOTO_ASPECT, radius, space } from '@/constants/theme';
 
+const MAX_HEIGHT = 410;
+
+/** Whole pictures, never cropped. The next one peeks in from the side. */
 export function PhotoCarousel({ mediaKeys, name }: { mediaKeys: string[]; name: string }) {
-  const window = useWindowDimensions();
-  const page = {
-    width: Math.min(window.width, size.maxContent),
-    height: Math.min(410, window.height * 0.46),
-  };
-  const [index, setIndex] = useState(0);
+  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * 0.46);
+  const width = height * PHOTO_ASPECT;
+  const [position, setPosition] = useState(1);
+  const isAlone = mediaKeys.length === 1;
   return (
-    <View style={page}>
+    <View>
       <ScrollView
         horizontal
-        pagingEnabled
         tabIndex={0}
+        snapToInterval={width + space.sm}
+        decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setIndex(Math.round(nativeEvent.contentOffset.x / page.width))
-        }
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          const share = contentOffset.x / Math.max(1, contentSize.width - layoutMeasurement.width);
+          setPosition(1 + Math.round(Math.min(1, Math.max(0, share)) * (mediaKeys.length - 1)));
+        }}
+        contentContainerStyle={styles.strip}
       >
-        {mediaKeys.map((key, position) => (
+        {mediaKeys.map((key, index) => (
           <Picture
             key={key}
             mediaKey={key}
-            label={`${name}, picture ${position + 1}`}
+            label={`${name}, picture ${index + 1}`}
             contentFit="contain"
-            style={[page, styles.picture]}
+            style={[styles.picture, { width, height }]}
           />
         ))}
       </ScrollView>
-      {mediaKeys.length > 1 && (
+      {!isAlone && (
         <View style={styles.counter}>
           <Text variant="badge" color="onAccent">
-            {index + 1} / {mediaKeys.length}
+            {position} / {mediaKeys.length}
           </Text>
         </View>
       )}
@@ -44,11 +48,12 @@ export function PhotoCarousel({ mediaKeys, name }: { mediaKeys: string[]; name: 
 }
 
 const styles = StyleSheet.create({
-  picture: { backgroundColor: colors.card },
+  strip: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  picture: { borderRadius: radius.lg },
   counter: {
     position: 'absolute',
-    right: space.lg,
-    bottom: space.md,
+    right: space.xxl,
+    bottom: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.round,

@@ -19,7 +19,14 @@ export function ProductCard({ product, onPress, note, corner }: Props) {
   return (
     <View>
       <Touchable onPress={() => onPress()}>
-        <Picture thumbnail mediaKey={product.coverKey} label="" style={styles.picture} />
+        <Picture
+          thumbnail
+          mediaKey={product.coverKey}
+          label=""
+          // A flat-lay that stands in for a photo would lose its sleeves to a crop.
+          contentFit={product.photoKeys.length > 0 ? 'cover' : 'contain'}
+          style={styles.picture}
+        />
         <Text variant="strong" numberOfLines={1}>
           {product.name}
         </Text>

@@ -20,14 +20,14 @@ export function DeleteAccountSheet({ user, onClose }: { user: User; onClose: () 
     <Sheet visible title="Delete your account?" onClose={onClose}>
       <Notice
         tone="warning"
-        message="This cannot be undone. You are signed out now and cannot sign in again."
+        message="This cannot be undone. You will be signed out, and cannot sign in again."
       />
       <Text color="body">{AT_ONCE[user.role]}</Text>
       <Text color="body">
         Your details are erased within {ACCOUNT.eraseByDays} days. Order amounts stay in our
         records, without your name.
       </Text>
-      {user.hasPassword && (
+      {(user.hasPassword || !google) && (
         <FormikProvider value={form}>
           <PasswordField />
           <Notice message={form.failure} />

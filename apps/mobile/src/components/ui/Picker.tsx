@@ -50,7 +50,7 @@ export function Picker<T extends string>({
         )}
         {(!IS_WHEEL || unfolded) && (
           <SystemPicker<T | ''>
-            aria-label={frame.label}
+            accessibilityLabel={frame.label}
             mode="dropdown"
             selectedValue={chosen?.value ?? ''}
             onValueChange={(next) => next !== '' && onChange(next)}

@@ -77,7 +77,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
         <Words {...words} />
       </Touchable>
       <Switch
-        aria-label={words.label}
+        accessibilityLabel={words.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -1,6 +1,6 @@
 import { formatMoney, type Product } from '@ar-clothing/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PhotoCarousel } from '@/components/catalog/PhotoCarousel';
 import { SizeChooser } from '@/components/catalog/SizeChooser';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
@@ -27,20 +27,24 @@ const TITLE = 'Product';
 
 function TryOnButtons({ productId }: { productId: string }) {
   const navigation = useAppNavigation();
+  const online = useOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcons = width / fontScale >= 360;
   return (
     <View style={styles.pair}>
       <Button
         variant="outline"
-        icon="sparkles-outline"
+        icon={hasRoomForIcons ? 'sparkles-outline' : undefined}
         label="Try on photo"
-        disabled={!useOnline()}
+        disabled={!online}
         onPress={() => navigation.navigate('PhotoTryOn', { productId })}
         style={styles.fill}
       />
       <Button
         variant="outline"
-        icon="videocam-outline"
+        icon={hasRoomForIcons ? 'videocam-outline' : undefined}
         label="Try on live"
+        disabled={!online}
         onPress={() => navigation.navigate('LiveTryOn', { productId })}
         style={styles.fill}
       />

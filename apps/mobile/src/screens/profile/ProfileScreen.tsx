@@ -31,13 +31,11 @@ export function ProfileScreen() {
             onPress={() => navigation.navigate('ShopDetails')}
           />
         )}
-        {user.role === 'customer' && (
-          <MenuRow
-            icon="location-outline"
-            label="Addresses"
-            onPress={() => navigation.navigate('Addresses')}
-          />
-        )}
+        <MenuRow
+          icon="location-outline"
+          label="Addresses"
+          onPress={() => navigation.navigate('Addresses')}
+        />
       </RowGroup>
       <NotificationToggles user={user} />
       <RowGroup>

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, Picture, Text, Touchable } from '@/components/ui';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, PHOTO_ASPECT, radius, space } from '@/constants/theme';
 import type { Upload } from '@/hooks/use-upload-queue';
 
 type TileProps = { name: string; mediaKey?: string; uri?: string; onRemove: () => void };
@@ -50,7 +50,7 @@ export function AddTile({ label, onPress }: { label: string; onPress: () => void
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 108, height: 132 },
+  tile: { width: 108, height: 108 / PHOTO_ASPECT },
   picture: {
     flex: 1,
     borderRadius: radius.photo,
