@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Picture, Text } from '@/components/ui';
+import { radius, space } from '@/constants/theme';
+
+type Props = { coverKey: string | null; name: string; detail: string; children?: ReactNode };
+
+/** A product's thumbnail, name and one detail, with `children` at the right. */
+export function ItemRow({ coverKey, name, detail, children }: Props) {
+  return (
+    <View style={styles.row}>
+      <Picture thumbnail mediaKey={coverKey} label="" style={styles.picture} />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      </View>
+      {!!children && <View style={styles.end}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  picture: { width: 48, height: 60, borderRadius: radius.sm },
+  words: { flex: 1, gap: 2 },
+  end: { maxWidth: '45%' },
+});

@@ -1,0 +1,67 @@
+import { type Checkout, type CheckoutInput, ORDER } from '@ar-clothing/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { refreshCart, syncCart } from '@/services/cartService';
+import { orderService } from '@/services/orderService';
+import { wasPaid } from '@/utils/orders';
+import type { PageEnding } from '@/utils/paymentPage';
+import { orderKeys } from './use-orders';
+
+export const useCheckOut = () =>
+  useMutation({
+    mutationFn: async (input: CheckoutInput) => {
+      await syncCart();
+      return orderService.checkOut(input);
+    },
+    // A refusal over a price or stock is then shown on the line that it is about.
+    onError: () => void refreshCart(),
+  });
+
+export const useResumePayment = () => useMutation({ mutationFn: orderService.openPayment });
+
+export type PaymentPhase = 'paying' | 'confirming' | 'failed' | 'paid' | 'cancelled';
+
+/** Follows a payment by polling its order. The page's own ending is only a hint. */
+export function usePayment({ orders: [first] }: Checkout) {
+  const client = useQueryClient();
+  const focused = useIsFocused();
+  const [ending, setEnding] = useState<PageEnding>();
+  const [refusalsSeen, setRefusalsSeen] = useState(first.openPayment?.refusals ?? 0);
+
+  const { data: order = first } = useQuery({
+    queryKey: orderKeys.one(first.id),
+    queryFn: () => orderService.order(first.id),
+    refetchInterval: ({ state }) =>
+      focused && state.data?.openPayment !== null && ORDER.pollMs,
+    // In a browser, SafePay's page may be in front, in a window of its own.
+    refetchIntervalInBackground: true,
+  });
+  const refusals = order.openPayment?.refusals ?? 0;
+  const paid = wasPaid(order);
+
+  useEffect(() => {
+    if (paid) void refreshCart();
+  }, [paid]);
+
+  function phase(): PaymentPhase {
+    if (paid) return 'paid';
+    if (order.status === 'cancelled') return 'cancelled';
+    if (ending === 'complete') return 'confirming';
+    return ending === 'error' || refusals > refusalsSeen ? 'failed' : 'paying';
+  }
+
+  return {
+    order,
+    phase: phase(),
+    onPageEnded: (reached: PageEnding) => {
+      setEnding(reached);
+      void client.invalidateQueries({ queryKey: orderKeys.one(first.id) });
+    },
+    tryAgain: () => {
+      // The refusal's webhook may still be on its way, and must not end the next attempt.
+      setRefusalsSeen(Math.max(refusals, refusalsSeen + 1));
+      setEnding(undefined);
+    },
+  };
+}

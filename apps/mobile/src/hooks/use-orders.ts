@@ -1,0 +1,74 @@
+import { type Order, type OrderStatus, reasonSchema } from '@ar-clothing/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { object } from 'yup';
+import { orderService } from '@/services/orderService';
+import { keptOffline } from '@/services/queryClient';
+import { mayStillChange } from '@/utils/orders';
+import { contractRule } from '@/utils/validation';
+import { useForm } from './use-form';
+import { usePagedQuery } from './use-paged-query';
+
+const LIST_POLL_MS = 10_000;
+const DETAIL_POLL_MS = 5_000;
+const DASHBOARD_POLL_MS = 30_000;
+
+export const orderKeys = {
+  all: ['orders'],
+  list: (statuses?: readonly OrderStatus[]) => ['orders', 'list', statuses],
+  one: (id: string) => ['orders', 'one', id],
+};
+
+export const useOrders = (statuses?: readonly OrderStatus[]) =>
+  usePagedQuery({
+    queryKey: orderKeys.list(statuses),
+    fetchPage: (cursor) => orderService.orders(statuses, cursor),
+    refetchInterval: useIsFocused() && LIST_POLL_MS,
+    ...keptOffline,
+  });
+
+export function useOrder(id: string) {
+  const focused = useIsFocused();
+  return useQuery({
+    queryKey: orderKeys.one(id),
+    queryFn: () => orderService.order(id),
+    refetchInterval: ({ state }) =>
+      focused && !!state.data && mayStillChange(state.data) && DETAIL_POLL_MS,
+    ...keptOffline,
+  });
+}
+
+export const useDashboard = () =>
+  useQuery({
+    queryKey: ['dashboard'],
+    queryFn: orderService.dashboard,
+    refetchInterval: useIsFocused() && DASHBOARD_POLL_MS,
+    ...keptOffline,
+  });
+
+/** After a refusal or a lost answer too, as the order may have moved on. */
+function useRefreshOrders() {
+  const client = useQueryClient();
+  return () => client.invalidateQueries({ queryKey: orderKeys.all });
+}
+
+export function useOrderAction(action: 'accept' | 'ready' | 'cancel', { id }: Order) {
+  const refresh = useRefreshOrders();
+  return useMutation({
+    mutationFn: () => orderService[action](id),
+    onSuccess: refresh,
+    onError: () => void refresh(),
+  });
+}
+
+const schema = object({ reason: contractRule(reasonSchema.shape.reason, 'Tell the customer why') });
+
+export function useRejectForm({ id }: Order, onSaved: () => void) {
+  const refresh = useRefreshOrders();
+  return useForm({
+    initialValues: { reason: '' },
+    schema,
+    save: ({ reason }) => orderService.reject(id, reason).finally(() => void refresh()),
+    onSaved,
+  });
+}

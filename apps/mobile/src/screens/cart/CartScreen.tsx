@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import { CartRow } from '@/components/cart/CartRow';
+import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
+import { Sums } from '@/components/orders/Sums';
+import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { type PricedCart, setQuantity, useCart } from '@/hooks/use-cart';
+import { useOnline } from '@/hooks/use-online';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useMoney } from '@/hooks/use-shop-config';
+import { useAppNavigation } from '@/navigation/routes';
+
+function Groups({ cart }: { cart: PricedCart }) {
+  const navigation = useAppNavigation();
+  if (cart.lines.length === 0) {
+    return (
+      <EmptyState
+        icon="bag-handle-outline"
+        title="Your cart is empty"
+        message="Pick a size on a product, and add it here."
+        action={{
+          label: 'Browse the shop',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Shop' }),
+        }}
+      />
+    );
+  }
+  return cart.groups.map((group) => (
+    <Card key={group.retailerId} title={group.lines[0].shopName}>
+      {group.lines.map((item) => (
+        <CartRow
+          key={item.variantId}
+          item={item}
+          onChange={(qty) => setQuantity(item, qty)}
+          onOpen={() => navigation.navigate('ProductDetail', { productId: item.productId })}
+        />
+      ))}
+      <Sums amounts={group} />
+    </Card>
+  ));
+}
+
+function TotalBar({ cart }: { cart: PricedCart }) {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const money = useMoney();
+  const { lines, totalMinor } = cart;
+  return (
+    <>
+      <CartWarnings lines={lines} />
+      <View style={styles.bar}>
+        <View>
+          <Text variant="caption" color="muted">
+            Total
+          </Text>
+          <Text variant="title" color="heading">
+            {money(totalMinor)}
+          </Text>
+        </View>
+        <Button
+          label="Checkout"
+          disabled={!online || lines.length === 0 || lines.some(blocksPayment)}
+          onPress={() => navigation.navigate('Checkout')}
+          style={styles.checkout}
+        />
+      </View>
+    </>
+  );
+}
+
+export function CartScreen() {
+  const cart = useCart();
+  const online = useOnline();
+  useRefetchOnFocus(cart.refetch);
+  const isWaiting = cart.unsent && (!online || !!cart.error);
+  return (
+    <Screen title="Cart" onRefresh={cart.refetch} footer={cart.data && <TotalBar cart={cart.data} />}>
+      {isWaiting && (
+        <Notice tone="info" message="Saved on this phone. Your cart syncs once the shop can be reached." />
+      )}
+      <Loaded query={cart}>{(data) => <Groups cart={data} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xxl,
+    rowGap: space.sm,
+  },
+  checkout: { flexGrow: 1, minWidth: 120 },
+});

@@ -1,0 +1,142 @@
+import { isShort } from '@ar-clothing/contract';
+import { useState } from 'react';
+import { AddressChoice } from '@/components/cart/AddressChoice';
+import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
+import { ItemRow } from '@/components/orders/ItemRow';
+import { Sums } from '@/components/orders/Sums';
+import {
+  AmountRow,
+  Button,
+  Card,
+  EmptyState,
+  Loaded,
+  Notice,
+  Screen,
+  Skeleton,
+  Text,
+  Unloaded,
+} from '@/components/ui';
+import { useAddresses } from '@/hooks/use-addresses';
+import { type PricedCart, useCart } from '@/hooks/use-cart';
+import { useCheckOut } from '@/hooks/use-checkout';
+import { useOnline } from '@/hooks/use-online';
+import { useMoney } from '@/hooks/use-shop-config';
+import { useAppNavigation } from '@/navigation/routes';
+import { hasNewPrice, shortage } from '@/utils/cart';
+import { hasCode, messageOf } from '@/utils/errors';
+
+const TITLE = 'Checkout';
+
+function Summary({ cart }: { cart: PricedCart }) {
+  const money = useMoney();
+  return cart.groups.map((group) => (
+    <Card key={group.retailerId} title={group.lines[0].shopName}>
+      {group.lines.map((item) => (
+        <ItemRow
+          key={item.variantId}
+          coverKey={item.coverKey}
+          name={item.name}
+          detail={`Size ${item.size} · Qty ${item.qty}`}
+          warning={shortage(item) ?? (hasNewPrice(item) ? `Was ${money(item.seenUnitMinor * item.qty)}` : undefined)}
+        >
+          <Text variant="label">{money(item.unitMinor * item.qty)}</Text>
+        </ItemRow>
+      ))}
+      <Sums amounts={group} />
+    </Card>
+  ));
+}
+
+function Checkout({ cart }: { cart: PricedCart }) {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const money = useMoney();
+  const addresses = useAddresses();
+  const checkOut = useCheckOut();
+  const [chosenId, setChosenId] = useState<string>();
+  const address = addresses.data?.find(({ id }) => id === chosenId) ?? addresses.data?.[0];
+  const blocked = cart.lines.some(blocksPayment);
+
+  // The lines themselves show these refusals, until the customer has dealt with them.
+  const { error } = checkOut;
+  const [shownOnLines, setShownOnLines] = useState<unknown>();
+  if (blocked && hasCode(error, 'price_changed', 'out_of_stock') && shownOnLines !== error) {
+    setShownOnLines(error);
+  }
+
+  const pay = (addressId: string) =>
+    checkOut.mutate(
+      { addressId, expectedTotalMinor: cart.totalMinor },
+      { onSuccess: (checkout) => navigation.replace('Payment', { checkout }) },
+    );
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <CartWarnings lines={cart.lines} />
+          {!!error && error !== shownOnLines && <Notice message={messageOf(error)} />}
+          <AmountRow total label="Total" amount={money(cart.totalMinor)} />
+          {cart.lines.some(isShort) ? (
+            <Button label="Back to cart" onPress={() => navigation.goBack()} />
+          ) : (
+            <Button
+              label="Pay"
+              icon="lock-closed"
+              disabled={!online || !address || blocked}
+              busy={checkOut.isPending}
+              onPress={() => address && pay(address.id)}
+            />
+          )}
+        </>
+      }
+    >
+      <Card title="Deliver to">
+        <Loaded query={addresses} skeleton={<Skeleton />}>
+          {(list) =>
+            list.length > 0 ? (
+              <AddressChoice addresses={list} chosenId={address?.id} onChoose={setChosenId} />
+            ) : (
+              <Text color="body">Add an address, so that we know where to bring your order.</Text>
+            )
+          }
+        </Loaded>
+        <Button
+          variant={address ? 'text' : 'outline'}
+          icon="add"
+          label="Add address"
+          onPress={() => navigation.navigate('AddressEditor')}
+        />
+      </Card>
+      <Summary cart={cart} />
+      <Text variant="caption" color="muted" centered>
+        {cart.groups.length > 1 && 'Each shop sends its own parcel. '}
+        You pay once, securely, on SafePay&apos;s page.
+      </Text>
+    </Screen>
+  );
+}
+
+export function CheckoutScreen() {
+  const navigation = useAppNavigation();
+  const cart = useCart();
+  if (cart.data?.lines.length) return <Checkout cart={cart.data} />;
+  return (
+    <Screen title={TITLE}>
+      {cart.data ? (
+        <EmptyState
+          icon="bag-handle-outline"
+          title="Nothing left to pay for"
+          message="Anything that you have paid for is in your orders."
+          action={{
+            label: 'View orders',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Orders' }),
+          }}
+        />
+      ) : (
+        <Unloaded query={cart} />
+      )}
+    </Screen>
+  );
+}

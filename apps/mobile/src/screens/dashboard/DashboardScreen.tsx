@@ -1,0 +1,70 @@
+import { type Dashboard, PRODUCT } from '@ar-clothing/contract';
+import { StyleSheet, View } from 'react-native';
+import { RevenueCard } from '@/components/dashboard/RevenueCard';
+import { RevenueChart } from '@/components/dashboard/RevenueChart';
+import { ItemRow } from '@/components/orders/ItemRow';
+import { Card, Loaded, Screen, Skeleton, StatusChip, Text, Touchable } from '@/components/ui';
+import { radius, space } from '@/constants/theme';
+import { useDashboard } from '@/hooks/use-orders';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useAppNavigation } from '@/navigation/routes';
+import { counted } from '@/utils/orders';
+
+function LowStock({ lowStock, lowStockCount }: Dashboard) {
+  const navigation = useAppNavigation();
+  const unlisted = lowStockCount - lowStock.length;
+  return (
+    <Card title="Low stock">
+      {lowStockCount === 0 && (
+        <Text color="muted">Sizes with fewer than {PRODUCT.lowStockBelow} left will show here.</Text>
+      )}
+      {lowStock.map(({ variantId, productId, coverKey, name, size, stock }) => (
+        <Touchable
+          key={variantId}
+          onPress={() => navigation.navigate('ProductEditor', { productId })}
+        >
+          <ItemRow coverKey={coverKey} name={name} detail={`Size ${size}`}>
+            <StatusChip
+              tone={stock > 0 ? 'warning' : 'danger'}
+              label={stock > 0 ? `${stock} left` : 'Sold out'}
+            />
+          </ItemRow>
+        </Touchable>
+      ))}
+      {unlisted > 0 && <Text color="muted">and {counted(unlisted, 'more size')}</Text>}
+    </Card>
+  );
+}
+
+export function DashboardScreen() {
+  const query = useDashboard();
+  useRefetchOnFocus(query.refetch);
+  return (
+    <Screen title="Dashboard" onRefresh={query.refetch}>
+      <Loaded
+        query={query}
+        skeleton={
+          <View style={styles.skeletons}>
+            <Skeleton style={styles.block} />
+            <Skeleton style={styles.block} />
+          </View>
+        }
+      >
+        {(dashboard) => (
+          <>
+            <RevenueCard {...dashboard} />
+            <Card title="Daily revenue">
+              <RevenueChart daily={dashboard.daily} />
+            </Card>
+            <LowStock {...dashboard} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletons: { gap: space.lg },
+  block: { height: 210, borderRadius: radius.md },
+});
