@@ -32,8 +32,7 @@ export function usePayment({ orders: [first] }: Checkout) {
   const { data: order = first } = useQuery({
     queryKey: orderKeys.one(first.id),
     queryFn: () => orderService.order(first.id),
-    refetchInterval: ({ state }) =>
-      focused && state.data?.openPayment !== null && ORDER.pollMs,
+    refetchInterval: ({ state }) => focused && state.data?.openPayment !== null && ORDER.pollMs,
     // In a browser, SafePay's page may be in front, in a window of its own.
     refetchIntervalInBackground: true,
   });

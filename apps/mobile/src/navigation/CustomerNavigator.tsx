@@ -1,18 +1,27 @@
+import { useCartCount } from '@/hooks/use-cart';
 import { usePush } from '@/hooks/use-notifications';
+import { CartScreen } from '@/screens/cart/CartScreen';
+import { CheckoutScreen } from '@/screens/cart/CheckoutScreen';
+import { PaymentScreen } from '@/screens/cart/PaymentScreen';
 import { ProductDetailScreen } from '@/screens/catalog/ProductDetailScreen';
 import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { WishlistScreen } from '@/screens/catalog/WishlistScreen';
 import { LiveTryOnScreen } from '@/screens/live/LiveTryOnScreen';
+import { OrderDetailScreen } from '@/screens/orders/OrderDetailScreen';
+import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
 import { useOpenNotification } from './use-open-notification';
 
 function CustomerTabs() {
+  const inCart = useCartCount() || undefined;
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="Shop" component={ShopScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} options={{ tabBarBadge: inCart }} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
@@ -25,6 +34,9 @@ export function CustomerNavigator() {
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
       <Stack.Screen name="LiveTryOn" component={LiveTryOnScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="Payment" component={PaymentScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       {accountScreens}
     </Stack.Navigator>
   );

@@ -1,6 +1,9 @@
 import { usePush } from '@/hooks/use-notifications';
 import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
 import { ProductsScreen } from '@/screens/catalog/ProductsScreen';
+import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
+import { OrderDetailScreen } from '@/screens/orders/OrderDetailScreen';
+import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
 import { accountScreens } from './accountScreens';
@@ -10,7 +13,9 @@ import { useOpenNotification } from './use-open-notification';
 function RetailerTabs() {
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Products" component={ProductsScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
@@ -23,6 +28,7 @@ export function RetailerNavigator() {
       <Stack.Screen name="Tabs" component={RetailerTabs} />
       <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
       <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       {accountScreens}
     </Stack.Navigator>
   );

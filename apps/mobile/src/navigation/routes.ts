@@ -1,4 +1,4 @@
-import type { Address } from '@ar-clothing/contract';
+import type { Address, Checkout } from '@ar-clothing/contract';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -37,7 +37,7 @@ export type StackRoutes = {
   LiveTryOn: { productId: string };
 
   Checkout: undefined;
-  Payment: { paymentUrl: string; paymentRef: string; orderIds: string[] };
+  Payment: { checkout: Checkout };
   OrderDetail: { orderId: string };
 };
 

@@ -55,3 +55,8 @@ export const toPlace = (values: PlaceValues): Place => ({
 
 export const isBlankPlace = ({ line1, city, lat, lng }: Partial<PlaceValues>) =>
   [line1, city, lat, lng].every((text) => !text?.trim());
+
+type WrittenAddress = Record<'line1' | 'city' | 'postcode', string | null | undefined>;
+
+export const addressLine = ({ line1, city, postcode }: Partial<WrittenAddress>) =>
+  [line1, city, postcode].filter(Boolean).join(', ');

@@ -6,5 +6,7 @@ function dayOf(time: string) {
   return format(time, isThisYear(time) ? 'd MMM' : 'd MMM yyyy');
 }
 
+export const formatClock = (time: string) => format(time, 'HH:mm');
+
 /** A time from the server on the phone's clock, such as "Today, 14:05". */
-export const formatMoment = (time: string) => `${dayOf(time)}, ${format(time, 'HH:mm')}`;
+export const formatMoment = (time: string) => `${dayOf(time)}, ${formatClock(time)}`;

@@ -20,6 +20,7 @@ jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   Asset: { create: jest.fn() },
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

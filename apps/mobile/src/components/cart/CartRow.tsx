@@ -46,7 +46,9 @@ export function CartRow({ item, onChange, onOpen }: Props) {
           </View>
         </View>
         {!!problem && <StatusChip tone="danger" label={problem} />}
-        {hasNewPrice(item) && <StatusChip tone="warning" label={`Was ${money(item.seenUnitMinor)}`} />}
+        {hasNewPrice(item) && (
+          <StatusChip tone="warning" label={`Was ${money(item.seenUnitMinor)}`} />
+        )}
         <View style={styles.bottom}>
           <View style={styles.stepper}>
             <View style={styles.outline} />

@@ -1,6 +1,6 @@
 import { type Category, PRODUCT } from '@ar-clothing/contract';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { Chip, Icon, IconButton } from '@/components/ui';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { ChipRow, Icon, IconButton } from '@/components/ui';
 import { colors, fonts, radius, size, space } from '@/constants/theme';
 
 export function SearchBox({
@@ -48,24 +48,14 @@ type ChipsProps = {
 };
 
 export function CategoryChips({ categories, chosenId, onChoose }: ChipsProps) {
+  const options = categories.map(({ id, name }) => ({ label: name, value: id }));
   return (
-    <View role="radiogroup" aria-label="Category">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {[{ id: undefined, name: 'All' }, ...categories].map(({ id, name }) => (
-          <Chip
-            key={id ?? name}
-            label={name}
-            selected={id === chosenId}
-            onPress={() => onChoose(id)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <ChipRow
+      label="Category"
+      options={[{ label: 'All', value: undefined }, ...options]}
+      value={chosenId}
+      onChange={onChoose}
+    />
   );
 }
 
@@ -85,10 +75,4 @@ const styles = StyleSheet.create({
   },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-  chips: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-  },
 });

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Picture, Text } from '@/components/ui';
+import { Picture, StatusChip, Text } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 
-type Props = { coverKey: string | null; name: string; detail: string; children?: ReactNode };
+type Props = {
+  coverKey: string | null;
+  name: string;
+  detail: string;
+  warning?: string;
+  children?: ReactNode;
+};
 
 /** A product's thumbnail, name and one detail, with `children` at the right. */
-export function ItemRow({ coverKey, name, detail, children }: Props) {
+export function ItemRow({ coverKey, name, detail, warning, children }: Props) {
   return (
     <View style={styles.row}>
       <Picture thumbnail mediaKey={coverKey} label="" style={styles.picture} />
@@ -17,6 +23,7 @@ export function ItemRow({ coverKey, name, detail, children }: Props) {
         <Text variant="caption" color="muted">
           {detail}
         </Text>
+        {!!warning && <StatusChip tone="warning" label={warning} />}
       </View>
       {!!children && <View style={styles.end}>{children}</View>}
     </View>

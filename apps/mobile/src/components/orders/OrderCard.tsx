@@ -69,7 +69,12 @@ export function OrderCard({ order, party, onPress, children }: Props) {
 
 const styles = StyleSheet.create({
   body: { gap: space.md },
-  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   foot: { flexDirection: 'row', gap: space.lg },
   party: { flex: 1 },
   refund: { marginTop: -space.md, textAlign: 'right' },

@@ -10,7 +10,11 @@ const REFUND_NEWS: Record<RefundStatus, string> = {
 };
 
 /** What an order is waiting for, why it ended, and where its money is. */
-export function OrderNotices({ order: { openPayment, reason, refund, currency } }: { order: Order }) {
+export function OrderNotices({
+  order: { openPayment, reason, refund, currency },
+}: {
+  order: Order;
+}) {
   return (
     <>
       {openPayment && (

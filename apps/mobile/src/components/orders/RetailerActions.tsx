@@ -3,7 +3,7 @@ import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShopDetailsFields } from '@/components/profile/ShopDetailsFields';
-import { Button, ConfirmSheet, Field, Loaded, Notice, Sheet, Text } from '@/components/ui';
+import { Button, ConfirmSheet, Field, Notice, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import { useOrderAction, useRejectForm } from '@/hooks/use-orders';
@@ -53,31 +53,32 @@ function AcceptOrReject({ order }: Props) {
   );
 }
 
-function PickupForm({ shop, onSaved }: { shop: Shop; onSaved: () => void }) {
+type PickupProps = { shop: Shop; visible: boolean; onSaved: () => void; onClose: () => void };
+
+/** Stays mounted while closed, so that what was typed is still there when it opens again. */
+function PickupSheet({ shop, onSaved, ...sheet }: PickupProps) {
   const form = useShopDetailsForm(shop, { needsPickup: true, onSaved });
   return (
-    <FormikProvider value={form}>
+    <Sheet {...sheet} title="Where is your shop?">
       <Text color="body">Delivery partners collect your parcels here. We ask only once.</Text>
-      <ShopDetailsFields />
+      <FormikProvider value={form}>
+        <ShopDetailsFields />
+      </FormikProvider>
       <Notice message={form.failure} />
       <Button label="Save and mark ready" busy={form.isSubmitting} onPress={form.submit} />
-    </FormikProvider>
-  );
-}
-
-function PickupSheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
-  const shop = useShopDetails();
-  return (
-    <Sheet visible title="Where is your shop?" onClose={onClose}>
-      <Loaded query={shop}>{(details) => <PickupForm shop={details} onSaved={onSaved} />}</Loaded>
     </Sheet>
   );
 }
 
 function MarkReady({ order }: Props) {
+  const shop = useShopDetails();
   const ready = useOrderAction('ready', order);
   const markReady = () =>
-    ready.mutateAsync().catch((error) => hasCode(error, 'pickup_required') || toast.error(error));
+    ready.mutateAsync().catch((error) => {
+      if (hasCode(error, 'pickup_required') && shop.data) return;
+      toast.error(error);
+      void shop.refetch();
+    });
   return (
     <>
       <Button
@@ -86,8 +87,13 @@ function MarkReady({ order }: Props) {
         busy={ready.isPending}
         onPress={markReady}
       />
-      {hasCode(ready.error, 'pickup_required') && (
-        <PickupSheet onSaved={markReady} onClose={ready.reset} />
+      {shop.data && (
+        <PickupSheet
+          shop={shop.data}
+          visible={hasCode(ready.error, 'pickup_required')}
+          onSaved={markReady}
+          onClose={ready.reset}
+        />
       )}
     </>
   );

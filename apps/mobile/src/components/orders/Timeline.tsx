@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
   },
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   stopped: { borderColor: colors.body, backgroundColor: colors.body },
-  link: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1, backgroundColor: colors.accentSoft },
+  link: {
+    flex: 1,
+    width: 2,
+    marginVertical: 2,
+    borderRadius: 1,
+    backgroundColor: colors.accentSoft,
+  },
   words: { flex: 1 },
   spaced: { paddingBottom: space.lg },
 });

@@ -1,6 +1,7 @@
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
 export { Field, useFieldError } from './Field';

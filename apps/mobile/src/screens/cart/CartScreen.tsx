@@ -74,9 +74,16 @@ export function CartScreen() {
   useRefetchOnFocus(cart.refetch);
   const isWaiting = cart.unsent && (!online || !!cart.error);
   return (
-    <Screen title="Cart" onRefresh={cart.refetch} footer={cart.data && <TotalBar cart={cart.data} />}>
+    <Screen
+      title="Cart"
+      onRefresh={cart.refetch}
+      footer={cart.data && <TotalBar cart={cart.data} />}
+    >
       {isWaiting && (
-        <Notice tone="info" message="Saved on this phone. Your cart syncs once the shop can be reached." />
+        <Notice
+          tone="info"
+          message="Saved on this phone. Your cart syncs once the shop can be reached."
+        />
       )}
       <Loaded query={cart}>{(data) => <Groups cart={data} />}</Loaded>
     </Screen>

@@ -37,7 +37,10 @@ function Summary({ cart }: { cart: PricedCart }) {
           coverKey={item.coverKey}
           name={item.name}
           detail={`Size ${item.size} · Qty ${item.qty}`}
-          warning={shortage(item) ?? (hasNewPrice(item) ? `Was ${money(item.seenUnitMinor * item.qty)}` : undefined)}
+          warning={
+            shortage(item) ??
+            (hasNewPrice(item) ? `Was ${money(item.seenUnitMinor * item.qty)}` : undefined)
+          }
         >
           <Text variant="label">{money(item.unitMinor * item.qty)}</Text>
         </ItemRow>

@@ -1,6 +1,6 @@
 import { formatMoney, type Product } from '@ar-clothing/contract';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PhotoCarousel } from '@/components/catalog/PhotoCarousel';
 import { SizeChooser } from '@/components/catalog/SizeChooser';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
@@ -16,6 +16,7 @@ import {
   Unloaded,
 } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
+import { useAddToCart } from '@/hooks/use-cart';
 import { useProduct } from '@/hooks/use-catalog';
 import { useOnline } from '@/hooks/use-online';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
@@ -53,17 +54,31 @@ function TryOnButtons({ productId }: { productId: string }) {
 }
 
 function ProductDetail({ product }: { product: Product }) {
-  const [variantId, setVariantId] = useState<string>();
+  const { add, busy, size } = useAddToCart(product);
+  const scroller = useRef<ScrollView>(null);
+  const bodyTop = useRef(0);
+  const showSizes = () => scroller.current?.scrollTo({ y: bodyTop.current });
   const pictures = new Set([...product.photoKeys, product.coverKey ?? []].flat());
   return (
     <Screen
       title={TITLE}
       padded={false}
       headerRight={<WishlistHeart product={product} />}
-      footer={product.tryOnImageUrl !== null && <TryOnButtons productId={product.id} />}
+      scrollRef={scroller}
+      footer={
+        <>
+          {product.tryOnImageUrl !== null && <TryOnButtons productId={product.id} />}
+          <Button label="Add to cart" busy={busy} onPress={() => add(showSizes)} />
+        </>
+      }
     >
       <PhotoCarousel mediaKeys={[...pictures]} name={product.name} />
-      <View style={styles.body}>
+      <View
+        style={styles.body}
+        onLayout={({ nativeEvent }) => {
+          bodyTop.current = nativeEvent.layout.y;
+        }}
+      >
         <View style={styles.summary}>
           <View style={styles.shop}>
             <Icon name="storefront-outline" size={14} color="muted" />
@@ -78,7 +93,7 @@ function ProductDetail({ product }: { product: Product }) {
             {formatMoney(product.priceMinor, product.currency)}
           </Text>
         </View>
-        <SizeChooser variants={product.variants} value={variantId} onChange={setVariantId} />
+        <SizeChooser {...size} />
         <Card title="Details">
           {!!product.description && <Text color="body">{product.description}</Text>}
           {!!product.colour && <AmountRow label="Colour" amount={product.colour} />}

@@ -1,14 +1,24 @@
+import type { Product } from '@ar-clothing/contract';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
 import { ProductCard } from '@/components/catalog/ProductCard';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
-import { Screen } from '@/components/ui';
+import { Button, Screen } from '@/components/ui';
+import { size, space } from '@/constants/theme';
+import { useOnline } from '@/hooks/use-online';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useWishlist } from '@/hooks/use-wishlist';
+import { useChangeWishlist, useWishlist } from '@/hooks/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
+import { unitsInStock } from '@/utils/stock';
 
 export function WishlistScreen() {
   const navigation = useAppNavigation();
   const wishlist = useWishlist();
+  const changeWishlist = useChangeWishlist();
+  const online = useOnline();
+  const [moving, setMoving] = useState<Product>();
   useRefetchOnFocus(wishlist.refetch);
   return (
     <Screen title="Wishlist" scroll={false}>
@@ -24,13 +34,33 @@ export function WishlistScreen() {
           },
         }}
         renderItem={(product) => (
-          <ProductCard
-            product={product}
-            corner={<WishlistHeart disc product={product} />}
-            onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
-          />
+          <>
+            <ProductCard
+              product={product}
+              corner={<WishlistHeart disc product={product} />}
+              onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+            />
+            {unitsInStock(product) > 0 && (
+              <Button
+                variant="outline"
+                label="Move to cart"
+                onPress={() => setMoving(product)}
+                style={styles.move}
+              />
+            )}
+          </>
         )}
       />
+      {moving && (
+        <AddToCartSheet
+          product={moving}
+          onClose={() => setMoving(undefined)}
+          // The wishlist cannot change offline, so the product then stays in both.
+          onAdded={() => online && changeWishlist({ product: moving, saved: false })}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ move: { minHeight: size.touch, marginTop: space.sm } });

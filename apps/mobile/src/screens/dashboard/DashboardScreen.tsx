@@ -16,7 +16,9 @@ function LowStock({ lowStock, lowStockCount }: Dashboard) {
   return (
     <Card title="Low stock">
       {lowStockCount === 0 && (
-        <Text color="muted">Sizes with fewer than {PRODUCT.lowStockBelow} left will show here.</Text>
+        <Text color="muted">
+          Sizes with fewer than {PRODUCT.lowStockBelow} left will show here.
+        </Text>
       )}
       {lowStock.map(({ variantId, productId, coverKey, name, size, stock }) => (
         <Touchable

@@ -15,6 +15,7 @@ import { space } from '@/constants/theme';
 import { useAddresses, useRemoveAddress } from '@/hooks/use-addresses';
 import type { ScreenProps } from '@/navigation/routes';
 import { messageOf } from '@/utils/errors';
+import { addressLine } from '@/utils/placeForm';
 
 function RemoveSheet({ address, onClose }: { address: Address; onClose: () => void }) {
   const remove = useRemoveAddress();
@@ -52,9 +53,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
           <Card style={styles.card}>
             <View style={styles.words}>
               <Text variant="strong">{address.label}</Text>
-              <Text color="body">
-                {[address.line1, address.city, address.postcode].filter(Boolean).join(', ')}
-              </Text>
+              <Text color="body">{addressLine(address)}</Text>
               {address.isDefault && <StatusChip label="Default" />}
             </View>
             <IconButton
