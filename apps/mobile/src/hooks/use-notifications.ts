@@ -60,7 +60,7 @@ export function usePush(open: (tapped: Tapped) => void, channel: PushChannel = l
 
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent(async (message: Notification) => {
-    for (const queryKey of [INBOX_KEY, DELIVERIES_KEY]) {
+    for (const queryKey of [INBOX_KEY, DELIVERIES_KEY, ['orders']]) {
       void client.invalidateQueries({ queryKey });
     }
     if (await showOnDevice(message).catch(() => false)) return;

@@ -10,6 +10,8 @@ import type { OfficePage } from './admin/office-page.tsx';
 import { cartDeletion, cartFeature } from './cart/feature.ts';
 import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
 import { dashboardFeature } from './dashboard/feature.ts';
+import { deliveriesPage } from './deliveries/back-office.tsx';
+import { deliveriesDeletion, deliveriesFeature } from './deliveries/feature.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
@@ -37,11 +39,13 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     catalogDeletion,
     cartDeletion,
     ordersDeletion(platform),
+    deliveriesDeletion(platform),
     notificationsDeletion,
     tryOnDeletion,
   ];
   const officePages: OfficePage[] = [
     approvalsPage(platform),
+    deliveriesPage(platform),
     ordersPage(platform),
     refundsPage(platform),
     deletionsPage(platform),
@@ -54,6 +58,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     cartFeature(platform),
     paymentsFeature(platform, services.safePay),
     ordersFeature(platform),
+    deliveriesFeature(platform),
     dashboardFeature(platform),
     notificationsFeature(platform),
     tryOnFeature(platform, services.tryOn),

@@ -1,5 +1,6 @@
 import { accountRules } from './accounts.ts';
 import { catalogRules } from './catalog.ts';
+import { deliveryRules } from './deliveries.ts';
 import { notificationRules } from './notifications.ts';
 import { openRules } from './open.ts';
 import { orderRules } from './orders.ts';
@@ -15,6 +16,7 @@ export const ACCESS_TABLES = [
   accountRules,
   catalogRules,
   orderRules,
+  deliveryRules,
   notificationRules,
   tryOnRules,
 ];
