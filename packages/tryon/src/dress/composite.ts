@@ -3,74 +3,78 @@ import { point } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
 import { smoothstep } from '../geometry/scalar.ts';
 import { crop } from '../raster/box.ts';
-import { coarseAt, coarseBlur } from '../raster/coarse.ts';
+import { coarseBlur, readRow } from '../raster/coarse.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Underlay } from './types.ts';
 
 /** A contact shadow: its darkest, and in spans, its softness and how far below its caster it falls. */
-const CLOTH_SHADOW = { depth: 0.4, softness: 0.022, drop: 0.012 };
+const CLOTH_SHADOW = { depth: 0.42, softness: 0.022, drop: 0.014 };
 const BODY_SHADOW = { depth: 0.36, softness: 0.035, drop: 0.025 };
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.05, full: 0.16 };
 
-/** Darkens the person, and cloth already laid, just outside a layer's edge. */
-function castShadow(picture: Picture, layer: Layer, body: Body, front: Mask, laid: Uint8Array) {
-  const { width, height, left, top, alpha } = layer;
+interface Canvas {
+  body: Body;
+  pixels: Uint8ClampedArray;
+  /** 1 where a shadow can fall: on the person, and on cloth already laid. */
+  surface: Uint8Array;
+}
+
+/** Darkens whatever lies just outside a layer's edge. */
+function castShadow({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void {
+  const { width, height, left, top, alpha, piece } = layer;
   const shadow = coarseBlur({ width, height, data: alpha }, CLOTH_SHADOW.softness * body.span);
-  const [root] = layer.piece.mesh;
+  const [root] = piece.mesh;
   const seam = [root[1].to, root[root.length - 3].to];
-  const drop = CLOTH_SHADOW.drop * body.span;
+  const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0, at = (top + y) * picture.width + left; x < width; x++, i++, at++) {
-      if (alpha[i] > 0.99 || (body.regions.data[at] === Region.Background && !laid[at])) continue;
-      const isErased = body.regions.data[at] === Region.UpperCloth && !laid[at];
-      const exposed = isErased ? 0.5 : 1 - front.data[at] / 255;
-      let dark = CLOTH_SHADOW.depth * exposed * coarseAt(shadow, x, y - drop);
-      if (dark < 0.004) continue;
-      if (layer.piece.isSleeve)
-        dark *= smoothstep(
-          SEAM_REACH.none,
-          SEAM_REACH.full,
-          nearestOn(seam, point(left + x, top + y)).distance / body.span,
-        );
-      for (let k = 4 * at; k < 4 * at + 3; k++)
-        picture.data[k] = picture.data[k] * (1 - dark) + 0.5;
+    readRow(shadow, 0, y - CLOTH_SHADOW.drop * body.span, row);
+    for (let x = 0, at = (top + y) * front.width + left; x < width; x++, i++, at++) {
+      if (row[x] < 0.01 || alpha[i] > 0.99 || !surface[at]) continue;
+      let dark = CLOTH_SHADOW.depth * row[x] * (1 - front.data[at] / 255);
+      if (piece.isSleeve) {
+        const { distance } = nearestOn(seam, point(left + x, top + y));
+        dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
+      }
+      for (let k = 4 * at; k < 4 * at + 3; k++) pixels[k] *= 1 - dark;
     }
   }
 }
 
-function lay(picture: Picture, layer: Layer, body: Body, front: Mask, laid: Uint8Array): void {
+/** Lays the cloth beneath whatever is in front of it, and in that thing's shadow. */
+function lay({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void {
   const { width, height, left, top, alpha, colour } = layer;
-  const pixels = new Uint8ClampedArray(picture.data.buffer);
-  const hidden = crop(front, layer);
-  const shadow = coarseBlur(hidden, BODY_SHADOW.softness * body.span);
-  const drop = BODY_SHADOW.drop * body.span;
+  const shadow = coarseBlur(crop(front, layer), BODY_SHADOW.softness * body.span);
+  const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0, at = (top + y) * picture.width + left; x < width; x++, i++, at++) {
-      const shown = alpha[i] * (1 - hidden.data[i] / 255);
-      if (shown === 0) continue;
-      const light = 1 - (BODY_SHADOW.depth / 255) * coarseAt(shadow, x, y - drop);
+    readRow(shadow, 0, y - BODY_SHADOW.drop * body.span, row);
+    for (let x = 0, at = (top + y) * front.width + left; x < width; x++, i++, at++) {
+      if (alpha[i] === 0) continue;
+      const shown = alpha[i] * (1 - front.data[at] / 255);
+      const light = 1 - (BODY_SHADOW.depth / 255) * row[x];
       for (let k = 0; k < 3; k++) {
         pixels[4 * at + k] += (colour[3 * i + k] * light - pixels[4 * at + k]) * shown;
       }
-      if (shown > 0.5) laid[at] = 1;
+      if (shown > 0.5) surface[at] = 1;
     }
   }
 }
 
 /** Lays the cloth on the underlay from back to front, with contact shadows at each overlap. */
 export function composite(body: Body, underlay: Underlay, layers: Layer[], head: Mask): Picture {
-  const picture = { ...underlay.picture, data: new Uint8Array(underlay.picture.data) };
-  const headAndArms = { ...head, data: new Uint8Array(head.data) };
-  underlay.inFront.data.forEach((arm, i) => {
-    if (arm) headAndArms.data[i] = Math.min(255, arm + head.data[i]);
-  });
-  const laid = new Uint8Array(head.data.length);
+  const pixels = new Uint8ClampedArray(underlay.picture.data);
+  const surface = new Uint8Array(head.data.length);
+  const headAndArms = { ...head, data: new Uint8Array(head.data.length) };
+  const [regions, arms] = [body.regions.data, underlay.inFront.data];
+  for (let i = 0; i < surface.length; i++) {
+    headAndArms.data[i] = Math.min(255, arms[i] + head.data[i]);
+    surface[i] = regions[i] !== Region.Background && !underlay.backdrop?.data[i] ? 1 : 0;
+  }
   for (const layer of layers) {
     const front = layer.piece.isSleeve ? head : headAndArms;
-    castShadow(picture, layer, body, front, laid);
-    lay(picture, layer, body, front, laid);
+    castShadow({ body, pixels, surface }, layer, front);
+    lay({ body, pixels, surface }, layer, front);
   }
-  return picture;
+  return { ...underlay.picture, data: new Uint8Array(pixels.buffer) };
 }

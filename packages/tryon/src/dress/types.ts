@@ -45,4 +45,6 @@ export interface Underlay {
    * the worn top where it hangs over them.
    */
   inFront: Mask;
+  /** Non-zero where worn cloth has become background, on which no contact shadow falls. */
+  backdrop?: Mask;
 }

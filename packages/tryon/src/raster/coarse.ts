@@ -34,3 +34,16 @@ export function coarseBlur(source: Field | Mask, sigma: number): Coarse {
 /** The value at a pixel of the full-size raster. */
 export const coarseAt = (field: Coarse, x: number, y: number): number =>
   sample(field, (x + 0.5) / field.step - 0.5, (y + 0.5) / field.step - 0.5);
+
+/** Fills `row` with the values from a pixel rightwards; far quicker than `coarseAt` for each. */
+export function readRow(field: Coarse, left: number, y: number, row: Float32Array): void {
+  const { step } = field;
+  const down = (y + 0.5) / step - 0.5;
+  for (let x = 0; x < row.length;) {
+    const across = (left + x + 0.5) / step - 0.5;
+    const cell = Math.floor(across);
+    const from = sample(field, cell, down);
+    const rise = sample(field, cell + 1, down) - from;
+    for (let t = across - cell; t < 1 && x < row.length; t += 1 / step) row[x++] = from + rise * t;
+  }
+}

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { between, point, SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
+import { median } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { colourDistance, rgbToLab } from '../../raster/lab.ts';
@@ -30,8 +31,10 @@ describe('dressing a body', () => {
   });
 
   it('keeps the colour true', () => {
-    const belly = colourAt(picture, point(240, 240));
-    expect(colourDistance(rgbToLab(belly), rgbToLab(COLOURS.cloth))).toBeLessThan(3);
+    const cloth = where(picture, isCloth).data;
+    const channel = (k) => picture.data.filter((_, i) => i % 4 === k && cloth[i >> 2]);
+    const usual = [0, 1, 2].map((k) => median(channel(k)));
+    expect(colourDistance(rgbToLab(usual), rgbToLab(COLOURS.cloth))).toBeLessThan(3);
   });
 
   it.each([40, 52, 64])('keeps a print round and unmirrored on a body %i wide', (halfWidth) => {

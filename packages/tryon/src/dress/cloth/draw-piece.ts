@@ -9,8 +9,8 @@ import { addSample, shareOfPanel } from './texture-sampler.ts';
 /** A piece drawn into its own box of the photo. */
 export interface Layer extends Box {
   piece: Piece;
-  /** sRGB from 0 to 255, three numbers a pixel. */
-  colour: Float32Array;
+  /** sRGB, three bytes a pixel. */
+  colour: Uint8ClampedArray;
   /** From 0 to 1. */
   alpha: Float32Array;
   /** The vertices' slope, x then y. */
@@ -31,7 +31,9 @@ const SHADOW_ROOM = 0.06;
 type Plane = [number, number, number];
 
 function planeOf(triangle: Triangle, va: number, vb: number, vc: number): Plane {
-  const [{ to: a }, { to: b }, { to: c }] = triangle;
+  const a = triangle[0].to;
+  const b = triangle[1].to;
+  const c = triangle[2].to;
   const area = areaOf(triangle, 'to');
   const dx = ((vb - va) * (c.y - a.y) - (vc - va) * (b.y - a.y)) / area;
   const dy = ((vc - va) * (b.x - a.x) - (vb - va) * (c.x - a.x)) / area;
@@ -50,17 +52,18 @@ export function indexIn({ left, top, width, height }: Box, x: number, y: number)
 }
 
 /** The first and last pixel of the triangle on one row. Neighbours share no pixel. */
-function spanOf(triangle: Triangle, y: number): [number, number] {
-  let [from, to] = [Infinity, -Infinity];
+function spanOf(triangle: Triangle, y: number): { first: number; last: number } {
+  let from = Infinity;
+  let to = -Infinity;
   for (let i = 0; i < 3; i++) {
-    const [a, b] = [triangle[i].to, triangle[(i + 1) % 3].to];
+    const a = triangle[i].to;
+    const b = triangle[(i + 1) % 3].to;
     if (a.y <= y === b.y <= y) continue;
-    const [upper, lower] = a.y < b.y ? [a, b] : [b, a];
-    const x = upper.x + ((lower.x - upper.x) * (y - upper.y)) / (lower.y - upper.y);
+    const x = (a.x * (b.y - y) - b.x * (a.y - y)) / (b.y - a.y);
     from = Math.min(from, x);
     to = Math.max(to, x);
   }
-  return [Math.ceil(from), Math.ceil(to) - 1];
+  return { first: Math.ceil(from), last: Math.ceil(to) - 1 };
 }
 
 const sum = new Float32Array(4);
@@ -82,7 +85,7 @@ function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle): void 
   const lastRow = Math.min(Math.max(a.to.y, b.to.y, c.to.y), top + height - 1);
 
   for (let y = Math.max(Math.ceil(Math.min(a.to.y, b.to.y, c.to.y)), top); y <= lastRow; y++) {
-    const [first, last] = spanOf(triangle, y);
+    const { first, last } = spanOf(triangle, y);
     for (let x = Math.max(first, left); x <= last && x < left + width; x++) {
       const u = onPlane(us, x, y);
       const v = onPlane(vs, x, y);
@@ -120,7 +123,7 @@ export function drawPiece(garment: Garment, piece: Piece, { photo: frame, span }
   const layer: Layer = {
     ...box,
     piece,
-    colour: new Float32Array(3 * pixels),
+    colour: new Uint8ClampedArray(3 * pixels),
     alpha: new Float32Array(pixels),
     slope: new Float32Array(2 * pixels),
     fold: new Float32Array(pixels),

@@ -1,4 +1,4 @@
-import { cross, subtract, type Point } from '../../geometry/point.ts';
+import type { Point } from '../../geometry/point.ts';
 
 export interface Vertex {
   /** In the garment's texture. */
@@ -20,14 +20,20 @@ export type Mesh = Vertex[][];
 
 export type Triangle = [Vertex, Vertex, Vertex];
 
-export const trianglesOf = (mesh: Mesh): Triangle[] =>
-  mesh.slice(1).flatMap((below, row) =>
-    below.slice(1).flatMap((_, i): Triangle[] => [
-      [mesh[row][i], mesh[row][i + 1], below[i]],
-      [mesh[row][i + 1], below[i + 1], below[i]],
-    ]),
-  );
+export function trianglesOf(mesh: Mesh): Triangle[] {
+  const triangles: Triangle[] = [];
+  for (let row = 1; row < mesh.length; row++) {
+    const [above, below] = [mesh[row - 1], mesh[row]];
+    for (let i = 1; i < below.length; i++) {
+      triangles.push([above[i - 1], above[i], below[i - 1]], [above[i], below[i], below[i - 1]]);
+    }
+  }
+  return triangles;
+}
+
+const doubleArea = (a: Point, b: Point, c: Point) =>
+  (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 
 /** Twice the signed area, in the texture or in the photo. */
 export const areaOf = ([a, b, c]: Triangle, space: 'from' | 'to'): number =>
-  cross(subtract(b[space], a[space]), subtract(c[space], a[space]));
+  space === 'to' ? doubleArea(a.to, b.to, c.to) : doubleArea(a.from, b.from, c.from);

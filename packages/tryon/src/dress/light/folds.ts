@@ -18,7 +18,7 @@ const PRINT = { hue: 0.085, darker: 0.5, lighter: 0.42, margin: 0.025 };
 const FOLDS = { strength: 0.06, gain: 1.2, darkest: -0.16, lightest: 0.08 };
 const FORM = { strength: 0.085, gain: 1.2, darkest: -0.2, lightest: 0.1 };
 /** Folds run in lines, within `reach` spans; heather, lace and buttons do not. */
-const LINE = { reach: 0.045, mottled: 0.35, clear: 0.6, certain: 0.75 };
+const LINE = { reach: 0.045, mottled: 0.35, certain: 0.75, allMottled: 0.45, clear: 0.68 };
 /** Between these shares of plain cloth, a patterned garment's folds go from unusable to trusted. */
 const PLAIN_SHARE = { none: 0.55, full: 0.8 };
 
@@ -39,8 +39,8 @@ function weightedBlur(values: Field, weights: Field, sigma: number): Field {
   return fieldOf(values, (i) => sums.data[i] / Math.max(total.data[i], 1e-4));
 }
 
-/** From 0 where the shading has no direction, to 1 where it runs in lines (the structure tensor). */
-function lineness({ width, height, data }: Field, weights: Field, sigma: number): Field {
+/** From 0 where shading has no direction to 1 where it runs in lines, for each cell and overall. */
+function lineness({ width, height, data }: Field, weights: Field, sigma: number) {
   const slope = (i: number, step: number) =>
     weights.data[i] * (data[i + step] - data[i - step]) || 0;
   const [xx, yy, xy] = [
@@ -54,10 +54,14 @@ function lineness({ width, height, data }: Field, weights: Field, sigma: number)
         sigma,
       ).data,
   );
-  return fieldOf(
-    { width, height },
-    (i) => Math.hypot(xx[i] - yy[i], 2 * xy[i]) / (xx[i] + yy[i] + 1e-7),
-  );
+  // These are the difference and the sum of the structure tensor's eigenvalues.
+  const directed = xx.map((_, i) => Math.sqrt((xx[i] - yy[i]) ** 2 + 4 * xy[i] ** 2));
+  const energy = xx.map((_, i) => xx[i] + yy[i] + 1e-8);
+  const total = (values: Float32Array) => values.reduce((sum, value) => sum + value);
+  return {
+    data: directed.map((value, i) => value / energy[i]),
+    overall: total(directed) / total(energy),
+  };
 }
 
 const valuesWhere = (values: Field, weights: Field) =>
@@ -107,7 +111,7 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
       smoothstep(0.15, 0.85, presence.data[i]);
   };
   const [folds, forms] = [band(weave, fold, FOLDS, 0.02), band(fold, form, FORM, BAND.fold)];
-  const clarity = smoothstep(LINE.mottled, LINE.clear, median(valuesWhere(lines, plain)));
+  const clarity = smoothstep(LINE.allMottled, LINE.clear, lines.overall);
   const shade = fieldOf(red, (i) => {
     const isFold = clarity * smoothstep(LINE.mottled, LINE.certain, lines.data[i]);
     return isFold * folds(i) + mix(0.5, 1, clarity) * forms(i);

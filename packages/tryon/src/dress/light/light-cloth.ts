@@ -1,6 +1,6 @@
 import { scatter } from '../../geometry/noise.ts';
 import { median } from '../../geometry/series.ts';
-import { coarseAt } from '../../raster/coarse.ts';
+import { readRow } from '../../raster/coarse.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
 import type { WornShading } from './folds.ts';
 import type { Scene } from './scene.ts';
@@ -25,15 +25,17 @@ function shadingOf(layer: Layer, scene: Scene, worn: WornShading | undefined): F
   const trust = worn?.trust ?? 0;
   const [modelled, foldDepth] = [1 - 0.3 * trust, FOLD_DEPTH * (1 - 0.5 * trust)];
   const sideLight = SIDE_LIGHT * scene.sideLight;
+  const borrowed = new Float32Array(width);
   const shading = new Float32Array(alpha.length);
   for (let y = top, i = 0; y < top + height; y++) {
-    for (let x = left; x < left + width; x++, i++) {
+    if (worn) readRow(worn.shade, left, y, borrowed);
+    for (let x = 0; x < width; x++, i++) {
       if (alpha[i] === 0) continue;
       const sideways = slope[2 * i];
       const downwards = slope[2 * i + 1];
       const facing = Math.sqrt(Math.max(0, 1 - sideways * sideways - downwards * downwards));
       const form = sideLight * sideways - TOP_LIGHT * downwards - ROUNDNESS * (1 - facing);
-      shading[i] = modelled * form + foldDepth * fold[i] + (worn ? coarseAt(worn.shade, x, y) : 0);
+      shading[i] = modelled * form + foldDepth * fold[i] + borrowed[x];
     }
   }
   return shading;
