@@ -1,7 +1,8 @@
 import { mix, smoothstep } from '../geometry/scalar.ts';
-import { blurPicture, boxBlur, feather } from '../raster/blur.ts';
+import { quantile } from '../geometry/series.ts';
+import { blurPicture, feather } from '../raster/blur.ts';
 import { boundsOf, crop, paste } from '../raster/box.ts';
-import { fieldOf, maskOfLabels, maskWhere, newMask } from '../raster/create.ts';
+import { maskOfLabels, maskWhere, newMask } from '../raster/create.ts';
 import { distanceTo } from '../raster/distance.ts';
 import { fillUnknown } from '../raster/fill.ts';
 import { dilate } from '../raster/morphology.ts';
@@ -9,8 +10,8 @@ import type { Mask, Picture } from '../raster/types.ts';
 import { Region } from './types.ts';
 
 /** In spans: how far strands stray over the top, and how deep the top shows between locks. */
-const STRAY = 0.09;
-const SEE_THROUGH = 0.04;
+const STRAY = 0.12;
+const SEE_THROUGH = 0.1;
 /** In sRGB steps: hair is matted by colour only where it differs this much from the cloth. */
 const CONTRAST = { from: 35, to: 70 };
 
@@ -22,18 +23,15 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
   const matte = feather(hair, 1);
   const [toHair, toCloth] = [hair, cloth].map((mask) => distanceTo(mask).data);
   const clear = maskWhere(photo, (i) => cloth.data[i] > 0 && toHair[i] > 0.03 * span);
-  const dense = maskWhere(photo, (i) => hair.data[i] > 0 && toCloth[i] > 0.02 * span);
-  const [front, back] = [dense, clear].map((known) => fillUnknown(photo, known).data);
+  const dense = maskWhere(photo, (i) => hair.data[i] > 0 && toCloth[i] > 0.03 * span);
+  const [evenFront, evenBack] = [dense, clear].map((known) => blurPicture(fillUnknown(photo, known), 0.03 * span).data);
 
   // A print has colours of its own, which must not pass for strands.
-  const clothLight = fieldOf(photo, (i) => back[4 * i + 1]);
-  const local = boxBlur(clothLight, 0.04 * span).data;
-  const unevenness = boxBlur(
-    fieldOf(photo, (i) => Math.abs(clothLight.data[i] - local[i])),
-    0.12 * span,
-  ).data;
-  const evenBack = blurPicture({ ...photo, data: back }, 0.03 * span).data;
-  const evenFront = blurPicture({ ...photo, data: front }, 0.03 * span).data;
+  const strays: number[] = [];
+  for (let i = 0; i < clear.data.length; i += 7) {
+    if (clear.data[i]) strays.push(Math.abs(photo.data[4 * i + 1] - evenBack[4 * i + 1]));
+  }
+  const unevenness = quantile(strays, 0.85) || 0;
 
   for (let i = 0; i < matte.data.length; i++) {
     const depth = hair.data[i]
@@ -51,10 +49,10 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
     const share = along / (gap || 1);
     const isHairHue = smoothstep(0.75, 0.92, along / Math.sqrt(gap * offset + 1));
     const byColour = hair.data[i]
-      ? smoothstep(0.05, 0.65, share)
+      ? smoothstep(0.03, mix(0.7, 0.35, depth / span), share)
       : smoothstep(0.22, 0.95, share) * isHairHue;
     const trust =
-      smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 12 * unevenness[i]) *
+      smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness) *
       smoothstep(1, 0.5, depth / span);
     matte.data[i] = mix(matte.data[i], 255 * byColour, trust);
   }
@@ -72,7 +70,7 @@ export function matteHair(photo: Picture, regions: Mask, span: number): Mask {
   const cloth = crop(maskOfLabels(regions, Region.UpperCloth), box);
   const nearHair = dilate(crop(hair, box), 3);
   const contact = maskWhere(box, (i) => cloth.data[i] > 0 && nearHair.data[i] > 0);
-  const area = boundsOf(paste(newMask(photo), contact, box), 1.6 * STRAY * span);
+  const area = boundsOf(paste(newMask(photo), contact, box), 1.3 * STRAY * span);
   return area
     ? paste(matte, matteOverCloth(crop(photo, area), crop(regions, area), span), area)
     : matte;

@@ -90,10 +90,10 @@ function claimLooseHair(scene: Scene, { face, hair, top }: Evidence, claims: Fie
     if (!isHairColour && hair.data[i] < 0) return;
     const { x, y } = pointOf(scene, i);
     const [across, down] = [Math.abs(head.across(x, y)), head.down(x, y)];
-    const isCollar = down > 1.3 && topColours[bin] > 4 * hairColours[bin];
+    const isCollar = down > 1.3 && (across < 1 && down < 2.6 ? topColours[bin] + 0.01 : topColours[bin] / 4) > hairColours[bin];
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
     if (isCollar || isThroat)
-      claims[Material.Hair].data[i] = Math.min(claims[Material.Hair].data[i], -2);
+      claims[Material.Hair].data[i] = Math.min(claims[Material.Hair].data[i], -LOGIT_LIMIT);
     if (!isHairColour || isThroat) return;
     if (across < 0.6 || across > 2.4 || down < 0.5 || down > 4) return;
     if (claims[Material.Background].data[i] > 0) return;

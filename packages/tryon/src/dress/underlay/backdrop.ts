@@ -1,4 +1,5 @@
 import { type Body, Region } from '../../body/types.ts';
+import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, crop, paste } from '../../raster/box.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
@@ -9,6 +10,10 @@ import { blendPixel, eachInBox } from './patch.ts';
 
 /** In pixels: the blurred rim round a person, which still has their colour. */
 export const RIM = 3;
+/** In spans: how far the backdrop is renewed round erased cloth, whose pale edges may have been missed. */
+const HALO = 0.028;
+/** In spans: hair that falls behind a shoulder carries on this far down. */
+const HAIR_BEHIND = 0.1;
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
@@ -36,7 +41,7 @@ export function guessBackdrop({ photo, regions, span }: Body): Picture {
   const box = boundsOf(person, MIRRORED * span + RIM);
   if (!box) return photo;
   const source = crop(photo, box);
-  const clear = invert(dilate(crop(person, box), RIM));
+  const clear = invert(dilate(crop(person, box), RIM + 0.6 * HALO * span));
   const filled = fillUnknown(source, clear);
   const ways = [-1, 1, -box.width, box.width].map((stride, k) => ({
     stride,
@@ -65,21 +70,26 @@ export function guessBackdrop({ photo, regions, span }: Body): Picture {
       blendPixel(filled, i, source, clear.data[mirrored] ? mirrored : edge, weight / total);
     }
   }
+const hair = maskOfLabels(crop(regions, box), Region.Hair);
+const below = stepsToClear(hair, -box.width);
+below.forEach((gap, i) => {
+  const above = i - (gap + 4) * box.width;
+  if (gap > 0 && gap < HAIR_BEHIND * span && hair.data[above] && regions.data[(box.top + Math.floor(i / box.width)) * photo.width + box.left + (i % box.width)] !== Region.Background) blendPixel(filled, i, source, above, 1);
+});
   return paste({ ...photo, data: new Uint8Array(photo.data) }, filled, box);
 }
 
 /** Replaces what is gone, and the rim round it, with the backdrop. In place. */
 export function eraseToBackdrop(
   picture: Picture,
-  { regions }: Body,
-  gone: Mask,
+  { regions, span }: Body, gone: Mask,
   backdrop: Picture,
 ): void {
-  const box = boundsOf(gone, RIM + 1);
+  const box = boundsOf(gone, RIM + HALO * span);
   if (!box) return;
-  const near = boxBlur(crop(gone, box), RIM).data;
+  const near = boxBlur(crop(gone, box), RIM + HALO * span).data;
   eachInBox(box, picture, (i, inPhoto) => {
-    const isRim = near[i] > 1 && regions.data[inPhoto] === Region.Background;
-    if (isRim || gone.data[inPhoto]) blendPixel(picture, inPhoto, backdrop, inPhoto, 1);
+    if (gone.data[inPhoto]) blendPixel(picture, inPhoto, backdrop, inPhoto, 1);
+else if (near[i] > 1 && regions.data[inPhoto] === Region.Background) blendPixel(picture, inPhoto, backdrop, inPhoto, smoothstep(0, 25, near[i]));
   });
 }

@@ -98,12 +98,13 @@ export function edgesAt(
   limit: number,
 ) {
   const { centre, out } = frameAt(limb, position);
-  const start = [0, 0.2, -0.2, 0.4, -0.4]
+  const start = [0, 0.12, -0.12, 0.24, -0.24, 0.36, -0.36, 0.48, -0.48]
     .map((share) => share * limit)
     .find((offset) => regions.includes(regionAt(body, stepFrom(centre, out, offset))));
   if (start === undefined) return undefined;
-  const reach = (sign: number) =>
-    walk(body, stepFrom(centre, out, start), scale(out, sign), regions, limit).length +
-    sign * start;
-  return { outer: reach(1), inner: reach(-1) };
+  const edge = (sign: number) => {
+    const { length, stoppedBy } = walk(body, stepFrom(centre, out, start), scale(out, sign), regions, limit);
+    return { reach: length + sign * start - 0.5, stoppedBy };
+  };
+  return { outer: edge(1), inner: edge(-1) };
 }

@@ -1,14 +1,6 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
-import {
-  between,
-  cross,
-  forBothSides,
-  type Point,
-  point,
-  type Side,
-  subtract,
-} from '../../geometry/point.ts';
+import { between, cross, forBothSides, type Point, point, type Side, subtract } from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
@@ -17,7 +9,7 @@ import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Scene } from '../light/scene.ts';
-import { colourOf, type Dab, medianRgb, mixRgb } from './patch.ts';
+import { colourOf, medianRgb, mixRgb } from './patch.ts';
 import { bump, shadeSkin } from './skin.ts';
 
 /**
@@ -53,10 +45,10 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
     lowered(between(neck, tip, 0.08)),
     lowered(between(neck, tip, 0.96)),
-    point(joint.x + sign * 0.04, joint.y + 0.1),
+    point(joint.x + sign * 0.06, joint.y + 0.05),
     point(joint.x - sign * 0.02, joint.y + 0.75),
   ];
-  return smoothLine(resample(corners, 44), 2);
+  return smoothLine(resample(corners, 26), 1);
 }
 
 /** Light on the collarbones and the hollows round them, as a change from 1. */
@@ -72,12 +64,12 @@ function relief({ x, y }: Point, notch: Point, sideLight: number): number {
   const onNeck = smoothstep(-0.02, -0.14, below);
   const roundNeck = -0.17 * onNeck * bump(out - 0.18, 0.075);
   const tendons = 0.035 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
-  const breastbone =
+  const shoulderTop = 0.07 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
+const breastbone =
     0.07 * bump(out, 0.2) * bump(below - 0.17, 0.1) -
     0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
   return (
-    breastbone +
-    alongBone * collarbone +
+    shoulderTop + breastbone + alongBone * collarbone +
     hollow +
     roundNeck +
     tendons +
@@ -114,7 +106,22 @@ function underLayerColour({ photo, regions }: Body, white: Rgb): Rgb {
   return colour.map((value, k) => (value * white[k]) / 255) as Rgb;
 }
 
-/** Paints the neck and shoulders, and the under-layer beneath them. Undefined is off the body. */
+/** The distance from a line that runs downwards, positive on its left. */
+function offsetFrom(line: Point[], p: Point): number {
+  const { index, distance: away } = nearestOn(line, p);
+  const tangent = subtract(atIndex(line, index + 0.3), atIndex(line, index - 0.3));
+  return away * Math.sign(cross(tangent, subtract(p, atIndex(line, index))));
+}
+
+export interface TorsoPaint {
+  colour: Rgb;
+  /** Pixels from the outline; negative outside. */
+  depth: number;
+  /** 1 on the under-layer and 0 on skin. */
+  clothed: number;
+}
+
+/** Paints the neck and shoulders, and the under-layer beneath them. Undefined is well off the body. */
 export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }: Scene) {
   const { span } = body;
   const outlines = forBothSides((side) => outlineOf(body, figure, side));
@@ -127,28 +134,20 @@ export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }
   const [tone, plain] = [neckTone(body), underLayerColour(body, white)];
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
 
-  return (p: Point): (Dab & { isSkin: boolean }) | undefined => {
+  return (p: Point): TorsoPaint | undefined => {
     const at = inSpans(body, figure, p);
-    if (at.y > 0.75 || Math.abs(at.x) > 0.8) return undefined;
+    if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
     const side = at.x < neck.x ? 'left' : 'right';
-    const line = outlines[side];
-    const { index, distance: away } = nearestOn(line, at);
-    const tangent = subtract(atIndex(line, index + 0.3), atIndex(line, index - 0.3));
-    const depth = away * Math.sign(SIGN[side] * cross(tangent, subtract(at, atIndex(line, index))));
-    const alpha = smoothstep(-0.9, 0.9, depth * span);
-    if (alpha === 0) return undefined;
+    const depth = SIGN[side] * offsetFrom(outlines[side], at);
+    if (depth < -0.15) return undefined;
 
-    const underChin =
-      0.22 *
-      bump(at.x - chin.x, 0.24) *
-      smoothstep(0.15, -0.02, at.y - chin.y + 1.5 * (at.x - chin.x) ** 2);
-    const rounding = 0.13 * smoothstep(0.07, 0, depth);
-    const skin = shadeSkin(tone, 1.01 + relief(at, notch, sideLight) - underChin - rounding);
+    const belowChin = at.y - chin.y + 1.5 * (at.x - chin.x) ** 2;
+    const underChin = 0.22 * bump(at.x - chin.x, 0.24) * smoothstep(0.15, -0.02, belowChin);
     const belowLimit = at.y - SKIN_LIMIT + 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
+    const light = 1 + relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
+    const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);
-    const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005) - rounding;
-    const cloth = mixRgb([0, 0, 0], plain, binding);
-    const shaded = mixRgb([0, 0, 0], skin, 1 - 0.12 * bump(belowLimit, 0.012));
-    return { colour: mixRgb(shaded, cloth, clothed), alpha, isSkin: clothed === 0 };
+    const colour = mixRgb(shadeSkin(tone, light), mixRgb([0, 0, 0], plain, binding), clothed);
+    return { colour, depth: depth * span, clothed };
   };
 }

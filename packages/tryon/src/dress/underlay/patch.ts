@@ -18,12 +18,6 @@ export interface SkinPatch extends Patch {
   limbs: Mask;
 }
 
-/** A colour and its coverage from 0 to 1. */
-export interface Dab {
-  colour: Rgb;
-  alpha: number;
-}
-
 export const pointAt = ({ width }: Size, index: number): Point =>
   point(index % width, Math.floor(index / width));
 
@@ -51,14 +45,9 @@ export function blendPixel(
   }
 }
 
-/** Lays a dab over what a patch already holds. */
-export function addDab({ data }: Picture, index: number, { colour, alpha }: Dab): void {
-  const total = mix(data[4 * index + 3] / 255, 1, alpha);
-  if (total === 0) return;
-  for (let k = 0; k < 3; k++) {
-    data[4 * index + k] = clamp(mix(data[4 * index + k], colour[k], alpha / total), 0, 255);
-  }
-  data[4 * index + 3] = Math.round(255 * total);
+export function setPixel({ data }: Picture, index: number, colour: Rgb, alpha: number): void {
+  for (let k = 0; k < 3; k++) data[4 * index + k] = clamp(colour[k], 0, 255);
+  data[4 * index + 3] = Math.round(255 * alpha);
 }
 
 export const colourOf = ({ data }: Picture, index: number): Rgb => [

@@ -10,7 +10,6 @@ import { erode } from '../../raster/morphology.ts';
 import { resize } from '../../raster/resample.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { RIM } from './backdrop.ts';
 import { blendPixel, eachInBox, mixRgb, type Patch, type SkinPatch } from './patch.ts';
 
 /** Light bounces inside skin, so that its shade is redder: green and blue fall faster. */
@@ -105,7 +104,7 @@ export function laySkin(
     if (gone.data[inPhoto]) {
       if (!isSkinRegion(region)) blendPixel(picture, inPhoto, patch.picture, i, alpha);
     } else if (region === Region.Background) {
-      if (away[i] <= RIM) blendPixel(picture, inPhoto, patch.picture, i, alpha);
+      blendPixel(picture, inPhoto, patch.picture, i, alpha * smoothstep(1.3 * SEAM * span, SEAM * span, away[i]));
     } else if (isSkinRegion(region)) {
       const share = smoothstep(1.3 * SEAM * span, 0.3 * SEAM * span, away[i]);
       if (share === 0) return;

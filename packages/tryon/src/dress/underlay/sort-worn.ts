@@ -1,14 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { ARM_REGION, Region } from '../../body/types.ts';
-import {
-  cross,
-  distance,
-  dot,
-  type Point,
-  type Side,
-  SIDES,
-  subtract,
-} from '../../geometry/point.ts';
+import { cross, distance, dot, type Point, type Side, SIDES, subtract } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
