@@ -14,7 +14,7 @@ type Props = { garment: Wearable; placement: Placement; onLoad: () => void; onEr
 
 export function GarmentOverlay({ garment, placement, onLoad, onError }: Props) {
   const { x, y, width, tilt } = placement;
-  const height = (WIDTH * garment.collar.height) / garment.collar.width;
+  const height = Math.round((WIDTH * placement.height) / width);
   const placed = useAnimatedStyle(
     () => ({
       transform: [

@@ -13,13 +13,15 @@ export type Anchor = Point & { unit: number; tilt: number };
 export type Placement = Point & Size & { tilt: number };
 
 // An adult's proportions, in face units: the mean of eye to eye and eyes to mouth.
-const MOUTH_TO_NECK = 1.3;
-const SLEEVE_SEAMS_APART = 5.6;
-const STRAPS_APART = 3.5;
+const MOUTH_TO_NECK = 1.2;
+const SLEEVE_SEAMS_APART = 5.5;
+const STRAPS_APART = 3.3;
+/** Worn cloth wraps round the body, so it looks longer for its width than when laid flat. */
+const WORN_STRETCH = 1.12;
 /** How far the neck lies behind the face, as a multiple of how far the nose stands before it. */
 const NECK_DEPTH = 3;
 /** Shoulders follow only a little of a tilt of the head. */
-const SHOULDER_TILT = 0.25;
+const SHOULDER_TILT = 0.15;
 
 const middle = (a: Point, b: Point) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
@@ -83,11 +85,11 @@ export function hang(collar: CollarPoints, sleeve: Sleeve, anchor: Anchor): Plac
     (sleeve === 'none' ? STRAPS_APART / strapsApart : SLEEVE_SEAMS_APART / seamsApart);
   const neck = middle(collar.neckLeft, collar.neckRight);
   const across = (collar.width / 2 - neck.x) * zoom;
-  const down = (collar.height / 2 - neck.y) * zoom;
+  const down = (collar.height / 2 - neck.y) * zoom * WORN_STRETCH;
   return {
     ...offset(anchor, across, down, anchor.tilt),
     width: collar.width * zoom,
-    height: collar.height * zoom,
+    height: collar.height * zoom * WORN_STRETCH,
     tilt: anchor.tilt,
   };
 }
