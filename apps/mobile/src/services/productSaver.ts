@@ -5,8 +5,12 @@ import { api } from './client';
 
 type Attempt = { key: string; input: ProductInput };
 
+/** A limit or a server fault says nothing of whether an earlier copy was saved. */
 const wasRefused = (error: unknown) =>
-  error instanceof ApiError && error.status !== undefined && error.status < 500;
+  error instanceof ApiError &&
+  !!error.status &&
+  error.status < 500 &&
+  error.code !== 'rate_limited';
 
 /**
  * Saves one editor's product. A save applies stock as a difference, so it must never count twice:

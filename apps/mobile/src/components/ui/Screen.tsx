@@ -44,7 +44,7 @@ export function Screen({
   return (
     <View
       ref={frame}
-      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+      onLayout={() => frame.current?.measure((_x, _y, _w, _h, _pageX, pageY) => setTop(pageY))}
       style={[
         styles.page,
         { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
