@@ -1,7 +1,7 @@
 import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
 import type { Models } from '../models/load-models.ts';
 import type { Mask, Picture } from '../raster/types.ts';
-import { checkCutOut } from './checks.ts';
+import { checkOutline, checkShape, checkSize, checkUnworn } from './checks.ts';
 import { layOnCanvas } from './cutout/canvas.ts';
 import { cutOut } from './cutout/cut-out.ts';
 import { withoutHanger } from './cutout/hanger.ts';
@@ -14,22 +14,26 @@ import type { Garment } from './types.ts';
 
 /** Reads a flat-lay of the declared cut, or refuses it with `garment_unusable`. */
 export async function readGarment(
-  models: Pick<Models, 'sam'>,
+  models: Pick<Models, 'sam' | 'poseDetector'>,
   image: Uint8Array,
   cut: GarmentCut,
 ): Promise<Garment> {
   const canvas = await layOnCanvas(image);
   const mask = await cutOut(models.sam, canvas, cut);
-  checkCutOut(mask);
+  await checkUnworn(models.poseDetector, canvas.picture, mask);
   return readCutOut(canvas.picture, mask, cut);
 }
 
+/** The stages that need no model. `mask` marks the garment in the picture. */
 export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut): Promise<Garment> {
+  checkSize(mask);
   const flat = await straighten(picture, withoutHanger(picture, mask));
+  checkOutline(flat);
   const { shape, panels } = (hangsFromShoulders(cut.kind) ? fitUpperShape : fitLowerShape)(
     flat,
     cut,
   );
+  checkShape(shape, cut);
   const label =
     shape.hangsFrom === 'shoulders' ? findLabel(flat.picture, panels, shape.torso) : undefined;
   return { cut, texture: makeTexture(flat.picture, panels, label), panels, shape };

@@ -63,6 +63,7 @@ function mergeSightings(sightings: Sighting[]): Sighting[] {
 export async function detectPerson(
   detector: ImageModel,
   photo: Picture,
+  leastScore = SURE_SCORE,
 ): Promise<View | undefined> {
   const { width, height } = photo;
   const whole = { centre: point(width / 2, height / 2), up: point(0, -Math.max(width, height)) };
@@ -70,7 +71,7 @@ export async function detectPerson(
   const prominence = ({ face, hips, crown }: Sighting) =>
     distance(hips, crown) * (1 - Math.abs(face.x / width - 0.5));
   const chosen = people
-    .filter(({ score }) => score >= SURE_SCORE)
+    .filter(({ score }) => score >= leastScore)
     .sort((a, b) => prominence(b) - prominence(a))
     .at(0);
   return chosen && viewOfBody(chosen.hips, chosen.crown);

@@ -76,7 +76,7 @@ function axisOf({ pose, photo, span }: Body, { trunk }: Figure, side: Side): Axi
     return {
       centre,
       out: unit(
-        between(scale(hips.across, SIGN[side]), square, smoothstep(0.15, 0.75, POSITIONS[i])),
+        between(scale(hips.across, SIGN[side]), square, smoothstep(-0.15, 0.5, POSITIONS[i])),
       ),
     };
   });

@@ -112,12 +112,18 @@ export function fitTrousers(
 }
 
 function seatRows(
-  { figure: { trunk }, seat }: Wearer,
+  { body, figure: { trunk }, legs, seat }: Wearer,
   flat: FlatLower,
   crotchY: number,
   side: Side,
 ): Row[] {
   const crotchDepth = depthOfLevel(trunk, CROTCH);
+  // A raised thigh takes the side seam with it.
+  const thigh = legs[side](CROTCH);
+  const lift = subtract(
+    stepFrom(thigh.centre, thigh.out, thigh.outer + EASE * body.span),
+    onTrunk(trunk, SIGN[side] * seat.snugAt(side, crotchDepth), crotchDepth),
+  );
   return steps(0, crotchY, ROWS.seat).map((y) => {
     const depth = mix(seat.waistDepth, crotchDepth, (y - flat.waistY) / (crotchY - flat.waistY));
     const half = flat.halfWidthAt(side, y);
@@ -127,7 +133,10 @@ function seatRows(
       y,
       flat: { inner: flat.centreAt(y), outer: flat.centreAt(y) + SIGN[side] * half },
       inner: onTrunk(trunk, middle, depth),
-      outer: onTrunk(trunk, SIGN[side] * reach, depth),
+      outer: add(
+        onTrunk(trunk, SIGN[side] * reach, depth),
+        scale(lift, Math.max(0, (y - flat.waistY) / (crotchY - flat.waistY)) ** 2),
+      ),
       position: levelOfDepth(trunk, depth),
     };
   });

@@ -62,7 +62,9 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
     const slenderness = (height * height) / area;
     if (same < 0.45 * area || banks < 0.7 * sides || sides < height) return false;
     const isCentral = Math.abs((sumX / area - box.left) / box.width - 0.5) < 0.18;
-    if (cut.kind === 'trousers' ? !isCentral : cut.sleeve === 'none') return false;
+    const isBetweenStraps = bottom < box.top + box.height / 3;
+    if (cut.kind === 'trousers' ? !isCentral : cut.sleeve === 'none' && !isBetweenStraps)
+      return false;
     if (mouth > 0) return slenderness > 1.2;
     return isCentral === (cut.kind === 'trousers') && height > LOWEST_CLOSED_GAP && slenderness > 6;
   });

@@ -27,11 +27,7 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const solid = fillHoles(rough);
   const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
   const whole = withMissedCloth(solid, contrast);
-  const gaps = findGaps(whole, contrast, cut);
-  return settleRim(
-    maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]),
-    contrast,
-  );
+  return settleRim(whole, findGaps(whole, contrast, cut), contrast);
 }
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
@@ -52,7 +48,8 @@ function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): M
   );
 }
 
-function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
+function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): Mask {
+  const shape = maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]);
   const outside = distanceTo(shape).data;
   const inside = distanceTo(invert(shape)).data;
   const core = maskWhere(shape, (i) => inside[i] > 3);
@@ -75,8 +72,10 @@ function settleRim(shape: Mask, { apart, grain }: GroundContrast): Mask {
   });
   const smooth = blur(vote, 0.9).data;
   // In pale cloth colour decides little, so the segmenter's ragged edge is mended and rounded off.
+  const opened = dilate(gaps, RIM).data;
   const mended = close(shape, BITE).data;
-  const isBitten = (i: number) => mended[i] > 0 && pale[i] > 0.25 && apart[i] > noiseAt(i) / 2;
+  const isBitten = (i: number) =>
+    mended[i] > 0 && pale[i] > 0.25 && apart[i] > noiseAt(i) / 2 && !opened[i];
   const rounded = blur(
     fieldOf(shape, (i) => (!shape.data[i] && isBitten(i) ? 0.6 : vote.data[i])),
     3,

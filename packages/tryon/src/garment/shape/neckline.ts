@@ -10,18 +10,18 @@ import type { ShoulderPoints } from './shoulders.ts';
 /** Most necklines end this far below the shoulder line; others need clearer edges to be believed. */
 const USUAL_DEPTH = 0.35;
 const DEEPEST = 1.8;
-const DOUBT = { shallower: 0.3, deeper: 0.04 };
+const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.1 };
 /** An outline that dips this far is itself the neckline, unless an edge beneath it scores more. */
 const OPEN_NECK = 0.33;
 const OUTLINE_SCORE = 0.42;
 /** When nothing scores this much, a plain round neck of this depth is cut. */
-const LEAST_SCORE = 0.22;
-const PLAIN_DEPTH = 0.22;
+const LEAST_SCORE = 0.18;
+const PLAIN_DEPTH = 0.28;
 /** The least height of the inside back, where it shows. */
 const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
-const WIDEST_BAND = 0.2;
-const UPPER_EDGE_SHARE = 0.72;
+const WIDEST_BAND = 0.27;
+const UPPER_EDGE_SHARE = 0.74;
 /** The inside back lies in shade, which counts this much beside the edge itself. */
 const SHADE_WEIGHT = 0.2;
 /** A true neckline has an edge all the way round, where stripes and prints give only parts of one. */
@@ -71,7 +71,7 @@ export function findNeckline(
   const isOpen = back - crest > OPEN_NECK * chest;
   const shallowest = back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
   const endFits = (x: number, { crest: { x: widest } }: ShoulderPoints) =>
-    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + 0.06 * chest;
+    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + 0.16 * chest;
   const scoreOf = (curve: Curve) => {
     if (!endFits(curve.left, left) || !endFits(curve.right, right) || curve.low < shallowest)
       return -Infinity;
@@ -82,11 +82,16 @@ export function findNeckline(
     const doubt = extra < 0 ? -extra * DOUBT.shallower : extra * DOUBT.deeper;
     const skew =
       Math.abs(curve.lean) + Math.abs(curve.left - left.crest.x - curve.right + right.crest.x) / 2;
-    return support(draw(curve, halves), edges) - doubt - (0.5 * skew) / chest;
+    return (
+      support(draw(curve, halves), edges) -
+      doubt -
+      (DOUBT.skewed * skew) / chest -
+      DOUBT.square * Math.max(0, curve.blunt - 2.2)
+    );
   };
 
   const found = steps(shallowest, Math.max(shallowest, base + DEEPEST * chest), 70).map((low) => {
-    const starts = steps(-0.03 * chest, 0.18 * chest, 6).flatMap((inset) =>
+    const starts = steps(-0.1 * chest, 0.18 * chest, 8).flatMap((inset) =>
       STYLES.map((style) => ({
         left: left.crest.x - inset,
         right: right.crest.x - inset,

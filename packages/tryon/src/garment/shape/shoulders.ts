@@ -1,4 +1,4 @@
-import { point, type Point } from '../../geometry/point.ts';
+import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { bestOf, type Half } from './half.ts';
 
@@ -11,6 +11,8 @@ const SHOULDER_DROP = 0.6;
 const STRAP_END = 0.04;
 /** Straps may lean out this far. */
 const STRAP_REACH = 1.2;
+/** The two sides of a neck differ by at most this. */
+const LOPSIDED = 0.06;
 
 /** In a half's coordinates. */
 export interface ShoulderPoints {
@@ -20,7 +22,26 @@ export interface ShoulderPoints {
   shoulder: Point;
 }
 
-export function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): ShoulderPoints {
+export function findShoulders(
+  halves: Pair<Half>,
+  seams: Pair<Point[]>,
+  hasSleeves: boolean,
+): Pair<ShoulderPoints> {
+  const found = forBothSides((side) => findShoulder(halves[side], seams[side][0], hasSleeves));
+  // A wrinkle on one shoulder can pass for the foot of a collar, so the nearer foot counts for both.
+  const widest = Math.round(
+    Math.min(found.left.neck.x, found.right.neck.x) + LOPSIDED * seams.left[0].x,
+  );
+  return forBothSides((side) => {
+    const { crest, neck } = found[side];
+    const isStray = neck.x > widest && crest.x < widest;
+    return isStray
+      ? { ...found[side], neck: point(widest, halves[side].top[widest]) }
+      : found[side];
+  });
+}
+
+function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): ShoulderPoints {
   const chest = armpit.x;
   const top = (x: number) => half.top[Math.min(Math.round(x), half.width - 1)];
   const at = (x: number) => point(x, top(x));

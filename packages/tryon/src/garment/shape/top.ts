@@ -8,7 +8,7 @@ import type { Flat } from '../cutout/straighten.ts';
 import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
 import { findNeckline } from './neckline.ts';
-import { findShoulder, type ShoulderPoints } from './shoulders.ts';
+import { findShoulders, type ShoulderPoints } from './shoulders.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
 /** A collar at least this wide and tall is a hood. */
@@ -38,7 +38,7 @@ export function readTop(
   if (!hasSleeves && SIDES.every((side) => isStrapless(halves[side], chest))) {
     return bareShouldered(flat, halves, seams, chest);
   }
-  const shoulders = forBothSides((side) => findShoulder(halves[side], seams[side][0], hasSleeves));
+  const shoulders = findShoulders(halves, seams, hasSleeves);
   const isHood = ({ neck, crest }: ShoulderPoints) =>
     neck.x > HOOD.foot * chest && neck.y - crest.y > HOOD.height * chest;
   if (isHood(shoulders.left) && isHood(shoulders.right))
@@ -52,7 +52,13 @@ export function readTop(
   const blunt = open(front, 0.025 * chest);
   const base = Math.min(shoulders.left.neck.y, shoulders.right.neck.y) * front.width;
   front.data.set(blunt.data.subarray(0, base));
-  return { seams, shoulders, neckFront, front };
+  const ends = { left: neckline[0], right: neckline[neckline.length - 1] };
+  const onCloth = forBothSides((side) => {
+    const { neck, shoulder } = shoulders[side];
+    const end = point(Math.abs(ends[side].x - flat.axis), ends[side].y);
+    return { shoulder, neck: end.x > neck.x && end.x < shoulder.x - 0.1 * chest ? end : neck };
+  });
+  return { seams, shoulders: onCloth, neckFront, front };
 }
 
 /** No armhole is cut into its side, no shoulder slopes up to a neck, and no neck is scooped out. */
