@@ -12,7 +12,13 @@ import { readWornShading, type WornShading } from './light/folds.ts';
 import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
 import { fitLower } from './lower/fit-lower.ts';
-import { headMask, hideBehindTrunk, keepSkinInFront, skinPositions } from './occlusion.ts';
+import {
+  dropSleevedSkin,
+  headMask,
+  hideBehindTrunk,
+  keepSkinInFront,
+  skinPositions,
+} from './occlusion.ts';
 import { oncePerBody } from './once-per-body.ts';
 import { makeUnderlay } from './underlay/make-underlay.ts';
 import { fitUpper } from './upper/fit-upper.ts';
@@ -42,7 +48,7 @@ export function dress(body: Body, garment: Garment): Picture {
       : fitLower(body, figure, garment, shape);
   checkFit(fit);
 
-  const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body));
+  const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body, sceneOf(body).softness));
   const sleeves = layers.filter(({ piece }) => piece.isSleeve);
   for (const sleeve of sleeves) {
     closeArmpit(layers[0], sleeve, body);
@@ -54,6 +60,7 @@ export function dress(body: Body, garment: Garment): Picture {
   const sleeveCover = coverOf(sleeves, body.photo);
   const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
 
+  dropSleevedSkin(underlay.inFront, body, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
   lightCloth(layers, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body));

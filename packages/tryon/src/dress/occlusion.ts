@@ -47,6 +47,22 @@ export function skinPositions({ regions }: Body, { arms }: Figure): Field {
   return positions;
 }
 
+/** Takes out of `inFront` the bare arm that should be in a sleeve, so that no sliver of it shows. */
+export function dropSleevedSkin(
+  inFront: Mask,
+  { regions }: Body,
+  positions: Field,
+  fit: Fit,
+): void {
+  for (const side of SIDES) {
+    const [region, end] = [ARM_REGION[side], fit.sleeveEnd[side] - PAST_CUFF];
+    for (let i = 0; i < inFront.data.length; i++) {
+      if (inFront.data[i] && regions.data[i] === region && positions.data[i] < end)
+        inFront.data[i] = 0;
+    }
+  }
+}
+
 /** Takes out of a sleeve the hands and bare forearms that pass in front of it. */
 export function keepSkinInFront(sleeve: Layer, body: Body, positions: Field, fit: Fit): void {
   const own = sideOfSleeve(sleeve);

@@ -8,7 +8,7 @@ import { coverOf } from './cover.ts';
 import { indexIn, type Layer } from './draw-piece.ts';
 
 /** In spans: how far round the armpit gaps are looked for, and half the widest that is closed. */
-const NEAR = 0.22;
+const NEAR = 0.2;
 const GAP = 0.05;
 /** Cloth deep in the armpit is in shadow. */
 const SHADE = 0.85;
@@ -18,7 +18,7 @@ export function closeArmpit(trunk: Layer, sleeve: Layer, body: Body): void {
   const [seam] = sleeve.piece.mesh;
   const armpit = seam[seam.length - 2].to;
   const below = point(armpit.x, armpit.y + NEAR * body.span);
-  const near = boxAround([armpit, below], NEAR * body.span, body.photo);
+  const near = boxAround([seam[1].to, armpit, below], NEAR * body.span, body.photo);
   const [cover, regions] = [coverOf([trunk, sleeve], near), crop(body.regions, near)];
   const closed = close(cover, GAP * body.span);
   const isPerson = (i: number) => regions.data[i] !== Region.Background;

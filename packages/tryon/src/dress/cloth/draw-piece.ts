@@ -19,7 +19,7 @@ export interface Layer extends Box {
 }
 
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
-const MOST_TAPS = 5;
+const MOST_TAPS = 4;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 2.5;
 /** Turns the vertices' gradual `solid` into a crisp edge. */
@@ -42,8 +42,8 @@ function planeOf(triangle: Triangle, va: number, vb: number, vc: number): Plane 
 
 const onPlane = (plane: Plane, x: number, y: number) => x * plane[0] + y * plane[1] + plane[2];
 
-const tapsFor = (du: number, dv: number) =>
-  clamp(Math.round(Math.sqrt(du * du + dv * dv) + 0.1), 1, MOST_TAPS);
+const tapsFor = (du: number, dv: number, softness: number) =>
+  clamp(Math.round(softness * Math.sqrt(du * du + dv * dv) + 0.1), Math.round(softness), MOST_TAPS);
 
 /** The layer's index of a photo pixel, or -1 outside its box. */
 export function indexIn({ left, top, width, height }: Box, x: number, y: number): number {
@@ -68,7 +68,7 @@ function spanOf(triangle: Triangle, y: number): { first: number; last: number } 
 
 const sum = new Float32Array(4);
 
-function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle): void {
+function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle, softness: number): void {
   const [a, b, c] = triangle;
   const us = planeOf(triangle, a.from.x, b.from.x, c.from.x);
   const vs = planeOf(triangle, a.from.y, b.from.y, c.from.y);
@@ -77,8 +77,8 @@ function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle): void 
   const opacities = planeOf(triangle, a.opacity, b.opacity, c.opacity);
   const folds = planeOf(triangle, a.fold ?? 0, b.fold ?? 0, c.fold ?? 0);
   const solids = planeOf(triangle, a.solid ?? 0, b.solid ?? 0, c.solid ?? 0);
-  const tapsX = tapsFor(us[0], vs[0]);
-  const tapsY = tapsFor(us[1], vs[1]);
+  const tapsX = tapsFor(us[0], vs[0], softness);
+  const tapsY = tapsFor(us[1], vs[1], softness);
   const perTap = 1 / (tapsX * tapsY);
   const overlap = SEAM_OVERLAP * Math.sqrt(areaOf(triangle, 'from') / areaOf(triangle, 'to'));
   const { left, top, width, height, colour, slope, fold } = layer;
@@ -95,8 +95,8 @@ function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle): void 
       sum[0] = sum[1] = sum[2] = sum[3] = 0;
       for (let j = 0; j < tapsY; j++) {
         for (let i = 0; i < tapsX; i++) {
-          const dx = (i + 0.5) / tapsX - 0.5;
-          const dy = (j + 0.5) / tapsY - 0.5;
+          const dx = softness * ((i + 0.5) / tapsX - 0.5);
+          const dy = softness * ((j + 0.5) / tapsY - 0.5);
           addSample(garment, u + dx * us[0] + dy * us[1], v + dx * vs[0] + dy * vs[1], sum);
         }
       }
@@ -115,8 +115,16 @@ function drawTriangle(layer: Layer, garment: Garment, triangle: Triangle): void 
   }
 }
 
-/** Draws the piece's panel through its mesh. Cloth that is folded over faces away, and is left out. */
-export function drawPiece(garment: Garment, piece: Piece, { photo: frame, span }: Body): Layer {
+/**
+ * Draws the piece's panel through its mesh, averaging over `softness` pixels. Cloth that is folded
+ * over faces away, and is left out.
+ */
+export function drawPiece(
+  garment: Garment,
+  piece: Piece,
+  { photo: frame, span }: Body,
+  softness = 1,
+): Layer {
   const corners = piece.mesh.flat().map((vertex) => vertex.to);
   const box = boxAround(corners, SHADOW_ROOM * span, frame);
   const pixels = box.width * box.height;
@@ -130,7 +138,7 @@ export function drawPiece(garment: Garment, piece: Piece, { photo: frame, span }
   };
   for (const triangle of trianglesOf(piece.mesh)) {
     const facesCamera = areaOf(triangle, 'from') * areaOf(triangle, 'to') > 0;
-    if (facesCamera) drawTriangle(layer, garment, triangle);
+    if (facesCamera) drawTriangle(layer, garment, triangle, softness);
   }
   return layer;
 }

@@ -41,6 +41,8 @@ const LEAN_FOLLOWED = 0.4;
 const CROTCH = 0.1;
 /** On the far side the trunk hides the arm, so it is as wide as it looks, or this share of the model. */
 const FAR_SIDE = 0.8;
+/** Of a worn top's width beyond the hips and beyond `from` spans, this share is taken for body. */
+const LOOSE = { from: 0.52, kept: 0.45 };
 const RIBS = -0.52;
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
@@ -158,6 +160,21 @@ function boundsAlong(
   return { least: seen, most: level < CROTCH || seen === 0 ? limit : seen };
 }
 
+/** A worn top that stands out beyond both the hips and the model is mostly air. */
+function trimLooseTop(body: Body, side: Side, rows: Row[], reaches: number[]): number[] {
+  const edgeRegions = rows.map(({ centre, across }, i) =>
+    regionAt(body, stepFrom(centre, across, 0.88 * SIGN[side] * reaches[i])),
+  );
+  const hips = reaches.filter(
+    (_, i) => Math.abs(rows[i].level) < 0.35 && edgeRegions[i] === Region.LowerCloth,
+  );
+  if (hips.length === 0) return reaches;
+  const snug = Math.max(median(hips), LOOSE.from * body.span);
+  return reaches.map((reach, i) =>
+    edgeRegions[i] === Region.UpperCloth && reach > snug ? mix(snug, reach, LOOSE.kept) : reach,
+  );
+}
+
 function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: number) {
   const sleeves =
     Math.abs(turn) > SIDE_ON
@@ -175,7 +192,8 @@ function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: n
       arms[side].isFar ? Math.max(least, FAR_SIDE * model) : Math.max(least + beneath, model),
     ),
   );
-  const continued = reaches.map((reach, i) =>
+  const trimmed = sleeves.length ? trimLooseTop(body, side, rows, reaches) : reaches;
+  const continued = trimmed.map((reach, i) =>
     i < lastSeen || lastSeen < 1 ? reach : Math.max(reach, reaches[lastSeen - 1]),
   );
   const steady = continued.map((_, i) => median(continued.slice(Math.max(0, i - 2), i + 3)));

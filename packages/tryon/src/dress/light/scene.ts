@@ -1,6 +1,6 @@
 import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
-import { median, quantile } from '../../geometry/series.ts';
+import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 
 /** The photo's light, as far as new cloth should share it. */
@@ -12,14 +12,18 @@ export interface Scene {
   sideLight: number;
   /** The camera's noise, in levels of 255. */
   grain: number;
+  /** How many pixels wide the photo's sharpest edges are drawn. */
+  softness: number;
 }
 
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 37;
 /** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
 const EXPOSURE = { bright: 228, follow: 0.6, least: 0.68 };
-/** Cloth takes this share of the highlights' colour cast, up to a limit, so that its colour stays true. */
-const CAST = { follow: 0.35, most: 0.06 };
+/** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
+const CAST = { follow: 0.3, most: 0.09 };
+/** The step over four pixels for each step over one, in a sharp and a soft photo, and the softness to match. */
+const EDGE = { steps: [2.1, 3.2], softness: [1, 2.4] };
 const MOST_BLACK = 14;
 const MOST_GRAIN = 3;
 
@@ -38,6 +42,17 @@ function sideLightOf({ photo, pose }: Body, face: number[]): number {
   return clamp((4 * (right - left)) / (right + left), -1, 1) || 0;
 }
 
+/** A sharp edge makes most of its step in one pixel; a soft one needs several. */
+function softnessOf({ photo: { data }, regions }: Body, pixels: number[]): number {
+  const onPerson = pixels.filter((i) => regions.data[i] !== Region.Background);
+  const stepOver = (reach: number) =>
+    quantile(
+      onPerson.map((i) => Math.abs(lightnessAt(data, i + reach) - lightnessAt(data, i)) || 0),
+      0.99,
+    );
+  return interpolate(EDGE.steps, EDGE.softness, stepOver(4) / stepOver(1) || 1);
+}
+
 export function readScene(body: Body): Scene {
   const { data, width, height } = body.photo;
   const count = Math.floor((width * height - 2) / STRIDE);
@@ -46,7 +61,7 @@ export function readScene(body: Body): Scene {
   const highlight = quantile(lightness, 0.98);
   const exposure = clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
 
-  const threshold = quantile(lightness, 0.9);
+  const threshold = median(lightness);
   const brightest = pixels.filter((_, n) => lightness[n] >= threshold);
   const tint = [0, 1, 2].map((k) => median(brightest.map((i) => data[4 * i + k])) + 1);
   const cast = (k: number) => Math.min(CAST.most, CAST.follow * (1 - tint[k] / Math.max(...tint)));
@@ -60,6 +75,7 @@ export function readScene(body: Body): Scene {
     white: [whiteOf(0), whiteOf(1), whiteOf(2)],
     black: Math.min(quantile(lightness, 0.003) / 3, MOST_BLACK),
     sideLight: sideLightOf(body, face),
+    softness: softnessOf(body, pixels),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
   };
 }

@@ -16,7 +16,7 @@ import { mapTorso } from './torso-map.ts';
 /** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
 const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
   none: { from: 0, to: 0, toCover: 0 },
-  short: { from: 0.42, to: 0.75, toCover: 1.14 },
+  short: { from: 0.42, to: 0.75, toCover: 0.92 },
   three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
   long: { from: 1.93, to: 2, toCover: 2.3 },
 };

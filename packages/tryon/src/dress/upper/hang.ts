@@ -18,7 +18,7 @@ export interface Hang {
 /** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
   waist: { from: -0.36, to: -0.2, toCover: 0.08 },
-  hip: { from: -0.1, to: 0.1, toCover: 0.36 },
+  hip: { from: -0.1, to: 0.1, toCover: 0.45 },
   thigh: { from: 0.45, to: 0.65, toCover: 0.85 },
   knee: { from: 0.92, to: 1.1, toCover: 1.2 },
   calf: { from: 1.35, to: 1.6, toCover: 1.7 },
@@ -34,6 +34,8 @@ const CHEST_LENGTH = 0.9;
 const SKIRT_STRETCH = { least: 0.45, most: 1.9 };
 /** In spans: how far the new hem overlaps an old one. */
 const HEM_OVERLAP = 0.04;
+/** A top rides up when the thighs spread to this many times the width of the hips. */
+const SPREAD_THIGHS = 1.3;
 const ROWS = 64;
 
 /** The depth at which the worn top ends. */
@@ -63,7 +65,11 @@ export function hangOn(body: Body, figure: Figure, flat: FlatTorso, length: Garm
 
   const hems = HEMS[length];
   const natural = neckDepth + (byWidth / breadthOf(figure.turn)) * flatLength;
-  const declared = clamp(natural, depthOfLevel(trunk, hems.from), depthOfLevel(trunk, hems.to));
+  const [highest, lowest] = [depthOfLevel(trunk, hems.from), depthOfLevel(trunk, hems.to)];
+  const widthAt = (depth: number) =>
+    sliceAt(trunk, depth).reach.left + sliceAt(trunk, depth).reach.right;
+  const ridesUp = length === 'hip' && widthAt(lowest) > SPREAD_THIGHS * widthAt(highest);
+  const declared = ridesUp ? highest : clamp(natural, highest, lowest);
   const toCover = wornHemDepth(body, figure) + HEM_OVERLAP * body.span;
   const wanted =
     toCover <= depthOfLevel(trunk, hems.toCover) ? Math.max(declared, toCover) : declared;
