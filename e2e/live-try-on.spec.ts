@@ -120,3 +120,17 @@ test('a saved snapshot shows the chosen garment on the mirrored figure', async (
   expect(cheek.red - cheek.blue).toBeGreaterThan(50);
   expect(requests.filter((request) => request.postData() !== null)).toEqual([]);
 });
+
+test('a face detector that fails to download can be fetched again', async ({ shop, phone }) => {
+  await writeFilm(FILM, [[await frameOf(figure, NEAR), 1]]);
+  const { page } = await openLiveTryOn({ shop, phone }, []);
+  await page.route('**/live/pose/*.wasm', (route) => route.abort());
+  await page.getByText('Camera access is off').waitFor(PATIENT);
+  await page.context().grantPermissions(['camera']);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText("Live try-on couldn't start")).toBeVisible(PATIENT);
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('img', { name: 'Red tee on you' })).toBeVisible(PATIENT);
+});

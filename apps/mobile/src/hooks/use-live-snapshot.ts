@@ -6,10 +6,8 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { discardStill } from '@/services/device/cameraStill';
 import { saveToGallery } from '@/services/device/gallery';
 import { takeSnapshot, type Snapshot } from '@/services/faceWatcher';
-import { messageOf, UserError } from '@/utils/errors';
+import { UserError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
-
-const onError = (error: unknown) => toast.error(messageOf(error));
 
 /** Freezes a camera picture on the stage, and saves the stage with the garment on it. */
 export function useLiveSnapshot(stage: RefObject<View | null>) {
@@ -24,7 +22,7 @@ export function useLiveSnapshot(stage: RefObject<View | null>) {
       if (stage.current) setSnapshot(taken);
       else discardStill(taken.uri);
     },
-    onError,
+    onError: toast.error,
   });
 
   const save = useMutation({
@@ -33,7 +31,7 @@ export function useLiveSnapshot(stage: RefObject<View | null>) {
       await saveToGallery(uri).finally(() => releaseCapture(uri));
     },
     onSuccess: () => toast.success('Snapshot saved'),
-    onError,
+    onError: toast.error,
   });
 
   return { snapshot, take, save, retake: () => setSnapshot(undefined) };
