@@ -73,7 +73,7 @@ export function composite(body: Body, underlay: Underlay, layers: Layer[], head:
   }
   for (const layer of layers) {
     const front = layer.piece.isSleeve ? head : headAndArms;
-    castShadow({ body, pixels, surface }, layer, front);
+    if (!layer.piece.isFlush) castShadow({ body, pixels, surface }, layer, front);
     lay({ body, pixels, surface }, layer, front);
   }
   return { ...underlay.picture, data: new Uint8Array(pixels.buffer) };

@@ -12,6 +12,8 @@ export interface Piece {
   mesh: Mesh;
   /** A sleeve lies on its arm; all other cloth lies beneath the arms. */
   isSleeve: boolean;
+  /** It runs on into the pieces before it, so it casts no shadow on them. */
+  isFlush?: boolean;
 }
 
 /** A garment fitted to a body. */

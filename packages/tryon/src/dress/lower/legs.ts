@@ -34,11 +34,12 @@ const LAST = 2.25;
 const POSITIONS = steps(0, LAST, 46);
 /** An average leg's radius in spans, at the hip, thigh, knee, calf and ankle. */
 const MODEL = { at: [0, 0.3, 1, 1.35, 1.9], radius: [0.27, 0.26, 0.17, 0.165, 0.11] };
+const HIP_WIDTH = 1;
 const GIRTH = { least: 0.85, most: 1.6 };
 /** An edge further out than this many model radii belongs to a skirt, or to something else. */
 const SEARCH = 2.3;
 /** How far worn cloth may pull an edge beyond the leg's radius. Trousers stand off the ankle most. */
-const MOST_BULGE = { at: [0.3, 1, 2], radii: [1.25, 1.3, 1.55] };
+const MOST_BULGE = { at: [0.3, 1, 2], radii: [1.12, 1.2, 1.5] };
 const LEG_REGIONS = [Region.LowerCloth, Region.LegSkin];
 
 /** A cut across a leg. */
@@ -128,7 +129,10 @@ export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
         : [(outer + (inner ?? outer)) / 2 / modelRadius(body, i)],
     ),
   );
-  const girth = clamp(median([...thighs, 1]), GIRTH.least, GIRTH.most);
+  // A skirt or wide shorts say little of the thighs, which are no broader than the hips allow.
+  const { reach } = sliceAt(figure.trunk, depthOfLevel(figure.trunk, -0.08));
+  const byHips = (reach.left + reach.right) / (HIP_WIDTH * body.span);
+  const girth = clamp(Math.min(median([...thighs, 1]), byHips), GIRTH.least, GIRTH.most);
   const radii = POSITIONS.map((_, i) => girth * modelRadius(body, i));
 
   return forBothSides((side) => {
@@ -143,7 +147,7 @@ export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
       );
     };
     const inPixels = (ratios: (number | undefined)[]) =>
-      smoothSeries(bridge(ratios, 1), 8).map((ratio, i) => ratio * radii[i]);
+      smoothSeries(bridge(ratios, 1), 16).map((ratio, i) => ratio * radii[i]);
     const outer = inPixels(seen[side].map((ring, i) => bounded(ring.outer, ring.inner, i)));
     const inner = inPixels(
       seen[side].map(

@@ -17,6 +17,7 @@ const WAIST = { highest: -0.32, lowest: -0.18, toCover: -0.55 };
 const OVERLAP = 0.025;
 /** A loose top hides the hips. They reach at most this share of the thighs' width. */
 const WIDEST_HIP = 1.04;
+const HIP_TO_WAIST = 1.45;
 
 /** Where a lower garment sits. Depths and reaches are the trunk's. */
 export interface Seat {
@@ -50,8 +51,11 @@ export function seatOn(body: Body, figure: Figure, legs: Pair<Leg>, flat: FlatLo
       SIGN[side] * dot(subtract(stepFrom(centre, out, outer), crotch.centre), crotch.across);
     return Math.max(reach, 0.25 * body.span);
   });
+  // Thighs that are spread wide reach into the hips' slices.
+  const { reach: waist } = sliceAt(trunk, depthOfLevel(trunk, WAIST.highest));
+  const widest = (HIP_TO_WAIST * (waist.left + waist.right)) / 2;
   const snugAt = (side: Side, depth: number) => {
-    const above = Math.min(sliceAt(trunk, depth).reach[side], WIDEST_HIP * thighs[side]);
+    const above = Math.min(sliceAt(trunk, depth).reach[side], WIDEST_HIP * thighs[side], widest);
     return (
       EASE * body.span + interpolate([trunk.depth.hip, crotchDepth], [above, thighs[side]], depth)
     );

@@ -4,6 +4,7 @@ import { Panel, type Tube } from '../../garment/types.ts';
 import {
   add,
   between,
+  distance,
   forBothSides,
   type Pair,
   point,
@@ -35,7 +36,9 @@ const OVERSHOOT = 0.14;
 /** A leg that is wider than the wearer's shows this share of its flat width. */
 const DRAPE = 0.9;
 /** In spans: the waistband dips, and a hem curves, this far at the front. */
-const SAG = { waist: 0.025, hem: 0.02 };
+const SAG = { waist: 0.025, hem: 0.035 };
+/** In spans: how far folds push the outline in and out. */
+const FOLD_HEIGHT = 0.012;
 const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
 interface Wearer {
@@ -105,7 +108,10 @@ export function fitTrousers(
   const { knee, ankle } = body.pose;
   const farFirst = SIDES.toSorted((a, b) => knee[b].z + ankle[b].z - knee[a].z - ankle[a].z);
   return {
-    pieces: [...farFirst.map(leg), { panel: Panel.Body, mesh: seatMesh, isSleeve: false }],
+    pieces: [
+      ...farFirst.map(leg),
+      { panel: Panel.Body, mesh: seatMesh, isSleeve: false, isFlush: true },
+    ],
     sleeveEnd: { left: 0, right: 0 },
     hem: Math.min(hems.left, hems.right),
   };
@@ -127,7 +133,10 @@ function seatRows(
   return steps(0, crotchY, ROWS.seat).map((y) => {
     const depth = mix(seat.waistDepth, crotchDepth, (y - flat.waistY) / (crotchY - flat.waistY));
     const half = flat.halfWidthAt(side, y);
-    const reach = Math.max(seat.snugAt(side, depth), DRAPE * seat.scale * half);
+    const reach = Math.max(
+      seat.snugAt(side, depth),
+      DRAPE * seat.scale * half * smoothstep(0, flat.hipY, y),
+    );
     const middle = (seat.snugAt('right', depth) - seat.snugAt('left', depth)) / 4;
     return {
       y,
@@ -192,11 +201,14 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
     [SAG.waist * (1 - held * held), 0, SAG.hem * 4 * held * (1 - held)],
     row.position,
   );
+  const fold = parted * limbFolds(held, row.position, SIGN[side] + 4);
+  const ripple =
+    (FOLD_HEIGHT * span * fold * (2 * held - 1)) / (distance(row.inner, row.outer) || 1);
   return {
     from: point(mix(row.flat.inner, row.flat.outer, column), row.y),
-    to: add(between(row.inner, row.outer, column), point(0, sag * span)),
+    to: add(between(row.inner, row.outer, column + ripple), point(0, sag * span)),
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
-    fold: 0.7 * parted * limbFolds(held, row.position, SIGN[side] + 4),
+    fold: 0.8 * fold,
   };
 }

@@ -1,7 +1,8 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { boundsOf } from '../../raster/box.ts';
 import { findComponents } from '../../raster/components.ts';
-import { maskWhere, newMask } from '../../raster/create.ts';
+import { area, maskWhere, newMask } from '../../raster/create.ts';
+import { close } from '../../raster/morphology.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { GroundContrast } from './ground.ts';
 
@@ -16,6 +17,8 @@ const BANK = 8;
 const LOWEST_GAP = 22;
 /** A gap that is closed below must be this tall, or it is taken for a print. */
 const LOWEST_CLOSED_GAP = 60;
+/** Shaded ground: its most tint and depth, its most share of the garment, and its half width. */
+const SHADE = { tint: 3, depth: 32, share: 0.04, radius: 16 };
 
 /**
  * The ground that shows beside sleeves and between legs, which the segmenter paves over. White cloth
@@ -57,11 +60,11 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
   });
   const box = boundsOf(shape)!;
   const isGap = patches.map(({ top, bottom, sumX, same, sides, banks, mouth }, k) => {
-    const { area } = parts[k];
+    const size = parts[k].area;
     const height = bottom - top + 1;
-    const slenderness = (height * height) / area;
-    if (same < 0.45 * area || banks < 0.7 * sides || sides < height) return false;
-    const isCentral = Math.abs((sumX / area - box.left) / box.width - 0.5) < 0.18;
+    const slenderness = (height * height) / size;
+    if (same < 0.45 * size || banks < 0.7 * sides || sides < height) return false;
+    const isCentral = Math.abs((sumX / size - box.left) / box.width - 0.5) < 0.18;
     const isBetweenStraps = bottom < box.top + box.height / 3;
     if (cut.kind === 'trousers' ? !isCentral : cut.sleeve === 'none' && !isBetweenStraps)
       return false;
@@ -69,6 +72,26 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
     return isCentral === (cut.kind === 'trousers') && height > LOWEST_CLOSED_GAP && slenderness > 6;
   });
   return maskWhere(shape, (i) => ids[i] > 0 && isGap[ids[i] - 1]);
+}
+
+/**
+ * The tip of a gap lies in shade, so it no longer matches the ground. It is still grey, though, which
+ * gives it away in a garment that has no greys of its own.
+ */
+export function withoutShadedCrooks(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
+  const isGrey = (i: number) => tint[i] < SHADE.tint + 3 * grain[i] && apart[i] < SHADE.depth;
+  const coloured = maskWhere(shape, (i) => shape.data[i] > 0 && !isGrey(i));
+  if (area(coloured) < (1 - SHADE.share) * area(shape)) return shape;
+  const crooks = close(coloured, SHADE.radius).data;
+  const box = boundsOf(shape)!;
+  const collarEnd = (box.top + 0.15 * box.height) * shape.width;
+  const clear = maskWhere(
+    shape,
+    (i) => !shape.data[i] || (i > collarEnd && crooks[i] > 0 && isGrey(i)),
+  );
+  const { ids } = findComponents(clear);
+  const opened = new Set(ids.filter((_, i) => !shape.data[i]));
+  return maskWhere(shape, (i) => !opened.has(ids[i]));
 }
 
 function tallRuns(mask: Mask): Mask {

@@ -4,9 +4,10 @@ import { blur } from '../../raster/blur.ts';
 import { fillHoles, findComponents } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { close, dilate } from '../../raster/morphology.ts';
+import { close, dilate, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
-import { findGaps } from './gaps.ts';
+import { paletteOf } from '../palette.ts';
+import { findGaps, withoutShadedCrooks } from './gaps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
 
 /** The segmenter's outline is good to about this many pixels. */
@@ -18,6 +19,9 @@ const SAME_COLOUR = 2.5;
 /** No shadow takes the ground further than this, or tints it by more than the second. */
 const DEEPEST_SHADOW = 32;
 const SHADOW_TINT = 9;
+/** Cream on white has this much tint. It counts as cloth if this share of the garment is like it. */
+const PALE_TINT = 1.2;
+const COMMON = 0.08;
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -27,7 +31,8 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const solid = fillHoles(rough);
   const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
   const whole = withMissedCloth(solid, contrast);
-  return settleRim(whole, findGaps(whole, contrast, cut), contrast);
+  const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
+  return withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast);
 }
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
@@ -84,4 +89,17 @@ function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): M
     const doubt = apart[i] > DEEPEST_SHADOW ? 0 : smoothstep(0.08, 0.25, pale[i]);
     return mix(smooth[i], rounded[i], doubt) > 0;
   });
+}
+
+/** The pale ground of a bold print has a tint, which neither the photo's ground nor a shadow has. */
+function withPaleBites(picture: Picture, shape: Mask, { tint, grain }: GroundContrast): Mask {
+  const shareOf = paletteOf(picture, (i) => shape.data[i] > 0);
+  const mended = close(shape, 2 * BITE).data;
+  const isCloth = (i: number) => tint[i] > PALE_TINT + 3 * grain[i] && shareOf(i) > COMMON;
+  const bites = open(
+    maskWhere(shape, (i) => !shape.data[i] && mended[i] > 0 && isCloth(i)),
+    2,
+  );
+  const patches = dilate(bites, 1.5).data;
+  return maskWhere(shape, (i) => shape.data[i] > 0 || patches[i] > 0);
 }
