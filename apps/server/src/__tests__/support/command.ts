@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { backOffice, sandboxClient } from './client.ts';
@@ -6,6 +6,15 @@ import { backOffice, sandboxClient } from './client.ts';
 export const BUILT_COMMAND = fileURLToPath(
   new URL('../../../dist/ar-clothing.js', import.meta.url),
 );
+
+/** Runs the built `ar-clothing` command to its end. */
+export const runCommand = (args, env) =>
+  new Promise((resolve) => {
+    const options = { env: { ...process.env, DATABASE_URL: '', ...env } };
+    execFile(process.execPath, [BUILT_COMMAND, ...args], options, (error, stdout, stderr) =>
+      resolve({ status: error?.code ?? 0, output: stdout + stderr }),
+    );
+  });
 
 /** Starts the built `ar-clothing` command, and waits until its output matches `ready`. */
 export async function startCommand(args, ready, { env, command = BUILT_COMMAND, cwd } = {}) {
