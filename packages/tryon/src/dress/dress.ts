@@ -1,4 +1,4 @@
-import type { GarmentKind } from '@ar-clothing/contract';
+import { hangsFromShoulders, type GarmentKind } from '@ar-clothing/contract';
 import { Region, type Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
 import type { Picture } from '../raster/types.ts';
@@ -13,7 +13,7 @@ import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
 import { fitLower } from './lower/fit-lower.ts';
 import {
-  dropSleevedSkin,
+  dropHiddenArms,
   headMask,
   hideBehindTrunk,
   keepSkinInFront,
@@ -60,7 +60,8 @@ export function dress(body: Body, garment: Garment): Picture {
   const sleeveCover = coverOf(sleeves, body.photo);
   const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
 
-  dropSleevedSkin(underlay.inFront, body, skinOf(body), fit);
+  if (hangsFromShoulders(cut.kind))
+    dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
   lightCloth(layers, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body));

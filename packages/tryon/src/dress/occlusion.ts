@@ -8,7 +8,7 @@ import { boundsOf, crop } from '../raster/box.ts';
 import { maskOfLabels, newField, newMask } from '../raster/create.ts';
 import type { Field, Mask } from '../raster/types.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
-import type { Figure } from './figure/types.ts';
+import type { Arm, Figure } from './figure/types.ts';
 import type { Fit } from './types.ts';
 
 /** In pixels: how soft the edge of anything in front of the cloth is. */
@@ -47,19 +47,36 @@ export function skinPositions({ regions }: Body, { arms }: Figure): Field {
   return positions;
 }
 
-/** Takes out of `inFront` the bare arm that should be in a sleeve, so that no sliver of it shows. */
-export function dropSleevedSkin(
+/** From 0 to 1: how far the arm is behind the trunk at a position along it. */
+const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
+  mix(Number(isFar), Number(isBehind), smoothstep(0.75, 1, position));
+
+/**
+ * Takes out of `inFront` any arm that should be inside a new sleeve, so that no sliver of it shows,
+ * and any guessed arm that is behind the trunk.
+ */
+export function dropHiddenArms(
   inFront: Mask,
-  { regions }: Body,
+  body: Body,
+  figure: Figure,
   positions: Field,
   fit: Fit,
 ): void {
-  for (const side of SIDES) {
-    const [region, end] = [ARM_REGION[side], fit.sleeveEnd[side] - PAST_CUFF];
-    for (let i = 0; i < inFront.data.length; i++) {
-      if (inFront.data[i] && regions.data[i] === region && positions.data[i] < end)
-        inFront.data[i] = 0;
+  const { width, data } = body.regions;
+  for (let i = 0; i < data.length; i++) {
+    if (inFront.data[i] === 0) continue;
+    if (positions.data[i] > 0) {
+      const side = data[i] === ARM_REGION.left ? 'left' : 'right';
+      if (positions.data[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront.data[i] = 0;
+      continue;
     }
+    const p = point(i % width, Math.floor(i / width));
+    const left = nearestOn(figure.arms.left.joints, p);
+    const right = nearestOn(figure.arms.right.joints, p);
+    const side = left.distance < right.distance ? 'left' : 'right';
+    const { index } = side === 'left' ? left : right;
+    const isSleeved = index < fit.sleeveEnd[side] - PAST_CUFF;
+    inFront.data[i] *= isSleeved ? 0 : 1 - behindTrunk(figure.arms[side], index);
   }
 }
 
@@ -92,8 +109,8 @@ export function keepSkinInFront(sleeve: Layer, body: Body, positions: Field, fit
 
 /** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
 export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure): void {
-  const { isBehind, isFar, joints } = figure.arms[sideOfSleeve(sleeve)];
-  if (!isBehind && !isFar) return;
+  const arm = figure.arms[sideOfSleeve(sleeve)];
+  if (!arm.isBehind && !arm.isFar) return;
   for (let y = sleeve.top, i = 0; y < sleeve.top + sleeve.height; y++) {
     for (let x = sleeve.left; x < sleeve.left + sleeve.width; x++, i++) {
       if (sleeve.alpha[i] === 0) continue;
@@ -101,8 +118,7 @@ export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure:
       const isOnTrousers = body.regions.data[y * body.regions.width + x] === Region.LowerCloth;
       const hidden = isOnTrousers ? 1 : at < 0 ? 0 : trunk.alpha[at];
       if (hidden === 0) continue;
-      const onForearm = smoothstep(0.75, 1, nearestOn(joints, point(x, y)).index);
-      sleeve.alpha[i] *= 1 - hidden * mix(Number(isFar), Number(isBehind), onForearm);
+      sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, nearestOn(arm.joints, point(x, y)).index);
     }
   }
 }

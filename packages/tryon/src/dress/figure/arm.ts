@@ -32,7 +32,7 @@ const SHOULDER_CAP = 0.3;
 /** The crook of a right-angled elbow reaches this many radii along each bone. */
 const CROOK = 1.7;
 /** The far upper arm is behind the chest once the body is turned this much. */
-const FAR_TURN = 0.4;
+const FAR_TURN = 0.35;
 
 /** Distances from the bone to the edges that can be seen. */
 interface Crossing {

@@ -43,6 +43,8 @@ const CROTCH = 0.1;
 const FAR_SIDE = 0.8;
 /** Of a worn top's width beyond the hips and beyond `from` spans, this share is taken for body. */
 const LOOSE = { from: 0.52, kept: 0.45 };
+/** So a far sleeve counts as this many times thinner. */
+const FAR_ARM_HIDDEN = 2.5;
 const RIBS = -0.52;
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
@@ -149,7 +151,9 @@ function boundsAlong(
       const radii = Math.min(
         ...sleeves.map(({ arm, end }) => {
           const place = locate(arm, p);
-          return place.position <= end + 0.1 ? place.radii : Infinity;
+          return place.position <= end + 0.1
+            ? place.radii * (arm.isFar ? FAR_ARM_HIDDEN : 1)
+            : Infinity;
         }),
       );
       // Beyond an arm, cloth near it is more likely its sleeve than the trunk again.

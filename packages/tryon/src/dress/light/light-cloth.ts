@@ -11,11 +11,11 @@ const ROUNDNESS = 0.34;
 const SIDE_LIGHT = 0.14;
 const TOP_LIGHT = 0.13;
 /** How much lighter the ridges of modelled folds are, and their valleys darker. */
-const FOLD_DEPTH = 0.085;
+const FOLD_DEPTH = 0.095;
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 53;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = 26;
+const SHEEN = 44;
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 215, slope: 0.68 };
 

@@ -1,6 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { between, forBothSides, type Point } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
@@ -15,6 +15,8 @@ const MOST_SHIFT = 0.17;
 const MOST_LIFT = 0.25;
 /** A neck opening is this much narrower round a neck than it lies in the flat-lay. */
 const NECK_CLOSING = 0.88;
+/** A neckline reaches at most this far from the neck to the shoulder's tip. */
+const WIDEST_NECK = 0.6;
 /** A standing collar leans with the neck, by at most this many pixels across for each one up. */
 const MOST_LEAN = 0.45;
 
@@ -57,7 +59,9 @@ export function settleTopEdge(
     const sign = SIGN[side];
     const [collar, end] = [acrossOf(neck[side]), acrossOf(shoulder[side])];
     const neckWidth = sign * (outline[side].neck.across - outline.neckCentre);
-    const wanted = outline.neckCentre + sign * Math.max(neckWidth, opening / 2);
+    const shoulderWidth = sign * (outline[side].tip.across - outline.neckCentre);
+    const widest = mix(neckWidth, shoulderWidth, WIDEST_NECK);
+    const wanted = outline.neckCentre + sign * Math.max(neckWidth, Math.min(opening / 2, widest));
     const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
     // A strap moves as one; a wider shoulder keeps its tip in place.
     const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;

@@ -3,7 +3,7 @@ import type { Body } from '../../body/types.ts';
 import { forBothSides, point, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, steps, valueAt } from '../../geometry/series.ts';
-import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
+import { drapeSide, EASE, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
@@ -20,7 +20,11 @@ import { settleTopEdge, shoulderOutline, THICKNESS } from './top-edge.ts';
 export type TorsoMap = (from: Point) => Vertex;
 
 /** In spans: how far the chest's middle stands before the spine. */
-const CHEST_FORWARD = 0.22;
+const CHEST_FORWARD = 0.18;
+/** However far the body turns, this share of its width stays on the far side of the garment's middle. */
+const FAR_SHARE = 0.36;
+/** A top widens by at most this many pixels for each pixel of drop; it does not follow spread thighs. */
+const MOST_FLARE = 0.42;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
 /** In spans: how far a fold moves the print and the outline. */
@@ -44,18 +48,21 @@ export function mapTorso(
   const outline = shoulderOutline(body, figure);
   const { reach: chest } = sliceAt(trunk, 0.55 * span);
   const front = mix(CHEST_FORWARD * span * figure.turn, outline.neckCentre, 0.3);
-  const centre = clamp(front, -chest.left / 2, chest.right / 2);
+  const farSide = FAR_SHARE * (chest.left + chest.right);
+  const centre = clamp(front, farSide - chest.left, chest.right - farSide);
 
   /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
-  const sides = forBothSides((side) =>
-    drapeSide(
-      steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => ({
-        depth: hang.depthAt(y),
-        snug: sliceAt(trunk, hang.depthAt(y)).reach[side] + EASE * span,
-        flat: hang.scale * flat.halfWidthAt(side, y),
-      })),
-    ),
-  );
+  const sides = forBothSides((side) => {
+    const rows: HangingRow[] = [];
+    for (const y of steps(flat.armpitY[side], flat.hemY, ROWS)) {
+      const [depth, above] = [hang.depthAt(y), rows.at(-1)];
+      const widest =
+        above && cut.kind === 'top' ? above.snug + MOST_FLARE * (depth - above.depth) : Infinity;
+      const snug = Math.min(sliceAt(trunk, depth).reach[side] + EASE * span, widest);
+      rows.push({ depth, snug, flat: hang.scale * flat.halfWidthAt(side, y) });
+    }
+    return drapeSide(rows);
+  });
 
   function sideAt(side: Side, y: number): number {
     const armpitY = flat.armpitY[side];
