@@ -3,7 +3,7 @@ import { point } from '../../geometry/point.ts';
 import { boundsOf, boxAround, crop } from '../../raster/box.ts';
 import { maskWhere, newMask, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import { close, dilate } from '../../raster/morphology.ts';
+import { dilate, erode } from '../../raster/morphology.ts';
 import { coverOf } from './cover.ts';
 import { indexIn, type Layer } from './draw-piece.ts';
 
@@ -20,13 +20,13 @@ export function closeArmpit(trunk: Layer, sleeve: Layer, body: Body): void {
   const below = point(armpit.x, armpit.y + NEAR * body.span);
   const near = boxAround([seam[1].to, armpit, below], NEAR * body.span, body.photo);
   const [cover, regions] = [coverOf([trunk, sleeve], near), crop(body.regions, near)];
-  const closed = close(cover, GAP * body.span);
-  const isPerson = (i: number) => regions.data[i] !== Region.Background;
-  const gaps = dilate(
-    maskWhere(near, (i) => closed.data[i] > cover.data[i] + 16 && isPerson(i)),
-    2,
+  // Shrinking by a little more than was grown leaves the outline's soft edge alone.
+  const inside = erode(dilate(cover, GAP * body.span), GAP * body.span + 2);
+  const gaps = maskWhere(
+    near,
+    (i) => inside.data[i] > cover.data[i] + 8 && regions.data[i] !== Region.Background,
   );
-  const box = boundsOf(gaps, 4);
+  const box = boundsOf(gaps, 6);
   if (!box) return;
 
   const gap = crop(gaps, box).data;

@@ -34,6 +34,7 @@ export interface SleeveRequest {
 
 /** In spans: how far a sleeve takes to leave its seam and settle on the arm. */
 const ROOT_LENGTH = 0.3;
+const SHOULDER_ROUND = 0.4;
 /** A sleeve starts at least this far across the arm's inner half. */
 const ROOT_WIDTH = 0.7;
 /** A round sleeve shows this share of its flat width, and at most this many arm widths. */
@@ -87,7 +88,9 @@ function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: Point) {
     );
     const out = unit(add(between(upper.out, fore.out, turn), tip));
     const settling = Math.min((ROOT_LENGTH * span) / bones[0], Math.min(end, 1) - start + 0.05);
-    const held = bone ? 0 : (1 - clamp((position - start) / settling, 0, 1)) ** 2;
+    const left = bone ? 0 : (1 - clamp((position - start) / settling, 0, 1)) ** 2;
+    // Part of a circle rounds the shoulder's tip.
+    const held = edge === 'outer' ? mix(left, 1 - Math.sqrt(1 - left), SHOULDER_ROUND) : left;
     return add(centre, between(scale(out, sign * width), root, held));
   }
   return { start, at };

@@ -65,14 +65,14 @@ export function settleTopEdge(
     const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
     // A strap moves as one; a wider shoulder keeps its tip in place.
     const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
-    const knot = (from: Point, by: number) => {
+    const knot = (from: Point, by: number, thickness = THICKNESS) => {
       const depth = hang.depthAt(from.y);
       const room = (hang.depthAt(flat.armpitY[side]) - depth) / 2;
-      const lift = outline.depthAt(acrossOf(from) + by) - THICKNESS * span - depth;
+      const lift = outline.depthAt(acrossOf(from) + by) - thickness * span - depth;
       return { ...from, shift: by, lift: clamp(lift, -MOST_LIFT * span, room) };
     };
     return [
-      knot(shoulder[side], endShift),
+      knot(shoulder[side], endShift, 0),
       knot(flat.crest[side], (shift + endShift) / 2),
       knot(neck[side], shift),
     ];

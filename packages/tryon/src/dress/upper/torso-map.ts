@@ -7,7 +7,7 @@ import { drapeSide, EASE, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
-import { onTrunk, sliceAt } from '../figure/trunk.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import type { Hang } from './hang.ts';
@@ -23,8 +23,9 @@ export type TorsoMap = (from: Point) => Vertex;
 const CHEST_FORWARD = 0.18;
 /** However far the body turns, this share of its width stays on the far side of the garment's middle. */
 const FAR_SHARE = 0.36;
-/** A top widens by at most this many pixels for each pixel of drop; it does not follow spread thighs. */
-const MOST_FLARE = 0.42;
+/** A top widens by at most this many pixels for each pixel of drop. */
+const MOST_FLARE = 0.4;
+const HIP_BONES = -0.25;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
 /** In spans: how far a fold moves the print and the outline. */
@@ -34,6 +35,18 @@ const STRAP = { width: 0.1, furthest: 0.6 };
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
 const ROWS = 48;
+
+/** Cloth runs straight down to the hips, and below them does not follow spread thighs. In place. */
+function limitFlare(rows: HangingRow[], hipDepth: number): void {
+  const allowed = (i: number) => MOST_FLARE * (rows[i].depth - rows[i - 1].depth);
+  for (let i = 1; i < rows.length; i++) {
+    if (rows[i].depth > hipDepth)
+      rows[i].snug = Math.min(rows[i].snug, rows[i - 1].snug + allowed(i));
+  }
+  for (let i = rows.length - 1; i > 0; i--) {
+    rows[i - 1].snug = Math.max(rows[i - 1].snug, rows[i].snug - allowed(i));
+  }
+}
 
 export function mapTorso(
   body: Body,
@@ -53,14 +66,12 @@ export function mapTorso(
 
   /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
   const sides = forBothSides((side) => {
-    const rows: HangingRow[] = [];
-    for (const y of steps(flat.armpitY[side], flat.hemY, ROWS)) {
-      const [depth, above] = [hang.depthAt(y), rows.at(-1)];
-      const widest =
-        above && cut.kind === 'top' ? above.snug + MOST_FLARE * (depth - above.depth) : Infinity;
-      const snug = Math.min(sliceAt(trunk, depth).reach[side] + EASE * span, widest);
-      rows.push({ depth, snug, flat: hang.scale * flat.halfWidthAt(side, y) });
-    }
+    const rows = steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => ({
+      depth: hang.depthAt(y),
+      snug: sliceAt(trunk, hang.depthAt(y)).reach[side] + EASE * span,
+      flat: hang.scale * flat.halfWidthAt(side, y),
+    }));
+    if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
     return drapeSide(rows);
   });
 
