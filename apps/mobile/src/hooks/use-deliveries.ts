@@ -116,7 +116,7 @@ export function useCodeForm({ id }: Delivery) {
         if (error.code === 'wrong_code') throw error;
         // The job then carries the lock, and its notice goes when the lock does.
         const { queryKey } = currentDeliveriesQuery;
-        await client.refetchQueries({ queryKey }, { cancelRefetch: false });
+        await client.refetchQueries({ queryKey }, { cancelRefetch: false, throwOnError: true });
       }
     },
   });

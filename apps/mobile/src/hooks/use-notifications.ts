@@ -17,6 +17,7 @@ import { localPushChannel, type PushChannel } from '@/services/pushChannel';
 import { keptOffline } from '@/services/queryClient';
 import { toast } from '@/utils/toast';
 import { DELIVERIES_KEY } from './use-deliveries';
+import { orderKeys } from './use-orders';
 import { usePagedQuery } from './use-paged-query';
 
 const INBOX_KEY = [...NOTIFICATIONS_KEY, 'inbox'];
@@ -60,7 +61,7 @@ export function usePush(open: (tapped: Tapped) => void, channel: PushChannel = l
 
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent(async (message: Notification) => {
-    for (const queryKey of [INBOX_KEY, DELIVERIES_KEY, ['orders']]) {
+    for (const queryKey of [INBOX_KEY, DELIVERIES_KEY, orderKeys.all]) {
       void client.invalidateQueries({ queryKey });
     }
     if (await showOnDevice(message).catch(() => false)) return;

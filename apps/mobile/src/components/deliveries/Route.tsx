@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, type IconName, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useCall } from '@/hooks/use-deliveries';
+import { addressLine } from '@/utils/placeForm';
 
 type StopProps = { label: string; icon: IconName; stop: Stop; joined?: boolean };
 
 function RouteStop({ label, icon, stop, joined }: StopProps) {
   const call = useCall();
-  const { name, phone, line1, city, postcode } = stop;
-  const address = [line1, city, postcode].filter(Boolean).join(', ');
+  const { name, phone } = stop;
+  const address = addressLine(stop);
   return (
     <View style={styles.stop}>
       <View style={styles.rail}>
