@@ -1,4 +1,10 @@
-import { DELIVERY, type Delivery, isActiveJob, type Position } from '@ar-clothing/contract';
+import {
+  DELIVERY,
+  type Delivery,
+  type DeliveryStatus,
+  isActiveJob,
+  type Position,
+} from '@ar-clothing/contract';
 import {
   type QueryClient,
   queryOptions,
@@ -29,10 +35,12 @@ async function report(client: QueryClient, jobId: string | undefined, position: 
   await deliveryService.setStatus({ available: true, ...position });
 }
 
-/** Each fetch sends the position, and gives whether there was one to send. */
-const sharingQuery = (jobId: string | undefined) =>
+type Stage = { jobId?: string; status?: DeliveryStatus };
+
+/** Each fetch sends the position, and tells whether there was one. A new stage sends at once. */
+const sharingQuery = ({ jobId, status }: Stage) =>
   queryOptions({
-    queryKey: [...SHARING_KEY, jobId],
+    queryKey: [...SHARING_KEY, jobId, status],
     queryFn: async ({ client }) => {
       const outcome = await locationIfAllowed();
       if (outcome.status === 'found') {
@@ -46,16 +54,18 @@ const sharingQuery = (jobId: string | undefined) =>
   });
 
 function useDuty() {
-  const available = useQuery(statusQuery).data?.available;
-  const jobId = useQuery(currentDeliveriesQuery).data?.find(isActiveJob)?.id;
-  return { available, jobId, isSharing: available === true || jobId !== undefined };
+  const { data, error } = useQuery(statusQuery);
+  const available = data?.available;
+  const job = useQuery(currentDeliveriesQuery).data?.find(isActiveJob);
+  const stage: Stage = { jobId: job?.id, status: job?.status };
+  return { available, error, stage, isSharing: available === true || job !== undefined };
 }
 
 /** Call once, above the partner's screens. React Query stops the repeats in the background. */
 export function useLocationSharing() {
-  const { jobId, isSharing } = useDuty();
+  const { stage, isSharing } = useDuty();
   useQuery({
-    ...sharingQuery(jobId),
+    ...sharingQuery(stage),
     enabled: isSharing,
     refetchInterval: DELIVERY.locationEveryMs,
   });
@@ -86,8 +96,8 @@ function useAvailableSwitch() {
 /** The Available switch, and what keeps the position from going out, if anything does. */
 export function useAvailability() {
   const client = useQueryClient();
-  const { available, jobId, isSharing } = useDuty();
-  const sharing = useQuery({ ...sharingQuery(jobId), enabled: false });
+  const { available, error, stage, isSharing } = useDuty();
+  const sharing = useQuery({ ...sharingQuery(stage), enabled: false });
   const change = useAvailableSwitch();
   const askAgain = useMutation({
     mutationFn: currentLocation,
@@ -97,6 +107,7 @@ export function useAvailability() {
   return {
     /** Undefined until it is known. */
     available: change.isPending ? change.variables : available,
+    error,
     isChanging: change.isPending,
     change: (on: boolean) => change.mutate(on),
     problem: status === 'found' ? undefined : status,

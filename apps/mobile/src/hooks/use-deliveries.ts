@@ -98,13 +98,14 @@ export function usePickUp({ id }: Delivery) {
   });
 }
 
+const NO_CODE = { code: '' };
 const codeSchema = object({ code: contractRule(deliverSchema.shape.code) });
 
 export function useCodeForm({ id }: Delivery) {
   const client = useQueryClient();
   const run = useDeliveryStep();
   const form = useForm({
-    initialValues: { code: '' },
+    initialValues: NO_CODE,
     schema: codeSchema,
     save: async ({ code }): Promise<void> => {
       try {
@@ -112,14 +113,18 @@ export function useCodeForm({ id }: Delivery) {
         toast.success('Delivery complete');
       } catch (error) {
         if (!hasCode(error, 'wrong_code', 'code_locked')) throw error;
-        form.resetForm();
+        clear();
         if (error.code === 'wrong_code') throw error;
         // The job then carries the lock, and its notice goes when the lock does.
         const { queryKey } = currentDeliveriesQuery;
         await client.refetchQueries({ queryKey }, { cancelRefetch: false, throwOnError: true });
       }
     },
+    onSaved: clear,
   });
+  function clear() {
+    form.resetForm({ values: NO_CODE });
+  }
   return { ...form, problem: (form.submitCount > 0 && form.errors.code) || form.failure };
 }
 

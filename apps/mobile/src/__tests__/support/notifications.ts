@@ -3,7 +3,6 @@ const allowed = { status: 'granted', granted: true };
 /** expo-notifications on a phone that has allowed them. Tests change what they need. */
 export const notificationsMock = {
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => allowed),

@@ -12,13 +12,10 @@ const PROBLEMS = {
   unavailable: "Couldn't find your location. Check that location services are on.",
 };
 
-function describe(available: boolean | undefined, hasJob: boolean) {
-  if (hasJob) {
-    return available ? 'Offers resume after this delivery' : 'No offers after this delivery';
-  }
-  return available
-    ? 'Your location is shared while the app is open'
-    : `Get offers within ${DELIVERY.radiusKm} km of you`;
+function describe({ available, problem }: Availability, hasJob: boolean) {
+  if (hasJob) return `${available ? 'Offers resume' : 'No offers'} after this delivery`;
+  if (!available) return `Get offers within ${DELIVERY.radiusKm} km of you`;
+  return problem ? 'Waiting for your location' : 'Your location is shared while the app is open';
 }
 
 type Props = { availability: Availability; hasJob: boolean };
@@ -27,13 +24,14 @@ export function AvailabilityPanel({ availability, hasJob }: Props) {
   const { available, isChanging, change, problem, retry, isRetrying } = availability;
   const online = useOnline();
   const openSettings = useOpenSettings();
+  if (available === undefined) return null;
   return (
     <View style={styles.panel}>
       <RowGroup>
         <SwitchRow
           label="Available"
-          detail={describe(available, hasJob)}
-          value={available ?? false}
+          detail={describe(availability, hasJob)}
+          value={available}
           disabled={!online || isChanging}
           onChange={change}
         />

@@ -1,5 +1,5 @@
 import { DELIVERY, type Delivery, toAsciiDigits } from '@ar-clothing/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useCodeForm } from '@/hooks/use-deliveries';
@@ -16,7 +16,13 @@ export function CodeSheet({ job, lockSecondsLeft, onClose }: Props) {
   const online = useOnline();
   const form = useCodeForm(job);
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
   const isLocked = lockSecondsLeft > 0;
+  const submit = () => {
+    // Ready for another try.
+    input.current?.focus();
+    form.submit();
+  };
   return (
     <Sheet visible title="Enter the delivery code" onClose={onClose}>
       <Text color="body">
@@ -24,8 +30,9 @@ export function CodeSheet({ job, lockSecondsLeft, onClose }: Props) {
         parcel over.
       </Text>
       <View>
-        <CodeBoxes digits={form.values.code} showsCaret={focused} dimmed={isLocked} />
+        <CodeBoxes digits={form.values.code} showsCaret={focused && !isLocked} dimmed={isLocked} />
         <TextInput
+          ref={input}
           aria-label="Delivery code"
           autoFocus
           caretHidden
@@ -35,6 +42,7 @@ export function CodeSheet({ job, lockSecondsLeft, onClose }: Props) {
           value={form.values.code}
           onChangeText={(typed) => void form.setFieldValue('code', digitsOf(typed))}
           onSubmitEditing={isLocked ? undefined : form.submit}
+          submitBehavior="submit"
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={styles.input}
@@ -45,7 +53,7 @@ export function CodeSheet({ job, lockSecondsLeft, onClose }: Props) {
         label="Confirm delivery"
         busy={form.isSubmitting}
         disabled={isLocked || !online}
-        onPress={form.submit}
+        onPress={submit}
       />
     </Sheet>
   );
@@ -53,5 +61,13 @@ export function CodeSheet({ job, lockSecondsLeft, onClose }: Props) {
 
 const styles = StyleSheet.create({
   // One unseen field lies over the boxes. iOS sends no touches to a fully transparent view.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -1,3 +1,4 @@
+import { DELIVERY } from '@ar-clothing/contract';
 import { Notice, Text } from '@/components/ui';
 
 const asClock = (seconds: number) =>
@@ -6,7 +7,7 @@ const asClock = (seconds: number) =>
 export function LockNotice({ secondsLeft }: { secondsLeft: number }) {
   if (secondsLeft === 0) return null;
   return (
-    <Notice message="Too many wrong codes. Code entry is locked.">
+    <Notice message={`Locked after ${DELIVERY.maxWrongCodes} wrong codes`}>
       {/* Apart from the alert, which would otherwise be read out every second. */}
       <Text role="timer" variant="heading" color="accentDeep">
         Try again in {asClock(secondsLeft)}

@@ -43,7 +43,7 @@ function CodeCard({ code }: { code: string }) {
         <CodeBoxes digits={code} />
       </View>
       <Text color="body" centered>
-        Give it to the delivery partner only when you have your parcel.
+        Give it only once you have your parcel.
       </Text>
     </Card>
   );

@@ -1,9 +1,11 @@
 import { DELIVERY } from '@ar-clothing/contract';
+import { StyleSheet } from 'react-native';
 import { AvailabilityPanel } from '@/components/deliveries/AvailabilityPanel';
 import { DeliveryCard } from '@/components/deliveries/DeliveryCard';
 import { JobActions } from '@/components/deliveries/JobActions';
 import { OfferCard } from '@/components/deliveries/OfferCard';
-import { type EmptyStateProps, PagedList, Screen } from '@/components/ui';
+import { type EmptyStateProps, PagedList, Screen, Skeleton, Text } from '@/components/ui';
+import { radius } from '@/constants/theme';
 import { useAvailability } from '@/hooks/use-availability';
 import { useCurrentDeliveries } from '@/hooks/use-deliveries';
 
@@ -16,12 +18,13 @@ const WAITING: EmptyStateProps = {
 const OFF_DUTY: EmptyStateProps = {
   icon: 'moon-outline',
   title: 'You are off duty',
-  message: 'Use the switch above when you are ready to deliver.',
+  message: 'Use the switch above to start.',
 };
 
 export function DeliveriesScreen() {
   const { query, job, lockEndsAt } = useCurrentDeliveries();
   const availability = useAvailability();
+  const data = availability.available === undefined ? undefined : query.data;
   const refetch = () => Promise.all([query.refetch(), availability.refresh()]);
   return (
     <Screen
@@ -30,17 +33,24 @@ export function DeliveriesScreen() {
       footer={job && <JobActions key={job.id} job={job} lockEndsAt={lockEndsAt} />}
     >
       <PagedList
-        query={{ data: query.data, error: query.error, refetch }}
+        query={{ data, error: query.error ?? availability.error, refetch }}
+        skeleton={<Skeleton style={styles.skeleton} />}
         header={<AvailabilityPanel availability={availability} hasJob={job !== undefined} />}
         empty={availability.available ? WAITING : OFF_DUTY}
         renderItem={(delivery) =>
           delivery.status === 'offered' ? (
             <OfferCard offer={delivery} needsLocation={availability.problem === 'denied'} />
           ) : (
-            <DeliveryCard delivery={delivery} />
+            <DeliveryCard delivery={delivery}>
+              <Text variant="caption" color="muted">
+                Keep the app open. After pickup, the customer sees where you are.
+              </Text>
+            </DeliveryCard>
           )
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { height: 312, borderRadius: radius.md } });

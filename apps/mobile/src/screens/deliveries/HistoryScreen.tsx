@@ -38,7 +38,7 @@ export function HistoryScreen() {
         empty={{
           icon: 'time-outline',
           title: 'No deliveries yet',
-          message: 'Jobs that you finish are listed here, with their fees.',
+          message: 'Finished jobs and their fees appear here.',
         }}
         renderItem={(job) => <EndedJob job={job} />}
       />

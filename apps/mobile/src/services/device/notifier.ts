@@ -20,7 +20,7 @@ Notifications.setNotificationHandler({
 
 onUserDataCleared(() => Notifications.dismissAllNotificationsAsync());
 
-/** Asks for permission the first time. Gives the system's push token, where the build has one. */
+/** Asks for permission if it may. Gives the system's push token, where the build has one. */
 export async function prepareNotifier(): Promise<string | undefined> {
   // Android puts its question only once a channel exists.
   if (Platform.OS === 'android') {
@@ -29,10 +29,9 @@ export async function prepareNotifier(): Promise<string | undefined> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.UNDETERMINED) {
-    await Notifications.requestPermissionsAsync();
-  }
+  // Not by `status`: Android says "denied" even before it has asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   // An Android build without Firebase's file is refused a token.
   return Notifications.getDevicePushTokenAsync().then(
     ({ data }) => String(data),

@@ -85,7 +85,8 @@ function NextStep({ row, choices }: { row: Alerted; choices: ReturnType<typeof c
       {order.status === 'ready' && choices.length === 0 && <div>No partner is free.</div>}
       {order.status === 'ready' && choices.length > 0 && (
         <Action name="assign" id={delivery.id} label="Assign">
-          <select name="partnerId" aria-label="Partner" style="width: 190px">
+          <select name="partnerId" aria-label="Partner" required style="width: 240px">
+            <option value="">Choose a partner</option>
             {choices.map(({ id, label }) => (
               <option value={id}>{label}</option>
             ))}
@@ -120,11 +121,11 @@ export function deliveriesPage(platform: Platform): OfficePage {
       return (
         <Table
           empty="No delivery needs a person."
-          headings={['Order, ready since', 'Trip', 'Problem', 'Next step']}
+          headings={['Order', 'Trip', 'Problem', 'Next step']}
           rows={alerted.map((row) => [
             <>
               <div>{orderLabel(row.order.id)}</div>
-              {shopTime(row.delivery.createdAt, settings)}
+              Ready {shopTime(row.delivery.createdAt, settings)}
             </>,
             <>
               <div>{row.shop}</div>

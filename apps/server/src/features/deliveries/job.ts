@@ -69,7 +69,7 @@ export async function handToOffice(platform: Platform, tx: Db, parcel: Parcel, r
   await moveDelivery(tx, now, parcel.delivery, { status: 'failed', alertedAt: now, reason });
   await tellCustomer(platform, tx, parcel.order, [
     'Delivery problem',
-    'could not be delivered. Our team is looking into it.',
+    'is held up. Our team is looking into it.',
   ]);
 }
 

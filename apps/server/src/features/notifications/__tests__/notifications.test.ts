@@ -64,7 +64,9 @@ describe('a new arrival', () => {
     const held = [];
     const { platform } = shop.sandbox;
     const queue = { ...platform.queue, send: async (_tx, ...job) => void held.push(job) };
-    await changeProduct({ ...platform, queue }, { retailerId: retailer.user.id }, id, { status: 'active' });
+    await changeProduct({ ...platform, queue }, { retailerId: retailer.user.id }, id, {
+      status: 'active',
+    });
     expect(await received(customer, 'new_arrival')).toEqual([]);
 
     // A job may run twice after a crash.

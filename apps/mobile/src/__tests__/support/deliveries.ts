@@ -1,0 +1,30 @@
+const stop = (details) => ({
+  name: null,
+  phone: null,
+  line1: null,
+  city: 'Lahore',
+  postcode: null,
+  lat: null,
+  lng: null,
+  ...details,
+});
+
+export const sampleDelivery = (changes = {}) => ({
+  id: 'delivery-1',
+  orderId: 'order-1',
+  partnerId: null,
+  status: 'offered',
+  feeMinor: 200,
+  pickup: stop({ name: 'Test Shop', line1: '1 Mall Road' }),
+  dropoff: stop(changes.status && { name: 'Test Customer', phone: '+92 (300) 123-4567' }),
+  distanceKm: 3,
+  pickupDistanceKm: null,
+  lastLat: null,
+  lastLng: null,
+  lastSeenAt: null,
+  lockedUntil: null,
+  lockLeftMs: 0,
+  failReason: null,
+  updatedAt: '2027-01-01T00:00:00.000Z',
+  ...changes,
+});
