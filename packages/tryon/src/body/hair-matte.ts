@@ -24,7 +24,9 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
   const [toHair, toCloth] = [hair, cloth].map((mask) => distanceTo(mask).data);
   const clear = maskWhere(photo, (i) => cloth.data[i] > 0 && toHair[i] > 0.03 * span);
   const dense = maskWhere(photo, (i) => hair.data[i] > 0 && toCloth[i] > 0.03 * span);
-  const [evenFront, evenBack] = [dense, clear].map((known) => blurPicture(fillUnknown(photo, known), 0.03 * span).data);
+  const [evenFront, evenBack] = [dense, clear].map(
+    (known) => blurPicture(fillUnknown(photo, known), 0.03 * span).data,
+  );
 
   // A print has colours of its own, which must not pass for strands.
   const strays: number[] = [];

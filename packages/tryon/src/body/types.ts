@@ -53,7 +53,7 @@ export interface Body {
   hair: Mask;
   /** The person's skin in this light, as sRGB. */
   skinTone: [number, number, number];
-  /** Where the worn sleeve ends: 0 at the shoulder, 1 at the elbow, 2 at the wrist. */
+  /** Where the worn sleeve ends: 0 at the shoulder, 1 at the elbow, 2 at the wrist, or a little past it. */
   wornSleeve: Pair<number>;
   /** Where the worn hem ends: 0 at the hip, 1 at the knee, 2 at the ankle. */
   wornHem: Pair<number>;

@@ -58,7 +58,7 @@ export function dress(body: Body, garment: Garment): Picture {
   guardCoverage(cover, figure, cut);
 
   const sleeveCover = coverOf(sleeves, body.photo);
-  const underlay = makeUnderlay({ body, figure, cut, fit, cover, sleeveCover });
+  const underlay = makeUnderlay({ body, figure, garment, cut, scene: sceneOf(body), fit, cover, sleeveCover });
 
   if (hangsFromShoulders(cut.kind))
     dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);

@@ -1,9 +1,11 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import type { Body } from '../body/types.ts';
+import type { Garment } from '../garment/types.ts';
 import type { Pair } from '../geometry/point.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Mesh } from './cloth/mesh.ts';
 import type { Figure } from './figure/types.ts';
+import type { Scene } from './light/scene.ts';
 
 /** One panel of the garment, and where it goes on the photo. */
 export interface Piece {
@@ -29,7 +31,9 @@ export interface Fit {
 export interface UnderlayRequest {
   body: Body;
   figure: Figure;
-  cut: GarmentCut;
+garment: Garment;
+ cut: GarmentCut;
+ scene: Scene;
   fit: Fit;
   /** The new cloth's coverage of the photo, before anything is put in front of it. */
   cover: Mask;

@@ -2,6 +2,7 @@ import { SIDES } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { newField } from '../../raster/create.ts';
+import type { LabPlanes } from '../../raster/lab.ts';
 import type { Field } from '../../raster/types.ts';
 import { headAxes, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -17,11 +18,17 @@ const SHADE_LIGHTNESS = 30;
 const WAIST = 0.95;
 const OUTLINE_WEIGHT = 0.9;
 
+/** Dark, and neither bluish nor strongly red. */
+const isDeepShade = ({ l, a, b }: LabPlanes, i: number) =>
+  l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
+
 /** One logit field a material, silenced where the pose rules that material out. */
 function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
   const { width, height, pose, outline } = scene;
   const { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves } = evidence;
-  const likeness = blur(evidence.likeness, 1).data;
+  const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
+    (field) => blur(field, 1).data,
+  );
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const shins = Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2));
   const ankles = Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * scene.span;
@@ -36,12 +43,16 @@ function claimsByPrompt(scene: Scene, evidence: Evidence): Field[] {
       const legs = shoes.data[i] > 0 && y > ankles ? -LOGIT_LIMIT : bareLegs.data[i];
       const limbs = Math.max(legs, bareArms.left.data[i], bareArms.right.data[i]);
       // A prompt for skin readily takes in a collar, a cuff or a lock of hair.
-      const isShade = scene.colours.l.data[i] < SHADE_LIGHTNESS && limbs > Math.max(0, legs);
+      const isShade = isDeepShade(scene.colours, i) && limbs > Math.max(0, legs);
       const mostSkin =
         isOnHead || isShade
           ? LOGIT_LIMIT
           : mix(-3, LOGIT_LIMIT, smoothstep(0.01, 0.15, likeness[i]));
-      const skin = Math.min(Math.max(face.data[i], limbs), mostSkin);
+      const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.12 * likeness[i];
+      const skin = Math.min(
+        Math.max(face.data[i], isTanCloth ? Math.min(limbs, -1) : limbs),
+        mostSkin,
+      );
       const sleeve = Math.max(sleeves.left.data[i], sleeves.right.data[i]);
       const isTaken = Math.max(skin, hair.data[i], lower.data[i], -outline.data[i]) > 0;
       const upper = isTaken ? top.data[i] : Math.max(top.data[i], sleeve);
@@ -90,10 +101,14 @@ function claimLooseHair(scene: Scene, { face, hair, top }: Evidence, claims: Fie
     if (!isHairColour && hair.data[i] < 0) return;
     const { x, y } = pointOf(scene, i);
     const [across, down] = [Math.abs(head.across(x, y)), head.down(x, y)];
-    const isCollar = down > 1.3 && (across < 1 && down < 2.6 ? topColours[bin] + 0.01 : topColours[bin] / 4) > hairColours[bin];
+    const isCollar =
+      down > 1.3 &&
+      (across < 1 && down < 2.6 ? topColours[bin] + 0.01 : topColours[bin] / 4) > hairColours[bin];
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
     if (isCollar || isThroat)
       claims[Material.Hair].data[i] = Math.min(claims[Material.Hair].data[i], -LOGIT_LIMIT);
+    if (isCollar && face.data[i] < 0)
+      claims[Material.Upper].data[i] = Math.max(claims[Material.Upper].data[i], 0);
     if (!isHairColour || isThroat) return;
     if (across < 0.6 || across > 2.4 || down < 0.5 || down > 4) return;
     if (claims[Material.Background].data[i] > 0) return;

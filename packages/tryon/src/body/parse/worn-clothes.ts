@@ -1,5 +1,5 @@
 import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
-import { nearestOn } from '../../geometry/polyline.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { quantile } from '../../geometry/series.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
@@ -8,6 +8,7 @@ import { pointOf, type Scene } from './scene.ts';
 
 /** Less skin than this, in square spans, is a slip of the parse. */
 const LEAST_SKIN = 0.003;
+const LONGEST_SLEEVE = 2.4;
 
 /** Where along the bones a limb's skin starts, if it shows at all. */
 function skinStart(
@@ -25,13 +26,16 @@ function skinStart(
     if (distance < Math.min(0.3 * scene.span, nearestOn(rival, at).distance)) places.push(index);
   });
   const least = LEAST_SKIN * scene.span ** 2;
-  return places.length < least ? undefined : Math.min(2, quantile(places, least / places.length));
+  return places.length < least ? undefined : quantile(places, least / places.length);
 }
 
 export function wornSleeves(scene: Scene, regions: Mask): Pair<number> {
-  const ends = forBothSides((side) =>
-    skinStart(scene, regions, ARM_REGION[side], armBones(scene.pose, side)),
-  );
+  const ends = forBothSides((side) => {
+    // A cuff may hang past the wrist, where the forearm runs straight on.
+    const bones = armBones(scene.pose, side).slice(0, 3);
+    const start = skinStart(scene, regions, ARM_REGION[side], [...bones, atIndex(bones, 3)]);
+    return start && Math.min(start, LONGEST_SLEEVE);
+  });
   // An arm that shows no skin at all may be hidden, and most likely wears what the other does.
   return { left: ends.left ?? ends.right ?? 2, right: ends.right ?? ends.left ?? 2 };
 }
@@ -39,7 +43,7 @@ export function wornSleeves(scene: Scene, regions: Mask): Pair<number> {
 export function wornHems(scene: Scene, regions: Mask): Pair<number> {
   const [left, right] = SIDES.map((side) => legBones(scene.pose, side));
   return {
-    left: skinStart(scene, regions, Region.LegSkin, left, right) ?? 2,
-    right: skinStart(scene, regions, Region.LegSkin, right, left) ?? 2,
+    left: Math.min(2, skinStart(scene, regions, Region.LegSkin, left, right) ?? 2),
+    right: Math.min(2, skinStart(scene, regions, Region.LegSkin, right, left) ?? 2),
   };
 }

@@ -1,21 +1,29 @@
 import { ARM_REGION, type Body, Region } from '../../body/types.ts';
-import { distance, type Side } from '../../geometry/point.ts';
-import { interpolate, median, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
-import type { Edge } from '../figure/limb.ts';
+import { distance, forBothSides, type Pair, type Side } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { bendOf, type Edge, radiusAt, reachAt } from '../figure/limb.ts';
+import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
-import { edgesAt } from './bare-limb.ts';
+import { edgesAt, MOST_COVERED } from './bare-limb.ts';
 
-/** In spans: an average bare arm's radius at the shoulder, the elbow and the wrist. */
-const RADIUS = [0.15, 0.125, 0.08];
-/** In spans: how far the deltoid swells beyond a straight line from shoulder to cuff. */
-const SWELL = 0.012;
+/** In spans: an average bare arm's radius, from the shoulder over the deltoid to the wrist. */
+const ARM = {
+  at: [0, 0.25, 0.5, 0.8, 1, 1.25, 1.6, 1.9, 2],
+  radius: [0.15, 0.157, 0.145, 0.133, 0.12, 0.125, 0.1, 0.078, 0.078],
+};
 /** An arm is at most this many times as wide as the average, and hidden if it shows less than that. */
 const WIDTH = { most: 1.65, hidden: 0.62 };
+/** In spans: the width of the clothed waist that goes with an average arm. */
+const WAIST = 1;
 const POSITIONS = steps(0, 2, 81);
 /** The bare arm is measured this far past the worn cuff. */
 const MEASURED = 0.4;
 
 export interface BareArm extends Limb {
+  side: Side;
+  /** Some of its skin shows past the worn cuff. */
+  isSeen: boolean;
   /** The trunk hides much of it, so it lies beneath the new cloth too. */
   isHidden: boolean;
 }
@@ -28,44 +36,82 @@ interface Sighting {
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
 function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
   const cuff = body.wornSleeve[side];
-  const all = POSITIONS.filter((at) => at > cuff && at < cuff + MEASURED).flatMap((position) => {
+  const all = steps(cuff + 0.025, cuff + (cuff > 1.8 ? 0.1 : MEASURED), 16).flatMap((position) => {
     const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
     return found ? { position, ...found } : [];
   });
-  const free = all.filter(({ position, stoppedBy }) => stoppedBy !== Region.UpperCloth || position > cuff + 0.15);
+  const free = all.filter(
+    ({ position, stoppedBy }) => stoppedBy !== Region.UpperCloth || position > cuff + 0.15,
+  );
   return free.map(({ position }, k) => ({
     position,
     reach: median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach)),
   }));
 }
 
+/** Far from any bare skin, the arm lies in the middle of its sleeve and is as stout as the trunk. */
+function insideSleeve(
+  { span }: Body,
+  { trunk }: Figure,
+  arm: Limb,
+  edge: Edge,
+  position: number,
+): Sighting {
+  const { reach } = sliceAt(trunk, depthOfLevel(trunk, -0.35));
+  const stoutness = clamp((reach.left + reach.right) / (WAIST * span), 0.95, WIDTH.most);
+  const room = radiusAt(arm, position);
+  const radius = Math.min(
+    room - 0.008 * span,
+    stoutness * span * interpolate(ARM.at, ARM.radius, position),
+  );
+  return { position, reach: reachAt(arm, edge, position) - room + radius };
+}
+
 /** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
-export function bareArm(body: Body, figure: Figure, side: Side): BareArm {
+function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const { span } = body;
   const arm = figure.arms[side];
   const cuff = body.wornSleeve[side];
-  const radius = span * valueAt(RADIUS, cuff);
-  const [outer, inner] = (['outer', 'inner'] as const).map((edge) => sightingsOf(body, arm, side, edge));
+  const radius = span * interpolate(ARM.at, ARM.radius, cuff);
+  const [outer, inner] = (['outer', 'inner'] as const).map((edge) =>
+    sightingsOf(body, arm, side, edge),
+  );
   const [outerAtCuff, innerAtCuff] = [outer, inner].map((edge) => edge.at(0)?.reach ?? radius);
-  const isHidden = outer.length === 0 || outerAtCuff + innerAtCuff < 2 * WIDTH.hidden * radius;
+  const isSeen = outer.length > 0;
+  const isNarrow = !isSeen || outerAtCuff + innerAtCuff < 2 * WIDTH.hidden * radius;
+  const isHidden = arm.isFar || (isNarrow && cuff < 1.5 && bendOf(arm).angle < 1);
   const mostInner = 2 * WIDTH.most * radius - outerAtCuff;
 
-  const outline = (atShoulder: number, seen: Sighting[], swell: number) => {
+  const outline = (atShoulder: number, seen: Sighting[]) => {
+    const model = (position: number) => span * interpolate(ARM.at, ARM.radius, position);
     const places = [0, ...seen.map(({ position }) => position)];
-    const reaches = [atShoulder, ...seen.map(({ reach }) => reach)];
-    const bulge = (position: number) => swell * Math.sin(Math.PI * Math.min(1, position / places[1]) ** 0.7) * Math.min(1, places[1] / 0.6);
-    return smoothSeries(POSITIONS.map((at) => interpolate(places, reaches, at) + bulge(at)), 6);
+    const errors = [
+      atShoulder - model(0),
+      ...seen.map(({ position, reach }) => reach - model(position)),
+    ];
+    return smoothSeries(
+      POSITIONS.map((at) => model(at) + interpolate(places, errors, at)),
+      6,
+    );
   };
+  const inSleeve = (edge: Edge) =>
+    cuff > MOST_COVERED ? [0.5, 1].map((at) => insideSleeve(body, figure, arm, edge, at)) : [];
   const atCuff = (reach: number) => [{ position: cuff + 0.05, reach }];
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
   return {
     ...arm,
-    outer: outline(cap, outer.length ? outer : atCuff(0.6 * radius), SWELL * span),
-    inner: outline(
-      Math.max(RADIUS[0] * span, 2 * RADIUS[0] * span - cap),
-      isHidden || inner.length === 0 ? atCuff(2 * radius - outerAtCuff) : inner.map((each) => ({ ...each, reach: Math.min(each.reach, mostInner) })),
-      0,
-    ),
+    outer: outline(cap, [...inSleeve('outer'), ...(isSeen ? outer : atCuff(0.6 * radius))]),
+    inner: outline(Math.max(ARM.radius[0] * span, 2 * ARM.radius[0] * span - cap), [
+      ...inSleeve('inner'),
+      ...(isNarrow || inner.length === 0
+        ? atCuff(2 * radius - outerAtCuff)
+        : inner.map((each) => ({ ...each, reach: Math.min(each.reach, mostInner) }))),
+    ]),
+    side,
+    isSeen,
     isHidden,
   };
 }
+
+export const bareArmsOf = (body: Body, figure: Figure): Pair<BareArm> =>
+  forBothSides((side) => bareArm(body, figure, side));

@@ -1,20 +1,21 @@
 import type { Body } from '../../body/types.ts';
-import { distance, dot, type Point, scale, subtract } from '../../geometry/point.ts';
-import { nearestOn } from '../../geometry/polyline.ts';
-import { mix } from '../../geometry/scalar.ts';
+import { distance, scale } from '../../geometry/point.ts';
+import { clamp, mix } from '../../geometry/scalar.ts';
 import { smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { frameAt, reachAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
-import { colourOf, medianRgb, mixRgb } from './patch.ts';
-import { bump, shadeSkin } from './skin.ts';
+import { colourOf, medianRgb, mixRgb } from './pixels.ts';
+import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
 
 /** Where a limb is sampled across its width, from the inner edge to the outer. */
 const ACROSS = steps(-0.92, 0.92, 11);
 /** How much of a painted limb's shading is copied from the bare part, where there is one. */
 const COPIED = 0.9;
+/** Cloth that ends further down a limb than this leaves too little of it to copy. */
+export const MOST_COVERED = 1.4;
 
 export interface LimbPlace {
   /** Runs on below 0 before the first joint. */
@@ -25,21 +26,36 @@ export interface LimbPlace {
   depth: number;
 }
 
-export function placeOnLimb(limb: Limb, p: Point): LimbPlace {
-  const { index, distance: away } = nearestOn(limb.joints, p);
-  const { centre, along, out } = frameAt(limb, index);
-  const offset = subtract(p, centre);
-  const [outer, inner] = [reachAt(limb, 'outer', index), reachAt(limb, 'inner', index)];
-  const [shift, radius] = [(outer - inner) / 2, (outer + inner) / 2];
-  if (index > 0 && index < 2) {
-    const sideways = Math.sign(dot(offset, out)) * away - shift;
-    return { position: index, across: sideways / radius, depth: radius - Math.abs(sideways) };
-  }
-  const [beyond, sideways] = [dot(offset, along), dot(offset, out) - shift];
-  return {
-    position: index + beyond / distance(limb.joints[0], limb.joints[1]),
-    across: sideways / radius,
-    depth: radius - Math.hypot(index ? 0 : beyond, sideways),
+/** Gives a function that tells where a pixel lies on a limb. It is called for very many pixels. */
+export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
+  const [upper, lower] = [0, 1].map((bone) => ({
+    ...frameAt(limb, bone + 0.5),
+    from: limb.joints[bone],
+    length: distance(limb.joints[bone], limb.joints[bone + 1]) || 1,
+  }));
+  return (x, y) => {
+    let [position, offset, least] = [0, 0, Infinity];
+    for (let bone = 0; bone < 2; bone++) {
+      const { from, along, out, length } = bone ? lower : upper;
+      const run = (x - from.x) * along.x + (y - from.y) * along.y;
+      const aside = (x - from.x) * out.x + (y - from.y) * out.y;
+      const beyond = run - clamp(run, 0, length);
+      const away = Math.sqrt(aside * aside + beyond * beyond);
+      if (away >= least) continue;
+      least = away;
+      // The limb is round at its first two joints, and runs straight on past the last.
+      position = bone + (bone ? Math.max(run, 0) : Math.min(run, length)) / length;
+      offset = position > 2 || position < 0 ? aside : Math.sign(aside) * away;
+    }
+    const outer = reachAt(limb, 'outer', position);
+    const radius = (outer + reachAt(limb, 'inner', position)) / 2;
+    const sideways = offset - outer + radius;
+    const above = Math.min(position, 0) * upper.length;
+    return {
+      position,
+      across: sideways / radius,
+      depth: radius - Math.sqrt(sideways * sideways + above * above),
+    };
   };
 }
 
@@ -64,8 +80,9 @@ export function limbColours(
       return regionAt(body, p) === region ? [colourOf(body.photo, indexAt(body.photo, p))] : [];
     }),
   );
-  const isSeen = seen.flat().length > 40;
-  const tone = isSeen ? medianRgb(seen.flat()) : body.skinTone;
+  // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
+  const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
+  const tone = isSeen ? medianRgb(seen.flat()) : mixRgb(body.skinTone, neckToneOf(body), 0.3);
   const colours = ACROSS.map((across, k) => {
     const lean = 0.16 * sideLight * towardsRight * across;
     const cylinder = shadeSkin(
@@ -103,7 +120,13 @@ export function edgesAt(
     .find((offset) => regions.includes(regionAt(body, stepFrom(centre, out, offset))));
   if (start === undefined) return undefined;
   const edge = (sign: number) => {
-    const { length, stoppedBy } = walk(body, stepFrom(centre, out, start), scale(out, sign), regions, limit);
+    const { length, stoppedBy } = walk(
+      body,
+      stepFrom(centre, out, start),
+      scale(out, sign),
+      regions,
+      limit,
+    );
     return { reach: length + sign * start - 0.5, stoppedBy };
   };
   return { outer: edge(1), inner: edge(-1) };

@@ -1,27 +1,35 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
-import { type Body, Region } from '../../body/types.ts';
-import { between, cross, forBothSides, type Point, point, type Side, subtract } from '../../geometry/point.ts';
+import type { Body } from '../../body/types.ts';
+import {
+  between,
+  cross,
+  forBothSides,
+  type Point,
+  point,
+  type Side,
+  subtract,
+} from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { median } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
-import type { Scene } from '../light/scene.ts';
-import { colourOf, medianRgb, mixRgb } from './patch.ts';
-import { bump, shadeSkin } from './skin.ts';
+import type { Paint } from './lay-skin.ts';
+import { mixRgb } from './pixels.ts';
+import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
 
 /**
  * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
  * neckline opens below it shows a plain under-layer.
  */
 export const SKIN_LIMIT = 0.17;
+/** In spans: the shoulder's skin reaches this much lower at the armpit. */
+const ARMPIT = 0.2;
 /** The neck's half width in spans, where a collar hides it. */
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
-const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [236, 233, 229], dark: [34, 33, 36] };
 
 /** Across and down from between the shoulder joints, in spans. */
 function inSpans({ span }: Body, { trunk }: Figure, p: Point): Point {
@@ -64,46 +72,20 @@ function relief({ x, y }: Point, notch: Point, sideLight: number): number {
   const onNeck = smoothstep(-0.02, -0.14, below);
   const roundNeck = -0.17 * onNeck * bump(out - 0.18, 0.075);
   const tendons = 0.035 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
-  const shoulderTop = 0.07 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
-const breastbone =
+  const shoulderTop =
+    0.07 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
+  const breastbone =
     0.07 * bump(out, 0.2) * bump(below - 0.17, 0.1) -
     0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
   return (
-    shoulderTop + breastbone + alongBone * collarbone +
+    shoulderTop +
+    breastbone +
+    alongBone * collarbone +
     hollow +
     roundNeck +
     tendons +
     0.2 * sideLight * (x - notch.x) * (1 + onNeck)
   );
-}
-
-/** The tone of the neck where the light reaches it. Little of it may show, so the face has a say. */
-function neckTone({ photo, regions, skinTone, span }: Body): Rgb {
-  const [neck, face] = [Region.TorsoSkin, Region.Face].map((region) => {
-    const colours: Rgb[] = [];
-    for (let i = 0; i < regions.data.length; i += 11) {
-      if (regions.data[i] === region) colours.push(colourOf(photo, i));
-    }
-    const lit = colours.sort((a, b) => b[1] - a[1]).slice(0, Math.ceil(0.7 * colours.length));
-    return {
-      tone: lit.length > 10 ? medianRgb(lit) : skinTone,
-      area: (11 * colours.length) / span ** 2,
-    };
-  });
-  return mixRgb(
-    mixRgb(face.tone, skinTone, 0.4),
-    neck.tone,
-    0.7 * smoothstep(0.02, 0.12, neck.area),
-  );
-}
-
-function underLayerColour({ photo, regions }: Body, white: Rgb): Rgb {
-  const greens: number[] = [];
-  for (let i = 0; i < regions.data.length; i += 41) {
-    if (regions.data[i] === Region.UpperCloth) greens.push(photo.data[4 * i + 1]);
-  }
-  const colour = median(greens) > 120 ? UNDER_LAYER.pale : UNDER_LAYER.dark;
-  return colour.map((value, k) => (value * white[k]) / 255) as Rgb;
 }
 
 /** The distance from a line that runs downwards, positive on its left. */
@@ -113,16 +95,8 @@ function offsetFrom(line: Point[], p: Point): number {
   return away * Math.sign(cross(tangent, subtract(p, atIndex(line, index))));
 }
 
-export interface TorsoPaint {
-  colour: Rgb;
-  /** Pixels from the outline; negative outside. */
-  depth: number;
-  /** 1 on the under-layer and 0 on skin. */
-  clothed: number;
-}
-
 /** Paints the neck and shoulders, and the under-layer beneath them. Undefined is well off the body. */
-export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }: Scene) {
+export function shoulderPainter(body: Body, figure: Figure, sideLight: number, plain: Rgb) {
   const { span } = body;
   const outlines = forBothSides((side) => outlineOf(body, figure, side));
   const neck = inSpans(
@@ -131,10 +105,10 @@ export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }
     between(figure.shoulders.left.neck, figure.shoulders.right.neck),
   );
   const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
-  const [tone, plain] = [neckTone(body), underLayerColour(body, white)];
+  const tone = neckToneOf(body);
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
 
-  return (p: Point): TorsoPaint | undefined => {
+  return (p: Point): Paint | undefined => {
     const at = inSpans(body, figure, p);
     if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
     const side = at.x < neck.x ? 'left' : 'right';
@@ -143,7 +117,11 @@ export function shoulderPainter(body: Body, figure: Figure, { sideLight, white }
 
     const belowChin = at.y - chin.y + 1.5 * (at.x - chin.x) ** 2;
     const underChin = 0.22 * bump(at.x - chin.x, 0.24) * smoothstep(0.15, -0.02, belowChin);
-    const belowLimit = at.y - SKIN_LIMIT + 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
+    const belowLimit =
+      at.y -
+      SKIN_LIMIT +
+      0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
+      ARMPIT * smoothstep(0.33, 0.47, Math.abs(at.x));
     const light = 1 + relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);

@@ -1,21 +1,20 @@
 import { middle } from '../../body/skeleton.ts';
-import { ARM_REGION, type Body, Region } from '../../body/types.ts';
+import { ARM_REGION } from '../../body/types.ts';
 import { point, SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boxAround, crop } from '../../raster/box.ts';
-import { invert, maskOfLabels, newMask, newPicture } from '../../raster/create.ts';
+import { boxAround } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { SIGN } from '../figure/probe.ts';
 import { onTrunk } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
-import { readScene } from '../light/scene.ts';
-import { bareArm } from './bare-arm.ts';
-import { limbColours, type LimbPlace, placeOnLimb } from './bare-limb.ts';
-import { shoulderPainter, type TorsoPaint } from './bare-shoulders.ts';
+import type { UnderlayRequest } from '../types.ts';
+import type { BareArm } from './bare-arm.ts';
+import { limbColours, limbGauge, type LimbPlace } from './bare-limb.ts';
+import { shoulderPainter } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
-import { eachInBox, mixRgb, setPixel, type SkinPatch } from './patch.ts';
-import { bump, matchRealSkin, shadeSkin } from './skin.ts';
+import type { Paint, Painter } from './lay-skin.ts';
+import { mixRgb } from './pixels.ts';
+import { bump, shadeSkin } from './skin-tone.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
@@ -24,14 +23,29 @@ const ROUNDING = { shade: 0.1, width: 0.05 };
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
+/** Light on the deltoid, the elbow and the forearm, as a change from 1. */
+function relief({ position, across }: LimbPlace): number {
+  const deltoid =
+    0.15 * bump(position - 0.02, 0.2) * bump(across - 0.15, 0.55) -
+    0.06 * bump(position - 0.42 - 0.1 * across, 0.13);
+  const biceps = 0.05 * bump(position - 0.68, 0.16) * bump(across, 0.45);
+  const elbow = -0.09 * bump(position - 1 + 0.06 * across, 0.07) * bump(across + 0.3, 0.6);
+  return deltoid + biceps + elbow + 0.05 * bump(position - 1.3, 0.2) * bump(across - 0.2, 0.45);
+}
+
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
-function joinArm(torso: TorsoPaint | undefined, place: LimbPlace, plain: Rgb, span: number): TorsoPaint {
-  const { position, across, depth } = place;
-  const deltoid = 0.15 * bump(position - 0.02, 0.2) * bump(across - 0.15, 0.55) - 0.06 * bump(position - 0.42 - 0.1 * across, 0.13);
-  const colour = shadeSkin(plain, 1 + deltoid);
+function joinArm(torso: Paint | undefined, place: LimbPlace, plain: Rgb, span: number): Paint {
+  const { position, depth } = place;
+  const colour = shadeSkin(plain, 1 + relief(place));
   if (!torso) return { colour, depth, clothed: 0 };
-  const softly = smoothstep(-JOIN * span, JOIN * span, depth - torso.depth + position * 0.25 * span);
-  const sharply = Math.max(smoothstep(-1, 1, depth), smoothstep(1, -1, torso.depth));
+  const softly = smoothstep(
+    -JOIN * span,
+    JOIN * span,
+    depth - torso.depth + position * 0.25 * span,
+  );
+  // An upper arm never lies over the middle of the chest.
+  const overTorso = position > 0.6 ? depth : Math.min(depth, 0.1 * span - torso.depth);
+  const sharply = Math.max(smoothstep(-1, 1, overTorso), smoothstep(1, -1, torso.depth));
   const share = mix(softly, sharply, Math.max(torso.clothed, smoothstep(0.1, 0.3, position)));
   // The two outlines meet in a curve, not a notch.
   const fillet = Math.max(0, 0.04 * span - Math.abs(depth - torso.depth)) / 4;
@@ -42,47 +56,55 @@ function joinArm(torso: TorsoPaint | undefined, place: LimbPlace, plain: Rgb, sp
   };
 }
 
-/** The neck, the shoulders and, if asked for, the arms, as they would be without the worn top. */
-export function paintUpperBody(body: Body, figure: Figure, withArms: boolean): SkinPatch {
-  const { span, photo, regions, pose, wornSleeve } = body;
-  const scene = readScene(body);
-  const shoulders = shoulderPainter(body, figure, scene);
-  const arms = (withArms ? SIDES : []).map((side) => {
-    const limb = bareArm(body, figure, side);
-    const colours = limbColours(body, limb, ARM_REGION[side], wornSleeve[side], scene.sideLight);
-    const { isFar } = figure.arms[side];
-    return { limb, colours, region: ARM_REGION[side], isHidden: isFar || limb.isHidden, end: wornSleeve[side] + OVERLAP };
-  });
+/** The neck, the shoulders and any arms given, as they would be without the worn top. */
+export function upperBodyPainter(
+  { body, figure, scene, fit }: UnderlayRequest,
+  bareArms: BareArm[],
+  underLayer: Rgb,
+): Painter {
+  const { span, photo, pose, wornSleeve } = body;
+  const shoulders = shoulderPainter(body, figure, scene.sideLight, underLayer);
+  const arms = bareArms.map((arm) => ({
+    ...arm,
+    placeOf: limbGauge(arm),
+    colours: limbColours(body, arm, ARM_REGION[arm.side], wornSleeve[arm.side], scene.sideLight),
+    end: wornSleeve[arm.side] + OVERLAP,
+  }));
   const extent = [
     middle(pose.mouth),
     onTrunk(figure.trunk, 0, 0.5 * span),
-    ...SIDES.map((side) => pose.shoulder[side]),
-    ...arms.flatMap(({ limb, end }) =>
-      [Math.min(1, end), end].map((at) => atIndex(limb.joints, at)),
+    ...SIDES.map((side) => onTrunk(figure.trunk, SIGN[side] * 0.2 * span, 0)),
+    ...arms.flatMap(({ joints, end }) =>
+      [0, Math.min(1, end), end].map((at) => atIndex(joints, at)),
     ),
   ];
-  const box = boxAround(extent, 0.27 * span, photo);
-  const picture = newPicture(box);
-  const [isSkin, front, limbs] = [newMask(box), newMask(box), newMask(box)];
-  const nearPerson = boxBlur(invert(maskOfLabels(crop(regions, box), Region.Background)), 0.03 * span).data;
 
-  eachInBox(box, photo, (i, inPhoto, x, y) => {
-    const region = regions.data[inPhoto];
-    if (nearPerson[i] < 1 || region === Region.LowerCloth || region === Region.Face) return;
-    let paint = shoulders(point(x, y));
-    for (const arm of arms) {
-      const place = placeOnLimb(arm.limb, point(x, y));
-      if (place.position > arm.end || place.depth < -0.12 * span) continue;
-      if (region === arm.region && place.position > 0.2) limbs.data[i] = 255;
-      if (!arm.isHidden && place.depth > 0 && isBelowArmhole(place)) front.data[i] = 255;
-      paint = joinArm(paint, place, arm.colours(place.across), span);
-    }
-    if (!paint) return;
-    const rounding = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, paint.depth);
-    setPixel(picture, i, shadeSkin(paint.colour, 1 - rounding), smoothstep(-1, 1, paint.depth));
-    if (paint.clothed < 0.5 && paint.depth > -1) isSkin.data[i] = 255;
-  });
-  const patch = { box, picture, front, limbs };
-  matchRealSkin(body, patch, isSkin, Region.UpperCloth);
-  return patch;
+  return {
+    box: boxAround(extent, 0.27 * span, photo),
+    isInFront: (x, y) =>
+      arms.some(({ placeOf, isHidden, side, end }) => {
+        const place = placeOf(x, y);
+        const isBare = place.position > fit.sleeveEnd[side] - 0.15 && place.position < end;
+        return (
+          !isHidden &&
+          isBare &&
+          place.depth > 0 &&
+          isBelowArmhole(place) &&
+          !(figure.arms[side].isBehind && place.position > 1)
+        );
+      }),
+    paintAt(x, y) {
+      let paint = shoulders(point(x, y));
+      for (const { placeOf, colours, end, side } of arms) {
+        const place = placeOf(x, y);
+        if (place.position > end || place.depth < -0.12 * span) continue;
+        paint = joinArm(paint, place, colours(place.across), span);
+        if (place.position > 0.2 && place.position < 2) paint.trims = ARM_REGION[side];
+      }
+      if (!paint) return undefined;
+      const rounding = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, paint.depth);
+      paint.colour = shadeSkin(paint.colour, 1 - rounding);
+      return paint;
+    },
+  };
 }

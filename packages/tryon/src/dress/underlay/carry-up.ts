@@ -1,6 +1,7 @@
 import { type Body, Region } from '../../body/types.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
-import { blendPixel } from './patch.ts';
+import type { Mask } from '../../raster/types.ts';
+import type { Canvas } from './lay-skin.ts';
+import { blendPixel } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
 
 /** In spans: the strip below the worn top that lies in its shadow, and is replaced as well. */
@@ -9,7 +10,11 @@ const SHADOW = 0.03;
 const BAND = 0.12;
 
 /** Continues the lower garment upwards through the worn top's tail, column by column. In place. */
-export function carryLowerUp(picture: Picture, { photo, regions, span }: Body, fates: Mask): void {
+export function carryLowerUp(
+  { picture, backdrop }: Canvas,
+  { photo, regions, span }: Body,
+  fates: Mask,
+): void {
   const { width, height, data } = regions;
   const [shadow, band] = [Math.ceil(SHADOW * span), Math.ceil(BAND * span)];
   for (let x = 0; x < width; x++) {
@@ -29,6 +34,7 @@ export function carryLowerUp(picture: Picture, { photo, regions, span }: Body, f
           break;
         const back = band - Math.abs(((mirror - row) % (2 * band)) - band);
         blendPixel(picture, i, photo, Math.min(mirror + back, last) * width + x, 1);
+        backdrop.data[i] = 0;
       }
     }
   }

@@ -1,24 +1,28 @@
-import { maskOfLabels } from '../../raster/create.ts';
-import { oncePerBody } from '../once-per-body.ts';
+import { median } from '../../geometry/series.ts';
+import { maskOfLabels, newMask } from '../../raster/create.ts';
+import type { Rgb } from '../../raster/lab.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
-import { eraseToBackdrop, guessBackdrop } from './backdrop.ts';
-import { paintUpperBody } from './bare-upper.ts';
+import { eraseToBackdrop } from './backdrop.ts';
+import { legPainter } from './bare-legs.ts';
+import { upperBodyPainter } from './bare-upper.ts';
 import { carryLowerUp } from './carry-up.ts';
 import { inFrontOf } from './in-front.ts';
-import type { SkinPatch } from './patch.ts';
-import { type Plan, planUnderlay } from './plan.ts';
-import { laySkin } from './skin.ts';
+import { type Canvas, laySkin } from './lay-skin.ts';
+import { planUnderlay } from './plan.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
 
-const backdropOf = oncePerBody(guessBackdrop);
-const paintingsOf = oncePerBody(() => new Map<boolean, SkinPatch>());
+/** The plain under-layer is whichever of these is nearer the new cloth, so that it draws no eye. */
+const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };
+const PALE_FROM = 105;
 
-function upperBodyOf({ body, figure }: UnderlayRequest, plan: Plan): SkinPatch {
-  const [paintings, withArms] = [paintingsOf(body), plan.sleeves === 'painted'];
-  const patch = paintings.get(withArms) ?? paintUpperBody(body, figure, withArms);
-  paintings.set(withArms, patch);
-  return patch;
+function underLayerOf({ garment: { texture }, scene }: UnderlayRequest): Rgb {
+  const greens: number[] = [];
+  for (let i = 0; i < texture.data.length; i += 4 * 401) {
+    if (texture.data[i + 3] > 127) greens.push(texture.data[i + 1]);
+  }
+  const colour = median(greens) > PALE_FROM ? UNDER_LAYER.pale : UNDER_LAYER.dark;
+  return colour.map((value, k) => (value * scene.white[k]) / 255) as Rgb;
 }
 
 /** The photo as it would be beneath the new garment. */
@@ -27,12 +31,21 @@ export function makeUnderlay(request: UnderlayRequest): Underlay {
   const plan = planUnderlay(request);
   const fates = sortWorn(request, plan);
   const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);
-  const upperBody = plan.keepsTop ? undefined : upperBodyOf(request, plan);
+  const canvas: Canvas = {
+    picture: { ...body.photo, data: new Uint8Array(body.photo.data) },
+    gone,
+    backdrop: { ...gone, data: new Uint8Array(gone.data) },
+    paintedFront: newMask(gone),
+  };
 
-  const picture = { ...body.photo, data: new Uint8Array(body.photo.data) };
-  eraseToBackdrop(picture, body, gone, backdropOf(body));
-  carryLowerUp(picture, body, fates);
-  if (upperBody) laySkin(picture, request, upperBody, gone, backdropOf(body));
-  if (!plan.keepsTop) restoreStrands(picture, request);
-  return { picture, inFront: inFrontOf(request, fates, upperBody) };
+  eraseToBackdrop(canvas.picture, request, gone);
+  if (!plan.keepsTail) carryLowerUp(canvas, body, fates);
+  const underLayer = underLayerOf(request);
+  if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
+  if (!plan.keepsNeck) {
+    laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
+    restoreStrands(canvas.picture, request);
+  }
+  const inFront = inFrontOf(request, fates, canvas.paintedFront);
+  return { picture: canvas.picture, inFront, backdrop: canvas.backdrop };
 }

@@ -1,15 +1,22 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { Region } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import { SIDES, turned } from '../../geometry/point.ts';
-import { median, steps } from '../../geometry/series.ts';
+import { atIndex } from '../../geometry/polyline.ts';
+import { quantile, steps } from '../../geometry/series.ts';
+import { inFrame } from '../../raster/resample.ts';
+import { bendOf } from '../figure/limb.ts';
 import { OUT_OF_FRAME, walk } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
+import { type BareArm, bareArmsOf } from './bare-arm.ts';
+import { neckOf } from './worn-neck.ts';
 
 /** A worn sleeve that ends before this leaves enough bare arm to paint the rest from. */
-const PAINTABLE_SLEEVE = 1.2;
-/** So does any sleeve that shows by less than this beyond the new one. */
-const SHORT_GAP = 0.4;
+const SHORT_SLEEVE = 1.2;
+/** In radians: a painted elbow that is bent further than this does not look real. */
+const MOST_BEND = 0.95;
+/** A hem below this level shows no leg. */
+const ANKLE = 1.8;
 /** A new hem at or below this level may show the lower garment carried up to it. */
 const WAIST = -0.36;
 /** In spans: the furthest that the lower garment is carried up. */
@@ -17,12 +24,16 @@ const MOST_CARRIED = 0.4;
 
 /** What becomes of the worn clothes. Each part is either kept whole or replaced whole. */
 export interface Plan {
-  /** `kept` as a layer underneath, `painted` as bare arms, or `covered` by the new sleeves. */
-  sleeves: 'kept' | 'painted' | 'covered';
-  /** The worn top stays from the neck down. */
-  keepsTop: boolean;
+  /** The worn sleeves stay, as a layer beneath shorter ones. */
+  keepsSleeves: boolean;
+  /** Bare arms that replace the worn sleeves beyond the new ones. */
+  paintedArms: BareArm[];
+  /** The worn top stays wherever the new neckline shows it. */
+  keepsNeck: boolean;
   /** What the worn top shows below the new hem stays. */
   keepsTail: boolean;
+  /** Bare legs replace the worn trousers or skirt below the new hem. */
+  paintsLegs: boolean;
 }
 
 /** How far the worn top hangs below the new hem, in spans, at the middle of the body. */
@@ -34,22 +45,38 @@ function tailLength({ body, figure, fit }: UnderlayRequest): number {
     const { length, stoppedBy } = walk(body, from, down, [Region.UpperCloth], body.span);
     return stoppedBy === OUT_OF_FRAME && length > 0 ? body.span : length;
   });
-  return median(lengths) / body.span;
+  return quantile(lengths, 0.3) / body.span;
+}
+
+/** Whole arms are painted only where they hang fairly straight and end in a hand that shows. */
+function canPaint(body: Body, arm: BareArm): boolean {
+  if (body.wornSleeve[arm.side] < SHORT_SLEEVE) return true;
+  const endsInFrame = inFrame(
+    body.photo,
+    atIndex(arm.joints, Math.min(2, body.wornSleeve[arm.side])),
+  );
+  return (arm.isSeen || !endsInFrame) && bendOf(arm).angle < MOST_BEND;
 }
 
 export function planUnderlay(request: UnderlayRequest): Plan {
-  const { body, cut, fit } = request;
-  if (!hangsFromShoulders(cut.kind)) return { sleeves: 'kept', keepsTop: true, keepsTail: true };
+  const { body, figure, cut, fit } = request;
+  // Whoever covers their neck altogether is not shown with more skin than they chose to show.
+  const isCoveredUp = neckOf(body) === 'covered';
+  const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
+  const paintsLegs = cut.kind !== 'top' && !isCoveredUp && fit.hem < Math.min(ANKLE, wornHem + 0.1);
+  if (!hangsFromShoulders(cut.kind)) {
+    return { keepsSleeves: true, paintedArms: [], keepsNeck: true, keepsTail: true, paintsLegs };
+  }
 
-  const gap = Math.max(...SIDES.map((side) => body.wornSleeve[side] - fit.sleeveEnd[side]));
-  const longest = Math.max(body.wornSleeve.left, body.wornSleeve.right);
-  const isPaintable = longest < PAINTABLE_SLEEVE || gap < SHORT_GAP;
-  const isCovered = gap <= 0 && cut.sleeve !== 'none';
-  const sleeves = isCovered ? 'covered' : isPaintable ? 'painted' : 'kept';
-  const tail = tailLength(request);
+  const arms = Object.values(bareArmsOf(body, figure));
+  const baresArms =
+    cut.sleeve === 'none' || SIDES.some((side) => body.wornSleeve[side] > fit.sleeveEnd[side]);
+  const keepsSleeves = baresArms && (isCoveredUp || !arms.every((arm) => canPaint(body, arm)));
   return {
-    sleeves,
-    keepsTop: sleeves === 'kept' && cut.sleeve === 'none',
-    keepsTail: tail > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
+    keepsSleeves,
+    paintedArms: baresArms && !keepsSleeves ? arms : [],
+    keepsNeck: neckOf(body) !== 'bare' || (keepsSleeves && cut.sleeve === 'none'),
+    keepsTail: tailLength(request) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
+    paintsLegs,
   };
 }

@@ -1,6 +1,14 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { ARM_REGION, Region } from '../../body/types.ts';
-import { cross, distance, dot, type Point, type Side, SIDES, subtract } from '../../geometry/point.ts';
+import { Region } from '../../body/types.ts';
+import {
+  cross,
+  distance,
+  dot,
+  forBothSides,
+  point,
+  type Side,
+  SIDES,
+} from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
@@ -8,10 +16,10 @@ import { indexAt, inFrame } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
-import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
+import { depthOfLevel, fromShoulders, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { placeOnLimb } from './bare-limb.ts';
-import { pointAt } from './patch.ts';
+import { limbGauge, MOST_COVERED } from './bare-limb.ts';
+import { isBelowArmhole } from './in-front.ts';
 import type { Plan } from './plan.ts';
 
 /** What becomes of a pixel of the photo. */
@@ -31,6 +39,8 @@ const FLARE = 0.4;
 const HEM_CURVE = 0.12;
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
+/** In spans: half the width of the widest neckline. */
+const NECKLINE = 0.36;
 
 /** Tells how far below the new hem a point is, and whether it could have come out from under it. */
 function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
@@ -42,76 +52,102 @@ function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
     return inFrame(cover, p) && cover.data[i] > 127 && sleeveCover.data[i] < 128;
   });
   const [left, right] = [covered.at(0) ?? 0, covered.at(-1) ?? 0];
-  return (p: Point) => {
-    const offset = subtract(p, centre);
+  return (x: number, y: number) => {
+    const offset = point(x - centre.x, y - centre.y);
     const [below, sideways] = [cross(across, offset), dot(across, offset)];
     const room = 2 + FLARE * Math.max(0, below - curve);
     return { below, isUnder: sideways > left - room && sideways < right + room };
   };
 }
 
-/** A worn sleeve past the new cuff, no wider at first than that cuff. */
-function isKeptSleeve(
-  { body, figure, fit, cover }: UnderlayRequest,
-  p: Point,
-  isAside: boolean,
-): boolean {
-  const isCovered = cover.data[indexAt(cover, p)] > 127;
-  return SIDES.some((side) => {
-    const arm = figure.arms[side];
-    const { position, depth } = placeOnLimb(arm, p);
+/** Tells whether a pixel is a worn sleeve past the new cuff, no wider at first than that cuff. */
+function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
+  const arm = figure.arms[side];
+  const placeOf = limbGauge(arm);
+  const boneLength = distance(arm.joints[0], arm.joints[1]);
+  return (x: number, y: number, isCovered: boolean, isAside: boolean) => {
+    const place = placeOf(x, y);
+    const { position, depth } = place;
     const past = position - fit.sleeveEnd[side];
     if (position > body.wornSleeve[side] + 0.35 || past < -0.12) return false;
-    if (isCovered) return depth > 0 && position > 0.35 && !(arm.isBehind && position > 1);
-    const room = FLARE * Math.max(0, past) * distance(arm.joints[0], arm.joints[1]);
+    if (isCovered)
+      return depth > 0 && isBelowArmhole(place) && !(position > 1 ? arm.isBehind : arm.isFar);
+    const room = FLARE * Math.max(0, past) * boneLength;
     return depth > -2 - Math.min(room, (isAside ? 0.3 : 0.03) * body.span);
-  });
+  };
 }
 
-export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
-  const { body, figure, cut, fit, cover, sleeveCover } = request;
-  const { regions, span } = body;
-  const hem = hemGauge(request);
-  const fates = newMask(regions);
-  const [isUpper, coversLegs] = [hangsFromShoulders(cut.kind), cut.kind !== 'top'];
-  const waist = boundsOf(cover)?.top ?? 0;
-
-  const ofTop = (p: Point) => {
-    if (!isUpper) return Fate.Stays;
-    const { below, isUnder } = hem(p);
-    if (plan.sleeves === 'kept' && isKeptSleeve(request, p, below < 0 || !isUnder))
-      return Fate.Sleeve;
-    if (plan.keepsTop) return Fate.Stays;
-    if (below < 0) return Fate.Goes;
-    return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
-  };
-  const ofLower = (p: Point) => {
-    const { below, isUnder } = hem(p);
-    if (!isUpper && p.y < waist + 0.15 * span) return Fate.Stays;
-    const isCoveredToShoes = fit.hem > 1.85 && cut.kind === 'trousers';
-    return below > 0 && isUnder && !isCoveredToShoes ? Fate.Stays : Fate.Goes;
-  };
-  const isBesideSleeve = (side: Side, p: Point) => {
-    const { position } = placeOnLimb(figure.arms[side], p);
+/** Tells whether a pixel of bare arm is a sliver that its new sleeve has missed. */
+function sliverTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
+  const placeOf = limbGauge(figure.arms[side]);
+  return (x: number, y: number) => {
+    const { position } = placeOf(x, y);
     if (position > Math.min(fit.sleeveEnd[side], 1.9) - 0.1) return false;
     const { out } = frameAt(figure.arms[side], position);
     return [-1, 1].some(
-      (sign) => sleeveCover.data[indexAt(cover, stepFrom(p, out, sign * SLIVER * span))] > 127,
+      (sign) =>
+        sleeveCover.data[
+          indexAt(sleeveCover, stepFrom(point(x, y), out, sign * SLIVER * body.span))
+        ] > 127,
     );
   };
+}
 
-  regions.data.forEach((region, i) => {
-    if (region === Region.Background) return;
-    const isHidden = cover.data[i] === 255;
-    if (region === Region.UpperCloth) {
-      fates.data[i] =
-        isHidden && isUpper && plan.sleeves !== 'kept' ? Fate.Goes : ofTop(pointAt(regions, i));
-    } else if (region === Region.LowerCloth) {
-      if (coversLegs) fates.data[i] = isHidden ? Fate.Goes : ofLower(pointAt(regions, i));
-    } else if (!isHidden && isUpper && cut.sleeve !== 'none') {
-      const side = SIDES.find((each) => ARM_REGION[each] === region);
-      if (side && isBesideSleeve(side, pointAt(regions, i))) fates.data[i] = Fate.Goes;
+/** The `Fate` of each pixel. */
+export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
+  const { body, figure, cut, fit, cover } = request;
+  const { regions, span } = body;
+  const hem = hemGauge(request);
+  const isUpper = hangsFromShoulders(cut.kind);
+  const waistband = (boundsOf(cover)?.top ?? 0) + 0.15 * span;
+  const sleeveTests = plan.keepsSleeves ? SIDES.map((side) => keptSleeveTest(request, side)) : [];
+  const isSliver = forBothSides((side) => sliverTest(request, side));
+  const reachesShoes = cut.kind === 'trousers' && fit.hem > 1.85;
+  const repaintsShins =
+    plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
+  const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
+
+  const ofTop = (x: number, y: number, covered: number) => {
+    if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
+    const { below, isUnder } = hem(x, y);
+    if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
+      return Fate.Sleeve;
+    if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
+    if (!plan.keepsNeck) return Fate.Goes;
+    const { across, depth } = fromShoulders(figure.trunk, point(x, y));
+    const isAtNeck = Math.abs(across) < NECKLINE * span && depth < 0.8 * span;
+    return isAtNeck || (cut.sleeve === 'none' && depth < 0.8 * span) ? Fate.Stays : Fate.Goes;
+  };
+  const ofLower = (x: number, y: number) => {
+    if (!isUpper && y < waistband) return Fate.Stays;
+    if (plan.paintsLegs || reachesShoes) return Fate.Goes;
+    const { below, isUnder } = hem(x, y);
+    return below > 0 && isUnder ? Fate.Stays : Fate.Goes;
+  };
+  const fateOf = (region: number, x: number, y: number, covered: number) => {
+    switch (region) {
+      case Region.UpperCloth:
+        return isUpper ? ofTop(x, y, covered) : Fate.Stays;
+      case Region.LowerCloth:
+        return cut.kind === 'top' ? Fate.Stays : ofLower(x, y);
+      case Region.LeftArm:
+      case Region.RightArm:
+        return covered < 255 && isSliver[region === Region.LeftArm ? 'left' : 'right'](x, y)
+          ? Fate.Goes
+          : Fate.Stays;
+      case Region.LegSkin:
+        return (repaintsShins || reachesShoes) && y < ankles ? Fate.Goes : Fate.Stays;
+      default:
+        return Fate.Stays;
     }
-  });
+  };
+
+  const fates = newMask(regions);
+  for (let y = 0, i = 0; y < regions.height; y++) {
+    for (let x = 0; x < regions.width; x++, i++) {
+      if (regions.data[i] !== Region.Background)
+        fates.data[i] = fateOf(regions.data[i], x, y, cover.data[i]);
+    }
+  }
   return fates;
 }

@@ -7,13 +7,13 @@ import { fillUnknown } from '../../raster/fill.ts';
 import type { Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, eachInBox, type Patch } from './patch.ts';
+import { blendPixel, eachInBox } from './pixels.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;
 
 /** The hair's colour where it is thin over the worn top, without that top showing through. */
-const strandsOf = oncePerBody(({ photo, regions, hair }: Body): Patch | undefined => {
+const strandsOf = oncePerBody(({ photo, regions, hair }: Body) => {
   const near = boundsOf(hair, 2);
   if (!near) return undefined;
   const [matte, labels] = [crop(hair, near), crop(regions, near)];

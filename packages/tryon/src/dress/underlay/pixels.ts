@@ -3,20 +3,7 @@ import { clamp, mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import type { Box } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import type { Mask, Picture, Size } from '../../raster/types.ts';
-
-/** Paint for one box of the photo; its alpha is the painted thing's outline. */
-export interface Patch {
-  box: Box;
-  picture: Picture;
-}
-
-export interface SkinPatch extends Patch {
-  /** The painted limbs that lie in front of the new cloth. */
-  front: Mask;
-  /** Where a painted limb's outline replaces the real one's, round the worn cuff or hem. */
-  limbs: Mask;
-}
+import type { Picture, Size } from '../../raster/types.ts';
 
 export const pointAt = ({ width }: Size, index: number): Point =>
   point(index % width, Math.floor(index / width));

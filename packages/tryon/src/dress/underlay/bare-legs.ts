@@ -1,0 +1,125 @@
+import { type Body, Region } from '../../body/types.ts';
+import { between, type Pair, type Side, SIDES } from '../../geometry/point.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { boxAround } from '../../raster/box.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import type { Edge } from '../figure/limb.ts';
+import { regionAt, stepFrom } from '../figure/probe.ts';
+import { sliceAt } from '../figure/trunk.ts';
+import type { Figure, Limb } from '../figure/types.ts';
+import { type Leg, measureLegs } from '../lower/legs.ts';
+import type { UnderlayRequest } from '../types.ts';
+import { edgesAt, limbColours, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts';
+import type { Painter } from './lay-skin.ts';
+import { mixRgb } from './pixels.ts';
+import { bump, shadeSkin } from './skin-tone.ts';
+
+/** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
+export const MID_THIGH = 0.5;
+/** A bare leg's edges in spans, over thigh, knee, calf and ankle. The calf is highest outside. */
+const LEG = {
+  at: [0, 0.5, 0.85, 1, 1.1, 1.28, 1.42, 1.65, 1.88, 2],
+  outer: [0.29, 0.235, 0.175, 0.16, 0.158, 0.176, 0.163, 0.118, 0.09, 0.097],
+  inner: [0.26, 0.225, 0.178, 0.168, 0.146, 0.158, 0.158, 0.105, 0.085, 0.097],
+};
+const GIRTH = { least: 0.72, most: 1.55 };
+/** In spans: the width of the hips that go with those legs. */
+const HIPS = 1.08;
+const POSITIONS = steps(0, 2, 81);
+/** The leg runs on into the shoe, this far past the ankle. */
+const INTO_SHOE = 0.3;
+
+const modelAt = (span: number, edge: Edge, position: number) =>
+  span * interpolate(LEG.at, LEG[edge], position);
+
+/** How much thicker than the model the legs are: in keeping with the hips, and inside the trousers. */
+function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
+  const { span } = body;
+  const { reach } = sliceAt(trunk, trunk.depth.hip);
+  const room = SIDES.flatMap((side) =>
+    steps(0.5, 1.4, 10).map(
+      (at) =>
+        (worn[side](at).outer + worn[side](at).inner) /
+        (modelAt(span, 'outer', at) + modelAt(span, 'inner', at)),
+    ),
+  );
+  const byHips = (reach.left + reach.right) / (HIPS * span);
+  // A skirt says nothing about the legs inside it.
+  const isSkirt =
+    [0.7, 0.9, 1.1].every(
+      (at) =>
+        regionAt(body, between(worn.left(at).centre, worn.right(at).centre)) === Region.LowerCloth,
+    ) && byHips > 1.1 * median(room);
+  return clamp(
+    isSkirt ? 0.85 * byHips : Math.min(byHips, 0.96 * median(room)),
+    GIRTH.least,
+    GIRTH.most,
+  );
+}
+
+/** The leg in the middle of the worn cloth, steered into the real skin where that shows. */
+function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
+  const middleAt = (position: number) => {
+    const { centre, out, outer, inner } = worn(position);
+    return stepFrom(centre, out, (outer - inner) / 2);
+  };
+  const joints: Limb['joints'] = [middleAt(0), middleAt(1), middleAt(2)];
+  const bones = { joints, outward: side === 'left' ? 1 : -1 } as const;
+  const hem = body.wornHem[side] < MOST_COVERED ? body.wornHem[side] : 1.85;
+  const seen = edgesAt(body, bones, hem + 0.05, [Region.LegSkin, Region.Shoes], 0.3 * body.span);
+  const edgeOf = (edge: Edge) => {
+    const model = (position: number) => girth * modelAt(body.span, edge, position);
+    const error = seen
+      ? clamp(seen[edge].reach - model(hem + 0.05), -0.1 * body.span, 0.1 * body.span)
+      : 0;
+    return smoothSeries(
+      POSITIONS.map((at) => model(at) + error * smoothstep(hem - 0.6, hem, at)),
+      6,
+    );
+  };
+  return { ...bones, outer: edgeOf('outer'), inner: edgeOf('inner') };
+}
+
+/** Light on the kneecap and the shin bone, as a change from 1. */
+function relief({ position, across }: LimbPlace): number {
+  const knee =
+    0.1 * bump(position - 0.97, 0.06) * bump(across, 0.45) -
+    0.1 * bump(position - 1.08 + 0.05 * across * across, 0.04) * bump(across, 0.7);
+  const besideKnee = -0.07 * bump(position - 0.95, 0.1) * bump(Math.abs(across) - 0.6, 0.22);
+  const shin = 0.09 * bump(position - 1.45, 0.3) * bump(across + 0.1, 0.25);
+  const thigh = 0.06 * bump(position - 0.6, 0.25) * bump(across, 0.5);
+  return knee + besideKnee + shin + thigh - 0.08 * smoothstep(1, 2.1, position);
+}
+
+/** The legs as they would be without the worn trousers or skirt. */
+export function legPainter({ body, figure, scene }: UnderlayRequest, underLayer: Rgb): Painter {
+  const { photo, span, pose } = body;
+  const worn = measureLegs(body, figure);
+  const girth = girthOf(body, figure, worn);
+  const nearFirst = SIDES.toSorted((a, b) => pose.knee[a].z - pose.knee[b].z);
+  const legs = nearFirst.map((side) => {
+    const limb = bareLeg(body, side, worn[side], girth);
+    const colours = limbColours(body, limb, Region.LegSkin, body.wornHem[side], scene.sideLight);
+    return { joints: limb.joints, placeOf: limbGauge(limb), colours };
+  });
+  return {
+    box: boxAround(
+      legs.flatMap(({ joints }) => joints),
+      0.5 * span,
+      photo,
+    ),
+    paintAt(x, y) {
+      const [near, far] = legs.map(({ placeOf }) => placeOf(x, y));
+      const isNear = near.depth > 0 || near.depth > far.depth;
+      const place = isNear ? near : far;
+      if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
+      const isBare = place.position > MID_THIGH;
+      const colour = isBare
+        ? shadeSkin(legs[isNear ? 0 : 1].colours(place.across), 1 + relief(place))
+        : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
+      const trims = place.position < 1.9 ? Region.LegSkin : undefined;
+      return { colour, depth: Math.max(near.depth, far.depth), clothed: isBare ? 0 : 1, trims };
+    },
+  };
+}
