@@ -1,0 +1,123 @@
+import { createHmac } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { orderNews, pay, reread, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import { chargeSilently, trackerOf, whileSafePayIsDown } from '../../../__tests__/support/safepay.ts';
+import { useShop } from '../../../__tests__/support/shop.ts';
+
+const shop = useShop();
+const deliver = (event) => shop.sandbox.safePay.deliver(event);
+
+const sign = (body, secret = shop.sandbox.safePay.settings.webhookSecret) =>
+  createHmac('sha512', secret).update(body).digest('hex');
+
+async function post(body, signature) {
+  const headers = { 'content-type': 'application/json' };
+  if (signature !== undefined) headers['x-sfpy-signature'] = signature;
+  const url = `${shop.sandbox.url}/webhooks/safepay`;
+  return (await fetch(url, { method: 'POST', headers, body })).status;
+}
+
+test('the signature is checked over the bytes as they were sent', async () => {
+  const { customer, order } = await unpaidOrder(shop);
+  const event = { ...chargeSilently(shop, order), note: 'لاہور' };
+  const body = JSON.stringify(event, null, 3);
+  const wrong = [undefined, '', 'abc', sign(body, 'another secret'), sign(JSON.stringify(event))];
+  for (const signature of wrong) expect(await post(body, signature)).toBe(400);
+  expect((await reread(customer, order)).status).toBe('pending_payment');
+  expect(await post(body, sign(body))).toBe(200);
+  expect((await reread(customer, order)).status).toBe('paid');
+});
+
+test.each([{ amount: 32 }, { amount: 3201 }, { amount: undefined }, { currency: 'USD' }])(
+  'a signed success with %o pays nothing',
+  async (change) => {
+    const { customer, order } = await unpaidOrder(shop);
+    const event = chargeSilently(shop, order);
+    expect(await deliver({ ...event, data: { ...event.data, ...change } })).toBe(400);
+    expect((await reread(customer, order)).status).toBe('pending_payment');
+  },
+);
+
+test('other types and unknown trackers are acknowledged, and rubbish is refused', async () => {
+  const { customer, order } = await unpaidOrder(shop);
+  const event = chargeSilently(shop, order);
+  expect(await deliver({ ...event, type: 'authorization.succeeded' })).toBe(200);
+  expect(await deliver({ type: 'subscription.created' })).toBe(200);
+  expect(await deliver({ ...event, data: { ...event.data, tracker: 'track_other' } })).toBe(200);
+  for (const body of ['', '{', '[]', '{"type":"payment.succeeded"}']) {
+    expect(await post(body, sign(body))).toBe(400);
+  }
+  expect((await reread(customer, order)).status).toBe('pending_payment');
+});
+
+test('a repeat counts once, and a failure neither blocks nor undoes paid', async () => {
+  const { customer, retailer, order } = await unpaidOrder(shop);
+  const refusal = shop.sandbox.safePay.attempt(order.paymentRef, 'refuse');
+  for (const event of [refusal, refusal]) await deliver(event);
+  expect((await reread(customer, order)).openPayment.refusals).toBe(1);
+
+  for (const outcome of ['approve', 'approve', 'refuse']) await pay(shop, order, outcome);
+  await shop.advanceClock(2 * 3600);
+  expect(await reread(customer, order)).toMatchObject({
+    timeline: [{ status: 'pending_payment' }, { status: 'paid' }],
+    refund: null,
+  });
+  expect(await orderNews(retailer)).toEqual(['New order']);
+});
+
+test('money that arrives after the 15 minutes is refunded once, and the customer told', async () => {
+  const { customer, retailer, product, order } = await unpaidOrder(shop);
+  await shop.advanceClock(15 * 60);
+  await pay(shop, order);
+  await pay(shop, order);
+  await shop.advanceClock(2 * 3600);
+  expect(await reread(customer, order)).toMatchObject({
+    status: 'cancelled',
+    refund: { status: 'refunded', amountMinor: 3200 },
+  });
+  expect(trackerOf(shop, order).refunded).toBe(3200);
+  expect(await stockOf(customer, product)).toBe(5);
+  expect(await orderNews(customer)).toEqual(['Order cancelled', 'Refund on its way', 'Order refunded']);
+  expect(await orderNews(retailer)).toEqual([]);
+});
+
+test('a charge whose webhook was lost is found at expiry, and never makes the order paid', async () => {
+  const { customer, order } = await unpaidOrder(shop);
+  const event = chargeSilently(shop, order);
+  await shop.advanceClock(15 * 60);
+  expect(trackerOf(shop, order).refunded).toBe(3200);
+  expect(await deliver(event)).toBe(200);
+  expect(await reread(customer, order)).toMatchObject({
+    timeline: [{ status: 'pending_payment' }, { status: 'cancelled' }],
+    refund: { status: 'refunded' },
+  });
+});
+
+test('a charge made after expiry, with no webhook, is found an hour later', async () => {
+  const { order } = await unpaidOrder(shop);
+  await shop.advanceClock(15 * 60);
+  chargeSilently(shop, order);
+  await shop.advanceClock(50 * 60);
+  expect(trackerOf(shop, order).refunded).toBe(0);
+  await shop.advanceClock(10 * 60);
+  expect(trackerOf(shop, order).refunded).toBe(3200);
+});
+
+test('the check is repeated until SafePay answers, however late', async () => {
+  const { order } = await unpaidOrder(shop);
+  chargeSilently(shop, order);
+  await whileSafePayIsDown(shop, () => shop.advanceClock(5 * 3600));
+  await shop.advanceClock(5 * 60);
+  expect(trackerOf(shop, order).refunded).toBe(3200);
+});
+
+test.each([{ amount: 99 }, { refunded: 100 }])(
+  'a charge found with %o goes to a person',
+  async (change) => {
+    const { customer, order } = await unpaidOrder(shop);
+    shop.sandbox.safePay.trackers.save({ ...trackerOf(shop, order), charged: true, ...change });
+    await shop.advanceClock(15 * 60);
+    expect((await reread(customer, order)).refund.status).toBe('in_review');
+    expect(trackerOf(shop, order).refunded).toBe(change.refunded ?? 0);
+  },
+);
