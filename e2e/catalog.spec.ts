@@ -35,6 +35,9 @@ test('check 3: Product publishing', async ({ shop, phone }) => {
   await expect(field(customer, 'Size')).toContainText('M · 2 in stock');
   await expect(button(customer, 'Try on photo')).toBeEnabled();
   await expectAccessible(customer);
+
+  await tab(retailer, 'Dashboard').click();
+  await expect(card(retailer, 'Navy tee Size M')).toContainText('2 left');
 });
 
 test('a search, the wishlist and a product stay open offline', async ({ shop, phone }) => {

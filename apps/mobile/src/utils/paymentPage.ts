@@ -4,16 +4,11 @@ export type PageEnding = (typeof ENDINGS)[number];
 export type PaymentPageProps = { url: string; onEnded: (ending: PageEnding) => void };
 
 /** The origin and path alone: a query can quote any address. */
-function placeOf(url: string, base?: string) {
-  const { origin, pathname } = new URL(url, base);
-  return origin + pathname.replace(/\/$/, '');
-}
+const placeOf = (url: string) => url.replace(/\/?([?#].*)?$/, '');
 
 /** Which of SafePay's two last pages `url` is, if either. */
 export const endingAt = (url: string, paymentUrl: string): PageEnding | undefined =>
-  /^https?:\/\/[^/]/.test(url)
-    ? ENDINGS.find((ending) => placeOf(url) === placeOf(`external/${ending}`, paymentUrl))
-    : undefined;
+  ENDINGS.find((ending) => placeOf(url) === `${placeOf(paymentUrl)}/external/${ending}`);
 
 const PAGE_SCHEMES = ['https', 'http', 'about', 'blob', 'data'];
 /** These run code or read the phone's files; none leads to a bank or a wallet. */

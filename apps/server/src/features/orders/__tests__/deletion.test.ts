@@ -2,7 +2,17 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ADDRESS, publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok, PASSWORD } from '../../../__tests__/support/client.ts';
-import { checkOut, paidOrder, pickedUpOrder, putInCart, readyOrder, reread, shopper, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import {
+  checkOut,
+  paidOrder,
+  pickedUpOrder,
+  putInCart,
+  readyOrder,
+  reread,
+  shopper,
+  stockOf,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
 import { chargeSilently, trackerOf } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 import { findTraces } from '../../../__tests__/support/traces.ts';
@@ -29,12 +39,22 @@ test("a customer's orders are refunded at once, and only their amounts outlive t
   await ok(retailer.post(`/orders/${rejected.id}/reject`, { reason: 'Sorry, Erased Customer' }));
   const { order: ready } = await readyOrder(shop, given);
   const { order: unpaid } = await unpaidOrder(shop, given);
-  const details = ['Erased Customer', '03007770077', address.label, address.line1, '31.51777', customer.user.email];
+  const details = [
+    'Erased Customer',
+    '03007770077',
+    address.label,
+    address.line1,
+    '31.51777',
+    customer.user.email,
+  ];
   expect(await findTraces(shop, details)).toContain('77 Erased Lane in public.orders');
 
   await requestDeletion(customer);
   const late = chargeSilently(shop, unpaid);
-  await shop.sandbox.safePay.deliver({ ...late, data: { ...late.data, customer_email: customer.user.email } });
+  await shop.sandbox.safePay.deliver({
+    ...late,
+    data: { ...late.data, customer_email: customer.user.email },
+  });
   await shop.idle();
   for (const order of [rejected, ready, unpaid]) expect(trackerOf(shop, order).refunded).toBe(3200);
   expect(await stockOf(retailer, product)).toBe(20);
@@ -71,7 +91,10 @@ test("a retailer's deletion refunds their orders, and frees a checkout that they
 
 test('a parcel on its way goes to the back office, and delays the erasure to day 30', async () => {
   const address = { ...ADDRESS, line1: '99 Delayed Street' };
-  const { customer, order } = await pickedUpOrder(shop, { customer: await shop.signUp('customer'), address });
+  const { customer, order } = await pickedUpOrder(shop, {
+    customer: await shop.signUp('customer'),
+    address,
+  });
   await requestDeletion(customer);
   expect(trackerOf(shop, order).refunded).toBe(0);
   expect(await (await shop.office()).read('orders')).toContain('an account is being deleted');

@@ -2,7 +2,18 @@ import { orderLabel } from '@ar-clothing/contract';
 import { expect, test } from 'vitest';
 import { publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
-import { checkOut, orderNews, paidOrder, pickedUpOrder, putInCart, readyOrder, reread, shopper, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import {
+  checkOut,
+  orderNews,
+  paidOrder,
+  pickedUpOrder,
+  putInCart,
+  readyOrder,
+  reread,
+  shopper,
+  stockOf,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
 import { trackerOf } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
@@ -14,7 +25,11 @@ test('an order is accepted, then ready with a delivery, and each step is on its 
   const { customer, retailer, order } = await paidOrder(shop);
   expect((await act(retailer, order, 'ready')).body.message).toMatch(/not been accepted/);
   expect(await ok(act(retailer, order, 'accept'))).toMatchObject({ status: 'accepted' });
-  for (const [client, action] of [[retailer, 'accept'], [retailer, 'reject'], [customer, 'cancel']]) {
+  for (const [client, action] of [
+    [retailer, 'accept'],
+    [retailer, 'reject'],
+    [customer, 'cancel'],
+  ]) {
     expect((await act(client, order, action, { reason: 'Too late' })).status).toBe(409);
   }
 
@@ -22,7 +37,12 @@ test('an order is accepted, then ready with a delivery, and each step is on its 
   await ok(retailer.put('/shop', SHOP));
   const ready = await ok(act(retailer, order, 'ready'));
   expect(ready).toMatchObject({ shopName: SHOP.name, deliveryId: expect.any(String) });
-  expect(ready.timeline.map(({ status }) => status)).toEqual(['pending_payment', 'paid', 'accepted', 'ready']);
+  expect(ready.timeline.map(({ status }) => status)).toEqual([
+    'pending_payment',
+    'paid',
+    'accepted',
+    'ready',
+  ]);
   expect(await orderNews(customer)).toEqual(['Order paid', 'Order accepted', 'Order ready']);
 });
 
@@ -96,7 +116,10 @@ test.each([
   expect((await office.act('orders', 'cancel', order.id, { reason: 'Lost' })).status).toBe(303);
   await shop.idle();
   expect(await reread(customer, order)).toMatchObject({ status: 'cancelled', reason: 'Lost' });
-  expect([trackerOf(shop, order).refunded, await stockOf(customer, product)]).toEqual([3200, stock]);
+  expect([trackerOf(shop, order).refunded, await stockOf(customer, product)]).toEqual([
+    3200,
+    stock,
+  ]);
   expect((await ok(customer.get(`/deliveries/${order.deliveryId}`))).status).toBe('failed');
   expect(await office.read('orders')).not.toContain(order.id);
 });

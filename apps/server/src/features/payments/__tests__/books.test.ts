@@ -74,7 +74,10 @@ const step = fc.record({
   quantities: fc.array(fc.nat(3), { minLength: SHELVES.length, maxLength: SHELVES.length }),
 });
 /** The steps of one inner list run at the same time. */
-const story = fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), { minLength: 8, maxLength: 14 });
+const story = fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), {
+  minLength: 8,
+  maxLength: 14,
+});
 
 async function ordersOf(customer, cursor = '') {
   const { items, nextCursor } = await ok(customer.get(`/orders?cursor=${cursor}`));
@@ -84,7 +87,9 @@ async function ordersOf(customer, cursor = '') {
 async function expectUnitsConserved({ products, customers }, orders) {
   const lines = orders.filter(isLive).flatMap((order) => order.lines);
   for (const product of products) {
-    const sold = sum(lines, ({ variantId, qty }) => (variantId === product.variants[0].id ? qty : 0));
+    const sold = sum(lines, ({ variantId, qty }) =>
+      variantId === product.variants[0].id ? qty : 0,
+    );
     expect(sold + (await stockOf(customers[0], product))).toBe(STOCK);
   }
 }

@@ -2,7 +2,15 @@ import { ORDER, PRODUCT } from '@ar-clothing/contract';
 import { expect, test } from 'vitest';
 import { ADDRESS, publish } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
-import { checkOut, pay, putInCart, reread, shopper, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import {
+  checkOut,
+  pay,
+  putInCart,
+  reread,
+  shopper,
+  stockOf,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
 import { trackerOf, whileSafePayIsDown } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
@@ -150,13 +158,19 @@ test('while SafePay is down, no stock is held and an earlier payment stands', as
 
 test('a total far past 32 bits is charged, reported and refunded exactly', async () => {
   const variants = [{ size: 'M', stock: 10 }];
-  const { customer, retailer } = await withCart(10, { priceMinor: PRODUCT.maxPriceMinor, variants });
+  const { customer, retailer } = await withCart(10, {
+    priceMinor: PRODUCT.maxPriceMinor,
+    variants,
+  });
   const [order] = (await ok(checkOut(customer))).orders;
   await pay(shop, order);
   expect((await ok(retailer.get('/dashboard'))).last30Days.revenueMinor).toBe(10_000_000_000);
   await ok(customer.post(`/orders/${order.id}/cancel`));
   await shop.idle();
-  expect(trackerOf(shop, order)).toMatchObject({ amount: 10_000_000_200, refunded: 10_000_000_200 });
+  expect(trackerOf(shop, order)).toMatchObject({
+    amount: 10_000_000_200,
+    refunded: 10_000_000_200,
+  });
 });
 
 test('abandoned checkouts are limited until their window has passed', async () => {

@@ -2,7 +2,16 @@ import { describe, expect, test } from 'vitest';
 import { publish } from '../../../__tests__/support/catalog.ts';
 import { ok, PASSWORD } from '../../../__tests__/support/client.ts';
 import { onPostgres } from '../../../__tests__/support/database.ts';
-import { checkOut, paidOrder, pay, putInCart, reread, shopper, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import {
+  checkOut,
+  paidOrder,
+  pay,
+  putInCart,
+  reread,
+  shopper,
+  stockOf,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
 import { chargeSilently, trackerOf } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
@@ -44,7 +53,9 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
   });
 
   test('carts with the same items in opposite orders neither deadlock nor oversell', async () => {
-    const products = await times(3, async (i) => publish(await shop.as('retailer'), withStock(7 + i)));
+    const products = await times(3, async (i) =>
+      publish(await shop.as('retailer'), withStock(7 + i)),
+    );
     const buyers = await times(20, (i) => buyerOf(...(i % 2 ? products : products.toReversed())));
     const answers = await Promise.all(buyers.map((buyer) => checkOut(buyer)));
     expect(statuses(answers)).toEqual([...Array(7).fill(201), ...Array(13).fill(409)]);
@@ -117,7 +128,9 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
       await Promise.all([checkOut(customer), pay(shop, order)]);
       await shop.idle();
       const all = await ordersOf(customer);
-      const held = all.filter(({ status }) => status !== 'cancelled').map(({ lines }) => lines[0].qty);
+      const held = all
+        .filter(({ status }) => status !== 'cancelled')
+        .map(({ lines }) => lines[0].qty);
       expect(await stockOf(customer, product)).toBe(held.reduce((left, qty) => left - qty, 5));
       expect(trackerOf(shop, order).refunded).toBe(all.at(-1).status === 'paid' ? 0 : 3200);
     });
@@ -175,7 +188,10 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
         for (const { variants } of [other, closing]) {
           await buyer.put(`/cart/lines/${variants[0].id}`, { qty: 1 });
         }
-        const checkout = await buyer.post('/checkout', { addressId: buyer.addressId, expectedTotalMinor: 3400 });
+        const checkout = await buyer.post('/checkout', {
+          addressId: buyer.addressId,
+          expectedTotalMinor: 3400,
+        });
         if (checkout.status !== 201) return expect(checkout.status).toBe(409);
         await pay(shop, checkout.body);
         deletion ??= ok(retailer.post('/auth/delete-request', { password: PASSWORD }));

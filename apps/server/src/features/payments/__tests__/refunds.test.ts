@@ -2,8 +2,21 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { publish } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
-import { checkOut, paidOrder, pay, putInCart, reread, shopper, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
-import { loseRefundAnswer, trackerOf, whileSafePayIsDown } from '../../../__tests__/support/safepay.ts';
+import {
+  checkOut,
+  paidOrder,
+  pay,
+  putInCart,
+  reread,
+  shopper,
+  stockOf,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
+import {
+  loseRefundAnswer,
+  trackerOf,
+  whileSafePayIsDown,
+} from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 import { refunds } from '../tables.ts';
 
@@ -95,7 +108,11 @@ test('a refund that a crash cut short goes to the back office', async () => {
 });
 
 test('a restart strands no payment, refund or held stock', async () => {
-  const [open, left, paid] = [await unpaidOrder(shop), await unpaidOrder(shop), await paidOrder(shop)];
+  const [open, left, paid] = [
+    await unpaidOrder(shop),
+    await unpaidOrder(shop),
+    await paidOrder(shop),
+  ];
   await whileSafePayIsDown(shop, () => cancel(paid.customer, paid.order));
   await shop.restart();
 

@@ -26,10 +26,18 @@ beforeAll(async () => {
 afterAll(() => void server.close());
 
 test('a payment starts with a session and a page token, which make the address', async () => {
-  answer = (url) => [201, { data: url.includes('passport') ? 'a+b=' : { tracker: { token: 'track_1' } } }];
+  answer = (url) => [
+    201,
+    { data: url.includes('passport') ? 'a+b=' : { tracker: { token: 'track_1' } } },
+  ];
   const session = await client.startPayment(MONEY);
   const [token, tracker] = calls.splice(0).sort((a, b) => a.url.localeCompare(b.url));
-  expect(token).toEqual({ method: 'POST', url: '/client/passport/v1/token', secret: 'private', body: '{}' });
+  expect(token).toEqual({
+    method: 'POST',
+    url: '/client/passport/v1/token',
+    secret: 'private',
+    body: '{}',
+  });
   expect(tracker).toMatchObject({ method: 'POST', url: '/order/payments/v3/', secret: 'private' });
   expect(JSON.parse(tracker.body)).toEqual({
     merchant_api_key: 'sec_public',
@@ -69,5 +77,7 @@ test.each([
     outcome,
     message: expect.stringContaining(said),
   });
-  expect(calls).toMatchObject([{ url: '/order/payments/v3/track_1/refund', body: JSON.stringify(MONEY) }]);
+  expect(calls).toMatchObject([
+    { url: '/order/payments/v3/track_1/refund', body: JSON.stringify(MONEY) },
+  ]);
 });

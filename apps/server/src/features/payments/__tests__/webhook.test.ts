@@ -1,7 +1,11 @@
 import { createHmac } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { orderNews, pay, reread, stockOf, unpaidOrder } from '../../../__tests__/support/orders.ts';
-import { chargeSilently, trackerOf, whileSafePayIsDown } from '../../../__tests__/support/safepay.ts';
+import {
+  chargeSilently,
+  trackerOf,
+  whileSafePayIsDown,
+} from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
 const shop = useShop();
@@ -77,7 +81,11 @@ test('money that arrives after the 15 minutes is refunded once, and the customer
   });
   expect(trackerOf(shop, order).refunded).toBe(3200);
   expect(await stockOf(customer, product)).toBe(5);
-  expect(await orderNews(customer)).toEqual(['Order cancelled', 'Refund on its way', 'Order refunded']);
+  expect(await orderNews(customer)).toEqual([
+    'Order cancelled',
+    'Refund on its way',
+    'Order refunded',
+  ]);
   expect(await orderNews(retailer)).toEqual([]);
 });
 
