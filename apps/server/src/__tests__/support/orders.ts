@@ -51,17 +51,6 @@ export async function readyOrder(shop, { pickup = SHOP, ...given } = {}) {
   return { ...made, order: await reread(customer, order) };
 }
 
-/** Ready, then accepted and picked up by a partner who stood at the shop. */
-export async function pickedUpOrder(shop, given) {
-  const partner = await shop.as('partner');
-  await ok(partner.put('/partner/status', { available: true, lat: SHOP.lat, lng: SHOP.lng }));
-  const made = await readyOrder(shop, given);
-  const { deliveryId } = made.order;
-  await ok(partner.post(`/deliveries/${deliveryId}/accept`));
-  await ok(partner.post(`/deliveries/${deliveryId}/pickup`));
-  return { ...made, partner };
-}
-
 /** The titles of the notifications about orders, oldest first. */
 export const orderNews = async (client) =>
   (await ok(client.get('/notifications'))).items

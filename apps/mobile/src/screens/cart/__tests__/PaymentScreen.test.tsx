@@ -1,3 +1,4 @@
+import { ORDER } from '@ar-clothing/contract';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -29,12 +30,19 @@ async function open(order = pending()) {
   const checkout = { paymentUrl: `${PAGE}?tracker=t&tbt=b`, paymentRef: 't', orders: [order] };
   renderScreen(PaymentScreen, { params: { checkout } });
   await screen.findByText('Payment');
-  return { serverSays: (next) => (api.routes['GET /orders/order-1'] = next) };
+  async function serverSays(next) {
+    api.routes['GET /orders/order-1'] = next;
+    await act(() => jest.advanceTimersByTimeAsync(2 * ORDER.pollMs));
+  }
+  await serverSays(order);
+  return { serverSays };
 }
 
 const page = () => screen.UNSAFE_getByType(WebView).props;
 const isPageShown = () => screen.UNSAFE_queryByType(WebView) !== null;
 const goTo = (url) => act(async () => page().onNavigationStateChange({ url }));
+
+jest.useFakeTimers();
 
 beforeEach(() => void jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true));
 
@@ -42,7 +50,7 @@ test("SafePay's success page is a hint, and only the order says that it is paid"
   const { serverSays } = await open();
   await goTo(`${PAGE}external/complete?tracker=t`);
   await screen.findByText('Confirming your payment');
-  serverSays(settled('paid'));
+  await serverSays(settled('paid'));
   await screen.findByText('Payment successful');
 });
 
@@ -64,23 +72,22 @@ test("a refusal's late webhook does not end the next attempt", async () => {
   await goTo(`${PAGE}external/error`);
   await screen.findByText('Payment failed');
   await press('Try again');
-  await new Promise((polled) => serverSays(() => (polled(), pending(1))));
-  await new Promise((polled) => serverSays(() => (polled(), pending(1))));
+  await serverSays(pending(1));
   expect(isPageShown()).toBe(true);
-  serverSays(pending(2));
+  await serverSays(pending(2));
   await screen.findByText('Payment failed');
 });
 
 test('a success that follows a failure wins', async () => {
   const { serverSays } = await open();
   await goTo(`${PAGE}external/error`);
-  serverSays(settled('paid'));
+  await serverSays(settled('paid'));
   await screen.findByText('Payment successful');
 });
 
 test('an order that expires closes the page', async () => {
   const { serverSays } = await open();
-  serverSays(settled('cancelled', { reason: 'It was not paid in time' }));
+  await serverSays(settled('cancelled', { reason: 'It was not paid in time' }));
   await screen.findByText(/It was not paid in time/);
   expect(isPageShown()).toBe(false);
 });
@@ -107,6 +114,6 @@ test('a missing wallet app or a dead page is no failed payment, and polling goes
   await screen.findByText(/not installed/);
   await act(async () => page().onRenderProcessGone());
   expect(isPageShown()).toBe(true);
-  serverSays(settled('paid'));
+  await serverSays(settled('paid'));
   await screen.findByText('Payment successful');
 });

@@ -2,10 +2,10 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ADDRESS, publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok, PASSWORD } from '../../../__tests__/support/client.ts';
+import { jobAfter } from '../../../__tests__/support/deliveries.ts';
 import {
   checkOut,
   paidOrder,
-  pickedUpOrder,
   putInCart,
   readyOrder,
   reread,
@@ -19,6 +19,7 @@ import { findTraces } from '../../../__tests__/support/traces.ts';
 import { cartLines } from '../../cart/tables.ts';
 
 const shop = useShop();
+const pickedUpOrder = (shop, given) => jobAfter(shop, ['accept', 'pickup'], given);
 const DAY = 24 * 3600;
 
 const requestDeletion = async (client) => {

@@ -2,11 +2,11 @@ import { orderLabel } from '@ar-clothing/contract';
 import { expect, test } from 'vitest';
 import { publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
+import { jobAfter } from '../../../__tests__/support/deliveries.ts';
 import {
   checkOut,
   orderNews,
   paidOrder,
-  pickedUpOrder,
   putInCart,
   readyOrder,
   reread,
@@ -18,6 +18,7 @@ import { trackerOf } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
 const shop = useShop();
+const pickedUpOrder = (shop, given) => jobAfter(shop, ['accept', 'pickup'], given);
 
 const act = (client, order, action, body) => client.post(`/orders/${order.id}/${action}`, body);
 
