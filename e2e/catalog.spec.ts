@@ -46,6 +46,7 @@ test('a search, the wishlist and a product stay open offline', async ({ shop, ph
   await publish(retailer, { name: 'Wool jumper', description: 'Knitted from merino.' });
   const page = await phone(await shop.as('customer'));
 
+  await expect(card(page, 'Wool jumper').locator('img')).toHaveJSProperty('naturalWidth', 60);
   await field(page, 'Search products').fill('LINE');
   await expect(card(page, 'Linen shirt')).toBeVisible();
   await expect(card(page, 'Wool jumper')).toBeHidden();
@@ -61,6 +62,7 @@ test('a search, the wishlist and a product stay open offline', async ({ shop, ph
   await expect(text(page, 'Offline')).toBeVisible();
   await card(page, 'Wool jumper').click();
   await expect(text(page, 'Knitted from merino.')).toBeVisible();
+  await expect(page.getByAltText('Wool jumper, picture 1')).toHaveJSProperty('naturalWidth', 60);
   await button(page, 'Back').click();
   await tab(page, 'Wishlist').click();
   await expect(card(page, 'Linen shirt')).toBeVisible();

@@ -10,6 +10,8 @@ export function PhotoCarousel({ mediaKeys, name }: { mediaKeys: string[]; name: 
   const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * 0.46);
   const width = height * PHOTO_ASPECT;
   const [position, setPosition] = useState(1);
+  // Offline, the grid's thumbnail is often all that the phone holds.
+  const [failedKeys, setFailedKeys] = useState<string[]>([]);
   const isAlone = mediaKeys.length === 1;
   return (
     <View>
@@ -30,6 +32,8 @@ export function PhotoCarousel({ mediaKeys, name }: { mediaKeys: string[]; name: 
           <Picture
             key={key}
             mediaKey={key}
+            thumbnail={failedKeys.includes(key)}
+            onError={() => setFailedKeys((keys) => [...keys, key])}
             label={`${name}, picture ${index + 1}`}
             contentFit="contain"
             style={[styles.picture, { width, height }]}
