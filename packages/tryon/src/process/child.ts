@@ -1,9 +1,12 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { TryOnFailure } from '../failure.ts';
 import type { EngineOptions } from './engine.ts';
 import type { Call, CallName, Calls, Reply } from './protocol.ts';
+
+/** Enough for the API to answer first, and too little to starve a render on a busy machine. */
+const NICENESS = 3;
 
 /** One run of the engine's process, seen from its parent. It takes one call at a time. */
 export interface Child {
@@ -22,8 +25,8 @@ export function forkChild({ weightsDir }: EngineOptions): Child {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     },
   );
-  // A render must never slow the API's answers.
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  if (child.pid)
+    setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW));
 
   const gone = new AbortController();
   const exited = new Promise<void>((resolve) => {

@@ -33,6 +33,8 @@ const SHOULDER_CAP = 0.3;
 const CROOK = 1.7;
 /** The far upper arm is behind the chest once the body is turned this much. */
 const FAR_TURN = 0.35;
+const SKIN = [Region.LeftArm, Region.RightArm];
+const CLOTH = [Region.UpperCloth, Region.LowerCloth];
 
 /** Distances from the bone to the edges that can be seen. */
 interface Crossing {
@@ -100,17 +102,23 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
   return { outer: inPixels(inRadii('outer', 'inner')), inner: inPixels(inRadii('inner', 'outer')) };
 }
 
-/** A forearm is behind the trunk when its hand should be over the body, and no hand is there. */
+/** The share of a stretch of the arm's bones that lies on the given regions. */
+function shareOn(body: Body, joints: Point[], from: number, to: number, regions: number[]): number {
+  const found = steps(from, to, 8).map((position) => regionAt(body, atIndex(joints, position)));
+  return found.filter((region) => regions.includes(region)).length / found.length;
+}
+
+const showsHand = (body: Body, joints: Point[]) =>
+  shareOn(body, joints, 2.05, 2.45, [...SKIN, OUT_OF_FRAME]) > 0.3;
+
+/** A forearm is behind the trunk when it should be seen over the body, and is not. */
 function isBehind(body: Body, side: Side, joints: Point[], away: number): boolean {
-  const { elbow, wrist } = body.pose;
-  const hand = steps(1.8, 2.4, 7).map((position) => regionAt(body, atIndex(joints, position)));
-  const showsHand = hand.some((region) => region === Region.LeftArm || region === Region.RightArm);
-  if (showsHand) return false;
-  if (away > FAR_TURN) return true;
-  if (hand.includes(OUT_OF_FRAME)) return false;
-  if (away < -FAR_TURN) return false;
-  const isBare = body.wornSleeve[side] < 1.5;
-  return isBare || wrist[side].z > elbow[side].z;
+  const { elbow, wrist, hip } = body.pose;
+  if (body.wornSleeve[side] < 1.2) return shareOn(body, joints, 1.2, 1.9, CLOTH) > 0.6;
+  if (shareOn(body, joints, 1.8, 2.4, [...SKIN, OUT_OF_FRAME]) > 0 || away < -FAR_TURN)
+    return false;
+  const isBesideHips = SIGN[side] * (wrist[side].x - hip[side].x) > 0.1 * body.span;
+  return !isBesideHips && (away > FAR_TURN || wrist[side].z > elbow[side].z);
 }
 
 /** `likelyGirth` stands in for the arms' thickness where their edges cannot be seen. */
@@ -127,6 +135,7 @@ export function measureArms(body: Body, turn: number, likelyGirth: number): Pair
   return forBothSides((side) => ({
     ...bones[side],
     ...edgesOf(body, crossings[side], girth),
+    showsHand: showsHand(body, bones[side].joints),
     isFar: SIGN[side] * turn > FAR_TURN,
     isBehind: isBehind(body, side, bones[side].joints, SIGN[side] * turn),
   }));

@@ -43,8 +43,6 @@ const CROTCH = 0.1;
 const FAR_SIDE = 0.8;
 /** Of a worn top's width beyond the hips and beyond `from` spans, this share is taken for body. */
 const LOOSE = { from: 0.52, kept: 0.45 };
-/** So a far sleeve counts as this many times thinner. */
-const FAR_ARM_HIDDEN = 2.5;
 const RIBS = -0.52;
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
@@ -147,13 +145,12 @@ function boundsAlong(
     if (region === OUT_OF_FRAME) return { least: seen, most: limit };
     if (region === Region.Background && level < CROTCH) {
       if (seen > 0) return { least: seen, most: length - stride / 2 };
-    } else if (region === Region.UpperCloth) {
+    } else if (region === Region.UpperCloth || region === Region.LowerCloth) {
       const radii = Math.min(
         ...sleeves.map(({ arm, end }) => {
-          const place = locate(arm, p);
-          return place.position <= end + 0.1
-            ? place.radii * (arm.isFar ? FAR_ARM_HIDDEN : 1)
-            : Infinity;
+          const { position, radii } = locate(arm, p);
+          const isShown = position <= end + 0.1 && !(arm.isBehind && position > 1);
+          return isShown && position < 2 ? radii : Infinity;
         }),
       );
       // Beyond an arm, cloth near it is more likely its sleeve than the trunk again.

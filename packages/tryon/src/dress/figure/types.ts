@@ -29,6 +29,8 @@ export interface Limb {
 }
 
 export interface Arm extends Limb {
+  /** False when the hand is in a pocket or behind something. */
+  showsHand: boolean;
   /** The upper arm is behind the trunk, on the far side of a turned body. */
   isFar: boolean;
   /** The forearm passes behind the trunk. */

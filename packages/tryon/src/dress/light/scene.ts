@@ -63,9 +63,11 @@ export function readScene(body: Body): Scene {
 
   const threshold = median(lightness);
   const brightest = pixels.filter((_, n) => lightness[n] >= threshold);
-  const tint = [0, 1, 2].map((k) => median(brightest.map((i) => data[4 * i + k])) + 1);
-  const cast = (k: number) => Math.min(CAST.most, CAST.follow * (1 - tint[k] / Math.max(...tint)));
-  const whiteOf = (k: number) => 255 * exposure * (1 - cast(k));
+  const [red, blue] = [0, 2].map((k) => median(brightest.map((i) => data[4 * i + k])) + 1);
+  // Light is warm or cool; any green in a photo is its grass.
+  const warmth = clamp(CAST.follow * Math.log(red / blue), -CAST.most, CAST.most);
+  const whiteOf = (k: number) =>
+    255 * exposure * (1 - Math.abs(warmth) / 2 + (warmth * (1 - k)) / 2);
 
   const face = pixels.filter((i) => body.regions.data[i] === Region.Face);
   const roughness = face.map((i) =>

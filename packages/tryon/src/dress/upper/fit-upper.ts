@@ -38,7 +38,7 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   const { cut } = garment;
   const { sleeves } = shape;
   const flat = measureFlatTorso(garment, shape.torso);
-  const hang = hangOn(body, figure, flat, cut.length);
+  const hang = hangOn(body, figure, flat, cut);
   const torso = mapTorso(body, figure, flat, hang, cut);
   const { left, top, width, height } = flat.bounds;
   const mesh = steps(top - 2, top + height + 2, GRID.rows).map((y) =>

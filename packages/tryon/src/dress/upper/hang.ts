@@ -1,10 +1,10 @@
-import type { GarmentLength } from '@ar-clothing/contract';
+import type { GarmentCut, GarmentLength } from '@ar-clothing/contract';
 import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { quantile, steps, valueAt } from '../../geometry/series.ts';
 import { regionAt } from '../figure/probe.ts';
 import { breadthOf, depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
+import type { Arm, Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 
 /** How large the garment is on this body, and how far down it each row of the flat-lay lands. */
@@ -18,8 +18,8 @@ export interface Hang {
 /** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
   waist: { from: -0.36, to: -0.2, toCover: 0.08 },
-  hip: { from: -0.1, to: 0.1, toCover: 0.45 },
-  thigh: { from: 0.45, to: 0.65, toCover: 0.85 },
+  hip: { from: -0.14, to: 0.1, toCover: 0.45 },
+  thigh: { from: 0.45, to: 0.65, toCover: 0.9 },
   knee: { from: 0.92, to: 1.1, toCover: 1.2 },
   calf: { from: 1.35, to: 1.6, toCover: 1.7 },
   ankle: { from: 1.85, to: 1.97, toCover: 2.05 },
@@ -34,7 +34,7 @@ const CHEST_LENGTH = 0.9;
 const SKIRT_STRETCH = { least: 0.45, most: 1.9 };
 /** In spans: how far the new hem overlaps an old one. */
 const HEM_OVERLAP = 0.04;
-/** A top rides up when the thighs spread to this many times the width of the hips. */
+/** Thighs count as spread at this many times the width of the hips. */
 const SPREAD_THIGHS = 1.3;
 const ROWS = 64;
 
@@ -51,7 +51,24 @@ function wornHemDepth(body: Body, { trunk }: Figure): number {
   return quantile(bottoms, 0.9);
 }
 
-export function hangOn(body: Body, figure: Figure, flat: FlatTorso, length: GarmentLength): Hang {
+/** A top rides up over spread thighs, and over a hand in a pocket. */
+function ridesUp({ span }: Body, { trunk, arms }: Figure, from: number, to: number): boolean {
+  const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
+  const isPocketed = ({ showsHand, isBehind, joints }: Arm) =>
+    !showsHand && !isBehind && Math.abs(fromShoulders(trunk, joints[2]).depth - from) < 0.4 * span;
+  return (
+    thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right) ||
+    isPocketed(arms.left) ||
+    isPocketed(arms.right)
+  );
+}
+
+export function hangOn(
+  body: Body,
+  figure: Figure,
+  flat: FlatTorso,
+  { kind, length }: GarmentCut,
+): Hang {
   const { trunk, shoulders } = figure;
   const neckDepth =
     (fromShoulders(trunk, shoulders.left.neck).depth +
@@ -66,13 +83,15 @@ export function hangOn(body: Body, figure: Figure, flat: FlatTorso, length: Garm
   const hems = HEMS[length];
   const natural = neckDepth + (byWidth / breadthOf(figure.turn)) * flatLength;
   const [highest, lowest] = [depthOfLevel(trunk, hems.from), depthOfLevel(trunk, hems.to)];
-  const widthAt = (depth: number) =>
-    sliceAt(trunk, depth).reach.left + sliceAt(trunk, depth).reach.right;
-  const ridesUp = length === 'hip' && widthAt(lowest) > SPREAD_THIGHS * widthAt(highest);
-  const declared = ridesUp ? highest : clamp(natural, highest, lowest);
-  const toCover = wornHemDepth(body, figure) + HEM_OVERLAP * body.span;
-  const wanted =
-    toCover <= depthOfLevel(trunk, hems.toCover) ? Math.max(declared, toCover) : declared;
+  const isHitched = length === 'hip' && ridesUp(body, figure, highest, lowest);
+  const declared = isHitched ? highest : clamp(natural, highest, lowest);
+  const wornHems = [wornHemDepth(body, figure)];
+  if (kind === 'dress')
+    wornHems.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
+  const covering = wornHems
+    .map((depth) => depth + HEM_OVERLAP * body.span)
+    .filter((depth) => depth <= depthOfLevel(trunk, hems.toCover));
+  const wanted = Math.max(declared, ...covering);
 
   const byLength = (wanted - neckDepth) / flatLength;
   const scale = clamp(byLength, PRINT_SCALE.least * byWidth, PRINT_SCALE.most * byWidth);
