@@ -24,6 +24,13 @@ export const LENGTHS_BY_KIND: Record<GarmentKind, readonly GarmentLength[]> = {
   skirt: ['thigh', 'knee', 'calf', 'ankle'],
 };
 
+export const USUAL_CUT: Record<GarmentKind, GarmentCut> = {
+  top: { kind: 'top', sleeve: 'short', length: 'hip' },
+  dress: { kind: 'dress', sleeve: 'short', length: 'knee' },
+  trousers: { kind: 'trousers', sleeve: 'none', length: 'ankle' },
+  skirt: { kind: 'skirt', sleeve: 'none', length: 'knee' },
+};
+
 export const hangsFromShoulders = (kind: GarmentKind) => kind === 'top' || kind === 'dress';
 
 const pixelSchema = z.object({ x: z.number(), y: z.number() });

@@ -18,6 +18,8 @@ export const colors = {
   fieldBorder: '#D5DAE0',
   track: '#EDF2F7',
   skeleton: '#E4E7EB',
+  /** The body in drawn tips. */
+  figure: '#BCC7D3',
   success: '#078550',
   successTint: '#F0FFF5',
   warningTint: '#FFF4E5',

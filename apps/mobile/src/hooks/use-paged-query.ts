@@ -16,7 +16,8 @@ type Options<Item> = {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
-  refetchInterval?: number | false;
+  refetchInterval?:
+    number | false | ((query: { state: { data?: InfiniteData<Page<Item>> } }) => number | false);
   staleTime?: number;
   gcTime?: number;
   meta?: Record<string, unknown>;

@@ -3,6 +3,7 @@ import { usePush } from '@/hooks/use-notifications';
 import { CartScreen } from '@/screens/cart/CartScreen';
 import { CheckoutScreen } from '@/screens/cart/CheckoutScreen';
 import { PaymentScreen } from '@/screens/cart/PaymentScreen';
+import { useResumeTryOn } from '@/hooks/use-try-on-visit';
 import { ProductDetailScreen } from '@/screens/catalog/ProductDetailScreen';
 import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { WishlistScreen } from '@/screens/catalog/WishlistScreen';
@@ -10,12 +11,20 @@ import { LiveTryOnScreen } from '@/screens/live/LiveTryOnScreen';
 import { OrderDetailScreen } from '@/screens/orders/OrderDetailScreen';
 import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { MyTryOnsScreen } from '@/screens/tryOn/MyTryOnsScreen';
+import { PhotoTryOnScreen } from '@/screens/tryOn/PhotoTryOnScreen';
 import { accountScreens } from './accountScreens';
 import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
 import { useOpenNotification } from './use-open-notification';
+import { useAppNavigation } from './routes';
 
 function CustomerTabs() {
   const inCart = useCartCount() || undefined;
+  const navigation = useAppNavigation();
+  useResumeTryOn((productId, picture) => {
+    navigation.navigate('ProductDetail', { productId });
+    navigation.navigate('PhotoTryOn', { productId, picture });
+  });
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="Shop" component={ShopScreen} />
@@ -33,6 +42,8 @@ export function CustomerNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+      <Stack.Screen name="PhotoTryOn" component={PhotoTryOnScreen} />
+      <Stack.Screen name="MyTryOns" component={MyTryOnsScreen} />
       <Stack.Screen name="LiveTryOn" component={LiveTryOnScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Payment" component={PaymentScreen} />

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PickedPicture } from '@/hooks/use-picture-picker';
 
 export type TabRoutes = {
   Shop: undefined;
@@ -32,7 +33,8 @@ export type StackRoutes = {
 
   ProductDetail: { productId: string };
   ProductEditor: { productId?: string } | undefined;
-  PhotoTryOn: { productId: string };
+  /** `picture` was picked before the app restarted. */
+  PhotoTryOn: { productId: string; picture?: PickedPicture };
   MyTryOns: undefined;
   LiveTryOn: { productId: string };
 

@@ -3,6 +3,9 @@ import type { ErrorBody, ErrorCode } from '@ar-clothing/contract';
 /** A failure whose message is written for the user. */
 export class UserError extends Error {}
 
+/** A permission that only the system's settings can grant now. */
+export class PermissionDenied extends UserError {}
+
 /** The server's codes, and the ways in which a call can end without its answer. */
 export type ApiErrorCode = ErrorCode | 'network' | 'timed_out' | 'aborted';
 

@@ -4,8 +4,7 @@ import {
   type PictureSource,
   usePicturePicker,
 } from '@/hooks/use-picture-picker';
-import { useOpenSettings } from '@/hooks/use-system-settings';
-import { ConfirmSheet } from './ConfirmSheet';
+import { PermissionSheet } from './PermissionSheet';
 import { MenuRow, RowGroup } from './Rows';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -17,7 +16,6 @@ type Props = Omit<SheetProps, 'onClosed'> & {
 /** Offers the library and the camera, and explains a refused camera. Children are further rows. */
 export function PictureSourceSheet({ limit, onPicked, children, ...sheet }: Props) {
   const { pick, cameraDenied, dismissDenial } = usePicturePicker(onPicked, limit);
-  const openSettings = useOpenSettings();
   const chosen = useRef<PictureSource>(undefined);
 
   function choose(source: PictureSource) {
@@ -43,17 +41,7 @@ export function PictureSourceSheet({ limit, onPicked, children, ...sheet }: Prop
           {children}
         </RowGroup>
       </Sheet>
-      <ConfirmSheet
-        visible={cameraDenied}
-        title="Camera access is off"
-        message="Allow the camera in Settings to take a photo, or choose one from your library."
-        confirmLabel="Open settings"
-        onConfirm={() => {
-          dismissDenial();
-          openSettings();
-        }}
-        onClose={dismissDenial}
-      />
+      <PermissionSheet permission="camera" visible={cameraDenied} onClose={dismissDenial} />
     </>
   );
 }

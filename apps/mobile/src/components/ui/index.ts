@@ -13,6 +13,7 @@ export { Labelled } from './Labelled';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
+export { PermissionSheet } from './PermissionSheet';
 export { type Option, Picker, PickerField } from './Picker';
 export { Picture } from './Picture';
 export { PictureSourceSheet } from './PictureSourceSheet';

@@ -2,7 +2,7 @@ import { formatMoney } from '@ar-clothing/contract';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GarmentSwitcher } from '@/components/live/GarmentSwitcher';
+import { GarmentSwitcher } from '@/components/tryOn/GarmentSwitcher';
 import { LiveStage } from '@/components/live/LiveStage';
 import { Button, Icon, Screen, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';

@@ -36,6 +36,13 @@ export function ProfileScreen() {
           label="Addresses"
           onPress={() => navigation.navigate('Addresses')}
         />
+        {user.role === 'customer' && (
+          <MenuRow
+            icon="sparkles-outline"
+            label="My try-ons"
+            onPress={() => navigation.navigate('MyTryOns')}
+          />
+        )}
       </RowGroup>
       <NotificationToggles user={user} />
       <RowGroup>

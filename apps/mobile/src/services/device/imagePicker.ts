@@ -23,3 +23,9 @@ export async function pickPictures(source: PictureSource, limit = 1): Promise<Pi
       }));
   return result.canceled ? { status: 'cancelled' } : { status: 'picked', pictures: result.assets };
 }
+
+/** The picture that Android's picker came back with after the system had closed the app. */
+export async function recoverPicture(): Promise<PickedPicture | undefined> {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? result.assets?.[0] : undefined;
+}

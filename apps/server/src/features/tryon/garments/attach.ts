@@ -1,10 +1,10 @@
 import {
   hangsFromShoulders,
   LENGTHS_BY_KIND,
+  USUAL_CUT,
   type GarmentCheckInput,
   type GarmentCut,
   type GarmentInput,
-  type GarmentKind,
 } from '@ar-clothing/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database.ts';
@@ -15,13 +15,6 @@ import { media } from '../../media/tables.ts';
 import { queueChecks } from './check.ts';
 import { filesMadeFor } from './outcome.ts';
 import { garments, type GarmentRow } from './tables.ts';
-
-const USUAL_CUT: Record<GarmentKind, GarmentCut> = {
-  top: { kind: 'top', sleeve: 'short', length: 'hip' },
-  dress: { kind: 'dress', sleeve: 'short', length: 'knee' },
-  trousers: { kind: 'trousers', sleeve: 'none', length: 'ankle' },
-  skirt: { kind: 'skirt', sleeve: 'none', length: 'knee' },
-};
 
 function completeCut(given: Partial<GarmentCut>, categoryCut: GarmentCut): GarmentCut {
   const { kind = categoryCut.kind } = given;

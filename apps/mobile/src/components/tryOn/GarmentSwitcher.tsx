@@ -1,41 +1,49 @@
+import type { Product } from '@ar-clothing/contract';
 import { FlatList, StyleSheet } from 'react-native';
 import { Picture, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import type { Wearable } from '@/utils/live/wearable';
 
-type Props = {
-  garments: Wearable[];
-  worn: Wearable;
-  wear: (garment: Wearable) => void;
+type Props<Garment> = {
+  garments: Garment[];
+  worn: Garment | undefined;
+  wear: (garment: Garment) => void;
   loadMore: () => void;
+  disabled?: boolean;
 };
 
-export function GarmentSwitcher({ garments, worn, wear, loadMore }: Props) {
+export function GarmentSwitcher<Garment extends { product: Product }>({
+  garments,
+  worn,
+  wear,
+  loadMore,
+  disabled,
+}: Props<Garment>) {
   return (
     <FlatList
       horizontal
       role="radiogroup"
       aria-label="Garment"
       data={garments}
-      extraData={worn}
+      extraData={[worn, disabled]}
       keyExtractor={({ product }) => product.id}
       onEndReached={loadMore}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.row}
       renderItem={({ item }) => {
-        const chosen = item.product.id === worn.product.id;
+        const chosen = item.product.id === worn?.product.id;
         return (
           <Touchable
             role="radio"
             aria-label={item.product.name}
             aria-checked={chosen}
+            disabled={disabled}
             onPress={() => wear(item)}
-            style={[styles.choice, chosen && styles.chosen]}
+            style={[styles.choice, chosen ? styles.chosen : disabled && styles.disabled]}
           >
             <Picture
               thumbnail
-              mediaKey={item.cutoutKey}
+              mediaKey={item.product.tryOn?.cutoutKey ?? item.product.tryOn?.imageKey}
               label=""
               contentFit="contain"
               style={styles.picture}
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   chosen: { borderColor: colors.accentBright },
+  disabled: { opacity: 0.4 },
   picture: { flex: 1 },
 });

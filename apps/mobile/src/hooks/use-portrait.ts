@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { PickedPicture } from '@/services/device/imagePicker';
+import { discardPickedCopy, lastingAddress, measurePhoto } from '@/services/device/photoFiles';
+import { encodePortrait, type Portrait } from '@/services/device/portraitEncoder';
+import { UserError } from '@/utils/errors';
+import { toast } from '@/utils/toast';
+import { type Crop, frameWithin, startingCrop } from '@/utils/tryOn/crop';
+
+export type { Portrait };
+
+/** A picked photo, and how it is framed. */
+export type Draft = { portrait: Portrait; crop: Crop };
+
+const MIN_FRAME_HEIGHT = 160;
+const SETTLED_MS = 500;
+
+async function openDraft(picture: PickedPicture): Promise<Draft> {
+  const size = await measurePhoto(picture).catch(() => {
+    throw new UserError("That file can't be read as a photo. Choose another one.");
+  });
+  if (frameWithin(size).height < MIN_FRAME_HEIGHT) {
+    throw new UserError('That photo is too small to try anything on. Choose a larger one.');
+  }
+  return { portrait: { uri: picture.uri, ...size }, crop: startingCrop(size) };
+}
+
+/** The photo being cropped. `recovered` is one that was picked before the app restarted. */
+export function useDraft(recovered: PickedPicture | undefined) {
+  const [draft, setDraft] = useState<Draft>();
+  const opening = useMutation({ mutationFn: openDraft, onSuccess: (opened) => setDraft(opened) });
+  const { mutate: open } = opening;
+  useEffect(() => recovered && open(recovered), [recovered, open]);
+  const uri = draft?.portrait.uri;
+  useEffect(() => (uri ? () => discardPickedCopy(uri) : undefined), [uri]);
+
+  return {
+    draft,
+    open: (picture: PickedPicture) => open(picture),
+    isOpening: opening.isPending,
+    problem: opening.error?.message,
+    setCrop: (crop: Crop) => setDraft((current) => current && { ...current, crop }),
+    discard: () => setDraft(undefined),
+  };
+}
+
+/** Encodes the framed photo whenever the shopper pauses, so that Submit seldom has to wait. */
+export function useCroppedPhoto({ portrait, crop }: Draft, onCropped: (uri: string) => void) {
+  const latest = useRef<{ crop: Crop; uri: Promise<string> }>(undefined);
+  const isEncoding = useRef(false);
+
+  function encode(wanted: Crop) {
+    if (latest.current?.crop === wanted) return latest.current.uri;
+    // One at a time, because each holds the whole decoded photo in memory.
+    const uri = Promise.allSettled([latest.current?.uri]).then(async () => {
+      isEncoding.current = true;
+      try {
+        return await lastingAddress(await encodePortrait(portrait, wanted));
+      } catch (error) {
+        latest.current = undefined;
+        throw error;
+      } finally {
+        isEncoding.current = false;
+      }
+    });
+    latest.current = { crop: wanted, uri };
+    return uri;
+  }
+
+  const encodeAhead = useEffectEvent(() => {
+    // A failure here is met again, and shown, at Submit.
+    if (!isEncoding.current) encode(crop).catch(() => undefined);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => encodeAhead(), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [crop]);
+
+  const submission = useMutation({ mutationFn: encode });
+  return {
+    isBusy: submission.isPending,
+    submit: (framed: Crop) =>
+      submission.mutate(framed, {
+        onSuccess: (uri) => onCropped(uri),
+        onError: () => toast.error("Couldn't prepare this photo. Try again, or choose another."),
+      }),
+  };
+}

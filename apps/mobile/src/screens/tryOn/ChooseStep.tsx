@@ -1,0 +1,139 @@
+import { type Garment, TRYON } from '@ar-clothing/contract';
+import { StyleSheet, View } from 'react-native';
+import { ActionRow } from '@/components/tryOn/ActionRow';
+import { Pairing } from '@/components/tryOn/Pairing';
+import { PhotoTips } from '@/components/tryOn/PhotoTips';
+import {
+  Button,
+  PermissionSheet,
+  Icon,
+  type IconName,
+  Notice,
+  Screen,
+  Text,
+} from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useOnline } from '@/hooks/use-online';
+import {
+  type PickedPicture,
+  type PictureSource,
+  usePicturePicker,
+} from '@/hooks/use-picture-picker';
+import { useTryOnAllowance } from '@/hooks/use-try-on';
+import { limitMessage, OFFLINE_MESSAGE, TITLE } from '@/utils/tryOn/wording';
+
+type Props = {
+  productName: string;
+  garment: Garment;
+  isOpening: boolean;
+  /** Why the photo that was just picked cannot be used. */
+  problem: string | undefined;
+  whilePicking: (pick: () => Promise<void>) => Promise<void>;
+  onPicked: (picture: PickedPicture) => void;
+  onReuse: (photoKey: string) => void;
+};
+
+function Fact({ icon, words }: { icon: IconName; words: string }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} color="muted" />
+      <Text variant="caption" color="muted" style={styles.factWords}>
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+export function ChooseStep({
+  productName,
+  garment,
+  isOpening,
+  problem,
+  whilePicking,
+  onPicked,
+  onReuse,
+}: Props) {
+  const { data: allowance, isFetching } = useTryOnAllowance();
+  const picker = usePicturePicker(([picture]) => onPicked(picture));
+  const pick = (source: PictureSource) => void whilePicking(() => picker.pick(source));
+
+  const lastPhotoKey = allowance?.lastPhotoKey;
+  const isOnline = useOnline();
+  const obstacle = !isOnline
+    ? OFFLINE_MESSAGE
+    : allowance?.triesLeft === 0
+      ? limitMessage(allowance.resetsAt)
+      : undefined;
+  const disabled = obstacle !== undefined || isOpening;
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <Notice tone={obstacle ? 'warning' : 'danger'} message={obstacle ?? problem} />
+          <ActionRow>
+            <Button
+              variant="outline"
+              label="Take a photo"
+              disabled={disabled}
+              onPress={() => pick('camera')}
+            />
+            <Button
+              variant={lastPhotoKey ? 'outline' : 'filled'}
+              label="Choose a photo"
+              disabled={disabled}
+              onPress={() => pick('library')}
+            />
+          </ActionRow>
+        </>
+      }
+    >
+      <View>
+        <Text role="heading" variant="title" color="heading">
+          See it on you
+        </Text>
+        <Text color="body" numberOfLines={2}>
+          {productName}
+        </Text>
+      </View>
+      <Pairing
+        garment={garment}
+        name={productName}
+        lastPhotoKey={lastPhotoKey}
+        isBusy={isOpening || (isFetching && !allowance)}
+        disabled={obstacle !== undefined}
+        onPress={() => (lastPhotoKey ? onReuse(lastPhotoKey) : pick('library'))}
+      />
+      <View style={styles.section}>
+        <Text role="heading" variant="strong">
+          For the best result
+        </Text>
+        <PhotoTips kind={garment.kind} />
+      </View>
+      <View style={styles.section}>
+        <Fact
+          icon="lock-closed-outline"
+          words={`Only you can see your photo. We delete it after ${TRYON.keepDays} days, or sooner if you do.`}
+        />
+        {allowance && (
+          <Fact
+            icon="sparkles-outline"
+            words={`${allowance.triesLeft} of ${TRYON.jobsPerDay} tries left today`}
+          />
+        )}
+      </View>
+      <PermissionSheet
+        permission="camera"
+        visible={picker.cameraDenied}
+        onClose={picker.dismissDenial}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  fact: { flexDirection: 'row', gap: space.sm },
+  factWords: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { GarmentKind } from '@ar-clothing/contract';
+import { usePreventRemove } from '@react-navigation/native';
+import { CropFrame } from '@/components/tryOn/CropFrame';
+import { CropTools } from '@/components/tryOn/CropTools';
+import { Stage } from '@/components/tryOn/Stage';
+import { Button, Notice, Screen, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useOnline } from '@/hooks/use-online';
+import { type Draft, useCroppedPhoto } from '@/hooks/use-portrait';
+import type { Crop } from '@/utils/tryOn/crop';
+import { FRAMING, OFFLINE_MESSAGE } from '@/utils/tryOn/wording';
+
+type Props = {
+  draft: Draft;
+  kind: GarmentKind;
+  onChange: (crop: Crop) => void;
+  onBack: () => void;
+  onCropped: (uri: string) => void;
+};
+
+const TITLE = 'Frame your photo';
+
+export function CropStep({ draft, kind, onChange, onBack, onCropped }: Props) {
+  const { submit, isBusy } = useCroppedPhoto(draft, onCropped);
+  const isOnline = useOnline();
+  // Back is a step back, not a way out of the try-on.
+  usePreventRemove(true, onBack);
+  useAnnouncement(TITLE);
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <Notice tone="warning" message={isOnline ? undefined : OFFLINE_MESSAGE} />
+          <Button
+            label="Try it on"
+            busy={isBusy}
+            disabled={!isOnline}
+            onPress={() => submit(draft.crop)}
+          />
+        </>
+      }
+    >
+      <Stage>
+        {(frame) => <CropFrame {...draft} frame={frame} kind={kind} onChange={onChange} />}
+      </Stage>
+      <Text color="body" centered>
+        {FRAMING[kind]}. Drag and pinch until you roughly fill the outline.
+      </Text>
+      <CropTools picture={draft.portrait} crop={draft.crop} onChange={onChange} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import type { Size } from '@/utils/tryOn/crop';
+import type { PickedPicture } from './imagePicker';
+
+const DOWNLOADS = 'TryOn';
+/** Where the picker, the manipulator and `downloadPhoto` leave their copies. */
+const FOLDERS = ['ImagePicker', 'ImageManipulator', DOWNLOADS];
+
+/** A picker may report the sides from before rotation, and a crop by those crashes Android. */
+export async function measurePhoto({ uri }: PickedPicture): Promise<Size> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const image = await context.renderAsync();
+    const { width, height } = image;
+    image.release();
+    return { width, height };
+  } finally {
+    context.release();
+  }
+}
+
+/** An address for the photo that outlasts a restart, as a file's already does. */
+export const lastingAddress = async (uri: string) => uri;
+
+export async function downloadPhoto(url: string, headers: Record<string, string>) {
+  const folder = new Directory(Paths.cache, DOWNLOADS);
+  folder.create({ idempotent: true });
+  const file = new File(folder, `try-on-${Date.now()}.jpg`);
+  return (await File.downloadFileAsync(url, file, { headers })).uri;
+}
+
+/** Removes the app's own copy of a picked photo, which iOS leaves outside the picker's folder. */
+export function discardPickedCopy(uri: string) {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+export function clearPhotoFiles() {
+  for (const name of FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}

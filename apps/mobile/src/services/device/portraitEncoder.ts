@@ -1,0 +1,29 @@
+import { PICTURE } from '@ar-clothing/contract';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { PHOTO_ASPECT } from '@/constants/theme';
+import { type Crop, cropRect, type Size, turnedSize } from '@/utils/tryOn/crop';
+
+/** A picked photo, with its size as it is decoded: upright. */
+export type Portrait = Size & { uri: string };
+
+const OUTPUT = { width: PICTURE.longSide * PHOTO_ASPECT, height: PICTURE.longSide };
+const QUALITY = 0.9;
+
+const isSameSize = (a: Size, b: Size) => a.width === b.width && a.height === b.height;
+
+/** Cuts the frame out at full size, and gives the address of a JPEG of it, whatever the source was. */
+export async function encodePortrait(portrait: Portrait, crop: Crop): Promise<string> {
+  const rect = cropRect(portrait, crop);
+  const context = ImageManipulator.manipulate(portrait.uri);
+  try {
+    if (crop.turns > 0) context.rotate(90 * crop.turns);
+    if (!isSameSize(rect, turnedSize(portrait, crop.turns))) context.crop(rect);
+    if (!isSameSize(rect, OUTPUT)) context.resize(OUTPUT);
+    const image = await context.renderAsync();
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+    image.release();
+    return saved.uri;
+  } finally {
+    context.release();
+  }
+}
