@@ -42,7 +42,12 @@ export function CustomerNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
-      <Stack.Screen name="PhotoTryOn" component={PhotoTryOnScreen} />
+      {/* Swiping back would take the drags meant for the crop and the slider. */}
+      <Stack.Screen
+        name="PhotoTryOn"
+        component={PhotoTryOnScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="MyTryOns" component={MyTryOnsScreen} />
       <Stack.Screen name="LiveTryOn" component={LiveTryOnScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />

@@ -7,15 +7,13 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { colors, radius, shadow, size, space } from '@/constants/theme';
 import { clamp } from '@/utils/tryOn/crop';
 
-/** Near the edge, so that the whole garment shows and the handle still invites a drag. */
-export const RESTING_SPLIT = 0.08;
 const STEP = 0.25;
 
 /** `split` is the share of the width, from the left, that shows the photo as it was. */
 type Props = { split: SharedValue<number>; width: number };
 
 export function CompareSlider({ split, width }: Props) {
-  const [settled, setSettled] = useState(RESTING_SPLIT);
+  const [settled, setSettled] = useState(0);
 
   function moveTo(share: number) {
     setSettled(clamp(share, 0, 1));
@@ -83,7 +81,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: -1,
+    left: -2,
     width: 2,
     backgroundColor: colors.card,
     pointerEvents: 'none',
@@ -96,7 +94,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.card, ...shadow },
+  knob: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    ...shadow,
+  },
   corner: { position: 'absolute', top: space.xs, justifyContent: 'center' },
   pill: {
     paddingHorizontal: space.md,

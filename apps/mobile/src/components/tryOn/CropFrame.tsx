@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { colors } from '@/constants/theme';
+import { colors, radius } from '@/constants/theme';
 import { usePanZoom } from '@/hooks/use-pan-zoom';
 import type { Draft } from '@/hooks/use-portrait';
 import { type Crop, layoutSize, type Size } from '@/utils/tryOn/crop';
@@ -18,6 +18,7 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.frame}>
+        <View style={styles.backdrop} />
         <Animated.View style={[styles.photo, size, centred, style]}>
           <Image
             source={portrait.uri}
@@ -36,7 +37,9 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, backgroundColor: colors.heading },
+  frame: { flex: 1 },
+  // Shows through a transparent picture, as the JPEG will have it.
+  backdrop: { flex: 1, margin: 1, borderRadius: radius.lg, backgroundColor: colors.heading },
   photo: { position: 'absolute' },
   image: { flex: 1 },
 });

@@ -45,6 +45,13 @@ export function EndingCard({ halt, kind }: { halt: Halt; kind: GarmentKind }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.accentTint },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accentTint,
+  },
   words: { flex: 1, gap: 2 },
 });

@@ -106,5 +106,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  plus: { padding: space.sm, borderRadius: radius.round, backgroundColor: colors.card, ...shadow },
+  plus: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    ...shadow,
+  },
 });

@@ -20,7 +20,7 @@ const CLOTHES: Record<GarmentKind, string> = {
 };
 
 const WHOLE_BODY = '-150 0 300 400';
-const HEAD_TO_HIPS = '-94.5 0 189 252';
+const HEAD_TO_HIPS = '-91.5 10 183 244';
 
 export const viewBoxFor = (kind: GarmentKind) => (kind === 'top' ? HEAD_TO_HIPS : WHOLE_BODY);
 

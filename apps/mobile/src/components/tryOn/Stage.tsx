@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '@/constants/theme';
+import { colors, PHOTO_ASPECT, radius } from '@/constants/theme';
 import { frameWithin, type Size } from '@/utils/tryOn/crop';
 
 /** The largest 3:4 frame that the room left on the screen holds. With too little, the screen scrolls. */
@@ -12,7 +12,7 @@ export function Stage({ children }: { children: (frame: Size) => ReactNode }) {
       testID="stage"
       // A screen that is covered by another reports no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
-      style={styles.room}
+      style={[styles.room, room && { maxHeight: room.width / PHOTO_ASPECT }]}
     >
       {frame && (
         <View testID="frame" style={[styles.frame, frame]}>
@@ -24,7 +24,7 @@ export function Stage({ children }: { children: (frame: Size) => ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 260, alignItems: 'center', justifyContent: 'center' },
+  room: { flexGrow: 1, minHeight: 260, alignItems: 'center' },
   frame: {
     position: 'absolute',
     overflow: 'hidden',

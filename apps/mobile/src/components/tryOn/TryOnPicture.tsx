@@ -7,7 +7,7 @@ import { space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePanZoom } from '@/hooks/use-pan-zoom';
 import { type Size, WHOLE, zoomBy } from '@/utils/tryOn/crop';
-import { CompareSlider, RESTING_SPLIT } from './CompareSlider';
+import { CompareSlider } from './CompareSlider';
 import { WaitOverlay } from './WaitOverlay';
 
 type Props = {
@@ -21,7 +21,7 @@ type Props = {
 
 const REVEAL_MS = 300;
 const CLOSE_UP = 2;
-const TOWARD_CHEST = { x: 0, y: -0.2 };
+const TOWARD_CHEST = { x: 0, y: -0.3 };
 
 function Ready({ words }: { words: string }) {
   useAnnouncement(words);
@@ -44,7 +44,7 @@ export function TryOnPicture({ frame, photo, resultKey, productName, children }:
   function reveal() {
     if (result === 'shown') return;
     setResult('shown');
-    split.set(withTiming(RESTING_SPLIT, { duration: REVEAL_MS }));
+    split.set(withTiming(0, { duration: REVEAL_MS }));
   }
   const label = `You, wearing ${productName}`;
 

@@ -19,7 +19,7 @@ type Props = { phase: WaitPhase; sent?: number; isUnanswered?: boolean; frameHei
 
 const STEPS: Record<WaitPhase, { step: number; words: string }> = {
   sending: { step: 0, words: 'Sending your photo' },
-  queued: { step: 1, words: 'Waiting for your turn' },
+  queued: { step: 1, words: 'Queued for fitting' },
   processing: { step: 2, words: 'Fitting the garment' },
   loading: { step: 3, words: 'Fetching your picture' },
 };

@@ -45,11 +45,11 @@ export function endingMessage({ ending, resetsAt }: Halt, kind: GarmentKind): st
         ? 'Both shoulders must be inside the frame for this garment.'
         : 'Your hips and legs must be inside the frame for this garment.';
     case 'garment_unusable':
-      return "We couldn't fit it from the shop's picture. It cost you no try, so pick another garment.";
+      return "We couldn't fit it from the shop's picture. This doesn't count as a try, so pick another garment.";
     case 'timeout':
       return `We stopped waiting after ${TRYON.timeoutMs / 1000} seconds. Your photo is still here.`;
     case 'service_failed':
-      return 'The fault was ours, and it cost you no try. Your photo is still here.';
+      return "The fault was ours, so it doesn't count as a try. Your photo is still here.";
     case 'service_offline':
       return "Our try-on service isn't answering. Your photo is still here, so retry in a moment.";
     case 'busy':
