@@ -1,11 +1,14 @@
 import type { Product } from '@ar-clothing/contract';
+import { useState } from 'react';
+import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
 import { Button, PermissionSheet } from '@/components/ui';
 import { useSaveResult } from '@/hooks/use-save-result';
 import { ActionRow } from './ActionRow';
 
 /** Without a product, which may have left the shop, the picture can still be saved. */
-export function ResultActions({ resultKey }: { resultKey: string; product?: Product }) {
+export function ResultActions({ resultKey, product }: { resultKey: string; product?: Product }) {
   const { save, isSaving, isDenied, dismissDenial } = useSaveResult(resultKey);
+  const [isChoosingSize, setChoosingSize] = useState(false);
   return (
     <>
       <ActionRow>
@@ -16,7 +19,11 @@ export function ResultActions({ resultKey }: { resultKey: string; product?: Prod
           busy={isSaving}
           onPress={save}
         />
+        {product && <Button label="Add to cart" onPress={() => setChoosingSize(true)} />}
       </ActionRow>
+      {product && isChoosingSize && (
+        <AddToCartSheet product={product} onClose={() => setChoosingSize(false)} />
+      )}
       <PermissionSheet permission="gallery" visible={isDenied} onClose={dismissDenial} />
     </>
   );

@@ -30,16 +30,18 @@ export async function downloadPhoto(url: string, headers: Record<string, string>
   return (await File.downloadFileAsync(url, file, { headers })).uri;
 }
 
-/** Removes the app's own copy of a picked photo, which iOS leaves outside the picker's folder. */
-export function discardPickedCopy(uri: string) {
-  if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
-
-export function clearPhotoFiles() {
-  for (const name of FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+function remove(entry: File | Directory) {
+  try {
+    entry.delete();
+  } catch {
+    // It was never made, or the system has already emptied the cache.
   }
 }
+
+/** Removes the app's own copy of a picked photo, which iOS leaves outside the picker's folder. */
+export function discardPickedCopy(uri: string) {
+  if (uri.startsWith(Paths.cache.uri)) remove(new File(uri));
+}
+
+export const clearPhotoFiles = () =>
+  FOLDERS.forEach((name) => remove(new Directory(Paths.cache, name)));
