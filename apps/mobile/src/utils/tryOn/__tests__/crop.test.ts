@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import {
+  cropRect,
+  layoutSize,
+  MAX_ZOOM,
+  panBy,
+  placement,
+  startingCrop,
+  turnClockwise,
+  turnedSize,
+  WHOLE,
+  zoomBy,
+} from '../crop';
+
+const FRAME = { width: 300, height: 400 };
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const offset = (reach) => fc.record({ x: between(-reach, reach), y: between(-reach, reach) });
+const side = fc.integer({ min: 160, max: 9000 });
+
+const move = fc.oneof(
+  offset(3).map((by) => (picture, crop) => panBy(picture, crop, by)),
+  fc
+    .tuple(between(0.1, 8), offset(0.5))
+    .map((how) => (picture, crop) => zoomBy(picture, crop, ...how)),
+  fc.constant(turnClockwise),
+);
+
+/** A picture, and its crop after any run of gestures. */
+const framed = fc
+  .tuple(fc.record({ width: side, height: side }), fc.array(move, { maxLength: 12 }))
+  .map(([picture, moves]) => ({
+    picture,
+    crop: moves.reduce((crop, next) => next(picture, crop), startingCrop(picture)),
+  }));
+
+const holds = (...property) => fc.assert(fc.property(...property), { seed: 7, numRuns: 500 });
+
+/** Where the screen draws a pixel of the unturned picture, from the frame's centre. */
+function drawnAt(picture, crop, pixel) {
+  const { translateX, translateY, scale, degrees } = placement(picture, crop, FRAME.height);
+  const laidOut = layoutSize(picture, FRAME.height);
+  const x = (pixel.x / picture.width - 0.5) * laidOut.width * scale;
+  const y = (pixel.y / picture.height - 0.5) * laidOut.height * scale;
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180));
+  return { x: translateX + x * cos - y * sin, y: translateY + x * sin + y * cos };
+}
+
+/** The pixel of the unturned picture that clockwise turns bring to this place. */
+const unturned = (picture, turns, { x, y }) =>
+  turns === 0
+    ? { x, y }
+    : unturned(picture, turns - 1, { x: y, y: turnedSize(picture, turns).width - x });
+
+const centreOf = (picture, { turns, x, y }) => {
+  const { width, height } = turnedSize(picture, turns);
+  return unturned(picture, turns, { x: x * width, y: y * height });
+};
+
+test('the cut is whole pixels, inside the turned picture, and 3:4', () =>
+  holds(framed, ({ picture, crop }) => {
+    const rect = cropRect(picture, crop);
+    const turned = turnedSize(picture, crop.turns);
+    expect(Object.values(rect).every((value) => Number.isInteger(value) && value >= 0)).toBe(true);
+    expect(rect.originX + rect.width).toBeLessThanOrEqual(turned.width);
+    expect(rect.originY + rect.height).toBeLessThanOrEqual(turned.height);
+    expect(Math.abs(rect.width - 0.75 * rect.height)).toBeLessThan(1);
+    expect(crop.zoom >= 1 && crop.zoom <= MAX_ZOOM).toBe(true);
+  }));
+
+test('the corners of the cut are drawn at the corners of the frame, to a pixel of the picture', () =>
+  holds(framed, ({ picture, crop }) => {
+    const { originX, originY, width, height } = cropRect(picture, crop);
+    for (const [across, down] of [
+      [0, 0],
+      [1, 0],
+      [0, 1],
+      [1, 1],
+    ]) {
+      const corner = { x: originX + across * width, y: originY + down * height };
+      const { x, y } = drawnAt(picture, crop, unturned(picture, crop.turns, corner));
+      expect(Math.abs(x - (across - 0.5) * FRAME.width)).toBeLessThan(FRAME.height / height);
+      expect(Math.abs(y - (down - 0.5) * FRAME.height)).toBeLessThan(FRAME.height / height);
+    }
+  }));
+
+test('zooming in keeps what is under the fingers there', () =>
+  holds(framed, between(1, 3), ({ picture, crop }, factor) => {
+    const centre = centreOf(picture, crop);
+    const reach = cropRect(picture, crop).width / 4;
+    const pixel = { x: centre.x + reach, y: centre.y - reach };
+    const before = drawnAt(picture, crop, pixel);
+    const focus = { x: before.x / FRAME.height, y: before.y / FRAME.height };
+    const after = drawnAt(picture, zoomBy(picture, crop, factor, focus), pixel);
+    expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(1e-6);
+  }));
+
+test('away from the edges, the picture follows a drag exactly and turns about the frame’s centre', () =>
+  holds(framed, offset(0.5), ({ picture, crop: { turns } }, by) => {
+    const crop = { ...WHOLE, turns, zoom: 4 };
+    const moved = panBy(picture, crop, by);
+    const { x, y } = drawnAt(picture, moved, centreOf(picture, crop));
+    expect(Math.hypot(x - by.x * FRAME.height, y - by.y * FRAME.height)).toBeLessThan(1e-6);
+    const turned = drawnAt(picture, turnClockwise(picture, moved), centreOf(picture, moved));
+    expect(Math.hypot(turned.x, turned.y)).toBeLessThan(1e-6);
+  }));
+
+test('a tall photo starts nearer its top, and a wide one in its middle', () => {
+  const rectOf = (picture) => cropRect(picture, startingCrop(picture));
+  expect(rectOf({ width: 900, height: 1600 })).toEqual({
+    originX: 0,
+    originY: 100,
+    width: 900,
+    height: 1200,
+  });
+  expect(rectOf({ width: 1600, height: 1200 })).toEqual({
+    originX: 350,
+    originY: 0,
+    width: 900,
+    height: 1200,
+  });
+});
