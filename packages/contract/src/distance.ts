@@ -2,7 +2,6 @@ import type { Position } from './places.ts';
 
 const EARTH_RADIUS_KM = 6371.0088;
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
-export const KM_PER_DEGREE_OF_LATITUDE = toRadians(1) * EARTH_RADIUS_KM;
 
 const haversine = (degrees: number) => Math.sin(toRadians(degrees) / 2) ** 2;
 

@@ -1,11 +1,22 @@
-import { DELIVERY } from '@ar-clothing/contract';
+import { DELIVERY, distanceKm, type Position } from '@ar-clothing/contract';
 import { addMilliseconds, subMilliseconds } from 'date-fns';
-import { and, asc, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { tellPartner } from './messages.ts';
-import { partnersToAsk } from './partners.ts';
+import { activePartners, type ActivePartner } from './partners.ts';
 import { deliveries, isOffered, offers, type DeliveryRow } from './tables.ts';
+
+/** The partners in reach of a pickup who have not been asked yet, nearest first. */
+function nextInLine(partners: ActivePartner[], pickup: Position | null, asked: string[]): string[] {
+  if (!pickup) return [];
+  const hasBeenAsked = new Set(asked);
+  return partners
+    .map((partner) => ({ id: partner.partnerId, km: distanceKm(partner, pickup) }))
+    .filter(({ id, km }) => km <= DELIVERY.radiusKm && !hasBeenAsked.has(id))
+    .sort((a, b) => a.km - b.km)
+    .map(({ id }) => id);
+}
 
 /**
  * Offers a locked delivery to the nearest partner not yet asked, and to one more for each turn
@@ -14,13 +25,15 @@ import { deliveries, isOffered, offers, type DeliveryRow } from './tables.ts';
 export async function offerNext(tx: Db, now: Date, delivery: DeliveryRow, dueAt: Date = now) {
   const { id, pickup } = delivery;
   const turns = 1 + Math.floor((now.getTime() - dueAt.getTime()) / DELIVERY.nextOfferMs);
-  const asked = pickup ? (await partnersToAsk(tx, now, id, pickup)).slice(0, turns) : [];
-  for (const partnerId of asked) {
+  const earlier = await tx.select().from(offers).where(eq(offers.deliveryId, id));
+  const asked = earlier.map(({ partnerId }) => partnerId);
+  const chosen = nextInLine(await activePartners(tx, now), pickup, asked).slice(0, turns);
+  for (const partnerId of chosen) {
     await tx.insert(offers).values({ deliveryId: id, partnerId });
     await tellPartner(tx, now, partnerId, delivery, 'offered');
   }
   const nextOfferAt =
-    asked.length === turns ? addMilliseconds(dueAt, turns * DELIVERY.nextOfferMs) : null;
+    chosen.length === turns ? addMilliseconds(dueAt, turns * DELIVERY.nextOfferMs) : null;
   await tx.update(deliveries).set({ nextOfferAt }).where(eq(deliveries.id, id));
 }
 
@@ -28,11 +41,24 @@ export async function makeDueOffers({ db, clock }: Platform): Promise<void> {
   const now = clock.now();
   const { nextOfferAt, createdAt } = deliveries;
   const isDue = and(isOffered, or(isNull(nextOfferAt), lte(nextOfferAt, now)));
-  const due = await db.select().from(deliveries).where(isDue).orderBy(asc(createdAt));
+  const due = await db
+    .select({
+      id: deliveries.id,
+      pickup: deliveries.pickup,
+      dueAt: nextOfferAt,
+      asked: sql<string[]>`to_json(array_remove(array_agg(${offers.partnerId}), null))`,
+    })
+    .from(deliveries)
+    .leftJoin(offers, eq(offers.deliveryId, deliveries.id))
+    .where(isDue)
+    .groupBy(deliveries.id)
+    .orderBy(asc(createdAt));
+  if (due.length === 0) return;
+  const partners = await activePartners(db, now);
 
-  for (const { id, pickup, nextOfferAt: dueAt } of due) {
+  for (const { id, pickup, dueAt, asked } of due) {
     // One that is waiting for anybody at all is not written to while there is still nobody.
-    if (!dueAt && !(pickup && (await partnersToAsk(db, now, id, pickup)).length > 0)) continue;
+    if (!dueAt && nextInLine(partners, pickup, asked).length === 0) continue;
     await db.transaction(async (tx) => {
       const [delivery] = await tx
         .select()

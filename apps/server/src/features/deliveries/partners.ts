@@ -1,15 +1,8 @@
-import {
-  DELIVERY,
-  distanceKm,
-  KM_PER_DEGREE_OF_LATITUDE,
-  type Position,
-} from '@ar-clothing/contract';
+import { DELIVERY } from '@ar-clothing/contract';
 import { subMilliseconds } from 'date-fns';
-import { and, between, eq, gte, notExists, type Column } from 'drizzle-orm';
+import { and, eq, gte, notExists, type Column } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
-import { availablePartners, deliveries, isHeld, offers } from './tables.ts';
-
-const RADIUS_IN_DEGREES = DELIVERY.radiusKm / KM_PER_DEGREE_OF_LATITUDE;
+import { availablePartners, deliveries, isHeld } from './tables.ts';
 
 export const heldBy = (partnerId: string | Column) =>
   and(eq(deliveries.partnerId, partnerId), isHeld);
@@ -28,32 +21,14 @@ export async function findAvailability(db: Db, partnerId: string) {
   return rows.at(0);
 }
 
-/** The active partners in reach of a pickup who have not been asked yet, nearest first. */
-export async function partnersToAsk(
-  db: Db,
-  now: Date,
-  deliveryId: string,
-  pickup: Position,
-): Promise<string[]> {
-  const { partnerId, lat, seenAt } = availablePartners;
-  const earlierOffer = db
-    .select()
-    .from(offers)
-    .where(and(eq(offers.deliveryId, deliveryId), eq(offers.partnerId, partnerId)));
-  const partners = await db
+export const activePartners = (db: Db, now: Date) =>
+  db
     .select()
     .from(availablePartners)
     .where(
       and(
-        gte(seenAt, activeSince(now)),
-        between(lat, pickup.lat - RADIUS_IN_DEGREES, pickup.lat + RADIUS_IN_DEGREES),
-        holdsNoJob(db, partnerId),
-        notExists(earlierOffer),
+        gte(availablePartners.seenAt, activeSince(now)),
+        holdsNoJob(db, availablePartners.partnerId),
       ),
     );
-  return partners
-    .map((partner) => ({ id: partner.partnerId, km: distanceKm(partner, pickup) }))
-    .filter(({ km }) => km <= DELIVERY.radiusKm)
-    .sort((a, b) => a.km - b.km)
-    .map(({ id }) => id);
-}
+export type ActivePartner = typeof availablePartners.$inferSelect;
