@@ -49,6 +49,8 @@ export interface Ring {
   out: Point;
   outer: number;
   inner: number;
+  /** How far the other leg's centre is; negative where the legs cross. */
+  apart: number;
 }
 
 export type Leg = (position: number) => Ring;
@@ -160,6 +162,7 @@ export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
       axes[side].map(({ centre }) => centre),
       axes[side].map(({ out }) => out),
     ];
+    const aparts = seen[side].map(({ apart }) => apart);
     return (position) => {
       const index = (position / LAST) * (POSITIONS.length - 1);
       return {
@@ -167,6 +170,7 @@ export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
         out: unit(atIndex(outs, index)),
         outer: valueAt(outer, index),
         inner: valueAt(inner, index),
+        apart: valueAt(aparts, index),
       };
     };
   });

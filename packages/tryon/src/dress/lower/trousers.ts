@@ -14,7 +14,7 @@ import {
   SIDES,
   subtract,
 } from '../../geometry/point.ts';
-import { atIndex, smoothLine } from '../../geometry/polyline.ts';
+import { smoothLine } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, smoothSeries, steps } from '../../geometry/series.ts';
 import { EASE } from '../cloth/drape.ts';
@@ -26,19 +26,23 @@ import type { Figure } from '../figure/types.ts';
 import type { Fit, Piece } from '../types.ts';
 import { columnOf, type FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
-import type { Leg } from './legs.ts';
+import type { Leg, Ring } from './legs.ts';
 import { CROTCH, type Seat } from './seat.ts';
 
 const ROWS = { seat: 12, leg: 44 };
 /** Across one half, from the fly or inseam (0) to the side seam (1), and a little past each. */
 const COLUMNS = steps(0, 1, 13);
 const OVERSHOOT = 0.14;
+/** In thigh widths: a hem may curve this far below its corners. */
+const HEM_ROOM = 0.15;
 /** A leg that is wider than the wearer's shows this share of its flat width. */
 const DRAPE = 0.9;
 /** In spans: the waistband dips, and a hem curves, this far at the front. */
 const SAG = { waist: 0.025, hem: 0.035 };
 /** In spans: how far folds push the outline in and out. */
 const FOLD_HEIGHT = 0.012;
+/** The valley between the legs, in fold heights. It tells shorts from a skirt. */
+const INSEAM_SHADE = 1.5;
 const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
 interface Wearer {
@@ -50,8 +54,7 @@ interface Wearer {
 
 /** One row of one half of the trousers: its two ends in the flat-lay, and in the photo. */
 interface Row {
-  y: number;
-  flat: { inner: number; outer: number };
+  flat: { inner: Point; outer: Point };
   inner: Point;
   outer: Point;
   position: number;
@@ -81,7 +84,7 @@ export function fitTrousers(
     const hips = seatRows(wearer, flat, crotchY, side);
     const rows = [
       ...hips,
-      ...legRows(wearer, flat, tubes[side], side, hems[side], hips[hips.length - 1]),
+      ...legRows(wearer, tubes[side], side, hems[side], hips[hips.length - 1]),
     ];
     const outers = smoothLine(
       rows.map(({ outer }) => outer),
@@ -124,12 +127,16 @@ function seatRows(
   side: Side,
 ): Row[] {
   const crotchDepth = depthOfLevel(trunk, CROTCH);
-  // A raised thigh takes the side seam with it.
+  // A raised thigh takes the side seam and the fork with it.
   const thigh = legs[side](CROTCH);
   const lift = subtract(
     stepFrom(thigh.centre, thigh.out, thigh.outer + EASE * body.span),
     onTrunk(trunk, SIGN[side] * seat.snugAt(side, crotchDepth), crotchDepth),
   );
+  const [left, right] = SIDES.map((each) => legs[each](CROTCH)).map((ring) =>
+    stepFrom(ring.centre, ring.out, -ring.inner),
+  );
+  const fork = subtract(between(left, right), onTrunk(trunk, 0, crotchDepth));
   return steps(0, crotchY, ROWS.seat).map((y) => {
     const depth = mix(seat.waistDepth, crotchDepth, (y - flat.waistY) / (crotchY - flat.waistY));
     const half = flat.halfWidthAt(side, y);
@@ -137,15 +144,15 @@ function seatRows(
       seat.snugAt(side, depth),
       DRAPE * seat.scale * half * smoothstep(0, flat.hipY, y),
     );
-    const middle = (seat.snugAt('right', depth) - seat.snugAt('left', depth)) / 4;
+    const low = Math.max(0, (y - flat.waistY) / (crotchY - flat.waistY)) ** 2;
+    const middle = ((1 - low) * (seat.snugAt('right', depth) - seat.snugAt('left', depth))) / 3;
     return {
-      y,
-      flat: { inner: flat.centreAt(y), outer: flat.centreAt(y) + SIGN[side] * half },
-      inner: onTrunk(trunk, middle, depth),
-      outer: add(
-        onTrunk(trunk, SIGN[side] * reach, depth),
-        scale(lift, Math.max(0, (y - flat.waistY) / (crotchY - flat.waistY)) ** 2),
-      ),
+      flat: {
+        inner: point(flat.centreAt(y), y),
+        outer: point(flat.centreAt(y) + SIGN[side] * half, y),
+      },
+      inner: add(onTrunk(trunk, middle, depth), scale(fork, low)),
+      outer: add(onTrunk(trunk, SIGN[side] * reach, depth), scale(lift, low)),
       position: levelOfDepth(trunk, depth),
     };
   });
@@ -153,43 +160,51 @@ function seatRows(
 
 function legRows(
   { body, legs, seat }: Wearer,
-  flat: FlatLower,
   tube: Tube,
   side: Side,
   hem: number,
   crotch: Row,
 ): Row[] {
+  // Laid flat, a hem slants. Rows turn to follow it, so that it is level on the leg.
+  const { y: crotchY } = crotch.flat.inner;
+  const [innerHem, outerHem] = [tube.inner, tube.outer].map(
+    (edge) => edge[edge.length - 1].y - crotchY,
+  );
+  const past =
+    (HEM_ROOM * distance(tube.inner[0], tube.outer[0])) / Math.max(1, Math.min(innerHem, outerHem));
+  const shares = steps(0, 1 + Math.min(past, 1), ROWS.leg);
   const [innerAt, outerAt] = [columnOf(tube.inner), columnOf(tube.outer)];
-  const hemY = (tube.inner[tube.inner.length - 1].y + tube.outer[tube.outer.length - 1].y) / 2;
-  const ys = steps(crotch.y, flat.bottom, ROWS.leg);
-  const positions = ys.map((y) => mix(CROTCH, hem, (y - crotch.y) / (hemY - crotch.y)));
+  const flats = shares.map((share) => {
+    const [innerY, outerY] = [crotchY + share * innerHem, crotchY + share * outerHem];
+    return { inner: point(innerAt(innerY), innerY), outer: point(outerAt(outerY), outerY) };
+  });
+  const positions = shares.map((share) => mix(CROTCH, hem, share));
   const rings = positions.map(legs[side]);
   const slack = smoothSeries(
     rings.map(({ outer, inner }, i) => {
-      const own = DRAPE * seat.scale * Math.abs(outerAt(ys[i]) - innerAt(ys[i]));
+      const own = DRAPE * seat.scale * distance(flats[i].inner, flats[i].outer);
       return Math.max(EASE * body.span, (own - outer - inner) / 2);
     }),
     12,
   );
-  const edge = (name: 'inner' | 'outer') => {
-    const sign = name === 'outer' ? 1 : -1;
+  const edge = (name: 'inner' | 'outer', reach: (ring: Ring, slack: number) => number) => {
     const line = smoothLine(
-      rings.map((ring, i) => stepFrom(ring.centre, ring.out, sign * (ring[name] + slack[i]))),
+      rings.map((ring, i) => stepFrom(ring.centre, ring.out, reach(ring, slack[i]))),
       8,
     );
     // The leg starts exactly on the seat's last row.
-    const miss = subtract(crotch[name], atIndex(line, 0));
+    const miss = subtract(crotch[name], line[0]);
     return line.map((p, i) => add(p, scale(miss, smoothstep(CROTCH + 0.45, CROTCH, positions[i]))));
   };
-  const [inner, outer] = [edge('inner'), edge('outer')];
-  return ys
-    .map((y, i) => ({
-      y,
-      flat: { inner: innerAt(y), outer: outerAt(y) },
-      inner: inner[i],
-      outer: outer[i],
-      position: positions[i],
-    }))
+  const outer = edge('outer', (ring, room) => ring.outer + room);
+  // Wide legs meet in the middle and push each other aside.
+  const inner = edge(
+    'inner',
+    (ring, room) =>
+      -Math.min(ring.inner + room, Math.max(ring.apart / 2, ring.inner + EASE * body.span)),
+  );
+  return flats
+    .map((flat, i) => ({ flat, inner: inner[i], outer: outer[i], position: positions[i] }))
     .slice(1);
 }
 
@@ -205,10 +220,10 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
   const ripple =
     (FOLD_HEIGHT * span * fold * (2 * held - 1)) / (distance(row.inner, row.outer) || 1);
   return {
-    from: point(mix(row.flat.inner, row.flat.outer, column), row.y),
+    from: between(row.flat.inner, row.flat.outer, column),
     to: add(between(row.inner, row.outer, column + ripple), point(0, sag * span)),
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
-    fold: 0.8 * fold,
+    fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 5,
   };
 }

@@ -4,7 +4,7 @@ import { blur } from '../../raster/blur.ts';
 import { fillHoles, findComponents } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { close, dilate, open } from '../../raster/morphology.ts';
+import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
@@ -22,6 +22,8 @@ const SHADOW_TINT = 9;
 /** Cream on white has this much tint. It counts as cloth if this share of the garment is like it. */
 const PALE_TINT = 1.2;
 const COMMON = 0.08;
+/** A colour that makes up less of the garment than this is not its own. */
+const RARE = 0.002;
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -32,7 +34,8 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
-  return withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast);
+  const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast);
+  return withoutFringe(picture, mended, contrast);
 }
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
@@ -101,5 +104,16 @@ function withPaleBites(picture: Picture, shape: Mask, { tint, grain }: GroundCon
     2,
   );
   const patches = dilate(bites, 1.5).data;
-  return maskWhere(shape, (i) => shape.data[i] > 0 || patches[i] > 0);
+  const patched = maskWhere(shape, (i) => shape.data[i] > 0 || patches[i] > 0);
+  const [before, after] = [shape, patched].map((mask) => fillHoles(mask, 2 * BITE * BITE).data);
+  return maskWhere(shape, (i) => patched.data[i] > 0 || after[i] > before[i]);
+}
+
+/** Takes off the last of the rim that could be shaded ground, and is like nothing further in. */
+function withoutFringe(picture: Picture, shape: Mask, { apart, tint }: GroundContrast): Mask {
+  const core = erode(shape, RIM).data;
+  const shareOf = paletteOf(picture, (i) => core[i] > 0);
+  const isFringe = (i: number) =>
+    !core[i] && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
+  return maskWhere(shape, (i) => shape.data[i] > 0 && !isFringe(i));
 }

@@ -15,8 +15,8 @@ const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.1 };
 const OPEN_NECK = 0.33;
 const OUTLINE_SCORE = 0.42;
 /** When nothing scores this much, a plain round neck of this depth is cut. */
-const LEAST_SCORE = 0.18;
-const PLAIN_DEPTH = 0.28;
+const LEAST_SCORE = 0.2;
+const PLAIN_DEPTH = 0.36;
 /** The least height of the inside back, where it shows. */
 const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
@@ -90,7 +90,7 @@ export function findNeckline(
     );
   };
 
-  const found = steps(shallowest, Math.max(shallowest, base + DEEPEST * chest), 70).map((low) => {
+  const byDepth = steps(shallowest, Math.max(shallowest, base + DEEPEST * chest), 70).map((low) => {
     const starts = steps(-0.1 * chest, 0.18 * chest, 8).flatMap((inset) =>
       STYLES.map((style) => ({
         left: left.crest.x - inset,
@@ -100,12 +100,11 @@ export function findNeckline(
         ...style,
       })),
     );
-    return climb(
-      highest(starts.map((curve) => ({ curve, score: scoreOf(curve) }))),
-      scoreOf,
-      chest,
-    );
+    return highest(starts.map((curve) => ({ curve, score: scoreOf(curve) })));
   });
+  const found = byDepth
+    .filter((each, i) => highest(byDepth.slice(Math.max(0, i - 1), i + 2)) === each)
+    .map((start) => climb(start, scoreOf, chest));
   const best = highest(found);
   if (isOpen && best.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
   if (best.score < LEAST_SCORE) {

@@ -66,7 +66,7 @@ function isStrapless({ top, outer }: Half, chest: number): boolean {
   const edge = steps(0, 0.9 * chest, 10).map((x) => top[Math.round(x)]);
   const first = Math.min(...edge);
   const widthAt = (depth: number) => outer[Math.round(first + depth * chest)] ?? 0;
-  const isScooped = edge[0] - Math.min(edge[8], edge[9]) > 0.1 * chest;
+  const isScooped = edge[3] - Math.min(edge[8], edge[9]) > 0.1 * chest;
   return !isScooped && edge[9] - first < 0.18 * chest && widthAt(0.55) >= widthAt(1.3);
 }
 

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { Region } from '../../body/types.ts';
+import { mirrored, read, svg } from '../../garment/__tests__/flat-lay.ts';
+import { between, point, SIDES } from '../../geometry/point.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { coverOf } from '../cloth/cover.ts';
+import { drawPiece } from '../cloth/draw-piece.ts';
+import { areaOf, trianglesOf } from '../cloth/mesh.ts';
+import { measureFigure } from '../figure/measure-figure.ts';
+import { SIGN } from '../figure/probe.ts';
+import { fitLower } from '../lower/fit-lower.ts';
+import { dummyBody } from './dummy.ts';
+
+const drawn = async (half, kind, length) =>
+  (await read(svg(mirrored(half, '#00a050')), { kind, sleeve: 'none', length })).garment;
+
+const slim = await drawn(
+  'M383 100 H480 L505 260 L480 920 H425 L390 290 H383Z',
+  'trousers',
+  'ankle',
+);
+const flared = await drawn(
+  'M383 100 H480 L505 260 L495 560 L610 920 H410 L390 290 H383Z',
+  'trousers',
+  'ankle',
+);
+const shorts = await drawn('M383 200 H560 L630 560 L410 610 L388 490 H383Z', 'trousers', 'thigh');
+const skirt = await drawn('M383 150 H480 L640 800 H383Z', 'skirt', 'calf');
+
+function wear(garment, body = dummyBody()) {
+  const fit = fitLower(body, measureFigure(body), garment, garment.shape);
+  const cover = coverOf(
+    fit.pieces.map((piece) => drawPiece(garment, piece, body)),
+    body.photo,
+  );
+  const covers = (p) => cover.data[indexAt(cover, p)] > 127;
+  const widthAt = (y) =>
+    cover.data.subarray(y * cover.width, (y + 1) * cover.width).filter((alpha) => alpha > 127)
+      .length;
+  return { fit, covers, widthAt, pose: body.pose, body };
+}
+
+describe('trousers', () => {
+  it('cover the worn pair from waist to ankle', () => {
+    const { covers, body } = wear(slim);
+    const { width, data } = body.regions;
+    const worn = [...data.keys()].filter((i) => data[i] === Region.LowerCloth);
+    const covered = worn.filter((i) => covers(point(i % width, Math.floor(i / width))));
+
+    expect(covered.length / worn.length).toBeGreaterThan(0.9);
+    expect(covers(point(240, 200))).toBe(false);
+  });
+
+  it('keep their own flare', () => {
+    expect(wear(flared).widthAt(510)).toBeGreaterThan(1.3 * wear(slim).widthAt(510));
+  });
+
+  it('end on the thigh when they are shorts, with a level hem', () => {
+    const { covers, pose } = wear(shorts);
+
+    for (const side of SIDES) {
+      const thigh = between(pose.hip[side], pose.knee[side], 0.48);
+      expect([-14, 0, 14].map((dx) => covers(point(thigh.x + dx, thigh.y)))).toEqual([
+        true,
+        true,
+        true,
+      ]);
+      expect(covers(pose.knee[side])).toBe(false);
+    }
+  });
+
+  it('follow the legs in any stance, without folding over', () => {
+    const spread = fc.record({
+      knee: fc.integer({ min: 18, max: 80 }),
+      ankle: fc.integer({ min: -25, max: 50 }),
+    });
+    const property = fc.property(fc.record({ left: spread, right: spread }), (stance) => {
+      const body = dummyBody();
+      for (const side of SIDES) {
+        body.pose.knee[side].x = 240 + SIGN[side] * stance[side].knee;
+        body.pose.ankle[side].x = body.pose.knee[side].x + SIGN[side] * stance[side].ankle;
+      }
+      // With the painted legs out of the way, the joints alone decide.
+      body.regions.data.fill(Region.Background, 320 * body.regions.width);
+      const { fit, covers, pose } = wear(slim, body);
+
+      for (const side of SIDES) {
+        expect(covers(pose.knee[side])).toBe(true);
+        expect(covers(between(pose.knee[side], pose.ankle[side], 0.8))).toBe(true);
+      }
+      const triangles = fit.pieces.flatMap(({ mesh }) => trianglesOf(mesh));
+      expect(
+        triangles.filter((each) => areaOf(each, 'to') * areaOf(each, 'from') < 0),
+      ).toHaveLength(0);
+    });
+    fc.assert(property, { seed: 1, numRuns: 20 });
+  });
+});
+
+it('hangs a skirt across both legs, widening to its declared length', () => {
+  const { covers, widthAt } = wear(skirt);
+
+  expect(covers(point(240, 430))).toBe(true);
+  expect(widthAt(430)).toBeGreaterThan(1.2 * widthAt(295));
+  expect(widthAt(500)).toBe(0);
+});

@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { point } from '../../geometry/point.ts';
+import { area, maskWhere } from '../../raster/create.ts';
+import { close, dilate, open } from '../../raster/morphology.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { withoutHanger } from '../cutout/hanger.ts';
+import { refineOnPatternedGround } from '../cutout/patterned-ground.ts';
+import { refineOnPlainGround } from '../cutout/plain-ground.ts';
+import { straighten } from '../cutout/straighten.ts';
+import { AXIS, decode, LONG_HALF, LONG_TOP, mirrored, svg, TEE, TEE_HALF } from './flat-lay.ts';
+
+const WHITE = '<rect width="768" height="1024" fill="#fff"/>';
+const BOARDS = `<pattern id="boards" width="90" height="9" patternUnits="userSpaceOnUse">
+  <rect width="90" height="9" fill="#b98a58"/><rect width="40" height="9" fill="#8a5c33"/></pattern>
+  <rect width="768" height="1024" fill="url(#boards)"/>`;
+
+/** A garment on a ground, and its true mask. */
+async function photograph(garment, ground) {
+  const [{ picture }, { mask }] = await Promise.all([
+    decode(svg(ground + garment)),
+    decode(svg(garment)),
+  ]);
+  return { picture, truth: mask };
+}
+
+const errorOf = (found, truth) =>
+  area(maskWhere(truth, (i) => found.data[i] !== truth.data[i])) / area(truth);
+const holds = (mask, x, y) => mask.data[indexAt(mask, point(x, y))] > 0;
+
+describe('refining a coarse outline', () => {
+  it.each([
+    ['plain', WHITE, refineOnPlainGround],
+    ['patterned', BOARDS, refineOnPatternedGround],
+  ])('takes %s ground off the rim and out from beside the sleeves', async (_, ground, refine) => {
+    const { picture, truth } = await photograph(mirrored(LONG_HALF, '#246'), ground);
+    const found = refine(picture, dilate(close(truth, 30), 2), LONG_TOP);
+
+    expect(holds(found, 558, 650)).toBe(false);
+    expect(errorOf(found, truth)).toBeLessThan(0.02);
+  });
+
+  it('keeps a print that has the colour of the ground', async () => {
+    const print = '<rect x="370" y="330" width="28" height="220" fill="#fff"/>';
+    const { picture, truth } = await photograph(mirrored(TEE_HALF, '#222') + print, WHITE);
+
+    expect(holds(refineOnPlainGround(picture, truth, TEE), AXIS, 440)).toBe(true);
+  });
+
+  it('keeps white cloth on a white ground', async () => {
+    const { picture, truth } = await photograph(mirrored(TEE_HALF, '#fdfdfd'), WHITE);
+
+    expect(errorOf(refineOnPlainGround(picture, truth, TEE), truth)).toBeLessThan(0.01);
+  });
+
+  it('brings back thin straps, and not the drop shadow', async () => {
+    const half = 'M383 380 L480 300 V170 H486 V300 L545 400 V790 H383Z';
+    const shadow = `<g transform="translate(14 14)">${mirrored(half, '#ccc')}</g>`;
+    const { picture, truth } = await photograph(mirrored(half, '#722'), WHITE + shadow);
+    const found = refineOnPlainGround(picture, open(truth, 8), { ...TEE, sleeve: 'none' });
+
+    expect(holds(found, 483, 200)).toBe(true);
+    expect(holds(found, 551, 600)).toBe(false);
+  });
+});
+
+describe('a hanger', () => {
+  const tee = mirrored(TEE_HALF.replace('M383 215 Q440 215 455 150', 'M383 165 L455 150'), '#dde');
+  const wood = '<path d="M364 110 H404 L450 166 H318Z" fill="#8a4513"/>';
+
+  it('is taken out', async () => {
+    const hook = '<rect x="382" y="40" width="5" height="72" fill="#444"/>';
+    const { picture, mask } = await decode(svg(wood + hook + tee));
+    const found = withoutHanger(picture, mask);
+
+    expect([60, 135, 300].map((y) => holds(found, AXIS, y))).toEqual([false, false, true]);
+  });
+
+  it('is not confused with a contrasting collar, which has no hook', async () => {
+    const { picture, mask } = await decode(svg(wood + tee));
+
+    expect(holds(withoutHanger(picture, mask), AXIS, 135)).toBe(true);
+  });
+});
+
+it('turns a tilted garment upright', async () => {
+  const property = fc.asyncProperty(fc.integer({ min: -25, max: 25 }), async (degrees) => {
+    const tilted = `<g transform="rotate(${degrees} 384 470)">${mirrored(TEE_HALF, '#246')}</g>`;
+    const { picture, mask } = await decode(svg(tilted));
+    const flat = await straighten(picture, mask);
+
+    expect(flat.symmetry).toBeGreaterThan(0.97);
+    expect(Math.abs(flat.axis - flat.mask.width / 2)).toBeLessThan(8);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 5 });
+});

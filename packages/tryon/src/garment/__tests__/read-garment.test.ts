@@ -1,0 +1,81 @@
+import sharp from 'sharp';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { drawFigure, drawGarment } from '../../drawn/index.ts';
+import { loadModels } from '../../models/load-models.ts';
+import { readGarment } from '../read-garment.ts';
+import { cutoutOf, restoreGarment, storeGarment } from '../stored.ts';
+import { LONG_HALF, LONG_TOP, mirrored, svg, TEE, TEE_HALF } from './flat-lay.ts';
+
+let models;
+beforeAll(async () => {
+  models = await loadModels();
+});
+
+const png = (body) => sharp(svg(body)).png().toBuffer();
+const withoutSegmenter = () => ({ ...models, sam: undefined });
+
+it('leaves no ground colour in a flat-lay with a shadow', async () => {
+  const { image } = await drawGarment(
+    { ...LONG_TOP, colour: '#23406e' },
+    { ground: '#f4f1ea', shadow: true },
+  );
+  const { texture, shape } = await readGarment(models, image, LONG_TOP);
+
+  const reds = texture.data.filter((_, at) => at % 4 === 0 && texture.data[at + 3] > 0);
+  expect(reds.length).toBeGreaterThan(150_000);
+  expect(reds.filter((red) => red > 150)).toHaveLength(0);
+  expect(shape.sleeves).toBeDefined();
+});
+
+it('reads a transparent PNG by its alpha, and gives back what it stored', async () => {
+  const garment = await readGarment(withoutSegmenter(), await png(mirrored(TEE_HALF, '#246')), TEE);
+  const restored = restoreGarment(storeGarment(garment));
+  const { cutout, collar } = await cutoutOf(garment);
+
+  expect(restored.shape).toEqual(garment.shape);
+  expect(Buffer.compare(restored.texture.data, garment.texture.data)).toBe(0);
+  expect(await sharp(cutout).metadata()).toMatchObject({
+    width: collar.width,
+    height: collar.height,
+    hasAlpha: true,
+  });
+  const xs = [collar.shoulderLeft, collar.neckLeft, collar.neckRight, collar.shoulderRight].map(
+    ({ x }) => x,
+  );
+  expect(xs).toEqual(xs.toSorted((a, b) => a - b));
+});
+
+describe('refusals', () => {
+  const refusal = (reason) => ({
+    code: 'garment_unusable',
+    message: expect.stringMatching(reason),
+  });
+
+  it.each([
+    ['a blank picture', '<rect width="768" height="1024" fill="#fff"/>', /No garment/],
+    ['a clear picture', '', /No garment/],
+    [
+      'a distant garment',
+      `<g transform="scale(0.25)">${mirrored(TEE_HALF, '#246')}</g>`,
+      /too small/,
+    ],
+    ['a lopsided thing', '<path d="M100 100 H250 V700 H700 V850 H100Z"/>', /outline/],
+    ['a plain sheet', '<rect x="100" y="100" width="560" height="800"/>', /told apart/],
+    ['long sleeves declared as short', mirrored(LONG_HALF, '#246'), /sleeve/],
+  ])('refuses %s, and says why', async (_, body, reason) => {
+    await expect(readGarment(withoutSegmenter(), await png(body), TEE)).rejects.toMatchObject(
+      refusal(reason),
+    );
+  });
+
+  it('refuses a file that is no picture', async () => {
+    await expect(readGarment(models, Buffer.from('text'), TEE)).rejects.toMatchObject(
+      refusal(/JPEG or PNG/),
+    );
+  });
+
+  it('refuses a garment that is being worn', async () => {
+    const { image } = await drawFigure();
+    await expect(readGarment(models, image, TEE)).rejects.toMatchObject(refusal(/shows a person/));
+  });
+});
