@@ -3,6 +3,7 @@ import { settings } from '@/constants/settings';
 import { api, type UploadOptions } from './client';
 import { encodePicture } from './device/imageEncoder';
 import type { PickedPicture } from './device/imagePicker';
+import { discardPickedCopy } from './device/photoFiles';
 
 export const mediaUrl = (key: string, size?: 'thumb') => settings.apiUrl + mediaPath(key, size);
 
@@ -17,5 +18,6 @@ export async function uploadPicture(
     ...options,
     fields: { purpose },
   });
+  discardPickedCopy(picture.uri);
   return key;
 }
