@@ -4,6 +4,7 @@ import { nearestOn } from '../geometry/polyline.ts';
 import { smoothstep } from '../geometry/scalar.ts';
 import { crop } from '../raster/box.ts';
 import { coarseBlur, readRow } from '../raster/coarse.ts';
+import { newMask } from '../raster/create.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Underlay } from './types.ts';
@@ -27,12 +28,13 @@ function castShadow({ body, pixels, surface }: Canvas, layer: Layer, front: Mask
   const shadow = coarseBlur({ width, height, data: alpha }, CLOTH_SHADOW.softness * body.span);
   const [root] = piece.mesh;
   const seam = [root[1].to, root[root.length - 3].to];
+  const { data: hidden, width: stride } = front;
   const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
     readRow(shadow, 0, y - CLOTH_SHADOW.drop * body.span, row);
-    for (let x = 0, at = (top + y) * front.width + left; x < width; x++, i++, at++) {
+    for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
       if (row[x] < 0.01 || alpha[i] > 0.99 || !surface[at]) continue;
-      let dark = CLOTH_SHADOW.depth * row[x] * (1 - front.data[at] / 255);
+      let dark = CLOTH_SHADOW.depth * row[x] * (1 - hidden[at] / 255);
       if (piece.isSleeve) {
         const { distance } = nearestOn(seam, point(left + x, top + y));
         dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
@@ -46,12 +48,13 @@ function castShadow({ body, pixels, surface }: Canvas, layer: Layer, front: Mask
 function lay({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void {
   const { width, height, left, top, alpha, colour } = layer;
   const shadow = coarseBlur(crop(front, layer), BODY_SHADOW.softness * body.span);
+  const { data: hidden, width: stride } = front;
   const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
     readRow(shadow, 0, y - BODY_SHADOW.drop * body.span, row);
-    for (let x = 0, at = (top + y) * front.width + left; x < width; x++, i++, at++) {
+    for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
       if (alpha[i] === 0) continue;
-      const shown = alpha[i] * (1 - front.data[at] / 255);
+      const shown = alpha[i] * (1 - hidden[at] / 255);
       const light = 1 - (BODY_SHADOW.depth / 255) * row[x];
       for (let k = 0; k < 3; k++) {
         pixels[4 * at + k] += (colour[3 * i + k] * light - pixels[4 * at + k]) * shown;
@@ -65,11 +68,12 @@ function lay({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void
 export function composite(body: Body, underlay: Underlay, layers: Layer[], head: Mask): Picture {
   const pixels = new Uint8ClampedArray(underlay.picture.data);
   const surface = new Uint8Array(head.data.length);
-  const headAndArms = { ...head, data: new Uint8Array(head.data.length) };
-  const [regions, arms] = [body.regions.data, underlay.inFront.data];
+  const headAndArms = newMask(head);
+  const [regions, backdrop] = [body.regions.data, underlay.backdrop?.data];
+  const [both, heads, arms] = [headAndArms.data, head.data, underlay.inFront.data];
   for (let i = 0; i < surface.length; i++) {
-    headAndArms.data[i] = Math.min(255, arms[i] + head.data[i]);
-    surface[i] = regions[i] !== Region.Background && !underlay.backdrop?.data[i] ? 1 : 0;
+    both[i] = Math.min(255, arms[i] + heads[i]);
+    if (regions[i] !== Region.Background && !backdrop?.[i]) surface[i] = 1;
   }
   for (const layer of layers) {
     const front = layer.piece.isSleeve ? head : headAndArms;

@@ -4,8 +4,8 @@ import { point, SIDES, type Side } from '../geometry/point.ts';
 import { atIndex, nearestOn } from '../geometry/polyline.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { feather } from '../raster/blur.ts';
-import { boundsOf, crop } from '../raster/box.ts';
-import { maskOfLabels, newField, newMask } from '../raster/create.ts';
+import { boundsOf, crop, paste } from '../raster/box.ts';
+import { maskOfLabels, maskWhere, newField } from '../raster/create.ts';
 import type { Field, Mask } from '../raster/types.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
 import type { Arm, Figure } from './figure/types.ts';
@@ -26,22 +26,20 @@ const sideOfSleeve = ({ piece }: Layer): Side =>
 /** Hair and face, which are in front of all cloth. */
 export function headMask({ regions, hair }: Body): Mask {
   const head = feather(maskOfLabels(regions, Region.Face), EDGE_SOFTNESS);
-  for (let i = 0; i < head.data.length; i++)
-    head.data[i] = Math.min(255, head.data[i] + hair.data[i]);
+  const [heads, strands] = [head.data, hair.data];
+  for (let i = 0; i < heads.length; i++) heads[i] = Math.min(255, heads[i] + strands[i]);
   return head;
 }
 
 /** For each pixel of bare arm, its position along that arm; hands lie between 2 and 3. */
 export function skinPositions({ regions }: Body, { arms }: Figure): Field {
+  const { width, data } = regions;
   const positions = newField(regions);
   for (const side of SIDES) {
     const bones = [...arms[side].joints, atIndex(arms[side].joints, FINGERTIPS)];
-    for (let i = 0; i < regions.data.length; i++) {
-      if (regions.data[i] !== ARM_REGION[side]) continue;
-      positions.data[i] = nearestOn(
-        bones,
-        point(i % regions.width, Math.floor(i / regions.width)),
-      ).index;
+    const region = ARM_REGION[side];
+    for (let i = data.indexOf(region); i >= 0; i = data.indexOf(region, i + 1)) {
+      positions.data[i] = nearestOn(bones, point(i % width, Math.floor(i / width))).index;
     }
   }
   return positions;
@@ -56,18 +54,18 @@ const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
  * and any guessed arm that is behind the trunk.
  */
 export function dropHiddenArms(
-  inFront: Mask,
+  { data: inFront }: Mask,
   body: Body,
   figure: Figure,
-  positions: Field,
+  { data: positions }: Field,
   fit: Fit,
 ): void {
   const { width, data } = body.regions;
   for (let i = 0; i < data.length; i++) {
-    if (inFront.data[i] === 0) continue;
-    if (positions.data[i] > 0) {
+    if (inFront[i] === 0) continue;
+    if (positions[i] > 0) {
       const side = data[i] === ARM_REGION.left ? 'left' : 'right';
-      if (positions.data[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront.data[i] = 0;
+      if (positions[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
       continue;
     }
     const p = point(i % width, Math.floor(i / width));
@@ -76,7 +74,7 @@ export function dropHiddenArms(
     const side = left.distance < right.distance ? 'left' : 'right';
     const { index } = side === 'left' ? left : right;
     const isSleeved = index < fit.sleeveEnd[side] - PAST_CUFF;
-    inFront.data[i] *= isSleeved ? 0 : 1 - behindTrunk(figure.arms[side], index);
+    inFront[i] *= isSleeved ? 0 : 1 - behindTrunk(figure.arms[side], index);
   }
 }
 
@@ -86,25 +84,16 @@ export function keepSkinInFront(sleeve: Layer, body: Body, positions: Field, fit
   const other = own === 'left' ? 'right' : 'left';
   const ownFrom = fit.sleeveEnd[own] + PAST_CUFF;
   const otherFrom = Math.max(fit.sleeveEnd[other], FOREARM);
-  const skin = newMask(sleeve);
-  for (let y = 0, i = 0; y < sleeve.height; y++) {
-    for (
-      let x = 0, at = (sleeve.top + y) * positions.width + sleeve.left;
-      x < sleeve.width;
-      x++, i++, at++
-    ) {
-      if (sleeve.alpha[i] === 0 || positions.data[at] === 0) continue;
-      const from = body.regions.data[at] === ARM_REGION[own] ? ownFrom : otherFrom;
-      if (positions.data[at] > from) skin.data[i] = 255;
-    }
-  }
+  const [regions, along] = [crop(body.regions, sleeve).data, crop(positions, sleeve).data];
+  const { alpha } = sleeve;
+  const skin = maskWhere(
+    sleeve,
+    (i) => alpha[i] > 0 && along[i] > (regions[i] === ARM_REGION[own] ? ownFrom : otherFrom),
+  );
   const box = boundsOf(skin, 3);
   if (!box) return;
-  feather(crop(skin, box), EDGE_SOFTNESS).data.forEach((cover, i) => {
-    sleeve.alpha[
-      (box.top + Math.floor(i / box.width)) * sleeve.width + box.left + (i % box.width)
-    ] *= 1 - cover / 255;
-  });
+  const cover = paste(skin, feather(crop(skin, box), EDGE_SOFTNESS), box).data;
+  for (let i = 0; i < alpha.length; i++) if (cover[i]) alpha[i] *= 1 - cover[i] / 255;
 }
 
 /** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */

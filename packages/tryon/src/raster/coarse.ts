@@ -1,15 +1,20 @@
 import { blur } from './blur.ts';
 import { newField } from './create.ts';
 import { sample } from './resample.ts';
-import type { Field, Mask } from './types.ts';
+import type { Field, Mask, Picture } from './types.ts';
 
 /** A smooth field kept at a fraction of the resolution: each cell is `step` pixels square. */
 export interface Coarse extends Field {
   step: number;
 }
 
-/** The mean of each cell. */
-export function coarsen({ width, height, data }: Field | Mask, step: number): Coarse {
+/** The mean of each cell; for a picture, of one channel. */
+export function coarsen(
+  { width, height, data }: Field | Mask | Picture,
+  step: number,
+  channel = 0,
+): Coarse {
+  const channels = data.length / (width * height);
   const cells = newField({ width: Math.ceil(width / step), height: Math.ceil(height / step) });
   for (let row = 0, cell = 0; row < cells.height; row++) {
     const bottom = Math.min(height, (row + 1) * step);
@@ -17,7 +22,7 @@ export function coarsen({ width, height, data }: Field | Mask, step: number): Co
       const right = Math.min(width, left + step);
       let sum = 0;
       for (let y = row * step; y < bottom; y++) {
-        for (let x = left; x < right; x++) sum += data[y * width + x];
+        for (let x = left; x < right; x++) sum += data[channels * (y * width + x) + channel];
       }
       cells.data[cell] = sum / ((bottom - row * step) * (right - left));
     }

@@ -20,8 +20,8 @@ export type Mesh = Vertex[][];
 
 export type Triangle = [Vertex, Vertex, Vertex];
 
-export function trianglesOf(mesh: Mesh): Triangle[] {
-  const triangles: Triangle[] = [];
+export function trianglesOf<T>(mesh: T[][]): [T, T, T][] {
+  const triangles: [T, T, T][] = [];
   for (let row = 1; row < mesh.length; row++) {
     const [above, below] = [mesh[row - 1], mesh[row]];
     for (let i = 1; i < below.length; i++) {

@@ -2,6 +2,7 @@ import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import {
   distance,
   forBothSides,
+  point,
   scale,
   type Pair,
   type Point,
@@ -10,6 +11,7 @@ import {
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { bridge, interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { SIDE_ON } from './trunk.ts';
 import { bendOf, frameAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';
@@ -44,6 +46,9 @@ interface Crossing {
 }
 
 type Bones = Pick<Arm, 'joints' | 'outward'>;
+
+/** Hot loops run faster when every point has the same fields. */
+const placeOf = ({ x, y }: Point) => point(x, y);
 
 const modelRadius = (body: Body, position: number) =>
   body.span * interpolate(MODEL.at, MODEL.radius, position);
@@ -118,14 +123,14 @@ function isBehind(body: Body, side: Side, joints: Point[], away: number): boolea
   if (shareOn(body, joints, 1.8, 2.4, [...SKIN, OUT_OF_FRAME]) > 0 || away < -FAR_TURN)
     return false;
   const isBesideHips = SIGN[side] * (wrist[side].x - hip[side].x) > 0.1 * body.span;
-  return !isBesideHips && (away > FAR_TURN || wrist[side].z > elbow[side].z);
+  return (!isBesideHips || away > SIDE_ON) && (away > FAR_TURN || wrist[side].z > elbow[side].z);
 }
 
 /** `likelyGirth` stands in for the arms' thickness where their edges cannot be seen. */
 export function measureArms(body: Body, turn: number, likelyGirth: number): Pair<Arm> {
   const { shoulder, elbow, wrist } = body.pose;
   const bones = forBothSides((side): Bones => ({
-    joints: [shoulder[side], elbow[side], wrist[side]],
+    joints: [placeOf(shoulder[side]), placeOf(elbow[side]), placeOf(wrist[side])],
     outward: SIGN[side] > 0 ? -1 : 1,
   }));
   const crossings = forBothSides((side) =>

@@ -47,7 +47,7 @@ const RIBS = -0.52;
 /** A chest is about this deep for its width. */
 const CHEST_DEPTH = 0.75;
 /** Past this turn, the arms lie over the trunk and not beside it, so the outline is the trunk's. */
-const SIDE_ON = 0.8;
+export const SIDE_ON = 0.8;
 
 const TRUNK_REGIONS: number[] = [
   Region.UpperCloth,

@@ -43,11 +43,12 @@ function shadingOf(layer: Layer, scene: Scene, worn: WornShading | undefined): F
 
 function lightLayer(layer: Layer, shading: Float32Array, usual: number, scene: Scene): void {
   const { colour, alpha, width } = layer;
-  const gains = scene.white.map((white) => (white - scene.black) / 255);
+  const gains = Float64Array.from(scene.white, (white) => (white - scene.black) / 255);
+  const { black, grain } = scene;
   for (let i = 0; i < alpha.length; i++) {
     if (alpha[i] === 0) continue;
     const change = shading[i] - usual;
-    const offset = scene.black + scene.grain * scatter(i, width);
+    const offset = black + grain * scatter(i, width);
     for (let k = 0; k < 3; k++) {
       const flat = colour[3 * i + k];
       const eased = Math.min(flat, HIGHLIGHT.from + (flat - HIGHLIGHT.from) * HIGHLIGHT.slope);

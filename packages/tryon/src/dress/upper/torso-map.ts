@@ -7,11 +7,11 @@ import { drapeSide, EASE, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
-import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { depthOfLevel, onTrunk, SIDE_ON, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import type { Hang } from './hang.ts';
-import { settleTopEdge, shoulderOutline, THICKNESS } from './top-edge.ts';
+import { settleTopEdge, LIFT_REACH, shoulderOutline, THICKNESS } from './top-edge.ts';
 
 /**
  * Where a point of the body panel lands. Rows keep their order downwards and points keep their
@@ -88,7 +88,9 @@ export function mapTorso(
       ? mix(SIGN[side] * outline[side].neck.across, tip, STRAP.furthest)
       : tip;
     const top = cut.sleeve === 'none' ? Math.min(reach, furthest / Math.max(share, 0.1)) : tip;
-    return interpolate([shoulderY, armpitY], [top, reach], y);
+    // Seen from the side, the back is rounded, and no sleeve covers it.
+    const t = interpolate([shoulderY, armpitY], [0, 1], y);
+    return mix(top, reach, Math.abs(figure.turn) > SIDE_ON ? 1 - (1 - t) ** 4 : t);
   }
 
   function place({ x, y }: Point) {
@@ -108,9 +110,9 @@ export function mapTorso(
     const { across: unsettled, share } = place(from);
     const top = topEdgeAt(from.x);
     const nearTop = interpolate([top.y, armpitY], [1, 0], from.y);
+    const lifted = interpolate([top.y, mix(flat.neckY, armpitY, LIFT_REACH)], [1, 0], from.y);
     const sag = HEM_SAG * span * smoothstep(armpitY, flat.hemY, from.y);
-    const depth =
-      hang.depthAt(from.y) + nearTop * top.lift + sag * (1 - Math.min(1, share * share));
+    const depth = hang.depthAt(from.y) + lifted * top.lift + sag * (1 - Math.min(1, share * share));
     const lean = outline.neckLean * hang.scale * Math.max(0, flat.neckY - from.y);
     const across = unsettled + nearTop ** 2 * top.shift + lean;
     const fold = hangingFolds(share, depth / span);

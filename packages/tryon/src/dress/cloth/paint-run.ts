@@ -1,0 +1,125 @@
+import { Panel, type Garment } from '../../garment/types.ts';
+import type { Mask } from '../../raster/types.ts';
+import type { Layer } from './draw-piece.ts';
+
+/** Where each vertex value's plane starts in `Brush.planes`: its change in x, in y, and at the origin. */
+export const Plane = {
+  U: 0,
+  V: 3,
+  SlopeX: 6,
+  SlopeY: 9,
+  Opacity: 12,
+  Fold: 15,
+  Solid: 18,
+} as const;
+
+/** How one triangle is painted. */
+export interface Brush {
+  planes: Float64Array;
+  /** Each pixel averages this many samples across and down, spread over `softness` pixels. */
+  tapsX: number;
+  tapsY: number;
+  softness: number;
+  /** A third of the overlap with neighbouring panels, in whole texture pixels. */
+  overlapStep: number;
+}
+
+/** Turns the vertices' gradual `solid` into a crisp edge. */
+const SOLID_EDGE = 4;
+
+/** How near a texture pixel is to the panel, in thirds of the overlap: 0 is beyond it. */
+function nearness(
+  { width, height, data }: Mask,
+  panel: number,
+  x: number,
+  y: number,
+  step: number,
+) {
+  let near = 0;
+  for (let reach = 3 * step; reach > 0; reach -= step, near++) {
+    const i = y * width + x;
+    const touches =
+      (x >= reach && data[i - reach] === panel) ||
+      (x + reach < width && data[i + reach] === panel) ||
+      (y >= reach && data[i - reach * width] === panel) ||
+      (y + reach < height && data[i + reach * width] === panel);
+    if (!touches) break;
+  }
+  return near;
+}
+
+/** Paints one row of a triangle. This is the engine's hottest loop, so it calls and allocates little. */
+export function paintRun(
+  layer: Layer,
+  garment: Garment,
+  brush: Brush,
+  y: number,
+  first: number,
+  last: number,
+): void {
+  const { colour, alpha, slope, fold } = layer;
+  const { planes, tapsX, tapsY, softness, overlapStep } = brush;
+  const { width, height, data } = garment.texture;
+  const panels = garment.panels.data;
+  const { panel } = layer.piece;
+  const rowStart = (y - layer.top) * layer.width - layer.left;
+  const perTap = 1 / (tapsX * tapsY);
+  const valueAt = (plane: number, x: number) =>
+    planes[plane] * x + planes[plane + 1] * y + planes[plane + 2];
+
+  for (let x = first; x <= last; x++) {
+    const u = valueAt(Plane.U, x);
+    const v = valueAt(Plane.V, x);
+    if (u < -0.5 || v < -0.5 || u >= width - 0.5 || v >= height - 0.5) continue;
+    const solid = Math.min(1, Math.max(0, SOLID_EDGE * (valueAt(Plane.Solid, x) - 0.5)));
+    const column = (u + 0.5) | 0;
+    const row = (v + 0.5) | 0;
+    const here = panels[row * width + column];
+    const near = here === panel ? 3 : nearness(garment.panels, panel, column, row, overlapStep);
+    if (near === 0 && solid === 0) continue;
+
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    let cover = 0;
+    for (let j = 0; j < tapsY; j++) {
+      const dy = softness * ((j + 0.5) / tapsY - 0.5);
+      for (let i = 0; i < tapsX; i++) {
+        const dx = softness * ((i + 0.5) / tapsX - 0.5);
+        const tu = Math.min(
+          width - 1.001,
+          Math.max(0, u + dx * planes[Plane.U] + dy * planes[Plane.U + 1]),
+        );
+        const tv = Math.min(
+          height - 1.001,
+          Math.max(0, v + dx * planes[Plane.V] + dy * planes[Plane.V + 1]),
+        );
+        // Bilinear weights for the four texture pixels round the tap.
+        const d = (tu - (tu | 0)) * (tv - (tv | 0));
+        const b = tu - (tu | 0) - d;
+        const c = tv - (tv | 0) - d;
+        const a = 1 - b - c - d;
+        const up = 4 * ((tv | 0) * width + (tu | 0));
+        const down = up + 4 * width;
+        red += a * data[up] + b * data[up + 4] + c * data[down] + d * data[down + 4];
+        green += a * data[up + 1] + b * data[up + 5] + c * data[down + 1] + d * data[down + 5];
+        blue += a * data[up + 2] + b * data[up + 6] + c * data[down + 2] + d * data[down + 6];
+        cover += a * data[up + 3] + b * data[up + 7] + c * data[down + 3] + d * data[down + 7];
+      }
+    }
+    const share = here === Panel.None ? Math.min(near, 1) : near / 3;
+    const opacity = Math.min(1, valueAt(Plane.Opacity, x));
+    const added = opacity * Math.min(1, Math.max(solid, (cover * perTap * share) / 255));
+    if (added < 1e-3) continue;
+
+    const at = rowStart + x;
+    alpha[at] += added * (1 - alpha[at]);
+    const fresh = added / alpha[at];
+    colour[3 * at] += (red * perTap - colour[3 * at]) * fresh;
+    colour[3 * at + 1] += (green * perTap - colour[3 * at + 1]) * fresh;
+    colour[3 * at + 2] += (blue * perTap - colour[3 * at + 2]) * fresh;
+    slope[2 * at] += (valueAt(Plane.SlopeX, x) - slope[2 * at]) * fresh;
+    slope[2 * at + 1] += (valueAt(Plane.SlopeY, x) - slope[2 * at + 1]) * fresh;
+    fold[at] += (valueAt(Plane.Fold, x) - fold[at]) * fresh;
+  }
+}
