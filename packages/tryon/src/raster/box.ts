@@ -64,3 +64,14 @@ export function paste<T extends Raster>(target: T, part: T, { left, top }: Box):
   }
   return target;
 }
+
+/** Visits each pixel of a box, with its index in the box and in the frame. */
+export function eachInBox(
+  box: Box,
+  frame: Size,
+  visit: (inBox: number, inPhoto: number, x: number, y: number) => void,
+): void {
+  for (let y = box.top, i = 0; y < box.top + box.height; y++) {
+    for (let x = box.left; x < box.left + box.width; x++, i++) visit(i, y * frame.width + x, x, y);
+  }
+}

@@ -7,6 +7,12 @@ import type { Field, Mask, Size } from './types.ts';
 export const indexAt = ({ width, height }: Size, { x, y }: Point): number =>
   clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1);
 
+/** The reverse of `indexAt`. */
+export const pointOf = ({ width }: Size, index: number): Point => ({
+  x: index % width,
+  y: Math.floor(index / width),
+});
+
 export const inFrame = ({ width, height }: Size, { x, y }: Point): boolean =>
   x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
 

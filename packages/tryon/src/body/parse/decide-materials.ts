@@ -1,4 +1,4 @@
-import { blur } from '../../raster/blur.ts';
+import { boxBlur } from '../../raster/blur.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { fieldOf, maskOfLabels, newMask } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
@@ -15,8 +15,9 @@ import type { Scene } from './scene.ts';
 
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
 const BACKDROP = { bonus: 8, penalty: 1.5, spread: 2.2 };
-/** The score of a colour is the log of its share in a palette, which counts as at least this. */
+/** The score of a colour is the log of its share in a palette, held between these. */
 const LEAST_SHARE = 0.0005;
+const MOST_SHARE = 0.15;
 const COLOUR_WEIGHT = 1.1;
 /** Score lost for each span between a pixel and the nearest sure one of a material. */
 const DISTANCE_COST = 14;
@@ -40,13 +41,14 @@ function sureLabels(scene: Scene, claims: Field[]): Mask {
 
 function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask, skin: Field) {
   const { bins, span } = scene;
+if (!sure.data.includes(material)) return fieldOf(scene, () => -Infinity);
   const patches = keepComponents(
     maskOfLabels(sure, material),
     ({ area }) => area > LEAST_PATCH * span * span,
   );
-  const palette = paletteOf(bins, (i) => patches.data[i] > 0).map(
-    (share) => COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(share, 0.15)),
-  );
+  const palette = paletteOf(bins, (i) => patches.data[i] > 0);
+const unseen = COLOUR_WEIGHT * Math.log(LEAST_SHARE);
+for (let bin = 0; bin < palette.length; bin++) palette[bin] = palette[bin] ? COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(palette[bin], MOST_SHARE)) : unseen;
   const away = distanceTo(patches).data;
   const isSkin = material === Material.Skin;
   const reach = material === Material.Background || isSkin ? 0.15 : 1;
@@ -54,21 +56,21 @@ function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask,
     const colour = palette[bins[i]] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
     return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
   });
-  return blur(score, 1.2);
+  return boxBlur(score, 1);
 }
 
 /** Opens the gaps beside arms and between legs, which every model tends to bridge. */
 function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
   const { picture, colours } = scene;
-  const expected = toLab(fillUnknown(picture, erode(maskOfLabels(sure, Material.Background), 3)));
-  const misfit = blur(
+  const expected = toLab(fillUnknown(picture, erode(maskOfLabels(sure, Material.Background), 2)));
+  const misfit = boxBlur(
     fieldOf(scene, (i) => {
       const l = colours.l.data[i] - expected.l.data[i];
       const a = colours.a.data[i] - expected.a.data[i];
       const b = colours.b.data[i] - expected.b.data[i];
       return Math.min((l * l + a * a + b * b) / BACKDROP.spread ** 2, 8);
     }),
-    1.5,
+1,
   );
   for (let i = 0; i < score.length; i++)
     score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2) - BACKDROP.penalty;

@@ -17,14 +17,17 @@ const LEAST_EVIDENCE = 0.7;
 
 interface Place {
   at: number;
-  where: Point;
+centre: Point;
+where: Point;
   likeness: number;
 }
 
 export interface BareStretch {
   /** Where along the bones the skin starts. */
   from: number;
-  points: Point[];
+points: Point[];
+/** A point on the cloth just before it. */
+cloth?: Point;
 }
 
 /** The run of places with the most evidence, and then the best runs to either side of it. */
@@ -37,11 +40,12 @@ function stretchesOf(places: Place[]): BareStretch[] {
   }
   if (best.evidence < LEAST_EVIDENCE) return [];
   const bare = places.slice(best.first, best.last + 1).filter((p) => p.likeness > BARE_LIKENESS);
-  const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 6)) + 1);
+  const before = places[best.first - 4];
+const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 6)) + 1);
   const points = picks.map((share) => bare[Math.floor(share * bare.length)].where);
   return [
     ...stretchesOf(places.slice(0, best.first)),
-    { from: places[best.first].at, points },
+    { from: places[best.first].at, points, cloth: before?.likeness < 0.1 ? before.centre : undefined },
     ...stretchesOf(places.slice(best.last + 1)),
   ];
 }
@@ -60,7 +64,7 @@ export function findBareStretches(
       .map((offset) => {
         const where = add(centre, scale(across, offset * SEARCH_REACH * scene.span));
         const likeness = inFrame(scene, where) ? readAt(skin, where) : 0;
-        return { at, where, likeness: likeness * (1 - 0.25 * offset * offset) };
+        return { at, centre, where, likeness: likeness * (1 - 0.25 * offset * offset) };
       })
       .sort((a, b) => b.likeness - a.likeness);
     return best;
@@ -75,5 +79,6 @@ export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promi
   const outside = [...chestPoints(scene).slice(0, 1), onTorso(scene.pose, 0, 1)].filter((cloth) =>
     inside.every((skin) => distance(skin, cloth) > 0.3 * scene.span),
   );
-  return scene.segment({ inside, outside });
+  const cuffs = stretches.flatMap(({ cloth }) => cloth ?? []);
+return scene.segment({ inside, outside: [...outside, ...cuffs] });
 }

@@ -3,11 +3,11 @@ import { nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
+import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso } from '../skeleton.ts';
 import { paletteOf } from './palette.ts';
-import { absent, pointOf, readAt, type Scene } from './scene.ts';
+import { absent, readAt, type Scene } from './scene.ts';
 
 /** The skin of the face, the neck and whatever the neckline shows. */
 export function findFace(scene: Scene, skin: Field): Promise<Field> {

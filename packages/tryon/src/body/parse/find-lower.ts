@@ -4,12 +4,12 @@ import { boundsOf, type Box, boxAround } from '../../raster/box.ts';
 import { largestComponent } from '../../raster/components.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
+import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { legBones, middle, spineAxes } from '../skeleton.ts';
 import { chestPoints } from './find-top.ts';
 import { paletteOf } from './palette.ts';
-import { absent, pointOf, readAt, type Scene } from './scene.ts';
+import { absent, readAt, type Scene } from './scene.ts';
 
 /** A colour that makes up this share of the top counts as the top's. */
 const TOP_COLOUR_SHARE = 0.05;

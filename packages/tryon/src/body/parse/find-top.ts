@@ -4,10 +4,10 @@ import { steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { colourDistance, labAt } from '../../raster/lab.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
+import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
-import { pointOf, readAt, type Scene } from './scene.ts';
+import { readAt, type Scene } from './scene.ts';
 
 /** Forearms and hands lie within this many spans of their bones. */
 const FOREARM_REACH = 0.2;

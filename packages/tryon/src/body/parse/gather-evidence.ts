@@ -2,7 +2,7 @@ import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { blur } from '../../raster/blur.ts';
 import { fieldOf } from '../../raster/create.ts';
-import { inFrame } from '../../raster/resample.ts';
+import { inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
 import { findBareStretches, segmentBare } from './find-bare-limbs.ts';
@@ -10,7 +10,7 @@ import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
 import { chestLevel, findSleeve, findTop, torsoPatch } from './find-top.ts';
-import { absent, pointOf, type Scene } from './scene.ts';
+import { absent, type Scene } from './scene.ts';
 import { faceColour, skinLikeness, unlikeCloth } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
@@ -43,7 +43,7 @@ async function findArms(
     const other = side === 'left' ? 'right' : 'left';
     const hand = [2, 3.4].map((at) => atIndex(armBones(pose, other), at));
     const isOtherHand = (at: Point) => nearestOn(hand, at).distance < 0.2 * span;
-    return findBareStretches(scene, skin, armBones(pose, side), [0, 3.4]).filter(
+    return findBareStretches(scene, skin, armBones(pose, side), [0, 3.2]).filter(
       ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),
     );
   });
@@ -98,7 +98,7 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     hands.some((hand) => nearestOn(hand, pointOf(scene, i)).distance < 0.22 * span);
   const legSkin = onLimbs(fieldOf(scene, (i) => (isArm(i) && nearHand(i) ? 0 : skin.data[i])));
   const legs = forBothSides((side) =>
-    findBareStretches(scene, legSkin, legBones(pose, side), [0.25, 2]),
+    findBareStretches(scene, legSkin, legBones(pose, side), [0.1, 2]),
   );
   const bareLegs = await segmentBare(scene, [...legs.left, ...legs.right]);
   const lower = await findLower(scene, top, smooth(skin), [

@@ -2,12 +2,13 @@ import { type Point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
+import { pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { Material } from './material.ts';
-import { pointOf, type Scene } from './scene.ts';
+import type { Scene } from './scene.ts';
 
 const REGION_OF_MATERIAL = {
   [Material.Background]: Region.Background,

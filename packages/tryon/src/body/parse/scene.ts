@@ -1,24 +1,27 @@
-import { dot, type Point, point, scale, subtract, turned } from '../../geometry/point.ts';
+import { distance, dot, type Point, point, scale, subtract, turned } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import type { Models } from '../../models/load-models.ts';
 import type { Prompt } from '../../models/sam.ts';
 import { fromPicture, toPicture } from '../../picture/open.ts';
-import { type Box, boxAround, crop } from '../../raster/box.ts';
+import { type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { inFrame, resize, sample } from '../../raster/resample.ts';
 import type { Field, Picture, Size } from '../../raster/types.ts';
 import type { Silhouette } from '../pose/find-pose.ts';
 import { inPhoto } from '../pose/view.ts';
-import { armBones, headAxes, legBones, movePose, spanOf } from '../skeleton.ts';
+import { armBones, headAxes, legBones, movePose, onTorso, spanOf } from '../skeleton.ts';
 import type { Pose } from '../types.ts';
 import { binColours, type ColourBins } from './palette.ts';
 
 /** The long side of the grid on which regions are decided; edges are settled on the photo later. */
-const GRID_SIDE = 448;
+const GRID_SIDE = 352;
 /** Room round the person, in spans. */
 const MARGIN = 0.35;
 const MASK_SIDE = 256;
+/** The outline's logit where there is surely a person. */
+const SURE = 2.5;
 
 /** The person, cropped from the photo and brought to one size. All in it is in grid pixels. */
 export interface Scene extends Size {
@@ -72,10 +75,16 @@ function silhouetteOnGrid({ view, logits }: Silhouette, box: Box, size: Size): F
 }
 
 /** The pose's outline knows which person is meant; the mask model's is surer of pale cloth. */
-function joinOutlines(posed: Field, mask: Float32Array): Field {
-  const logits = mask.map((share) => Math.log((share + 0.02) / (1.02 - share)));
-  const anyone = resize({ width: MASK_SIDE, height: MASK_SIDE, data: logits }, posed);
-  return fieldOf(posed, (i) => (clamp(posed.data[i], -8, 5) + anyone.data[i]) / 2);
+function joinOutlines(posed: Field, mask: Float32Array, pose: Pose): Field {
+  const anyone = resize({ width: MASK_SIDE, height: MASK_SIDE, data: mask }, posed).data;
+  const outline = fieldOf(posed, (i) => (clamp(posed.data[i], -8, 5) + Math.log((anyone[i] + 0.02) / (1.02 - anyone[i]))) / 2);
+// Whatever either says, the trunk is between its joints.
+const trunk = [onTorso(pose, 0, 0.1), onTorso(pose, 0, 1)];
+const radius = 0.6 * distance(pose.hip.left, pose.hip.right);
+eachInBox(boxAround(trunk, radius, outline), outline, (_, i, x, y) => {
+  if (outline.data[i] < SURE && nearestOn(trunk, point(x, y)).distance < radius) outline.data[i] = SURE;
+});
+return outline;
 }
 
 export async function setScene(
@@ -100,6 +109,7 @@ export async function setScene(
   const [mask] = await models.personMask(new Float32Array(maskInput).map((value) => value / 255));
   const segment = await models.sam.embed(person);
   const colours = toLab(small);
+const onGrid = movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom));
   const inCrop = (points: Point[]) =>
     points.filter((at) => inFrame(size, at)).map((at) => scale(at, 1 / zoom));
   return {
@@ -108,9 +118,9 @@ export async function setScene(
     picture: small,
     colours,
     bins: binColours(colours),
-    pose: movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom)),
+    pose: onGrid,
     span: spanOf(pose) * zoom,
-    outline: joinOutlines(silhouetteOnGrid(silhouette, box, size), mask),
+    outline: joinOutlines(silhouetteOnGrid(silhouette, box, size), mask, onGrid),
     features: segment.features,
     segment: ({ inside, outside = [], box: bounds }) =>
       segment(
@@ -130,9 +140,6 @@ export async function setScene(
 }
 
 export const readAt = (field: Field, { x, y }: Point): number => sample(field, x, y);
-
-export const pointOf = ({ width }: Size, index: number): Point =>
-  point(index % width, Math.floor(index / width));
 
 /** The logits of something that is not there. */
 export function absent(size: Size): Field {

@@ -1,10 +1,11 @@
 import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { quantile } from '../../geometry/series.ts';
+import { pointOf } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
-import { pointOf, type Scene } from './scene.ts';
+import type { Scene } from './scene.ts';
 
 /** Less skin than this, in square spans, is a slip of the parse. */
 const LEAST_SKIN = 0.003;

@@ -26,7 +26,7 @@ export const inPhoto = ({ centre, up }: View, across: number, down: number): Poi
 /** The view as `side` by `side` RGB values from `black` to 1. Outside the frame is black. */
 export function viewAsInput(photo: Picture, view: View, side: number, black = 0): Float32Array {
   const { width, height, data } = photo;
-  const taps = clamp(Math.round(sideOf(view) / side), 2, 4);
+  const taps = clamp(Math.round(sideOf(view) / side), 2, 3);
   const fine = side * taps;
   const origin = inPhoto(view, 0.5 / fine, 0.5 / fine);
   const right = scale(turned(view.up), 1 / fine);

@@ -1,12 +1,12 @@
 import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, crop } from '../../raster/box.ts';
+import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
 import { invert, maskOfLabels, maskWhere, newPicture } from '../../raster/create.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, eachInBox, setPixel } from './pixels.ts';
+import { blendPixel, setPixel } from './pixels.ts';
 
 /** In spans: the rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = 0.035;

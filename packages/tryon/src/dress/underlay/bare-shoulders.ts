@@ -1,14 +1,6 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
 import type { Body } from '../../body/types.ts';
-import {
-  between,
-  cross,
-  forBothSides,
-  type Point,
-  point,
-  type Side,
-  subtract,
-} from '../../geometry/point.ts';
+import { between, cross, forBothSides, type Point, point, type Side, subtract } from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import type { Rgb } from '../../raster/lab.ts';
@@ -23,7 +15,7 @@ import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
  * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
  * neckline opens below it shows a plain under-layer.
  */
-export const SKIN_LIMIT = 0.17;
+export const SKIN_LIMIT = 0.21;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
 /** The neck's half width in spans, where a collar hides it. */

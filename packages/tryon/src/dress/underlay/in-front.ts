@@ -3,13 +3,12 @@ import { Region } from '../../body/types.ts';
 import { SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, paste } from '../../raster/box.ts';
+import { boundsOf, eachInBox, paste } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { bareArmsOf } from './bare-arm.ts';
 import { limbGauge, type LimbPlace } from './bare-limb.ts';
-import { eachInBox } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
 
 /** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */

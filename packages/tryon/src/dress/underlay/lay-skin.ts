@@ -2,17 +2,17 @@ import { type Body, Region } from '../../body/types.ts';
 import { scale } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, type Box, crop } from '../../raster/box.ts';
+import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
 import { type Coarse, coarseAt } from '../../raster/coarse.ts';
 import { fieldOf, newMask, newPicture } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { indexAt } from '../../raster/resample.ts';
+import { indexAt, pointOf } from '../../raster/resample.ts';
 import type { Field, Mask, Picture } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backdropBrush } from './backdrop.ts';
-import { blendPixel, eachInBox, pointAt, setPixel } from './pixels.ts';
+import { blendPixel, setPixel } from './pixels.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
@@ -77,7 +77,7 @@ function correctionOf(
   const cells = { width: Math.ceil(box.width / CELL), height: Math.ceil(box.height / CELL) };
   const [errors, trusted] = [newPicture(cells), newMask(cells)];
   for (let cell = 0; cell < trusted.data.length; cell++) {
-    const at = scale(pointAt(cells, cell), CELL);
+    const at = scale(pointOf(cells, cell), CELL);
     const apart = away.data[indexAt(box, at)] / span;
     const i = (box.top + at.y) * photo.width + box.left + at.x;
     if (apart < 0.6 * SEAM || apart > MATCH.within) continue;

@@ -1,23 +1,7 @@
-import { type Point, point } from '../../geometry/point.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
-import type { Box } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import type { Picture, Size } from '../../raster/types.ts';
-
-export const pointAt = ({ width }: Size, index: number): Point =>
-  point(index % width, Math.floor(index / width));
-
-/** Visits each pixel of a box, with its index in the box and in the frame. */
-export function eachInBox(
-  box: Box,
-  frame: Size,
-  visit: (inBox: number, inPhoto: number, x: number, y: number) => void,
-): void {
-  for (let y = box.top, i = 0; y < box.top + box.height; y++) {
-    for (let x = box.left; x < box.left + box.width; x++, i++) visit(i, y * frame.width + x, x, y);
-  }
-}
+import type { Picture } from '../../raster/types.ts';
 
 /** Moves a pixel's colour towards that of a pixel of another picture. */
 export function blendPixel(

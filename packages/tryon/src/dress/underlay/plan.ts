@@ -20,7 +20,7 @@ const ANKLE = 1.8;
 /** A new hem at or below this level may show the lower garment carried up to it. */
 const WAIST = -0.36;
 /** In spans: the furthest that the lower garment is carried up. */
-const MOST_CARRIED = 0.4;
+const MOST_CARRIED = 0.2;
 
 /** What becomes of the worn clothes. Each part is either kept whole or replaced whole. */
 export interface Plan {

@@ -1,14 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { Region } from '../../body/types.ts';
-import {
-  cross,
-  distance,
-  dot,
-  forBothSides,
-  point,
-  type Side,
-  SIDES,
-} from '../../geometry/point.ts';
+import { cross, distance, dot, forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';

@@ -1,13 +1,13 @@
 import { type Body, Region } from '../../body/types.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, crop } from '../../raster/box.ts';
+import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
 import { area, maskOfLabels, maskWhere } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, eachInBox } from './pixels.ts';
+import { blendPixel } from './pixels.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;
