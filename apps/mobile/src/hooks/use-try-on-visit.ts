@@ -44,7 +44,9 @@ export function useTryOnVisit(productId: string) {
 export function useResumeTryOn(open: (productId: string, picture?: PickedPicture) => void) {
   const resume = useEffectEvent(async () => {
     const { visit } = useTryOnStore.getState();
-    forgetVisit();
+    // The picker's files are still needed if it has a photo for us.
+    if (visit?.isPicking) forgetVisit();
+    else endVisit();
     const picture = await (visit?.isPicking ? recoverPicture() : undefined);
     if (!visit) return;
     if (visit.isPicking && isRecent(visit.at)) {

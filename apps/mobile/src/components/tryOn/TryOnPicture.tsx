@@ -35,10 +35,10 @@ export function TryOnPicture({ frame, photo, resultKey, productName, children }:
   const isZoomed = crop.zoom > 1;
   const zoom = usePanZoom({ picture: frame, frame, crop, onChange: setCrop, canPan: isZoomed });
 
-  // The window slides right and its content as far left, so the result is uncovered in place.
+  // The mask slides right and its content as far left, so the result is uncovered in place.
   const { width } = frame;
   const split = useSharedValue(1);
-  const window = useAnimatedStyle(() => ({ transform: [{ translateX: split.get() * width }] }));
+  const mask = useAnimatedStyle(() => ({ transform: [{ translateX: split.get() * width }] }));
   const content = useAnimatedStyle(() => ({ transform: [{ translateX: -split.get() * width }] }));
 
   function reveal() {
@@ -62,7 +62,7 @@ export function TryOnPicture({ frame, photo, resultKey, productName, children }:
             />
           </Animated.View>
           {resultKey && result !== 'failed' && (
-            <Animated.View style={[styles.layer, styles.inert, styles.window, window]}>
+            <Animated.View style={[styles.layer, styles.inert, styles.mask, mask]}>
               <Animated.View style={[styles.layer, content]}>
                 <Animated.View style={[styles.layer, zoom.style]}>
                   <Picture
@@ -111,7 +111,7 @@ export function TryOnPicture({ frame, photo, resultKey, productName, children }:
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill },
   inert: { pointerEvents: 'none' },
-  window: { overflow: 'hidden' },
+  mask: { overflow: 'hidden' },
   problem: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
   zoom: { position: 'absolute', right: 6, bottom: 6 },
 });
