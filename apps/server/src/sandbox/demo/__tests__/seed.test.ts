@@ -2,6 +2,7 @@ import { ROLES } from '@ar-clothing/contract';
 import { expect, test } from 'vitest';
 import { ok } from '../../../__tests__/support/client.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
+import { setTryOnMode } from '../../../__tests__/support/tryon.ts';
 import { DEMO_PRODUCTS } from '../catalogue.ts';
 import { DEMO_PASSWORD, demoEmail, seedDemo } from '../seed.ts';
 
@@ -14,9 +15,13 @@ const listed = async (client) => (await ok(client.get('/products'))).items;
 
 test('an interrupted demo is completed by the next start, and then left alone', async () => {
   const { platform } = shop.sandbox;
+  await setTryOnMode(shop, 'fixed');
+  // Each picture is two files: this stops after the try-on images and two products' photos.
   let writes = 0;
   const write = (...args) =>
-    ++writes > 15 ? Promise.reject(new Error('interrupted')) : platform.files.write(...args);
+    ++writes > DEMO_PRODUCTS.length * 2 + 9
+      ? Promise.reject(new Error('interrupted'))
+      : platform.files.write(...args);
   await expect(seedDemo({ ...platform, files: { ...platform.files, write } })).rejects.toThrow();
   expect(await listed(shop.nobody)).toHaveLength(2);
 
