@@ -12,6 +12,7 @@ export interface FlatTorso {
   shape: TorsoShape;
   bounds: Box;
   neckY: number;
+  hasStraps: boolean;
   /** On the top edge, halfway from neck to shoulder. */
   crest: Pair<Point>;
   armpitY: Pair<number>;
@@ -26,6 +27,8 @@ export interface FlatTorso {
 const SEAM = { points: 24, passes: 8 };
 /** A shoulder seam bows by at most this share of its width; anything higher is a frill or a hood. */
 const MOST_CROWN = 0.12;
+/** As a share of the chest's width. */
+const WIDEST_STRAP = 0.1;
 
 function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
   const bottoms = steps(left, right, 21).map((x) => {
@@ -66,9 +69,13 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
   }
 
   const crest = forBothSides((side) => crestOf(garment, shape.neck[side], shape.shoulder[side]));
+  const chest = shape.seam.right[0].x - shape.seam.left[0].x;
+  const hasStraps =
+    garment.cut.sleeve === 'none' &&
+    shape.neck.left.x - shape.shoulder.left.x < WIDEST_STRAP * chest;
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
     (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
   );
-  return { shape, bounds, neckY: neck.y, crest, armpitY, hemY, centreAt, halfWidthAt };
+  return { shape, bounds, neckY: neck.y, hasStraps, crest, armpitY, hemY, centreAt, halfWidthAt };
 }

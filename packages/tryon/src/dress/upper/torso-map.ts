@@ -10,7 +10,7 @@ import { SIGN } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, SIDE_ON, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
-import type { Hang } from './hang.ts';
+import { CHEST_DEPTH, type Hang } from './hang.ts';
 import { settleTopEdge, LIFT_REACH, shoulderOutline, THICKNESS } from './top-edge.ts';
 
 /**
@@ -30,8 +30,8 @@ const HIP_BONES = -0.25;
 const HEM_SAG = 0.03;
 /** In spans: how far a fold moves the print and the outline. */
 const FOLD_HEIGHT = 0.007;
-/** Cloth narrower than `width` spans is a strap, and sits at most this far from neck to tip. */
-const STRAP = { width: 0.1, furthest: 0.6 };
+/** A strap sits at most this far from the neck to the shoulder's tip. */
+const FURTHEST_STRAP = 0.6;
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
 const ROWS = 48;
@@ -59,7 +59,7 @@ export function mapTorso(
   const { trunk } = figure;
   const { shape } = flat;
   const outline = shoulderOutline(body, figure);
-  const { reach: chest } = sliceAt(trunk, 0.55 * span);
+  const { reach: chest } = sliceAt(trunk, CHEST_DEPTH * span);
   const front = mix(CHEST_FORWARD * span * figure.turn, outline.neckCentre, 0.3);
   const farSide = FAR_SHARE * (chest.left + chest.right);
   const centre = clamp(front, farSide - chest.left, chest.right - farSide);
@@ -83,9 +83,8 @@ export function mapTorso(
     const { x, y: shoulderY } = shape.shoulder[side];
     // A strap or a sleeveless shoulder keeps its own place, as long as that is on the shoulder.
     const share = (SIGN[side] * (x - flat.centreAt(shoulderY))) / flat.halfWidthAt(side, shoulderY);
-    const isStrap = Math.abs(x - shape.neck[side].x) * hang.scale < STRAP.width * span;
-    const furthest = isStrap
-      ? mix(SIGN[side] * outline[side].neck.across, tip, STRAP.furthest)
+    const furthest = flat.hasStraps
+      ? mix(SIGN[side] * outline[side].neck.across, tip, FURTHEST_STRAP)
       : tip;
     const top = cut.sleeve === 'none' ? Math.min(reach, furthest / Math.max(share, 0.1)) : tip;
     // Seen from the side, the back is rounded, and no sleeve covers it.

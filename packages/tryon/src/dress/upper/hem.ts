@@ -1,0 +1,71 @@
+import type { GarmentCut, GarmentLength } from '@ar-clothing/contract';
+import { Region, type Body } from '../../body/types.ts';
+import { SIDES } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { quantile, steps } from '../../geometry/series.ts';
+import { frameAt } from '../figure/limb.ts';
+import { regionAt } from '../figure/probe.ts';
+import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+
+/** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
+const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
+  waist: { from: -0.36, to: -0.2, toCover: 0.12 },
+  hip: { from: -0.12, to: 0.1, toCover: 0.45 },
+  thigh: { from: 0.45, to: 0.65, toCover: 0.9 },
+  knee: { from: 0.92, to: 1.1, toCover: 1.2 },
+  calf: { from: 1.35, to: 1.6, toCover: 1.7 },
+  ankle: { from: 1.85, to: 1.97, toCover: 2.05 },
+};
+/** In spans: how far the new hem overlaps an old one. */
+const HEM_OVERLAP = 0.04;
+/** Thighs count as spread at this many times the width of the hips. */
+const SPREAD_THIGHS = 1.3;
+/** A hand in a pocket points at least this steeply down, from within `reach` spans of the hem. */
+const POCKET = { steepness: 0.85, reach: 0.3 };
+
+/** The depth at which the worn top ends. */
+function wornTopDepth(body: Body, { trunk }: Figure): number {
+  const depths = steps(0, trunk.depth.knee, 140);
+  const bottoms = steps(-0.85, 0.85, 15).map(
+    (share) =>
+      depths.findLast((depth) => {
+        const reach = sliceAt(trunk, depth).reach[share < 0 ? 'left' : 'right'];
+        return regionAt(body, onTrunk(trunk, share * reach, depth)) === Region.UpperCloth;
+      }) ?? 0,
+  );
+  return quantile(bottoms, 0.9);
+}
+
+/** A top rides up over spread thighs, and over a hand in a pocket. */
+function ridesUp({ span }: Body, { trunk, arms }: Figure, from: number, to: number): boolean {
+  const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
+  if (thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right)) return true;
+  return SIDES.map((side) => arms[side]).some(
+    (arm) =>
+      !arm.showsHand &&
+      !arm.isBehind &&
+      frameAt(arm, 2).along.y > POCKET.steepness &&
+      Math.abs(fromShoulders(trunk, arm.joints[2]).depth - from) < POCKET.reach * span,
+  );
+}
+
+/** The hem's depth: near its `natural` one, within its declared length, and over an old hem close by. */
+export function chooseHem(
+  body: Body,
+  figure: Figure,
+  { kind, length }: GarmentCut,
+  natural: number,
+): number {
+  const { trunk } = figure;
+  const { from, to, toCover } = HEMS[length];
+  const [highest, lowest] = [depthOfLevel(trunk, from), depthOfLevel(trunk, to)];
+  const isHitched = length === 'hip' && ridesUp(body, figure, highest, lowest);
+  const worn = [wornTopDepth(body, figure)];
+  if (kind === 'dress')
+    worn.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
+  const covering = worn
+    .map((depth) => depth + HEM_OVERLAP * body.span)
+    .filter((depth) => depth <= depthOfLevel(trunk, toCover));
+  return Math.max(isHitched ? highest : clamp(natural, highest, lowest), ...covering);
+}
