@@ -1,6 +1,6 @@
-import { type Pair, point, type Point } from '../../geometry/point.ts';
+import { between, type Pair, point, type Point } from '../../geometry/point.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
-import { steps, valueAt } from '../../geometry/series.ts';
+import { median, steps, valueAt } from '../../geometry/series.ts';
 import { sample } from '../../raster/resample.ts';
 import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
@@ -22,6 +22,8 @@ const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
 const WIDEST_BAND = 0.27;
 const UPPER_EDGE_SHARE = 0.74;
+/** In 8-bit levels: how much the shade of a neckband varies. */
+const EVEN_SHADE = 22;
 /** The inside back lies in shade, which counts this much beside the edge itself. */
 const SHADE_WEIGHT = 0.2;
 /** A true neckline has an edge all the way round, where stripes and prints give only parts of one. */
@@ -121,10 +123,22 @@ export function findNeckline(
       band > 0.035 &&
       inset > 0.3 * band &&
       band < WIDEST_BAND &&
-      score > UPPER_EDGE_SHARE * best.score
+      score > UPPER_EDGE_SHARE * best.score &&
+      isEven(draw(curve, halves), draw(best.curve, halves), edges)
     );
   });
   return draw((upperEdges.length ? highest(upperEdges) : best).curve, halves);
+}
+
+/** A neckband looks the same all the way round, where an inside back has a label in its middle. */
+function isEven(upper: Point[], lower: Point[], { grey }: Edges): boolean {
+  const shades = upper.map((p, i) => between(p, lower[i])).map(({ x, y }) => sample(grey, x, y));
+  const middle = CURVE_POINTS >> 1;
+  const flanks = median([...shades.slice(4, middle - 8), ...shades.slice(middle + 9, -4)]);
+  return (
+    median(shades.slice(middle - 3, middle + 4).map((shade) => Math.abs(shade - flanks))) <
+    EVEN_SHADE
+  );
 }
 
 interface Scored {

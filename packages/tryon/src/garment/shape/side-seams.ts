@@ -131,7 +131,12 @@ function follow(table: Float32Array[], x: number, firstRow: number, rows = Infin
 /** A curved hem leaves the side before its lowest point. */
 function trimAtHem(path: Point[], half: Half, chest: number): Point[] {
   const slack = Math.round(0.04 * chest);
-  const isUpright = (i: number) => i < 2 || path[i - 2].x - path[i].x < ROW_STEP / 2;
+  const edges = path.map(({ x, y }) => {
+    let edge = x - slack;
+    while (edge < x + 4 * slack && half.has(edge + 1, y)) edge++;
+    return edge;
+  });
+  const isUpright = (i: number) => i < 2 || edges[i - 2] - edges[i] < 1.2 * ROW_STEP;
   const last = path.findLastIndex(({ x, y }, i) => half.has(x - slack, y) && isUpright(i));
   return path.slice(0, Math.max(2, last + 1));
 }
