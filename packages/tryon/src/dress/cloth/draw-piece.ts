@@ -20,6 +20,7 @@ export interface Layer extends Box {
 
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
 const MOST_TAPS = 4;
+const MOST_EDGE_GAIN = 2.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 3;
 /** In spans: the clear border that a layer keeps for its shadow. */
@@ -57,6 +58,7 @@ function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
   const downStep = Math.sqrt(planes[Plane.U + 1] ** 2 + planes[Plane.V + 1] ** 2);
   brush.tapsX = clamp(Math.round(softness * acrossStep), Math.round(softness), MOST_TAPS) | 0;
   brush.tapsY = clamp(Math.round(softness * downStep), Math.round(softness), MOST_TAPS) | 0;
+  brush.edgeGain = clamp(1 / (softness * Math.min(acrossStep, downStep)), 1, MOST_EDGE_GAIN);
   brush.overlapStep =
     clamp(Math.round((SEAM_OVERLAP * Math.min(acrossStep, downStep)) / 3), 1, 9) | 0;
 }
@@ -109,7 +111,14 @@ export function drawPiece(
     slope: new Float32Array(2 * pixels),
     fold: new Float32Array(pixels),
   };
-  const brush = { planes: new Float64Array(3 * X), tapsX: 1, tapsY: 1, softness, overlapStep: 1 };
+  const brush = {
+    planes: new Float64Array(3 * X),
+    tapsX: 1,
+    tapsY: 1,
+    softness,
+    edgeGain: 1,
+    overlapStep: 1,
+  };
   const values = trianglesOf(piece.mesh.map((row) => row.map(valuesOf)));
   trianglesOf(piece.mesh).forEach((triangle, i) => {
     if (facesCamera(triangle)) drawTriangle(layer, garment, brush, values[i]);

@@ -20,6 +20,8 @@ export interface Brush {
   tapsX: number;
   tapsY: number;
   softness: number;
+  /** Keeps the outline crisp where the texture is enlarged. */
+  edgeGain: number;
   /** A third of the overlap with neighbouring panels, in whole texture pixels. */
   overlapStep: number;
 }
@@ -58,7 +60,7 @@ export function paintRun(
   last: number,
 ): void {
   const { colour, alpha, slope, fold } = layer;
-  const { planes, tapsX, tapsY, softness, overlapStep } = brush;
+  const { planes, tapsX, tapsY, softness, edgeGain, overlapStep } = brush;
   const { width, height, data } = garment.texture;
   const panels = garment.panels.data;
   const { panel } = layer.piece;
@@ -109,7 +111,8 @@ export function paintRun(
     }
     const share = here === Panel.None ? Math.min(near, 1) : near / 3;
     const opacity = Math.min(1, valueAt(Plane.Opacity, x));
-    const added = opacity * Math.min(1, Math.max(solid, (cover * perTap * share) / 255));
+    const cloth = 0.5 + edgeGain * ((cover * perTap) / 255 - 0.5);
+    const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;
 
     const at = rowStart + x;

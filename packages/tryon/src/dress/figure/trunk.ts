@@ -200,7 +200,7 @@ function reachesOf(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: n
   const steady = continued.map((_, i) => median(continued.slice(Math.max(0, i - 2), i + 3)));
   // Above the ribs, any extra width is a sleeve.
   const ribs = rows.findIndex(({ level }) => level > RIBS);
-  const chest = Math.max(steady[ribs] + beneath, bounds[0].model);
+  const chest = Math.max(steady[ribs] + beneath / 3, bounds[0].model);
   return smoothSeries(
     steady.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach)),
     3,

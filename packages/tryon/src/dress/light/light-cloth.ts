@@ -15,7 +15,7 @@ const FOLD_DEPTH = 0.095;
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 53;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = 44;
+const SHEEN = { lit: 56, shaded: 22 };
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 215, slope: 0.68 };
 
@@ -48,11 +48,12 @@ function lightLayer(layer: Layer, shading: Float32Array, usual: number, scene: S
   for (let i = 0; i < alpha.length; i++) {
     if (alpha[i] === 0) continue;
     const change = shading[i] - usual;
+    const sheen = change > 0 ? SHEEN.lit : SHEEN.shaded;
     const offset = black + grain * scatter(i, width);
     for (let k = 0; k < 3; k++) {
       const flat = colour[3 * i + k];
       const eased = Math.min(flat, HIGHLIGHT.from + (flat - HIGHLIGHT.from) * HIGHLIGHT.slope);
-      colour[3 * i + k] = (eased + change * (eased + SHEEN * (1 - flat / 255))) * gains[k] + offset;
+      colour[3 * i + k] = (eased + change * (eased + sheen * (1 - flat / 255))) * gains[k] + offset;
     }
   }
 }

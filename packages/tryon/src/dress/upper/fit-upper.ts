@@ -18,7 +18,7 @@ const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
   none: { from: 0, to: 0, toCover: 0 },
   short: { from: 0.42, to: 0.75, toCover: 0.92 },
   three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
-  long: { from: 1.93, to: 2, toCover: 2.3 },
+  long: { from: 1.99, to: 2.06, toCover: 2.3 },
 };
 /** How far along the arm a new cuff overlaps an old one. */
 const CUFF_OVERLAP = 0.07;
