@@ -1,4 +1,17 @@
-import { add, between, distance, dot, forBothSides, type Pair, type Point, scale, type Side, subtract, turned, unit } from '../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  dot,
+  forBothSides,
+  type Pair,
+  type Point,
+  scale,
+  type Side,
+  subtract,
+  turned,
+  unit,
+} from '../geometry/point.ts';
 import { clamp } from '../geometry/scalar.ts';
 import type { Joint, Pose } from './types.ts';
 

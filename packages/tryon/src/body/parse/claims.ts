@@ -7,6 +7,7 @@ import { headAxes, onTorso, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { settleLooseHair } from './loose-hair.ts';
 import type { Scene } from './scene.ts';
+import { faceColour } from './skin-likeness.ts';
 
 /** Logits beyond this say no more. */
 const LIMIT = 4;
@@ -14,6 +15,8 @@ const LIMIT = 4;
 const RULED_OUT = -3 * LIMIT;
 /** Skin darker than this L* has too little colour to be judged by it. */
 const SHADE_LIGHTNESS = 30;
+/** Skin's a* stays below this many times the face's, or below `least` on a pale face. */
+const REDDEST = { ofFace: 1.55, least: 33 };
 /** Down the spine, where a top most often ends. */
 const WAIST = 0.95;
 const OUTLINE_WEIGHT = 0.9;
@@ -26,18 +29,22 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
   const { face, shoes, bareLegs, bareArms } = evidence;
   const { l, a, b } = scene.colours;
   const head = headAxes(pose);
-  const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map((field) => boxBlur(field, 1).data);
+  const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
+    (field) => boxBlur(field, 1).data,
+  );
+  const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceColour(scene)[1]);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
   return fieldOf(scene, (i) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
     if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : RULED_OUT;
+    if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
-    if (claim < -3) return claim;
+    if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
     const isDeepShade = arms > 0 && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
     if (isDeepShade || head.down(i % width, i / width) < 1) return claim;
-    return Math.min(claim, mix(-3, LIMIT, smoothstep(0.01, 0.15, likeness[i])));
+    return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.13, likeness[i])));
   });
 }
 
@@ -51,7 +58,9 @@ function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Fie
     for (let x = 0; x < width; x++, i++) {
       const down = spine.down(x, y);
       const isFree = Math.max(skin.data[i], hair.data[i], lower.data[i], -outline.data[i]) < 0;
-      const upper = isFree ? Math.max(top.data[i], sleeves.left.data[i], sleeves.right.data[i]) : top.data[i];
+      const upper = isFree
+        ? Math.max(top.data[i], sleeves.left.data[i], sleeves.right.data[i])
+        : top.data[i];
       const lean = upper * lower.data[i] > 0 ? clamp(20 * (down - WAIST), -3, 3) : 0;
       const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
       upperClaim.data[i] = down > 1.5 || isOnHead ? RULED_OUT : limit(upper) - Math.max(lean, 0);
@@ -75,7 +84,8 @@ function backgroundClaim({ outline }: Scene, person: Field, parts: Field[]): Fie
 export function claimsOf(scene: Scene, evidence: Evidence): Field[] {
   const { pose, width } = scene;
   const chest = onTorso(pose, 0, 0.8).y * width;
-  const shins = Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2)) * width;
+  const shins =
+    Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2)) * width;
   const skin = skinClaim(scene, evidence);
   const hair = fieldOf(scene, (i) => (i < chest ? limit(evidence.hair.data[i]) : RULED_OUT));
   const shoes = fieldOf(scene, (i) => (i > shins ? limit(evidence.shoes.data[i]) : RULED_OUT));

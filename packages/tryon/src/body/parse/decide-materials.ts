@@ -41,14 +41,17 @@ function sureLabels(scene: Scene, claims: Field[]): Mask {
 
 function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask, skin: Field) {
   const { bins, span } = scene;
-if (!sure.data.includes(material)) return fieldOf(scene, () => -Infinity);
+  if (!sure.data.includes(material)) return fieldOf(scene, () => -Infinity);
   const patches = keepComponents(
     maskOfLabels(sure, material),
     ({ area }) => area > LEAST_PATCH * span * span,
   );
   const palette = paletteOf(bins, (i) => patches.data[i] > 0);
-const unseen = COLOUR_WEIGHT * Math.log(LEAST_SHARE);
-for (let bin = 0; bin < palette.length; bin++) palette[bin] = palette[bin] ? COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(palette[bin], MOST_SHARE)) : unseen;
+  const unseen = COLOUR_WEIGHT * Math.log(LEAST_SHARE);
+  for (let bin = 0; bin < palette.length; bin++)
+    palette[bin] = palette[bin]
+      ? COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(palette[bin], MOST_SHARE))
+      : unseen;
   const away = distanceTo(patches).data;
   const isSkin = material === Material.Skin;
   const reach = material === Material.Background || isSkin ? 0.15 : 1;
@@ -70,7 +73,7 @@ function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
       const b = colours.b.data[i] - expected.b.data[i];
       return Math.min((l * l + a * a + b * b) / BACKDROP.spread ** 2, 8);
     }),
-1,
+    1,
   );
   for (let i = 0; i < score.length; i++)
     score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2) - BACKDROP.penalty;
@@ -89,6 +92,6 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
     for (let k = 1; k < scores.length; k++) if (scores[k][i] > scores[best][i]) best = k;
     labels.data[i] = best;
   }
-  dropIslands(scene, labels, claims);
+  dropIslands(scene, labels, claims, evidence.likeness);
   return labels;
 }

@@ -1,4 +1,5 @@
 import { distance, SIDES } from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
 import { findComponents, keepComponents } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
@@ -9,13 +10,18 @@ import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
 
 /** Patches smaller than this, in square spans, take the material round them. */
-const LEAST_AREA = { any: 0.001, unsupported: 0.03 };
+const LEAST_AREA = { any: 0.0007, unsupported: 0.03 };
 /** A scrap is the top's when its colours make up this share of the top, on average. */
 const TOP_COLOUR_SHARE = 0.01;
 
 /** Gives each undecided pixel the nearest decided label, in place. */
 function growIntoUndecided({ width, data }: Mask): void {
-  const neighbours = (i: number) => [i % width ? i - 1 : i, (i + 1) % width ? i + 1 : i, i - width, i + width];
+  const neighbours = (i: number) => [
+    i % width ? i - 1 : i,
+    (i + 1) % width ? i + 1 : i,
+    i - width,
+    i + width,
+  ];
   const queue: number[] = [];
   for (let i = data.indexOf(UNDECIDED); i >= 0; i = data.indexOf(UNDECIDED, i + 1)) {
     queue.push(...neighbours(i).filter((j) => (data[j] ?? UNDECIDED) !== UNDECIDED));
@@ -30,7 +36,12 @@ function growIntoUndecided({ width, data }: Mask): void {
 }
 
 /** Marks as undecided the pieces of a material that are specks, or small with too little support. */
-function dropPieces(labels: Mask, material: number, span: number, supports: (index: number) => boolean): void {
+function dropPieces(
+  labels: Mask,
+  material: number,
+  span: number,
+  supports: (index: number) => boolean,
+): void {
   const { data } = labels;
   if (!data.includes(material)) return;
   const { ids, parts } = findComponents(maskOfLabels(labels, material));
@@ -39,13 +50,14 @@ function dropPieces(labels: Mask, material: number, span: number, supports: (ind
   const isDropped = new Uint8Array(parts.length + 1);
   for (const { id, area: size } of parts) {
     const least = support[id] > 0.15 * size ? LEAST_AREA.any : LEAST_AREA.unsupported;
-    if (size < least * span * span || (material === Material.Lower && support[id] === 0)) isDropped[id] = 1;
+    if (size < least * span * span || (material === Material.Lower && support[id] === 0))
+      isDropped[id] = 1;
   }
   for (let i = 0; i < data.length; i++) if (isDropped[ids[i]]) data[i] = UNDECIDED;
 }
 
 /** Removes specks, prints that passed for skin or hair, and whatever is not joined to the person. */
-export function dropIslands(scene: Scene, labels: Mask, claims: Field[]): void {
+export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likeness: Field): void {
   const { span, pose, bins, width, height } = scene;
   const { data } = labels;
   const person = keepComponents(
@@ -55,13 +67,25 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[]): void {
   for (let i = 0; i < data.length; i++) if (!person.data[i]) data[i] = Material.Background;
 
   const topColours = paletteOf(bins, (i) => claims[Material.Upper].data[i] > 1);
-  const isWatch = (i: number) => SIDES.some((side) => distance(pose.wrist[side], pointOf(scene, i)) < 0.16 * span);
+  const isWatch = (i: number) =>
+    SIDES.some((side) => distance(pose.wrist[side], pointOf(scene, i)) < 0.16 * span);
+  const isOddOnTrunk = (i: number) =>
+    (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) &&
+    nearestOn([middle(pose.shoulder), middle(pose.hip)], pointOf(scene, i)).distance < 0.4 * span;
   const hips = Math.min(middle(pose.hip).y, height - 3) * width;
   const isClaimed = (material: number) => (i: number) => claims[material].data[i] > 0;
   dropPieces(labels, Material.Background, span, () => true);
-  for (const material of [Material.Hair, Material.Skin, Material.Shoes]) dropPieces(labels, material, span, isClaimed(material));
+  for (const material of [Material.Hair, Material.Skin, Material.Shoes])
+    dropPieces(labels, material, span, isClaimed(material));
   // An arm often cuts off a scrap of the top, which no prompt then reaches.
-  dropPieces(labels, Material.Upper, span, (i) => isClaimed(Material.Upper)(i) || (topColours[bins[i]] > TOP_COLOUR_SHARE && !isWatch(i)));
+  dropPieces(
+    labels,
+    Material.Upper,
+    span,
+    (i) =>
+      isClaimed(Material.Upper)(i) ||
+      ((topColours[bins[i]] > TOP_COLOUR_SHARE || isOddOnTrunk(i)) && !isWatch(i)),
+  );
   dropPieces(labels, Material.Lower, span, (i) => i > hips);
   growIntoUndecided(labels);
 }

@@ -17,17 +17,17 @@ const LEAST_EVIDENCE = 0.7;
 
 interface Place {
   at: number;
-centre: Point;
-where: Point;
+  centre: Point;
+  where: Point;
   likeness: number;
 }
 
 export interface BareStretch {
   /** Where along the bones the skin starts. */
   from: number;
-points: Point[];
-/** A point on the cloth just before it. */
-cloth?: Point;
+  points: Point[];
+  /** A point on the cloth just before it. */
+  cloth?: Point;
 }
 
 /** The run of places with the most evidence, and then the best runs to either side of it. */
@@ -41,11 +41,15 @@ function stretchesOf(places: Place[]): BareStretch[] {
   if (best.evidence < LEAST_EVIDENCE) return [];
   const bare = places.slice(best.first, best.last + 1).filter((p) => p.likeness > BARE_LIKENESS);
   const before = places[best.first - 4];
-const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 6)) + 1);
+  const picks = steps(0.12, 0.88, Math.min(5, Math.ceil(bare.length / 6)) + 1);
   const points = picks.map((share) => bare[Math.floor(share * bare.length)].where);
   return [
     ...stretchesOf(places.slice(0, best.first)),
-    { from: places[best.first].at, points, cloth: before?.likeness < 0.1 ? before.centre : undefined },
+    {
+      from: places[best.first].at,
+      points,
+      cloth: before?.likeness < 0.1 ? before.centre : undefined,
+    },
     ...stretchesOf(places.slice(best.last + 1)),
   ];
 }
@@ -80,5 +84,5 @@ export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promi
     inside.every((skin) => distance(skin, cloth) > 0.3 * scene.span),
   );
   const cuffs = stretches.flatMap(({ cloth }) => cloth ?? []);
-return scene.segment({ inside, outside: [...outside, ...cuffs] });
+  return scene.segment({ inside, outside: [...outside, ...cuffs] });
 }

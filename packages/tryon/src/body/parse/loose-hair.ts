@@ -8,6 +8,8 @@ import type { Scene } from './scene.ts';
 
 /** A firm claim, for or against. */
 const FIRM = 3;
+/** A colour that makes up this share of the hair is never taken from it. */
+const MAIN_COLOUR = 0.15;
 
 /** Gives the hair the locks beside the neck, and takes a collar or the throat from it. In place. */
 export function settleLooseHair(
@@ -19,30 +21,54 @@ export function settleLooseHair(
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const downAt = (i: number) => head.down(i % width, i / width);
   const acrossAt = (i: number) => Math.abs(head.across(i % width, i / width));
-  const isCrown = (i: number) => hair.data[i] > 1 && face.data[i] < 0 && downAt(i) < 1.4;
+  const isCrown = (i: number) =>
+    hair.data[i] > 1 && face.data[i] < 0 && scene.outline.data[i] > 1.5 && downAt(i) < 1.4;
   const isTop = (i: number) => top.data[i] > 1 && hair.data[i] < 0;
   const hairColours = paletteOf(bins, isCrown);
   const topColours = paletteOf(bins, isTop);
-  const skinColours = paletteOf(bins, (i) => face.data[i] > 2 && acrossAt(i) < 0.6 && downAt(i) > 0.3);
+  const skinColours = paletteOf(
+    bins,
+    (i) => face.data[i] > 2 && acrossAt(i) < 0.6 && downAt(i) > 0.3,
+  );
+  const backdropColours = paletteOf(bins, (i) => claims.background.data[i] > FIRM);
   const looksLikeHair = resemblance(scene, isCrown, isTop).data;
-  const box = boxAround([-2.6, 2.6].flatMap((across) => [head.at(across, 0), head.at(across, 4.5)]), 0, scene);
+  const box = boxAround(
+    [-2.6, 2.6].flatMap((across) => [head.at(across, 0), head.at(across, 4.5)]),
+    0,
+    scene,
+  );
 
   eachInBox(box, scene, (_, i, x, y) => {
     const [across, down] = [acrossAt(i), downAt(i)];
-    const [asHair, asTop, asSkin] = [hairColours[bins[i]], topColours[bins[i]], skinColours[bins[i]]];
+    const [asHair, asTop, asSkin] = [
+      hairColours[bins[i]],
+      topColours[bins[i]],
+      skinColours[bins[i]],
+    ];
+    if (down > 0.5 && asHair < MAIN_COLOUR && backdropColours[bins[i]] > 0.03 + asHair) {
+      claims.hair.data[i] -= 2 * FIRM;
+      return;
+    }
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
     const isAtCollar = across < 1.15 && down > 1.4 && down < 2.6;
-    const isCollar = isAtCollar ? asTop + 0.01 > asHair || (looksLikeHair[i] < 0.6 && asTop > 0.003) : down > 1.4 && asHair < 0.03 && asTop > 4 * asHair;
+    const isTopLike = isAtCollar
+      ? asTop + 0.01 > asHair || (looksLikeHair[i] < 0.6 && asTop > 0.003)
+      : (down > 1.4 && asHair < 0.03 && asTop > 4 * asHair) ||
+        (down > 2 && looksLikeHair[i] < 0.5 && asTop > 1.5 * asHair);
+    const isCollar = isTopLike && asHair < MAIN_COLOUR;
     if (isThroat || isCollar) {
       claims.hair.data[i] = Math.min(claims.hair.data[i], -FIRM);
-      if (isCollar && face.data[i] < 0 && hair.data[i] > 0) claims.upper.data[i] = Math.max(claims.upper.data[i], 1);
+      if (isCollar && face.data[i] < 0 && hair.data[i] > 0)
+        claims.upper.data[i] = Math.max(claims.upper.data[i], 1);
       return;
     }
     // Above the shoulders there is no top to confuse with hair of the same colour.
-    const isAboveShoulders = across > 1.15 && spine.down(x, y) * spine.unit < -0.27 * span && top.data[i] < 1;
+    const isAboveShoulders =
+      across > 0.9 && spine.down(x, y) * spine.unit < -0.27 * span && top.data[i] < 1;
     const isHairColour = asHair > 0.01 + 8 * (asSkin + (isAboveShoulders ? 0 : asTop));
     const isArm = claims.skin.data[i] > 0 && face.data[i] < 0;
-    if (!isHairColour || across < 0.6 || down < 0.5 || isArm || claims.background.data[i] > 0) return;
+    if (!isHairColour || across < 0.6 || down < 0.5 || isArm || claims.background.data[i] > 0)
+      return;
     claims.hair.data[i] = Math.max(claims.hair.data[i], FIRM - 1);
     claims.skin.data[i] = Math.min(claims.skin.data[i], -1);
   });

@@ -91,7 +91,16 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     for (const { region, bones, radius, claim, isUnderArms } of parts) {
       if (isUnderArms && isArm) continue;
       const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
-      const cost = nearestOn(bones, at).distance / span - radius - bonus;
+      const nearest = nearestOn(bones, at);
+      // Skin at the root of a limb that no prompt gave to it is a neighbour's.
+      const isAtRoot =
+        region === Region.LegSkin
+          ? nearest.index < 0.35
+          : region !== Region.TorsoSkin &&
+            nearest.index < 0.1 &&
+            nearest.distance > RADIUS.arm * span;
+      if (isAtRoot && claim.data[i] < 0) continue;
+      const cost = nearest.distance / span - radius - bonus;
       if (cost >= least) continue;
       least = cost;
       regions.data[i] = region;

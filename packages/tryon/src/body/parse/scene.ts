@@ -77,14 +77,18 @@ function silhouetteOnGrid({ view, logits }: Silhouette, box: Box, size: Size): F
 /** The pose's outline knows which person is meant; the mask model's is surer of pale cloth. */
 function joinOutlines(posed: Field, mask: Float32Array, pose: Pose): Field {
   const anyone = resize({ width: MASK_SIDE, height: MASK_SIDE, data: mask }, posed).data;
-  const outline = fieldOf(posed, (i) => (clamp(posed.data[i], -8, 5) + Math.log((anyone[i] + 0.02) / (1.02 - anyone[i]))) / 2);
-// Whatever either says, the trunk is between its joints.
-const trunk = [onTorso(pose, 0, 0.1), onTorso(pose, 0, 1)];
-const radius = 0.6 * distance(pose.hip.left, pose.hip.right);
-eachInBox(boxAround(trunk, radius, outline), outline, (_, i, x, y) => {
-  if (outline.data[i] < SURE && nearestOn(trunk, point(x, y)).distance < radius) outline.data[i] = SURE;
-});
-return outline;
+  const outline = fieldOf(
+    posed,
+    (i) => (clamp(posed.data[i], -8, 5) + Math.log((anyone[i] + 0.02) / (1.02 - anyone[i]))) / 2,
+  );
+  // Whatever either says, the trunk is between its joints.
+  const trunk = [onTorso(pose, 0, 0.1), onTorso(pose, 0, 1)];
+  const radius = 0.6 * distance(pose.hip.left, pose.hip.right);
+  eachInBox(boxAround(trunk, radius, outline), outline, (_, i, x, y) => {
+    if (outline.data[i] < SURE && nearestOn(trunk, point(x, y)).distance < radius)
+      outline.data[i] = SURE;
+  });
+  return outline;
 }
 
 export async function setScene(
@@ -109,7 +113,7 @@ export async function setScene(
   const [mask] = await models.personMask(new Float32Array(maskInput).map((value) => value / 255));
   const segment = await models.sam.embed(person);
   const colours = toLab(small);
-const onGrid = movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom));
+  const onGrid = movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom));
   const inCrop = (points: Point[]) =>
     points.filter((at) => inFrame(size, at)).map((at) => scale(at, 1 / zoom));
   return {

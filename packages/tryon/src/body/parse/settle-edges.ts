@@ -11,7 +11,7 @@ const SAMPLE_REACH = 6;
 const LEAST_VARIANCE = 30;
 /** How strongly the coarse edge holds against the colours. */
 const EDGE_HOLD = 5;
-const MOST_PULL = 4;
+const MOST_PULL = 4.8;
 
 /** One side of an edge: its label, and its mean colour and variance close by. */
 interface Shore {
@@ -104,12 +104,31 @@ function coarseVote(
   return vote / (total || 1);
 }
 
+/** Lets its neighbours outvote each contested pixel. `contested` lists pixels, each with its other label. */
+function smoothed(labels: Mask, contested: number[]): Mask {
+  const { width, data } = labels;
+  const result = new Uint8Array(data);
+  for (let k = 0; k < contested.length; k += 2) {
+    const pixel = contested[k];
+    const other = contested[k + 1];
+    if (pixel < 2 * width + 2 || pixel >= data.length - 2 * width - 2) continue;
+    let votes = 0;
+    for (let row = pixel - 2 * width; row <= pixel + 2 * width; row += width) {
+      for (let i = row - 2; i <= row + 2; i++)
+        votes += data[i] === other ? 1 : data[i] === data[pixel] ? -1 : 0;
+    }
+    if (votes > 0) result[pixel] = other;
+  }
+  return { ...labels, data: result };
+}
+
 /** Enlarges labels from the grid to the photo, moving each edge to where the colour changes. */
 export function settleEdges(scene: Scene, labels: Mask, photo: Picture): Mask {
   const { box, width, height } = scene;
   const rivals = rivalsOf(labels);
   const shores = new Map<number, Shore[]>();
   const settled = newMask(photo);
+  const contested: number[] = [];
   for (let row = 0; row < box.height; row++) {
     const y = ((row + 0.5) * height) / box.height;
     for (let column = 0; column < box.width; column++) {
@@ -127,10 +146,13 @@ export function settleEdges(scene: Scene, labels: Mask, photo: Picture): Mask {
       shores.set(cell, pair);
       const [own, rival] = pair;
       const pull =
-        (misfit(photo, pixel, rival) - misfit(photo, pixel, own)) / (own.variance + rival.variance);
+        (1.2 * (misfit(photo, pixel, rival) - misfit(photo, pixel, own))) /
+        (own.variance + rival.variance);
       const hold = EDGE_HOLD * coarseVote(labels, x - 0.5, y - 0.5, own.label, rival.label);
-      if (hold + clamp(pull, -MOST_PULL, MOST_PULL) * 1.2 < 0) settled.data[pixel] = rival.label;
+      const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
+      if (isLost) settled.data[pixel] = rival.label;
+      contested.push(pixel, isLost ? own.label : rival.label);
     }
   }
-  return settled;
+  return smoothed(settled, contested);
 }

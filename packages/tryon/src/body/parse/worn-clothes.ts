@@ -1,6 +1,8 @@
 import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { quantile } from '../../geometry/series.ts';
+import { keepComponents } from '../../raster/components.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
@@ -20,8 +22,12 @@ function skinStart(
   rival: Point[] = [],
 ) {
   const places: number[] = [];
-  regions.data.forEach((label, i) => {
-    if (label !== region) return;
+  const skin = keepComponents(
+    maskOfLabels(regions, region),
+    (part, largest) => part.area > 0.1 * largest,
+  );
+  skin.data.forEach((isSkin, i) => {
+    if (!isSkin) return;
     const at = pointOf(scene, i);
     const { index, distance } = nearestOn(bones, at);
     if (distance < Math.min(0.3 * scene.span, nearestOn(rival, at).distance)) places.push(index);

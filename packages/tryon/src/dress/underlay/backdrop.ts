@@ -13,7 +13,7 @@ const RIM = 0.035;
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** In spans: hair that falls behind a shoulder carries on this far down. */
-const HAIR_BEHIND = 0.1;
+const HAIR_BEHIND = { any: 0.1, alike: 0.3 };
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
 const UPRIGHT_COST = 2.5;
 
@@ -58,12 +58,18 @@ export function backdropBrush(
   const turn = Math.ceil(MIRRORED * span);
   const behind = newPicture({ width: 1, height: 1 });
 
+  /** The pixel of hair that belongs here, behind a shoulder, if any does. */
   const hairAbove = (index: number) => {
     let i = index;
-    while (regions.data[i] === Region.UpperCloth && index - i < HAIR_BEHIND * span * width)
+    while (regions.data[i] === Region.UpperCloth && index - i < HAIR_BEHIND.alike * span * width)
       i -= width;
     const source = i - 4 * width;
-    return regions.data[i] === Region.Hair && regions.data[source] === Region.Hair ? source : -1;
+    if (regions.data[i] !== Region.Hair || regions.data[source] !== Region.Hair) return -1;
+    // Dark hair beside a dark top is easily taken for that top.
+    const isAlike = [0, 1, 2].every(
+      (k) => Math.abs(data[4 * index + k] - data[4 * source + k]) < 22,
+    );
+    return isAlike ? index : index - i < HAIR_BEHIND.any * span * width ? source : -1;
   };
 
   return (index, share) => {

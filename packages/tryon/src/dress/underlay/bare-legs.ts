@@ -1,5 +1,5 @@
 import { type Body, Region } from '../../body/types.ts';
-import { between, type Pair, type Side, SIDES } from '../../geometry/point.ts';
+import { between, type Pair, point, type Side, SIDES } from '../../geometry/point.ts';
 import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
@@ -26,6 +26,8 @@ const LEG = {
 const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with those legs. */
 const HIPS = 1.08;
+/** How dark the leg is just under the new hem, and just above the shoe. */
+const SHADOW = { hem: 0.16, shoe: 0.22 };
 const POSITIONS = steps(0, 2, 81);
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.3;
@@ -89,11 +91,16 @@ function relief({ position, across }: LimbPlace): number {
   const besideKnee = -0.07 * bump(position - 0.95, 0.1) * bump(Math.abs(across) - 0.6, 0.22);
   const shin = 0.09 * bump(position - 1.45, 0.3) * bump(across + 0.1, 0.25);
   const thigh = 0.06 * bump(position - 0.6, 0.25) * bump(across, 0.5);
-  return knee + besideKnee + shin + thigh - 0.08 * smoothstep(1, 2.1, position);
+  const calf = -0.09 * bump(position - 1.5, 0.22) * bump(across + 0.6, 0.35);
+  const inside = -0.07 * smoothstep(0.1, -0.9, across);
+  return knee + besideKnee + shin + thigh + calf + inside - 0.08 * smoothstep(1, 2.1, position);
 }
 
 /** The legs as they would be without the worn trousers or skirt. */
-export function legPainter({ body, figure, scene }: UnderlayRequest, underLayer: Rgb): Painter {
+export function legPainter(
+  { body, figure, scene, fit }: UnderlayRequest,
+  underLayer: Rgb,
+): Painter {
   const { photo, span, pose } = body;
   const worn = measureLegs(body, figure);
   const girth = girthOf(body, figure, worn);
@@ -103,6 +110,15 @@ export function legPainter({ body, figure, scene }: UnderlayRequest, underLayer:
     const colours = limbColours(body, limb, Region.LegSkin, body.wornHem[side], scene.sideLight);
     return { joints: limb.joints, placeOf: limbGauge(limb), colours };
   });
+  const shadowOn = ({ position }: LimbPlace, x: number, y: number) => {
+    const overShoe = [1, 2, 3].filter(
+      (k) => regionAt(body, point(x, y + k * 0.012 * span)) === Region.Shoes,
+    );
+    return (
+      SHADOW.hem * smoothstep(fit.hem + 0.22, fit.hem, position) +
+      (SHADOW.shoe * overShoe.length) / 3
+    );
+  };
   return {
     box: boxAround(
       legs.flatMap(({ joints }) => joints),
@@ -116,7 +132,10 @@ export function legPainter({ body, figure, scene }: UnderlayRequest, underLayer:
       if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
       const isBare = place.position > MID_THIGH;
       const colour = isBare
-        ? shadeSkin(legs[isNear ? 0 : 1].colours(place.across), 1 + relief(place))
+        ? shadeSkin(
+            legs[isNear ? 0 : 1].colours(place.across),
+            1 + relief(place) - shadowOn(place, x, y),
+          )
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
       const trims = place.position < 1.9 ? Region.LegSkin : undefined;
       return { colour, depth: Math.max(near.depth, far.depth), clothed: isBare ? 0 : 1, trims };

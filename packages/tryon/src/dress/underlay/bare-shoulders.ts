@@ -1,6 +1,14 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
 import type { Body } from '../../body/types.ts';
-import { between, cross, forBothSides, type Point, point, type Side, subtract } from '../../geometry/point.ts';
+import {
+  between,
+  cross,
+  forBothSides,
+  type Point,
+  point,
+  type Side,
+  subtract,
+} from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import type { Rgb } from '../../raster/lab.ts';
@@ -18,6 +26,8 @@ import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
 export const SKIN_LIMIT = 0.21;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
+/** In spans: half the width of the widest neckline of a sleeved garment. */
+export const WIDEST_NECKLINE = 0.4;
 /** The neck's half width in spans, where a collar hides it. */
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */

@@ -6,11 +6,11 @@ import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxAround } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { SIGN } from '../figure/probe.ts';
-import { onTrunk } from '../figure/trunk.ts';
+import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import type { BareArm } from './bare-arm.ts';
 import { limbColours, limbGauge, type LimbPlace } from './bare-limb.ts';
-import { shoulderPainter } from './bare-shoulders.ts';
+import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
 import type { Paint, Painter } from './lay-skin.ts';
 import { mixRgb } from './pixels.ts';
@@ -58,7 +58,7 @@ function joinArm(torso: Paint | undefined, place: LimbPlace, plain: Rgb, span: n
 
 /** The neck, the shoulders and any arms given, as they would be without the worn top. */
 export function upperBodyPainter(
-  { body, figure, scene, fit }: UnderlayRequest,
+  { body, figure, scene, fit, cut }: UnderlayRequest,
   bareArms: BareArm[],
   underLayer: Rgb,
 ): Painter {
@@ -94,10 +94,15 @@ export function upperBodyPainter(
         );
       }),
     paintAt(x, y) {
-      let paint = shoulders(point(x, y));
+      // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
+      const isAside =
+        cut.sleeve !== 'none' &&
+        Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
+      let paint = isAside ? undefined : shoulders(point(x, y));
       for (const { placeOf, colours, end, side } of arms) {
         const place = placeOf(x, y);
-        if (place.position > end || place.depth < -0.12 * span) continue;
+        const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
+        if (isSleeved || place.position > end || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place.across), span);
         if (place.position > 0.2 && place.position < 2) paint.trims = ARM_REGION[side];
       }

@@ -44,7 +44,7 @@ export function inFrontOf(
     const [region, fate] = [regions.data[inPhoto], fates.data[inPhoto]];
     const isOver =
       region === Region.UpperCloth
-        ? isTopOver || fate === Fate.Sleeve || painted.data[inPhoto] > 0
+        ? fate === Fate.Over || painted.data[inPhoto] > 0
         : fate === Fate.Stays &&
           (region === Region.LeftArm
             ? isLeftOver(x, y)

@@ -1,13 +1,16 @@
-import { median } from '../../geometry/series.ts';
+import type { Garment } from '../../garment/types.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import type { Scene } from '../light/scene.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 import { eraseToBackdrop } from './backdrop.ts';
 import { legPainter } from './bare-legs.ts';
 import { upperBodyPainter } from './bare-upper.ts';
 import { carryLowerUp } from './carry-up.ts';
+import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
+import { colourOf, medianRgb } from './pixels.ts';
 import { planUnderlay } from './plan.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
@@ -16,18 +19,20 @@ import { restoreStrands } from './strands.ts';
 const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };
 const PALE_FROM = 105;
 
-function underLayerOf({ garment: { texture }, scene }: UnderlayRequest): Rgb {
-  const greens: number[] = [];
-  for (let i = 0; i < texture.data.length; i += 4 * 401) {
-    if (texture.data[i + 3] > 127) greens.push(texture.data[i + 1]);
+function clothColourOf({ texture }: Garment): Rgb {
+  const colours: Rgb[] = [];
+  for (let i = 0; 4 * i < texture.data.length; i += 401) {
+    if (texture.data[4 * i + 3] > 127) colours.push(colourOf(texture, i));
   }
-  const colour = median(greens) > PALE_FROM ? UNDER_LAYER.pale : UNDER_LAYER.dark;
-  return colour.map((value, k) => (value * scene.white[k]) / 255) as Rgb;
+  return medianRgb(colours);
 }
+
+const inLight = (colour: Rgb, { white }: Scene) =>
+  colour.map((value, k) => (value * white[k]) / 255) as Rgb;
 
 /** The photo as it would be beneath the new garment. */
 export function makeUnderlay(request: UnderlayRequest): Underlay {
-  const { body } = request;
+  const { body, garment, scene } = request;
   const plan = planUnderlay(request);
   const fates = sortWorn(request, plan);
   const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);
@@ -40,12 +45,14 @@ export function makeUnderlay(request: UnderlayRequest): Underlay {
 
   eraseToBackdrop(canvas.picture, request, gone);
   if (!plan.keepsTail) carryLowerUp(canvas, body, fates);
-  const underLayer = underLayerOf(request);
+  const cloth = clothColourOf(garment);
+  const underLayer = inLight(UNDER_LAYER[cloth[1] > PALE_FROM ? 'pale' : 'dark'], scene);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {
     laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
     restoreStrands(canvas.picture, request);
   }
+  fillCracks(canvas, request, inLight(cloth, scene));
   const inFront = inFrontOf(request, fates, canvas.paintedFront);
   return { picture: canvas.picture, inFront, backdrop: canvas.backdrop };
 }

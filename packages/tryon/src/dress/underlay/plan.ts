@@ -15,6 +15,8 @@ import { neckOf } from './worn-neck.ts';
 const SHORT_SLEEVE = 1.2;
 /** In radians: a painted elbow that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
+/** A worn top that hangs below this level is a tunic, a coat or a dress. */
+const TUNIC = 0.25;
 /** A hem below this level shows no leg. */
 const ANKLE = 1.8;
 /** A new hem at or below this level may show the lower garment carried up to it. */
@@ -32,13 +34,15 @@ export interface Plan {
   keepsNeck: boolean;
   /** What the worn top shows below the new hem stays. */
   keepsTail: boolean;
+  /** The worn top is so long that it would hide new trousers or a skirt, and goes inside them. */
+  tucksTop: boolean;
   /** Bare legs replace the worn trousers or skirt below the new hem. */
   paintsLegs: boolean;
 }
 
-/** How far the worn top hangs below the new hem, in spans, at the middle of the body. */
-function tailLength({ body, figure, fit }: UnderlayRequest): number {
-  const hem = depthOfLevel(figure.trunk, fit.hem);
+/** How far the worn top hangs below a level, in spans, at the middle of the body. */
+function tailLength({ body, figure }: UnderlayRequest, level: number): number {
+  const hem = depthOfLevel(figure.trunk, level);
   const down = turned(sliceAt(figure.trunk, hem).across);
   const lengths = steps(-0.3, 0.3, 7).map((across) => {
     const from = onTrunk(figure.trunk, across * body.span, hem);
@@ -65,7 +69,15 @@ export function planUnderlay(request: UnderlayRequest): Plan {
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
   const paintsLegs = cut.kind !== 'top' && !isCoveredUp && fit.hem < Math.min(ANKLE, wornHem + 0.1);
   if (!hangsFromShoulders(cut.kind)) {
-    return { keepsSleeves: true, paintedArms: [], keepsNeck: true, keepsTail: true, paintsLegs };
+    const tucksTop = tailLength(request, TUNIC) > 0;
+    return {
+      keepsSleeves: true,
+      paintedArms: [],
+      keepsNeck: true,
+      keepsTail: true,
+      tucksTop,
+      paintsLegs,
+    };
   }
 
   const arms = Object.values(bareArmsOf(body, figure));
@@ -76,7 +88,8 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     keepsSleeves,
     paintedArms: baresArms && !keepsSleeves ? arms : [],
     keepsNeck: neckOf(body) !== 'bare' || (keepsSleeves && cut.sleeve === 'none'),
-    keepsTail: tailLength(request) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
+    keepsTail: tailLength(request, fit.hem) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
+    tucksTop: false,
     paintsLegs,
   };
 }

@@ -1,9 +1,18 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { Region } from '../../body/types.ts';
-import { cross, distance, dot, forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
+import {
+  cross,
+  distance,
+  dot,
+  forBothSides,
+  point,
+  type Side,
+  SIDES,
+} from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
-import { newMask } from '../../raster/create.ts';
+import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { open } from '../../raster/morphology.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt } from '../figure/limb.ts';
@@ -11,6 +20,7 @@ import { stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, fromShoulders, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { limbGauge, MOST_COVERED } from './bare-limb.ts';
+import { WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
 import type { Plan } from './plan.ts';
 
@@ -21,8 +31,8 @@ export const Fate = {
   Goes: 1,
   /** The worn top below the new hem, which makes way for the lower garment. */
   Tail: 2,
-  /** A worn sleeve that stays, and lies in front of the new cloth. */
-  Sleeve: 3,
+  /** Stays, and lies in front of the new cloth: a worn sleeve, or the top over new trousers. */
+  Over: 3,
 } as const;
 
 /** Kept cloth widens by this much for each pixel below the hem or cuff that it comes out of. */
@@ -31,8 +41,6 @@ const FLARE = 0.4;
 const HEM_CURVE = 0.12;
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
-/** In spans: half the width of the widest neckline. */
-const NECKLINE = 0.36;
 
 /** Tells how far below the new hem a point is, and whether it could have come out from under it. */
 function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
@@ -99,16 +107,21 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
     plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
   const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
 
+  // Thin bits at the top of a shoe are the worn hem's.
+  const shoes = plan.paintsLegs
+    ? open(maskOfLabels(regions, Region.Shoes), 0.05 * span)
+    : undefined;
+
   const ofTop = (x: number, y: number, covered: number) => {
     if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
     const { below, isUnder } = hem(x, y);
     if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
-      return Fate.Sleeve;
+      return Fate.Over;
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
     if (!plan.keepsNeck) return Fate.Goes;
     const { across, depth } = fromShoulders(figure.trunk, point(x, y));
-    const isAtNeck = Math.abs(across) < NECKLINE * span && depth < 0.8 * span;
-    return isAtNeck || (cut.sleeve === 'none' && depth < 0.8 * span) ? Fate.Stays : Fate.Goes;
+    const isInOpening = cut.sleeve === 'none' || Math.abs(across) < WIDEST_NECKLINE * span;
+    return isInOpening && depth < 0.8 * span ? Fate.Stays : Fate.Goes;
   };
   const ofLower = (x: number, y: number) => {
     if (!isUpper && y < waistband) return Fate.Stays;
@@ -116,10 +129,15 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
     const { below, isUnder } = hem(x, y);
     return below > 0 && isUnder ? Fate.Stays : Fate.Goes;
   };
+  const ofTopOverLower = (x: number, y: number, covered: number) => {
+    if (!plan.tucksTop) return Fate.Over;
+    if (sleeveTests.some((test) => test(x, y, covered > 127, false))) return Fate.Over;
+    return y < waistband ? Fate.Stays : ofLower(x, y);
+  };
   const fateOf = (region: number, x: number, y: number, covered: number) => {
     switch (region) {
       case Region.UpperCloth:
-        return isUpper ? ofTop(x, y, covered) : Fate.Stays;
+        return isUpper ? ofTop(x, y, covered) : ofTopOverLower(x, y, covered);
       case Region.LowerCloth:
         return cut.kind === 'top' ? Fate.Stays : ofLower(x, y);
       case Region.LeftArm:
@@ -129,6 +147,10 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
           : Fate.Stays;
       case Region.LegSkin:
         return (repaintsShins || reachesShoes) && y < ankles ? Fate.Goes : Fate.Stays;
+      case Region.Shoes:
+        return shoes && !shoes.data[y * regions.width + x] && y < ankles + 0.2 * span
+          ? Fate.Goes
+          : Fate.Stays;
       default:
         return Fate.Stays;
     }

@@ -1,0 +1,37 @@
+import { Region } from '../../body/types.ts';
+import { boundsOf, eachInBox } from '../../raster/box.ts';
+import { findComponents } from '../../raster/components.ts';
+import { newMask } from '../../raster/create.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import type { UnderlayRequest } from '../types.ts';
+import type { Canvas } from './lay-skin.ts';
+import { mixRgb, setPixel } from './pixels.ts';
+
+/** In square spans: erased cloth that leaves a smaller hole than this, with no backdrop beside it, is a crack. */
+const LARGEST_CRACK = 0.008;
+/** A crack shows the new cloth in this much light. */
+const CRACK_LIGHT = 0.55;
+
+/** Fills pinholes between arms and cloth with that cloth in shadow, so that no backdrop shines through. */
+export function fillCracks(
+  { picture, backdrop }: Canvas,
+  { body, cover }: UnderlayRequest,
+  cloth: Rgb,
+): void {
+  const box = boundsOf(cover, 0.1 * body.span);
+  if (!box) return;
+  const seeThrough = newMask(box);
+  eachInBox(box, cover, (i, inPhoto) => {
+    const isOpen = backdrop.data[inPhoto] || body.regions.data[inPhoto] === Region.Background;
+    if (isOpen && cover.data[inPhoto] < 250) seeThrough.data[i] = 255;
+  });
+  const { ids, parts } = findComponents(seeThrough);
+  const isCrack = [
+    false,
+    ...parts.map((part) => !part.touchesFrame && part.area < LARGEST_CRACK * body.span ** 2),
+  ];
+  const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
+  eachInBox(box, cover, (i, inPhoto) => {
+    if (isCrack[ids[i]] && backdrop.data[inPhoto]) setPixel(picture, inPhoto, shade, 1);
+  });
+}
