@@ -1,4 +1,4 @@
-import { type Checkout, type CheckoutInput, ORDER } from '@ar-clothing/contract';
+import { type Address, type Checkout, type CheckoutInput, ORDER } from '@ar-clothing/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -6,7 +6,30 @@ import { refreshCart, syncCart } from '@/services/cartService';
 import { orderService } from '@/services/orderService';
 import { wasPaid } from '@/utils/orders';
 import type { PageEnding } from '@/utils/paymentPage';
+import { useAddresses } from './use-addresses';
 import { orderKeys } from './use-orders';
+
+/** The default address, until the customer picks another or adds one for this order. */
+export function useDeliveryAddress() {
+  const query = useAddresses();
+  const [chosenId, setChosenId] = useState<string>();
+  const [idsBeforeAdding, setIdsBeforeAdding] = useState<string[]>();
+  const list = query.data ?? [];
+  const added = idsBeforeAdding && list.find(({ id }) => !idsBeforeAdding.includes(id));
+  const chosen: Address | undefined = added ?? list.find(({ id }) => id === chosenId) ?? list[0];
+  return {
+    query,
+    chosen,
+    choose: (id: string) => {
+      setChosenId(id);
+      setIdsBeforeAdding(undefined);
+    },
+    expectNew: () => {
+      setChosenId(chosen?.id);
+      setIdsBeforeAdding(query.data?.map(({ id }) => id));
+    },
+  };
+}
 
 export const useCheckOut = () =>
   useMutation({

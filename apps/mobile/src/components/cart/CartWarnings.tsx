@@ -8,7 +8,7 @@ export const blocksPayment = (item: CartItem) => isShort(item) || hasNewPrice(it
 /** Says what the customer has to settle before paying. */
 export function CartWarnings({ lines }: { lines: CartItem[] }) {
   if (lines.some(isShort)) {
-    return <Notice message="Some items have sold out. Lower or remove them in your cart." />;
+    return <Notice message="Some items have run out. Reduce or remove them to continue." />;
   }
   if (!lines.some(hasNewPrice)) return null;
   return (

@@ -20,12 +20,14 @@ export function ItemRow({ coverKey, name, detail, warning, children }: Props) {
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
+        <View style={styles.under}>
+          <Text variant="caption" color="muted" style={styles.detail}>
+            {detail}
+          </Text>
+          {children}
+        </View>
         {!!warning && <StatusChip tone="warning" label={warning} />}
       </View>
-      {!!children && <View style={styles.end}>{children}</View>}
     </View>
   );
 }
@@ -34,5 +36,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   picture: { width: 48, height: 60, borderRadius: radius.sm },
   words: { flex: 1, gap: 2 },
-  end: { maxWidth: '45%' },
+  under: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  detail: { flexGrow: 1 },
 });

@@ -11,7 +11,7 @@ const STEP_NAMES: Record<OrderStatus, string> = {
   accepted: 'Accepted by the shop',
   ready: 'Packed for pickup',
   picked_up: 'Collected by the delivery partner',
-  delivered: 'Handed over',
+  delivered: 'Parcel delivered',
   rejected: 'Rejected by the shop',
   cancelled: 'Order cancelled',
 };

@@ -1,5 +1,6 @@
 import { isShort } from '@ar-clothing/contract';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AddressChoice } from '@/components/cart/AddressChoice';
 import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
 import { ItemRow } from '@/components/orders/ItemRow';
@@ -16,9 +17,9 @@ import {
   Text,
   Unloaded,
 } from '@/components/ui';
-import { useAddresses } from '@/hooks/use-addresses';
+import { space } from '@/constants/theme';
 import { type PricedCart, useCart } from '@/hooks/use-cart';
-import { useCheckOut } from '@/hooks/use-checkout';
+import { useCheckOut, useDeliveryAddress } from '@/hooks/use-checkout';
 import { useOnline } from '@/hooks/use-online';
 import { useMoney } from '@/hooks/use-shop-config';
 import { useAppNavigation } from '@/navigation/routes';
@@ -54,10 +55,8 @@ function Checkout({ cart }: { cart: PricedCart }) {
   const navigation = useAppNavigation();
   const online = useOnline();
   const money = useMoney();
-  const addresses = useAddresses();
+  const { query: addresses, chosen: address, choose, expectNew } = useDeliveryAddress();
   const checkOut = useCheckOut();
-  const [chosenId, setChosenId] = useState<string>();
-  const address = addresses.data?.find(({ id }) => id === chosenId) ?? addresses.data?.[0];
   const blocked = cart.lines.some(blocksPayment);
 
   // The lines themselves show these refusals, until the customer has dealt with them.
@@ -99,7 +98,7 @@ function Checkout({ cart }: { cart: PricedCart }) {
         <Loaded query={addresses} skeleton={<Skeleton />}>
           {(list) =>
             list.length > 0 ? (
-              <AddressChoice addresses={list} chosenId={address?.id} onChoose={setChosenId} />
+              <AddressChoice addresses={list} chosenId={address?.id} onChoose={choose} />
             ) : (
               <Text color="body">Add an address, so that we know where to bring your order.</Text>
             )
@@ -109,7 +108,11 @@ function Checkout({ cart }: { cart: PricedCart }) {
           variant={address ? 'text' : 'outline'}
           icon="add"
           label="Add address"
-          onPress={() => navigation.navigate('AddressEditor')}
+          onPress={() => {
+            expectNew();
+            navigation.navigate('AddressEditor');
+          }}
+          style={address && styles.add}
         />
       </Card>
       <Summary cart={cart} />
@@ -143,3 +146,7 @@ export function CheckoutScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  add: { alignSelf: 'flex-start', gap: space.md, paddingHorizontal: 1, marginBottom: -space.sm },
+});

@@ -13,7 +13,7 @@ type Filter = { label: string; value: readonly OrderStatus[] | undefined };
 const ALL: Filter = { label: 'All', value: undefined };
 const ENDED: Filter[] = [
   { label: 'Completed', value: ['delivered'] },
-  { label: 'Called off', value: ['rejected', 'cancelled'] },
+  { label: 'Cancelled', value: ['rejected', 'cancelled'] },
 ];
 const CUSTOMER_FILTERS: Filter[] = [
   ALL,

@@ -2,6 +2,7 @@ import { ORDER, type CartEdit, type CartLine } from '@ar-clothing/contract';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError, notFound } from '../../platform/errors.ts';
+import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
@@ -19,7 +20,10 @@ const heldByOwnPayment = sql`coalesce((
   where ${payments.customerId} = ${cartLines.userId} and ${isOpen}
     and ${orderLines.variantId} = ${cartLines.variantId}), 0)`;
 
-export const loadCartLines = (db: Db, userId: string): Promise<CartLine[]> =>
+const isOwn = eq(cartLines.userId, sql.placeholder('userId'));
+const isThisLine = and(isOwn, eq(cartLines.variantId, sql.placeholder('variantId')));
+
+const linesQuery = prepared((db) =>
   db
     .select({
       id: cartLines.id,
@@ -41,19 +45,16 @@ export const loadCartLines = (db: Db, userId: string): Promise<CartLine[]> =>
     .innerJoin(products, eq(products.id, variants.productId))
     .innerJoin(users, eq(users.id, products.retailerId))
     .leftJoin(garments, eq(garments.id, products.garmentId))
-    .where(eq(cartLines.userId, userId))
-    .orderBy(asc(cartLines.seq));
+    .where(isOwn)
+    .orderBy(asc(cartLines.seq))
+    .prepare('cart_lines'),
+);
 
-/** More units than are in stock are kept and flagged, so that an edit made offline is not lost. */
-export async function setCartLine(db: Db, userId: string, variantId: string, edit: CartEdit) {
-  const isOwn = eq(cartLines.userId, userId);
-  const isThisLine = and(isOwn, eq(cartLines.variantId, variantId));
-  if (edit.qty === 0) {
-    await db.delete(cartLines).where(isThisLine);
-    return;
-  }
+export const loadCartLines = (db: Db, userId: string): Promise<CartLine[]> =>
+  linesQuery(db).execute({ userId });
 
-  const [found] = await db
+const offerQuery = prepared((db) =>
+  db
     .select({
       priceMinor: products.priceMinor,
       isOnSale: sql<boolean>`${isOnSale}`,
@@ -63,7 +64,20 @@ export async function setCartLine(db: Db, userId: string, variantId: string, edi
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
     .leftJoin(cartLines, isThisLine)
-    .where(eq(variants.id, variantId));
+    .where(eq(variants.id, sql.placeholder('variantId')))
+    .prepare('cart_offer'),
+);
+
+/** More units than are in stock are kept and flagged, so that an edit made offline is not lost. */
+export async function setCartLine(db: Db, userId: string, variantId: string, edit: CartEdit) {
+  if (edit.qty === 0) {
+    await db
+      .delete(cartLines)
+      .where(and(eq(cartLines.userId, userId), eq(cartLines.variantId, variantId)));
+    return;
+  }
+
+  const [found] = await offerQuery(db).execute({ userId, variantId });
   if (!found?.lineId) {
     if (!found?.isOnSale) throw notFound('item');
     if (found.lineCount >= ORDER.maxCartLines) {

@@ -65,13 +65,7 @@ export function ordersPage(platform: Platform): OfficePage {
           </form>
           <Table
             empty={q ? 'No order under way matches.' : 'No order is under way.'}
-            headings={[
-              'Order',
-              'Customer and shop',
-              'Status',
-              'Total',
-              'The customer reads the reason',
-            ]}
+            headings={['Order', 'Customer and shop', 'Status', 'Total', 'Decision']}
             rows={found.map(({ order, shop, email, hasClosedParty }) => [
               <>
                 {orderLabel(order.id)}
@@ -92,7 +86,7 @@ export function ordersPage(platform: Platform): OfficePage {
                 <input
                   name="reason"
                   aria-label="Reason"
-                  placeholder="Reason"
+                  placeholder="Reason, for the customer"
                   maxLength={ORDER.maxReason}
                   required
                 />

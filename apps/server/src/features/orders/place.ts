@@ -31,13 +31,21 @@ export async function placeOrders(
     deliveryCode: newDeliveryCode(),
   }));
 
-  await tx.insert(orders).values(placed);
-  await tx.insert(orderEvents).values(placed.map(({ id }) => ({ orderId: id, status, at })));
+  const events = placed.map(({ id }) => ({ orderId: id, status, at }));
+  const lines = placed.flatMap((order) =>
+    order.lines.map((line, sort) => ({
+      ...line,
+      orderId: order.id,
+      sort,
+      nameSnapshot: line.name,
+    })),
+  );
+
   await tx
+    .with(
+      tx.$with('placed').as(tx.insert(orders).values(placed)),
+      tx.$with('logged').as(tx.insert(orderEvents).values(events)),
+    )
     .insert(orderLines)
-    .values(
-      placed.flatMap(({ id, lines }) =>
-        lines.map((line, sort) => ({ ...line, orderId: id, sort, nameSnapshot: line.name })),
-      ),
-    );
+    .values(lines);
 }

@@ -1,11 +1,12 @@
 import type { Order, OrderEvent, OrderLine } from '@ar-clothing/contract';
-import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
 import { PAGE_FETCH } from '../../platform/paging.ts';
+import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users, type UserRow } from '../accounts/tables.ts';
 import { deliveries } from '../deliveries/tables.ts';
-import { isOpen, payments, refunds } from '../payments/tables.ts';
+import { isOpen, payments, refunds, type PaymentRow } from '../payments/tables.ts';
 import { orderEvents, orderLines, orders } from './tables.ts';
 
 export type Party = Pick<UserRow, 'id' | 'role'>;
@@ -26,14 +27,9 @@ const timelineSql = sql<OrderEvent[]>`(
   select json_agg(json_build_object('status', status, 'at', at) order by seq)
   from ${orderEvents} where order_id = ${orders.id})`;
 
-/** The viewer's newest orders that match. One statement, so that each order agrees with itself. */
-export async function loadOrders(
-  db: Db,
-  viewer: Party,
-  where: SQL | undefined,
-  limit = PAGE_FETCH,
-): Promise<(Order & { seq: number })[]> {
-  const rows = await db
+/** One statement, so that each order agrees with itself. */
+const selectOrders = (db: Db) =>
+  db
     .select({
       ...getTableColumns(orders),
       shopName: shopNameSql,
@@ -51,24 +47,47 @@ export async function loadOrders(
     .innerJoin(users, eq(users.id, orders.retailerId))
     .leftJoin(payments, and(eq(payments.ref, orders.paymentRef), isOpen))
     .leftJoin(refunds, eq(refunds.orderId, orders.id))
-    .leftJoin(deliveries, eq(deliveries.orderId, orders.id))
+    .leftJoin(deliveries, eq(deliveries.orderId, orders.id));
+
+type Selected = Awaited<ReturnType<typeof selectOrders>>[number];
+
+const toOrder = (
+  { payment, refundStatus, deliveryCode, ...row }: Selected,
+  viewer: Party,
+): Order & { seq: number } => ({
+  ...row,
+  timeline: row.timeline.map(({ status, at }) => ({ status, at: new Date(at).toISOString() })),
+  openPayment: payment && {
+    amountMinor: payment.amountMinor,
+    expiresAt: payment.expiresAt.toISOString(),
+    refusals: payment.refusals.length,
+  },
+  refund: refundStatus && { status: refundStatus, amountMinor: row.totalMinor },
+  deliveryCode: viewer.role === 'customer' ? deliveryCode : undefined,
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+/** A page's worth of the viewer's newest orders that match. */
+export async function loadOrders(db: Db, viewer: Party, where: SQL | undefined) {
+  const rows = await selectOrders(db)
     .where(and(isSeenBy(viewer), where))
     .orderBy(desc(orders.seq))
-    .limit(limit);
+    .limit(PAGE_FETCH);
+  return rows.map((row) => toOrder(row, viewer));
+}
 
-  return rows.map(({ payment, refundStatus, deliveryCode, ...row }) => ({
-    ...row,
-    timeline: row.timeline.map(({ status, at }) => ({ status, at: new Date(at).toISOString() })),
-    openPayment: payment && {
-      amountMinor: payment.amountMinor,
-      expiresAt: payment.expiresAt.toISOString(),
-      refusals: payment.refusals.length,
-    },
-    refund: refundStatus && { status: refundStatus, amountMinor: row.totalMinor },
-    deliveryCode: viewer.role === 'customer' ? deliveryCode : undefined,
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-  }));
+const checkoutQuery = prepared((db) =>
+  selectOrders(db)
+    .where(eq(orders.paymentRef, sql.placeholder('ref')))
+    .orderBy(asc(orders.seq))
+    .prepare('checkout_orders'),
+);
+
+/** All that a payment covers, as its customer sees it. */
+export async function loadOrdersOf(db: Db, { ref, customerId }: PaymentRow): Promise<Order[]> {
+  const rows = await checkoutQuery(db).execute({ ref });
+  return rows.map((row) => toOrder(row, { id: customerId, role: 'customer' }));
 }
 
 export async function viewOrder(db: Db, viewer: Party, id: string): Promise<Order> {

@@ -3,7 +3,6 @@ import {
   checkoutSchema,
   idempotencyHeadersSchema,
   idParamsSchema,
-  ORDER,
   type Checkout,
 } from '@ar-clothing/contract';
 import { and, eq } from 'drizzle-orm';
@@ -13,8 +12,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { worker } from '../../platform/queue.ts';
 import { signedIn } from '../accounts/access.ts';
-import { orders } from '../orders/tables.ts';
-import { loadOrders, viewOrder } from '../orders/view.ts';
+import { loadOrdersOf, viewOrder } from '../orders/view.ts';
 import { checkOut } from './checkout.ts';
 import { SEND_REFUND, sendRefund, sweepRefunds } from './refunds.ts';
 import type { SafePay } from './safepay.ts';
@@ -27,12 +25,10 @@ export function paymentsFeature(platform: Platform, safePay: SafePay): Feature {
   const config = { access: ['customer'] } as const;
 
   async function toCheckout(request: FastifyRequest, payment: PaymentRow): Promise<Checkout> {
-    const isCovered = eq(orders.paymentRef, payment.ref);
-    const covered = await loadOrders(db, signedIn(request), isCovered, ORDER.maxCartLines);
     return {
       paymentUrl: safePay.pageUrl(payment, `${request.protocol}://${request.host}`),
       paymentRef: payment.ref,
-      orders: covered.reverse(),
+      orders: await loadOrdersOf(db, payment),
     };
   }
 

@@ -1,5 +1,5 @@
 import { addHours, addMinutes } from 'date-fns';
-import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
@@ -8,7 +8,7 @@ import { EXPIRED, PAID_TOO_LATE, tellCustomer } from '../orders/announce.ts';
 import { cancelPayment } from '../orders/cancel.ts';
 import { moveStock } from '../orders/stock.ts';
 import { orders } from '../orders/tables.ts';
-import { lockOrders, moveOrder } from '../orders/transition.ts';
+import { moveOrder } from '../orders/transition.ts';
 import { lockPayments } from './lock.ts';
 import { oweRefund } from './refunds.ts';
 import { SafePayError, type Money, type SafePay, type Tracker } from './safepay.ts';
@@ -27,13 +27,17 @@ export const isExactly = ({ amountMinor, currency }: PaymentRow, money?: Partial
 
 /** Marks a locked, open payment's orders as paid. Only the webhook calls this. */
 export async function acceptCharge(platform: Platform, tx: Db, { ref, customerId }: PaymentRow) {
-  await tx
+  const charged = tx
     .update(payments)
     .set({ status: 'paid', chargedAt: platform.clock.now() })
     .where(eq(payments.ref, ref));
-  for (const { id } of await lockOrders(tx, eq(orders.paymentRef, ref))) {
-    await moveOrder(platform, tx, id, 'paid');
-  }
+  const covered = await tx
+    .with(tx.$with('charged').as(charged))
+    .select({ id: orders.id })
+    .from(orders)
+    .where(eq(orders.paymentRef, ref))
+    .orderBy(asc(orders.id));
+  for (const { id } of covered) await moveOrder(platform, tx, id, 'paid');
   await removeBought(tx, customerId, ref);
 }
 
