@@ -3,6 +3,7 @@ import { GARMENT_KINDS, LENGTHS, SLEEVES } from '@ar-clothing/contract';
 import { startEngine, TryOnFailure, type Engine } from '@ar-clothing/tryon';
 import { Command, Option } from 'commander';
 import { z } from 'zod';
+import { print, report } from './output.ts';
 import { createJobRunner, tryonJobSchema, type TryonJob } from './tryon-job.ts';
 
 const MEGABYTE = 1024 * 1024;
@@ -28,9 +29,9 @@ async function readJobs({ batch, ...single }: Options): Promise<TryonJob[]> {
 }
 
 async function runSingle(engine: Engine, job: TryonJob): Promise<void> {
-  process.stderr.write('Loading the models and rendering…\n');
+  report('Loading the models and rendering…');
   await writeFile(job.out, await createJobRunner(engine)(job));
-  process.stdout.write(`${job.out}\n`);
+  print(job.out);
 }
 
 /** Prints one line of JSON for each job. A job that fails does not stop the rest. */
@@ -54,7 +55,7 @@ async function runBatch(engine: Engine, jobs: TryonJob[]): Promise<void> {
       memoryMb: Math.round(usage.memoryBytes / MEGABYTE),
       peakMemoryMb: Math.round(usage.peakMemoryBytes / MEGABYTE),
     };
-    process.stdout.write(`${JSON.stringify({ ...outcome, ...figures })}\n`);
+    print(JSON.stringify({ ...outcome, ...figures }));
     before = usage;
   }
 }

@@ -24,7 +24,8 @@ const EXPOSURE = { bright: 228, follow: 0.6, least: 0.68 };
 const CAST = { follow: 0.3, most: 0.09 };
 /** The step over four pixels for each step over one, in a sharp and a soft photo, and the softness to match. */
 const EDGE = { steps: [2.1, 3.2], softness: [1, 2.4] };
-const MOST_BLACK = 14;
+/** Black is lifted by this share of the photo's darkest level, up to a limit. */
+const HAZE = { follow: 0.25, most: 8 };
 const MOST_GRAIN = 3;
 
 const lightnessAt = (data: Uint8Array, i: number) =>
@@ -75,7 +76,7 @@ export function readScene(body: Body): Scene {
   );
   return {
     white: [whiteOf(0), whiteOf(1), whiteOf(2)],
-    black: Math.min(quantile(lightness, 0.003) / 3, MOST_BLACK),
+    black: Math.min(HAZE.follow * quantile(lightness, 0.003), HAZE.most),
     sideLight: sideLightOf(body, face),
     softness: softnessOf(body, pixels),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
