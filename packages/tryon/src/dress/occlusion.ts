@@ -105,7 +105,8 @@ export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure:
       if (sleeve.alpha[i] === 0) continue;
       const at = indexIn(trunk, x, y);
       const isOnTrousers = body.regions.data[y * body.regions.width + x] === Region.LowerCloth;
-      const hidden = isOnTrousers ? 1 : at < 0 ? 0 : trunk.alpha[at];
+      // The power keeps sleeve under the trunk's soft edge, or the photo would show through there.
+      const hidden = isOnTrousers ? 1 : at < 0 ? 0 : trunk.alpha[at] ** 4;
       if (hidden === 0) continue;
       sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, nearestOn(arm.joints, point(x, y)).index);
     }

@@ -9,7 +9,7 @@ import { coverOf } from './cover.ts';
 import { indexIn, type Layer } from './draw-piece.ts';
 
 /** In spans: how far round the armpit gaps are looked for, and half the widest that is closed. */
-const NEAR = 0.2;
+const NEAR = 0.22;
 const GAP = 0.04;
 /** Cloth deep in the armpit is in shadow. */
 const SHADE = 0.85;
@@ -23,7 +23,13 @@ export function closeArmpit(trunk: Layer, sleeve: Layer, body: Body): void {
   const cover = coverOf([trunk, sleeve], near);
   // Shrinking by a little more than was grown leaves the outline's soft edge alone.
   const inside = erode(dilate(cover, GAP * body.span), GAP * body.span + 2);
-  const gaps = maskWhere(near, (i) => inside.data[i] > cover.data[i] + 8);
+  // Near the edge of the box, what was grown is not shrunk back.
+  const border = 2 * GAP * body.span;
+  const gaps = maskWhere(near, (i) => {
+    if (inside.data[i] <= cover.data[i] + 8) return false;
+    const [x, y] = [i % near.width, i / near.width];
+    return Math.min(x, y, near.width - x, near.height - y) > border;
+  });
   const box = boundsOf(gaps, 6);
   if (!box) return;
 

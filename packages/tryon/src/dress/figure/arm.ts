@@ -4,6 +4,8 @@ import {
   forBothSides,
   point,
   scale,
+  subtract,
+  unit,
   type Pair,
   type Point,
   type Side,
@@ -26,9 +28,11 @@ const SLEEVE_BULK = 1.15;
 /** An edge further out than this many model radii belongs to something else. */
 const SEARCH = 2.4;
 /** How far a worn sleeve's outline may pull an edge beyond the arm's radius. */
-const MOST_BULGE = 1.3;
+const MOST_BULGE = { at: [0.1, 0.4, 0.8, 1], radii: [1.3, 1.15, 1.15, 1.3] };
 /** The same for bare skin. */
 const MOST_MUSCLE = 1.45;
+/** A bare arm whose other edge is hidden may lie this many radii off its bone. */
+const UNSEEN_OFF_CENTRE = 0.5;
 /** Up to this position the outline is the shoulder's, and says nothing of the arm's thickness. */
 const SHOULDER_CAP = 0.3;
 /** The crook of a right-angled elbow reaches this many radii along each bone. */
@@ -74,7 +78,14 @@ function crossArm(body: Body, side: Side, bones: Bones, position: number): Cross
   // Inside a bent elbow, the walk runs on into the arm's other half.
   const { angle, inside: crook } = bendOf(bones);
   const isInCrook = distance(centre, bones.joints[1]) < CROOK * radius * Math.tan(angle / 2);
-  return isInCrook ? { ...crossing, [crook]: undefined } : crossing;
+  if (!isInCrook) return crossing;
+  // Outside it, the point of the elbow stands out further than either half of the arm.
+  const tip = unit(subtract(frameAt(bones, 0).along, frameAt(bones, 2).along));
+  const toTip = walk(body, centre, tip, inside, SEARCH * radius);
+  const convex = crook === 'outer' ? 'inner' : 'outer';
+  const isTipSeen = Math.abs(position - 1) < 0.1 && toTip.stoppedBy === Region.Background;
+  const reach = isTipSeen ? Math.max(crossing[convex] ?? 0, toTip.length) : crossing[convex];
+  return { isBare, [convex]: reach };
 }
 
 /** How much thicker than the model this person's arms are. */
@@ -99,8 +110,12 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
         return isBelowCap ? clamp(2 - facing / radii[i], 0.7, 1.15) : undefined;
       }
       // An arm that lies far off its bone is not bulging.
-      const offCentre = Math.max(0, 1 - (facing ?? Infinity) / radii[i]);
-      return clamp(own / radii[i], 0.1, (crossing.isBare ? MOST_MUSCLE : MOST_BULGE) + offCentre);
+      const unseen = crossing.isBare ? UNSEEN_OFF_CENTRE : 0;
+      const offCentre = facing === undefined ? unseen : Math.max(0, 1 - facing / radii[i]);
+      const most = crossing.isBare
+        ? MOST_MUSCLE
+        : interpolate(MOST_BULGE.at, MOST_BULGE.radii, POSITIONS[i]);
+      return clamp(own / radii[i], 0.1, most + offCentre);
     });
   const inPixels = (ratios: (number | undefined)[]) =>
     smoothSeries(bridge(ratios, 1), 3).map((ratio, i) => ratio * radii[i]);
