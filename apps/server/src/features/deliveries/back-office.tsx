@@ -85,7 +85,7 @@ function NextStep({ row, choices }: { row: Alerted; choices: ReturnType<typeof c
       {order.status === 'ready' && choices.length === 0 && <div>No partner is free.</div>}
       {order.status === 'ready' && choices.length > 0 && (
         <Action name="assign" id={delivery.id} label="Assign">
-          <select name="partnerId" aria-label="Partner" required style="width: 240px">
+          <select name="partnerId" aria-label="Partner" required style="width: 190px">
             <option value="">Choose a partner</option>
             {choices.map(({ id, label }) => (
               <option value={id}>{label}</option>
