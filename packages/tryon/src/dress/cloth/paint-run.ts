@@ -29,6 +29,14 @@ export interface Brush {
 /** Turns the vertices' gradual `solid` into a crisp edge. */
 const SOLID_EDGE = 4;
 
+/** Whether the panel lies at the end of a walk that, from another panel, stays on cloth. */
+function leadsTo(panels: Uint8Array, panel: number, from: number, stride: number, count: number) {
+  if (panels[from + stride * count] !== panel) return false;
+  if (panels[from] === Panel.None) return true;
+  for (let n = 1; n < count; n++) if (panels[from + stride * n] === Panel.None) return false;
+  return true;
+}
+
 /** How near a texture pixel is to the panel, in thirds of the overlap: 0 is beyond it. */
 function nearness(
   { width, height, data }: Mask,
@@ -37,14 +45,14 @@ function nearness(
   y: number,
   step: number,
 ) {
+  const i = y * width + x;
   let near = 0;
   for (let reach = 3 * step; reach > 0; reach -= step, near++) {
-    const i = y * width + x;
     const touches =
-      (x >= reach && data[i - reach] === panel) ||
-      (x + reach < width && data[i + reach] === panel) ||
-      (y >= reach && data[i - reach * width] === panel) ||
-      (y + reach < height && data[i + reach * width] === panel);
+      (x >= reach && leadsTo(data, panel, i, -1, reach)) ||
+      (x + reach < width && leadsTo(data, panel, i, 1, reach)) ||
+      (y >= reach && leadsTo(data, panel, i, -width, reach)) ||
+      (y + reach < height && leadsTo(data, panel, i, width, reach));
     if (!touches) break;
   }
   return near;

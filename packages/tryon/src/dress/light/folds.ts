@@ -22,6 +22,8 @@ const FORM = { strength: 0.085, gain: 1.2, darkest: -0.2, lightest: 0.1, fade: 0
 const LINE = { reach: 0.045, mottled: 0.35, certain: 0.75, allMottled: 0.45, clear: 0.68 };
 /** Between these shares of plain cloth, a patterned garment's folds go from unusable to trusted. */
 const PLAIN_SHARE = { none: 0.55, full: 0.8 };
+/** On black cloth, what shows is mostly gloss. Levels are out of 255. */
+const DARK = { black: 20, clear: 60, trust: 0.55 };
 
 export interface WornShading {
   /** The log of how much lighter than usual the worn cloth is. 0 where that cannot be told. */
@@ -102,6 +104,7 @@ function findPlain([red, green, blue]: Field[], worn: Field, cells: number) {
   const nearPrint = boxBlur(isPrint, margin).data;
   const plain = fieldOf(red, (i) => cloth.data[i] * Number(nearPrint[i] < 0.01));
   return {
+    usual,
     light,
     plain,
     share: valuesWhere(plain, plain).length / (valuesWhere(cloth, cloth).length || 1),
@@ -134,9 +137,12 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
   if (!box) return none;
 
   const channels = [0, 1, 2].map((channel) => crop(coarsen(photo, step, channel), box));
-  const { light, plain, share } = findPlain(channels, crop(worn, box), cells);
-  const trust = smoothstep(PLAIN_SHARE.none, PLAIN_SHARE.full, share);
-  if (trust === 0) return none;
+  const { usual, light, plain, share } = findPlain(channels, crop(worn, box), cells);
+  const level = Math.exp(usual) / 3 - BLACK_LEVEL;
+  const trust =
+    smoothstep(PLAIN_SHARE.none, PLAIN_SHARE.full, share) *
+    mix(DARK.trust, 1, smoothstep(DARK.black, DARK.clear, level));
+  if (!trust) return none;
 
   const [weave, fold, form] = [BAND.weave, BAND.fold, BAND.form].map((sigma) =>
     weightedBlur(light, plain, Math.max(0.9, sigma * cells)),

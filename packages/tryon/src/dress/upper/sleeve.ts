@@ -44,6 +44,8 @@ const MOST_WIDTH = 1.55;
 const DROOP = 0.7;
 /** The outside of the elbow is rounded over this much of each bone. */
 const ELBOW_ROUND = 0.14;
+/** How far the point of the elbow stands out, for each radian of bend. */
+const ELBOW_POINT = 0.25;
 /** The inside of the elbow gathers at most this much of each bone. */
 const MOST_GATHER = 0.48;
 /** In spans: how far the mesh runs past edges and cuff, so that the cloth's own outline shows. */
@@ -91,7 +93,14 @@ function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: Point) {
     const left = bone ? 0 : (1 - clamp((position - start) / settling, 0, 1)) ** 2;
     // Part of a circle rounds the shoulder's tip.
     const held = edge === 'outer' ? mix(left, 1 - Math.sqrt(1 - left), SHOULDER_ROUND) : left;
-    return add(centre, between(scale(out, sign * width), root, held));
+    return add(
+      centre,
+      between(
+        scale(out, sign * width * (1 + ELBOW_POINT * turn * (1 - turn) * bend.angle)),
+        root,
+        held,
+      ),
+    );
   }
   return { start, at };
 }
