@@ -112,7 +112,8 @@ function expectMoneyAccounted(orders, unheard = new Set()) {
 test('whatever happens in whatever order, units are conserved and money is accounted for', async () => {
   const seen = new Set();
   async function audit(market, unheard) {
-    await shop.idle();
+    // Settles all that is due, so that no sweep changes the books while they are being read.
+    await shop.advanceClock(0);
     const orders = (await Promise.all(market.customers.map((each) => ordersOf(each)))).flat();
     await expectUnitsConserved(market, orders);
     expectMoneyAccounted(orders, unheard);
