@@ -50,9 +50,11 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
     }
     const share = along / (gap || 1);
     const isHairHue = smoothstep(0.75, 0.92, along / Math.sqrt(gap * offset + 1));
+    // Away from dark hair, a dark line is more often a crease or a seam than a strand.
+    const mayBeShadow = evenFront[4 * i + 1] < evenBack[4 * i + 1] && depth > 0.25 * span;
     const byColour = hair.data[i]
       ? smoothstep(0.03, mix(0.7, 0.35, depth / span), share)
-      : smoothstep(0.22, 0.95, share) * isHairHue;
+      : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
     const trust =
       smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness) *
       smoothstep(1, 0.5, depth / span);

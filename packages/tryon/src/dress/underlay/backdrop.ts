@@ -2,7 +2,8 @@ import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
-import { invert, maskOfLabels, maskWhere, newPicture } from '../../raster/create.ts';
+import { coarsen } from '../../raster/coarse.ts';
+import { invert, maskOfLabels, newMask, newPicture } from '../../raster/create.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
@@ -16,32 +17,22 @@ const MIRRORED = 0.22;
 const HAIR_BEHIND = { any: 0.1, alike: 0.3 };
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
 const UPRIGHT_COST = 2.5;
+/** Backdrop that costs this many times as much as the nearest has no say. */
+const OUTWEIGHED = 2.5;
+/** In pixels: the rim is worked out on cells of this size. */
+const CELL = 2;
 
-/** For each pixel, how many steps of `stride` lead into the mask; 0 where none do. */
-function stepsInto({ width, height, data }: Mask, stride: number): Uint16Array {
-  const counts = new Uint16Array(data.length);
-  const order = stride < 0 ? 1 : -1;
-  const [skippedRows, skippedColumns] = Math.abs(stride) === 1 ? [0, 1] : [1, 0];
-  for (let row = skippedRows; row < height; row++) {
-    const start = order > 0 ? row * width : data.length - 1 - row * width;
-    for (let column = skippedColumns; column < width; column++) {
-      const i = start + order * column;
-      if (!data[i]) counts[i] = data[i + stride] ? 1 : counts[i + stride] && counts[i + stride] + 1;
-    }
+/** Backdrop that is clear of the person's rim. */
+const clearOf = oncePerBody(({ regions, span }: Body) => {
+  const person = coarsen(invert(maskOfLabels(regions, Region.Background)), CELL);
+  const near = boxBlur(person, Math.max(1, (0.6 * RIM * span) / CELL));
+  const clear = newMask(regions);
+  for (let y = 0, i = 0; y < clear.height; y++) {
+    const row = Math.floor(y / CELL) * near.width;
+    for (let x = 0; x < clear.width; x++, i++)
+      if (near.data[row + ((x / CELL) | 0)] < 4) clear.data[i] = 255;
   }
-  return counts;
-}
-
-/** The clear backdrop, and how far it is from each pixel to the left, the right, above and below. */
-const surroundingsOf = oncePerBody(({ regions, span }: Body) => {
-  const near = boxBlur(invert(maskOfLabels(regions, Region.Background)), 0.7 * RIM * span).data;
-  const clear = maskWhere(regions, (i) => near[i] < 4);
-  const ways = [-1, 1, -regions.width, regions.width].map((stride, k) => ({
-    stride,
-    cost: k < 2 ? 1 : UPRIGHT_COST,
-    counts: stepsInto(clear, stride),
-  }));
-  return { clear, ways };
+  return clear;
 });
 
 /**
@@ -53,8 +44,8 @@ export function backdropBrush(
   body: Body,
 ): (index: number, share: number) => void {
   const { photo, regions, span } = body;
-  const { width, data } = photo;
-  const { clear, ways } = surroundingsOf(body);
+  const { width, height, data } = photo;
+  const clear = clearOf(body);
   const turn = Math.ceil(MIRRORED * span);
   const behind = newPicture({ width: 1, height: 1 });
 
@@ -77,13 +68,20 @@ export function backdropBrush(
     const hair = hairAbove(index);
     if (hair >= 0) return blendPixel(picture, index, photo, hair, share);
     let [total, red, green, blue] = [0, 0, 0, 0];
-    for (const { stride, cost, counts } of ways) {
-      const gap = counts[index];
-      if (gap === 0) continue;
+    const [x, y] = [index % width, Math.floor(index / width)];
+    let furthest = Infinity;
+    for (let way = 0; way < 4; way++) {
+      const stride = (way & 1 ? 1 : -1) * (way < 2 ? 1 : width);
+      const cost = way < 2 ? 1 : UPRIGHT_COST;
+      const room = way === 0 ? x : way === 1 ? width - 1 - x : way === 2 ? y : height - 1 - y;
+      const limit = Math.min(room, furthest / cost);
+      let gap = 1;
+      while (gap <= limit && !clear.data[index + gap * stride]) gap++;
+      if (gap > limit) continue;
+      furthest = Math.min(furthest, OUTWEIGHED * gap * cost);
       const edge = index + gap * stride;
-      const room =
-        Math.abs(stride) > 1 ? turn : stride > 0 ? width - 1 - (edge % width) : edge % width;
-      const mirrored = edge + Math.min(room, turn - Math.abs((gap % (2 * turn)) - turn)) * stride;
+      const mirrored =
+        edge + Math.min(room - gap, turn - Math.abs((gap % (2 * turn)) - turn)) * stride;
       const from = 4 * (clear.data[mirrored] ? mirrored : edge);
       const nearness = 1 / (gap * cost * gap * cost);
       const weight = nearness * nearness;

@@ -17,6 +17,8 @@ export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
 
 /** An arm that the trunk hides comes out from behind it no sooner than here. */
 const WRIST = 1.75;
+/** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
+const EDGE = { from: 115, to: 235 };
 
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
 export function inFrontOf(
@@ -54,6 +56,6 @@ export function inFrontOf(
   // The outermost pixels still have the colour of the old cloth behind them.
   const soft = boxBlur(things, 2).data;
   for (let i = 0; i < soft.length; i++)
-    things.data[i] = soft[i] < 115 ? 0 : 255 * smoothstep(115, 235, soft[i]);
+    if (things.data[i]) things.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, soft[i]);
   return paste(front, things, box);
 }

@@ -108,10 +108,10 @@ function correctionOf(
 }
 
 /** The erased cloth that will show, inside the painter's box and with room round it. */
-function baredPart({ body, cover }: UnderlayRequest, gone: Mask, painter: Painter) {
+function baredPart({ body, cover, sleeveCover }: UnderlayRequest, gone: Mask, painter: Painter) {
   const bared = newMask(gone);
   eachInBox(painter.box, gone, (_, i, x, y) => {
-    if (!gone.data[i]) return;
+    if (!gone.data[i] || sleeveCover.data[i] === 255) return;
     const isHidden = cover.data[i] === 255 && !painter.isInFront?.(x, y);
     if (
       !isHidden &&

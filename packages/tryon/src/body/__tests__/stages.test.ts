@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+import { newMask, newPicture } from '../../raster/create.ts';
+import { rgbToLab, toLab } from '../../raster/lab.ts';
+import { matteHair } from '../hair-matte.ts';
+import { settleEdges } from '../parse/settle-edges.ts';
+import { skinLikeness } from '../parse/skin-likeness.ts';
+import { Region } from '../types.ts';
+
+/** A square in which colour and label depend on the column alone. */
+function columns(side, at) {
+  const size = { width: side, height: side };
+  const [picture, labels] = [newPicture(size), newMask(size)];
+  for (let i = 0; i < labels.data.length; i++) {
+    const [label, colour] = at(i % side);
+    labels.data[i] = label;
+    picture.data.set([...colour, 255], 4 * i);
+  }
+  return { picture, labels };
+}
+
+it.each([[[236, 196, 170]], [[190, 135, 100]], [[110, 68, 46]]])(
+  'knows the skin %j in shade, and tells it from grey and blue',
+  (skin) => {
+    const colours = [skin.map((value) => 0.75 * value), [150, 150, 150], [70, 90, 160]];
+    const { picture } = columns(3, (x) => [0, colours[x]]);
+    const [shade, grey, blue] = skinLikeness(toLab(picture), rgbToLab(skin)).data;
+    expect(shade).toBeGreaterThan(0.8);
+    expect(Math.max(grey, blue)).toBeLessThan(0.05);
+  },
+);
+
+it('moves a coarse edge to where the colour changes', () => {
+  const [wall, top] = [
+    [Region.Background, [230, 230, 230]],
+    [Region.UpperCloth, [40, 60, 140]],
+  ];
+  const photo = columns(120, (x) => (x < 62 ? wall : top)).picture;
+  const { picture, labels } = columns(40, (x) => (x < 20 ? wall : top));
+  const box = { left: 0, top: 0, width: 120, height: 120 };
+  const settled = settleEdges({ width: 40, height: 40, box, picture }, labels, photo);
+  expect(settled.data.subarray(60 * 120).indexOf(Region.UpperCloth)).toBe(62);
+});
+
+it('finds a loose strand of fair hair on a dark top', () => {
+  const [hair, top] = [
+    [200, 160, 100],
+    [20, 25, 45],
+  ];
+  const { picture, labels } = columns(200, (x) =>
+    x < 80 ? [Region.Hair, hair] : [Region.UpperCloth, x === 87 ? hair : top],
+  );
+  const row = matteHair(picture, labels, 200).data.subarray(100 * 200);
+  expect(Math.min(row[40], row[87])).toBeGreaterThan(200);
+  expect(Math.max(row[84], row[150])).toBeLessThan(20);
+});

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { Region } from '../../body/types.ts';
+import { between, point } from '../../geometry/point.ts';
+import { steps } from '../../geometry/series.ts';
+import { newMask } from '../../raster/create.ts';
+import { pointOf } from '../../raster/resample.ts';
+import { dress } from '../dress.ts';
+import { measureFigure } from '../figure/measure-figure.ts';
+import { readScene } from '../light/scene.ts';
+import { makeUnderlay } from '../underlay/make-underlay.ts';
+import { colourAt, COLOURS, dummyBody, dummyGarment, isPrint, SPAN } from './dummy.ts';
+
+const isSkin = ([r, g, b]) => r > g + 15 && g > b + 8 && r > 110;
+const isWornTop = ([r, , b]) => b > r + 50;
+const along = (body, from, to, share) => between(body.pose[from].left, body.pose[to].left, share);
+const vest = () => dummyGarment({ sleeve: 'none' });
+const shortDress = () =>
+  dummyGarment({ kind: 'dress', sleeve: 'none', length: 'thigh', hemY: 330 });
+
+function repainted(body, change) {
+  body.regions.data.forEach((region, i) => {
+    const [label, colour] = change(region, pointOf(body.regions, i)) ?? [];
+    if (!colour) return;
+    body.regions.data[i] = label;
+    body.photo.data.set(colour, 4 * i);
+  });
+  return body;
+}
+
+describe('what shows beneath a new garment', () => {
+  it('is the neck under a deep neckline, but neither the chest nor the worn top', () => {
+    const picture = dress(dummyBody(), dummyGarment({ neckDepth: 66 }));
+    expect(isSkin(colourAt(picture, point(240, 135)))).toBe(true);
+    const below = steps(162, 180, 19).map((y) => colourAt(picture, point(240, y)));
+    expect(below.filter(isSkin)).toEqual([]);
+    expect(below.filter(isWornTop).filter((colour) => !isPrint(colour))).toEqual([]);
+  });
+
+  it.each([0.5, 1.95])('is a whole bare arm where a sleeve reached to %d', (wornSleeve) => {
+    const body = dummyBody({ wornSleeve });
+    const picture = dress(body, vest());
+    const arm = steps(0.25, 0.95, 8).flatMap((share) => [
+      along(body, 'shoulder', 'elbow', share),
+      along(body, 'elbow', 'wrist', share),
+    ]);
+    expect(arm.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
+  });
+
+  it('is the whole worn sleeve where the elbow is too bent to paint', () => {
+    const body = dummyBody({ wornSleeve: 1.95, raise: 0.5, bend: -1.7 });
+    const picture = dress(body, dummyGarment({ sleeve: 'short' }));
+    const forearm = steps(0, 0.7, 8).map((share) => along(body, 'elbow', 'wrist', share));
+    expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
+  });
+
+  it('is the background where the worn top stuck out', () => {
+    const body = repainted(dummyBody(), (region, { x, y }) =>
+      region === Region.Background && x > 175 && x < 215 && y > 100 && y < 125
+        ? [Region.UpperCloth, COLOURS.top]
+        : undefined,
+    );
+    expect(colourAt(dress(body, dummyGarment()), point(182, 103))).toEqual(COLOURS.ground);
+  });
+
+  it('is bare legs below a short dress, with background between them', () => {
+    const body = dummyBody();
+    const picture = dress(body, shortDress());
+    const shin = steps(0, 0.9, 8).map((share) => along(body, 'knee', 'ankle', share));
+    expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
+    expect(colourAt(picture, point(240, 500))).toEqual(COLOURS.ground);
+  });
+});
+
+describe('nobody is undressed', () => {
+  it('paints no skin from chest to mid-thigh, even if the new cloth covered nothing', () =>
+    fc.assert(
+      fc.property(
+        fc.record({
+          halfWidth: fc.integer({ min: 40, max: 60 }),
+          raise: fc.integer({ min: 3, max: 12 }).map((tenths) => tenths / 10),
+          wornSleeve: fc.constantFrom(0, 0.5, 1.95),
+        }),
+        fc.constantFrom('top', 'dress', 'skirt', 'trousers'),
+        fc.integer({ min: -5, max: 12 }).map((tenths) => tenths / 10),
+        (build, kind, hem) => {
+          const body = dummyBody(build);
+          const garment = dummyGarment({ kind, sleeve: 'none' });
+          const { picture } = makeUnderlay({
+            body,
+            garment,
+            cut: garment.cut,
+            figure: measureFigure(body),
+            scene: readScene(body),
+            fit: { pieces: [], sleeveEnd: { left: 0, right: 0 }, hem },
+            cover: newMask(body.photo),
+            sleeveCover: newMask(body.photo),
+          });
+          const { shoulder, hip, knee } = body.pose;
+          const midThigh = between(hip.left, knee.left, 0.48).y;
+          const trunk = steps(shoulder.left.y + 0.25 * SPAN, midThigh, 60).flatMap((y) =>
+            steps(210, 270, 20).map((x) => point(x, y)),
+          );
+          expect(trunk.filter((at) => isSkin(colourAt(picture, at)))).toEqual([]);
+        },
+      ),
+      { seed: 9, numRuns: 12 },
+    ));
+
+  it('paints no skin at all on someone whose neck is covered', () => {
+    const body = repainted(dummyBody({ wornSleeve: 1.95 }), (region) =>
+      region === Region.TorsoSkin ? [Region.UpperCloth, COLOURS.top] : undefined,
+    );
+    const picture = dress(body, shortDress());
+    const bared = [...body.regions.data.keys()]
+      .filter((i) => [Region.UpperCloth, Region.LowerCloth].includes(body.regions.data[i]))
+      .filter((i) => isSkin(colourAt(picture, pointOf(picture, i))));
+    expect(bared).toEqual([]);
+  });
+});

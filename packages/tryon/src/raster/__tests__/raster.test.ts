@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { distance, point } from '../../geometry/point.ts';
+import { blur } from '../blur.ts';
+import { boundsOf, crop, paste } from '../box.ts';
+import { fillHoles, findComponents } from '../components.ts';
+import { area, maskWhere, newField, newMask } from '../create.ts';
+import { distanceTo } from '../distance.ts';
+import { colourDistance, rgbToLab } from '../lab.ts';
+import { close, open } from '../morphology.ts';
+import { pointOf, sample } from '../resample.ts';
+
+const SIZE = { width: 13, height: 9 };
+const masks = fc
+  .uniqueArray(fc.nat(SIZE.width * SIZE.height - 1), { minLength: 1, maxLength: 70, size: 'max' })
+  .map((set) => maskWhere(SIZE, (i) => set.includes(i)));
+const forAnyMask = (check) => fc.assert(fc.property(masks, check), { seed: 7, numRuns: 40 });
+const drawn = (...rows) =>
+  maskWhere({ width: rows[0].length, height: rows.length }, (i) => rows.join('')[i] === '#');
+
+it('measures exact distances', () =>
+  forAnyMask((mask) => {
+    const set = [...mask.data.keys()].filter((i) => mask.data[i]).map((i) => pointOf(mask, i));
+    const errors = distanceTo(mask).data.map((measured, i) =>
+      Math.abs(measured - Math.min(...set.map((each) => distance(each, pointOf(mask, i))))),
+    );
+    expect(Math.max(...errors)).toBeLessThan(1e-4);
+  }));
+
+it('only removes by opening, and only adds by closing', () =>
+  forAnyMask((mask) => {
+    expect(open(mask, 1.5).data.every((value, i) => value <= mask.data[i])).toBe(true);
+    expect(close(mask, 1.5).data.every((value, i) => value >= mask.data[i])).toBe(true);
+  }));
+
+it('loses nothing by cropping to the bounds and pasting back', () =>
+  forAnyMask((mask) => {
+    const box = boundsOf(mask);
+    expect(paste(newMask(mask), crop(mask, box), box)).toEqual(mask);
+  }));
+
+it('tells pieces apart, and fills only enclosed holes', () => {
+  const mask = drawn('.....#', '.###..', '.#.#..', '.###..', '......');
+  expect(findComponents(mask).parts).toEqual([
+    { id: 1, area: 1, touchesFrame: true },
+    { id: 2, area: 8, touchesFrame: false },
+  ]);
+  expect(area(fillHoles(mask))).toBe(10);
+});
+
+it('spreads a point by the sigma asked for, and keeps its sum', () => {
+  const field = newField({ width: 61, height: 61 });
+  field.data[30 * 61 + 30] = 1;
+  const { data } = blur(field, 5);
+  const variance = data.reduce((sum, value, i) => sum + value * ((i % 61) - 30) ** 2, 0);
+  expect(data.reduce((sum, value) => sum + value)).toBeCloseTo(1, 4);
+  expect(Math.abs(Math.sqrt(variance) - 5)).toBeLessThan(0.3);
+});
+
+it('samples between pixels, and holds the edge beyond the frame', () => {
+  const field = { width: 2, height: 2, data: Float32Array.of(0, 10, 20, 30) };
+  const values = [point(0.5, 0.5), point(9, -3)].map(({ x, y }) => sample(field, x, y));
+  expect(values).toEqual([15, 10]);
+});
+
+it('agrees with the published CIELAB values of white and red', () => {
+  expect(colourDistance(rgbToLab([255, 255, 255]), [100, 0, 0])).toBeLessThan(0.1);
+  expect(colourDistance(rgbToLab([255, 0, 0]), [53.24, 80.09, 67.2])).toBeLessThan(0.1);
+});
