@@ -190,5 +190,5 @@ test('the daily limit says when it resets', async ({ shop, phone }) => {
   await button(page, 'Back').click();
   await button(page, 'Try on photo').click();
   await expect(text(page, '0 of 20 tries left today')).toBeVisible();
-  await expect(button(page, 'Choose a photo')).toBeDisabled();
+  await expect(button(page, 'Pick a photo')).toBeDisabled();
 });

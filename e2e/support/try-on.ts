@@ -29,7 +29,7 @@ export async function openStandInTryOn({ shop, phone }, mode, contextOptions) {
 export async function pickPhoto(page, buffer, mimeType = 'image/jpeg') {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'Choose a photo').click(),
+    button(page, 'Pick a photo').click(),
   ]);
   await chooser.setFiles({ name: 'photo', mimeType, buffer });
 }

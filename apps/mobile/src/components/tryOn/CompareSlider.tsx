@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadow,
   },
-  corner: { position: 'absolute', top: space.xs, justifyContent: 'center' },
+  corner: { position: 'absolute', bottom: space.xs, justifyContent: 'center' },
   pill: {
     paddingHorizontal: space.md,
     paddingVertical: 6,

@@ -1,7 +1,7 @@
 import type { Product } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
-import { Button, PermissionSheet } from '@/components/ui';
+import { PermissionSheet } from '@/components/ui';
 import { useSaveResult } from '@/hooks/use-save-result';
 import { ActionRow } from './ActionRow';
 
@@ -11,16 +11,18 @@ export function ResultActions({ resultKey, product }: { resultKey: string; produ
   const [isChoosingSize, setChoosingSize] = useState(false);
   return (
     <>
-      <ActionRow>
-        <Button
-          variant="outline"
-          icon="download-outline"
-          label="Save"
-          busy={isSaving}
-          onPress={save}
-        />
-        {product && <Button label="Add to cart" onPress={() => setChoosingSize(true)} />}
-      </ActionRow>
+      <ActionRow
+        actions={[
+          {
+            variant: 'outline',
+            icon: 'download-outline',
+            label: 'Save',
+            busy: isSaving,
+            onPress: save,
+          },
+          product && { label: 'Add to cart', onPress: () => setChoosingSize(true) },
+        ]}
+      />
       {product && isChoosingSize && (
         <AddToCartSheet product={product} onClose={() => setChoosingSize(false)} />
       )}

@@ -54,7 +54,7 @@ export function DressedFigure({ kind }: { kind: GarmentKind }) {
 export function BodyGuide({ kind }: { kind: GarmentKind }) {
   const width = kind === 'top' ? 0.9 : 1.4;
   const lines: { stroke: string; strokeOpacity: number; strokeWidth: number }[] = [
-    { stroke: colors.heading, strokeOpacity: 0.25, strokeWidth: 2 * width },
+    { stroke: colors.heading, strokeOpacity: 0.4, strokeWidth: 2.2 * width },
     { stroke: colors.card, strokeOpacity: 0.95, strokeWidth: width },
   ];
   return (

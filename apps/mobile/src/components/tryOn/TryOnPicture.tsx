@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   mask: { overflow: 'hidden' },
   problem: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
-  zoom: { position: 'absolute', right: 6, bottom: 6 },
+  zoom: { position: 'absolute', right: 6, top: 6 },
 });

@@ -27,6 +27,9 @@ type Props = {
   onRecrop: (() => void) | undefined;
 };
 
+/** On a small screen the result pushes the strip down, while an ending's words must stay in view. */
+const MIN_HEIGHT = { result: 360, ending: 160 };
+
 const PHOTO_AT_FAULT: Ending[] = ['no_person', 'body_not_visible', 'photo_refused', 'photo_gone'];
 const GARMENT_AT_FAULT: Ending[] = ['garment_unusable', 'product_gone'];
 
@@ -66,10 +69,12 @@ export function AttemptStep({
       );
     }
     return (
-      <ActionRow>
-        {onRecrop && <Button variant="outline" label="Adjust crop" onPress={onRecrop} />}
-        <Button label="Another photo" onPress={onNewPhoto} />
-      </ActionRow>
+      <ActionRow
+        actions={[
+          onRecrop && { variant: 'outline', label: 'Adjust crop', onPress: onRecrop },
+          { label: 'Another photo', onPress: onNewPhoto },
+        ]}
+      />
     );
   }
 
@@ -89,7 +94,7 @@ export function AttemptStep({
       }
       footer={actions()}
     >
-      <Stage>
+      <Stage minHeight={ending ? MIN_HEIGHT.ending : MIN_HEIGHT.result}>
         {(frame) => (
           <TryOnPicture
             key={attempt.idempotencyKey}

@@ -3,15 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionRow } from '@/components/tryOn/ActionRow';
 import { Pairing } from '@/components/tryOn/Pairing';
 import { PhotoTips } from '@/components/tryOn/PhotoTips';
-import {
-  Button,
-  PermissionSheet,
-  Icon,
-  type IconName,
-  Notice,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { PermissionSheet, Icon, type IconName, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-online';
 import {
@@ -72,20 +64,22 @@ export function ChooseStep({
       footer={
         <>
           <Notice tone={obstacle ? 'warning' : 'danger'} message={obstacle ?? problem} />
-          <ActionRow>
-            <Button
-              variant="outline"
-              label="Take a photo"
-              disabled={disabled}
-              onPress={() => pick('camera')}
-            />
-            <Button
-              variant={lastPhotoKey ? 'outline' : 'filled'}
-              label="Choose a photo"
-              disabled={disabled}
-              onPress={() => pick('library')}
-            />
-          </ActionRow>
+          <ActionRow
+            actions={[
+              {
+                variant: 'outline',
+                label: 'Take a photo',
+                disabled,
+                onPress: () => pick('camera'),
+              },
+              {
+                variant: lastPhotoKey ? 'outline' : 'filled',
+                label: 'Pick a photo',
+                disabled,
+                onPress: () => pick('library'),
+              },
+            ]}
+          />
         </>
       }
     >

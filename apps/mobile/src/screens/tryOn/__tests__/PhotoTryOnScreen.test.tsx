@@ -109,7 +109,7 @@ describe('choosing and cropping', () => {
   test('the cut follows the decoded size, not the picker’s, and comes after the turn', async () => {
     const steps = fakePhoto({ width: 4001, height: 2999 });
     openTryOn();
-    await press('Choose a photo');
+    await press('Pick a photo');
     await press('Rotate');
     await press('Try it on');
     expect(steps.slice(-4, -2)).toEqual([
@@ -121,7 +121,7 @@ describe('choosing and cropping', () => {
   test('a photo that is too small is refused with the reason', async () => {
     fakePhoto({ width: 90, height: 120 });
     openTryOn();
-    await press('Choose a photo');
+    await press('Pick a photo');
     expect(await screen.findByText(/too small/)).toBeOnTheScreen();
   });
 

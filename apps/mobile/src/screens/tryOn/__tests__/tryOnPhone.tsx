@@ -79,7 +79,7 @@ export async function layOut() {
 }
 
 export async function submitNewPhoto() {
-  await press('Choose a photo');
+  await press('Pick a photo');
   await press('Try it on');
   await pass(0);
 }
