@@ -20,6 +20,9 @@ const DECODE_TIMEOUT = { seconds: 30 };
 const HEAVY_PIXELS = 4_000_000;
 const MAX_HEAVY_WAITING = 12;
 
+// The cache would keep each upload's decoder alive: 400 MB for a large progressive JPEG.
+sharp.cache(false);
+
 const damaged = (): never => {
   throw new ApiError('image_damaged', 'The picture is damaged or cut short. Save it again.');
 };

@@ -238,4 +238,5 @@ test('decodes large progressive photos one at a time, and turns a flood of them 
     ...Array(12).fill('cleaned'),
   ]);
   expect((await cleanPicture(heavy)).extension).toBe('jpg');
+  expect(sharp.cache().items.current).toBe(0);
 });
