@@ -16,7 +16,6 @@ const MAX_PHOTOS = 100;
 export interface EngineHost {
   /** Aborted once the process is stopping. */
   stopping: AbortSignal;
-  warmUp(): void;
   readGarment(image: Uint8Array, cut: GarmentCut): Promise<GarmentReading>;
   /** Renders on a picture of nobody real. */
   renderPreview(request: RenderRequest): Promise<Uint8Array>;
@@ -61,7 +60,6 @@ export function hostEngine({ db, clock }: Platform, startEngine: () => Engine): 
 
   return {
     stopping: stop.signal,
-    warmUp: engine,
     readGarment: (image, cut) => guarded((signal) => engine().readGarment(image, cut, signal)),
     renderPreview: (request) => guarded((signal) => engine().render(request, signal)),
 

@@ -3,9 +3,9 @@ import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
 import { hostEngine } from './engine-host.ts';
 import { endOverdueChecks, queueAllChecks } from './garments/check.ts';
+import { warmUp } from './garments/preview.ts';
 import { createGarmentReader } from './garments/read.ts';
 import { addGarmentRoutes } from './garments/routes.ts';
-import { garments } from './garments/tables.ts';
 import { checkGarmentWorker } from './garments/worker.ts';
 import { createPresence } from './jobs/capacity.ts';
 import { deleteAllJobs, dropExpiredJobs, timeOutJobs } from './jobs/records.ts';
@@ -38,8 +38,7 @@ export function tryOnFeature(platform: Platform, service: TryOnService): Feature
     async start() {
       await presence.start();
       await queueAllChecks(platform);
-      // In a shop with nothing to try on yet, the first garment's check starts the engine.
-      if ((await platform.db.$count(garments)) > 0) host.warmUp();
+      await warmUp(platform, host);
     },
     async stop() {
       await Promise.all([host.stop(), presence.stop()]);

@@ -162,6 +162,16 @@ test('a shopper’s job goes ahead of a pile of garments', async () => {
   await expect.poll(ready, EVENTUALLY).toHaveLength(5);
 });
 
+test('a start warms the engine up, without waiting for it', async () => {
+  await publishWearable(await shop.as('retailer'));
+  await shop.idle();
+  const held = gate();
+  engine.onPreview = held.render;
+  await shop.restart();
+  await expect.poll(() => held.calls, EVENTUALLY).not.toEqual([]);
+  held.release();
+});
+
 test('what an older engine read is read again, by a job or at a start, and its files go', async () => {
   const product = await publishWearable(await shop.as('retailer'));
   await shop.idle();

@@ -105,6 +105,9 @@ describe('a long queue', () => {
     expect([count(answers, 201), count(answers, 503)]).toEqual([27, 5]);
     expect(answers.find(({ status }) => status === 503).body.code).toBe('busy');
 
+    const early = answers.findIndex(({ status }) => status === 201);
+    expect((await reusePhoto(customers[early], product, answers[early].body)).status).toBe(503);
+
     const second = { id: randomUUID(), newPhotoMs: 2500, reusedPhotoMs: 1000 };
     await shop.db
       .insert(tryOnWorkers)

@@ -1,6 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { TryOnFailure } from '@ar-clothing/tryon';
-import { drawFigure, type DrawnFigure } from '@ar-clothing/tryon/drawn';
 import { eq } from 'drizzle-orm';
 import type { Platform } from '../../../platform/platform.ts';
 import { worker, type Worker } from '../../../platform/queue.ts';
@@ -9,6 +8,7 @@ import { isOpen, tryOnJobs } from '../jobs/tables.ts';
 import type { Workshop } from '../workshop.ts';
 import { CHECK_GARMENT, endChecks } from './check.ts';
 import { saveOutcome } from './outcome.ts';
+import { renderOnFigure } from './preview.ts';
 import { garments } from './tables.ts';
 
 const LOOK_EVERY_MS = 250;
@@ -19,8 +19,7 @@ export function checkGarmentWorker(
   platform: Platform,
   { host, readGarment, standIn }: Workshop,
 ): Worker {
-  const { db, clock, files, queue } = platform;
-  let figure: DrawnFigure | undefined;
+  const { db, clock, queue } = platform;
 
   async function yieldToShoppers() {
     for (let waited = 0; waited < MAX_YIELD_MS; waited += LOOK_EVERY_MS) {
@@ -30,11 +29,9 @@ export function checkGarmentWorker(
   }
 
   async function drawPreview(readingKey: string, ownerId: string) {
-    figure ??= await drawFigure();
-    const garment = await files.read(readingKey);
     await yieldToShoppers();
     try {
-      const bytes = await host.renderPreview({ photoId: 'figure', photo: figure.image, garment });
+      const bytes = await renderOnFigure(platform, host, readingKey);
       const preview = { bytes, extension: 'jpg' } as const;
       return { previewKey: await storeBriefly(platform, preview, ownerId, 'garment_preview') };
     } catch (error) {

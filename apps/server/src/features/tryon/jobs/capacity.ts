@@ -13,6 +13,8 @@ const isAlive = gt(tryOnWorkers.seenAt, sql`now() - interval '20 seconds'`);
 const PLANNED_MS = 0.75 * TRYON.timeoutMs;
 /** Until a worker has timed its own jobs. */
 const ASSUMED_PACE = { newPhotoMs: 2500, reusedPhotoMs: 1000 };
+/** An engine remembers few photos, so in a long queue reuse is quick only this soon after. */
+const REMEMBERED_JOBS = 3;
 const LATEST_JOB_WEIGHT = 0.25;
 
 type Pace = typeof ASSUMED_PACE;
@@ -20,20 +22,25 @@ const paceFor = (reusesPhoto: boolean): keyof Pace =>
   reusesPhoto ? 'reusedPhotoMs' : 'newPhotoMs';
 
 /** Refuses a job that the running workers could not finish in time, behind those they have. */
-export async function checkCapacity(db: Db, now: Date, reusesPhoto: boolean): Promise<void> {
+export async function checkCapacity(db: Db, now: Date, photoKey?: string): Promise<void> {
   const workers = await db.select().from(tryOnWorkers).where(isAlive);
   if (workers.length === 0) {
     throw new ApiError('unavailable', 'Try-on is offline at the moment. Try again shortly.');
   }
   const ahead = await db
-    .select({ reusesPhoto: tryOnJobs.reusesPhoto })
+    .select({ photoKey: tryOnJobs.inputPhotoKey })
     .from(tryOnJobs)
-    .where(isOpen(now));
+    .where(isOpen(now))
+    .orderBy(tryOnJobs.seq);
   // An idle worker always gets a job, or a slow spell would never be found to have ended.
   if (ahead.length < workers.length) return;
-  const sharedMs = (job: { reusesPhoto: boolean }) =>
-    1 / workers.reduce((rate, worker) => rate + 1 / worker[paceFor(job.reusesPhoto)], 0);
-  if (ahead.reduce((sum, job) => sum + sharedMs(job), sharedMs({ reusesPhoto })) > PLANNED_MS) {
+
+  const photos = [...ahead.map((job) => job.photoKey), photoKey];
+  const plannedMs = photos.reduce((sum, key, place) => {
+    const pace = paceFor(photos.slice(Math.max(0, place - REMEMBERED_JOBS), place).includes(key));
+    return sum + 1 / workers.reduce((rate, worker) => rate + 1 / worker[pace], 0);
+  }, 0);
+  if (plannedMs > PLANNED_MS) {
     throw new ApiError('busy', 'Try-on is very busy at the moment. Try again in a minute.');
   }
 }

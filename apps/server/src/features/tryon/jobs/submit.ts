@@ -84,7 +84,7 @@ export function createSubmitter(platform: Platform, service: TryOnService) {
       await checkTries(tx, userId);
       // One at a time through the door, so that a burst cannot all take the same last place.
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext('tryon door'))`);
-      await checkCapacity(tx, now, reusesPhoto);
+      await checkCapacity(tx, now, photoKey);
 
       const [job] = await tx
         .insert(tryOnJobs)
@@ -100,7 +100,7 @@ export function createSubmitter(platform: Platform, service: TryOnService) {
     const now = clock.now();
     const refusal = await findWearable(db, submission.productId)
       .then(() => checkTries(db, submission.userId))
-      .then(() => checkCapacity(db, now, false))
+      .then(() => checkCapacity(db, now))
       .catch((error: unknown) => error);
     // Looked for last: the place that was just taken may be the first sending's own.
     const repeat = await findRepeat(db, now, submission);
