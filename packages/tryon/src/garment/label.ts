@@ -19,7 +19,7 @@ export function findLabel(picture: Picture, panels: Mask, { neckFront, seam }: T
   const chest = seam.right[0].x - seam.left[0].x;
   const inZone = (i: number) =>
     Math.abs((i % width) - neckFront.x) < ZONE.across * chest &&
-    i / width < neckFront.y + ZONE.down * chest;
+    Math.abs(i / width - neckFront.y) < ZONE.down * chest;
   const cloth = maskWhere(panels, (i) => panels.data[i] > 0);
   const shareOf = paletteOf(picture, (i) => cloth.data[i] > 0 && !inZone(i));
   const { ids } = findComponents(maskWhere(panels, (i) => cloth.data[i] > 0 && shareOf(i) < RARE));

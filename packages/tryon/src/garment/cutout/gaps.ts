@@ -1,5 +1,5 @@
-import type { GarmentCut } from '@ar-clothing/contract';
-import { boundsOf } from '../../raster/box.ts';
+import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
+import { type Box, boundsOf } from '../../raster/box.ts';
 import { findComponents } from '../../raster/components.ts';
 import { area, maskWhere, newMask } from '../../raster/create.ts';
 import { close } from '../../raster/morphology.ts';
@@ -18,7 +18,7 @@ const LOWEST_GAP = 22;
 /** A gap that is closed below must be this tall, or it is taken for a print. */
 const LOWEST_CLOSED_GAP = 60;
 /** Shaded ground: its most tint and depth, its most share of the garment, and its half width. */
-const SHADE = { tint: 3, depth: 32, share: 0.04, radius: 16 };
+const SHADE = { tint: 3, depth: 32, share: 0.04, legsShare: 0.15, radius: 18 };
 
 /**
  * The ground that shows beside sleeves and between legs, which the segmenter paves over. White cloth
@@ -64,7 +64,7 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
     const height = bottom - top + 1;
     const slenderness = (height * height) / size;
     if (same < 0.45 * size || banks < 0.7 * sides || sides < height) return false;
-    const isCentral = Math.abs((sumX / size - box.left) / box.width - 0.5) < 0.18;
+    const isCentral = isMiddle(sumX / size, box);
     const isBetweenStraps = bottom < box.top + box.height / 3;
     if (cut.kind === 'trousers' ? !isCentral : cut.sleeve === 'none' && !isBetweenStraps)
       return false;
@@ -78,21 +78,37 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
  * The tip of a gap lies in shade, so it no longer matches the ground. It is still grey, though, which
  * gives it away in a garment that has no greys of its own.
  */
-export function withoutShadedCrooks(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
+export function withoutShadedCrooks(
+  shape: Mask,
+  { apart, tint, grain }: GroundContrast,
+  cut: GarmentCut,
+): Mask {
+  const { width } = shape;
+  const hasLegs = cut.kind === 'trousers';
   const isGrey = (i: number) => tint[i] < SHADE.tint + 3 * grain[i] && apart[i] < SHADE.depth;
   const coloured = maskWhere(shape, (i) => shape.data[i] > 0 && !isGrey(i));
-  if (area(coloured) < (1 - SHADE.share) * area(shape)) return shape;
+  if (area(coloured) < (1 - (hasLegs ? SHADE.legsShare : SHADE.share)) * area(shape)) return shape;
+
   const crooks = close(coloured, SHADE.radius).data;
   const box = boundsOf(shape)!;
-  const collarEnd = (box.top + 0.15 * box.height) * shape.width;
+  const isHigh = (i: number) => i < (box.top + 0.2 * box.height) * width;
+  const hasStraps = cut.sleeve === 'none' && hangsFromShoulders(cut.kind);
+  // A white collar or a stripe down a leg is grey too, so only some places can be gaps.
+  const mayBeGap = (i: number) =>
+    hasLegs ? isMiddle(i % width, box) && !isHigh(i) : hasStraps === isHigh(i);
   const clear = maskWhere(
     shape,
-    (i) => !shape.data[i] || (i > collarEnd && crooks[i] > 0 && isGrey(i)),
+    (i) => !shape.data[i] || (crooks[i] > 0 && isGrey(i) && mayBeGap(i)),
   );
-  const { ids } = findComponents(clear);
+  const { ids, parts } = findComponents(clear);
   const opened = new Set(ids.filter((_, i) => !shape.data[i]));
+  if (hasStraps)
+    for (const { id } of parts.filter((part) => part.area > SHADE.radius ** 2)) opened.add(id);
   return maskWhere(shape, (i) => !opened.has(ids[i]));
 }
+
+const isMiddle = (x: number, box: Box): boolean =>
+  Math.abs((x - box.left) / box.width - 0.5) < 0.18;
 
 function tallRuns(mask: Mask): Mask {
   const { width, height, data } = mask;

@@ -34,7 +34,7 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const contrast = contrastWithGround(picture, invert(dilate(solid, RIM)));
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
-  const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast);
+  const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
   return withoutFringe(picture, mended, contrast);
 }
 
@@ -61,6 +61,7 @@ function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): M
   const outside = distanceTo(shape).data;
   const inside = distanceTo(invert(shape)).data;
   const core = maskWhere(shape, (i) => inside[i] > 3);
+  const nearCore = dilate(core, 4).data;
   const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
   const contrast = meanNear({ ...shape, data: apart }, core, 6);
   const pale = meanNear(
@@ -71,6 +72,8 @@ function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): M
   const vote = fieldOf(shape, (i) => {
     const byShape = clamp((inside[i] - outside[i]) / RIM, -1, 1);
     if (Math.abs(byShape) === 1) return byShape;
+    const isStrap = byShape > 0 && !nearCore[i] && apart[i] > DEEPEST_SHADOW;
+    if (isStrap) return 1;
     const noise = noiseAt(i);
     const trust = smoothstep(noise, 3 * noise, contrast[i]) * smoothstep(0.25, 0.08, pale[i]);
     const halfway = Math.min(contrast[i] / 2, DEEPEST_SHADOW + noise);

@@ -3,6 +3,7 @@ import { forBothSides, type Pair, point, type Point } from '../../geometry/point
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { median, quantile, steps } from '../../geometry/series.ts';
+import { open } from '../../raster/morphology.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
 import { bestOf, type Half, halvesOf } from './half.ts';
@@ -11,16 +12,20 @@ import { TUBE_POINTS } from './sleeve.ts';
 /** The crotch lies between these many hip widths below the waistband, even if the legs touch. */
 const RISE = { least: 0.4, usual: 0.72, most: 0.95 };
 
+/** Fringes and ties thinner than twice this are no part of the shape. */
+const THREAD = 10;
+
 /** Fits trousers, shorts or a skirt. */
 export function fitLowerShape(flat: Flat, cut: GarmentCut): Pattern {
   const { mask, axis } = flat;
-  const halves = halvesOf(flat);
+  const trimmed = { ...flat, mask: open(mask, THREAD) };
+  const halves = halvesOf(trimmed);
   const sides = forBothSides((side) => sideSeam(halves[side]));
   const seam = forBothSides((side) => resample(sides[side], SEAM_POINTS).map(halves[side].place));
   const panels = { ...mask, data: mask.data.map((value) => (value ? Panel.Body : Panel.None)) };
   if (cut.kind === 'skirt') return { panels, shape: { hangsFrom: 'waist', seam } };
 
-  const parting = partingOf(flat, halves, sides);
+  const parting = partingOf(trimmed, halves, sides);
   const crotch = parting[0];
   for (let y = crotch.y; y < mask.height; y++) {
     const split = parting[y - crotch.y].x;

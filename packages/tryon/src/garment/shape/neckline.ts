@@ -1,9 +1,20 @@
-import { between, type Pair, point, type Point } from '../../geometry/point.ts';
-import { clamp, mix } from '../../geometry/scalar.ts';
-import { median, steps, valueAt } from '../../geometry/series.ts';
+import { type Pair, point, type Point } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { steps } from '../../geometry/series.ts';
 import { sample } from '../../raster/resample.ts';
 import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
+import {
+  climb,
+  type Curve,
+  draw,
+  highest,
+  isEven,
+  ROUND,
+  type Scored,
+  STYLES,
+  support,
+} from './neck-curve.ts';
 import type { ShoulderPoints } from './shoulders.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
@@ -21,41 +32,16 @@ const PLAIN_DEPTH = 0.36;
 const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
 const WIDEST_BAND = 0.27;
-const UPPER_EDGE_SHARE = 0.74;
-/** In 8-bit levels: how much the shade of a neckband varies. */
-const EVEN_SHADE = 22;
-/** The inside back lies in shade, which counts this much beside the edge itself. */
-const SHADE_WEIGHT = 0.2;
-/** A true neckline has an edge all the way round, where stripes and prints give only parts of one. */
-const WEAKEST_WEIGHT = 0.4;
-const CURVE_POINTS = 41;
-const STRETCH_ENDS = [5, 11, 17, 23, 29, 35, 40];
+const UPPER_EDGE_SHARE = 0.67;
+/** The back's own neckband is at most this wide. A label hangs within the second length below it. */
+const BACK_BAND = 0.135;
+const LABEL_DROP = 0.2;
+/** In 8-bit levels: the least contrast of a label's lettering. */
+const LABEL_CONTRAST = 80;
+/** Curves that score within this share of each other are told apart by what lies between them. */
+const CLOSE_SHARE = 0.85;
 /** No opening is deeper than this many times its width. */
 const SLENDEREST = 2.2;
-
-/** A neckline, from its ends on the top of the garment. */
-interface Curve {
-  /** Each end's distance from the axis. */
-  left: number;
-  right: number;
-  /** The row of its lowest point, and how far right of the middle that is. */
-  low: number;
-  lean: number;
-  /** Superellipse exponents: the first flattens the bottom, the second steepens the sides. */
-  blunt: number;
-  steep: number;
-}
-
-const ROUND = { blunt: 2, steep: 1.7 };
-/** Where the search starts: three kinds of V, a shallow curve, a round neck and a square one. */
-const STYLES = [
-  { blunt: 1, steep: 1 },
-  { blunt: 1.2, steep: 1.4 },
-  { blunt: 1, steep: 2 },
-  { blunt: 2, steep: 1.1 },
-  ROUND,
-  { blunt: 3.5, steep: 2.5 },
-];
 
 /**
  * The front edge of the neck opening, from left to right, in the texture's pixels. Where no inside
@@ -70,6 +56,7 @@ export function findNeckline(
   const crest = (left.crest.y + right.crest.y) / 2;
   const base = (left.neck.y + right.neck.y) / 2;
   const back = clamp(halves.left.top[0], crest, base + DEEPEST * chest);
+  const hasCollar = base - crest > 0.1 * chest;
   const isOpen = back - crest > OPEN_NECK * chest;
   const shallowest = back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
   const endFits = (x: number, { crest: { x: widest } }: ShoulderPoints) =>
@@ -80,7 +67,7 @@ export function findNeckline(
     if (Math.min(curve.blunt, curve.steep) < 0.95 || curve.blunt * curve.steep > 12)
       return -Infinity;
     if (!isOpen && curve.low - crest > SLENDEREST * (curve.left + curve.right)) return -Infinity;
-    const extra = (curve.low - base) / chest - (base - crest > 0.1 * chest ? 0 : USUAL_DEPTH);
+    const extra = (curve.low - base) / chest - (hasCollar ? 0 : USUAL_DEPTH);
     const doubt = extra < 0 ? -extra * DOUBT.shallower : extra * DOUBT.deeper;
     const skew =
       Math.abs(curve.lean) + Math.abs(curve.left - left.crest.x - curve.right + right.crest.x) / 2;
@@ -107,97 +94,60 @@ export function findNeckline(
   const found = byDepth
     .filter((each, i) => highest(byDepth.slice(Math.max(0, i - 1), i + 2)) === each)
     .map((start) => climb(start, scoreOf, chest));
-  const best = highest(found);
-  if (isOpen && best.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
-  if (best.score < LEAST_SCORE) {
-    const low = Math.max(back + 0.03 * chest, crest + PLAIN_DEPTH * chest);
-    return draw(
-      { left: 0.9 * left.crest.x, right: 0.9 * right.crest.x, low, lean: 0, ...ROUND },
-      halves,
-    );
-  }
-  const upperEdges = found.filter(({ curve, score }) => {
-    const band = (best.curve.low - curve.low) / chest;
-    const inset = (best.curve.left + best.curve.right - curve.left - curve.right) / 2 / chest;
-    return (
-      band > 0.035 &&
-      inset > 0.3 * band &&
-      band < WIDEST_BAND &&
-      score > UPPER_EDGE_SHARE * best.score &&
-      isEven(draw(curve, halves), draw(best.curve, halves), edges)
-    );
-  });
-  return draw((upperEdges.length ? highest(upperEdges) : best).curve, halves);
-}
-
-/** A neckband looks the same all the way round, where an inside back has a label in its middle. */
-function isEven(upper: Point[], lower: Point[], { grey }: Edges): boolean {
-  const shades = upper.map((p, i) => between(p, lower[i])).map(({ x, y }) => sample(grey, x, y));
-  const middle = CURVE_POINTS >> 1;
-  const flanks = median([...shades.slice(4, middle - 8), ...shades.slice(middle + 9, -4)]);
-  return (
-    median(shades.slice(middle - 3, middle + 4).map((shade) => Math.abs(shade - flanks))) <
-    EVEN_SHADE
+  const candidates = { found, halves, chest, edges };
+  const strongest = highest(found);
+  if (isOpen && strongest.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
+  const best = isOpen
+    ? strongest
+    : pastTheBack(strongest, candidates, hasCollar ? -Infinity : back);
+  if (best && best.score >= LEAST_SCORE) return draw(upperEdgeOf(best, candidates).curve, halves);
+  const low = Math.max(back + 0.03 * chest, crest + PLAIN_DEPTH * chest);
+  return draw(
+    { left: 0.9 * left.crest.x, right: 0.9 * right.crest.x, low, lean: 0, ...ROUND },
+    halves,
   );
 }
 
-interface Scored {
-  curve: Curve;
-  score: number;
+interface Candidates {
+  found: Scored[];
+  halves: Pair<Half>;
+  chest: number;
+  edges: Edges;
 }
 
-const highest = (all: Scored[]): Scored => all.reduce((a, b) => (b.score > a.score ? b : a));
-
-/** Nudges one measure at a time for as long as the score rises. */
-function climb(start: Scored, scoreOf: (curve: Curve) => number, chest: number): Scored {
-  const nudges = {
-    left: 0.015 * chest,
-    right: 0.015 * chest,
-    low: 0.008 * chest,
-    lean: 0.015 * chest,
-    blunt: 0.12,
-    steep: 0.12,
-  };
-  const measures = Object.keys(nudges) as (keyof Curve)[];
-  for (let best = start; ;) {
-    const { curve: from } = best;
-    const near = measures.flatMap((measure) =>
-      [-1, 1].map((way) => ({ ...from, [measure]: from[measure] + way * nudges[measure] })),
-    );
-    const next = highest(near.map((curve) => ({ curve, score: scoreOf(curve) })));
-    if (next.score <= best.score) return best;
-    best = next;
-  }
+/** Whether two curves could be the edges of one neckband: the lower one is wider too. */
+function formBand(upper: Curve, lower: Curve, chest: number, leastInset = 0.3): boolean {
+  const band = (lower.low - upper.low) / chest;
+  const inset = (lower.left + lower.right - upper.left - upper.right) / 2 / chest;
+  return band > 0.035 && band < WIDEST_BAND && inset > leastInset * band;
 }
 
-function draw({ left, right, low, lean, blunt, steep }: Curve, halves: Pair<Half>): Point[] {
-  const endOn = (half: Half, x: number) => half.place(point(x, valueAt(half.top, x)));
-  const [from, to] = [endOn(halves.left, left), endOn(halves.right, right)];
-  const depth = low - (from.y + to.y) / 2;
-  return steps(-1, 1, CURVE_POINTS).map((step) => {
-    const x = mix(step, Math.sin((step * Math.PI) / 2), Math.min(1, steep - 1));
-    const dip = Math.max(0, 1 - Math.abs(x) ** blunt) ** (1 / steep);
-    const t = (x + 1) / 2;
-    return point(mix(from.x, to.x, t) + lean * dip, mix(from.y, to.y, t) + depth * dip);
-  });
+/** The clearest edge may be on the inside back: just under the back's top, or above a label. */
+function pastTheBack(
+  best: Scored,
+  { found, halves, chest, edges }: Candidates,
+  back: number,
+): Scored | undefined {
+  const deeper = found.filter(({ curve }) => curve.low > best.curve.low + LABEL_DROP * chest);
+  const next = deeper.length ? highest(deeper) : undefined;
+  const hasBand = found.some(
+    ({ curve, score }) => score > OUTLINE_SCORE && formBand(best.curve, curve, chest),
+  );
+  if (best.curve.low - back < BACK_BAND * chest && !hasBand) return next;
+  const { x, y } = halves.left.place(point(0, best.curve.low));
+  const beneath = steps(y + 4, y + LABEL_DROP * chest, 12).flatMap((row) =>
+    steps(x - 0.1 * chest, x + 0.1 * chest, 9).map((column) => sample(edges.grey, column, row)),
+  );
+  const hasLabel = Math.max(...beneath) - Math.min(...beneath) > LABEL_CONTRAST;
+  return hasLabel && next && next.score > CLOSE_SHARE * best.score ? next : best;
 }
 
-/** How well edges follow the line, on average and along its weakest stretch. */
-function support(line: Point[], { at, grey }: Edges): number {
-  const sums = STRETCH_ENDS.map(() => 0);
-  const lengths = STRETCH_ENDS.map(() => 0);
-  for (let i = 1, stretch = 0; i < line.length; i++) {
-    if (i > STRETCH_ENDS[stretch]) stretch++;
-    const [dx, dy] = [line[i].x - line[i - 1].x, line[i].y - line[i - 1].y];
-    const step = Math.sqrt(dx * dx + dy * dy) || 1;
-    const [x, y, nx, ny] = [line[i].x - dx / 2, line[i].y - dy / 2, -dy / step, dx / step];
-    const front = sample(grey, x + 4 * nx, y + 4 * ny);
-    const shade = clamp((front - sample(grey, x - 4 * nx, y - 4 * ny)) / (3 + 0.06 * front), -1, 1);
-    sums[stretch] += step * (at(x, y, nx, ny) + SHADE_WEIGHT * shade);
-    lengths[stretch] += step;
-  }
-  const total = (values: number[]) => values.reduce((a, b) => a + b);
-  // The two ends lie near the outline, where no edges are measured.
-  const weakest = Math.min(...sums.map((sum, k) => sum / lengths[k]).slice(1, -1));
-  return mix(total(sums) / total(lengths), weakest, WEAKEST_WEIGHT);
+function upperEdgeOf(best: Scored, { found, halves, chest, edges }: Candidates): Scored {
+  const upper = found.filter(
+    ({ curve, score }) =>
+      score > UPPER_EDGE_SHARE * best.score &&
+      formBand(curve, best.curve, chest, score > CLOSE_SHARE * best.score ? -0.2 : undefined) &&
+      isEven(draw(curve, halves), draw(best.curve, halves), edges),
+  );
+  return upper.length ? highest(upper) : best;
 }

@@ -14,6 +14,8 @@ export const TUBE_POINTS = 12;
 const SLIVER = 5;
 /** How much a wide cuff counts against long edges when its corners are chosen. */
 const CUFF_WEIGHT = 0.72;
+/** A corner level with the shoulder, and within this share of the sleeve's reach, is a puffed head. */
+const NEAREST_CUFF = 0.7;
 
 /** In a half's coordinates. */
 export interface Sleeve {
@@ -64,7 +66,13 @@ function tubeOf(outline: Point[], shoulder: Point, armpit: Point): Tube {
   rim.push(point(armpit.x + 1, armpit.y + 1), armpit);
 
   let best = { outer: 1, inner: rim.length - 2, span: -Infinity };
+  const furthest = Math.max(...rim.map((p) => distance(shoulder, p)));
   for (let outer = 1; outer < rim.length - 2; outer++) {
+    if (
+      distance(shoulder, rim[outer]) < NEAREST_CUFF * furthest &&
+      rim[outer].y < armpit.y - (armpit.y - shoulder.y) * 0.8
+    )
+      continue;
     for (let inner = outer + 1; inner < rim.length - 1; inner++) {
       const cuff = distance(rim[outer], rim[inner]);
       const span =

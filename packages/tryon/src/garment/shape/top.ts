@@ -61,13 +61,17 @@ export function readTop(
   return { seams, shoulders: onCloth, neckFront, front };
 }
 
-/** No armhole is cut into its side, no shoulder slopes up to a neck, and no neck is scooped out. */
+/** It narrows straight from bust to waist, with no armhole, sloping shoulder or scooped neck. */
 function isStrapless({ top, outer }: Half, chest: number): boolean {
   const edge = steps(0, 0.9 * chest, 10).map((x) => top[Math.round(x)]);
   const first = Math.min(...edge);
   const widthAt = (depth: number) => outer[Math.round(first + depth * chest)] ?? 0;
+  const waist = widthAt(1.3);
+  const hasHighWaist =
+    waist < Math.min(widthAt(0.4), widthAt(0.7)) &&
+    (widthAt(2.6) < 0.2 * chest || widthAt(2.6) > waist);
   const isScooped = edge[3] - Math.min(edge[8], edge[9]) > 0.1 * chest;
-  return !isScooped && edge[9] - first < 0.18 * chest && widthAt(0.55) >= widthAt(1.3);
+  return !isScooped && edge[9] - first < 0.18 * chest && hasHighWaist;
 }
 
 function bareShouldered(
