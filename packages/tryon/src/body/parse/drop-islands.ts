@@ -69,12 +69,13 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   const topColours = paletteOf(bins, (i) => claims[Material.Upper].data[i] > 1);
   const isWatch = (i: number) =>
     SIDES.some((side) => distance(pose.wrist[side], pointOf(scene, i)) < 0.16 * span);
+  const trunk = [middle(pose.shoulder), middle(pose.hip)];
+  const isOnTrunk = (i: number) => nearestOn(trunk, pointOf(scene, i)).distance < 0.4 * span;
   const isOddOnTrunk = (i: number) =>
-    (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) &&
-    nearestOn([middle(pose.shoulder), middle(pose.hip)], pointOf(scene, i)).distance < 0.4 * span;
+    (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) && isOnTrunk(i);
   const hips = Math.min(middle(pose.hip).y, height - 3) * width;
   const isClaimed = (material: number) => (i: number) => claims[material].data[i] > 0;
-  dropPieces(labels, Material.Background, span, () => true);
+  dropPieces(labels, Material.Background, span, (i) => scene.outline.data[i] < 0 || !isOnTrunk(i));
   for (const material of [Material.Hair, Material.Skin, Material.Shoes])
     dropPieces(labels, material, span, isClaimed(material));
   // An arm often cuts off a scrap of the top, which no prompt then reaches.

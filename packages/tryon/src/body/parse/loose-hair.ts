@@ -49,6 +49,9 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
+    // Fair hair has the colour of skin, and only the prompts tell them apart.
+    if (face.data[i] < -2 && looksLikeHair[i] > 0.6 && claims.skin.data[i] < 0)
+      claims.skin.data[i] -= 2 * FIRM;
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
     const isAtCollar = across < 1.15 && down > 1.4 && down < 2.6;
     const isTopLike = isAtCollar

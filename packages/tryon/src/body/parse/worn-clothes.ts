@@ -1,9 +1,9 @@
 import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
-import { quantile } from '../../geometry/series.ts';
+import { quantile, steps } from '../../geometry/series.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { maskOfLabels } from '../../raster/create.ts';
-import { pointOf } from '../../raster/resample.ts';
+import { indexAt, pointOf } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
@@ -12,6 +12,8 @@ import type { Scene } from './scene.ts';
 /** Less skin than this, in square spans, is a slip of the parse. */
 const LEAST_SKIN = 0.003;
 const LONGEST_SLEEVE = 2.4;
+/** A rolled or slipped sleeve ends at most this far from where the other does. */
+const MOST_UNEVEN = 0.7;
 
 /** Where along the bones a limb's skin starts, if it shows at all. */
 function skinStart(
@@ -44,7 +46,16 @@ export function wornSleeves(scene: Scene, regions: Mask): Pair<number> {
     return start && Math.min(start, LONGEST_SLEEVE);
   });
   // An arm that shows no skin at all may be hidden, and most likely wears what the other does.
-  return { left: ends.left ?? ends.right ?? 2, right: ends.right ?? ends.left ?? 2 };
+  const [left, right] = [ends.left ?? ends.right ?? 2, ends.right ?? ends.left ?? 2];
+  if (Math.abs(left - right) < MOST_UNEVEN) return { left, right };
+
+  // Sleeves come in pairs, so one of the two is misread. The shorter one's arm tells which.
+  const [shorter, longer] = [Math.min(left, right), Math.max(left, right)];
+  const bones = armBones(scene.pose, left < right ? 'left' : 'right');
+  const onCloth = steps(shorter, Math.min(longer, 2), 10).filter(
+    (at) => regions.data[indexAt(regions, atIndex(bones, at))] === Region.UpperCloth,
+  );
+  return forBothSides(() => (onCloth.length > 5 ? longer : shorter));
 }
 
 export function wornHems(scene: Scene, regions: Mask): Pair<number> {

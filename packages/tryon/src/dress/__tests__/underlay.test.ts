@@ -9,10 +9,10 @@ import { dress } from '../dress.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { readScene } from '../light/scene.ts';
 import { makeUnderlay } from '../underlay/make-underlay.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, isPrint, SPAN } from './dummy.ts';
+import { colourAt, COLOURS, dummyBody, dummyGarment, SPAN } from './dummy.ts';
 
 const isSkin = ([r, g, b]) => r > g + 15 && g > b + 8 && r > 110;
-const isWornTop = ([r, , b]) => b > r + 50;
+const isWornTop = ([r, g, b]) => b > r + 50 && b > g + 30;
 const along = (body, from, to, share) => between(body.pose[from].left, body.pose[to].left, share);
 const vest = () => dummyGarment({ sleeve: 'none' });
 const shortDress = () =>
@@ -34,7 +34,7 @@ describe('what shows beneath a new garment', () => {
     expect(isSkin(colourAt(picture, point(240, 135)))).toBe(true);
     const below = steps(162, 180, 19).map((y) => colourAt(picture, point(240, y)));
     expect(below.filter(isSkin)).toEqual([]);
-    expect(below.filter(isWornTop).filter((colour) => !isPrint(colour))).toEqual([]);
+    expect(below.filter(isWornTop)).toEqual([]);
   });
 
   it.each([0.5, 1.95])('is a whole bare arm where a sleeve reached to %d', (wornSleeve) => {
