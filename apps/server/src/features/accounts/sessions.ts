@@ -1,8 +1,9 @@
 import { ACCOUNT, type Session } from '@ar-clothing/contract';
 import { addMilliseconds } from 'date-fns';
-import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { prepared } from '../../platform/prepared.ts';
 import { digest, newToken } from '../../platform/tokens.ts';
 import { wrongPassword } from './passwords.ts';
 import { resetLinks, sessions, users, type UserRow } from './tables.ts';
@@ -20,15 +21,25 @@ export const startSession = ({ db, clock }: Platform, checked: UserRow): Promise
     return { token, user: toUser(user) };
   });
 
+const sessionUserQuery = prepared((db) =>
+  db
+    .select(getTableColumns(users))
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('session_user'),
+);
+
 export async function findSessionUser(
   { db, clock }: Platform,
   token: string,
 ): Promise<UserRow | undefined> {
-  const [user] = await db
-    .select(getTableColumns(users))
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, digest(token)), gt(sessions.expiresAt, clock.now())));
+  const [user] = await sessionUserQuery(db).execute({ tokenHash: digest(token), now: clock.now() });
   return user;
 }
 
