@@ -1,5 +1,6 @@
 import {
   categorySchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   ownProductQuerySchema,
   pageSchema,
@@ -17,15 +18,18 @@ import { listCategories } from './categories.ts';
 import { browseProducts, listOwnProducts, viewProduct } from './products.ts';
 import { changeProduct, createProduct, type Saver } from './save-product.ts';
 
-const saverOf = (request: FastifyRequest): Saver => ({
+type Keyed = FastifyRequest<{ Headers: { 'idempotency-key'?: string } }>;
+
+const saverOf = (request: Keyed): Saver => ({
   retailerId: signedIn(request).id,
-  saveKey: request.headers['idempotency-key']?.toString(),
+  saveKey: request.headers['idempotency-key'],
 });
 
 export function addProductRoutes(api: Api, platform: Platform): void {
   const { db } = platform;
   const anyone = { access: 'guest' } as const;
   const retailers = { access: ['retailer'] } as const;
+  const headers = idempotencyHeadersSchema;
   const page = { 200: pageSchema(productSchema) };
 
   api.get(
@@ -54,7 +58,10 @@ export function addProductRoutes(api: Api, platform: Platform): void {
 
   api.post(
     '/products',
-    { config: retailers, schema: { body: productInputSchema, response: { 201: productSchema } } },
+    {
+      config: retailers,
+      schema: { headers, body: productInputSchema, response: { 201: productSchema } },
+    },
     async (request, reply) =>
       reply.status(201).send(await createProduct(platform, saverOf(request), request.body)),
   );
@@ -64,6 +71,7 @@ export function addProductRoutes(api: Api, platform: Platform): void {
     {
       config: retailers,
       schema: {
+        headers,
         params: idParamsSchema,
         body: productPatchSchema,
         response: { 200: productSchema },

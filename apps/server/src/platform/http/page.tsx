@@ -16,7 +16,7 @@ nav form { margin-left: auto }
 table { width: 100%; border-collapse: collapse; font-size: 14px }
 th, td { padding: 8px; border-bottom: 1px solid #edf2f7; text-align: left; overflow-wrap: break-word; max-width: 280px }
 th { color: #637381; font-weight: 500 }
-td form { display: inline-flex; gap: 8px; margin: 2px 8px 2px 0 }
+td form { display: inline-flex; flex-wrap: wrap; gap: 8px; margin: 2px 8px 2px 0 }
 label { display: block; margin-bottom: 16px; font-size: 14px }
 label input { display: block; width: 100%; margin-top: 6px }
 input, select, button { box-sizing: border-box; min-height: 44px; padding: 0 14px; border: 1px solid #637381; border-radius: 10px; background: #fff; color: inherit; font: inherit }
