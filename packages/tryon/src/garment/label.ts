@@ -6,7 +6,7 @@ import { paletteOf } from './palette.ts';
 import type { TorsoShape } from './types.ts';
 
 /** A label's colour makes up less than this share of the garment. */
-const RARE = 0.004;
+const RARE = 0.006;
 /** It lies within these shares of the chest's width from the neckline's lowest point. */
 const ZONE = { across: 0.22, down: 0.1 };
 

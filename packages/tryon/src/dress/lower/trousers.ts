@@ -224,6 +224,7 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
     to: add(between(row.inner, row.outer, column + ripple), point(0, sag * span)),
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
+    solid: column === held && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
     fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 5,
   };
 }

@@ -1,4 +1,4 @@
-import type { GarmentCut } from '@ar-clothing/contract';
+import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { fillHoles, findComponents } from '../../raster/components.ts';
@@ -8,6 +8,7 @@ import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
+import { withFaintStraps } from './faint-straps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
 
 /** The segmenter's outline is good to about this many pixels. */
@@ -35,7 +36,10 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
   const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
-  return withoutFringe(picture, mended, contrast);
+  const clean = withoutFringe(picture, mended, contrast);
+  return cut.sleeve === 'none' && hangsFromShoulders(cut.kind)
+    ? withFaintStraps(clean, contrast)
+    : clean;
 }
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {

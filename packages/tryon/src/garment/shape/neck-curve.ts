@@ -12,7 +12,7 @@ const WEAKEST_WEIGHT = 0.4;
 const CURVE_POINTS = 41;
 const STRETCH_ENDS = [5, 11, 17, 23, 29, 35, 40];
 /** In 8-bit levels: how far the middle of a neckband may differ from the rest of it. */
-const EVEN_SHADE = 15;
+const EVEN_SHADE = 28;
 
 /** A neckline, from its ends on the top of the garment. */
 export interface Curve {

@@ -32,7 +32,7 @@ const PLAIN_DEPTH = 0.36;
 const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
 const WIDEST_BAND = 0.27;
-const UPPER_EDGE_SHARE = 0.67;
+const UPPER_EDGE_SHARE = 0.73;
 /** The back's own neckband is at most this wide. A label hangs within the second length below it. */
 const BACK_BAND = 0.135;
 const LABEL_DROP = 0.2;
