@@ -26,7 +26,7 @@ import type { Figure } from '../figure/types.ts';
 import type { Fit, Piece } from '../types.ts';
 import { columnOf, type FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
-import type { Leg, Ring } from './legs.ts';
+import type { Leg } from './legs.ts';
 import { CROTCH, type Seat } from './seat.ts';
 
 const ROWS = { seat: 12, leg: 44 };
@@ -37,6 +37,12 @@ const OVERSHOOT = 0.14;
 const HEM_ROOM = 0.15;
 /** A leg that is wider than the wearer's shows this share of its flat width. */
 const DRAPE = 0.9;
+/** The share of the cloth with no room between the legs that moves to the outside. */
+const PUSH = 0.6;
+/** A side seam nears the leg by at most this many pixels for each pixel of drop. */
+const MOST_TAPER = 0.11;
+/** How far down the leg each edge takes to ease out of the seat's line. */
+const JOIN = { inner: 0.45, outer: 0.9 };
 /** In spans: the waistband dips, and a hem curves, this far at the front. */
 const SAG = { waist: 0.025, hem: 0.035 };
 /** In spans: how far folds push the outline in and out. */
@@ -187,22 +193,34 @@ function legRows(
     }),
     12,
   );
-  const edge = (name: 'inner' | 'outer', reach: (ring: Ring, slack: number) => number) => {
+  // Wide legs meet in the middle and push each other outwards.
+  const inners = rings.map(({ inner, apart }, i) =>
+    Math.min(inner + slack[i], Math.max(apart / 2, inner + EASE * body.span)),
+  );
+  const outers = rings.map(
+    ({ outer, inner }, i) => outer + slack[i] + PUSH * (inner + slack[i] - inners[i]),
+  );
+  for (let i = 1; i < outers.length; i++) {
+    const drop = distance(rings[i - 1].centre, rings[i].centre);
+    outers[i] = Math.max(outers[i], outers[i - 1] - MOST_TAPER * drop);
+  }
+  const edge = (name: 'inner' | 'outer', reaches: number[]) => {
     const line = smoothLine(
-      rings.map((ring, i) => stepFrom(ring.centre, ring.out, reach(ring, slack[i]))),
-      8,
+      rings.map((ring, i) => stepFrom(ring.centre, ring.out, reaches[i])),
+      16,
     );
     // The leg starts exactly on the seat's last row.
     const miss = subtract(crotch[name], line[0]);
-    return line.map((p, i) => add(p, scale(miss, smoothstep(CROTCH + 0.45, CROTCH, positions[i]))));
+    const joined = CROTCH + JOIN[name];
+    return line.map((p, i) => add(p, scale(miss, smoothstep(joined, CROTCH, positions[i]))));
   };
-  const outer = edge('outer', (ring, room) => ring.outer + room);
-  // Wide legs meet in the middle and push each other aside.
-  const inner = edge(
-    'inner',
-    (ring, room) =>
-      -Math.min(ring.inner + room, Math.max(ring.apart / 2, ring.inner + EASE * body.span)),
-  );
+  const [inner, outer] = [
+    edge(
+      'inner',
+      inners.map((reach) => -reach),
+    ),
+    edge('outer', outers),
+  ];
   return flats
     .map((flat, i) => ({ flat, inner: inner[i], outer: outer[i], position: positions[i] }))
     .slice(1);
@@ -210,6 +228,8 @@ function legRows(
 
 function vertexOf(row: Row, side: Side, column: number, span: number, hem: number): Vertex {
   const held = clamp(column, 0, 1);
+  // A flat-lay's fork is often rounded, which must not leave a hole between the thighs.
+  const isInside = column < 1 && (column > 0 || (column === 0 && row.position < CROTCH + 0.2));
   const parted = smoothstep(CROTCH - 0.15, CROTCH + 0.15, row.position);
   const sag = interpolate(
     [-0.3, CROTCH, hem],
@@ -224,7 +244,7 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
     to: add(between(row.inner, row.outer, column + ripple), point(0, sag * span)),
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
-    solid: column === held && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
+    solid: isInside && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
     fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 5,
   };
 }

@@ -1,7 +1,7 @@
 import { boundsOf } from '../../raster/box.ts';
 import { findComponents } from '../../raster/components.ts';
 import { maskWhere } from '../../raster/create.ts';
-import { dilate } from '../../raster/morphology.ts';
+import { dilate, open } from '../../raster/morphology.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { GroundContrast } from './ground.ts';
 
@@ -12,7 +12,7 @@ const RISE = 25;
 
 /** Adds faint lines that rise from the top of the shape. Nothing up there can be its shadow. */
 export function withFaintStraps(shape: Mask, { apart, grain }: GroundContrast): Mask {
-  const top = boundsOf(shape)?.top ?? 0;
+  const top = boundsOf(open(shape, 5))?.top ?? 0;
   const [above, below] = [top - RISE, top + RISE].map((y) => y * shape.width);
   const lines = dilate(
     maskWhere(shape, (i) => i < below && apart[i] > FAINT + 6 * grain[i]),

@@ -42,7 +42,11 @@ export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentC
   };
   const merit = (half: Half, table: Float32Array[], x: number, row: number) => {
     const y = row * ROW_STEP;
-    if (cut.sleeve === 'none') return -Math.abs(half.outer[y] - x);
+    if (cut.sleeve === 'none') {
+      // A halter widens all the way from the neck, so its armpit is where it stops widening.
+      const widening = (half.outer[y + (x >> 1)] ?? 0) / x - 1;
+      return -Math.abs(half.outer[y] - x) - Cost.Misfit * Math.max(0, widening - FLARE / 2);
+    }
     const room = Math.max(...half.outer.slice(0, y + 1)) / x - 1;
     const drop = (half.top[x] - half.top[Math.round(0.78 * x)]) / x;
     if (!(table[row]?.[x] < Infinity)) return -Infinity;

@@ -5,7 +5,7 @@ import type { Flat } from '../cutout/straighten.ts';
 /** Rows with less cloth than this, both sides together, hold only straps. */
 const STRAPS_ALONE = 0.45;
 /** The length that straps are worn at. Laid flat or hung up, they are let out further. */
-const WORN_LENGTH = 0.42;
+const WORN_LENGTH = 0.52;
 const THIN_STRAP = 0.04;
 
 /** Takes thin straps up by cutting off their tops, so that the bodice sits on the chest. */
