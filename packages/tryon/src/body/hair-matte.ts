@@ -11,7 +11,7 @@ import { Region } from './types.ts';
 
 /** In spans: how far strands stray over the top, and how deep the top shows between locks. */
 const STRAY = 0.12;
-const SEE_THROUGH = 0.1;
+const SEE_THROUGH = 0.16;
 /** In sRGB steps: hair is matted by colour only where it differs this much from the cloth. */
 const CONTRAST = { from: 35, to: 70 };
 
@@ -53,11 +53,11 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
     // Away from dark hair, a dark line is more often a crease or a seam than a strand.
     const mayBeShadow = evenFront[4 * i + 1] < evenBack[4 * i + 1] && depth > 0.25 * span;
     const byColour = hair.data[i]
-      ? smoothstep(0.03, mix(0.7, 0.35, depth / span), share)
+      ? smoothstep(mix(0.12, 0, depth / span), mix(0.75, 0.2, depth / span), share)
       : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
     const trust =
       smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness) *
-      smoothstep(1, 0.5, depth / span);
+      smoothstep(1, 0.65, depth / span);
     matte.data[i] = mix(matte.data[i], 255 * byColour, trust);
   }
   return matte;

@@ -38,12 +38,14 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
-    if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : RULED_OUT;
+    if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : -LIMIT;
     if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
     if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
     const isDeepShade = arms > 0 && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
-    if (isDeepShade || head.down(i % width, i / width) < 1) return claim;
+    // Brows, lips and a beard are part of the face whatever their colour.
+    const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? 1.75 : 1);
+    if (isDeepShade || isFace) return claim;
     return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.13, likeness[i])));
   });
 }

@@ -54,9 +54,11 @@ function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask,
       : unseen;
   const away = distanceTo(patches).data;
   const isSkin = material === Material.Skin;
-  const reach = material === Material.Background || isSkin ? 0.15 : 1;
+
   const score = fieldOf(scene, (i) => {
     const colour = palette[bins[i]] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
+    // Backdrop, and what looks like skin, may show far from any that is sure.
+    const reach = material === Material.Background || (isSkin && skin.data[i] > 0.2) ? 0.15 : 1;
     return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
   });
   return boxBlur(score, 1);

@@ -1,7 +1,8 @@
 import { type Point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
-import { maskWhere } from '../../raster/create.ts';
+import { keepComponents } from '../../raster/components.ts';
+import { fieldOf, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
@@ -10,13 +11,19 @@ import { paletteOf } from './palette.ts';
 import { absent, readAt, type Scene } from './scene.ts';
 
 /** The skin of the face, the neck and whatever the neckline shows. */
-export function findFace(scene: Scene, skin: Field): Promise<Field> {
+export async function findFace(scene: Scene, skin: Field): Promise<Field> {
   const head = headAxes(scene.pose);
   const neck = [head.at(0, 2.1)].filter((at) => readAt(skin, at) > 0.4);
-  return scene.segment({
+  const face = await scene.segment({
     inside: [head.at(-0.4, 0.5), head.at(0.4, 0.5), head.at(0, 1.3), ...neck],
     outside: [head.at(0, -1.45), onTorso(scene.pose, 0, 0.4)],
   });
+  // The prompt also answers, here and there, to fair hair and to hands.
+  const kept = keepComponents(
+    maskWhere(scene, (i) => face.data[i] > 0),
+    (part, largest) => part.area > 0.15 * largest,
+  );
+  return fieldOf(scene, (i) => (face.data[i] > 0 && !kept.data[i] ? -3 : face.data[i]));
 }
 
 /** Places round the face, in head units, in each of which one point of hair is sought. */

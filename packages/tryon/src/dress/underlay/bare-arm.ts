@@ -2,7 +2,7 @@ import { ARM_REGION, type Body, Region } from '../../body/types.ts';
 import { distance, forBothSides, type Pair, type Side } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
-import { bendOf, type Edge, radiusAt, reachAt } from '../figure/limb.ts';
+import { type Edge, radiusAt, reachAt } from '../figure/limb.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
 import { edgesAt, MOST_COVERED } from './bare-limb.ts';
@@ -24,8 +24,8 @@ export interface BareArm extends Limb {
   side: Side;
   /** Some of its skin shows past the worn cuff. */
   isSeen: boolean;
-  /** The trunk hides much of it, so it lies beneath the new cloth too. */
-  isHidden: boolean;
+  /** In pixels from the outer edge: how much of its width shows beside the trunk. */
+  shown: number;
 }
 
 interface Sighting {
@@ -79,7 +79,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const [outerAtCuff, innerAtCuff] = [outer, inner].map((edge) => edge.at(0)?.reach ?? radius);
   const isSeen = outer.length > 0;
   const isNarrow = !isSeen || outerAtCuff + innerAtCuff < 2 * WIDTH.hidden * radius;
-  const isHidden = arm.isFar || (isNarrow && cuff < 1.5 && bendOf(arm).angle < 1);
+  const isHidden = isNarrow && cuff < 1.5;
   const mostInner = 2 * WIDTH.most * radius - outerAtCuff;
 
   const outline = (atShoulder: number, seen: Sighting[]) => {
@@ -109,7 +109,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     ]),
     side,
     isSeen,
-    isHidden,
+    shown: !isHidden ? Infinity : isSeen ? outerAtCuff + innerAtCuff : 0,
   };
 }
 

@@ -69,12 +69,14 @@ export function upperBodyPainter(
     placeOf: limbGauge(arm),
     colours: limbColours(body, arm, ARM_REGION[arm.side], wornSleeve[arm.side], scene.sideLight),
     end: wornSleeve[arm.side] + OVERLAP,
+    // A loose top may have hidden more of an arm that hangs behind it.
+    guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? 2 : 0),
   }));
   const extent = [
     middle(pose.mouth),
     onTrunk(figure.trunk, 0, 0.5 * span),
     ...SIDES.map((side) => onTrunk(figure.trunk, SIGN[side] * 0.2 * span, 0)),
-    ...arms.flatMap(({ joints, end }) =>
+    ...arms.flatMap(({ joints, guessedEnd: end }) =>
       [0, Math.min(1, end), end].map((at) => atIndex(joints, at)),
     ),
   ];
@@ -82,11 +84,11 @@ export function upperBodyPainter(
   return {
     box: boxAround(extent, 0.27 * span, photo),
     isInFront: (x, y) =>
-      arms.some(({ placeOf, isHidden, side, end }) => {
+      arms.some(({ placeOf, shown, side, end }) => {
         const place = placeOf(x, y);
         const isBare = place.position > fit.sleeveEnd[side] - 0.15 && place.position < end;
         return (
-          !isHidden &&
+          (place.across > 0 ? place.depth < shown : shown === Infinity) &&
           isBare &&
           place.depth > 0 &&
           isBelowArmhole(place) &&
@@ -99,12 +101,13 @@ export function upperBodyPainter(
         cut.sleeve !== 'none' &&
         Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
       let paint = isAside ? undefined : shoulders(point(x, y));
-      for (const { placeOf, colours, end, side } of arms) {
+      for (const { placeOf, colours, end, guessedEnd, side } of arms) {
         const place = placeOf(x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
-        if (isSleeved || place.position > end || place.depth < -0.12 * span) continue;
+        if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place.across), span);
         if (place.position > 0.2 && place.position < 2) paint.trims = ARM_REGION[side];
+        paint.isGuess = place.position > end;
       }
       if (!paint) return undefined;
       const rounding = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, paint.depth);

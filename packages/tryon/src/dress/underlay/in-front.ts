@@ -1,11 +1,13 @@
-import { hangsFromShoulders } from '@ar-clothing/contract';
-import { Region } from '../../body/types.ts';
-import { SIDES } from '../../geometry/point.ts';
+import { ARM_REGION, Region } from '../../body/types.ts';
+import { point, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, eachInBox, paste } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
+import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
+import { bendOf, frameAt } from '../figure/limb.ts';
+import { stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { bareArmsOf } from './bare-arm.ts';
 import { limbGauge, type LimbPlace } from './bare-limb.ts';
@@ -15,14 +17,14 @@ import { Fate } from './sort-worn.ts';
 export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
   position > 0.12 - 0.4 * Math.max(across, -1.1);
 
-/** An arm that the trunk hides comes out from behind it no sooner than here. */
-const WRIST = 1.75;
+/** In radians: an arm bent less than this hangs beside the trunk. */
+const HANGING = 1;
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
 const EDGE = { from: 115, to: 235 };
 
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
 export function inFrontOf(
-  { body, figure, cut, fit, cover }: UnderlayRequest,
+  { body, figure, cover }: UnderlayRequest,
   fates: Mask,
   painted: Mask,
 ): Mask {
@@ -30,14 +32,20 @@ export function inFrontOf(
   const front = newMask(regions);
   const box = boundsOf(cover, 0.1 * body.span);
   if (!box) return front;
-  const isTopOver = !hangsFromShoulders(cut.kind);
   const arms = bareArmsOf(body, figure);
   const [isLeftOver, isRightOver] = SIDES.map((side) => {
     const placeOf = limbGauge(figure.arms[side]);
-    const from = arms[side].isHidden && !isTopOver ? WRIST : fit.sleeveEnd[side] - 0.15;
+    const isHalfHidden = arms[side].shown < Infinity && bendOf(arms[side]).angle < HANGING;
     return (x: number, y: number) => {
       const place = placeOf(x, y);
-      return place.position > from && isBelowArmhole(place);
+      if (!isHalfHidden || place.position > 2) return isBelowArmhole(place);
+      // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
+      const { out } = frameAt(figure.arms[side], place.position);
+      const { length } = walk(body, point(x, y), out, [ARM_REGION[side]], 0.3 * body.span);
+      return (
+        isBelowArmhole(place) &&
+        cover.data[indexAt(cover, stepFrom(point(x, y), out, length + 2))] < 128
+      );
     };
   });
 

@@ -16,8 +16,9 @@ import { blendPixel, setPixel } from './pixels.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
-/** In spans: painted skin is compared with the real skin this near, and follows it this far. */
-const MATCH = { within: 0.11, carry: 0.3 };
+/** In spans: painted skin is compared with the real skin this near, and follows it this far. A pixel
+ * that is redder or greener by `mostTint` levels is a scrap of cloth. */
+const MATCH = { within: 0.11, carry: 0.3, mostTint: 40 };
 /** Unevenness of lightness, as a share: fine grain, and blotches of `size` spans. */
 const TEXTURE = { grain: 0.02, blotch: 0.016, size: 0.035 };
 /** The colours of real and painted skin are compared on cells of this many pixels. */
@@ -32,6 +33,8 @@ export interface Paint {
   clothed: number;
   /** The region whose real outline gives way to the painted one near a cuff or hem. */
   trims?: number;
+  /** It is too unsure to cover anything but erased cloth. */
+  isGuess?: boolean;
 }
 
 /** A model of a part of the body without its clothes. */
@@ -85,7 +88,9 @@ function correctionOf(
     if (!round.every((step) => isSkinRegion(regions.data[i + step]) && !gone.data[i + step]))
       continue;
     const paint = painter.paintAt(box.left + at.x, box.top + at.y);
-    if (!paint || paint.depth < 2 || paint.clothed > 0) continue;
+    if (!paint || paint.isGuess || paint.depth < 2 || paint.clothed > 0) continue;
+    const [red, green] = [0, 1].map((k) => photo.data[4 * i + k] - paint.colour[k]);
+    if (Math.abs(red - green) > MATCH.mostTint) continue;
     setPixel(
       errors,
       cell,
@@ -151,7 +156,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     )
       return;
     const paint = painter.paintAt(x, y);
-    if (!paint) return;
+    if (!paint || (paint.isGuess && !isGone)) return;
     const alpha = smoothstep(-1, 1, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
     if (alpha < 1 && !isGone && paint.trims === region) erase(inPhoto, share * (1 - alpha));

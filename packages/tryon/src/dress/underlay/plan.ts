@@ -1,6 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { type Body, Region } from '../../body/types.ts';
-import { SIDES, turned } from '../../geometry/point.ts';
+import { distance, SIDES, turned } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { quantile, steps } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
@@ -13,8 +13,10 @@ import { neckOf } from './worn-neck.ts';
 
 /** A worn sleeve that ends before this leaves enough bare arm to paint the rest from. */
 const SHORT_SLEEVE = 1.2;
-/** In radians: a painted elbow that is bent further than this does not look real. */
+/** In radians: a painted elbow or knee that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
+/** A standing person's thigh looks at least this share as long as their shin. */
+const LEAST_THIGH = 0.8;
 /** A worn top that hangs below this level is a tunic, a coat or a dress. */
 const TUNIC = 0.25;
 /** A hem below this level shows no leg. */
@@ -62,12 +64,27 @@ function canPaint(body: Body, arm: BareArm): boolean {
   return (arm.isSeen || !endsInFrame) && bendOf(arm).angle < MOST_BEND;
 }
 
+/** Painted legs are modelled standing; a seated person's thighs look short, or meet the shins at an angle. */
+const isStanding = ({ pose: { hip, knee, ankle }, photo }: Body) =>
+  SIDES.every((side) => {
+    if (!inFrame(photo, knee[side])) return true;
+    const { angle } = bendOf({ joints: [hip[side], knee[side], ankle[side]], outward: 1 });
+    return (
+      angle < MOST_BEND &&
+      distance(hip[side], knee[side]) > LEAST_THIGH * distance(knee[side], ankle[side])
+    );
+  });
+
 export function planUnderlay(request: UnderlayRequest): Plan {
   const { body, figure, cut, fit } = request;
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
   const isCoveredUp = neckOf(body) === 'covered';
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
-  const paintsLegs = cut.kind !== 'top' && !isCoveredUp && fit.hem < Math.min(ANKLE, wornHem + 0.1);
+  const paintsLegs =
+    cut.kind !== 'top' &&
+    !isCoveredUp &&
+    isStanding(body) &&
+    fit.hem < Math.min(ANKLE, wornHem + 0.1);
   if (!hangsFromShoulders(cut.kind)) {
     const tucksTop = tailLength(request, TUNIC) > 0;
     return {
