@@ -86,7 +86,7 @@ export function ordersPage(platform: Platform): OfficePage {
                 <input
                   name="reason"
                   aria-label="Reason"
-                  placeholder="Reason, for the customer"
+                  placeholder="Reason to customer"
                   maxLength={ORDER.maxReason}
                   required
                 />
