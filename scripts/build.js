@@ -1,5 +1,4 @@
-import { buildServer, buildWebApp, install } from './ready.js';
+import { buildAll, install } from './ready.js';
 
 await install();
-await buildServer();
-await buildWebApp();
+await buildAll();

@@ -1,5 +1,5 @@
 import { findChromium } from './chromium.js';
-import { buildServer, buildWebApp, install } from './ready.js';
+import { buildAll, install } from './ready.js';
 import { run } from './run.js';
 
 const WORKSPACES = ['packages/contract', 'packages/tryon', 'apps/server', 'apps/mobile'];
@@ -13,16 +13,14 @@ const STAGES = {
     for (const workspace of WORKSPACES) run(`npx tsc -p ${workspace}`);
   },
   async server() {
-    await buildServer();
-    await buildWebApp();
+    await buildAll();
     run('npx vitest run', { env: { TEST_DATABASE_URL: '' } });
     if (process.env.TEST_DATABASE_URL) run('npx vitest run apps/server');
     else console.log('Set TEST_DATABASE_URL to run the API and race tests on PostgreSQL too.');
   },
   app: () => run('npm test --workspace apps/mobile'),
   async browser() {
-    await buildServer();
-    await buildWebApp();
+    await buildAll();
     run('npx playwright test', { env: { CHROMIUM_PATH: await findChromium() } });
   },
 };

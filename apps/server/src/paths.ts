@@ -5,3 +5,4 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist');
+export const BLANK_DATABASE = beside('../blank-database/data.tar.gz');

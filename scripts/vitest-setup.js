@@ -1,0 +1,1 @@
+export { buildBlankDatabase as setup } from './ready.js';
