@@ -2,6 +2,7 @@ import { mix, smoothstep } from '../geometry/scalar.ts';
 import { quantile } from '../geometry/series.ts';
 import { blurPicture, feather } from '../raster/blur.ts';
 import { boundsOf, crop, paste } from '../raster/box.ts';
+import { keepComponents } from '../raster/components.ts';
 import { maskOfLabels, maskWhere, newMask } from '../raster/create.ts';
 import { distanceTo } from '../raster/distance.ts';
 import { fillUnknown } from '../raster/fill.ts';
@@ -12,6 +13,8 @@ import { Region } from './types.ts';
 /** In spans: how far strands stray over the top, and how deep the top shows between locks. */
 const STRAY = 0.12;
 const SEE_THROUGH = 0.16;
+/** In square spans: the smallest lock that stands alone. */
+const LEAST_LOCK = 0.002;
 /** In sRGB steps: hair is matted by colour only where it differs this much from the cloth. */
 const CONTRAST = { from: 35, to: 70 };
 
@@ -60,6 +63,12 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
       smoothstep(1, 0.65, depth / span);
     matte.data[i] = mix(matte.data[i], 255 * byColour, trust);
   }
+  // Strands hang from the hair. What does not is a glint or a gap in the cloth.
+  const joined = keepComponents(
+    maskWhere(matte, (i) => matte.data[i] > 25 || hair.data[i] > 0),
+    (part) => part.area > LEAST_LOCK * span * span,
+  ).data;
+  for (let i = 0; i < joined.length; i++) if (!joined[i] && toHair[i] > 2) matte.data[i] = 0;
   return matte;
 }
 

@@ -50,8 +50,7 @@ function dropPieces(
   const isDropped = new Uint8Array(parts.length + 1);
   for (const { id, area: size } of parts) {
     const least = support[id] > 0.15 * size ? LEAST_AREA.any : LEAST_AREA.unsupported;
-    if (size < least * span * span || (material === Material.Lower && support[id] === 0))
-      isDropped[id] = 1;
+    if (size < least * span * span) isDropped[id] = 1;
   }
   for (let i = 0; i < data.length; i++) if (isDropped[ids[i]]) data[i] = UNDECIDED;
 }
@@ -87,6 +86,6 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
       isClaimed(Material.Upper)(i) ||
       ((topColours[bins[i]] > TOP_COLOUR_SHARE || isOddOnTrunk(i)) && !isWatch(i)),
   );
-  dropPieces(labels, Material.Lower, span, (i) => i > hips);
+  dropPieces(labels, Material.Lower, span, (i) => i > hips && isClaimed(Material.Lower)(i));
   growIntoUndecided(labels);
 }

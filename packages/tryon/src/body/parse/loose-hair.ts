@@ -58,7 +58,8 @@ export function settleLooseHair(
       ? asTop + 0.01 > asHair || (looksLikeHair[i] < 0.6 && asTop > 0.003)
       : (down > 1.4 && asHair < 0.03 && asTop > 4 * asHair) ||
         (down > 2 && looksLikeHair[i] < 0.5 && asTop > 1.5 * asHair);
-    const isCollar = isTopLike && asHair < MAIN_COLOUR;
+    const isCollar =
+      isTopLike && asHair < (asTop > 2 * MAIN_COLOUR ? MAIN_COLOUR / 4 : MAIN_COLOUR);
     if (isThroat || isCollar) {
       claims.hair.data[i] = Math.min(claims.hair.data[i], -FIRM);
       if (isCollar && face.data[i] < 0 && hair.data[i] > 0)

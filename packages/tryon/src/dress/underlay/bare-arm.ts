@@ -78,7 +78,11 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   );
   const [outerAtCuff, innerAtCuff] = [outer, inner].map((edge) => edge.at(0)?.reach ?? radius);
   const isSeen = outer.length > 0;
-  const isNarrow = !isSeen || outerAtCuff + innerAtCuff < 2 * WIDTH.hidden * radius;
+  const widest = Math.max(
+    outerAtCuff + innerAtCuff,
+    (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0),
+  );
+  const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
   const isHidden = isNarrow && cuff < 1.5;
   const mostInner = 2 * WIDTH.most * radius - outerAtCuff;
 
@@ -109,7 +113,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     ]),
     side,
     isSeen,
-    shown: !isHidden ? Infinity : isSeen ? outerAtCuff + innerAtCuff : 0,
+    shown: isHidden && isSeen ? outerAtCuff + innerAtCuff : isHidden || arm.isFar ? 0 : Infinity,
   };
 }
 

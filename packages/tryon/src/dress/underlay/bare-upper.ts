@@ -106,7 +106,8 @@ export function upperBodyPainter(
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place.across), span);
-        if (place.position > 0.2 && place.position < 2) paint.trims = ARM_REGION[side];
+        if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))
+          paint.trims = ARM_REGION[side];
         paint.isGuess = place.position > end;
       }
       if (!paint) return undefined;

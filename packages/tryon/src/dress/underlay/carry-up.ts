@@ -26,6 +26,7 @@ export function carryLowerUp(
         continue;
       let last = y;
       while (last < y + shadow + band && data[(last + 3) * width + x] === Region.LowerCloth) last++;
+      if (last < y + 2 * shadow && last + 4 < height) continue;
       const mirror = Math.min(y + shadow, last);
       for (let row = mirror - 1; row >= 0; row--) {
         const i = row * width + x;

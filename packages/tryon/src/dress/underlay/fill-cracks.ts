@@ -26,9 +26,18 @@ export function fillCracks(
     if (isOpen && cover.data[inPhoto] < 250) seeThrough.data[i] = 255;
   });
   const { ids, parts } = findComponents(seeThrough);
+  const besideCloth = new Set<number>();
+  eachInBox(box, cover, (i, inPhoto) => {
+    if (ids[i] && cover.data[inPhoto] > 0) besideCloth.add(ids[i]);
+  });
   const isCrack = [
     false,
-    ...parts.map((part) => !part.touchesFrame && part.area < LARGEST_CRACK * body.span ** 2),
+    ...parts.map(
+      (part) =>
+        !part.touchesFrame &&
+        besideCloth.has(part.id) &&
+        part.area < LARGEST_CRACK * body.span ** 2,
+    ),
   ];
   const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
   eachInBox(box, cover, (i, inPhoto) => {

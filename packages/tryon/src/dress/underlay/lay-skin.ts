@@ -159,7 +159,10 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     if (!paint || (paint.isGuess && !isGone)) return;
     const alpha = smoothstep(-1, 1, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
-    if (alpha < 1 && !isGone && paint.trims === region) erase(inPhoto, share * (1 - alpha));
+    if (alpha < 1 && !isGone && paint.trims === region) {
+      erase(inPhoto, Math.min(1, 2 * share) * (1 - alpha));
+      backdrop.data[inPhoto] = 255;
+    }
     if (alpha === 0) return;
 
     const bare = 1 - paint.clothed;
