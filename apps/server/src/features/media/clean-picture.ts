@@ -1,5 +1,6 @@
 import { PICTURE } from '@ar-clothing/contract';
 import { openPicture } from '@ar-clothing/tryon';
+import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../../platform/errors.ts';
 
@@ -27,18 +28,14 @@ const damaged = (): never => {
   throw new ApiError('image_damaged', 'The picture is damaged or cut short. Save it again.');
 };
 
-let heavyLine: Promise<unknown> = Promise.resolve();
-let heavyWaiting = 0;
+const heavyLine = pLimit(1);
 
 /** A progressive JPEG or an interlaced PNG is held whole, at up to 512 MB, so these take turns. */
 function inTurn<Output>(decode: () => Promise<Output>): Promise<Output> {
-  if (heavyWaiting >= MAX_HEAVY_WAITING) {
+  if (heavyLine.activeCount + heavyLine.pendingCount >= MAX_HEAVY_WAITING) {
     throw new ApiError('busy', 'Many large pictures are arriving at once. Try again in a minute.');
   }
-  heavyWaiting++;
-  const turn = heavyLine.then(decode).finally(() => heavyWaiting--);
-  heavyLine = turn.catch(() => undefined);
-  return turn;
+  return heavyLine(decode);
 }
 
 async function inspect(bytes: Buffer): Promise<Metadata> {
