@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 
 const SWEEP_EVERY_MS = 3000;
@@ -9,17 +10,32 @@ export interface Sweeper {
   stop(): Promise<void>;
 }
 
+/** Gives the rows that were settled. One that fails is logged, and keeps no other waiting. */
+export async function settleEach<Row>(
+  log: Logger,
+  rows: Row[],
+  settle: (row: Row) => Promise<void>,
+): Promise<Row[]> {
+  const settled: Row[] = [];
+  for (const row of rows) {
+    try {
+      await settle(row);
+      settled.push(row);
+    } catch (err) {
+      log.error({ err }, 'sweep failed');
+    }
+  }
+  return settled;
+}
+
 export function createSweeper(sweeps: (() => Promise<void>)[], log: Logger): Sweeper {
-  let latest = Promise.resolve();
+  const inTurn = pLimit(1);
   let timer: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  async function pass() {
-    // One failing sweep must not keep the others from their deadlines.
-    for (const run of sweeps)
-      await run().catch((err: unknown) => log.error({ err }, 'sweep failed'));
+  async function sweep() {
+    await inTurn(() => settleEach(log, sweeps, (run) => run()));
   }
-  const sweep = () => (latest = latest.then(pass));
 
   function start() {
     if (!stopped) timer = setTimeout(() => void sweep().then(start), SWEEP_EVERY_MS);
@@ -28,10 +44,10 @@ export function createSweeper(sweeps: (() => Promise<void>)[], log: Logger): Swe
   return {
     sweep,
     start,
-    stop() {
+    async stop() {
       stopped = true;
       clearTimeout(timer);
-      return latest;
+      await inTurn(() => undefined);
     },
   };
 }

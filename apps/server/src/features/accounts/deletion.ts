@@ -3,6 +3,7 @@ import { subHours } from 'date-fns';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { settleEach } from '../../platform/sweeper.ts';
 import { discardMedia, purgeMedia } from '../media/store.ts';
 import { media } from '../media/tables.ts';
 import { revokeTokens } from './sessions.ts';
@@ -80,7 +81,7 @@ async function finishDeletion(tx: Db, parts: DeletionPart[], requestId: string, 
     .where(eq(deletionRequests.id, requestId));
 }
 
-export async function finishDueDeletions({ db, clock }: Platform, parts: DeletionPart[]) {
+export async function finishDueDeletions({ db, clock, log }: Platform, parts: DeletionPart[]) {
   const now = clock.now();
   const due = await db
     .select({ id: deletionRequests.id })
@@ -91,5 +92,7 @@ export async function finishDueDeletions({ db, clock }: Platform, parts: Deletio
         lte(deletionRequests.requestedAt, daysBefore(now, ACCOUNT.eraseAfterDays)),
       ),
     );
-  for (const { id } of due) await db.transaction((tx) => finishDeletion(tx, parts, id, now));
+  await settleEach(log, due, ({ id }) =>
+    db.transaction((tx) => finishDeletion(tx, parts, id, now)),
+  );
 }

@@ -3,6 +3,7 @@ import { addMilliseconds, subMilliseconds } from 'date-fns';
 import { and, asc, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { settleEach } from '../../platform/sweeper.ts';
 import { tellPartner } from './messages.ts';
 import { activePartners, type ActivePartner } from './partners.ts';
 import { deliveries, isOffered, offers, type DeliveryRow } from './tables.ts';
@@ -37,7 +38,7 @@ export async function offerNext(tx: Db, now: Date, delivery: DeliveryRow, dueAt:
   await tx.update(deliveries).set({ nextOfferAt }).where(eq(deliveries.id, id));
 }
 
-export async function makeDueOffers({ db, clock }: Platform): Promise<void> {
+export async function makeDueOffers({ db, clock, log }: Platform): Promise<void> {
   const now = clock.now();
   const { nextOfferAt, createdAt } = deliveries;
   const isDue = and(isOffered, or(isNull(nextOfferAt), lte(nextOfferAt, now)));
@@ -56,9 +57,9 @@ export async function makeDueOffers({ db, clock }: Platform): Promise<void> {
   if (due.length === 0) return;
   const partners = await activePartners(db, now);
 
-  for (const { id, pickup, dueAt, asked } of due) {
+  await settleEach(log, due, async ({ id, pickup, dueAt, asked }) => {
     // One that is waiting for anybody at all is not written to while there is still nobody.
-    if (!dueAt && nextInLine(partners, pickup, asked).length === 0) continue;
+    if (!dueAt && nextInLine(partners, pickup, asked).length === 0) return;
     await db.transaction(async (tx) => {
       const [delivery] = await tx
         .select()
@@ -67,7 +68,7 @@ export async function makeDueOffers({ db, clock }: Platform): Promise<void> {
         .for('no key update');
       if (delivery) await offerNext(tx, now, delivery, delivery.nextOfferAt ?? now);
     });
-  }
+  });
 }
 
 /** Puts what nobody has accepted in time before the back office. Its offers stay open. */

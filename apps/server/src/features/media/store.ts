@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import type { Db } from '../../platform/database.ts';
 import { invalidField } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { settleEach } from '../../platform/sweeper.ts';
 import type { EncodedPicture } from './clean-picture.ts';
 import { media, type MediaPurpose } from './tables.ts';
 
@@ -98,16 +99,19 @@ export async function discardMedia(tx: Db, which: SQL): Promise<void> {
 
 export const discardKeys = (tx: Db, keys: string[]) => keepMedia(tx, keys, LONG_AGO);
 
-export async function purgeMedia({ db, files, clock }: Platform): Promise<void> {
+export async function purgeMedia({ db, files, clock, log }: Platform): Promise<void> {
   for (;;) {
     const due = await db
       .select({ key: media.key })
       .from(media)
       .where(lte(media.expiresAt, clock.now()))
       .limit(PURGE_BATCH);
-    if (due.length === 0) return;
-    const keys = due.map(({ key }) => key);
-    await Promise.all(keys.flatMap((key) => [files.remove(key), files.remove(thumbnailName(key))]));
+    const removed = await settleEach(log, due, async ({ key }) => {
+      await Promise.all([files.remove(key), files.remove(thumbnailName(key))]);
+    });
+    if (removed.length === 0) return;
+    const keys = removed.map(({ key }) => key);
     await db.delete(media).where(inArray(media.key, keys));
+    if (due.length < PURGE_BATCH) return;
   }
 }

@@ -3,6 +3,7 @@ import { and, asc, eq, inArray, isNull, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
+import { settleEach } from '../../platform/sweeper.ts';
 import { removeBought } from '../cart/cart.ts';
 import { EXPIRED, PAID_TOO_LATE, tellCustomer } from '../orders/announce.ts';
 import { cancelPayment } from '../orders/cancel.ts';
@@ -56,17 +57,18 @@ export async function returnLateCharge(platform: Platform, tx: Db, ref: string, 
 }
 
 export async function expirePayments(platform: Platform): Promise<void> {
-  const { db, clock } = platform;
+  const { db, clock, log } = platform;
   const isDue = and(isOpen, lte(payments.expiresAt, clock.now()));
-  for (const { ref } of await db.select({ ref: payments.ref }).from(payments).where(isDue)) {
-    await db.transaction(async (tx) => {
+  const due = await db.select({ ref: payments.ref }).from(payments).where(isDue);
+  await settleEach(log, due, ({ ref }) =>
+    db.transaction(async (tx) => {
       const [payment] = await lockPayments(tx, and(eq(payments.ref, ref), isOpen));
       if (!payment) return;
       const expired = await cancelPayment(platform, tx, payment, 'It was not paid in time');
       for (const order of expired) await tellCustomer(platform, tx, order, EXPIRED);
       await moveStock(tx, expired);
-    });
-  }
+    }),
+  );
 }
 
 /** Until a check gets its answer from SafePay, it keeps coming due. */
