@@ -1,4 +1,10 @@
-import { distanceKm, formatDistance, idSchema, orderLabel } from '@ar-clothing/contract';
+import {
+  distanceKm,
+  formatDistance,
+  idSchema,
+  isActiveJob,
+  orderLabel,
+} from '@ar-clothing/contract';
 import { and, asc, desc, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/database.ts';
@@ -67,11 +73,14 @@ const choicesFor = ({ delivery: { pickup } }: Alerted, free: FreePartner[], now:
     .sort((a, b) => a.km - b.km)
     .slice(0, PARTNERS_SHOWN);
 
-function Problem({ order, partner, reason }: Alerted) {
+function Problem({ delivery, order, partner, reason }: Alerted) {
   if (!partner) return <strong>Nobody has accepted</strong>;
   return (
     <>
-      <strong>Given up {order.status === 'ready' ? 'before' : 'after'} pickup</strong>
+      <strong>
+        {isActiveJob(delivery) ? 'Partner silent' : 'Given up'}{' '}
+        {order.status === 'ready' ? 'before' : 'after'} pickup
+      </strong>
       <div>{[partner.name, partner.phone].filter(Boolean).join(', ')}</div>
       <div>{reason}</div>
     </>

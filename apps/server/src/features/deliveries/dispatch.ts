@@ -6,7 +6,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { settleEach } from '../../platform/sweeper.ts';
 import { tellPartner } from './messages.ts';
 import { activePartners, type ActivePartner } from './partners.ts';
-import { deliveries, isOffered, offers, type DeliveryRow } from './tables.ts';
+import { deliveries, isHeld, isOffered, offers, type DeliveryRow } from './tables.ts';
 
 /** The partners in reach of a pickup who have not been asked yet, nearest first. */
 function nextInLine(partners: ActivePartner[], pickup: Position | null, asked: string[]): string[] {
@@ -71,14 +71,24 @@ export async function makeDueOffers({ db, clock, log }: Platform): Promise<void>
   });
 }
 
-/** Puts what nobody has accepted in time before the back office. Its offers stay open. */
-export async function alertUnclaimed({ db, clock }: Platform): Promise<void> {
+/**
+ * Puts before the back office what nobody has accepted in time, and jobs whose partner has gone
+ * silent. Offers stay open, and the job stays the partner's: their phone may only be in a pocket.
+ */
+export async function alertStalled({ db, clock }: Platform): Promise<void> {
   const now = clock.now();
-  const openedBy = subMilliseconds(now, DELIVERY.alertAfterMs);
+  const since = subMilliseconds(now, DELIVERY.alertAfterMs);
+  const { alertedAt, createdAt, updatedAt, lastSeenAt } = deliveries;
+  const isUnclaimed = and(isOffered, lte(createdAt, since));
+  const isSilent = and(
+    isHeld,
+    lte(updatedAt, since),
+    or(isNull(lastSeenAt), lte(lastSeenAt, since)),
+  );
   const overdue = db
     .select({ id: deliveries.id })
     .from(deliveries)
-    .where(and(isOffered, isNull(deliveries.alertedAt), lte(deliveries.createdAt, openedBy)))
+    .where(and(isNull(alertedAt), or(isUnclaimed, isSilent)))
     .for('no key update', { skipLocked: true });
   await db.update(deliveries).set({ alertedAt: now }).where(inArray(deliveries.id, overdue));
 }

@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
 import { orders } from '../orders/tables.ts';
-import { alertUnclaimed, makeDueOffers } from './dispatch.ts';
+import { alertStalled, makeDueOffers } from './dispatch.ts';
 import { handToOffice } from './job.ts';
 import { heldBy } from './partners.ts';
 import { addDeliveryRoutes } from './routes.ts';
@@ -12,7 +12,7 @@ import { lockParcel } from './transition.ts';
 
 export const deliveriesFeature = (platform: Platform): Feature => ({
   routes: (api) => addDeliveryRoutes(api, platform),
-  sweeps: [() => makeDueOffers(platform), () => alertUnclaimed(platform)],
+  sweeps: [() => makeDueOffers(platform), () => alertStalled(platform)],
 });
 
 export const deliveriesDeletion = (platform: Platform): DeletionPart => ({

@@ -87,7 +87,7 @@ export const reportLocation = (
     const seenAt = clock.now();
     await tx
       .update(deliveries)
-      .set({ lastPosition: position, lastSeenAt: seenAt })
+      .set({ lastPosition: position, lastSeenAt: seenAt, alertedAt: null })
       .where(eq(deliveries.id, id));
     // The partner is then active, from the right place, as soon as this job ends.
     await tx

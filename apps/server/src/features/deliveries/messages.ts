@@ -7,6 +7,7 @@ import type { DeliveryRow } from './tables.ts';
 const TO_PARTNER = {
   offered: ['New delivery offer', 'is ready for pickup near you.'],
   assigned: ['Delivery assigned to you', 'is waiting for you at the shop.'],
+  reassigned: ['Delivery reassigned', 'went to another partner, as we had not heard from you.'],
   cancelled: ['Delivery cancelled', 'was cancelled. If you have it, take it back to the shop.'],
 } as const;
 

@@ -84,6 +84,12 @@ export const declineOffer = ({ db, clock }: Platform, partnerId: string, id: str
     if (delivery.status === 'offered') await offerNext(tx, now, delivery);
   });
 
+async function takeFromSilentPartner(tx: Db, now: Date, delivery: DeliveryRow) {
+  if (delivery.status !== 'assigned' || !delivery.partnerId) return delivery;
+  await tellPartner(tx, now, delivery.partnerId, delivery, 'reassigned');
+  return moveDelivery(tx, now, delivery, { status: 'failed', reason: 'Given to another partner' });
+}
+
 /** The back office's choice needs no offer, and may be of a partner who is far away or off duty. */
 export const assignByOffice = ({ db, clock }: Platform, partnerId: string, id: string) =>
   db.transaction(async (tx) => {
@@ -94,6 +100,7 @@ export const assignByOffice = ({ db, clock }: Platform, partnerId: string, id: s
     if (order.status !== 'ready' || !delivery.alertedAt) {
       throw new ApiError('conflict', 'That parcel is no longer waiting at the shop for a partner');
     }
-    await assign(tx, now, delivery, partnerId, 'That partner already has a delivery');
+    const waiting = await takeFromSilentPartner(tx, now, delivery);
+    await assign(tx, now, waiting, partnerId, 'That partner already has a delivery');
     await tellPartner(tx, now, partnerId, delivery, 'assigned');
   });

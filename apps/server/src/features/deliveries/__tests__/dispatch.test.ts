@@ -177,6 +177,41 @@ describe('the back office', () => {
     ]);
   });
 
+  test('is alerted to a partner silent for 20 minutes, until they are heard from', async () => {
+    const office = await shop.office();
+    const job = await jobAfter(shop, ['accept']);
+    const report = () => ok(job.partner.post(`${job.path}/location`, job.town));
+    await shop.advanceClock(15 * 60);
+    await report();
+    await shop.advanceClock(15 * 60);
+    expect(await isAlerted(office, job)).toBe(false);
+    await shop.advanceClock(5 * 60);
+    expect(await isAlerted(office, job)).toBe(true);
+
+    await report();
+    expect(await isAlerted(office, job)).toBe(false);
+    expect((await assign(office, job, await shop.as('partner'))).status).toBe(409);
+  });
+
+  test("reassigns a silent partner's job before pickup, and tells them", async () => {
+    const office = await shop.office();
+    const [atShop, onRoad] = [
+      await jobAfter(shop, ['accept']),
+      await jobAfter(shop, ['accept', 'pickup']),
+    ];
+    const second = await shop.as('partner');
+    await shop.advanceClock(20 * 60);
+    expect(await office.read('deliveries')).toContain('Partner silent after pickup');
+    expect((await assign(office, onRoad, second)).status).toBe(409);
+    expect((await assign(office, atShop, onRoad.partner)).status).toBe(409);
+    expect(await listedFor(atShop.partner)).toEqual([atShop.id]);
+
+    expect((await assign(office, atShop, second)).status).toBe(303);
+    expect((await inboxOf(atShop.partner))[0].title).toBe('Delivery reassigned');
+    expect((await atShop.partner.post(`${atShop.path}/pickup`)).status).toBe(404);
+    await ok(second.post(`${atShop.path}/pickup`));
+  });
+
   test('can only cancel and refund a job given up after pickup', async () => {
     const office = await shop.office();
     const job = await jobAfter(shop, ['accept', 'pickup']);
