@@ -4,19 +4,12 @@ import {
   garmentCutSchema,
   hangsFromShoulders,
   LENGTHS_BY_KIND,
-  type GarmentKind,
-  type GarmentLength,
+  USUAL_CUT,
 } from '@ar-clothing/contract';
 import type { Engine } from '@ar-clothing/tryon';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-const USUAL_LENGTH: Record<GarmentKind, GarmentLength> = {
-  top: 'hip',
-  dress: 'knee',
-  trousers: 'ankle',
-  skirt: 'knee',
-};
 const REMEMBERED_GARMENT_BYTES = 96 * 1024 * 1024;
 
 const path = z.string().min(1);
@@ -28,7 +21,7 @@ export const tryonJobSchema = garmentCutSchema
     ...files,
     kind,
     sleeve: hangsFromShoulders(kind) ? sleeve : ('none' as const),
-    length: length ?? USUAL_LENGTH[kind],
+    length: length ?? USUAL_CUT[kind].length,
   }))
   .superRefine(({ kind, length }, context) => {
     if (LENGTHS_BY_KIND[kind].includes(length)) return;

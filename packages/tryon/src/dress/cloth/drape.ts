@@ -2,13 +2,13 @@ import { clamp } from '../../geometry/scalar.ts';
 import { smoothSeries } from '../../geometry/series.ts';
 
 /** In spans: the gap between body and cloth. */
-export const EASE = 0.018;
+export const EASE = 0.014;
 /** Cloth that is wider than the body hangs in folds, and shows this share of its flat width. */
-const DRAPE = 0.86;
+const DRAPE = 0.83;
 /** Loose cloth narrows downwards by at most this many pixels for each pixel of drop. */
-const MOST_TAPER = 0.2;
+const MOST_TAPER = 0.26;
 /** The middle of a row may be this much denser or sparser than its average. */
-const CENTRE_DENSITY = { least: 0.82, most: 1.3 };
+const CENTRE_DENSITY = { least: 0.78, most: 1.3 };
 
 /** One side of one row of cloth, in photo pixels. */
 export interface HangingRow {

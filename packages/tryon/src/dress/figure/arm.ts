@@ -13,7 +13,7 @@ import {
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { bridge, interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
-import { SIDE_ON } from './trunk.ts';
+import { SIDE_ON } from './turn.ts';
 import { bendOf, frameAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';

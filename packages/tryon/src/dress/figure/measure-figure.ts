@@ -1,20 +1,12 @@
 import type { Body } from '../../body/types.ts';
-import { distance } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
 import { measureArms } from './arm.ts';
 import { measureShoulders } from './shoulder.ts';
-import { breadthOf, depthOfLevel, measureTrunk, sliceAt } from './trunk.ts';
+import { depthOfLevel, measureTrunk, sliceAt } from './trunk.ts';
+import { breadthOf, turnOf } from './turn.ts';
 import type { Figure } from './types.ts';
 
 /** In spans, clothes included. */
 const USUAL_WAIST = 1;
-/** The pose model overstates depth about twofold. */
-const DEPTH_TRUST = 0.5;
-
-function turnOf({ pose: { shoulder } }: Body): number {
-  const away = DEPTH_TRUST * (shoulder.right.z - shoulder.left.z);
-  return clamp(away / Math.hypot(away, distance(shoulder.left, shoulder.right)), -0.9, 0.9);
-}
 
 export function measureFigure(body: Body): Figure {
   const turn = turnOf(body);

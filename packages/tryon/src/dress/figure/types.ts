@@ -8,6 +8,8 @@ export interface Slice {
   across: Point;
   /** From the centre to the body's outline, arms left out. */
   reach: Pair<number>;
+  /** How far cloth can reach without hiding an arm that peeps out from behind; often Infinity. */
+  room: Pair<number>;
 }
 
 /** The trunk and legs as one column. A depth is pixels down its centre line from the shoulders. */

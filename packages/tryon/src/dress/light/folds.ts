@@ -14,7 +14,7 @@ const BAND = { weave: 0.014, fold: 0.07, form: 0.45 };
 /** Added before taking logarithms, so that noise in black cloth is not read as folds. */
 const BLACK_LEVEL = 22;
 /** Cloth this far from the commonest colour is print, not shadow. So is a `margin` of spans round it. */
-const PRINT = { hue: 0.085, darker: 0.5, lighter: 0.42, margin: 0.025 };
+const PRINT = { hue: 0.085, darker: 0.5, darkerOnWhite: 0.26, lighter: 0.42, margin: 0.025 };
 /** Each band is scaled towards a strength (a log ratio) by no more than its gain, and fades at prints. */
 const FOLDS = { strength: 0.06, gain: 1.2, darkest: -0.16, lightest: 0.08, fade: 0.02 };
 const FORM = { strength: 0.085, gain: 1.2, darkest: -0.2, lightest: 0.1, fade: 0.07 };
@@ -94,17 +94,17 @@ function findPlain([red, green, blue]: Field[], worn: Field, cells: number) {
   const cloth = fieldOf(red, (i) => Number(inner[i] > 250));
 
   const [usual, usualRed, usualBlue] = [light, ...hues].map((f) => median(valuesWhere(f, cloth)));
+  const level = Math.exp(usual) / 3 - BLACK_LEVEL;
+  const darker = mix(PRINT.darker, PRINT.darkerOnWhite, smoothstep(128, 230, level));
   const isPrint = fieldOf(red, (i) => {
     const hue = Math.sqrt((hues[0].data[i] - usualRed) ** 2 + (hues[1].data[i] - usualBlue) ** 2);
     const lighter = light.data[i] - usual;
-    return (
-      cloth.data[i] * Number(hue > PRINT.hue || lighter > PRINT.lighter || lighter < -PRINT.darker)
-    );
+    return cloth.data[i] * Number(hue > PRINT.hue || lighter > PRINT.lighter || lighter < -darker);
   });
   const nearPrint = boxBlur(isPrint, margin).data;
   const plain = fieldOf(red, (i) => cloth.data[i] * Number(nearPrint[i] < 0.01));
   return {
-    usual,
+    level,
     light,
     plain,
     share: valuesWhere(plain, plain).length / (valuesWhere(cloth, cloth).length || 1),
@@ -137,8 +137,7 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
   if (!box) return none;
 
   const channels = [0, 1, 2].map((channel) => crop(coarsen(photo, step, channel), box));
-  const { usual, light, plain, share } = findPlain(channels, crop(worn, box), cells);
-  const level = Math.exp(usual) / 3 - BLACK_LEVEL;
+  const { level, light, plain, share } = findPlain(channels, crop(worn, box), cells);
   const trust =
     smoothstep(PLAIN_SHARE.none, PLAIN_SHARE.full, share) *
     mix(DARK.trust, 1, smoothstep(DARK.black, DARK.clear, level));

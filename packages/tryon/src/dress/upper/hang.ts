@@ -2,7 +2,8 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps, valueAt } from '../../geometry/series.ts';
-import { breadthOf, fromShoulders, sliceAt } from '../figure/trunk.ts';
+import { fromShoulders, sliceAt } from '../figure/trunk.ts';
+import { breadthOf } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import { chooseHem } from './hem.ts';
@@ -20,7 +21,7 @@ export const CHEST_DEPTH = 0.55;
 /** The print may be this much smaller or larger than the chest's width alone would make it. */
 const PRINT_SCALE = { least: 0.86, most: 1.22 };
 /** Over the chest, height and width scales differ by at most this share, so prints stay round. */
-const MOST_SQUASH = 0.06;
+const MOST_SQUASH = 0.035;
 /** The chest ends this many chest widths below the neck. */
 const CHEST_LENGTH = 0.9;
 /** Below the chest, cloth is squeezed or stretched at most this much to reach its hem. */

@@ -54,6 +54,7 @@ const OVERSHOOT = 0.16;
 const FOLD_HEIGHT = 0.005;
 /** In spans: how much further along the arm the middle of a cuff is than its corners. */
 const CUFF_CURVE = 0.02;
+const BICEPS = 0.25;
 const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
 const EDGE = { points: 32, passes: 3 };
@@ -128,7 +129,13 @@ function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): (Place & { pos
     const lower = (edge === 'outer' ? 1 : -1) * frameAt(arm, position).out.y;
     const ripple = FOLD_HEIGHT * limbFolds(Number(edge === 'inner'), position, arm.outward);
     const loose = slack * (1 + DROOP * lower) * smoothstep(-0.1, 0.6, position);
-    const width = reachAt(arm, edge, position) + (EASE + ripple) * span + loose;
+    // A short sleeve hangs straight from the widest part of the arm; it does not close in again.
+    const isHanging = end <= 1 && edge === 'outer' && position > BICEPS;
+    const reach = Math.max(
+      reachAt(arm, edge, position),
+      isHanging ? reachAt(arm, edge, BICEPS) : 0,
+    );
+    const width = reach + (EASE + ripple) * span + loose;
     return { from: atIndex(flat[edge], index), to: at(position, width), position };
   });
   const tos = smoothLine(

@@ -14,7 +14,7 @@ export const THICKNESS = 0.012;
 const MOST_SHIFT = 0.17;
 const MOST_LIFT = 0.25;
 /** The cloth below follows the top edge down to this many times the armpit's depth. */
-export const LIFT_REACH = 1.4;
+export const LIFT_REACH = 1.15;
 /** A neck opening is this much narrower round a neck than it lies in the flat-lay. */
 const NECK_CLOSING = 0.88;
 /** A neckline reaches at most this far from the neck to the shoulder's tip. */
@@ -69,7 +69,7 @@ export function settleTopEdge(
     const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
     const knot = (from: Point, by: number, thickness = THICKNESS) => {
       const depth = hang.depthAt(from.y);
-      const room = 0.6 * LIFT_REACH * (hang.depthAt(flat.armpitY[side]) - depth);
+      const room = 0.7 * LIFT_REACH * (hang.depthAt(flat.armpitY[side]) - depth);
       const lift = outline.depthAt(acrossOf(from) + by) - thickness * span - depth;
       return { ...from, shift: by, lift: clamp(lift, -MOST_LIFT * span, room) };
     };

@@ -2,12 +2,13 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { forBothSides, point, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, steps, valueAt } from '../../geometry/series.ts';
+import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import { drapeSide, EASE, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
-import { depthOfLevel, onTrunk, SIDE_ON, sliceAt } from '../figure/trunk.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { SIDE_ON } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import { CHEST_DEPTH, type Hang } from './hang.ts';
@@ -72,7 +73,12 @@ export function mapTorso(
       flat: hang.scale * flat.halfWidthAt(side, y),
     }));
     if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
-    return drapeSide(rows);
+    const roomAt = (depth: number) =>
+      depth < trunk.depth.hip || cut.kind === 'top' ? sliceAt(trunk, depth).room[side] : Infinity;
+    return smoothSeries(
+      drapeSide(rows).map((reach, i) => Math.min(reach, roomAt(rows[i].depth))),
+      4,
+    );
   });
 
   function sideAt(side: Side, y: number): number {
