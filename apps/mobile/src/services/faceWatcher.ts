@@ -1,4 +1,5 @@
 import type { CameraView } from 'expo-camera';
+import pLimit from 'p-limit';
 import { anchorOf, smoothed, type Anchor, type Size } from '@/utils/live/anchor';
 import { discardStill, takeStill, type Still } from './device/cameraStill';
 import { loadFaceFinder } from './device/faceFinder';
@@ -17,14 +18,8 @@ const MISSES_ALLOWED = 2;
 
 const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** The camera and the detector each take one picture at a time. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = pLimit(1);
 
 async function sightingIn({ uri, width, height }: Still): Promise<Sighting | undefined> {
   const face = await (await loadFaceFinder())(uri);
