@@ -14,10 +14,9 @@ export async function uploadPicture(
   options?: Pick<UploadOptions, 'onProgress' | 'signal'>,
 ) {
   const file = await encodePicture(picture);
-  const { key } = await api.upload<Uploaded>('/media', 'file', file, {
-    ...options,
-    fields: { purpose },
-  });
+  const { key } = await api
+    .upload<Uploaded>('/media', 'file', file, { ...options, fields: { purpose } })
+    .finally(() => discardPickedCopy(file.uri));
   discardPickedCopy(picture.uri);
   return key;
 }
