@@ -22,8 +22,9 @@ export function useCameraAccess() {
     if (access !== 'denied') return;
     const listener = AppState.addEventListener('change', async (state) => {
       if (state !== 'active') return;
-      const { granted } = await Camera.getCameraPermissionsAsync();
-      if (granted) setAccess('granted');
+      // Some browsers cannot say without asking.
+      const permission = await Camera.getCameraPermissionsAsync().catch(() => undefined);
+      if (permission?.granted) setAccess('granted');
     });
     return () => listener.remove();
   }, [access]);
