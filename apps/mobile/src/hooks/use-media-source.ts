@@ -1,7 +1,12 @@
+import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { bearer } from '@/services/client';
 import { mediaUrl } from '@/services/mediaService';
 import { useSessionStore } from '@/stores/session';
+import { onUserDataCleared } from '@/stores/userData';
+
+// The memory cache goes by address alone, and would show a personal picture without its token.
+onUserDataCleared(() => Image.clearMemoryCache());
 
 export type MediaOptions = {
   thumbnail?: boolean;

@@ -41,7 +41,7 @@ export async function restoreSession() {
 }
 
 export async function startSession({ token, user }: Session) {
-  if (getState().user?.id !== user.id) await clearUserData();
+  if (getState().user?.id !== user.id) await endSession();
   await secureStorage.set(TOKEN_KEY, token);
   await storeUser(user);
   setState({ token, user });
@@ -51,17 +51,20 @@ export async function startSession({ token, user }: Session) {
 export function updateUser(user: User) {
   if (getState().user?.id !== user.id) return;
   setState({ user });
-  void storeUser(user);
+  // The next refresh of the account stores it again.
+  storeUser(user).catch(() => undefined);
 }
 
 /** The server no longer accepts the token. The user's data stays for when they sign in again. */
 export async function expireSession() {
   setState({ token: null });
-  await secureStorage.remove(TOKEN_KEY);
+  // A refused token opens nothing, even if it cannot be removed.
+  await secureStorage.remove(TOKEN_KEY).catch(() => undefined);
 }
 
+/** Each step is tried whatever became of the others; without its user, a token signs nobody in. */
 export async function endSession() {
   setState({ token: null, user: null });
-  await Promise.all([secureStorage.remove(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
+  await Promise.allSettled([secureStorage.remove(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
   await clearUserData();
 }

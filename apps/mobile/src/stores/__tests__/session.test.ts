@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { sampleUser } from '@/__tests__/support/samples';
+import '@/hooks/use-media-source';
+import { secureStorage } from '@/services/device/secureStorage';
 import { queryClient } from '@/services/queryClient';
 import {
   endSession,
@@ -50,4 +53,30 @@ test.each([
   expect(edits.getState().count).toBe(0);
   expect(JSON.parse(await AsyncStorage.getItem('test-edits')).state.count).toBe(0);
   expect(queryClient.getQueryData(['orders'])).toBeUndefined();
+});
+
+test('signing out empties the memory of pictures', async () => {
+  const clear = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  await endSession();
+  expect(clear).toHaveBeenCalledTimes(1);
+});
+
+test('signing out clears the edits, and holds across a restart, when the keychain fails', async () => {
+  jest.spyOn(secureStorage, 'remove').mockRejectedValueOnce(new Error('Locked'));
+  await endSession();
+  await restart();
+  expect(edits.getState().count).toBe(0);
+  expect(useSessionStore.getState()).toMatchObject({ token: null, user: null });
+});
+
+test("a sign-in that breaks off never pairs the new token with the last user's data", async () => {
+  await expireSession();
+  const store = secureStorage.set;
+  jest.spyOn(secureStorage, 'set').mockImplementationOnce(async (...entry) => {
+    await store(...entry);
+    throw new Error('Closed');
+  });
+  await expect(signIn('second')).rejects.toThrow('Closed');
+  await restart();
+  expect(useSessionStore.getState()).toMatchObject({ token: null, user: null });
 });
