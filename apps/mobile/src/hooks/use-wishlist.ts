@@ -2,6 +2,7 @@ import type { Product } from '@ar-clothing/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { catalogService } from '@/services/catalogService';
 import { keptOffline } from '@/services/queryClient';
+import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { catalogKeys } from './use-catalog';
 
@@ -31,6 +32,8 @@ export function useChangeWishlist() {
       apply(change);
     },
     onError: (error, change) => {
+      // The list is by now another user's.
+      if (hasCode(error, 'aborted')) return;
       apply({ ...change, saved: !change.saved });
       toast.error(error);
     },

@@ -1,16 +1,15 @@
 import type { Cart } from '@ar-clothing/contract';
 import { queryOptions } from '@tanstack/react-query';
+import { limitFunction } from 'p-limit';
 import { forgetEdit, useCartEdits } from '@/stores/cartEdits';
-import { useSessionStore } from '@/stores/session';
 import type { CartItem } from '@/utils/cart';
-import { ApiError, hasCode } from '@/utils/errors';
+import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { api } from './client';
 import { keptOffline, queryClient } from './queryClient';
 
 const queryKey = ['cart'];
 
-const currentUserId = () => useSessionStore.getState().user?.id;
 const nextEdit = (): CartItem | undefined => useCartEdits.getState().edits[0];
 
 /** Gives no cart for an edit that the server will never take. */
@@ -25,11 +24,9 @@ async function send({ variantId, qty, seenUnitMinor, name }: CartItem) {
 }
 
 async function sendEdits(): Promise<Cart> {
-  const userId = currentUserId();
   let cart: Cart | undefined;
   for (let edit = nextEdit(); edit; edit = nextEdit()) {
     cart = await send(edit);
-    if (currentUserId() !== userId) throw new ApiError('aborted', 'Cancelled.');
     // In this order, so that the line never shows its old quantity in between.
     if (cart) queryClient.setQueryData(queryKey, cart);
     forgetEdit(edit);
@@ -37,14 +34,8 @@ async function sendEdits(): Promise<Cart> {
   return cart ?? api.get<Cart>('/cart');
 }
 
-let latest: Promise<unknown> = Promise.resolve();
-
 /** Sends the waiting edits, then gives the cart. Runs take turns, so no edit overtakes another. */
-export function syncCart(): Promise<Cart> {
-  const run = latest.then(sendEdits, sendEdits);
-  latest = run;
-  return run;
-}
+export const syncCart = limitFunction(sendEdits, { concurrency: 1 });
 
 export const cartQuery = queryOptions({ queryKey, queryFn: syncCart, ...keptOffline });
 

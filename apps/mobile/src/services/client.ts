@@ -12,6 +12,7 @@ export const http = axios.create({ baseURL: settings.apiUrl, timeout: REQUEST_TI
 
 export const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
 
+const aborted = () => new ApiError('aborted', 'Cancelled.');
 const timedOut = () => new ApiError('timed_out', 'The shop took too long to answer. Try again.');
 
 function toApiError({ code, response }: AxiosError<ErrorBody | undefined>) {
@@ -22,7 +23,7 @@ function toApiError({ code, response }: AxiosError<ErrorBody | undefined>) {
   if (response) {
     return new ApiError('unavailable', 'The shop is not available right now.', response.status);
   }
-  if (code === AxiosError.ERR_CANCELED) return new ApiError('aborted', 'Cancelled.');
+  if (code === AxiosError.ERR_CANCELED) return aborted();
   if (code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT) return timedOut();
   return new ApiError('network', "Can't reach the shop. Check your connection and try again.");
 }
@@ -39,7 +40,7 @@ function applyToSession(error: ApiError, sentToken: string | null) {
   }
 }
 
-async function request<T>(config: AxiosRequestConfig): Promise<T> {
+async function send<T>(config: AxiosRequestConfig): Promise<T> {
   const { token } = useSessionStore.getState();
   try {
     const headers = { ...(token ? bearer(token) : {}), ...config.headers };
@@ -53,6 +54,15 @@ async function request<T>(config: AxiosRequestConfig): Promise<T> {
     applyToSession(error, token);
     throw error;
   }
+}
+
+/** However it ended, a call whose user has left is aborted, so that the next one gets none of it. */
+function request<T>(config: AxiosRequestConfig): Promise<T> {
+  const userId = () => useSessionStore.getState().user?.id;
+  const askedBy = userId();
+  return send<T>(config).finally(() => {
+    if (askedBy && askedBy !== userId()) throw aborted();
+  });
 }
 
 type Options = Pick<AxiosRequestConfig, 'params' | 'headers' | 'signal'>;

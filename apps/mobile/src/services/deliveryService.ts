@@ -5,16 +5,18 @@ import type {
   PartnerStatusInput,
   Position,
 } from '@ar-clothing/contract';
+import { limitFunction } from 'p-limit';
+import { onUserDataCleared } from '@/stores/userData';
 import { api } from './client';
 
-let lastStatusCall: Promise<unknown> = Promise.resolve();
-
 /** One at a time, so that a slow position report cannot undo a switch-off that came after it. */
-function setStatus(status: PartnerStatusInput) {
-  const call = lastStatusCall.then(() => api.put<PartnerStatus>('/partner/status', status));
-  lastStatusCall = call.catch(() => undefined);
-  return call;
-}
+const setStatus = limitFunction(
+  (status: PartnerStatusInput) => api.put<PartnerStatus>('/partner/status', status),
+  { concurrency: 1 },
+);
+
+// A call that is still waiting would go out with the next user's token.
+onUserDataCleared(setStatus.clearQueue);
 
 export const deliveryService = {
   status: () => api.get<PartnerStatus>('/partner/status'),

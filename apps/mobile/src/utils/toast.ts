@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { messageOf } from './errors';
+import { hasCode, messageOf } from './errors';
 
 type Extras = { detail?: string; onPress?: () => void };
 
@@ -14,7 +14,9 @@ function show(type: 'success' | 'info' | 'error', message: string, extras: Extra
 export const toast = {
   success: (message: string, extras?: Extras) => show('success', message, extras),
   info: (message: string, extras?: Extras) => show('info', message, extras),
-  /** Takes a message, or whatever was thrown. */
-  error: (problem: unknown) =>
-    show('error', typeof problem === 'string' ? problem : messageOf(problem)),
+  /** Takes a message, or whatever was thrown. Nobody is waiting to hear of an aborted call. */
+  error(problem: unknown) {
+    if (hasCode(problem, 'aborted')) return;
+    show('error', typeof problem === 'string' ? problem : messageOf(problem));
+  },
 };

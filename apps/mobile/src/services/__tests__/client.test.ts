@@ -5,6 +5,7 @@ import { fakeApi, NO_CONNECTION, refusal } from '@/__tests__/support/fakeApi';
 import { sampleUser } from '@/__tests__/support/samples';
 import { startSession, useSessionStore } from '@/stores/session';
 import { api } from '../client';
+import { deliveryService } from '../deliveryService';
 
 const session = () => useSessionStore.getState();
 
@@ -40,6 +41,26 @@ test('a late 401 for an earlier session leaves the new one alone', async () => {
   });
   await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
   expect(session().token).toBe('second');
+});
+
+const signInAnother = () => startSession({ token: 'second', user: sampleUser({ id: 'another' }) });
+
+test.each([
+  ['answer', { name: 'First shop' }],
+  ['refusal', refusal('conflict')],
+])("a late %s never reaches the next user's screens", async (_name, answer) => {
+  fakeApi({ 'GET /shop': () => signInAnother().then(() => answer) });
+  await expect(api.get('/shop')).rejects.toMatchObject({ code: 'aborted' });
+});
+
+test("a partner's waiting position is not sent for the next user", async () => {
+  const server = fakeApi({ 'PUT /partner/status': signInAnother });
+  const slow = deliveryService.setStatus({ available: false });
+  void deliveryService.setStatus({ available: true, lat: 31.5, lng: 74.3 });
+  await expect(slow).rejects.toMatchObject({ code: 'aborted' });
+  await deliveryService.setStatus({ available: false });
+  const sent = server.sent('PUT /partner/status');
+  expect(sent.map(({ body }) => body)).toEqual([{ available: false }, { available: false }]);
 });
 
 describe('an upload', () => {

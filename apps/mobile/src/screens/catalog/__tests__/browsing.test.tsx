@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
-import { sampleCategory, sampleProduct } from '@/__tests__/support/samples';
+import { sampleCategory, sampleProduct, sampleUser } from '@/__tests__/support/samples';
+import { queryClient } from '@/services/queryClient';
+import { startSession } from '@/stores/session';
 import { ProductDetailScreen } from '../ProductDetailScreen';
 import { ShopScreen } from '../ShopScreen';
 
@@ -49,6 +51,26 @@ test('a heart that could not be saved empties again', async () => {
   await press('Add to wishlist');
   await screen.findByText(/Can't reach the shop/);
   expect(await screen.findByRole('button', { name: 'Add to wishlist' })).toBeOnTheScreen();
+});
+
+test("a removal that fails after its user has left stays out of the next one's wishlist", async () => {
+  const api = shopApi({
+    'GET /products': page([tee]),
+    'GET /wishlist': page([{ product: tee }]),
+    'DELETE /wishlist/product-1': async () => {
+      api.routes['GET /wishlist'] = NO_CONNECTION;
+      await startSession({ token: 'second', user: sampleUser({ id: 'another' }) });
+      return NO_CONNECTION;
+    },
+  });
+  renderScreen(ShopScreen);
+  await screen.findByRole('button', { name: 'Remove from wishlist' });
+  const failed = new Promise((resolve) =>
+    queryClient.getMutationCache().subscribe(({ action }) => action?.type === 'error' && resolve()),
+  );
+  await press('Remove from wishlist');
+  await act(() => failed);
+  expect(queryClient.getQueryData(['wishlist'])).toBeUndefined();
 });
 
 function openDetail(answer) {
