@@ -50,7 +50,9 @@ function dropPieces(
   const isDropped = new Uint8Array(parts.length + 1);
   for (const { id, area: size } of parts) {
     const least = support[id] > 0.15 * size ? LEAST_AREA.any : LEAST_AREA.unsupported;
-    if (size < least * span * span) isDropped[id] = 1;
+    // The lower garment is in one piece with what is on the legs.
+    const isAdrift = material === Material.Lower && support[id] === 0;
+    if (size < least * span * span || isAdrift) isDropped[id] = 1;
   }
   for (let i = 0; i < data.length; i++) if (isDropped[ids[i]]) data[i] = UNDECIDED;
 }

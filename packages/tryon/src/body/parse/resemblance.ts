@@ -31,6 +31,25 @@ function meanFeatures(scene: Scene, where: Where): Float32Array {
   });
 }
 
+/** Sets each cell to `start` plus the weighted sum of its features. */
+function project(features: Float32Array, weights: Float32Array, start: number, cells: Field): void {
+  const { width, height, data } = cells;
+  const plane = CELLS * CELLS;
+  data.fill(start);
+  for (let channel = 0; channel < CHANNELS; channel += 4) {
+    const [a, b, c, d] = weights.subarray(channel);
+    for (let y = 0, cell = 0; y < height; y++) {
+      for (let x = 0, i = channel * plane + y * CELLS; x < width; x++, i++, cell++) {
+        data[cell] +=
+          a * features[i] +
+          b * features[i + plane] +
+          c * features[i + 2 * plane] +
+          d * features[i + 3 * plane];
+      }
+    }
+  }
+}
+
 /**
  * Where each pixel lies between two samples by the segmenter's own features, which see texture and
  * shape as well as colour: about 0 for what is like `unlike`, about 1 for what is like `like`.
@@ -38,16 +57,9 @@ function meanFeatures(scene: Scene, where: Where): Float32Array {
 export function resemblance(scene: Scene, like: Where, unlike: Where): Field {
   const [to, from] = [like, unlike].map((where) => meanFeatures(scene, where));
   const gap = to.reduce((sum, value, channel) => sum + (value - from[channel]) ** 2, 0) || 1;
+  const weights = to.map((value, channel) => (value - from[channel]) / gap);
+  const start = -weights.reduce((sum, weight, channel) => sum + weight * from[channel], 0);
   const cells = newField(cellsOf(scene));
-  const { width, height, data } = cells;
-  for (let channel = 0; channel < CHANNELS; channel++) {
-    const weight = (to[channel] - from[channel]) / gap;
-    for (let y = 0; y < height; y++) {
-      const row = (channel * CELLS + y) * CELLS;
-      for (let x = 0; x < width; x++) {
-        data[y * width + x] += (scene.features[row + x] - from[channel]) * weight;
-      }
-    }
-  }
+  project(scene.features, weights, start, cells);
   return resize(cells, scene);
 }
