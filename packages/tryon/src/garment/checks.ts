@@ -1,14 +1,16 @@
-import type { GarmentCut } from '@ar-clothing/contract';
+import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
 import { detectPerson } from '../body/pose/detect-person.ts';
 import { distance, type Point, SIDES } from '../geometry/point.ts';
 import { lengthOf } from '../geometry/polyline.ts';
+import { steps } from '../geometry/series.ts';
 import type { ImageModel } from '../models/litert.ts';
-import { boundsOf } from '../raster/box.ts';
+import { boundsOf, crop } from '../raster/box.ts';
 import { area } from '../raster/create.ts';
 import { close, open } from '../raster/morphology.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Flat } from './cutout/straighten.ts';
 import { unusable } from './refusal.ts';
+import { type Half, halvesOf } from './shape/half.ts';
 import type { LowerShape, UpperShape } from './types.ts';
 
 /** Empty clothes score up to about 0.65 with the person detector, and worn ones from 0.76. */
@@ -21,9 +23,11 @@ const TOO_SMALL = 0.03;
 /** Even a wrap top with a hanging tie is more symmetric than this. */
 const LEAST_SYMMETRY = 0.86;
 /** The most of a cut-out that may be shreds and cracks of this radius in pixels. */
-const RAGGED = { radius: 7, share: 0.025 };
+const RAGGED = { radius: 7, share: 0.03 };
 /** A shape that fills this much of its box is a sheet or a frame. */
 const BOXY = 0.985;
+/** The share by which the outline steps in below a cuff. Patch pockets and peplums step nearly as far. */
+const STEP = { cuff: 0.17, beyondDoubt: 0.27 };
 /** In widths across the chest or waistband: the least length of each part, and of a hem's width. */
 const LEAST = {
   sleeve: { none: 0, short: 0.15, three_quarter: 0.6, long: 0.7 },
@@ -54,11 +58,49 @@ export function checkSize(mask: Mask): void {
 
 export function checkOutline({ mask, symmetry }: Flat): void {
   const cloth = area(mask);
-  const shreds = area(close(mask, RAGGED.radius)) - area(open(mask, RAGGED.radius));
+  const belowStraps = Math.round(0.4 * mask.height);
+  const lower = crop(mask, {
+    left: 0,
+    top: belowStraps,
+    width: mask.width,
+    height: mask.height - belowStraps,
+  });
+  const shreds = area(close(lower, RAGGED.radius)) - area(open(lower, RAGGED.radius));
   const box = boundsOf(mask)!;
-  if (shreds > RAGGED.share * cloth || cloth > BOXY * box.width * box.height)
+  if (shreds > RAGGED.share * area(lower) || cloth > BOXY * box.width * box.height)
     throw unusable('uncut');
   if (symmetry < LEAST_SYMMETRY) throw unusable('shapeless');
+}
+
+/** Refuses sleeves or legs on a kind that has none, and a garment that is upside down. */
+export function checkKind(flat: Flat, { kind, sleeve }: GarmentCut): void {
+  const { top, height } = boundsOf(flat.mask)!;
+  const halves = Object.values(halvesOf(flat));
+  const rows = (from: number, to: number) =>
+    steps(top + from * height, top + to * height, 60).map(Math.round);
+  const isUpper = hangsFromShoulders(kind);
+  const soon = Math.round(0.06 * height);
+  const hasCuff = ({ outer }: Half) =>
+    rows(0.15, 0.75).some(
+      (y) => outer[y + soon] < (1 - (isUpper ? STEP.cuff : STEP.beyondDoubt)) * outer[y],
+    );
+  const hasGap = ({ outer, has }: Half) =>
+    rows(0.4, 0.8).filter((y) =>
+      steps(0.5, 0.85, 30).some((share) => !has(Math.round(share * outer[y]), y)),
+    ).length > 30;
+
+  const showsSleeves = halves.every(
+    (half) => hasCuff(half) || (kind !== 'trousers' && hasGap(half)),
+  );
+  if (showsSleeves && !isUpper) throw unusable('shapeless');
+  if (showsSleeves && sleeve === 'none') throw unusable('sleeves');
+
+  const hasLegs =
+    Math.min(...halves.flatMap((half) => half.bottom.slice(0, 8))) < top + 0.5 * height;
+  if (hasLegs && kind !== 'trousers') throw unusable('shapeless');
+  const flaresAtOnce = ({ outer }: Half) =>
+    rows(0.4, 0.8).some((y) => outer[y] < (1 - STEP.beyondDoubt) * outer[y + soon]);
+  if (kind === 'top' && halves.every(flaresAtOnce)) throw unusable('shapeless');
 }
 
 /** Refuses proportions that no garment of the declared cut has. */
@@ -77,5 +119,5 @@ export function checkShape(shape: UpperShape | LowerShape, { kind, sleeve }: Gar
   if (!sleeves) return;
   const reach = Math.max(...SIDES.map((side) => lengthOf(sleeves[side].outer))) / width;
   if (reach < LEAST.sleeve[sleeve] || (sleeve === 'short' && reach > MOST.shortSleeve))
-    throw unusable('sleeveless');
+    throw unusable('sleeves');
 }

@@ -1,7 +1,7 @@
 import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
 import type { Models } from '../models/load-models.ts';
 import type { Mask, Picture } from '../raster/types.ts';
-import { checkOutline, checkShape, checkSize, checkUnworn } from './checks.ts';
+import { checkKind, checkOutline, checkShape, checkSize, checkUnworn } from './checks.ts';
 import { layOnCanvas } from './cutout/canvas.ts';
 import { cutOut } from './cutout/cut-out.ts';
 import { withoutHanger } from './cutout/hanger.ts';
@@ -29,6 +29,7 @@ export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut):
   checkSize(mask);
   const flat = await straighten(picture, withoutHanger(picture, mask));
   checkOutline(flat);
+  checkKind(flat, cut);
   const { shape, panels } = (hangsFromShoulders(cut.kind) ? fitUpperShape : fitLowerShape)(
     flat,
     cut,

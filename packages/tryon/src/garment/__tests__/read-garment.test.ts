@@ -61,10 +61,27 @@ describe('refusals', () => {
     ],
     ['a lopsided thing', '<path d="M100 100 H250 V700 H700 V850 H100Z"/>', /outline/],
     ['a plain sheet', '<rect x="100" y="100" width="560" height="800"/>', /told apart/],
+    [
+      'an upside-down tee',
+      `<g transform="rotate(180 384 512)">${mirrored(TEE_HALF, '#246')}</g>`,
+      /upright/,
+    ],
+    [
+      'trousers declared as a top',
+      mirrored('M383 100 H480 L505 260 L490 920 H420 L395 290 H383Z', '#246'),
+      /Check the kind/,
+    ],
     ['long sleeves declared as short', mirrored(LONG_HALF, '#246'), /sleeve/],
   ])('refuses %s, and says why', async (_, body, reason) => {
     await expect(readGarment(withoutSegmenter(), await png(body), TEE)).rejects.toMatchObject(
       refusal(reason),
+    );
+  });
+
+  it('refuses a tee declared as sleeveless', async () => {
+    const image = await png(mirrored(TEE_HALF, '#246'));
+    await expect(readGarment(models, image, { ...TEE, sleeve: 'none' })).rejects.toMatchObject(
+      refusal(/sleeve length/),
     );
   });
 

@@ -72,6 +72,34 @@ describe('tops and dresses', () => {
     expect(shape.torso.neck.left.y).toBeLessThan(shape.torso.neckFront.y - 100);
   });
 
+  it('takes up long straps', async () => {
+    const half = 'M383 420 L470 340 V100 H478 V340 L520 420 V820 H383Z';
+    const { panelAt } = await read(svg(mirrored(half, '#722')), { ...TEE, sleeve: 'none' });
+
+    expect([150, 320].map((y) => panelAt(point(474, y)))).toEqual([Panel.None, Panel.Body]);
+  });
+
+  it('measures a halter at the bust, not on the way down to it', async () => {
+    const half = 'M383 150 L425 130 L535 340 L550 850 H383Z';
+    const { shape } = await read(svg(mirrored(half, '#722')), { ...TEE, sleeve: 'none' });
+
+    expect(distance(shape.torso.seam.left[0], shape.torso.seam.right[0])).toBeGreaterThan(270);
+  });
+
+  it("looks past the back's neckband for a fainter front neckline", async () => {
+    const tee = mirrored(
+      TEE_HALF.replace('M383 215 Q440 215 455 150', 'M383 156 L455 150'),
+      '#eee',
+    );
+    const back =
+      '<path d="M316 152 Q384 158 452 152 Q440 174 384 174 Q328 174 316 152Z" fill="#111"/>';
+    const front =
+      '<path d="M314 152 A70 85 0 0 0 454 152" fill="none" stroke="#ddd" stroke-width="3"/>';
+    const { shape, place } = await read(svg(tee + back + front), TEE);
+
+    expectNear(shape.torso.neckFront, place(point(AXIS, 237)), 10);
+  });
+
   it('paints out a label that shows above an open neckline', async () => {
     const half = 'M383 330 H460 L475 150 H505 Q505 330 545 360 V790 H383Z';
     const label = '<rect x="354" y="330" width="60" height="16" fill="#111"/>';

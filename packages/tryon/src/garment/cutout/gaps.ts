@@ -1,9 +1,10 @@
-import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
+import type { GarmentCut } from '@ar-clothing/contract';
 import { type Box, boundsOf } from '../../raster/box.ts';
 import { findComponents } from '../../raster/components.ts';
 import { area, maskWhere, newMask } from '../../raster/create.ts';
 import { close } from '../../raster/morphology.ts';
 import type { Mask } from '../../raster/types.ts';
+import { mayHaveStraps } from './faint-straps.ts';
 import type { GroundContrast } from './ground.ts';
 
 // Colour distances from the ground, before its grain is allowed for.
@@ -92,7 +93,7 @@ export function withoutShadedCrooks(
   const crooks = close(coloured, SHADE.radius).data;
   const box = boundsOf(shape)!;
   const isHigh = (i: number) => i < (box.top + 0.2 * box.height) * width;
-  const hasStraps = cut.sleeve === 'none' && hangsFromShoulders(cut.kind);
+  const hasStraps = mayHaveStraps(cut);
   // A white collar or a stripe down a leg is grey too, so only some places can be gaps.
   const mayBeGap = (i: number) =>
     hasLegs ? isMiddle(i % width, box) && !isHigh(i) : hasStraps === isHigh(i);

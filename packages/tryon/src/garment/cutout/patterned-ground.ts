@@ -1,11 +1,13 @@
+import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { fillHoles, keepComponents } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { close, dilate, open } from '../../raster/morphology.ts';
+import { dilate, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
+import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
 
 /** The segmenter's outline is good to about this many pixels. */
 const RIM = 6;
@@ -13,12 +15,14 @@ const RIM = 6;
 const SAMPLED = 60;
 /** Colour is no guide when more than this share of the garment looks like ground. */
 const MOST_LIKE_GROUND = 0.3;
+/** A colour that makes up less of the ground than this belongs to something lying on it. */
+const RARE = 0.008;
 
 /**
  * A floor or a bed has no one colour, so pixels go to the palette that suits them better: that of
  * the ground nearby, or that of the garment.
  */
-export function refineOnPatternedGround(picture: Picture, rough: Mask): Mask {
+export function refineOnPatternedGround(picture: Picture, rough: Mask, cut: GarmentCut): Mask {
   const solid = fillHoles(rough);
   const outside = distanceTo(solid).data;
   const inside = distanceTo(invert(solid)).data;
@@ -50,9 +54,9 @@ export function refineOnPatternedGround(picture: Picture, rough: Mask): Mask {
     near[i] ? clamp(depth[i] / RIM, 0, 1.5) - 0.3 + fine[i] : -1,
   );
   const smooth = blur(vote, 1.5).data;
-  const straps = close(
-    maskWhere(rough, (i) => outside[i] > 0 && fine[i] > 0.2),
-    3,
-  ).data;
-  return maskWhere(rough, (i) => smooth[i] > 0 || straps[i] > 0);
+  const clean = open(
+    maskWhere(rough, (i) => smooth[i] > 0),
+    2.5,
+  );
+  return mayHaveStraps(cut) ? withFaintStraps(clean, (i) => ground(i) < RARE) : clean;
 }

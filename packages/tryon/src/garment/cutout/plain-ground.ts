@@ -1,4 +1,4 @@
-import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
+import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { fillHoles, findComponents } from '../../raster/components.ts';
@@ -8,7 +8,7 @@ import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
-import { withFaintStraps } from './faint-straps.ts';
+import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
 
 /** The segmenter's outline is good to about this many pixels. */
@@ -25,6 +25,8 @@ const PALE_TINT = 1.2;
 const COMMON = 0.08;
 /** A colour that makes up less of the garment than this is not its own. */
 const RARE = 0.002;
+/** A strap a pixel or two wide is mostly ground, and differs from it by as little as this. */
+const FAINT = 12;
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -37,8 +39,9 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
   const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
   const clean = withoutFringe(picture, mended, contrast);
-  return cut.sleeve === 'none' && hangsFromShoulders(cut.kind)
-    ? withFaintStraps(clean, contrast)
+  const { apart, grain } = contrast;
+  return mayHaveStraps(cut)
+    ? withFaintStraps(clean, (i) => apart[i] > FAINT + 6 * grain[i])
     : clean;
 }
 

@@ -30,7 +30,7 @@ export function fitUpperShape(laid: Flat, cut: GarmentCut): Pattern {
     ? forBothSides((side) => {
         const half = halves[side];
         const sleeve = findSleeve(half, shoulders[side].shoulder, seams[side]);
-        if (!sleeve) throw unusable('sleeveless');
+        if (!sleeve) throw unusable('sleeves');
         sleeve.cloth.data.forEach((value, i) => {
           if (!value) return;
           const at = indexAt(
