@@ -13,7 +13,7 @@ import {
   NOTIFICATIONS_KEY,
   notificationService,
 } from '@/services/notificationService';
-import { localPushChannel, type PushChannel } from '@/services/pushChannel';
+import { localPushChannel } from '@/services/pushChannel';
 import { keptOffline } from '@/services/queryClient';
 import { toast } from '@/utils/toast';
 import { DELIVERIES_KEY } from './use-deliveries';
@@ -44,7 +44,7 @@ export const useMarkAllRead = () =>
   });
 
 /** Registers this phone, and announces each message that arrives. Call once, when signed in. */
-export function usePush(open: (tapped: Tapped) => void, channel: PushChannel = localPushChannel) {
+export function usePush(open: (tapped: Tapped) => void) {
   const client = useQueryClient();
 
   // As a query, a failed registration is tried again on reconnecting and on returning to the app.
@@ -52,7 +52,7 @@ export function usePush(open: (tapped: Tapped) => void, channel: PushChannel = l
     queryKey: ['push-token'],
     queryFn: async () => {
       const token = (await prepareNotifier()) ?? `local:${randomUUID()}`;
-      await channel.register(token);
+      await localPushChannel.register(token);
       return token;
     },
     staleTime: Infinity,
@@ -67,6 +67,6 @@ export function usePush(open: (tapped: Tapped) => void, channel: PushChannel = l
     if (await showOnDevice(message).catch(() => false)) return;
     toast.info(message.title, { detail: message.body, onPress: () => open(message) });
   });
-  useEffect(() => channel.onMessage((message) => void onMessage(message)), [channel]);
+  useEffect(() => localPushChannel.onMessage((message) => void onMessage(message)), []);
   useEffect(() => onNotificationTap((tapped) => onTap(tapped)), []);
 }

@@ -6,7 +6,7 @@ import { latestNotificationsQuery, notificationService } from './notificationSer
 import { queryClient } from './queryClient';
 
 /** How notifications reach this phone. */
-export interface PushChannel {
+interface PushChannel {
   register(token: string): Promise<void>;
   /** Gives back a function that stops the messages. */
   onMessage(handler: (message: Notification) => void): () => void;

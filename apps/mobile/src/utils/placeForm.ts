@@ -10,7 +10,7 @@ import { contractRule, textRule } from './validation';
 export type PlaceValues = Record<keyof Place, string>;
 
 /** NaN unless the text is one decimal number. A comma is taken as the decimal mark. */
-export function parseCoordinate(typed = '') {
+function parseCoordinate(typed = '') {
   const text = toAsciiDigits(typed).replace(/[\s°]/g, '').replace('−', '-').replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
 }

@@ -11,8 +11,6 @@ type Props = {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** For a label that repeats down a list, such as "Remove". */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -29,13 +27,12 @@ export function Button({
   icon,
   busy = false,
   disabled = false,
-  accessibilityLabel = label,
   style,
 }: Props) {
   const ink = INK[variant][disabled ? 'disabled' : 'enabled'];
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

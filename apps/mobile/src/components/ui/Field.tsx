@@ -5,7 +5,8 @@ import { colors, fonts, radius, size, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { boxStyles, Labelled, type LabelledProps } from './Labelled';
 
-type Props = LabelledProps & Omit<TextInputProps, 'style' | 'value'> & { name: string };
+type Props = Omit<LabelledProps, 'error'> &
+  Omit<TextInputProps, 'style' | 'value'> & { name: string };
 
 /** A field's error, held back until the first submit so that nobody is scolded while typing. */
 export function useFieldError(name: string) {
@@ -15,18 +16,9 @@ export function useFieldError(name: string) {
 }
 
 /** A text field of the surrounding Formik form. */
-export function Field({
-  name,
-  label,
-  hideLabel,
-  hint,
-  error: givenError,
-  style,
-  secureTextEntry,
-  ...input
-}: Props) {
+export function Field({ name, label, hideLabel, hint, style, secureTextEntry, ...input }: Props) {
   const [{ value }, , { setValue }] = useField<string>(name);
-  const error = useFieldError(name) ?? givenError;
+  const error = useFieldError(name);
   const [revealed, setRevealed] = useState(false);
   return (
     <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error} style={style}>

@@ -15,10 +15,10 @@ export function Skeleton({ style }: { style?: StyleProp<ViewStyle> }) {
   return <Animated.View style={[styles.block, style, { opacity }]} />;
 }
 
-export function CardSkeletons({ count = 4 }: { count?: number }) {
+export function CardSkeletons() {
   return (
     <View style={styles.cards}>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: 4 }, (_, index) => (
         <Skeleton key={index} style={styles.card} />
       ))}
     </View>

@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -44,7 +44,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-export type Loadable<T> = { data: T | undefined; error: unknown; refetch: () => Promise<unknown> };
+type Loadable<T> = { data: T | undefined; error: unknown; refetch: () => Promise<unknown> };
 
 /** What stands in for a query's data until there is some. */
 export function Unloaded({ query, skeleton }: { query: Loadable<unknown>; skeleton?: ReactNode }) {

@@ -5,7 +5,7 @@ export type PictureSource = 'camera' | 'library';
 /** As the system hands it over: any size, any format. */
 export type PickedPicture = { uri: string; width: number; height: number; mimeType?: string };
 
-export type PickOutcome =
+type PickOutcome =
   { status: 'picked'; pictures: PickedPicture[] } | { status: 'cancelled' } | { status: 'denied' };
 
 /** The system's library picker needs no permission; only the camera can be denied. */

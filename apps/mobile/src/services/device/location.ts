@@ -1,7 +1,7 @@
 import { type Position, REQUEST_TIMEOUT_MS } from '@ar-clothing/contract';
 import * as Location from 'expo-location';
 
-export type LocationOutcome =
+type LocationOutcome =
   { status: 'found'; position: Position } | { status: 'denied' } | { status: 'unavailable' };
 
 // A browser would otherwise answer with a cached position of any age.
