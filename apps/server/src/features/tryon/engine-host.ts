@@ -1,4 +1,4 @@
-import type { GarmentCut } from '@ar-clothing/contract';
+import { TRYON, type GarmentCut } from '@ar-clothing/contract';
 import type { Engine, GarmentReading, RenderRequest } from '@ar-clothing/tryon';
 import { and, inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
@@ -6,8 +6,8 @@ import type { Platform } from '../../platform/platform.ts';
 import { isReadable } from '../media/store.ts';
 import { media } from '../media/tables.ts';
 
-/** No sound call takes this long, and the jobs behind a hung one still have half of their time. */
-const HUNG_MS = 45_000;
+/** Any shorter, and a starved engine would be killed again and again while it loads its models. */
+const HUNG_MS = TRYON.timeoutMs;
 /** Stopping a call restarts the engine, which costs more than letting a sound one finish. */
 const GRACE_MS = 5000;
 const MAX_PHOTOS = 100;
