@@ -1,5 +1,6 @@
 import { formatMoney, type Product } from '@ar-clothing/contract';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { ActionRow } from '@/components/tryOn/ActionRow';
 import { EndingCard } from '@/components/tryOn/EndingCard';
 import { GarmentSwitcher } from '@/components/tryOn/GarmentSwitcher';
@@ -51,6 +52,12 @@ export function AttemptStep({
   const waiting =
     progress.phase === 'ended' || progress.phase === 'done' ? undefined : progress.phase;
 
+  const scroller = useRef<ScrollView>(null);
+  function wear(other: { product: Product }) {
+    scroller.current?.scrollTo({ y: 0 });
+    onWear(other.product.id);
+  }
+
   function actions() {
     if (resultKey) return <ResultActions resultKey={resultKey} product={product} />;
     if (!ending) return <Button variant="outline" label="Cancel" onPress={onCancel} />;
@@ -93,6 +100,7 @@ export function AttemptStep({
         )
       }
       footer={actions()}
+      scrollRef={scroller}
     >
       <Stage minHeight={ending ? MIN_HEIGHT.ending : MIN_HEIGHT.result}>
         {(frame) => (
@@ -148,7 +156,7 @@ export function AttemptStep({
             <GarmentSwitcher
               {...others}
               worn={product && { product }}
-              wear={(other) => onWear(other.product.id)}
+              wear={wear}
               disabled={waiting !== undefined || !isOnline}
             />
           </View>
