@@ -26,7 +26,11 @@ export function drapeSide(rows: HangingRow[]): number[] {
     const hung = i ? reaches[i - 1] - MOST_TAPER * (depth - rows[i - 1].depth) : 0;
     reaches.push(Math.max(snug, DRAPE * flat, hung));
   });
-  return smoothSeries(reaches, 6);
+  // Smoothing must not pull the cloth inside a hip or a knee.
+  return smoothSeries(
+    smoothSeries(reaches, 6).map((reach, i) => Math.max(reach, rows[i].snug)),
+    1,
+  );
 }
 
 /**

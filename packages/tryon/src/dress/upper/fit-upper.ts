@@ -16,12 +16,14 @@ import { mapTorso } from './torso-map.ts';
 /** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
 const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
   none: { from: 0, to: 0, toCover: 0 },
-  short: { from: 0.42, to: 0.75, toCover: 0.92 },
+  short: { from: 0.36, to: 0.75, toCover: 0.92 },
   three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
   long: { from: 1.99, to: 2.06, toCover: 2.3 },
 };
 /** How far along the arm a new cuff overlaps an old one. */
 const CUFF_OVERLAP = 0.07;
+/** Any more than this stretches a cap sleeve out of shape. */
+const MOST_LENGTHENING = 0.32;
 /** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
 const SHOULDER_CAP = 0.15;
 const GRID = { columns: 49, rows: 65 };
@@ -30,7 +32,10 @@ const SLEEVE_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 function cuffPosition(sleeve: Sleeve, natural: number, worn: number): number {
   const { from, to, toCover } = CUFFS[sleeve];
   const declared = clamp(natural, from, to);
-  return worn + CUFF_OVERLAP <= toCover ? Math.max(declared, worn + CUFF_OVERLAP) : declared;
+  const covering = worn + CUFF_OVERLAP;
+  return covering <= Math.min(toCover, declared + MOST_LENGTHENING)
+    ? Math.max(declared, covering)
+    : declared;
 }
 
 /** Fits a top or a dress. */
