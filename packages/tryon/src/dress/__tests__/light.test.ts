@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
+import { blurPicture } from '../../raster/blur.ts';
 import { coarseAt } from '../../raster/coarse.ts';
 import { readWornShading } from '../light/folds.ts';
 import { readScene } from '../light/scene.ts';
@@ -29,6 +30,12 @@ describe('folds borrowed from the worn top', () => {
 });
 
 describe('the scene', () => {
+  it('tells a soft photo from a crisp one', () => {
+    const body = dummyBody();
+    expect(readScene(body).softness).toBe(1);
+    expect(readScene({ ...body, photo: blurPicture(body.photo, 2) }).softness).toBeGreaterThan(2);
+  });
+
   it('leaves white alone in a bright photo, and dims and warms it under a dim lamp', () => {
     const body = dummyBody();
     expect(readScene(body).white).toEqual([255, 255, 255]);

@@ -109,8 +109,9 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       scale(across, SIGN[side]),
       level,
     );
-    if (skin > 2 && most - least < PEEPING_ARM * span)
-      return { reach: least, room: least + skin / 5 };
+    const beyond = stepFrom(centre, across, SIGN[side] * most);
+    const isArm = skin > 2 && locate(arms[side], beyond).position < 2;
+    if (isArm && most - least < PEEPING_ARM * span) return { reach: least, room: least + skin / 5 };
     const guess = arms[side].isFar
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));

@@ -22,8 +22,8 @@ const STRIDE = 37;
 const EXPOSURE = { bright: 228, follow: 0.6, least: 0.68 };
 /** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
 const CAST = { follow: 0.3, most: 0.09 };
-/** The step over four pixels for each step over one, in a sharp and a soft photo, and the softness to match. */
-const EDGE = { steps: [2.1, 3.2], softness: [1, 2.4] };
+/** How many pixels wide the sharper edges are in a crisp and in a soft photo, and the softness to match. */
+const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
 /** Black is lifted by this share of the photo's darkest level, up to a limit. */
 const HAZE = { follow: 0.25, most: 8 };
 const MOST_GRAIN = 3;
@@ -44,14 +44,16 @@ function sideLightOf({ photo, pose }: Body, face: number[]): number {
 }
 
 /** A sharp edge makes most of its step in one pixel; a soft one needs several. */
-function softnessOf({ photo: { data }, regions }: Body, pixels: number[]): number {
-  const onPerson = pixels.filter((i) => regions.data[i] !== Region.Background);
-  const stepOver = (reach: number) =>
-    quantile(
-      onPerson.map((i) => Math.abs(lightnessAt(data, i + reach) - lightnessAt(data, i)) || 0),
-      0.99,
-    );
-  return interpolate(EDGE.steps, EDGE.softness, stepOver(4) / stepOver(1) || 1);
+function softnessOf({ photo: { data }, regions }: Body): number {
+  const stepAt = (i: number, reach: number) =>
+    Math.abs(lightnessAt(data, i + 1 + reach) - lightnessAt(data, i - reach));
+  const widths: number[] = [];
+  for (let i = 3; i < regions.data.length - 4; i += 3) {
+    if (regions.data[i] === Region.Background) continue;
+    const step = stepAt(i, 0);
+    if (step > EDGE.leastStep && stepAt(i, 3) > step) widths.push(stepAt(i, 3) / step);
+  }
+  return interpolate(EDGE.widths, EDGE.softness, quantile(widths, 0.3) || 1);
 }
 
 export function readScene(body: Body): Scene {
@@ -78,7 +80,7 @@ export function readScene(body: Body): Scene {
     white: [whiteOf(0), whiteOf(1), whiteOf(2)],
     black: Math.min(HAZE.follow * quantile(lightness, 0.003), HAZE.most),
     sideLight: sideLightOf(body, face),
-    softness: softnessOf(body, pixels),
+    softness: softnessOf(body),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
   };
 }

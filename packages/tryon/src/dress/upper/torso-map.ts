@@ -75,9 +75,9 @@ export function mapTorso(
     if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
     const roomAt = (depth: number) =>
       depth < trunk.depth.hip || cut.kind === 'top' ? sliceAt(trunk, depth).room[side] : Infinity;
-    return smoothSeries(
-      drapeSide(rows).map((reach, i) => Math.min(reach, roomAt(rows[i].depth))),
-      4,
+    const cramped = drapeSide(rows).map((reach, i) => Math.min(reach, roomAt(rows[i].depth)));
+    return smoothSeries(cramped, 4).map((reach, i) =>
+      Math.max(reach, rows[i].snug - (EASE * span) / 2),
     );
   });
 
