@@ -19,9 +19,11 @@ export interface Scene {
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 37;
 /** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
-const EXPOSURE = { bright: 228, follow: 0.6, least: 0.68 };
+const EXPOSURE = { bright: 228, follow: 0.68, least: 0.58 };
 /** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
 const CAST = { follow: 0.3, most: 0.09 };
+/** When even the highlights are this warm (the log of red over blue), the light is a lamp, and the limit rises. */
+const LAMP = { highlights: [0.2, 0.5], most: 0.22 };
 /** How many pixels wide the sharper edges are in a crisp and in a soft photo, and the softness to match. */
 const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
 /** Black is lifted by this share of the photo's darkest level, up to a limit. */
@@ -64,11 +66,14 @@ export function readScene(body: Body): Scene {
   const highlight = quantile(lightness, 0.98);
   const exposure = clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
 
-  const threshold = median(lightness);
-  const brightest = pixels.filter((_, n) => lightness[n] >= threshold);
-  const [red, blue] = [0, 2].map((k) => median(brightest.map((i) => data[4 * i + k])) + 1);
   // Light is warm or cool; any green in a photo is its grass.
-  const warmth = clamp(CAST.follow * Math.log(red / blue), -CAST.most, CAST.most);
+  const warmthAbove = (level: number) => {
+    const bright = pixels.filter((_, n) => lightness[n] >= level);
+    const [red, blue] = [0, 2].map((k) => median(bright.map((i) => data[4 * i + k])) + 1);
+    return Math.log(red / blue);
+  };
+  const warmest = interpolate(LAMP.highlights, [CAST.most, LAMP.most], warmthAbove(highlight));
+  const warmth = clamp(CAST.follow * warmthAbove(median(lightness)), -CAST.most, warmest);
   const whiteOf = (k: number) =>
     255 * exposure * (1 - Math.abs(warmth) / 2 + (warmth * (1 - k)) / 2);
 
