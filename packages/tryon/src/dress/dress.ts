@@ -29,11 +29,19 @@ const skinOf = oncePerBody((body) => skinPositions(body, figureOf(body)));
 const headOf = oncePerBody(headMask);
 const wornTop = oncePerBody((body) => readWornShading(body, Region.UpperCloth));
 
+/** Worn trousers that end below this position on the leg. */
+const FULL_LENGTH = 1.6;
+
 /** The worn cloth whose folds each kind borrows. A skirt must not show the creases of trousers. */
-const WORN_SHADING: Partial<Record<GarmentKind, (body: Body) => WornShading>> = {
+const WORN_SHADING: Partial<Record<GarmentKind, (body: Body) => WornShading | undefined>> = {
   top: wornTop,
   dress: wornTop,
-  trousers: oncePerBody((body) => readWornShading(body, Region.LowerCloth)),
+  // The folds of worn shorts would end halfway down the leg.
+  trousers: oncePerBody((body) =>
+    Math.min(body.wornHem.left, body.wornHem.right) > FULL_LENGTH
+      ? readWornShading(body, Region.LowerCloth)
+      : undefined,
+  ),
 };
 
 /** The photo with the garment on. Throws a `TryOnFailure` rather than give a broken picture. */
@@ -58,7 +66,16 @@ export function dress(body: Body, garment: Garment): Picture {
   guardCoverage(cover, figure, cut);
 
   const sleeveCover = coverOf(sleeves, body.photo);
-  const underlay = makeUnderlay({ body, figure, garment, cut, scene: sceneOf(body), fit, cover, sleeveCover });
+  const underlay = makeUnderlay({
+    body,
+    figure,
+    garment,
+    cut,
+    scene: sceneOf(body),
+    fit,
+    cover,
+    sleeveCover,
+  });
 
   if (hangsFromShoulders(cut.kind))
     dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);

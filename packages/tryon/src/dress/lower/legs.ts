@@ -34,7 +34,9 @@ const LAST = 2.25;
 const POSITIONS = steps(0, LAST, 46);
 /** An average leg's radius in spans, at the hip, thigh, knee, calf and ankle. */
 const MODEL = { at: [0, 0.3, 1, 1.35, 1.9], radius: [0.27, 0.26, 0.17, 0.165, 0.11] };
+/** In spans: the hips that go with the average leg. */
 const HIP_WIDTH = 1;
+/** Legs run from this much thinner to this much thicker than the model. */
 const GIRTH = { least: 0.85, most: 1.6 };
 /** An edge further out than this many model radii belongs to a skirt, or to something else. */
 const SEARCH = 2.3;

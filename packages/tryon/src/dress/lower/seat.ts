@@ -14,10 +14,13 @@ export const CROTCH = 0.24;
 /** The levels between which a waistband may sit, and how high it may rise to hide an old one. */
 const WAIST = { highest: -0.32, lowest: -0.18, toCover: -0.55 };
 /** In spans: how far the new waistband overlaps the old one. */
-const OVERLAP = 0.025;
+const OVERLAP = 0.05;
 /** A loose top hides the hips. They reach at most this share of the thighs' width. */
 const WIDEST_HIP = 1.04;
+/** Nor are they more than this many times as wide as the waist. */
 const HIP_TO_WAIST = 1.45;
+/** In spans: how far inside the worn top's outline the cloth beneath it stays. */
+const TUCK = 0.05;
 
 /** Where a lower garment sits. Depths and reaches are the trunk's. */
 export interface Seat {
@@ -26,6 +29,8 @@ export interface Seat {
   scale: number;
   /** From the spine to the body's outline, ease included, from the waist down to the crotch. */
   snugAt(side: Side, depth: number): number;
+  /** How far cloth may reach before it would show beside the worn top that hangs over it. */
+  roomAt(side: Side, depth: number): number;
 }
 
 /** The depth at which the worn trousers or skirt begin to show. */
@@ -70,5 +75,15 @@ export function seatOn(body: Body, figure: Figure, legs: Pair<Leg>, flat: FlatLo
     depthOfLevel(trunk, WAIST.lowest),
   );
   const toCover = wornWaistDepth(body, figure) - OVERLAP * body.span;
-  return { waistDepth: Math.min(natural, toCover), scale, snugAt };
+  const roomAt = (side: Side, depth: number) => {
+    const { centre, across } = sliceAt(trunk, depth);
+    const lengths = steps(0, 1.2 * body.span, 120);
+    const regions = lengths.map((length) =>
+      regionAt(body, stepFrom(centre, across, SIGN[side] * length)),
+    );
+    const edge = regions.indexOf(Region.Background);
+    const isUnderTop = edge > 20 && regions[edge - 2] === Region.UpperCloth;
+    return isUnderTop ? lengths[edge] - TUCK * body.span : Infinity;
+  };
+  return { waistDepth: Math.min(natural, toCover), scale, snugAt, roomAt };
 }

@@ -2,6 +2,7 @@ import type { GarmentLength } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { Panel } from '../../garment/types.ts';
 import {
+  cross,
   dot,
   forBothSides,
   type Pair,
@@ -11,7 +12,7 @@ import {
   subtract,
 } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { steps, valueAt } from '../../geometry/series.ts';
+import { smoothSeries, steps } from '../../geometry/series.ts';
 import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
@@ -29,6 +30,8 @@ const ROWS = 40;
 const COLUMNS = steps(-1.15, 1.15, 33);
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
+/** In spans: each row must clear the legs this far above and below it. */
+const NEAR_ROW = 0.1;
 
 /** A skirt hugs the hips, then hangs at its own width, or wider where the legs stand apart. */
 export function fitSkirt(
@@ -46,16 +49,21 @@ export function fitSkirt(
   const depthAt = (y: number) =>
     mix(seat.waistDepth, depthOfLevel(trunk, hem), (y - flat.waistY) / (lowest - flat.waistY));
 
+  const legEdges = SIDES.flatMap((side) =>
+    steps(CROTCH, 2, 30)
+      .map(legs[side])
+      .flatMap(({ centre, out, outer, inner }) => [
+        stepFrom(centre, out, outer),
+        stepFrom(centre, out, -inner),
+      ]),
+  );
   function snugAt(side: Side, depth: number): number {
-    const level = levelOfDepth(trunk, depth);
-    if (level < CROTCH) return seat.snugAt(side, depth);
-    const slice = sliceAt(trunk, depth);
-    const reaches = SIDES.map((each) => {
-      const { centre, out, outer, inner } = legs[each](level);
-      const edge = stepFrom(centre, out, each === side ? outer : -inner);
-      return SIGN[side] * dot(subtract(edge, slice.centre), slice.across);
-    });
-    return Math.max(...reaches) + 2 * EASE * span;
+    const { centre, across } = sliceAt(trunk, depth);
+    const reaches = legEdges
+      .map((edge) => subtract(edge, centre))
+      .filter((offset) => Math.abs(cross(across, offset)) < NEAR_ROW * span)
+      .map((offset) => SIGN[side] * dot(offset, across) + 2 * EASE * span);
+    return Math.max(levelOfDepth(trunk, depth) < CROTCH ? seat.snugAt(side, depth) : 0, ...reaches);
   }
 
   const rows = steps(0, flat.bottom, ROWS);
@@ -68,10 +76,16 @@ export function fitSkirt(
       })),
     ),
   );
+  const tucked = forBothSides((side) =>
+    smoothSeries(
+      sides[side].map((reach, row) => Math.min(reach, seat.roomAt(side, depthAt(rows[row])))),
+      1,
+    ),
+  );
   const mesh = rows.map((y, row) =>
     COLUMNS.map((column): Vertex => {
       const side = column < 0 ? 'left' : 'right';
-      const [flatHalf, half] = [flat.halfWidthAt(side, y), valueAt(sides[side], row)];
+      const [flatHalf, half] = [flat.halfWidthAt(side, y), tucked[side][row]];
       const share = SIGN[side] * wrapRow(Math.abs(column), (seat.scale * flatHalf) / half);
       const sag =
         HEM_SAG * span * smoothstep(flat.waistY, flat.hemY, y) * Math.max(0, 1 - share * share);

@@ -146,10 +146,8 @@ function seatRows(
   return steps(0, crotchY, ROWS.seat).map((y) => {
     const depth = mix(seat.waistDepth, crotchDepth, (y - flat.waistY) / (crotchY - flat.waistY));
     const half = flat.halfWidthAt(side, y);
-    const reach = Math.max(
-      seat.snugAt(side, depth),
-      DRAPE * seat.scale * half * smoothstep(0, flat.hipY, y),
-    );
+    const own = DRAPE * seat.scale * half * smoothstep(0, flat.hipY, y);
+    const reach = Math.min(Math.max(seat.snugAt(side, depth), own), seat.roomAt(side, depth));
     const low = Math.max(0, (y - flat.waistY) / (crotchY - flat.waistY)) ** 2;
     const middle = ((1 - low) * (seat.snugAt('right', depth) - seat.snugAt('left', depth))) / 3;
     return {
