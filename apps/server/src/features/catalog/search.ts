@@ -17,6 +17,9 @@ const NEWEST_SCANNED = 1000;
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|\p{Cf}/gu;
 const NOT_A_LETTER = /[^\p{L}\p{N}\p{M}]+/gu;
 
+/** Dropped from a search, so that "dresses" finds "dress" and "tees" finds "tee". */
+const PLURAL_ENDING = /(?<=ss|ch|sh|x)es$|(?<=[a-z]{2}[a-rt-z])s$/;
+
 /** Letters that look alike but differ by position, or between Arabic and Urdu keyboards. */
 const TWINS: Record<string, string> = { ς: 'σ', ي: 'ی', ك: 'ک', ه: 'ہ' };
 
@@ -44,7 +47,9 @@ export function searchTermsOf({ name, colour = '' }: { name: string; colour?: st
 function matchesSearch(search: string): SQL {
   const words = fold(search).split(NOT_A_LETTER).filter(Boolean);
   if (words.length === 0) return sql`false`;
-  const query = words.map((word) => `'${toTerm([...word])}':*`).join(' & ');
+  const query = words
+    .map((word) => `'${toTerm([...word.replace(PLURAL_ENDING, '')])}':*`)
+    .join(' & ');
   return sql`${products.searchTerms} @@ ${query}::tsquery`;
 }
 

@@ -140,7 +140,14 @@ describe('browsing', () => {
   beforeAll(async () => {
     const retailer = await shop.as('retailer');
     const photoKeys = [await upload(retailer, 'product')];
-    const names = ['Café T-Shirt', 'ΚΟΣΜΟΣ Блузка', 'سفید قمیض', '白色衬衫', "Sailor's 100% wool"];
+    const names = [
+      'Café T-Shirt',
+      'Tea dress',
+      'ΚΟΣΜΟΣ Блузка',
+      'سفید قمیض',
+      '白色衬衫',
+      "Sailor's 100% wool",
+    ];
     for (const name of names) await publish(retailer, { name, colour: 'Straße grey', photoKeys });
     for (let n = 1; n <= 21; n++) await publish(retailer, { name: `Paged ${n}`, photoKeys });
   });
@@ -149,6 +156,9 @@ describe('browsing', () => {
     ['HIR', 'Café T-Shirt'],
     [' shirt  cafe ', 'Café T-Shirt'],
     ['tshirt', 'Café T-Shirt'],
+    ['T-Shirts', 'Café T-Shirt'],
+    ['dresses', 'Tea dress'],
+    ['dress', 'Tea dress'],
     ['t-shirt STRASSE', 'Café T-Shirt'],
     ['κοσ', 'ΚΟΣΜΟΣ Блузка'],
     ['БЛУЗ', 'ΚΟΣΜΟΣ Блузка'],
