@@ -46,7 +46,7 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
     // Brows, lips and a beard are part of the face whatever their colour.
     const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? 1.75 : 1);
     if (isDeepShade || isFace) return claim;
-    return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.13, likeness[i])));
+    return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.1, likeness[i])));
   });
 }
 

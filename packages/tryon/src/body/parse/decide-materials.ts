@@ -39,7 +39,13 @@ function sureLabels(scene: Scene, claims: Field[]): Mask {
   return labels;
 }
 
-function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask, skin: Field) {
+function scoreMaterial(
+  scene: Scene,
+  material: number,
+  claim: Field,
+  sure: Mask,
+  { skin, likeness }: Evidence,
+) {
   const { bins, span } = scene;
   if (!sure.data.includes(material)) return fieldOf(scene, () => -Infinity);
   const patches = keepComponents(
@@ -58,7 +64,8 @@ function scoreMaterial(scene: Scene, material: number, claim: Field, sure: Mask,
   const score = fieldOf(scene, (i) => {
     const colour = palette[bins[i]] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
     // Backdrop, and what looks like skin, may show far from any that is sure.
-    const reach = material === Material.Background || (isSkin && skin.data[i] > 0.2) ? 0.15 : 1;
+    const reach =
+      material === Material.Background || (isSkin && likeness.data[i] > 0.05) ? 0.15 : 1;
     return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
   });
   return boxBlur(score, 1);
@@ -86,7 +93,7 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   const claims = claimsOf(scene, evidence);
 
   const sure = sureLabels(scene, claims);
-  const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence.skin).data);
+  const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence).data);
   favourBackdrop(scene, sure, scores[Material.Background]);
   const labels = newMask(scene);
   for (let i = 0; i < labels.data.length; i++) {

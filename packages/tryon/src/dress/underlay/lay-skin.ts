@@ -157,6 +157,8 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
       return;
     const paint = painter.paintAt(x, y);
     if (!paint || (paint.isGuess && !isGone)) return;
+    // Only a limb's outline is sure enough to be drawn over the backdrop.
+    if (region === Region.Background && paint.trims === undefined && away.data[i] > 2) return;
     const alpha = smoothstep(-1, 1, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
     if (alpha < 1 && !isGone && paint.trims === region) {
