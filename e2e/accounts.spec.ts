@@ -90,10 +90,12 @@ test('a forgotten password is reset from the mailed link', async ({ shop, phone,
   await button(page, 'Forgot password?').click();
   await button(page, 'Send reset link').click();
   await expect(text(page, 'If the account exists, a link was sent')).toBeVisible();
+  await expectAccessible(page);
 
   const [sent] = (await ok(shop.nobody.get('/sandbox/mail'))).items;
   await mail.goto(/http\S+/.exec(sent.text)[0]);
   await mail.getByLabel(/password/i).fill('a new password');
+  await expectAccessible(mail);
   await button(mail, 'Save password').click();
   await expect(button(mail, 'Save password')).toBeHidden();
 

@@ -2,14 +2,20 @@ import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
 import { ok } from '../apps/server/src/__tests__/support/client.ts';
 import { putInCart, shopper, stockOf } from '../apps/server/src/__tests__/support/orders.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, field, heading, tab, text } from './support/screen.ts';
+import {
+  answerAsBank,
+  button,
+  expectAccessible,
+  field,
+  heading,
+  tab,
+  text,
+} from './support/screen.ts';
 
 const linesOf = async (customer) => (await ok(customer.get('/cart'))).lines;
 const ordersOf = async (customer) => (await ok(customer.get('/orders'))).items;
 const openProduct = (page) => page.getByRole('button', { name: /^Plain tee/ }).click();
 const chooseSize = (page) => field(page, 'Size').selectOption({ index: 1 });
-const answerAsBank = (page, answer) =>
-  button(page.frameLocator('iframe[title="Payment page"]'), answer).click();
 
 /** A customer with an address and `qty` units in the cart, in a shop with five tees at 1500. */
 async function start({ shop, phone }, qty = 0) {
@@ -72,6 +78,7 @@ test('check 6: Failed payment', async ({ shop, phone }) => {
   await button(page, 'Pay').click();
   await answerAsBank(page, 'Refuse');
   await expect(heading(page, 'Payment failed')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'View order').click();
   await expect(text(page, 'Pending payment').last()).toBeVisible();
   expect(await stockOf(customer, product)).toBe(3);

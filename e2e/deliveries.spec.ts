@@ -82,6 +82,7 @@ test('check 9: Delivery flow', async ({ shop, phone }) => {
 
   await tab(partner, 'History').click();
   await expect(text(partner, 'Test shop to Lahore')).toBeVisible();
+  await expectAccessible(partner);
 
   await button(customer, 'Back').click();
   await openInbox(customer);

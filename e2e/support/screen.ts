@@ -10,6 +10,9 @@ export const field = (page, label) =>
 export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 
+export const answerAsBank = (page, answer) =>
+  button(page.frameLocator('iframe[title="Payment page"]'), answer).click();
+
 /** Presses `opener`, then "Choose from library", and picks the given pictures. */
 export async function choosePictures(page, opener, ...pictures) {
   await button(page, opener).click();

@@ -5,6 +5,7 @@ import { colors } from '@/constants/theme';
 import { useAccountRefresh, useUser } from '@/hooks/use-session';
 import { useShopConfig } from '@/hooks/use-shop-config';
 import { AuthNavigator, PendingNavigator } from './AuthNavigator';
+import { browserHistory } from './browserHistory';
 import { CustomerNavigator } from './CustomerNavigator';
 import { PartnerNavigator } from './PartnerNavigator';
 import { RetailerNavigator } from './RetailerNavigator';
@@ -30,7 +31,12 @@ export function RootNavigator() {
   const area = !user ? 'signedOut' : user.approval === 'approved' ? user.role : 'unapproved';
   const Navigator = NAVIGATORS[area];
   return (
-    <NavigationContainer key={area} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={area}
+      theme={theme}
+      linking={browserHistory}
+      documentTitle={{ enabled: false }}
+    >
       <Navigator />
     </NavigationContainer>
   );
