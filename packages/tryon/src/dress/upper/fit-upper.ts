@@ -1,7 +1,14 @@
 import type { Sleeve } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { Panel, type Garment, type UpperShape } from '../../garment/types.ts';
-import { distance, forBothSides, point, SIDES, type Side } from '../../geometry/point.ts';
+import {
+  distance,
+  forBothSides,
+  point,
+  SIDES,
+  type Pair,
+  type Side,
+} from '../../geometry/point.ts';
 import { lengthOf } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
@@ -18,7 +25,7 @@ const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
   none: { from: 0, to: 0, toCover: 0 },
   short: { from: 0.36, to: 0.75, toCover: 0.92 },
   three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
-  long: { from: 1.99, to: 2.06, toCover: 2.3 },
+  long: { from: 1.99, to: 2.06, toCover: 2.5 },
 };
 /** How far along the arm a new cuff overlaps an old one. */
 const CUFF_OVERLAP = 0.07;
@@ -29,13 +36,14 @@ const SHOULDER_CAP = 0.15;
 const GRID = { columns: 49, rows: 65 };
 const SLEEVE_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
-function cuffPosition(sleeve: Sleeve, natural: number, worn: number): number {
+/** Where each cuff falls. Both are lengthened to hide the worn ones, or neither is. */
+function cuffPositions(sleeve: Sleeve, natural: number, worn: Pair<number>): Pair<number> {
   const { from, to, toCover } = CUFFS[sleeve];
   const declared = clamp(natural, from, to);
-  const covering = worn + CUFF_OVERLAP;
-  return covering <= Math.min(toCover, declared + MOST_LENGTHENING)
-    ? Math.max(declared, covering)
-    : declared;
+  const covering = forBothSides((side) => Math.max(declared, worn[side] + CUFF_OVERLAP));
+  const isCloseBy = Math.min(covering.left, covering.right) <= declared + MOST_LENGTHENING;
+  const canCover = isCloseBy && Math.max(covering.left, covering.right) <= toCover;
+  return forBothSides((side) => (canCover ? covering[side] : declared));
 }
 
 /** Fits a top or a dress. */
@@ -57,9 +65,7 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   const upperArm = Math.max(...SIDES.map((side) => distance(shoulder[side], elbow[side])));
   const flatLength = (lengthOf(sleeves.left.outer) + lengthOf(sleeves.right.outer)) / 2;
   const natural = (flatLength * hang.scale) / upperArm - SHOULDER_CAP;
-  const sleeveEnd = forBothSides((side) =>
-    cuffPosition(cut.sleeve, natural, body.wornSleeve[side]),
-  );
+  const sleeveEnd = cuffPositions(cut.sleeve, natural, body.wornSleeve);
   const sleeve = (side: Side): Piece => ({
     panel: SLEEVE_PANEL[side],
     isSleeve: true,

@@ -19,7 +19,7 @@ export interface Hang {
 /** In spans below the shoulder joints: where the chest's width is taken. */
 export const CHEST_DEPTH = 0.55;
 /** The print may be this much smaller or larger than the chest's width alone would make it. */
-const PRINT_SCALE = { least: 0.86, most: 1.22 };
+const PRINT_SCALE = { least: 0.86, most: 1.3 };
 /** Over the chest, height and width scales differ by at most this share, so prints stay round. */
 const MOST_SQUASH = 0.035;
 /** The chest ends this many chest widths below the neck. */

@@ -10,7 +10,7 @@ import type { Figure } from '../figure/types.ts';
 
 /** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
-  waist: { from: -0.36, to: -0.2, toCover: 0.12 },
+  waist: { from: -0.38, to: -0.2, toCover: -0.02 },
   hip: { from: -0.12, to: 0.1, toCover: 0.45 },
   thigh: { from: 0.45, to: 0.65, toCover: 0.9 },
   knee: { from: 0.92, to: 1.1, toCover: 1.2 },
