@@ -7,6 +7,9 @@ const DOWNLOADS = 'TryOn';
 /** Where the picker, the manipulator and `downloadPhoto` leave their copies. */
 const FOLDERS = ['ImagePicker', 'ImageManipulator', DOWNLOADS];
 
+/** On iOS the picker's copies can lie loose in the cache, each named by a UUID. */
+const LOOSE_COPY = /^[\dA-F-]{36}\.\w+$/;
+
 /** A picker may report the sides from before rotation, and a crop by those crashes Android. */
 export async function measurePhoto({ uri }: PickedPicture): Promise<Size> {
   const context = ImageManipulator.manipulate(uri);
@@ -30,18 +33,20 @@ export async function downloadPhoto(url: string, headers: Record<string, string>
   return (await File.downloadFileAsync(url, file, { headers })).uri;
 }
 
-function remove(entry: File | Directory) {
+function remove(find: () => (File | Directory)[]) {
   try {
-    entry.delete();
+    for (const entry of find()) entry.delete();
   } catch {
     // It was never made, or the system has already emptied the cache.
   }
 }
 
-/** Removes the app's own copy of a picked photo, which iOS leaves outside the picker's folder. */
+/** Removes the app's own copy of a photo, and never the original. */
 export function discardPickedCopy(uri: string) {
-  if (uri.startsWith(Paths.cache.uri)) remove(new File(uri));
+  if (uri.startsWith(Paths.cache.uri)) remove(() => [new File(uri)]);
 }
 
-export const clearPhotoFiles = () =>
-  FOLDERS.forEach((name) => remove(new Directory(Paths.cache, name)));
+export function clearPhotoFiles() {
+  for (const name of FOLDERS) remove(() => [new Directory(Paths.cache, name)]);
+  remove(() => Paths.cache.list().filter(({ name }) => LOOSE_COPY.test(name)));
+}

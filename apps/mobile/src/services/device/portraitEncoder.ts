@@ -1,7 +1,7 @@
 import { PICTURE } from '@ar-clothing/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PHOTO_ASPECT } from '@/constants/theme';
-import { type Crop, cropRect, type Size, turnedSize } from '@/utils/tryOn/crop';
+import { beforeTurns, type Crop, cropRect, type Size, turnedSize } from '@/utils/tryOn/crop';
 
 /** A picked photo, with its size as it is decoded: upright. */
 export type Portrait = Size & { uri: string };
@@ -13,12 +13,14 @@ const isSameSize = (a: Size, b: Size) => a.width === b.width && a.height === b.h
 
 /** Cuts the frame out at full size, and gives the address of a JPEG of it, whatever the source was. */
 export async function encodePortrait(portrait: Portrait, crop: Crop): Promise<string> {
-  const rect = cropRect(portrait, crop);
+  const rect = beforeTurns(portrait, crop.turns, cropRect(portrait, crop));
+  const output = turnedSize(OUTPUT, crop.turns);
   const context = ImageManipulator.manipulate(portrait.uri);
   try {
+    if (!isSameSize(rect, portrait)) context.crop(rect);
+    if (!isSameSize(rect, output)) context.resize(output);
+    // Last, on the small picture: iOS turns it on the main thread, and may round a side down.
     if (crop.turns > 0) context.rotate(90 * crop.turns);
-    if (!isSameSize(rect, turnedSize(portrait, crop.turns))) context.crop(rect);
-    if (!isSameSize(rect, OUTPUT)) context.resize(OUTPUT);
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
     image.release();

@@ -113,3 +113,14 @@ export function cropRect(picture: Size, crop: Crop): Rect {
     height,
   };
 }
+
+/** Where a part of the turned picture lay before the turns. */
+export function beforeTurns(picture: Size, turns: number, rect: Rect): Rect {
+  if (turns === 0) return rect;
+  return beforeTurns(picture, turns - 1, {
+    originX: rect.originY,
+    originY: turnedSize(picture, turns).width - rect.originX - rect.width,
+    width: rect.height,
+    height: rect.width,
+  });
+}

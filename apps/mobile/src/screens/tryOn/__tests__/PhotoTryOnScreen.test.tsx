@@ -24,6 +24,7 @@ import {
 } from './tryOnPhone';
 
 const mockDeleted = [];
+const mockLeftByPicker = '0F8FAD5B-D9CB-469F-A165-70867728950E.heic';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));
 jest.mock('expo-image-picker', () => ({
@@ -43,7 +44,10 @@ jest.mock('expo-file-system', () => {
     return { uri, create() {}, delete: () => mockDeleted.push(uri) };
   }
   Entry.downloadFileAsync = jest.fn(async (_, file) => file);
-  return { File: Entry, Directory: Entry, Paths: { cache: { uri: 'file:///cache/' } } };
+  const list = () =>
+    [mockLeftByPicker, 'font.ttf'].map((name) => ({ ...Entry(cache, name), name }));
+  const cache = { uri: 'file:///cache/', list };
+  return { File: Entry, Directory: Entry, Paths: { cache } };
 });
 
 const SUBMIT = 'POST /tryon';
@@ -106,15 +110,16 @@ describe('choosing and cropping', () => {
     expect(sent(SUBMIT)[0].headers['Content-Type']).toBe('multipart/form-data');
   });
 
-  test('the cut follows the decoded size, not the picker’s, and comes after the turn', async () => {
+  test('the cut follows the decoded size, not the picker’s, and comes before the turn', async () => {
     const steps = fakePhoto({ width: 4001, height: 2999 });
     openTryOn();
     await press('Pick a photo');
     await press('Rotate');
     await press('Try it on');
-    expect(steps.slice(-4, -2)).toEqual([
+    expect(steps.slice(-4, -1)).toEqual([
+      ['crop', { originX: 1, originY: 0, width: 3999, height: 2999 }],
+      ['resize', { width: 1024, height: 768 }],
       ['rotate', 90],
-      ['crop', { originX: 0, originY: 1, width: 2999, height: 3999 }],
     ]);
   });
 
@@ -123,6 +128,12 @@ describe('choosing and cropping', () => {
     openTryOn();
     await press('Pick a photo');
     expect(await screen.findByText(/too small/)).toBeOnTheScreen();
+  });
+
+  test('signing out removes a copy that the picker of iOS left, and nobody else’s files', async () => {
+    await endSession();
+    expect(mockDeleted).toContain(`file:///cache/${mockLeftByPicker}`);
+    expect(mockDeleted).not.toContain('file:///cache/font.ttf');
   });
 
   test('copies of the photo leave the phone with the screen, and at sign-out', async () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  beforeTurns,
   cropRect,
   layoutSize,
   MAX_ZOOM,
@@ -81,6 +82,16 @@ test('the corners of the cut are drawn at the corners of the frame, to a pixel o
       expect(Math.abs(x - (across - 0.5) * FRAME.width)).toBeLessThan(FRAME.height / height);
       expect(Math.abs(y - (down - 0.5) * FRAME.height)).toBeLessThan(FRAME.height / height);
     }
+  }));
+
+test('the cut before the turns holds the same pixels', () =>
+  holds(framed, ({ picture, crop }) => {
+    const cornersOf = ({ originX, originY, width, height }) =>
+      [originX, originX + width].flatMap((x) => [originY, originY + height].map((y) => ({ x, y })));
+    const rect = cropRect(picture, crop);
+    expect(new Set(cornersOf(beforeTurns(picture, crop.turns, rect)))).toEqual(
+      new Set(cornersOf(rect).map((corner) => unturned(picture, crop.turns, corner))),
+    );
   }));
 
 test('zooming in keeps what is under the fingers there', () =>
