@@ -24,7 +24,8 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
             source={portrait.uri}
             accessible
             accessibilityLabel="Your photo, in the frame"
-            contentFit="fill"
+            // With "fill", Android would decode all of a 48-megapixel photo to show it.
+            contentFit="cover"
             cachePolicy="none"
             draggable={false}
             style={styles.image}
