@@ -31,6 +31,17 @@ export const useProducts = (filter: Omit<ProductQuery, 'cursor'>) =>
     ...(filter.q ? {} : keptOffline),
   });
 
+/** The products that offer try-on, for a strip that asks for more as it nears its end. */
+export function useTryOnProducts() {
+  const { data = [], hasNextPage, fetchNextPage } = useProducts({ tryOn: 'true' });
+  return {
+    products: data,
+    loadMore() {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}
+
 /** Every product that a list has already brought to this phone. */
 export function listedProducts(client: QueryClient) {
   const lists = client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey: catalogKeys.lists });

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PickedPicture } from '@/services/device/imagePicker';
 import { discardPickedCopy, lastingAddress, measurePhoto } from '@/services/device/photoFiles';
@@ -14,6 +15,9 @@ export type Draft = { portrait: Portrait; crop: Crop };
 
 const MIN_FRAME_HEIGHT = 160;
 const SETTLED_MS = 500;
+
+/** One encoding at a time, because each holds the whole decoded photo in memory. */
+const inTurn = pLimit(1);
 
 async function openDraft(picture: PickedPicture): Promise<Draft> {
   const size = await measurePhoto(picture).catch(() => {
@@ -47,20 +51,15 @@ export function useDraft(recovered: PickedPicture | undefined) {
 /** Encodes the framed photo whenever the shopper pauses, so that Submit seldom has to wait. */
 export function useCroppedPhoto({ portrait, crop }: Draft, onCropped: (uri: string) => void) {
   const latest = useRef<{ crop: Crop; uri: Promise<string> }>(undefined);
-  const isEncoding = useRef(false);
 
   function encode(wanted: Crop) {
     if (latest.current?.crop === wanted) return latest.current.uri;
-    // One at a time, because each holds the whole decoded photo in memory.
-    const uri = Promise.allSettled([latest.current?.uri]).then(async () => {
-      isEncoding.current = true;
+    const uri = inTurn(async () => {
       try {
         return await lastingAddress(await encodePortrait(portrait, wanted));
       } catch (error) {
         latest.current = undefined;
         throw error;
-      } finally {
-        isEncoding.current = false;
       }
     });
     latest.current = { crop: wanted, uri };
@@ -69,7 +68,7 @@ export function useCroppedPhoto({ portrait, crop }: Draft, onCropped: (uri: stri
 
   const encodeAhead = useEffectEvent(() => {
     // A failure here is met again, and shown, at Submit.
-    if (!isEncoding.current) encode(crop).catch(() => undefined);
+    if (inTurn.activeCount === 0) encode(crop).catch(() => undefined);
   });
   useEffect(() => {
     const timer = setTimeout(() => encodeAhead(), SETTLED_MS);

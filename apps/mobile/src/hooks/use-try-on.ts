@@ -14,7 +14,7 @@ import { tryOnKeys, tryOnService } from '@/services/tryOnService';
 import { attemptFor, dropAttempt, useTryOnStore, useUploadStore } from '@/stores/tryOn';
 import { toast } from '@/utils/toast';
 import { type Attempt, progressOf, type TryOnPhoto } from '@/utils/tryOn/attempt';
-import { useProducts } from './use-catalog';
+import { useTryOnProducts } from './use-catalog';
 import { useJobPolling } from './use-job-polling';
 import { usePagedQuery } from './use-paged-query';
 
@@ -87,16 +87,14 @@ export function useAttempt(attempt: Attempt) {
 
 /** The strip: the product that the screen opened with stays first, so that nothing jumps. */
 export function useOtherGarments(productId: string, shown: Product | undefined) {
-  const products = useProducts({ tryOn: 'true' });
+  const { products, loadMore } = useTryOnProducts();
   const [openedId] = useState(productId);
   const [opened, setOpened] = useState<Product>();
   if (!opened && shown?.id === openedId && shown.tryOnImageUrl) setOpened(shown);
-  const others = (products.data ?? []).filter(({ id }) => id !== openedId);
+  const others = products.filter(({ id }) => id !== openedId);
   return {
     garments: (opened ? [opened, ...others] : others).map((product) => ({ product })),
-    loadMore() {
-      if (products.hasNextPage) void products.fetchNextPage({ cancelRefetch: false });
-    },
+    loadMore,
   };
 }
 

@@ -22,7 +22,7 @@ const CLOTHES: Record<GarmentKind, string> = {
 const WHOLE_BODY = '-150 0 300 400';
 const HEAD_TO_HIPS = '-91.5 10 183 244';
 
-export const viewBoxFor = (kind: GarmentKind) => (kind === 'top' ? HEAD_TO_HIPS : WHOLE_BODY);
+const viewBoxFor = (kind: GarmentKind) => (kind === 'top' ? HEAD_TO_HIPS : WHOLE_BODY);
 
 export function Mirrored({ children }: { children: ReactNode }) {
   return (

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-export type WaitPhase = 'sending' | 'queued' | 'processing' | 'loading';
+type WaitPhase = 'sending' | 'queued' | 'processing' | 'loading';
 
 type Props = { phase: WaitPhase; sent?: number; isUnanswered?: boolean; frameHeight: number };
 
