@@ -67,24 +67,33 @@ interface Claim {
   field: string;
 }
 
+const isOwnUpload = (now: Date, { keys, ownerId, purpose }: Claim) =>
+  and(
+    inArray(media.key, keys),
+    eq(media.ownerId, ownerId),
+    eq(media.purpose, purpose),
+    isReadable(now),
+  );
+
+function checkAllFound(found: unknown[], { keys, field }: Claim): void {
+  if (found.length === new Set(keys).size) return;
+  throw invalidField(field, 'That picture is not one of your uploads. Add it again.');
+}
+
 /** Keeps uploads for good, refusing any key that is not this user's own upload for this purpose. */
-export async function claimMedia(tx: Db, now: Date, { keys, ownerId, purpose, field }: Claim) {
-  if (keys.length === 0) return;
+export async function claimMedia(tx: Db, now: Date, claim: Claim) {
+  if (claim.keys.length === 0) return;
   const claimed = await tx
     .update(media)
     .set({ expiresAt: null })
-    .where(
-      and(
-        inArray(media.key, keys),
-        eq(media.ownerId, ownerId),
-        eq(media.purpose, purpose),
-        isReadable(now),
-      ),
-    )
+    .where(isOwnUpload(now, claim))
     .returning({ key: media.key });
-  if (claimed.length !== new Set(keys).size) {
-    throw invalidField(field, 'That picture is not one of your uploads. Add it again.');
-  }
+  checkAllFound(claimed, claim);
+}
+
+/** Refuses the same keys as `claimMedia`, but only keeps the uploads until `tx` ends. */
+export async function holdMedia(tx: Db, now: Date, claim: Claim) {
+  checkAllFound(await tx.select().from(media).where(isOwnUpload(now, claim)).for('share'), claim);
 }
 
 /** Keeps files until then or, with null, for good. */

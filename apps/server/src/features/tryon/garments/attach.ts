@@ -6,12 +6,11 @@ import {
   type GarmentCut,
   type GarmentInput,
 } from '@ar-clothing/contract';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database.ts';
 import { invalidField } from '../../../platform/errors.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import { claimMedia, isReadable, keepMedia } from '../../media/store.ts';
-import { media } from '../../media/tables.ts';
+import { claimMedia, holdMedia, keepMedia } from '../../media/store.ts';
 import { queueChecks } from './check.ts';
 import { filesMadeFor } from './outcome.ts';
 import { garments, type GarmentRow } from './tables.ts';
@@ -61,19 +60,7 @@ export const draftGarment = (
   { imageKey, ...cut }: GarmentCheckInput,
 ): Promise<GarmentRow> =>
   platform.db.transaction(async (tx) => {
-    const [image] = await tx
-      .select()
-      .from(media)
-      .where(
-        and(
-          eq(media.key, imageKey),
-          eq(media.ownerId, retailerId),
-          eq(media.purpose, 'garment'),
-          isReadable(platform.clock.now()),
-        ),
-      )
-      .for('share');
-    if (!image)
-      throw invalidField('imageKey', 'That picture is not one of your uploads. Add it again.');
+    const claim = { keys: [imageKey], ownerId: retailerId, field: 'imageKey' };
+    await holdMedia(tx, platform.clock.now(), { ...claim, purpose: 'garment' });
     return findOrAdd(platform, tx, imageKey, completeCut(cut, cut));
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TRYON } from '@ar-clothing/contract';
 import { eq, gt, not, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Db } from '../../../platform/database.ts';
 import { ApiError } from '../../../platform/errors.ts';
 import type { Platform } from '../../../platform/platform.ts';
@@ -56,7 +57,7 @@ export function createPresence({ db, log }: Platform): Presence {
   const id = randomUUID();
   const pace = { ...ASSUMED_PACE };
   let timer: NodeJS.Timeout | undefined;
-  let latest = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function write() {
     const set = { ...pace, seenAt: sql`now()` };
@@ -65,8 +66,7 @@ export function createPresence({ db, log }: Platform): Presence {
       .values({ id, ...set })
       .onConflictDoUpdate({ target: tryOnWorkers.id, set });
   }
-  const beat = () =>
-    (latest = latest.then(write).catch((err: unknown) => log.warn({ err }, 'heartbeat failed')));
+  const beat = () => inTurn(write).catch((err: unknown) => log.warn({ err }, 'heartbeat failed'));
 
   return {
     async start() {
@@ -82,8 +82,7 @@ export function createPresence({ db, log }: Platform): Presence {
     async stop() {
       clearInterval(timer);
       timer = undefined;
-      await latest;
-      await db.delete(tryOnWorkers).where(eq(tryOnWorkers.id, id));
+      await inTurn(() => db.delete(tryOnWorkers).where(eq(tryOnWorkers.id, id)));
     },
   };
 }
