@@ -63,6 +63,24 @@ async function drag(page, locator, across, down) {
   await page.mouse.up();
 }
 
+test('zooming in on trousers shows the legs, not the chest', async ({ shop, phone }) => {
+  const retailer = await shop.as('retailer');
+  const red = await drawGarment({
+    kind: 'trousers',
+    sleeve: 'none',
+    length: 'ankle',
+    colour: '#d02020',
+  });
+  const { name } = await publishWearable(retailer, red);
+  const page = await phone(await shop.as('customer'));
+  await openTryOn(page, name);
+  await submitPhoto(page, (await drawFigure()).image, 'image/png');
+  await expect(slider(page)).toBeVisible(ENGINE_PACE);
+
+  await button(page, 'Zoom in').click();
+  await expect.poll(() => redShare(page)).toBeGreaterThan(0.2);
+});
+
 test('a new user sees two garments on their photo, saves one, adds it to the cart and deletes both', async ({
   shop,
   phone,

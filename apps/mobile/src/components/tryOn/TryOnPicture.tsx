@@ -1,3 +1,4 @@
+import type { GarmentKind } from '@ar-clothing/contract';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -15,13 +16,15 @@ type Props = {
   photo: { mediaKey?: string; uri?: string };
   resultKey?: string;
   productName: string;
+  kind: GarmentKind;
   /** Drawn over the photo while there is no result. */
   children?: ReactNode;
 };
 
 const REVEAL_MS = 300;
 const CLOSE_UP = 2;
-const TOWARD_CHEST = { x: 0, y: -0.3 };
+/** Where the close-up aims, in frame heights below the centre. */
+const AIM: Record<GarmentKind, number> = { top: -0.3, dress: -0.3, trousers: 0.3, skirt: 0.2 };
 
 function Ready({ words }: { words: string }) {
   useAnnouncement(words);
@@ -29,7 +32,7 @@ function Ready({ words }: { words: string }) {
 }
 
 /** The shopper's photo and, once there is one, the result sliding over it. Key it by attempt. */
-export function TryOnPicture({ frame, photo, resultKey, productName, children }: Props) {
+export function TryOnPicture({ frame, photo, resultKey, productName, kind, children }: Props) {
   const [result, setResult] = useState<'loading' | 'shown' | 'failed'>('loading');
   const [crop, setCrop] = useState(WHOLE);
   const isZoomed = crop.zoom > 1;
@@ -99,7 +102,9 @@ export function TryOnPicture({ frame, photo, resultKey, productName, children }:
             disc
             icon={isZoomed ? 'contract-outline' : 'expand-outline'}
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
-            onPress={() => setCrop(isZoomed ? WHOLE : zoomBy(frame, WHOLE, CLOSE_UP, TOWARD_CHEST))}
+            onPress={() =>
+              setCrop(isZoomed ? WHOLE : zoomBy(frame, WHOLE, CLOSE_UP, { x: 0, y: AIM[kind] }))
+            }
             style={styles.zoom}
           />
         </>

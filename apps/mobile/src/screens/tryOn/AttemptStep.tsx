@@ -46,6 +46,7 @@ export function AttemptStep({
   const navigation = useAppNavigation();
   const isOnline = useOnline();
   const { progress, photo, sent, isUnanswered, retry, isRetrying } = useAttempt(attempt);
+  const kind = product?.tryOn?.kind ?? 'top';
   const productName = product?.name ?? attempt.job?.productName ?? 'this garment';
   const ending = progress.phase === 'ended' ? progress.ending : undefined;
   const resultKey = progress.phase === 'done' ? progress.resultKey : undefined;
@@ -110,6 +111,7 @@ export function AttemptStep({
             photo={photo}
             resultKey={resultKey}
             productName={productName}
+            kind={kind}
           >
             {waiting && (
               <WaitOverlay
@@ -123,7 +125,7 @@ export function AttemptStep({
         )}
       </Stage>
       {progress.phase === 'ended' ? (
-        <EndingCard halt={progress} kind={product?.tryOn?.kind ?? 'top'} />
+        <EndingCard halt={progress} kind={kind} />
       ) : (
         <View>
           <View style={styles.summary}>
