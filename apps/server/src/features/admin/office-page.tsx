@@ -41,8 +41,8 @@ export const Table = ({ empty, headings, rows }: TableProps) => (
         </tr>
         {rows.map((cells) => (
           <tr>
-            {cells.map((cell) => (
-              <td>{cell}</td>
+            {cells.map((cell, column) => (
+              <td data-heading={headings[column]}>{cell}</td>
             ))}
           </tr>
         ))}

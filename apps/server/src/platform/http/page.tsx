@@ -24,6 +24,12 @@ button { border-color: #d4313e; background: #d4313e; color: #fff; cursor: pointe
 button.secondary { border-color: #212c3d; background: #fff; color: #212c3d }
 .narrow button { width: 100%; margin-bottom: 8px }
 [role=alert] { padding: 12px 16px; border-radius: 8px; background: #ffebed; color: #aa2731 }
+@media (max-width: 700px) {
+  tr:first-child { display: none }
+  tr + tr + tr td:first-child { margin-top: 12px; padding-top: 16px; border-top: 1px solid #e9eaeb }
+  td { display: block; max-width: none; padding: 4px 0; border: 0; overflow-wrap: anywhere }
+  td::before { content: attr(data-heading); display: block; color: #637381; font-size: 12px }
+}
 `;
 
 interface PageOptions {

@@ -104,13 +104,13 @@ describe('deleting an account', () => {
     const signIn = await shop.nobody.post('/auth/login', { email, password: PASSWORD });
     expect(signIn.body.code).toBe('account_closed');
     expect((await shop.nobody.get(`/products/${product.id}`)).status).toBe(404);
-    expect(await office.read('deletions')).toContain('<td>open</td>');
+    expect(await office.read('deletions')).toContain('>open</td>');
 
     await shop.advanceClock(6 * DAY);
     expect((await findTraces(shop, details)).length).toBeGreaterThanOrEqual(details.length);
     await shop.advanceClock(DAY);
     expect(await findTraces(shop, details)).toEqual([]);
-    expect(await (await shop.office()).read('deletions')).toContain('<td>done</td>');
+    expect(await (await shop.office()).read('deletions')).toContain('>done</td>');
     expect((await shop.signUp('customer', { email })).user.id).not.toBe(id);
   });
 });
