@@ -56,7 +56,7 @@ function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
     // Away from dark hair, a dark line is more often a crease or a seam than a strand.
     const mayBeShadow = evenFront[4 * i + 1] < evenBack[4 * i + 1] && depth > 0.25 * span;
     const byColour = hair.data[i]
-      ? smoothstep(mix(0.12, 0, depth / span), mix(0.75, 0.2, depth / span), share)
+      ? smoothstep(mix(0.12, 0, depth / span), mix(0.8, 0.3, depth / span), share)
       : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
     const trust =
       smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness) *
@@ -87,4 +87,15 @@ export function matteHair(photo: Picture, regions: Mask, span: number): Mask {
   return area
     ? paste(matte, matteOverCloth(crop(photo, area), crop(regions, area), span), area)
     : matte;
+}
+
+/** Out of 255: hair thinner than this is the top, showing between locks. */
+const THIN = 90;
+
+/** Gives those pixels back to the top, from the row `from` down. In place. */
+export function openGapsInHair(regions: Mask, matte: Mask, from: number): void {
+  for (let i = Math.max(0, Math.ceil(from)) * regions.width; i < regions.data.length; i++) {
+    if (regions.data[i] === Region.Hair && matte.data[i] < THIN)
+      regions.data[i] = Region.UpperCloth;
+  }
 }

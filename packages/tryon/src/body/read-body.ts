@@ -1,5 +1,5 @@
 import type { Models } from '../models/load-models.ts';
-import { matteHair } from './hair-matte.ts';
+import { matteHair, openGapsInHair } from './hair-matte.ts';
 import { openPhoto } from './open-photo.ts';
 import { decideMaterials } from './parse/decide-materials.ts';
 import { gatherEvidence } from './parse/gather-evidence.ts';
@@ -8,7 +8,7 @@ import { setScene } from './parse/scene.ts';
 import { settleEdges } from './parse/settle-edges.ts';
 import { wornHems, wornSleeves } from './parse/worn-clothes.ts';
 import { findPose } from './pose/find-pose.ts';
-import { spanOf } from './skeleton.ts';
+import { headAxes, spanOf } from './skeleton.ts';
 import { skinToneOf } from './skin-tone.ts';
 import type { Body } from './types.ts';
 
@@ -22,13 +22,15 @@ export async function readBody(models: Models, photoBytes: Uint8Array): Promise<
   const evidence = await gatherEvidence(scene);
   const coarse = nameRegions(scene, decideMaterials(scene, evidence), evidence);
   const regions = settleEdges(scene, coarse, photo);
+  const hair = matteHair(photo, regions, span);
+  openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
 
   return {
     photo,
     pose,
     span,
     regions,
-    hair: matteHair(photo, regions, span),
+    hair,
     skinTone: skinToneOf(photo, regions, span),
     wornSleeve: wornSleeves(scene, coarse),
     wornHem: wornHems(scene, coarse),

@@ -19,6 +19,8 @@ const WAIST = 1;
 const POSITIONS = steps(0, 2, 81);
 /** The bare arm is measured this far past the worn cuff. */
 const MEASURED = 0.4;
+/** In spans: how far an edge may stand out from its usual place along that stretch. */
+const MOST_SWELL = 0.025;
 
 export interface BareArm extends Limb {
   side: Side;
@@ -43,9 +45,11 @@ function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] 
   const free = all.filter(
     ({ position, stoppedBy }) => stoppedBy !== Region.UpperCloth || position > cuff + 0.15,
   );
+  // The inside of a wide cuff can pass for skin, and must not widen the arm.
+  const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({
     position,
-    reach: median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach)),
+    reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),
   }));
 }
 

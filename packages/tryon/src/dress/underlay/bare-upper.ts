@@ -34,7 +34,13 @@ function relief({ position, across }: LimbPlace): number {
 }
 
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
-function joinArm(torso: Paint | undefined, place: LimbPlace, plain: Rgb, span: number): Paint {
+function joinArm(
+  torso: Paint | undefined,
+  place: LimbPlace,
+  plain: Rgb,
+  span: number,
+  isInFront: boolean,
+): Paint {
   const { position, depth } = place;
   const colour = shadeSkin(plain, 1 + relief(place));
   if (!torso) return { colour, depth, clothed: 0 };
@@ -43,8 +49,8 @@ function joinArm(torso: Paint | undefined, place: LimbPlace, plain: Rgb, span: n
     JOIN * span,
     depth - torso.depth + position * 0.25 * span,
   );
-  // An upper arm never lies over the middle of the chest.
-  const overTorso = position > 0.6 ? depth : Math.min(depth, 0.1 * span - torso.depth);
+  // An arm that is behind the trunk shows only at its edge.
+  const overTorso = isInFront ? depth : Math.min(depth, 0.1 * span - torso.depth);
   const sharply = Math.max(smoothstep(-1, 1, overTorso), smoothstep(1, -1, torso.depth));
   const share = mix(softly, sharply, Math.max(torso.clothed, smoothstep(0.1, 0.3, position)));
   // The two outlines meet in a curve, not a notch.
@@ -101,11 +107,11 @@ export function upperBodyPainter(
         cut.sleeve !== 'none' &&
         Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
       let paint = isAside ? undefined : shoulders(point(x, y));
-      for (const { placeOf, colours, end, guessedEnd, side } of arms) {
+      for (const { placeOf, colours, end, guessedEnd, shown, side } of arms) {
         const place = placeOf(x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
-        paint = joinArm(paint, place, colours(place.across), span);
+        paint = joinArm(paint, place, colours(place.across), span, shown === Infinity);
         if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))
           paint.trims = ARM_REGION[side];
         paint.isGuess = place.position > end;

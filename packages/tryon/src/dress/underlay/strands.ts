@@ -11,21 +11,25 @@ import { blendPixel } from './pixels.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;
+/** In spans: hair this near the top, or among gaps that show it, is mixed with its colour. */
+const MIXED = 0.03;
+/** How much of even dense hair there is redrawn. */
+const LEAST_REDRAWN = 0.4;
 
 /** The hair's colour where it is thin over the worn top, without that top showing through. */
-const strandsOf = oncePerBody(({ photo, regions, hair }: Body) => {
+const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
   const near = boundsOf(hair, 2);
   if (!near) return undefined;
   const [matte, labels] = [crop(hair, near), crop(regions, near)];
-  const overCloth = boxBlur(maskOfLabels(labels, Region.UpperCloth), 5).data;
+  const overCloth = boxBlur(maskOfLabels(labels, Region.UpperCloth), MIXED * span).data;
   const thin = maskWhere(
     near,
-    (i) => matte.data[i] > 0 && matte.data[i] < DENSE && overCloth[i] > 1,
+    (i) => matte.data[i] > 0 && overCloth[i] > (matte.data[i] < DENSE ? 1 : 60),
   );
   if (area(thin) === 0) return undefined;
   const picture = fillUnknown(
     crop(photo, near),
-    maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 60),
+    maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 4),
   );
   thin.data.forEach((isThin, i) => (picture.data[4 * i + 3] = isThin));
   return { box: near, picture };
@@ -42,7 +46,7 @@ export function restoreStrands(picture: Picture, { body, cover }: UnderlayReques
     const isErased = body.regions.data[inPhoto] === Region.UpperCloth;
     const share = isErased
       ? mix(density, 1, cover.data[inPhoto] / 255)
-      : smoothstep(1, 0.7, density);
+      : mix(LEAST_REDRAWN, 1, smoothstep(1, 0.7, density));
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });
 }
