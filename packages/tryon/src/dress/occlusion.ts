@@ -25,7 +25,9 @@ const sideOfSleeve = ({ piece }: Layer): Side =>
 
 /** Hair and face, which are in front of all cloth. */
 export function headMask({ regions, hair }: Body): Mask {
-  const head = feather(maskOfLabels(regions, Region.Face), EDGE_SOFTNESS);
+  const head = maskOfLabels(regions, Region.Face);
+  const face = boundsOf(head, 3);
+  if (face) paste(head, feather(crop(head, face), EDGE_SOFTNESS), face);
   const [heads, strands] = [head.data, hair.data];
   for (let i = 0; i < heads.length; i++) heads[i] = Math.min(255, heads[i] + strands[i]);
   return head;

@@ -3,6 +3,8 @@ import { smoothSeries } from '../../geometry/series.ts';
 
 /** In spans: the gap between body and cloth. */
 export const EASE = 0.014;
+/** In spans: the further room in a loosely cut garment. */
+export const LOOSE_CUT = 0.035;
 /** Cloth that is wider than the body hangs in folds, and shows this share of its flat width. */
 const DRAPE = 0.83;
 /** Loose cloth narrows downwards by at most this many pixels for each pixel of drop. */

@@ -16,8 +16,8 @@ const BLACK_LEVEL = 22;
 /** Cloth this far from the commonest colour is print, not shadow. So is a `margin` of spans round it. */
 const PRINT = { hue: 0.085, darker: 0.5, darkerOnWhite: 0.26, lighter: 0.42, margin: 0.025 };
 /** Each band is scaled towards a strength (a log ratio) by no more than its gain, and fades at prints. */
-const FOLDS = { strength: 0.06, gain: 1.2, darkest: -0.16, lightest: 0.08, fade: 0.02 };
-const FORM = { strength: 0.085, gain: 1.2, darkest: -0.2, lightest: 0.1, fade: 0.07 };
+const FOLDS = { strength: 0.06, gain: 1.2, darkest: -0.12, lightest: 0.08, fade: 0.02 };
+const FORM = { strength: 0.085, gain: 1.2, darkest: -0.13, lightest: 0.1, fade: 0.07 };
 /** Folds run in lines, within `reach` spans; heather, lace and buttons do not. */
 const LINE = { reach: 0.045, mottled: 0.35, certain: 0.75, allMottled: 0.45, clear: 0.68 };
 /** Between these shares of plain cloth, a patterned garment's folds go from unusable to trusted. */

@@ -16,6 +16,8 @@ const FOLD_DEPTH = 0.095;
 const STRIDE = 53;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
 const SHEEN = { lit: 56, shaded: 22 };
+/** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
+const PALE_SOFTENING = 0.42;
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 215, slope: 0.68 };
 
@@ -47,7 +49,8 @@ function lightLayer(layer: Layer, shading: Float32Array, usual: number, scene: S
   const { black, grain } = scene;
   for (let i = 0; i < alpha.length; i++) {
     if (alpha[i] === 0) continue;
-    const change = shading[i] - usual;
+    const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) / 255;
+    const change = (shading[i] - usual) * (1 - PALE_SOFTENING * paleness * paleness);
     const sheen = change > 0 ? SHEEN.lit : SHEEN.shaded;
     const offset = black + grain * scatter(i, width);
     for (let k = 0; k < 3; k++) {

@@ -1,6 +1,7 @@
 import { Panel, type Garment, type TorsoShape } from '../../garment/types.ts';
 import { between, forBothSides, type Pair, type Point, type Side } from '../../geometry/point.ts';
-import { resample, smoothLine } from '../../geometry/polyline.ts';
+import { lengthOf, resample, smoothLine } from '../../geometry/polyline.ts';
+import { smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, quantile, steps } from '../../geometry/series.ts';
 import { boundsOf, type Box } from '../../raster/box.ts';
 import { maskOfLabels } from '../../raster/create.ts';
@@ -13,6 +14,8 @@ export interface FlatTorso {
   bounds: Box;
   neckY: number;
   hasStraps: boolean;
+  /** From 0 for a fitted cut to 1 for an oversized one. Only a long sleeve gives a measure for it. */
+  looseness: number;
   /** On the top edge, halfway from neck to shoulder. */
   crest: Pair<Point>;
   armpitY: Pair<number>;
@@ -29,6 +32,7 @@ const SEAM = { points: 24, passes: 8 };
 const MOST_CROWN = 0.12;
 /** As a share of the chest's width. */
 const WIDEST_STRAP = 0.1;
+const CHEST_TO_SLEEVE = { fitted: 0.5, loose: 0.66 };
 
 function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
   const bottoms = steps(left, right, 21).map((x) => {
@@ -73,9 +77,25 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
   const hasStraps =
     garment.cut.sleeve === 'none' &&
     shape.neck.left.x - shape.shoulder.left.x < WIDEST_STRAP * chest;
+  const tube = garment.shape.hangsFrom === 'shoulders' ? garment.shape.sleeves?.left : undefined;
+  const isLong = tube && garment.cut.sleeve === 'long';
+  const looseness = isLong
+    ? smoothstep(CHEST_TO_SLEEVE.fitted, CHEST_TO_SLEEVE.loose, chest / lengthOf(tube.outer))
+    : 0;
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
     (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
   );
-  return { shape, bounds, neckY: neck.y, hasStraps, crest, armpitY, hemY, centreAt, halfWidthAt };
+  return {
+    shape,
+    bounds,
+    neckY: neck.y,
+    hasStraps,
+    looseness,
+    crest,
+    armpitY,
+    hemY,
+    centreAt,
+    halfWidthAt,
+  };
 }

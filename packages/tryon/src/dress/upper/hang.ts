@@ -74,10 +74,11 @@ export function hangOn(body: Body, figure: Figure, flat: FlatTorso, cut: Garment
     SKIRT_STRETCH.most * scale,
   );
   const rowHeight = flatLength / ROWS;
+  const drops = rows.map(({ upperScale, lower }) => mix(upperScale, lowerScale, lower));
+  // What the lower part cannot make up, all rows share: the hem must fall where it was declared.
+  const correction = (byLength * ROWS) / drops.reduce((sum, drop) => sum + drop);
   const depths = [neckDepth];
-  rows.forEach(({ upperScale, lower }, i) =>
-    depths.push(depths[i] + rowHeight * mix(upperScale, lowerScale, lower)),
-  );
+  drops.forEach((drop, i) => depths.push(depths[i] + rowHeight * drop * correction));
 
   return {
     scale,

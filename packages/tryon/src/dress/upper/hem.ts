@@ -6,23 +6,26 @@ import { quantile, steps } from '../../geometry/series.ts';
 import { frameAt } from '../figure/limb.ts';
 import { regionAt } from '../figure/probe.ts';
 import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
+import type { Arm, Figure } from '../figure/types.ts';
 
 /** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
   waist: { from: -0.38, to: -0.2, toCover: -0.02 },
-  hip: { from: -0.12, to: 0.1, toCover: 0.45 },
-  thigh: { from: 0.45, to: 0.65, toCover: 0.9 },
+  hip: { from: -0.12, to: 0.1, toCover: 0.46 },
+  thigh: { from: 0.45, to: 0.65, toCover: 0.72 },
   knee: { from: 0.92, to: 1.1, toCover: 1.2 },
   calf: { from: 1.35, to: 1.6, toCover: 1.7 },
   ankle: { from: 1.85, to: 1.97, toCover: 2.05 },
 };
 /** In spans: how far the new hem overlaps an old one. */
 const HEM_OVERLAP = 0.04;
+/** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
+const MOST_STRETCH = 1.4;
+const ALWAYS_DROPS = 0.28;
 /** Thighs count as spread at this many times the width of the hips. */
 const SPREAD_THIGHS = 1.3;
 /** A hand in a pocket points at least this steeply down, from within `reach` spans of the hem. */
-const POCKET = { steepness: 0.85, reach: 0.3 };
+const POCKET = { steepness: 0.8, reach: 0.3 };
 
 /** The depth at which the worn top ends. */
 function wornTopDepth(body: Body, { trunk }: Figure): number {
@@ -37,15 +40,16 @@ function wornTopDepth(body: Body, { trunk }: Figure): number {
   return quantile(bottoms, 0.9);
 }
 
+export const isPocketed = (arm: Arm): boolean =>
+  !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET.steepness;
+
 /** A top rides up over spread thighs, and over a hand in a pocket. */
 function ridesUp({ span }: Body, { trunk, arms }: Figure, from: number, to: number): boolean {
   const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
   if (thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right)) return true;
   return SIDES.map((side) => arms[side]).some(
     (arm) =>
-      !arm.showsHand &&
-      !arm.isBehind &&
-      frameAt(arm, 2).along.y > POCKET.steepness &&
+      isPocketed(arm) &&
       Math.abs(fromShoulders(trunk, arm.joints[2]).depth - from) < POCKET.reach * span,
   );
 }
@@ -64,8 +68,13 @@ export function chooseHem(
   const worn = [wornTopDepth(body, figure)];
   if (kind === 'dress')
     worn.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
+  const declared = clamp(natural, highest, lowest);
+  const furthest = Math.min(
+    depthOfLevel(trunk, toCover),
+    Math.max(MOST_STRETCH * natural, declared + ALWAYS_DROPS * body.span),
+  );
   const covering = worn
     .map((depth) => depth + HEM_OVERLAP * body.span)
-    .filter((depth) => depth <= depthOfLevel(trunk, toCover));
-  return Math.max(isHitched ? highest : clamp(natural, highest, lowest), ...covering);
+    .filter((depth) => depth <= furthest);
+  return Math.max(isHitched ? highest : declared, ...covering);
 }

@@ -1,142 +1,73 @@
-import type { Tube } from '../../garment/types.ts';
-import {
-  add,
-  between,
-  distance,
-  dot,
-  scale,
-  subtract,
-  turned,
-  unit,
-  type Point,
-} from '../../geometry/point.ts';
-import { atIndex, lengthOf, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
-import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { Panel, type Tube } from '../../garment/types.ts';
+import { between, distance, dot, scale, subtract, turned, unit } from '../../geometry/point.ts';
+import { atIndex, lengthOf, resample, smoothLine } from '../../geometry/polyline.ts';
+import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
-import { EASE } from '../cloth/drape.ts';
+import { indexAt } from '../../raster/resample.ts';
+import type { Mask } from '../../raster/types.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
 import { limbFolds } from '../cloth/wrinkles.ts';
-import { bendOf, frameAt, radiusAt, reachAt, type Edge } from '../figure/limb.ts';
+import { frameAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import type { Arm } from '../figure/types.ts';
+import { edgeOnArm } from './sleeve-path.ts';
+import { sleeveWidth } from './sleeve-width.ts';
 import type { TorsoMap } from './torso-map.ts';
 
 export interface SleeveRequest {
   tube: Tube;
+  /** The flat-lay's `Panel` labels. */
+  panels: Mask;
   arm: Arm;
   /** The cuff's position along the arm. */
   end: number;
+  /** The cuff is as far down as the worn one, and must cover it all round. */
+  hidesWorn: boolean;
+  /** From 0 for a fitted cut to 1 for an oversized one. */
+  looseness: number;
   span: number;
   /** Photo pixels for each texture pixel. */
   scale: number;
   torso: TorsoMap;
 }
 
-/** In spans: how far a sleeve takes to leave its seam and settle on the arm. */
-const ROOT_LENGTH = 0.3;
-const SHOULDER_ROUND = 0.4;
-/** A sleeve starts at least this far across the arm's inner half. */
-const ROOT_WIDTH = 0.7;
-/** A round sleeve shows this share of its flat width, and at most this many arm widths. */
-const DRAPE = 0.74;
-const MOST_WIDTH = 1.55;
-/** This share of a loose sleeve's slack moves to whichever edge is lower. */
-const DROOP = 0.7;
-/** The outside of the elbow is rounded over this much of each bone. */
-const ELBOW_ROUND = 0.14;
-/** How far the point of the elbow stands out, for each radian of bend. */
-const ELBOW_POINT = 0.25;
-/** The inside of the elbow gathers at most this much of each bone. */
-const MOST_GATHER = 0.48;
 /** In spans: how far the mesh runs past edges and cuff, so that the cloth's own outline shows. */
 const OVERSHOOT = 0.16;
-/** In spans: how far folds push the outline in and out. */
-const FOLD_HEIGHT = 0.005;
 /** In spans: how much further along the arm the middle of a cuff is than its corners. */
 const CUFF_CURVE = 0.02;
-const BICEPS = 0.25;
+/** In pixels: how far inside its panel a sleeve is cut where it lay against the body, and that edge's softness. */
+const CUT_EDGE = { inset: 3, softness: 1.5 };
+/** The inner edge of a cap sleeve is stretched to at most this many times its length. */
+const MOST_INNER_STRETCH = 2;
 const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
-const EDGE = { points: 32, passes: 3 };
+const EDGE = { points: 32, passes: 6 };
 
 type Place = Pick<Vertex, 'from' | 'to'>;
 
-/** One edge of the sleeve on the arm: where it starts, and its point at a position and width. */
-function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: Point) {
-  const sign = edge === 'outer' ? 1 : -1;
-  const [upper, fore] = [frameAt(arm, 0), frameAt(arm, 2)];
-  const bones = [distance(arm.joints[0], arm.joints[1]), distance(arm.joints[1], arm.joints[2])];
-  const start = clamp(dot(subtract(seam, arm.joints[0]), upper.along) / bones[0], -0.6, 0.7);
-  const bend = bendOf(arm);
-  const isInsideBend = end > 1 && bend.inside === edge;
-
-  // An arm that hangs in front of the trunk hides the armpit, so the sleeve starts on the arm.
-  const offset = subtract(seam, frameAt(arm, start).centre);
-  const hidden =
-    edge === 'inner' ? ROOT_WIDTH * reachAt(arm, edge, start) + dot(offset, upper.out) : 0;
-  const root = stepFrom(offset, upper.out, -Math.max(0, hidden));
-
-  function at(position: number, width: number): Point {
-    const bone = position > 1 ? 1 : 0;
-    const room = bone ? Math.min(1, end - 1) : 1 - start;
-    const fromElbow = Math.min(Math.abs(position - 1) / room, 1);
-    const gather = isInsideBend ? (width * Math.tan(bend.angle / 2)) / bones[bone] : 0;
-    const gathered = Math.min(gather, MOST_GATHER * room) * (1 - fromElbow) ** 2;
-    const centre = atIndex(arm.joints, position + (bone ? gathered : -gathered));
-    const turn = isInsideBend || end <= 1 ? bone : smoothstep(-1, 1, (position - 1) / ELBOW_ROUND);
-    // Passing through the elbow's own direction keeps it round even when fully bent.
-    const tip = scale(
-      unit(subtract(upper.along, fore.along)),
-      sign * turn * (1 - turn) * bend.angle,
-    );
-    const out = unit(add(between(upper.out, fore.out, turn), tip));
-    const settling = Math.min((ROOT_LENGTH * span) / bones[0], Math.min(end, 1) - start + 0.05);
-    const left = bone ? 0 : (1 - clamp((position - start) / settling, 0, 1)) ** 2;
-    // Part of a circle rounds the shoulder's tip.
-    const held = edge === 'outer' ? mix(left, 1 - Math.sqrt(1 - left), SHOULDER_ROUND) : left;
-    return add(
-      centre,
-      between(
-        scale(out, sign * width * (1 + ELBOW_POINT * turn * (1 - turn) * bend.angle)),
-        root,
-        held,
-      ),
-    );
-  }
-  return { start, at };
-}
-
 /** Matching points of one edge, in the flat-lay and on the arm, from the seam to the cuff. */
 function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): (Place & { position: number })[] {
-  const { arm, end, span, torso } = request;
+  const { arm, end, torso } = request;
   const { start, at } = edgeOnArm(request, edge, torso(flat[edge][0]).to);
   // Both edges reach the elbow equally far from the cuff.
   const forearm = (Math.max(0, end - 1) / (end + 0.1)) * lengthOf(flat.outer);
   const atElbow = 1 - Math.min(forearm / lengthOf(flat[edge]), 0.85);
-  const upperEnd = Math.max(Math.min(end, 1), start + 0.08);
+  const longest =
+    (MOST_INNER_STRETCH * request.scale * lengthOf(flat[edge])) /
+    distance(arm.joints[0], arm.joints[1]);
+  const isSlanted = edge === 'inner' && end <= 1 && !request.hidesWorn;
+  const upperEnd = Math.max(Math.min(end, 1, isSlanted ? start + longest : 1), start + 0.08);
+  const widthAt = sleeveWidth(request, flat, edge);
   const bones = end > 1 ? 2 : 1;
 
   const places = steps(0, bones, bones * ROWS_PER_BONE + 1).map((run) => {
     const index = (run <= 1 ? run * atElbow : mix(atElbow, 1, run - 1)) * (EDGE.points - 1);
     const position = run <= 1 ? mix(start, upperEnd, run) : mix(1, end, run - 1);
-    const radius = radiusAt(arm, position);
-    const flatWidth = nearestOn(flat.outer, atIndex(flat.inner, index)).distance;
-    const slack = clamp(
-      (DRAPE * request.scale * flatWidth) / 2 - radius,
-      0,
-      (MOST_WIDTH - 1) * radius,
-    );
-    const lower = (edge === 'outer' ? 1 : -1) * frameAt(arm, position).out.y;
-    const ripple = FOLD_HEIGHT * limbFolds(Number(edge === 'inner'), position, arm.outward);
-    const loose = slack * (1 + DROOP * lower) * smoothstep(-0.1, 0.6, position);
-    // A short sleeve hangs straight from the widest part of the arm; it does not close in again.
-    const isHanging = end <= 1 && edge === 'outer' && position > BICEPS;
-    const reach = Math.max(
-      reachAt(arm, edge, position),
-      isHanging ? reachAt(arm, edge, BICEPS) : 0,
-    );
-    const width = reach + (EASE + ripple) * span + loose;
-    return { from: atIndex(flat[edge], index), to: at(position, width), position };
+    return {
+      from: atIndex(flat[edge], index),
+      to: at(position, widthAt(position, index)),
+      position,
+    };
   });
   const tos = smoothLine(
     places.map(({ to }) => to),
@@ -165,6 +96,25 @@ function overshoot(
     to: move('to', 0.7 * length),
     solid: 0,
   };
+}
+
+/** The last two vertices of a row. Where the sleeve lay against the body, the mesh draws its edge. */
+function innerRim({ panels }: SleeveRequest, edge: Vertex, beyond: Vertex): Vertex[] {
+  const outwards = (space: keyof Place, by: number) =>
+    stepFrom(edge[space], unit(subtract(beyond[space], edge[space])), by);
+  const isAgainstBody =
+    panels.data[indexAt(panels, outwards('from', 2 * CUT_EDGE.inset))] === Panel.Body;
+  if (!isAgainstBody) return [edge, beyond];
+  return [
+    { ...edge, from: outwards('from', -CUT_EDGE.inset), solid: 1 },
+    {
+      ...edge,
+      from: outwards('from', 0),
+      to: outwards('to', CUT_EDGE.softness),
+      solid: 1,
+      opacity: 0,
+    },
+  ];
 }
 
 export function fitSleeve(request: SleeveRequest): Mesh {
@@ -207,7 +157,12 @@ export function fitSleeve(request: SleeveRequest): Mesh {
     // An inner edge can be too short to have a direction, so it borrows the middle's.
     const beyond = (i: number, guide: number) =>
       overshoot(request, vertices[i], before[guide], after[guide], vertices[middle]);
-    return [beyond(0, 0), ...vertices, beyond(COLUMNS.length - 1, middle)];
+    const rim = beyond(COLUMNS.length - 1, middle);
+    return [
+      beyond(0, 0),
+      ...vertices.slice(0, -1),
+      ...innerRim(request, vertices[COLUMNS.length - 1], rim),
+    ];
   });
   const cuff = rows[last].map((vertex, i) =>
     overshoot(request, vertex, outer[last], inner[last], rows[last - 6][i]),

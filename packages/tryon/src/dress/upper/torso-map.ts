@@ -3,7 +3,7 @@ import type { Body } from '../../body/types.ts';
 import { forBothSides, point, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
-import { drapeSide, EASE, wrapRow, type HangingRow } from '../cloth/drape.ts';
+import { drapeSide, EASE, LOOSE_CUT, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
@@ -69,7 +69,8 @@ export function mapTorso(
   const sides = forBothSides((side) => {
     const rows = steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => ({
       depth: hang.depthAt(y),
-      snug: sliceAt(trunk, hang.depthAt(y)).reach[side] + EASE * span,
+      snug:
+        sliceAt(trunk, hang.depthAt(y)).reach[side] + (EASE + LOOSE_CUT * flat.looseness) * span,
       flat: hang.scale * flat.halfWidthAt(side, y),
     }));
     if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
@@ -77,7 +78,7 @@ export function mapTorso(
       depth < trunk.depth.hip || cut.kind === 'top' ? sliceAt(trunk, depth).room[side] : Infinity;
     const cramped = drapeSide(rows).map((reach, i) => Math.min(reach, roomAt(rows[i].depth)));
     return smoothSeries(cramped, 4).map((reach, i) =>
-      Math.max(reach, rows[i].snug - (EASE * span) / 2),
+      Math.max(reach, rows[i].snug - (EASE / 2 + LOOSE_CUT * flat.looseness) * span),
     );
   });
 

@@ -1,0 +1,53 @@
+import type { Sleeve } from '@ar-clothing/contract';
+import type { Body } from '../../body/types.ts';
+import type { Tube } from '../../garment/types.ts';
+import { distance, forBothSides, SIDES, type Pair } from '../../geometry/point.ts';
+import { lengthOf } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { fromShoulders } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
+import type { Hang } from './hang.ts';
+import { isPocketed } from './hem.ts';
+
+/** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
+const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
+  none: { from: 0, to: 0, toCover: 0 },
+  short: { from: 0.3, to: 0.75, toCover: 0.92 },
+  three_quarter: { from: 1.35, to: 1.55, toCover: 1.72 },
+  long: { from: 1.99, to: 2.06, toCover: 2.55 },
+};
+/** How far along the arm a new cuff overlaps an old one. */
+const CUFF_OVERLAP = 0.07;
+/** To hide an old sleeve, a new one is stretched to at most this many times its length. */
+const MOST_STRETCH = 1.35;
+/** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
+const SHOULDER_CAP = 0.15;
+
+/** Where each cuff falls along its arm. Both are lengthened to hide the worn ones, or neither is. */
+export function chooseCuffs(
+  body: Body,
+  figure: Figure,
+  sleeve: Sleeve,
+  tubes: Pair<Tube>,
+  hang: Hang,
+): Pair<number> {
+  const { arms, trunk } = figure;
+  const { from, to, toCover } = CUFFS[sleeve];
+  const upperArm = Math.max(
+    ...SIDES.map((side) => distance(arms[side].joints[0], arms[side].joints[1])),
+  );
+  const flatLength = (lengthOf(tubes.left.outer) + lengthOf(tubes.right.outer)) / 2;
+  const declared = clamp((flatLength * hang.scale) / upperArm - SHOULDER_CAP, from, to);
+
+  const covering = forBothSides((side) => Math.max(declared, body.wornSleeve[side] + CUFF_OVERLAP));
+  const furthest = Math.min(toCover, MOST_STRETCH * (declared + SHOULDER_CAP) - SHOULDER_CAP);
+  const canCover = Math.max(covering.left, covering.right) <= furthest;
+  return forBothSides((side) => {
+    const cuff = canCover ? covering[side] : declared;
+    if (sleeve !== 'long' || !isPocketed(arms[side])) return cuff;
+    // With no hand to end on, the sleeve runs on to the pocket below the hem.
+    const [, elbow, wrist] = arms[side].joints.map((joint) => fromShoulders(trunk, joint).depth);
+    const atHem = 1 + (hang.hemDepth - elbow) / (wrist - elbow);
+    return atHem < toCover ? Math.max(cuff, atHem) : cuff;
+  });
+}
