@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
+import { mirrored, read, svg } from '../../garment/__tests__/flat-lay.ts';
 import { between, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { newMask } from '../../raster/create.ts';
@@ -63,9 +64,27 @@ describe('what shows beneath a new garment', () => {
     expect(colourAt(dress(body, dummyGarment()), point(182, 103))).toEqual(COLOURS.ground);
   });
 
-  it('is bare legs below a short dress, with background between them', () => {
+  it('is the whole worn sleeve below a short one, where there is no bare arm to paint from', () => {
+    const body = dummyBody({ wornSleeve: 1.95 });
+    const picture = dress(body, dummyGarment({ sleeve: 'short' }));
+    const forearm = steps(0, 0.8, 8).map((share) => along(body, 'elbow', 'wrist', share));
+    expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
+  });
+
+  it('is the whole worn trousers below a short dress', () => {
     const body = dummyBody();
     const picture = dress(body, shortDress());
+    const shin = steps(0, 0.8, 8).map((share) => along(body, 'knee', 'ankle', share));
+    expect(shin.map((at) => colourAt(picture, at))).toEqual(
+      shin.map((at) => colourAt(body.photo, at)),
+    );
+  });
+
+  it('is bare legs below shorts, with background between them', async () => {
+    const body = dummyBody();
+    const flatLay = svg(mirrored('M383 200 H560 L630 560 L410 610 L388 490 H383Z', '#00a050'));
+    const { garment } = await read(flatLay, { kind: 'trousers', sleeve: 'none', length: 'thigh' });
+    const picture = dress(body, garment);
     const shin = steps(0, 0.9, 8).map((share) => along(body, 'knee', 'ankle', share));
     expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
     expect(colourAt(picture, point(240, 500))).toEqual(COLOURS.ground);

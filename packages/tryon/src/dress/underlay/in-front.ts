@@ -18,7 +18,7 @@ export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
   position > 0.12 - 0.4 * Math.max(across, -1.1);
 
 /** In radians: an arm bent less than this hangs beside the trunk. */
-const HANGING = 1;
+export const HANGING = 1;
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
 const EDGE = { from: 115, to: 235 };
 

@@ -3,9 +3,9 @@ import { type Body, Region } from '../../body/types.ts';
 import { distance, SIDES, turned } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { quantile, steps } from '../../geometry/series.ts';
-import { inFrame } from '../../raster/resample.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
 import { bendOf } from '../figure/limb.ts';
-import { OUT_OF_FRAME, walk } from '../figure/probe.ts';
+import { OUT_OF_FRAME, regionAt, walk } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
@@ -13,6 +13,14 @@ import { neckOf } from './worn-neck.ts';
 
 /** A worn sleeve that ends before this leaves enough bare arm to paint the rest from. */
 const SHORT_SLEEVE = 1.2;
+/** A worn sleeve or trouser leg that ends past this leaves no bare limb to paint from. */
+const FULL_LENGTH = 1.6;
+/** With nothing to paint from, a longer stretch of limb than this looks like a mannequin's. */
+const LONGEST_GUESS = 0.7;
+/** A person whose span is less than this share of the photo's height is too small for that to show. */
+const SMALL_IN_FRAME = 0.18;
+/** In square spans: less of a worn collar than this reads as a scrap, and not as a layer. */
+const LEAST_COLLAR = 0.035;
 /** In radians: a painted elbow or knee that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
@@ -54,9 +62,33 @@ function tailLength({ body, figure }: UnderlayRequest, level: number): number {
   return quantile(lengths, 0.3) / body.span;
 }
 
-/** Whole arms are painted only where they hang fairly straight and end in a hand that shows. */
-function canPaint(body: Body, arm: BareArm): boolean {
+/** How much of the worn top the new neckline shows, in square spans. */
+function collarArea({ body, figure, cover }: UnderlayRequest): number {
+  const step = 0.02;
+  const showing = steps(-0.3, 0.3, 31).flatMap((across) =>
+    steps(-0.5, 0.4, 46).filter((depth) => {
+      const p = onTrunk(figure.trunk, across * body.span, depth * body.span);
+      return regionAt(body, p) === Region.UpperCloth && cover.data[indexAt(cover, p)] < 128;
+    }),
+  );
+  return showing.length * step * step;
+}
+
+const isLongGuess = (wornEnd: number, newEnd: number) =>
+  wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
+
+/**
+ * Whole arms are painted only for a sleeveless garment on a small figure, and only where they hang
+ * fairly straight and end in a hand that shows.
+ */
+function canPaint({ body, cut, fit }: UnderlayRequest, arm: BareArm): boolean {
   if (body.wornSleeve[arm.side] < SHORT_SLEEVE) return true;
+  const isSmall = body.span < SMALL_IN_FRAME * body.photo.height;
+  if (
+    isLongGuess(body.wornSleeve[arm.side], fit.sleeveEnd[arm.side]) &&
+    !(isSmall && cut.sleeve === 'none')
+  )
+    return false;
   const endsInFrame = inFrame(
     body.photo,
     atIndex(arm.joints, Math.min(2, body.wornSleeve[arm.side])),
@@ -84,6 +116,8 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     cut.kind !== 'top' &&
     !isCoveredUp &&
     isStanding(body) &&
+    // A dress or a skirt can be worn over trousers; shorts cannot.
+    (cut.kind === 'trousers' || !isLongGuess(wornHem, fit.hem)) &&
     fit.hem < Math.min(ANKLE, wornHem + 0.1);
   if (!hangsFromShoulders(cut.kind)) {
     const tucksTop = tailLength(request, TUNIC) > 0;
@@ -100,11 +134,13 @@ export function planUnderlay(request: UnderlayRequest): Plan {
   const arms = Object.values(bareArmsOf(body, figure));
   const baresArms =
     cut.sleeve === 'none' || SIDES.some((side) => body.wornSleeve[side] > fit.sleeveEnd[side]);
-  const keepsSleeves = baresArms && (isCoveredUp || !arms.every((arm) => canPaint(body, arm)));
+  const keepsSleeves = baresArms && (isCoveredUp || !arms.every((arm) => canPaint(request, arm)));
   return {
     keepsSleeves,
     paintedArms: baresArms && !keepsSleeves ? arms : [],
-    keepsNeck: neckOf(body) !== 'bare' || (keepsSleeves && cut.sleeve === 'none'),
+    keepsNeck:
+      neckOf(body) !== 'bare' ||
+      (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
     keepsTail: tailLength(request, fit.hem) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
     tucksTop: false,
     paintsLegs,

@@ -15,13 +15,13 @@ import { maskOfLabels, newMask } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
-import { frameAt } from '../figure/limb.ts';
+import { bendOf, frameAt } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, fromShoulders, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { limbGauge, MOST_COVERED } from './bare-limb.ts';
 import { WIDEST_NECKLINE } from './bare-shoulders.ts';
-import { isBelowArmhole } from './in-front.ts';
+import { HANGING, isBelowArmhole } from './in-front.ts';
 import type { Plan } from './plan.ts';
 
 /** What becomes of a pixel of the photo. */
@@ -65,13 +65,14 @@ function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
   const arm = figure.arms[side];
   const placeOf = limbGauge(arm);
   const boneLength = distance(arm.joints[0], arm.joints[1]);
+  const isForearmBehind = arm.isBehind || (arm.isFar && bendOf(arm).angle < HANGING);
   return (x: number, y: number, isCovered: boolean, isAside: boolean) => {
     const place = placeOf(x, y);
     const { position, depth } = place;
     const past = position - fit.sleeveEnd[side];
     if (position > body.wornSleeve[side] + 0.35 || past < -0.12) return false;
     if (isCovered)
-      return depth > 0 && isBelowArmhole(place) && !(position > 1 ? arm.isBehind : arm.isFar);
+      return depth > 0 && isBelowArmhole(place) && !(position > 1 ? isForearmBehind : arm.isFar);
     const room = FLARE * Math.max(0, past) * boneLength;
     return depth > -2 - Math.min(room, (isAside ? 0.3 : 0.03) * body.span);
   };

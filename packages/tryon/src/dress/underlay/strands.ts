@@ -43,10 +43,13 @@ export function restoreStrands(picture: Picture, { body, cover }: UnderlayReques
     if (!strands.picture.data[4 * i + 3]) return;
     const density = body.hair.data[inPhoto] / 255;
     // Over new cloth the compositor thins the hair; elsewhere it is thinned here.
-    const isErased = body.regions.data[inPhoto] === Region.UpperCloth;
-    const share = isErased
-      ? mix(density, 1, cover.data[inPhoto] / 255)
-      : mix(LEAST_REDRAWN, 1, smoothstep(1, 0.7, density));
+    const [region, covered] = [body.regions.data[inPhoto], cover.data[inPhoto] / 255];
+    const thinned = mix(density, 1, covered);
+    const share =
+      region === Region.UpperCloth
+        ? thinned
+        : mix(LEAST_REDRAWN, 1, smoothstep(1, 0.7, density)) *
+          (region === Region.Hair ? thinned : covered);
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });
 }
