@@ -10,7 +10,7 @@ import type { Layer } from './cloth/draw-piece.ts';
 import type { Underlay } from './types.ts';
 
 /** A contact shadow: its darkest, and in spans, its softness and how far below its caster it falls. */
-const CLOTH_SHADOW = { depth: 0.46, softness: 0.022, drop: 0.014 };
+const CLOTH_SHADOW = { depth: 0.4, softness: 0.022, drop: 0.014 };
 const BODY_SHADOW = { depth: 0.36, softness: 0.035, drop: 0.025 };
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.05, full: 0.16 };

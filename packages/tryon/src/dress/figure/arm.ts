@@ -39,6 +39,8 @@ const SHOULDER_CAP = 0.3;
 const CROOK = 1.7;
 /** The far upper arm is behind the chest once the body is turned this much. */
 const FAR_TURN = 0.35;
+/** In spans: how far out an elbow stands from a hand on the hip. */
+const AKIMBO = 0.35;
 const SKIN = [Region.LeftArm, Region.RightArm];
 const CLOTH = [Region.UpperCloth, Region.LowerCloth];
 
@@ -134,6 +136,13 @@ const showsHand = (body: Body, joints: Point[]) =>
 /** A forearm is behind the trunk when it should be seen over the body, and is not. */
 function isBehind(body: Body, side: Side, joints: Point[], away: number): boolean {
   const { elbow, wrist, hip } = body.pose;
+  // With the elbow out and no hand to be seen, the hand rests on the back of the hip.
+  const beyond = (a: Point, b: Point) => (SIGN[side] * (a.x - b.x)) / body.span;
+  const isAkimbo =
+    beyond(elbow[side], wrist[side]) > AKIMBO &&
+    beyond(wrist[side], hip[side]) > 0 &&
+    wrist[side].y > elbow[side].y;
+  if (isAkimbo && !showsHand(body, joints)) return true;
   if (body.wornSleeve[side] < 1.2) return shareOn(body, joints, 1.2, 1.9, CLOTH) > 0.6;
   if (shareOn(body, joints, 1.8, 2.4, [...SKIN, OUT_OF_FRAME]) > 0 || away < -FAR_TURN)
     return false;

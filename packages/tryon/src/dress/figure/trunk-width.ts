@@ -110,8 +110,12 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       level,
     );
     const beyond = stepFrom(centre, across, SIGN[side] * most);
-    const isArm = skin > 2 && locate(arms[side], beyond).position < 2;
-    if (isArm && most - least < PEEPING_ARM * span) return { reach: least, room: least + skin / 5 };
+    if (skin > 2 && most - least < PEEPING_ARM * span) {
+      const isHand = locate(arms[side], beyond).position >= 2;
+      return isHand
+        ? { reach: least + skin / 3, room: least + skin / 2 }
+        : { reach: least, room: least + skin / 5 };
+    }
     const guess = arms[side].isFar
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));

@@ -152,7 +152,7 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
   const clarity = smoothstep(LINE.allMottled, LINE.clear, lines.overall);
   const shade = fieldOf(box, (i) => {
     const isFold = clarity * smoothstep(LINE.mottled, LINE.certain, lines.each[i]);
-    return trust * (isFold * folds[i] + mix(0.5, 1, clarity) * forms[i]);
+    return trust * (isFold * folds[i] + mix(0.7, 1, clarity) * forms[i]);
   });
   return { shade: { ...paste(newField(worn), shade, box), step }, trust: trust * clarity };
 }

@@ -22,6 +22,8 @@ export interface FlatTorso {
   /** Most of the hem lies below this row. */
   hemY: number;
   centreAt(y: number): number;
+  /** A sleeve lay against the side seam here, so the cut-out has no true outline. */
+  isBesideSleeve(side: Side, y: number): boolean;
   /** From the centre to the side seam, or higher up, to the line from armpit to shoulder. */
   halfWidthAt(side: Side, y: number): number;
 }
@@ -82,6 +84,15 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
   const looseness = isLong
     ? smoothstep(CHEST_TO_SLEEVE.fitted, CHEST_TO_SLEEVE.loose, chest / lengthOf(tube.outer))
     : 0;
+  function isBesideSleeve(side: Side, y: number): boolean {
+    const x = centreAt(y) + SIGN[side] * (halfWidthAt(side, y) + bounds.width / 25);
+    return (
+      y > armpitY[side] &&
+      y < corners[side].y &&
+      panels.data[indexAt(panels, { x, y })] > Panel.Body
+    );
+  }
+
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
     (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
@@ -96,6 +107,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     armpitY,
     hemY,
     centreAt,
+    isBesideSleeve,
     halfWidthAt,
   };
 }

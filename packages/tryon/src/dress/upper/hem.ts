@@ -1,9 +1,9 @@
 import type { GarmentCut, GarmentLength } from '@ar-clothing/contract';
 import { Region, type Body } from '../../body/types.ts';
-import { SIDES } from '../../geometry/point.ts';
+import { SIDES, type Point } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { quantile, steps } from '../../geometry/series.ts';
-import { frameAt } from '../figure/limb.ts';
+import { frameAt, locate } from '../figure/limb.ts';
 import { regionAt } from '../figure/probe.ts';
 import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Arm, Figure } from '../figure/types.ts';
@@ -22,19 +22,36 @@ const HEM_OVERLAP = 0.04;
 /** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
 const MOST_STRETCH = 1.4;
 const ALWAYS_DROPS = 0.28;
+/** The level that a top rides up to, unless the worn one ends lower. */
+const HITCHED = -0.22;
+/** Seen from the front, a seated thigh is shorter than this share of the trunk. */
+const SEATED_THIGH = 0.55;
+/** Cloth within this many radii of a forearm is its sleeve. */
+const SLEEVE_RADII = 1.3;
 /** Thighs count as spread at this many times the width of the hips. */
 const SPREAD_THIGHS = 1.3;
 /** A hand in a pocket points at least this steeply down, from within `reach` spans of the hem. */
 const POCKET = { steepness: 0.8, reach: 0.3 };
 
 /** The depth at which the worn top ends. */
-function wornTopDepth(body: Body, { trunk }: Figure): number {
+function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
+  const isSleeve = (p: Point) =>
+    SIDES.some((side) => {
+      const { position, radii } = locate(arms[side], p);
+      return (
+        !arms[side].isBehind &&
+        position > 1 &&
+        position <= body.wornSleeve[side] &&
+        radii < SLEEVE_RADII
+      );
+    });
   const depths = steps(0, trunk.depth.knee, 140);
   const bottoms = steps(-0.85, 0.85, 15).map(
     (share) =>
       depths.findLast((depth) => {
         const reach = sliceAt(trunk, depth).reach[share < 0 ? 'left' : 'right'];
-        return regionAt(body, onTrunk(trunk, share * reach, depth)) === Region.UpperCloth;
+        const p = onTrunk(trunk, share * reach, depth);
+        return regionAt(body, p) === Region.UpperCloth && !isSleeve(p);
       }) ?? 0,
   );
   return quantile(bottoms, 0.9);
@@ -43,9 +60,10 @@ function wornTopDepth(body: Body, { trunk }: Figure): number {
 export const isPocketed = (arm: Arm): boolean =>
   !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET.steepness;
 
-/** A top rides up over spread thighs, and over a hand in a pocket. */
+/** A top rides up over a lap, over spread thighs, and over a hand in a pocket. */
 function ridesUp({ span }: Body, { trunk, arms }: Figure, from: number, to: number): boolean {
   const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
+  if (trunk.depth.knee - trunk.depth.hip < SEATED_THIGH * trunk.depth.hip) return true;
   if (thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right)) return true;
   return SIDES.map((side) => arms[side]).some(
     (arm) =>
@@ -76,5 +94,5 @@ export function chooseHem(
   const covering = worn
     .map((depth) => depth + HEM_OVERLAP * body.span)
     .filter((depth) => depth <= furthest);
-  return Math.max(isHitched ? highest : declared, ...covering);
+  return Math.max(isHitched ? depthOfLevel(trunk, HITCHED) : declared, ...covering);
 }

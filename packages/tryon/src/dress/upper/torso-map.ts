@@ -35,6 +35,10 @@ const FOLD_HEIGHT = 0.007;
 const FURTHEST_STRAP = 0.6;
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
+/** In texture pixels: where a sleeve lay against the body, the cloth is cut this far inside the seam. */
+const SEAM_INSET = 1;
+/** An opacity that outweighs a cut in the next row. */
+const UNCUT = 20;
 const ROWS = 48;
 
 /** Cloth runs straight down to the hips, and below them does not follow spread thighs. In place. */
@@ -105,7 +109,9 @@ export function mapTorso(
     const flatHalf = flat.halfWidthAt(side, y);
     const half = Math.max(sideAt(side, y) - SIGN[side] * centre, 0.1 * span);
     const share = SIGN[side] * wrapRow(Math.abs(offset) / flatHalf, (hang.scale * flatHalf) / half);
-    return { across: centre + share * half, share };
+    const inset = flatHalf - Math.abs(offset) - SEAM_INSET;
+    const opacity = flat.isBesideSleeve(side, y) ? inset * hang.scale : UNCUT;
+    return { across: centre + share * half, share, opacity };
   }
 
   const topEdgeAt = settleTopEdge(span, outline, flat, hang, (from) => place(from).across);
@@ -113,7 +119,7 @@ export function mapTorso(
   const isSleeveless = cut.sleeve === 'none';
 
   return (from) => {
-    const { across: unsettled, share } = place(from);
+    const { across: unsettled, share, opacity } = place(from);
     const top = topEdgeAt(from.x);
     const nearTop = interpolate([top.y, armpitY], [1, 0], from.y);
     const lifted = interpolate([top.y, mix(flat.neckY, armpitY, LIFT_REACH)], [1, 0], from.y);
@@ -136,7 +142,7 @@ export function mapTorso(
       from,
       to: onTrunk(trunk, across + ripple * share, depth + ripple),
       slope: point(sideways, upright * Math.sqrt(1 - sideways * sideways)),
-      opacity: isLoop ? 2 - above / 2 : 1,
+      opacity: isLoop ? 2 - above / 2 : opacity,
       fold,
     };
   };
