@@ -1,10 +1,13 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { point } from '../../geometry/point.ts';
 import { area, maskWhere } from '../../raster/create.ts';
 import { close, dilate, open } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { layOnCanvas } from '../cutout/canvas.ts';
 import { withoutHanger } from '../cutout/hanger.ts';
+import { locateGarment } from '../cutout/locate.ts';
 import { refineOnPatternedGround } from '../cutout/patterned-ground.ts';
 import { refineOnPlainGround } from '../cutout/plain-ground.ts';
 import { straighten } from '../cutout/straighten.ts';
@@ -27,6 +30,25 @@ async function photograph(garment, ground) {
 const errorOf = (found, truth) =>
   area(maskWhere(truth, (i) => found.data[i] !== truth.data[i])) / area(truth);
 const holds = (mask, x, y) => mask.data[indexAt(mask, point(x, y))] > 0;
+
+describe('locating the garment', () => {
+  const tee = mirrored(TEE_HALF, '#246');
+  const locate = async (image) => locateGarment(await layOnCanvas(await image.png().toBuffer()));
+
+  it('knows a plain ground even when the garment fills the frame', async () => {
+    const { boxes, onPlainGround } = await locate(sharp(svg(WHITE + tee)).trim());
+
+    expect(onPlainGround).toBe(true);
+    expect(boxes[0].height).toBeGreaterThan(950);
+  });
+
+  it('goes by colour on a patterned ground', async () => {
+    const { boxes, onPlainGround } = await locate(sharp(svg(BOARDS + tee)));
+
+    expect(onPlainGround).toBe(false);
+    expect(Math.abs(boxes[0].height - 610)).toBeLessThan(30);
+  });
+});
 
 describe('refining a coarse outline', () => {
   it.each([

@@ -1,3 +1,4 @@
+import { median } from '../../geometry/series.ts';
 import { openPicture, toPicture } from '../../picture/open.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
@@ -9,7 +10,9 @@ const SIDE = 1024;
 const MARGIN = 24;
 /** How far into the photo the ground is sampled. */
 const RIM = 12;
-/** A rim pixel this far from the rim's usual colour, in any channel, is cloth or clutter. */
+/** Its usual colour is taken from the top corners, which even a tightly cropped garment leaves free. */
+const CORNER = 30;
+/** A rim pixel this far from that colour, in any channel, is cloth or clutter. */
 const GROUND_RANGE = 40;
 /** An image with this share of clear pixels was cut out by its author. */
 const CLEAR_SHARE = 0.05;
@@ -35,6 +38,7 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
   const picture = { ...square, data: new Uint8Array(4 * SIDE * SIDE) };
   const photo = { ...square, data: new Uint8Array(SIDE * SIDE) };
   const rim: number[] = [];
+  const corners: number[] = [];
   let clear = 0;
   for (let y = 0; y < source.height; y++) {
     const start = (top + y) * SIDE + left;
@@ -45,13 +49,15 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
     photo.data.fill(255, start, start + source.width);
     for (let x = 0; x < source.width; x++) {
       if (picture.data[4 * (start + x) + 3] < 128) clear++;
-      if (Math.min(x, y, source.width - 1 - x, source.height - 1 - y) < RIM) rim.push(start + x);
+      const inset = Math.min(x, source.width - 1 - x);
+      if (Math.min(inset, y, source.height - 1 - y) < RIM) rim.push(start + x);
+      if (y < CORNER && inset < CORNER) corners.push(start + x);
     }
   }
   if (clear > CLEAR_SHARE * source.width * source.height) {
     return { picture, ground: picture, photo, rim, precut: true };
   }
-  const ground = fillUnknown(picture, groundAmong(rim, picture));
+  const ground = fillUnknown(picture, groundAmong(rim, corners, picture));
   for (let i = 0; i < photo.data.length; i++) {
     if (!photo.data[i])
       for (let c = 0; c < 3; c++) picture.data[4 * i + c] = ground.data[4 * i + c];
@@ -71,10 +77,8 @@ async function decode(bytes: Uint8Array): Promise<Picture> {
   }
 }
 
-function groundAmong(rim: number[], { width, height, data }: Picture): Mask {
-  const usual = [0, 1, 2].map(
-    (c) => Uint8Array.from(rim, (i) => data[4 * i + c]).sort()[rim.length >> 1],
-  );
+function groundAmong(rim: number[], corners: number[], { width, height, data }: Picture): Mask {
+  const usual = [0, 1, 2].map((c) => median(corners.map((i) => data[4 * i + c])));
   const known = new Uint8Array(width * height);
   for (const i of rim) {
     if (usual.every((value, c) => Math.abs(data[4 * i + c] - value) < GROUND_RANGE)) known[i] = 255;

@@ -11,6 +11,8 @@ const SHOULDER_DROP = 0.6;
 const STRAP_END = 0.04;
 /** Straps may lean out this far. */
 const STRAP_REACH = 1.2;
+/** With sleeves, the neck is at most this wide: more where it is cut open below the shoulders. */
+const WIDEST_NECK = { closed: 0.8, open: 0.94 };
 /** The two sides of a neck differ by at most this. */
 const LOPSIDED = 0.06;
 
@@ -49,7 +51,9 @@ function findShoulder(half: Half, armpit: Point, hasSleeves: boolean): ShoulderP
   const crest = at(
     bestOf(
       0.15 * chest,
-      (hasSleeves ? 0.8 : STRAP_REACH) * chest,
+      (hasSleeves
+        ? WIDEST_NECK[top(0) > top(0.9 * chest) + 0.3 * chest ? 'open' : 'closed']
+        : STRAP_REACH) * chest,
       (x) => (hasSleeves ? 0.55 * slope : 0.1) * x - top(x),
     ),
   );
