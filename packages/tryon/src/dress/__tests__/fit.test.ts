@@ -82,3 +82,32 @@ describe('the warp, for any pose, build and cut', () => {
       expect(distance(nearest.to, point(body.pose.nose.x, 130))).toBeLessThan(0.2 * SPAN);
     }));
 });
+
+describe('the garment keeps its own shape', () => {
+  function fitOn(build, garment) {
+    const body = dummyBody(build);
+    return fitUpper(body, measureFigure(body), garment, garment.shape);
+  }
+
+  it('lengthens a short sleeve a little to hide the worn one, and no further', () => {
+    const cuffOver = (wornSleeve) =>
+      fitOn({ wornSleeve }, dummyGarment({ sleeve: 'short' })).sleeveEnd.left;
+    expect(cuffOver(0.5)).toBeGreaterThan(0.5);
+    expect(cuffOver(0.84)).toBe(cuffOver(0));
+  });
+
+  it('ends a very long flat-lay at its declared length, even on a wide body', () => {
+    const dress = dummyGarment({ kind: 'dress', length: 'thigh', halfWidth: 45, hemY: 600 });
+    expect(fitOn({ halfWidth: 66, raise: 1 }, dress).hem).toBeCloseTo(0.65, 1);
+  });
+
+  it('keeps a bell sleeve wide at the wrist', () => {
+    const cuffWidth = (flare) => {
+      const garment = dummyGarment();
+      for (const side of SIDES) garment.shape.sleeves[side].inner[2].y += flare;
+      const cuff = fitOn({}, garment).pieces[1].mesh.at(-2);
+      return distance(cuff[1].to, cuff.at(-2).to);
+    };
+    expect(cuffWidth(60)).toBeGreaterThan(1.6 * cuffWidth(-25));
+  });
+});
