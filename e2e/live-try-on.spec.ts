@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
 import { emptyRoom, fakeCameraFlags, FRAME, frameOf, writeFilm } from './support/fake-camera.ts';
 import { expect, test } from './support/fixtures.ts';
+import { expectAccessible } from './support/screen.ts';
 
 const FILM = join(tmpdir(), `ar-live-${process.pid}.mjpeg`);
 const NEAR = { left: 10, top: 30, zoom: 0.8 };
@@ -55,12 +56,14 @@ test('check 8: Camera denied', async ({ shop, phone }) => {
   await writeFilm(FILM, [[await frameOf(figure, NEAR), 1]]);
   const { page } = await openLiveTryOn({ shop, phone }, []);
   await expect(page.getByText('Live try-on needs the camera')).toBeVisible(PATIENT);
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Open settings' }).click();
   await expect(page.getByText('Allow access in the site settings')).toBeVisible();
 
   await page.context().grantPermissions(['camera']);
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('img', { name: 'Red tee on you' })).toBeVisible(PATIENT);
+  await expectAccessible(page);
 });
 
 test('the garment follows a moving figure, and nothing is uploaded', async ({ shop, phone }) => {
