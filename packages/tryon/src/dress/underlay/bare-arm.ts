@@ -10,7 +10,7 @@ import { edgesAt, MOST_COVERED } from './bare-limb.ts';
 /** In spans: an average bare arm's radius, from the shoulder over the deltoid to the wrist. */
 const ARM = {
   at: [0, 0.25, 0.5, 0.8, 1, 1.25, 1.6, 1.9, 2],
-  radius: [0.15, 0.157, 0.145, 0.133, 0.12, 0.125, 0.1, 0.078, 0.078],
+  radius: [0.15, 0.168, 0.146, 0.133, 0.12, 0.125, 0.1, 0.078, 0.078],
 };
 /** An arm is at most this many times as wide as the average, and hidden if it shows less than that. */
 const WIDTH = { most: 1.65, hidden: 0.62 };

@@ -133,7 +133,7 @@ export function legPainter(
       const isBare = place.position > MID_THIGH;
       const colour = isBare
         ? shadeSkin(
-            legs[isNear ? 0 : 1].colours(place.across),
+            legs[isNear ? 0 : 1].colours(place),
             1 + relief(place) - shadowOn(place, x, y),
           )
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);

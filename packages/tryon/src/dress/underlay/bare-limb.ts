@@ -1,6 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { distance, scale } from '../../geometry/point.ts';
-import { clamp, mix } from '../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { indexAt } from '../../raster/resample.ts';
@@ -8,12 +8,14 @@ import { frameAt, reachAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
 import { colourOf, medianRgb, mixRgb } from './pixels.ts';
-import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
+import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
 
 /** Where a limb is sampled across its width, from the inner edge to the outer. */
 const ACROSS = steps(-0.92, 0.92, 11);
 /** How much of a painted limb's shading is copied from the bare part, where there is one. */
 const COPIED = 0.9;
+/** Copied shading would streak, so `over` this stretch it gives way by `share` to a lit cylinder's. */
+const FADE = { share: 0.75, over: 0.45 };
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
 export const MOST_COVERED = 1.4;
 
@@ -59,6 +61,15 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
   };
 }
 
+/** Smooths colours sampled at `ACROSS` into a function of the place across the limb. */
+function acrossLimb(colours: Rgb[]): (across: number) => Rgb {
+  const [red, green, blue] = [0, 1, 2].map((k) => smoothSeries(colours.map((colour) => colour[k]), 1));
+  return (across) => {
+    const index = ((across / 0.92 + 1) / 2) * (ACROSS.length - 1);
+    return [valueAt(red, index), valueAt(green, index), valueAt(blue, index)];
+  };
+}
+
 /** The colours across a limb: those of its bare part past `hem`, or else of a lit cylinder. */
 export function limbColours(
   body: Body,
@@ -66,7 +77,7 @@ export function limbColours(
   region: number,
   hem: number,
   sideLight: number,
-): (across: number) => Rgb {
+): (place: LimbPlace) => Rgb {
   const towardsRight = Math.sign(frameAt(limb, 0.5).out.x);
   const seen = ACROSS.map((across) =>
     steps(hem + 0.1, hem + 0.45, 14).flatMap((position) => {
@@ -82,28 +93,21 @@ export function limbColours(
   );
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
-  const tone = isSeen ? medianRgb(seen.flat()) : mixRgb(body.skinTone, neckToneOf(body), 0.3);
-  const colours = ACROSS.map((across, k) => {
-    const lean = 0.16 * sideLight * towardsRight * across;
-    const cylinder = shadeSkin(
-      tone,
-      0.66 +
-        0.38 * Math.sqrt(1 - across * across) +
-        0.06 * bump(across - 0.3 * sideLight * towardsRight, 0.3) +
-        lean,
-    );
-    return isSeen && seen[k].length > 3 ? mixRgb(cylinder, medianRgb(seen[k]), COPIED) : cylinder;
-  });
-  const channels = [0, 1, 2].map((k) =>
-    smoothSeries(
-      colours.map((colour) => colour[k]),
-      1,
+  const litTone = mixRgb(body.skinTone, tonesOf(body).open, 0.4);
+  const cylinder = (tone: Rgb, across: number) => {
+    const towardsLight = sideLight * towardsRight;
+    const round = 0.62 + 0.41 * Math.sqrt(1 - across * across);
+    return shadeSkin(tone, round + 0.08 * bump(across - 0.3 * towardsLight, 0.28) + 0.16 * towardsLight * across);
+  };
+  const tone = isSeen ? medianRgb(seen.flat()) : litTone;
+  const near = acrossLimb(
+    ACROSS.map((across, k) =>
+      mixRgb(cylinder(tone, across), medianRgb(seen[k].length ? seen[k] : [tone]), isSeen && seen[k].length > 3 ? COPIED : 0),
     ),
   );
-  return (across) => {
-    const index = ((across / 0.92 + 1) / 2) * (ACROSS.length - 1);
-    return [valueAt(channels[0], index), valueAt(channels[1], index), valueAt(channels[2], index)];
-  };
+  const far = acrossLimb(ACROSS.map((across) => cylinder(mixRgb(tone, litTone, 0.5), across)));
+  return ({ position, across }) =>
+    mixRgb(near(across), far(across), FADE.share * smoothstep(hem, hem - FADE.over, position));
 }
 
 /** The distances from the bone to both edges of the given regions, if the limb is there. */

@@ -17,7 +17,7 @@ import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Paint } from './lay-skin.ts';
 import { mixRgb } from './pixels.ts';
-import { bump, neckToneOf, shadeSkin } from './skin-tone.ts';
+import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
 
 /**
  * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
@@ -54,7 +54,7 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
     lowered(between(neck, tip, 0.08)),
-    lowered(between(neck, tip, 0.96)),
+    lowered(lowered(between(neck, tip, 0.8))),
     point(joint.x + sign * 0.06, joint.y + 0.05),
     point(joint.x - sign * 0.02, joint.y + 0.75),
   ];
@@ -67,17 +67,17 @@ function relief({ x, y }: Point, notch: Point, sideLight: number): number {
   const fromBone = below + 0.13 * out - 0.012 * Math.sin(out * 15);
   const alongBone = smoothstep(0.02, 0.07, out) * smoothstep(0.44, 0.2, out);
   const collarbone =
-    0.11 * bump(fromBone, 0.02) -
-    0.11 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
+    0.16 * bump(fromBone, 0.018) -
+    0.1 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
     0.05 * bump(fromBone - 0.045, 0.03);
-  const hollow = -0.12 * bump(out, 0.035) * bump(below + 0.015, 0.035);
+  const hollow = -0.07 * bump(out, 0.03) * bump(below + 0.015, 0.035);
   const onNeck = smoothstep(-0.02, -0.14, below);
   const roundNeck = -0.17 * onNeck * bump(out - 0.18, 0.075);
   const tendons = 0.035 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
   const shoulderTop =
-    0.07 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
+    0.14 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
   const breastbone =
-    0.07 * bump(out, 0.2) * bump(below - 0.17, 0.1) -
+    0.14 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
     0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
   return (
     shoulderTop +
@@ -107,7 +107,7 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
     between(figure.shoulders.left.neck, figure.shoulders.right.neck),
   );
   const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
-  const tone = neckToneOf(body);
+  const tones = tonesOf(body);
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
 
   return (p: Point): Paint | undefined => {
@@ -125,6 +125,7 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
       0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
       ARMPIT * smoothstep(0.33, 0.47, Math.abs(at.x));
     const light = 1 + relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
+    const tone = mixRgb(tones.neck, tones.open, 0.7 * smoothstep(0.05, 0.3, belowChin));
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);
     const colour = mixRgb(shadeSkin(tone, light), mixRgb([0, 0, 0], plain, binding), clothed);

@@ -1,12 +1,14 @@
 import { middle } from '../../body/skeleton.ts';
-import { ARM_REGION } from '../../body/types.ts';
-import { point, SIDES } from '../../geometry/point.ts';
+import { ARM_REGION, type Body } from '../../body/types.ts';
+import { dot, point, scale, SIDES, turned, unit } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxAround } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { frameAt } from '../figure/limb.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import type { BareArm } from './bare-arm.ts';
 import { limbColours, limbGauge, type LimbPlace } from './bare-limb.ts';
@@ -19,16 +21,19 @@ import { bump, shadeSkin } from './skin-tone.ts';
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
 /** Skin darkens by `shade` within `width` spans of its outline, as it turns away. */
-const ROUNDING = { shade: 0.1, width: 0.05 };
+const ROUNDING = { shade: 0.14, width: 0.045 };
+/** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
+const SHOULDER = { drop: 0.022, rounding: 0.16 };
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
 /** Light on the deltoid, the elbow and the forearm, as a change from 1. */
 function relief({ position, across }: LimbPlace): number {
   const deltoid =
-    0.15 * bump(position - 0.02, 0.2) * bump(across - 0.15, 0.55) -
-    0.06 * bump(position - 0.42 - 0.1 * across, 0.13);
-  const biceps = 0.05 * bump(position - 0.68, 0.16) * bump(across, 0.45);
+    0.2 * bump(position - 0.06, 0.2) * bump(across - 0.25, 0.42) -
+    0.08 * bump(position - 0.42 - 0.14 * across, 0.11) -
+ 0.3 * bump(position - 0.4, 0.24) * bump(across + 1, 0.3);
+  const biceps = 0.08 * bump(position - 0.68, 0.16) * bump(across, 0.45);
   const elbow = -0.09 * bump(position - 1 + 0.06 * across, 0.07) * bump(across + 0.3, 0.6);
   return deltoid + biceps + elbow + 0.05 * bump(position - 1.3, 0.2) * bump(across - 0.2, 0.45);
 }
@@ -62,6 +67,21 @@ function joinArm(
   };
 }
 
+/** Gives a function that rounds a hanging arm off under the slope of its shoulder. */
+function shoulderRounder({ span }: Body, { shoulders }: Figure, arm: BareArm) {
+  const { neck, tip } = shoulders[arm.side];
+  const slope = unit(point(tip.x - neck.x, tip.y + SHOULDER.drop * span - neck.y));
+  const down = scale(turned(slope), SIGN[arm.side]);
+  const reach = SHOULDER.rounding * span;
+  const hangs = dot(frameAt(arm, 0).along, down) > 0.3;
+  return (place: LimbPlace, x: number, y: number): LimbPlace => {
+    if (!hangs || place.position > 0.5) return place;
+    const below = (x - neck.x) * down.x + (y - neck.y) * down.y;
+    const overlap = Math.max(0, reach - Math.abs(below - place.depth));
+    return { ...place, depth: Math.min(below, place.depth) - (0.12 * overlap * overlap) / reach };
+  };
+}
+
 /** The neck, the shoulders and any arms given, as they would be without the worn top. */
 export function upperBodyPainter(
   { body, figure, scene, fit, cut }: UnderlayRequest,
@@ -73,6 +93,7 @@ export function upperBodyPainter(
   const arms = bareArms.map((arm) => ({
     ...arm,
     placeOf: limbGauge(arm),
+    rounded: shoulderRounder(body, figure, arm),
     colours: limbColours(body, arm, ARM_REGION[arm.side], wornSleeve[arm.side], scene.sideLight),
     end: wornSleeve[arm.side] + OVERLAP,
     // A loose top may have hidden more of an arm that hangs behind it.
@@ -107,11 +128,11 @@ export function upperBodyPainter(
         cut.sleeve !== 'none' &&
         Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
       let paint = isAside ? undefined : shoulders(point(x, y));
-      for (const { placeOf, colours, end, guessedEnd, shown, side } of arms) {
-        const place = placeOf(x, y);
+      for (const { placeOf, rounded, colours, end, guessedEnd, shown, side } of arms) {
+        const place = rounded(placeOf(x, y), x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
-        paint = joinArm(paint, place, colours(place.across), span, shown === Infinity);
+        paint = joinArm(paint, place, colours(place), span, shown === Infinity);
         if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))
           paint.trims = ARM_REGION[side];
         paint.isGuess = place.position > end;

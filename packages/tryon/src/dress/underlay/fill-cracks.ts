@@ -5,12 +5,14 @@ import { newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { UnderlayRequest } from '../types.ts';
 import type { Canvas } from './lay-skin.ts';
-import { mixRgb, setPixel } from './pixels.ts';
+import { colourOf, mixRgb, setPixel } from './pixels.ts';
 
 /** In square spans: erased cloth that leaves a smaller hole than this, with no backdrop beside it, is a crack. */
 const LARGEST_CRACK = 0.008;
 /** A crack shows the new cloth in this much light. */
 const CRACK_LIGHT = 0.55;
+/** In pixels: a crack with hair this near above it shows that hair instead. */
+const HAIR_REACH = 4;
 
 /** Fills pinholes between arms and cloth with that cloth in shadow, so that no backdrop shines through. */
 export function fillCracks(
@@ -27,8 +29,12 @@ export function fillCracks(
   });
   const { ids, parts } = findComponents(seeThrough);
   const besideCloth = new Set<number>();
+  const hairAbove = new Map<number, Rgb>();
   eachInBox(box, cover, (i, inPhoto) => {
-    if (ids[i] && cover.data[inPhoto] > 0) besideCloth.add(ids[i]);
+    if (!ids[i]) return;
+    if (cover.data[inPhoto] > 0) besideCloth.add(ids[i]);
+    const above = inPhoto - HAIR_REACH * cover.width;
+    if (body.regions.data[above] === Region.Hair) hairAbove.set(ids[i], colourOf(body.photo, above));
   });
   const isCrack = [
     false,
@@ -41,6 +47,6 @@ export function fillCracks(
   ];
   const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
   eachInBox(box, cover, (i, inPhoto) => {
-    if (isCrack[ids[i]] && backdrop.data[inPhoto]) setPixel(picture, inPhoto, shade, 1);
+    if (isCrack[ids[i]] && backdrop.data[inPhoto]) setPixel(picture, inPhoto, hairAbove.get(ids[i]) ?? shade, 1);
   });
 }

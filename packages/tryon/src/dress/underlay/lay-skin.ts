@@ -18,9 +18,9 @@ import { blendPixel, setPixel } from './pixels.ts';
 const SEAM = 0.06;
 /** In spans: painted skin is compared with the real skin this near, and follows it this far. A pixel
  * that is redder or greener by `mostTint` levels is a scrap of cloth. */
-const MATCH = { within: 0.11, carry: 0.3, mostTint: 40 };
+const MATCH = { within: 0.11, carry: 0.22, mostTint: 40 };
 /** Unevenness of lightness, as a share: fine grain, and blotches of `size` spans. */
-const TEXTURE = { grain: 0.02, blotch: 0.016, size: 0.035 };
+const TEXTURE = { grain: 0.028, blotch: 0.02, size: 0.03 };
 /** The colours of real and painted skin are compared on cells of this many pixels. */
 const CELL = 3;
 

@@ -1,3 +1,4 @@
+import { hangsFromShoulders } from '@ar-clothing/contract';
 import type { Garment } from '../../garment/types.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
@@ -12,12 +13,13 @@ import { inFrontOf } from './in-front.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
 import { colourOf, medianRgb } from './pixels.ts';
 import { planUnderlay } from './plan.ts';
+import { withScraps } from './scraps.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
 
 /** The plain under-layer is whichever of these is nearer the new cloth, so that it draws no eye. */
 const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };
-const PALE_FROM = 105;
+const PALE_FROM = 165;
 
 function clothColourOf({ texture }: Garment): Rgb {
   const colours: Rgb[] = [];
@@ -31,7 +33,9 @@ const inLight = (colour: Rgb, { white }: Scene) =>
   colour.map((value, k) => (value * white[k]) / 255) as Rgb;
 
 /** The photo as it would be beneath the new garment. */
-export function makeUnderlay(request: UnderlayRequest): Underlay {
+export function makeUnderlay(asked: UnderlayRequest): Underlay {
+  const isUpper = hangsFromShoulders(asked.cut.kind);
+  const request = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
   const { body, garment, scene } = request;
   const plan = planUnderlay(request);
   const fates = sortWorn(request, plan);
@@ -50,8 +54,8 @@ export function makeUnderlay(request: UnderlayRequest): Underlay {
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {
     laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
-    restoreStrands(canvas.picture, request);
   }
+  if (isUpper) restoreStrands(canvas, request, plan);
   fillCracks(canvas, request, inLight(cloth, scene));
   const inFront = inFrontOf(request, fates, canvas.paintedFront);
   return { picture: canvas.picture, inFront, backdrop: canvas.backdrop };

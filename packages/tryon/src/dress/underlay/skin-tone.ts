@@ -6,11 +6,18 @@ import { colourOf, medianRgb, mixRgb } from './pixels.ts';
 
 /** Light bounces inside skin, so that its shade is redder: green and blue fall faster. */
 const FALL_OFF = [0.8, 1.05, 1.2];
+/** How strongly skin brightens in its own hue. */
+const GLOW = 2;
 const HIGHLIGHT: Rgb = [255, 245, 238];
 
 /** The skin's colour in more or less light, 1 being that of `tone`. */
 export function shadeSkin(tone: Rgb, light: number): Rgb {
-  if (light > 1) return mixRgb(tone, HIGHLIGHT, (light - 1) * (0.35 + tone[1] / 255));
+  if (light > 1) {
+    // Dark skin has room to brighten in its own hue; white alone would turn it grey.
+    const gain = 1 + (light - 1) * GLOW * (1 - tone[0] / 255);
+    const lit: Rgb = [tone[0] * gain, tone[1] * gain, tone[2] * gain];
+    return mixRgb(lit, HIGHLIGHT, (light - 1) * (0.25 + tone[1] / 255));
+  }
   const shade = 1 - light;
   return [
     tone[0] * (1 - shade * FALL_OFF[0]),
@@ -25,8 +32,8 @@ export function bump(offset: number, width: number): number {
   return inside > 0 ? inside * inside * inside * inside : 0;
 }
 
-/** The tone of the neck where the light reaches it. Little of it may show, so the face has a say. */
-export const neckToneOf = oncePerBody(({ photo, regions, skinTone, span }: Body): Rgb => {
+/** The skin's tone in the `open` light, and on the `neck`, of which little may show. */
+export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) => {
   const stride = 23;
   const [neck, face] = [Region.TorsoSkin, Region.Face].map((region) => {
     const colours: Rgb[] = [];
@@ -39,9 +46,6 @@ export const neckToneOf = oncePerBody(({ photo, regions, skinTone, span }: Body)
       area: (stride * colours.length) / span ** 2,
     };
   });
-  return mixRgb(
-    mixRgb(face.tone, skinTone, 0.4),
-    neck.tone,
-    0.7 * smoothstep(0.02, 0.12, neck.area),
-  );
+  const open = mixRgb(face.tone, skinTone, 0.4);
+  return { open, neck: mixRgb(open, neck.tone, 0.7 * smoothstep(0.02, 0.12, neck.area)) };
 });

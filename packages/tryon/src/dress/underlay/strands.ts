@@ -4,10 +4,11 @@ import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
 import { area, maskOfLabels, maskWhere } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import type { Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
+import type { Canvas } from './lay-skin.ts';
 import { blendPixel } from './pixels.ts';
+import type { Plan } from './plan.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;
@@ -15,6 +16,8 @@ const DENSE = 250;
 const MIXED = 0.03;
 /** How much of even dense hair there is redrawn. */
 const LEAST_REDRAWN = 0.4;
+/** A stray strand covers at most this share of its pixel. */
+const STRAY = 0.35;
 
 /** The hair's colour where it is thin over the worn top, without that top showing through. */
 const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
@@ -31,25 +34,24 @@ const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
     crop(photo, near),
     maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 4),
   );
-  thin.data.forEach((isThin, i) => (picture.data[4 * i + 3] = isThin));
+  thin.data.forEach((isThin, i) => (picture.data[4 * i + 3] = isThin * mix(LEAST_REDRAWN, 1, smoothstep(60, 130, overCloth[i]))));
   return { box: near, picture };
 });
 
 /** Redraws the thin hair that lay on the worn top, so that it carries none of its colour. In place. */
-export function restoreStrands(picture: Picture, { body, cover }: UnderlayRequest): void {
+export function restoreStrands({ picture, gone }: Canvas, { body, cover }: UnderlayRequest, { keepsNeck }: Plan): void {
   const strands = strandsOf(body);
   if (!strands) return;
   eachInBox(strands.box, picture, (i, inPhoto) => {
-    if (!strands.picture.data[4 * i + 3]) return;
+    const mixed = strands.picture.data[4 * i + 3] / 255;
+    if (mixed === 0) return;
     const density = body.hair.data[inPhoto] / 255;
     // Over new cloth the compositor thins the hair; elsewhere it is thinned here.
-    const [region, covered] = [body.regions.data[inPhoto], cover.data[inPhoto] / 255];
-    const thinned = mix(density, 1, covered);
-    const share =
-      region === Region.UpperCloth
-        ? thinned
-        : mix(LEAST_REDRAWN, 1, smoothstep(1, 0.7, density)) *
-          (region === Region.Hair ? thinned : covered);
+    const covered = cover.data[inPhoto] / 255;
+    const isLock = !keepsNeck && body.regions.data[inPhoto] === Region.Hair;
+    const share = gone.data[inPhoto]
+      ? mix(STRAY * density, 1, covered)
+      : Math.max(mixed, smoothstep(1, 0.7, density)) * (isLock ? 1 : covered);
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });
 }
