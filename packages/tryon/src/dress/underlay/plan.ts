@@ -17,8 +17,6 @@ const SHORT_SLEEVE = 1.2;
 const FULL_LENGTH = 1.6;
 /** With nothing to paint from, a longer stretch of limb than this looks like a mannequin's. */
 const LONGEST_GUESS = 0.7;
-/** A person whose span is less than this share of the photo's height is too small for that to show. */
-const SMALL_IN_FRAME = 0.18;
 /** In square spans: less of a worn collar than this reads as a scrap, and not as a layer. */
 const LEAST_COLLAR = 0.035;
 /** In radians: a painted elbow or knee that is bent further than this does not look real. */
@@ -78,16 +76,12 @@ const isLongGuess = (wornEnd: number, newEnd: number) =>
   wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
 
 /**
- * Whole arms are painted only for a sleeveless garment on a small figure, and only where they hang
- * fairly straight and end in a hand that shows.
+ * Whole arms are painted only for a sleeveless garment, which kept sleeves would disguise, and only
+ * where they hang fairly straight and end in a hand that shows.
  */
 function canPaint({ body, cut, fit }: UnderlayRequest, arm: BareArm): boolean {
   if (body.wornSleeve[arm.side] < SHORT_SLEEVE) return true;
-  const isSmall = body.span < SMALL_IN_FRAME * body.photo.height;
-  if (
-    isLongGuess(body.wornSleeve[arm.side], fit.sleeveEnd[arm.side]) &&
-    !(isSmall && cut.sleeve === 'none')
-  )
+  if (cut.sleeve !== 'none' && isLongGuess(body.wornSleeve[arm.side], fit.sleeveEnd[arm.side]))
     return false;
   const endsInFrame = inFrame(
     body.photo,
