@@ -4,10 +4,10 @@ import type { Tube } from '../../garment/types.ts';
 import { distance, forBothSides, SIDES, type Pair } from '../../geometry/point.ts';
 import { lengthOf } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
+import { frameAt } from '../figure/limb.ts';
 import { fromShoulders } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
+import type { Arm, Figure } from '../figure/types.ts';
 import type { Hang } from './hang.ts';
-import { isPocketed } from './hem.ts';
 
 /** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
 const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
@@ -22,6 +22,11 @@ const CUFF_OVERLAP = 0.07;
 const MOST_STRETCH = 1.35;
 /** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
 const SHOULDER_CAP = 0.15;
+/** A forearm whose hand is in a pocket points at least this steeply down. */
+const POCKET_STEEPNESS = 0.8;
+
+const isPocketed = (arm: Arm) =>
+  !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET_STEEPNESS;
 
 /** Where each cuff falls along its arm. Both are lengthened to hide the worn ones, or neither is. */
 export function chooseCuffs(

@@ -3,10 +3,10 @@ import { Region, type Body } from '../../body/types.ts';
 import { SIDES, type Point } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { quantile, steps } from '../../geometry/series.ts';
-import { frameAt, locate } from '../figure/limb.ts';
+import { locate } from '../figure/limb.ts';
 import { regionAt } from '../figure/probe.ts';
-import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
-import type { Arm, Figure } from '../figure/types.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { Figure } from '../figure/types.ts';
 
 /** The levels between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }> = {
@@ -21,7 +21,7 @@ const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }>
 const HEM_OVERLAP = 0.04;
 /** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
 const MOST_STRETCH = 1.4;
-const ALWAYS_DROPS = 0.28;
+const ALWAYS_DROPS = 0.45;
 /** The level that a top rides up to, unless the worn one ends lower. */
 const HITCHED = -0.22;
 /** Seen from the front, a seated thigh is shorter than this share of the trunk. */
@@ -30,8 +30,6 @@ const SEATED_THIGH = 0.55;
 const SLEEVE_RADII = 1.3;
 /** Thighs count as spread at this many times the width of the hips. */
 const SPREAD_THIGHS = 1.3;
-/** A hand in a pocket points at least this steeply down, from within `reach` spans of the hem. */
-const POCKET = { steepness: 0.8, reach: 0.3 };
 
 /** The depth at which the worn top ends. */
 function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
@@ -57,19 +55,11 @@ function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
   return quantile(bottoms, 0.9);
 }
 
-export const isPocketed = (arm: Arm): boolean =>
-  !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET.steepness;
-
-/** A top rides up over a lap, over spread thighs, and over a hand in a pocket. */
-function ridesUp({ span }: Body, { trunk, arms }: Figure, from: number, to: number): boolean {
+/** A top rides up over a lap, and over spread thighs. */
+function ridesUp({ trunk }: Figure, from: number, to: number): boolean {
   const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
-  if (trunk.depth.knee - trunk.depth.hip < SEATED_THIGH * trunk.depth.hip) return true;
-  if (thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right)) return true;
-  return SIDES.map((side) => arms[side]).some(
-    (arm) =>
-      isPocketed(arm) &&
-      Math.abs(fromShoulders(trunk, arm.joints[2]).depth - from) < POCKET.reach * span,
-  );
+  const isSeated = trunk.depth.knee - trunk.depth.hip < SEATED_THIGH * trunk.depth.hip;
+  return isSeated || thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right);
 }
 
 /** The hem's depth: near its `natural` one, within its declared length, and over an old hem close by. */
@@ -82,7 +72,7 @@ export function chooseHem(
   const { trunk } = figure;
   const { from, to, toCover } = HEMS[length];
   const [highest, lowest] = [depthOfLevel(trunk, from), depthOfLevel(trunk, to)];
-  const isHitched = length === 'hip' && ridesUp(body, figure, highest, lowest);
+  const isHitched = length === 'hip' && ridesUp(figure, highest, lowest);
   const worn = [wornTopDepth(body, figure)];
   if (kind === 'dress')
     worn.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
