@@ -1,6 +1,5 @@
 import { boundsOf, crop, paste } from './box.ts';
 import { invert, newMask } from './create.ts';
-import { distanceTo } from './distance.ts';
 import type { Mask } from './types.ts';
 
 /** Runs a change on the part of the mask that it can reach. */
@@ -9,10 +8,29 @@ function withinBounds(mask: Mask, reach: number, change: (part: Mask) => Mask): 
   return box ? paste(newMask(mask), change(crop(mask, box)), box) : newMask(mask);
 }
 
+/** Stamps the disc along each run of pixels, so the cost follows the outline and not the area. */
 function grow(mask: Mask, radius: number): Mask {
-  const { data } = distanceTo(mask);
+  const { width, height, data } = mask;
   const grown = newMask(mask);
-  for (let i = 0; i < data.length; i++) if (data[i] <= radius) grown.data[i] = 255;
+  const rows = Math.floor(radius);
+  const reaches = Int32Array.from({ length: rows + 1 }, (_, dy) =>
+    Math.sqrt(radius * radius - dy * dy),
+  );
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, row = y * width; x < width; x++) {
+      if (data[row + x] < 128) continue;
+      const start = x;
+      while (x < width && data[row + x] > 127) x++;
+      for (let to = Math.max(0, y - rows); to <= Math.min(height - 1, y + rows); to++) {
+        const reach = reaches[Math.abs(to - y)];
+        grown.data.fill(
+          255,
+          to * width + Math.max(0, start - reach),
+          to * width + Math.min(width, x + reach),
+        );
+      }
+    }
+  }
   return grown;
 }
 

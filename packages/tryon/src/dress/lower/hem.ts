@@ -1,7 +1,7 @@
 import type { GarmentLength } from '@ar-clothing/contract';
 import { clamp } from '../../geometry/scalar.ts';
 
-const SHORTEST = { from: 0.56, to: 0.72, toCover: 1 };
+const SHORTEST = { from: 0.64, to: 0.76, toCover: 1 };
 /** The positions on the leg between which each declared hem may fall, and how far it may drop to hide an old one. */
 const HEMS: Record<GarmentLength, typeof SHORTEST> = {
   waist: SHORTEST,

@@ -33,12 +33,16 @@ const ROWS = { seat: 12, leg: 44 };
 /** Across one half, from the fly or inseam (0) to the side seam (1), and a little past each. */
 const COLUMNS = steps(0, 1, 13);
 const OVERSHOOT = 0.14;
+/** The solid cloth fades out over this much, and only the flat-lay's own fringe goes further. */
+const EDGE = 0.015;
 /** In thigh widths: a hem may curve this far below its corners. */
 const HEM_ROOM = 0.15;
 /** A leg that is wider than the wearer's shows this share of its flat width. */
 const DRAPE = 0.9;
 /** The share of the cloth with no room between the legs that moves to the outside. */
 const PUSH = 0.6;
+/** In spans: each leg of a pair of shorts ends this far from the middle, so that there are plainly two. */
+const NOTCH = 0.03;
 /** A side seam nears the leg by at most this many pixels for each pixel of drop. */
 const MOST_TAPER = 0.11;
 /** How far down the leg each edge takes to ease out of the seat's line. */
@@ -48,7 +52,7 @@ const SAG = { waist: 0.025, hem: 0.035 };
 /** In spans: how far folds push the outline in and out. */
 const FOLD_HEIGHT = 0.012;
 /** The valley between the legs, in fold heights. It tells shorts from a skirt. */
-const INSEAM_SHADE = 1.5;
+const INSEAM_SHADE = 3.2;
 const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
 interface Wearer {
@@ -104,15 +108,15 @@ export function fitTrousers(
   const seatMesh: Mesh = halves.left
     .slice(0, ROWS.seat)
     .map((left, i) => [
-      ...across('left', left, [...COLUMNS, 1 + OVERSHOOT]).toReversed(),
-      ...across('right', halves.right[i], [...COLUMNS.slice(1), 1 + OVERSHOOT]),
+      ...across('left', left, [...COLUMNS, 1 + EDGE, 1 + OVERSHOOT]).toReversed(),
+      ...across('right', halves.right[i], [...COLUMNS.slice(1), 1 + EDGE, 1 + OVERSHOOT]),
     ]);
   const leg = (side: Side): Piece => ({
     panel: LEG_PANEL[side],
     isSleeve: false,
     mesh: halves[side]
       .slice(ROWS.seat - 2)
-      .map((row) => across(side, row, [-OVERSHOOT, ...COLUMNS, 1 + OVERSHOOT])),
+      .map((row) => across(side, row, [-OVERSHOOT, -EDGE, ...COLUMNS, 1 + EDGE, 1 + OVERSHOOT])),
   });
   const { knee, ankle } = body.pose;
   const farFirst = SIDES.toSorted((a, b) => knee[b].z + ankle[b].z - knee[a].z - ankle[a].z);
@@ -193,7 +197,12 @@ function legRows(
   );
   // Wide legs meet in the middle and push each other outwards.
   const inners = rings.map(({ inner, apart }, i) =>
-    Math.min(inner + slack[i], Math.max(apart / 2, inner + EASE * body.span)),
+    Math.min(
+      inner + slack[i],
+      hem < 1.2 && apart > inner
+        ? apart / 2 - NOTCH * body.span * shares[i]
+        : Math.max(apart / 2, inner + EASE * body.span),
+    ),
   );
   const outers = rings.map(
     ({ outer, inner }, i) => outer + slack[i] + PUSH * (inner + slack[i] - inners[i]),
@@ -209,7 +218,7 @@ function legRows(
     );
     // The leg starts exactly on the seat's last row.
     const miss = subtract(crotch[name], line[0]);
-    const joined = CROTCH + JOIN[name];
+    const joined = Math.min(CROTCH + JOIN[name], hem + 0.1);
     return line.map((p, i) => add(p, scale(miss, smoothstep(joined, CROTCH, positions[i]))));
   };
   const [inner, outer] = [
@@ -226,8 +235,8 @@ function legRows(
 
 function vertexOf(row: Row, side: Side, column: number, span: number, hem: number): Vertex {
   const held = clamp(column, 0, 1);
-  // A flat-lay's fork is often rounded, which must not leave a hole between the thighs.
-  const isInside = column < 1 && (column > 0 || (column === 0 && row.position < CROTCH + 0.2));
+  // A rounded fork or a nick in the cut-out must not leave a hole.
+  const isInside = column === held;
   const parted = smoothstep(CROTCH - 0.15, CROTCH + 0.15, row.position);
   const sag = interpolate(
     [-0.3, CROTCH, hem],
@@ -243,6 +252,6 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
     solid: isInside && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
-    fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 5,
+    fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 7,
   };
 }

@@ -1,13 +1,16 @@
+import { type Coarse, coarseBlur, coarsen, readRow } from '../../raster/coarse.ts';
 import { blur } from '../../raster/blur.ts';
-import { fieldOf, maskWhere } from '../../raster/create.ts';
+import { fieldOf, maskWhere, newField, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { toLab } from '../../raster/lab.ts';
-import type { Field, Mask, Picture } from '../../raster/types.ts';
+import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
 
 /** Shadows change lightness and keep hue, so lightness counts for less. */
 const LIGHTNESS_WEIGHT = 0.7;
 /** Anything further than this from a first guess at the ground is left out of the second. */
 const STRAY = 6;
+/** The ground is smooth, so it is guessed on cells of this many pixels. */
+const CELL = 4;
 
 /** How each pixel compares with the ground that would lie there, as distances in Lab. */
 export interface GroundContrast {
@@ -20,15 +23,28 @@ export interface GroundContrast {
 
 export function contrastWithGround(picture: Picture, ground: Mask): GroundContrast {
   const seen = toLab(picture);
+  const small = shrink(picture);
   const compare = (known: Mask) => {
-    const guess = toLab(fillUnknown(picture, known));
-    const [l, a, b] = [guess.l, guess.a, guess.b].map((plane) => blur(plane, 8).data);
-    const tint = fieldOf(picture, (i) =>
-      Math.sqrt((seen.a.data[i] - a[i]) ** 2 + (seen.b.data[i] - b[i]) ** 2),
-    ).data;
-    const apart = fieldOf(picture, (i) =>
-      Math.sqrt((LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i])) ** 2 + tint[i] ** 2),
+    const cells = coarsen(known, CELL).data;
+    const guess = toLab(
+      fillUnknown(
+        small,
+        maskWhere(small, (i) => cells[i] > 254),
+      ),
     );
+    const [l, a, b] = [guess.l, guess.a, guess.b].map((plane) =>
+      enlarge({ ...blur(plane, 2), step: CELL }, picture),
+    );
+    const [apart, tint] = [newField(picture), newField(picture).data];
+    for (let i = 0; i < tint.length; i++) {
+      const [dl, da, db] = [
+        LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i]),
+        seen.a.data[i] - a[i],
+        seen.b.data[i] - b[i],
+      ];
+      tint[i] = Math.sqrt(da * da + db * db);
+      apart.data[i] = Math.sqrt(dl * dl + da * da + db * db);
+    }
     return { apart, tint };
   };
   const first = compare(ground).apart;
@@ -41,10 +57,26 @@ export function contrastWithGround(picture: Picture, ground: Mask): GroundContra
 
 /** The mean of a field over the given pixels, within about `sigma` of each pixel. */
 export function meanNear(values: Field, among: Mask, sigma: number): Float32Array {
-  const sum = blur(
+  const sum = coarseBlur(
     fieldOf(values, (i) => (among.data[i] ? values.data[i] : 0)),
     sigma,
-  ).data;
-  const weight = blur(among, sigma).data;
-  return fieldOf(values, (i) => (255 * sum[i]) / (weight[i] + 0.01)).data;
+  );
+  const weight = coarseBlur(among, sigma).data;
+  const data = sum.data.map((value, i) => (255 * value) / (weight[i] + 0.01));
+  return enlarge({ ...sum, data }, values);
+}
+
+function shrink(picture: Picture): Picture {
+  const planes = [0, 1, 2].map((channel) => coarsen(picture, CELL, channel));
+  const small = newPicture(planes[0]);
+  planes.forEach(({ data }, channel) =>
+    data.forEach((value, i) => (small.data[4 * i + channel] = value + 0.5)),
+  );
+  return small;
+}
+
+function enlarge(field: Coarse, { width, height }: Size): Float32Array {
+  const data = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) readRow(field, 0, y, data.subarray(y * width, (y + 1) * width));
+  return data;
 }

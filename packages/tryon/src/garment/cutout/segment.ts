@@ -69,5 +69,5 @@ function merit(logits: Field, { rim }: Canvas): number {
   const sureness = above(SURE_LOGIT) / (above(-SURE_LOGIT) + 1);
   const onRim = rim.filter((i) => logits.data[i] > 0).length / rim.length;
   const size = above(0) / logits.data.length;
-  return size < PATTERN_PIECE ? -1 : sureness + 0.3 * Math.sqrt(size) - onRim;
+  return size < PATTERN_PIECE ? -1 : sureness + 0.8 * Math.sqrt(size) - onRim;
 }

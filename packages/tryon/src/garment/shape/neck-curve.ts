@@ -28,15 +28,13 @@ export interface Curve {
 }
 
 export const ROUND = { blunt: 2, steep: 1.7 };
-/** Where the search starts: three kinds of V, a shallow curve, a round neck and a square one. */
-export const STYLES = [
+/** Where the search starts: three kinds of V; a shallow curve, a round neck and a square one. */
+export const POINTED = [
   { blunt: 1, steep: 1 },
-  { blunt: 1.2, steep: 1.4 },
-  { blunt: 1, steep: 2 },
-  { blunt: 2, steep: 1.1 },
-  ROUND,
-  { blunt: 3.5, steep: 2.5 },
+  { blunt: 1.15, steep: 1.35 },
+  { blunt: 1, steep: 1.8 },
 ];
+export const ROUNDED = [{ blunt: 2, steep: 1.1 }, ROUND, { blunt: 3.5, steep: 2.5 }];
 
 export interface Scored {
   curve: Curve;

@@ -12,7 +12,8 @@ import {
   isEven,
   ROUND,
   type Scored,
-  STYLES,
+  POINTED,
+  ROUNDED,
   support,
 } from './neck-curve.ts';
 import type { ShoulderPoints } from './shoulders.ts';
@@ -40,6 +41,8 @@ const LABEL_DROP = 0.2;
 const LABEL_CONTRAST = 80;
 /** Curves that score within this share of each other are told apart by what lies between them. */
 const CLOSE_SHARE = 0.85;
+/** The best few starts of each family are refined. */
+const CLIMBS = 7;
 /** No opening is deeper than this many times its width. */
 const SLENDEREST = 2.2;
 
@@ -79,21 +82,28 @@ export function findNeckline(
     );
   };
 
-  const byDepth = steps(shallowest, Math.max(shallowest, base + DEEPEST * chest), 70).map((low) => {
-    const starts = steps(-0.1 * chest, 0.18 * chest, 8).flatMap((inset) =>
-      STYLES.map((style) => ({
-        left: left.crest.x - inset,
-        right: right.crest.x - inset,
-        low,
-        lean: 0,
-        ...style,
-      })),
-    );
-    return highest(starts.map((curve) => ({ curve, score: scoreOf(curve) })));
+  const depths = steps(shallowest, Math.max(shallowest, base + DEEPEST * chest), 60);
+  const insets = steps(-0.1 * chest, 0.18 * chest, 7);
+  // A round curve that fits half a V would hide the V itself, so each family is searched apart.
+  const found = [POINTED, ROUNDED].flatMap((styles) => {
+    const byDepth = depths.map((low) => {
+      const starts = insets.flatMap((inset) =>
+        styles.map((style) => ({
+          left: left.crest.x - inset,
+          right: right.crest.x - inset,
+          low,
+          lean: 0,
+          ...style,
+        })),
+      );
+      return highest(starts.map((curve) => ({ curve, score: scoreOf(curve) })));
+    });
+    return byDepth
+      .filter((each, i) => highest(byDepth.slice(Math.max(0, i - 1), i + 2)) === each)
+      .sort((a, b) => b.score - a.score)
+      .slice(0, CLIMBS)
+      .map((start) => climb(start, scoreOf, chest));
   });
-  const found = byDepth
-    .filter((each, i) => highest(byDepth.slice(Math.max(0, i - 1), i + 2)) === each)
-    .map((start) => climb(start, scoreOf, chest));
   const candidates = { found, halves, chest, edges };
   const strongest = highest(found);
   if (isOpen && strongest.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
