@@ -78,7 +78,7 @@ export function findBareStretches(
 }
 
 export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promise<Field> {
-  const inside = stretches.flatMap((stretch) => stretch.points);
+  const inside = stretches.flatMap(({ points }) => points);
   if (inside.length === 0) return absent(scene);
   const outside = [...chestPoints(scene).slice(0, 1), onTorso(scene.pose, 0, 1)].filter((cloth) =>
     inside.every((skin) => distance(skin, cloth) > 0.3 * scene.span),

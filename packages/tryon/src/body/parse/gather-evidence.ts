@@ -33,6 +33,8 @@ export interface Evidence {
 
 /** Past this place on the arm a sleeve needs a prompt of its own. */
 const LONG_SLEEVE = 1.1;
+/** In spans: arms that come closer than this may touch. */
+const APART = 0.35;
 
 async function findArms(
   scene: Scene,
@@ -48,10 +50,18 @@ async function findArms(
     );
   });
   const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
-  const bareArms = forBothSides(() => absent(scene));
-  const sleeves = { ...bareArms };
+  const meet = stretches.left.some(({ points }) =>
+    points.some((at) => nearestOn(armBones(pose, 'right'), at).distance < APART * span),
+  );
+  // Two bare arms that are apart can be told by their bones, and share one prompt.
+  const isShared = !meet && Math.max(cuffs.left, cuffs.right) < LONG_SLEEVE;
+  const left = await segmentBare(
+    scene,
+    isShared ? [...stretches.left, ...stretches.right] : stretches.left,
+  );
+  const bareArms = { left, right: isShared ? left : await segmentBare(scene, stretches.right) };
+  const sleeves = forBothSides(() => absent(scene));
   for (const side of SIDES) {
-    bareArms[side] = await segmentBare(scene, stretches[side]);
     if (Math.min(cuffs.left, cuffs.right) < LONG_SLEEVE || !inFrame(scene, pose.elbow[side]))
       continue;
     sleeves[side] = await findSleeve(scene, side, cuffs[side]);

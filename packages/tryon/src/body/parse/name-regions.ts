@@ -25,6 +25,8 @@ const RADIUS = { torso: 0.33, head: 0.2, arm: 0.12, leg: 0.16 };
 const CLAIM_BONUS = 0.25;
 /** The same for the arm that lies over the other where they cross. */
 const FRONT_BONUS = 0.07;
+/** In spans: skin further than this from both arms is a midriff, whatever their prompts say. */
+const ARM_REACH = 0.35;
 /** The jaw, in head units: half an ellipse that hangs from the level of the cheekbones. */
 const JAW = { from: 0.3, depth: 1.48, halfWidth: 1.45 };
 
@@ -87,7 +89,8 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     let least = Infinity;
     const isArm =
       Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
-      spine.down(at.x, at.y) > 0.25;
+      spine.down(at.x, at.y) > 0.25 &&
+      SIDES.some((side) => nearestOn(armBones(pose, side), at).distance < ARM_REACH * span);
     for (const { region, bones, radius, claim, isUnderArms } of parts) {
       if (isUnderArms && isArm) continue;
       const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);

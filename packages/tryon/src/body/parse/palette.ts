@@ -3,6 +3,8 @@ import type { LabPlanes } from '../../raster/lab.ts';
 
 const LEVELS = 28;
 const LIGHTNESS_STEP = 4;
+/** Every this-many-th pixel is counted. */
+const SAMPLE_STEP = 3;
 
 /** Each pixel's cell in a coarse cube of colours. */
 export type ColourBins = Uint16Array;
@@ -26,7 +28,7 @@ export function binColours({ l, a, b }: LabPlanes): ColourBins {
 export function paletteOf(bins: ColourBins, includes: (index: number) => boolean): Palette {
   let counts = new Float32Array(LEVELS ** 3);
   let total = 0;
-  for (let i = 0; i < bins.length; i++) {
+  for (let i = 0; i < bins.length; i += SAMPLE_STEP) {
     if (!includes(i)) continue;
     counts[bins[i]]++;
     total++;

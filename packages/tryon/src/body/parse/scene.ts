@@ -16,7 +16,7 @@ import type { Pose } from '../types.ts';
 import { binColours, type ColourBins } from './palette.ts';
 
 /** The long side of the grid on which regions are decided; edges are settled on the photo later. */
-const GRID_SIDE = 352;
+const GRID_SIDE = 288;
 /** Room round the person, in spans. */
 const MARGIN = 0.35;
 const MASK_SIDE = 256;

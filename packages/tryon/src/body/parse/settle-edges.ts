@@ -2,6 +2,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
+import { Region } from '../types.ts';
 import type { Scene } from './scene.ts';
 
 /** In grid cells: how far an edge may move, and how far round it colours are sampled. */
@@ -9,9 +10,12 @@ const REACH = 2;
 const SAMPLE_REACH = 6;
 /** No region's colour counts as more even than this variance, in squared sRGB steps. */
 const LEAST_VARIANCE = 30;
-/** How strongly the coarse edge holds against the colours. */
+/** How strongly the coarse edge holds, and the colours pull against it. */
 const EDGE_HOLD = 5;
+const COLOUR_PULL = 1.2;
 const MOST_PULL = 4.8;
+/** A pixel that keeps its label by less than this may still be outvoted by its neighbours. */
+const CLOSE_CALL = 4;
 
 /** One side of an edge: its label, and its mean colour and variance close by. */
 interface Shore {
@@ -79,29 +83,29 @@ function misfit({ data }: Picture, pixel: number, { colour }: Shore): number {
   return r * r + g * g + b * b;
 }
 
-/** From -1 to 1: how far the cells round a place on the grid favour `own` over `rival`. */
+/** How far the cells round one favour `own` over `rival`, from -1 to 1, and how that changes across it. */
 function coarseVote(
   { width, height, data }: Mask,
-  x: number,
-  y: number,
+  column: number,
+  row: number,
   own: number,
   rival: number,
 ) {
-  let [vote, total] = [0, 0];
-  for (let row = Math.max(0, Math.ceil(y - 2.5)); row < y + 2.5 && row < height; row++) {
-    for (
-      let column = Math.max(0, Math.ceil(x - 2.5));
-      column < x + 2.5 && column < width;
-      column++
-    ) {
-      const label = data[row * width + column];
-      const weight = (2.5 - Math.abs(column - x)) * (2.5 - Math.abs(row - y));
+  let [middle, across, down, total] = [0, 0, 0, 0];
+  for (let y = -2; y <= 2; y++) {
+    for (let x = -2; x <= 2; x++) {
+      const label = data[clamp(row + y, 0, height - 1) * width + clamp(column + x, 0, width - 1)];
       if (label !== own && label !== rival) continue;
-      vote += label === own ? weight : -weight;
-      total += weight;
+      const vote = label === own ? 1 : -1;
+      const wide = 2.5 - Math.abs(x);
+      const tall = 2.5 - Math.abs(y);
+      middle += vote * wide * tall;
+      across += vote * Math.sign(x) * tall;
+      down += vote * Math.sign(y) * wide;
+      total += wide * tall;
     }
   }
-  return vote / (total || 1);
+  return { middle: middle / total, across: across / total, down: down / total };
 }
 
 /** Lets its neighbours outvote each contested pixel. `contested` lists pixels, each with its other label. */
@@ -122,36 +126,53 @@ function smoothed(labels: Mask, contested: number[]): Mask {
   return { ...labels, data: result };
 }
 
+/** The first photo pixel of each of `cells` cells along one side of the box, and the end of the last. */
+const cellStarts = (cells: number, pixels: number) =>
+  Array.from({ length: cells + 1 }, (_, cell) => Math.ceil((cell * pixels) / cells - 0.5));
+
+/** Face and hair both stay as they are, so the line between them does not matter. */
+const isOnHead = (label: number) => label === Region.Face || label === Region.Hair;
+
 /** Enlarges labels from the grid to the photo, moving each edge to where the colour changes. */
 export function settleEdges(scene: Scene, labels: Mask, photo: Picture): Mask {
   const { box, width, height } = scene;
   const rivals = rivalsOf(labels);
-  const shores = new Map<number, Shore[]>();
+  const [columns, rows] = [cellStarts(width, box.width), cellStarts(height, box.height)];
   const settled = newMask(photo);
   const contested: number[] = [];
-  for (let row = 0; row < box.height; row++) {
-    const y = ((row + 0.5) * height) / box.height;
-    for (let column = 0; column < box.width; column++) {
-      const x = ((column + 0.5) * width) / box.width;
-      const cell = (y | 0) * width + (x | 0);
-      const pixel = (box.top + row) * photo.width + box.left + column;
-      settled.data[pixel] = labels.data[cell];
-      if (rivals[cell] === labels.data[cell]) continue;
 
-      const pair =
-        shores.get(cell) ??
-        [labels.data[cell], rivals[cell]].map((label) =>
-          shoreAt(scene, labels, rivals, cell, label),
-        );
-      shores.set(cell, pair);
-      const [own, rival] = pair;
-      const pull =
-        (1.2 * (misfit(photo, pixel, rival) - misfit(photo, pixel, own))) /
-        (own.variance + rival.variance);
-      const hold = EDGE_HOLD * coarseVote(labels, x - 0.5, y - 0.5, own.label, rival.label);
-      const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
-      if (isLost) settled.data[pixel] = rival.label;
-      contested.push(pixel, isLost ? own.label : rival.label);
+  const settleCell = (cell: number, column: number, row: number) => {
+    const own = shoreAt(scene, labels, rivals, cell, labels.data[cell]);
+    const rival = shoreAt(scene, labels, rivals, cell, rivals[cell]);
+    const gain = COLOUR_PULL / (own.variance + rival.variance);
+    const vote = coarseVote(labels, column, row, own.label, rival.label);
+    for (let y = rows[row]; y < rows[row + 1]; y++) {
+      const down = ((y + 0.5) * height) / box.height - 0.5 - row;
+      for (let x = columns[column]; x < columns[column + 1]; x++) {
+        const across = ((x + 0.5) * width) / box.width - 0.5 - column;
+        const pixel = (box.top + y) * photo.width + box.left + x;
+        const pull = gain * (misfit(photo, pixel, rival) - misfit(photo, pixel, own));
+        const hold = EDGE_HOLD * (vote.middle + vote.across * across + vote.down * down);
+        const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
+        settled.data[pixel] = isLost ? rival.label : own.label;
+        if (Math.abs(hold + pull) < CLOSE_CALL || isLost)
+          contested.push(pixel, isLost ? own.label : rival.label);
+      }
+    }
+  };
+
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, cell++) {
+      const label = labels.data[cell];
+      if (rivals[cell] !== label && !(isOnHead(label) && isOnHead(rivals[cell])))
+        settleCell(cell, column, row);
+      else if (label !== Region.Background) {
+        for (let y = rows[row]; y < rows[row + 1]; y++) {
+          const start = (box.top + y) * photo.width + box.left;
+          for (let x = columns[column]; x < columns[column + 1]; x++)
+            settled.data[start + x] = label;
+        }
+      }
     }
   }
   return smoothed(settled, contested);

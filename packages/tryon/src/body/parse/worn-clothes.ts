@@ -35,6 +35,8 @@ function skinStart(
     if (distance < Math.min(0.3 * scene.span, nearestOn(rival, at).distance)) places.push(index);
   });
   const least = LEAST_SKIN * scene.span ** 2;
+  // A fingertip on the thigh can pass for leg.
+  if (region === Region.LegSkin && places.length < 4 * least) return undefined;
   return places.length < least ? undefined : quantile(places, least / places.length);
 }
 
