@@ -14,7 +14,7 @@ export function coarsen(
   step: number,
   channel = 0,
 ): Coarse {
-  const channels = data.length / (width * height);
+  const channels = (data.length / (width * height)) | 0;
   const cells = newField({ width: Math.ceil(width / step), height: Math.ceil(height / step) });
   for (let row = 0, cell = 0; row < cells.height; row++) {
     const bottom = Math.min(height, (row + 1) * step);

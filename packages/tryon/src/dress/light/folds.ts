@@ -4,7 +4,7 @@ import { median, quantile } from '../../geometry/series.ts';
 import { blur, boxBlur } from '../../raster/blur.ts';
 import { boundsOf, crop, paste } from '../../raster/box.ts';
 import { coarsen, type Coarse } from '../../raster/coarse.ts';
-import { fieldOf, maskOfLabels, maskWhere, newField } from '../../raster/create.ts';
+import { fieldOf, maskOfLabels, newField } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
 
 /** Folds are read at about this many cells to a span. */
@@ -128,16 +128,23 @@ function bandBetween(fine: Field, wide: Field, plain: Field, limits: typeof FOLD
 export function readWornShading({ photo, regions, span }: Body, region: number): WornShading {
   const step = Math.max(1, Math.round(span / CELLS_PER_SPAN));
   const cells = span / step;
-  const worn = coarsen(maskOfLabels(regions, region), step);
-  const none = { shade: { ...newField(worn), step }, trust: 0 };
-  const box = boundsOf(
-    maskWhere(worn, (i) => worn.data[i] > 0),
-    FORM.fade * cells,
-  );
-  if (!box) return none;
+  const mask = maskOfLabels(regions, region);
+  const grid = { width: Math.ceil(photo.width / step), height: Math.ceil(photo.height / step) };
+  const none = { shade: { ...newField(grid), step }, trust: 0 };
+  const bounds = boundsOf(mask, FORM.fade * span);
+  if (!bounds) return none;
 
-  const channels = [0, 1, 2].map((channel) => crop(coarsen(photo, step, channel), box));
-  const { level, light, plain, share } = findPlain(channels, crop(worn, box), cells);
+  // The box starts on a whole cell, so that its cells are those of the whole photo.
+  const [left, top] = [bounds.left - (bounds.left % step), bounds.top - (bounds.top % step)];
+  const box = {
+    left,
+    top,
+    width: bounds.width + bounds.left - left,
+    height: bounds.height + bounds.top - top,
+  };
+  const part = crop(photo, box);
+  const channels = [0, 1, 2].map((channel) => coarsen(part, step, channel));
+  const { level, light, plain, share } = findPlain(channels, coarsen(crop(mask, box), step), cells);
   const trust =
     smoothstep(PLAIN_SHARE.none, PLAIN_SHARE.full, share) *
     mix(DARK.trust, 1, smoothstep(DARK.black, DARK.clear, level));
@@ -150,9 +157,15 @@ export function readWornShading({ photo, regions, span }: Body, region: number):
   const forms = bandBetween(fold, form, plain, FORM, cells);
   const lines = lineness(weave, plain, LINE.reach * cells);
   const clarity = smoothstep(LINE.allMottled, LINE.clear, lines.overall);
-  const shade = fieldOf(box, (i) => {
+  const shade = fieldOf(plain, (i) => {
     const isFold = clarity * smoothstep(LINE.mottled, LINE.certain, lines.each[i]);
     return trust * (isFold * folds[i] + mix(0.7, 1, clarity) * forms[i]);
   });
-  return { shade: { ...paste(newField(worn), shade, box), step }, trust: trust * clarity };
+  return {
+    shade: {
+      ...paste(newField(grid), shade, { ...shade, left: left / step, top: top / step }),
+      step,
+    },
+    trust: trust * clarity,
+  };
 }

@@ -17,7 +17,7 @@ export interface Scene {
 }
 
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
-const STRIDE = 37;
+const STRIDE = 79;
 /** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
 const EXPOSURE = { bright: 228, follow: 0.68, least: 0.58 };
 /** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
@@ -50,7 +50,7 @@ function softnessOf({ photo: { data }, regions }: Body): number {
   const stepAt = (i: number, reach: number) =>
     Math.abs(lightnessAt(data, i + 1 + reach) - lightnessAt(data, i - reach));
   const widths: number[] = [];
-  for (let i = 3; i < regions.data.length - 4; i += 3) {
+  for (let i = 3; i < regions.data.length - 4; i += 7) {
     if (regions.data[i] === Region.Background) continue;
     const step = stepAt(i, 0);
     if (step > EDGE.leastStep && stepAt(i, 3) > step) widths.push(stepAt(i, 3) / step);

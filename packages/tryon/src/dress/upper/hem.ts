@@ -21,7 +21,7 @@ const HEMS: Record<GarmentLength, { from: number; to: number; toCover: number }>
 const HEM_OVERLAP = 0.04;
 /** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
 const MOST_STRETCH = 1.4;
-const ALWAYS_DROPS = 0.45;
+const ALWAYS_DROPS = 0.3;
 /** The level that a top rides up to, unless the worn one ends lower. */
 const HITCHED = -0.22;
 /** Seen from the front, a seated thigh is shorter than this share of the trunk. */
