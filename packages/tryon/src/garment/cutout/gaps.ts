@@ -96,7 +96,11 @@ export function withoutShadedCrooks(
   const hasStraps = mayHaveStraps(cut);
   // A white collar or a stripe down a leg is grey too, so only some places can be gaps.
   const mayBeGap = (i: number) =>
-    hasLegs ? isMiddle(i % width, box) && !isHigh(i) : hasStraps === isHigh(i);
+    hasLegs
+      ? isMiddle(i % width, box) && !isHigh(i)
+      : hasStraps
+        ? isHigh(i) && !isMiddle(i % width, box)
+        : !isHigh(i);
   const clear = maskWhere(
     shape,
     (i) => !shape.data[i] || (crooks[i] > 0 && isGrey(i) && mayBeGap(i)),

@@ -22,7 +22,7 @@ import type { ShoulderPoints } from './shoulders.ts';
 /** Most necklines end this far below the shoulder line; others need clearer edges to be believed. */
 const USUAL_DEPTH = 0.35;
 const DEEPEST = 1.8;
-const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.1 };
+const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.2 };
 /** An outline that dips this far is itself the neckline, unless an edge beneath it scores more. */
 const OPEN_NECK = 0.33;
 const OUTLINE_SCORE = 0.42;
@@ -78,7 +78,7 @@ export function findNeckline(
       support(draw(curve, halves), edges) -
       doubt -
       (DOUBT.skewed * skew) / chest -
-      DOUBT.square * Math.max(0, curve.blunt - 2.2)
+      DOUBT.square * Math.max(0, curve.blunt - 2.1)
     );
   };
 

@@ -22,7 +22,15 @@ const FLARE = 0.15;
 /** The seam is traced through every so many rows. */
 const ROW_STEP = 8;
 /** What a row of the seam costs, by what it passes through. */
-const Cost = { Outline: -1, Crease: -0.45, Air: 0.4, Sleeve: 4, Slope: 3.5, Misfit: 100 };
+const Cost = {
+  Outline: -1,
+  Crease: -0.7,
+  WideSleeve: 0.12,
+  Air: 0.4,
+  Sleeve: 4,
+  Slope: 3.5,
+  Misfit: 100,
+};
 
 /**
  * Each side seam from armpit to hem, in its half's coordinates. It is the cheapest near-upright
@@ -104,7 +112,8 @@ function costsToHem(half: Half, edgeAt: EdgeAt, cut: GarmentCut, hem: number): F
       else if (!half.has(x + 3, y) || !half.has(x + 1, y)) costs[x] = Cost.Outline;
       else {
         const crease = Math.max(0, edgeAt(half.place(point(x, y)).x, y, 1, 0));
-        costs[x] = Cost.Crease * crease + Math.min(0.5, Math.max(0, sleeve - WIDEST_SLEEVE));
+        costs[x] =
+          Cost.Crease * crease + Math.min(Cost.WideSleeve, Math.max(0, sleeve - WIDEST_SLEEVE));
       }
       if (table[row + 1]) {
         const next = nextColumn(table[row + 1], x);
