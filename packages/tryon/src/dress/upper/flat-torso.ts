@@ -2,7 +2,7 @@ import { Panel, type Garment, type TorsoShape } from '../../garment/types.ts';
 import { between, forBothSides, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { lengthOf, resample, smoothLine } from '../../geometry/polyline.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, quantile, steps } from '../../geometry/series.ts';
+import { interpolate, quantile, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import { boundsOf, type Box } from '../../raster/box.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
@@ -22,8 +22,8 @@ export interface FlatTorso {
   /** Most of the hem lies below this row. */
   hemY: number;
   centreAt(y: number): number;
-  /** A sleeve lay against the side seam here, so the cut-out has no true outline. */
-  isBesideSleeve(side: Side, y: number): boolean;
+  /** From 0 to 1: a sleeve lay against the side seam here, so the cut-out has no true outline. */
+  cutAt(side: Side, y: number): number;
   /** From the centre to the side seam, or higher up, to the line from armpit to shoulder. */
   halfWidthAt(side: Side, y: number): number;
 }
@@ -35,6 +35,7 @@ const MOST_CROWN = 0.12;
 /** As a share of the chest's width. */
 const WIDEST_STRAP = 0.1;
 const CHEST_TO_SLEEVE = { fitted: 0.5, loose: 0.66 };
+const CUT_ROWS = 64;
 
 function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
   const bottoms = steps(left, right, 21).map((x) => {
@@ -85,13 +86,26 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     ? smoothstep(CHEST_TO_SLEEVE.fitted, CHEST_TO_SLEEVE.loose, chest / lengthOf(tube.outer))
     : 0;
   function isBesideSleeve(side: Side, y: number): boolean {
-    const x = centreAt(y) + SIGN[side] * (halfWidthAt(side, y) + bounds.width / 25);
-    return (
-      y > armpitY[side] &&
-      y < corners[side].y &&
-      panels.data[indexAt(panels, { x, y })] > Panel.Body
-    );
+    if (y <= armpitY[side] || y >= corners[side].y) return false;
+    const panelAt = (out: number) =>
+      panels.data[
+        indexAt(panels, { x: centreAt(y) + SIGN[side] * (halfWidthAt(side, y) + out), y })
+      ];
+    const beyond = steps(0, bounds.width / 25, 12)
+      .map(panelAt)
+      .find((panel) => panel !== Panel.Body);
+    return beyond !== undefined && beyond !== Panel.None;
   }
+
+  // The cut comes and goes gradually, or the outline would step where it ends.
+  const cuts = forBothSides((side) =>
+    smoothSeries(
+      steps(0, panels.height, CUT_ROWS).map((y) => Number(isBesideSleeve(side, y))),
+      6,
+    ),
+  );
+  const cutAt = (side: Side, y: number) =>
+    valueAt(cuts[side], (y / panels.height) * (CUT_ROWS - 1));
 
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
@@ -107,7 +121,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     armpitY,
     hemY,
     centreAt,
-    isBesideSleeve,
+    cutAt,
     halfWidthAt,
   };
 }

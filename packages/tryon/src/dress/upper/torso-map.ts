@@ -35,10 +35,10 @@ const FOLD_HEIGHT = 0.007;
 const FURTHEST_STRAP = 0.6;
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
-/** In texture pixels: where a sleeve lay against the body, the cloth is cut this far inside the seam. */
-const SEAM_INSET = 1;
+/** Where a sleeve lay against the body, the cloth is cut at the seam; the cut runs out to this many half widths. */
+const UNCUT_WIDTH = 1.08;
 /** An opacity that outweighs a cut in the next row. */
-const UNCUT = 20;
+const OPAQUE = 20;
 const ROWS = 48;
 
 /** Cloth runs straight down to the hips, and below them does not follow spread thighs. In place. */
@@ -109,8 +109,9 @@ export function mapTorso(
     const flatHalf = flat.halfWidthAt(side, y);
     const half = Math.max(sideAt(side, y) - SIGN[side] * centre, 0.1 * span);
     const share = SIGN[side] * wrapRow(Math.abs(offset) / flatHalf, (hang.scale * flatHalf) / half);
-    const inset = flatHalf - Math.abs(offset) - SEAM_INSET;
-    const opacity = flat.isBesideSleeve(side, y) ? inset * hang.scale : UNCUT;
+    const cutting = flat.cutAt(side, y);
+    const inset = flatHalf * mix(UNCUT_WIDTH, 1, smoothstep(0, 0.9, cutting)) - Math.abs(offset);
+    const opacity = cutting > 0.01 ? inset * hang.scale : OPAQUE;
     return { across: centre + share * half, share, opacity };
   }
 
