@@ -31,9 +31,9 @@ export interface Fit {
 export interface UnderlayRequest {
   body: Body;
   figure: Figure;
-garment: Garment;
- cut: GarmentCut;
- scene: Scene;
+  garment: Garment;
+  cut: GarmentCut;
+  scene: Scene;
   fit: Fit;
   /** The new cloth's coverage of the photo, before anything is put in front of it. */
   cover: Mask;
@@ -53,4 +53,6 @@ export interface Underlay {
   inFront: Mask;
   /** Non-zero where worn cloth has become background, on which no contact shadow falls. */
   backdrop?: Mask;
+  /** Soft coverage of a raised hood that lies over the new collar, in front of all cloth. */
+  hood?: Mask;
 }

@@ -55,6 +55,23 @@ describe('what shows beneath a new garment', () => {
     expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
   });
 
+  it('is no tie of the worn top, though it passed for trousers', () => {
+    const body = repainted(dummyBody({ topColourAt: () => [200, 20, 30] }), (region, { x, y }) =>
+      region === Region.LowerCloth && x > 210 && x < 215 && y < 380
+        ? [region, [220, 40, 45]]
+        : undefined,
+    );
+    expect(colourAt(dress(body, dummyGarment()), point(212, 360))).toEqual(COLOURS.trousers);
+  });
+
+  it('is no collar of the worn top, though it passed for skin', () => {
+    const body = repainted(dummyBody(), (region, { y }) =>
+      region === Region.TorsoSkin && y > 115 ? [region, COLOURS.top] : undefined,
+    );
+    const picture = dress(body, dummyGarment({ neckDepth: 66 }));
+    expect(isSkin(colourAt(picture, point(240, 119)))).toBe(true);
+  });
+
   it('is the background where the worn top stuck out', () => {
     const body = repainted(dummyBody(), (region, { x, y }) =>
       region === Region.Background && x > 175 && x < 215 && y > 100 && y < 125

@@ -10,7 +10,7 @@ import type { UnderlayRequest } from '../types.ts';
 import { blendPixel, setPixel } from './pixels.ts';
 
 /** In spans: the rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
-const RIM = 0.035;
+const RIM = 0.05;
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** In spans: hair that falls behind a shoulder carries on this far down. */
@@ -25,7 +25,7 @@ const CELL = 2;
 /** Backdrop that is clear of the person's rim. */
 const clearOf = oncePerBody(({ regions, span }: Body) => {
   const person = coarsen(invert(maskOfLabels(regions, Region.Background)), CELL);
-  const near = boxBlur(person, Math.max(1, (0.6 * RIM * span) / CELL));
+  const near = boxBlur(person, Math.max(1, (0.7 * RIM * span) / CELL));
   const clear = newMask(regions);
   for (let y = 0, i = 0; y < clear.height; y++) {
     const row = Math.floor(y / CELL) * near.width;

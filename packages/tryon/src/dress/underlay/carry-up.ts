@@ -9,12 +9,36 @@ const SHADOW = 0.03;
 /** In spans: how deep a band of the lower garment is mirrored upwards. */
 const BAND = 0.12;
 
-/** Continues the lower garment upwards through the worn top's tail, column by column. In place. */
-export function carryLowerUp(
+/** Fills from the side what is left of the tail between the lower garment and another part of the body. */
+function carryAcross(
   { picture, backdrop }: Canvas,
-  { photo, regions, span }: Body,
-  fates: Mask,
+  { regions }: Body,
+  { data: fates }: Mask,
 ): void {
+  const isLeft = (i: number) => fates[i] === Fate.Tail && backdrop.data[i] > 0;
+  const isLower = (i: number) =>
+    regions.data[i] === Region.LowerCloth || (fates[i] === Fate.Tail && !isLeft(i));
+  for (let from = fates.indexOf(Fate.Tail); from >= 0; from = fates.indexOf(Fate.Tail, from + 1)) {
+    if (!isLeft(from)) continue;
+    let to = from;
+    while (isLeft(to + 1)) to++;
+    const isEnclosed = [from - 1, to + 1].every((i) => regions.data[i] !== Region.Background);
+    const [edge, step] = isLower(from - 1) ? [from - 1, -1] : [to + 1, 1];
+    if (isEnclosed && isLower(edge)) {
+      for (let n = 1, source = edge; n <= to - from + 1; n++) {
+        if (isLower(source + step)) source += step;
+        blendPixel(picture, edge - n * step, picture, source, 1);
+      }
+      backdrop.data.fill(0, from, to + 1);
+    }
+    from = to;
+  }
+}
+
+/** Continues the lower garment upwards through the worn top's tail, column by column. In place. */
+export function carryLowerUp(canvas: Canvas, body: Body, fates: Mask): void {
+  const { picture, backdrop } = canvas;
+  const { photo, regions, span } = body;
   const { width, height, data } = regions;
   const [shadow, band] = [Math.ceil(SHADOW * span), Math.ceil(BAND * span)];
   for (let x = 0; x < width; x++) {
@@ -39,4 +63,5 @@ export function carryLowerUp(
       }
     }
   }
+  carryAcross(canvas, body, fates);
 }

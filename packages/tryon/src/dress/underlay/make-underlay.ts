@@ -8,6 +8,7 @@ import { eraseToBackdrop } from './backdrop.ts';
 import { legPainter } from './bare-legs.ts';
 import { upperBodyPainter } from './bare-upper.ts';
 import { carryLowerUp } from './carry-up.ts';
+import { cleanEdges } from './clean-edges.ts';
 import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
@@ -16,6 +17,7 @@ import { planUnderlay } from './plan.ts';
 import { withScraps } from './scraps.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
+import { hoodOf } from './worn-neck.ts';
 
 /** The plain under-layer is whichever of these is nearer the new cloth, so that it draws no eye. */
 const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };
@@ -57,6 +59,12 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   }
   if (isUpper) restoreStrands(canvas, request, plan);
   fillCracks(canvas, request, inLight(cloth, scene));
+  cleanEdges(canvas, request);
   const inFront = inFrontOf(request, fates, canvas.paintedFront);
-  return { picture: canvas.picture, inFront, backdrop: canvas.backdrop };
+  return {
+    picture: canvas.picture,
+    inFront,
+    backdrop: canvas.backdrop,
+    hood: plan.hoodIsOver ? hoodOf(body) : undefined,
+  };
 }

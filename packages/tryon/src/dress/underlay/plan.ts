@@ -19,6 +19,8 @@ const FULL_LENGTH = 1.6;
 const LONGEST_GUESS = 0.7;
 /** In square spans: less of a worn collar than this reads as a scrap, and not as a layer. */
 const LEAST_COLLAR = 0.035;
+/** In square spans: a neckline that shows this much of a hood has room for it. */
+const ROOM_FOR_HOOD = 0.09;
 /** In radians: a painted elbow or knee that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
@@ -40,6 +42,8 @@ export interface Plan {
   paintedArms: BareArm[];
   /** The worn top stays wherever the new neckline shows it. */
   keepsNeck: boolean;
+  /** A raised hood lies over a new neckline that is too close to show it whole. */
+  hoodIsOver: boolean;
   /** What the worn top shows below the new hem stays. */
   keepsTail: boolean;
   /** The worn top is so long that it would hide new trousers or a skirt, and goes inside them. */
@@ -119,6 +123,7 @@ export function planUnderlay(request: UnderlayRequest): Plan {
       keepsSleeves: true,
       paintedArms: [],
       keepsNeck: true,
+      hoodIsOver: false,
       keepsTail: true,
       tucksTop,
       paintsLegs,
@@ -135,6 +140,7 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     keepsNeck:
       neckOf(body) !== 'bare' ||
       (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
+    hoodIsOver: neckOf(body) === 'hooded' && collarArea(request) < ROOM_FOR_HOOD,
     keepsTail: tailLength(request, fit.hem) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
     tucksTop: false,
     paintsLegs,

@@ -1,4 +1,5 @@
 import { type Body, Region } from '../../body/types.ts';
+import { distance, point, SIDES } from '../../geometry/point.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, eachInBox } from '../../raster/box.ts';
 import { coarsen } from '../../raster/coarse.ts';
@@ -18,6 +19,13 @@ const THIN_HAIR = 215;
 const HUE = { skin: 0.42, nearerTop: 1.2 };
 /** In square spans: anything smaller is a painted nail or a stud. */
 const LEAST_SCRAP = 0.0015;
+/**
+ * A tie is found only between garments this far apart in hue. It is off the top's hue by at most
+ * `likeness` of that gap, and covers at most this many square spans.
+ */
+const TIE = { leastContrast: 0.6, likeness: 0.7, mostArea: 0.12 };
+/** `within` this many spans of a shoulder, a colour this far off skin may be a strap, whatever its hue. */
+const STRAP = { within: 0.25, offSkin: 130 };
 /** Added to each channel, so that noise gives near-black no hue. */
 const NOISE_FLOOR = 24;
 
@@ -28,19 +36,52 @@ function hueGap(a: Rgb, b: Rgb): number {
   return Math.max(Math.abs(red - green), Math.abs(green - blue));
 }
 
-/** The body, with the bits of its worn top that passed for skin or hair labelled as that top. */
+const rgbGap = (a: Rgb, b: Rgb) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+
+function colourOfRegion({ photo, regions }: Body, region: number): Rgb {
+  const samples: Rgb[] = [];
+  for (let i = 0; i < regions.data.length; i += 97)
+    if (regions.data[i] === region) samples.push(colourOf(photo, i));
+  return medianRgb(samples);
+}
+
+/** The pixels of a tie or a fringe that hangs from the top over the lower garment. */
+function tiesOf(body: Body, topColour: Rgb): number[] {
+  const { width, data } = body.regions;
+  const lowerColour = colourOfRegion(body, Region.LowerCloth);
+  const contrast = hueGap(topColour, lowerColour);
+  if (!(contrast > TIE.leastContrast)) return [];
+  const found = new Set<number>();
+  const visit = (i: number) => {
+    if (data[i] !== Region.LowerCloth || found.has(i)) return;
+    const colour = colourOf(body.photo, i);
+    if (hueGap(colour, topColour) < TIE.likeness * contrast) found.add(i);
+  };
+  for (let i = width; i < data.length; i++) if (data[i - width] === Region.UpperCloth) visit(i);
+  for (const i of found) {
+    if (found.size > TIE.mostArea * body.span ** 2) return [];
+    [i - 1, i + 1, i + width].forEach(visit);
+  }
+  return [...found];
+}
+
+/** The body, with the bits of its worn top that passed for anything else labelled as that top. */
 export const withScraps = oncePerBody((body: Body): Body => {
-  const { photo, regions, hair, span, skinTone } = body;
+  const { photo, regions, hair, span, skinTone, pose } = body;
   const top = maskOfLabels(regions, Region.UpperCloth);
   const box = boundsOf(top, NEAR * span);
   if (!box) return body;
   const near = boxBlur(coarsen(top, CELL), (NEAR * span) / CELL);
-  const samples: Rgb[] = [];
-  for (let i = 0; i < top.data.length; i += 97) if (top.data[i]) samples.push(colourOf(photo, i));
-  const topColour = medianRgb(samples);
+  const topColour = colourOfRegion(body, Region.UpperCloth);
 
   const scraps = newMask(box);
   const labels = new Uint8Array(regions.data);
+  // A scrap's blurred edge goes with it.
+  const around = [0, -1, 1, -2, 2, -regions.width, regions.width];
+  const relabel = (i: number) => {
+    for (const step of around)
+      if (regions.data[i + step] === regions.data[i]) labels[i + step] = Region.UpperCloth;
+  };
   eachInBox(box, regions, (inBox, i, x, y) => {
     const region = regions.data[i];
     if (region === Region.UpperCloth || region === Region.Background) return;
@@ -50,19 +91,20 @@ export const withScraps = oncePerBody((body: Body): Body => {
     const isArm = region === Region.LeftArm || region === Region.RightArm;
     if (!isArm && (region !== Region.TorsoSkin || nearness < 8)) return;
     const colour = colourOf(photo, i);
+    const isStrap =
+      isArm &&
+      SIDES.some((side) => distance(pose.shoulder[side], point(x, y)) < STRAP.within * span) &&
+      rgbGap(colour, skinTone) > Math.max(STRAP.offSkin, 2 * rgbGap(colour, topColour));
+    if (isStrap) relabel(i);
     const offSkin = hueGap(colour, skinTone);
     if (offSkin < HUE.skin) return;
     // A watch is not skin either, so on an arm only the top's own hue counts.
     if (!isArm || HUE.nearerTop * hueGap(colour, topColour) < offSkin) scraps.data[inBox] = 255;
   });
   const large = keepComponents(scraps, ({ area }) => area > LEAST_SCRAP * span * span).data;
-  // A scrap's blurred edge goes with it.
-  const { width } = regions;
   eachInBox(box, regions, (inBox, i) => {
-    if (!large[inBox]) return;
-    for (const step of [0, -1, 1, -width, width]) {
-      if (regions.data[i + step] === regions.data[i]) labels[i + step] = Region.UpperCloth;
-    }
+    if (large[inBox]) relabel(i);
   });
+  tiesOf(body, topColour).forEach(relabel);
   return { ...body, regions: { ...regions, data: labels } };
 });

@@ -1,5 +1,5 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { Region } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import {
   cross,
   distance,
@@ -23,6 +23,7 @@ import { limbGauge, MOST_COVERED } from './bare-limb.ts';
 import { WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { HANGING, isBelowArmhole } from './in-front.ts';
 import type { Plan } from './plan.ts';
+import { hoodOf } from './worn-neck.ts';
 
 /** What becomes of a pixel of the photo. */
 export const Fate = {
@@ -41,6 +42,10 @@ const FLARE = 0.4;
 const HEM_CURVE = 0.12;
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
+/** Worn trousers that end past this position rest on the shoe. */
+const AT_SHOE = 1.95;
+/** In spans: a shoe's top is this wide, and curves down on both sides of its tongue. */
+const SHOE_TOP = { halfWidth: 0.2, curve: 2 };
 
 /** Tells how far below the new hem a point is, and whether it could have come out from under it. */
 function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
@@ -94,6 +99,21 @@ function sliverTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: S
   };
 }
 
+/** Tells whether a pixel of shoe is really the worn hem: a thin bit, or cloth bunched above the ankle. */
+function wornHemTest({ regions, pose: { ankle }, span, wornHem }: Body) {
+  const shoes = open(maskOfLabels(regions, Region.Shoes), SLIVER * span);
+  return (x: number, y: number) => {
+    const side = Math.abs(x - ankle.left.x) < Math.abs(x - ankle.right.x) ? 'left' : 'right';
+    const [aside, below] = [(x - ankle[side].x) / span, (y - ankle[side].y) / span];
+    if (!shoes.data[y * regions.width + x]) return below < 2 * SLIVER;
+    return (
+      wornHem[side] > AT_SHOE &&
+      Math.abs(aside) < SHOE_TOP.halfWidth &&
+      below < SHOE_TOP.curve * aside * aside
+    );
+  };
+}
+
 /** The `Fate` of each pixel. */
 export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
   const { body, figure, cut, fit, cover } = request;
@@ -108,12 +128,11 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
     plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
   const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
 
-  // Thin bits at the top of a shoe are the worn hem's.
-  const shoes = plan.paintsLegs
-    ? open(maskOfLabels(regions, Region.Shoes), 0.05 * span)
-    : undefined;
+  const hood = plan.hoodIsOver ? hoodOf(body) : undefined;
+  const isWornHem = plan.paintsLegs ? wornHemTest(body) : undefined;
 
   const ofTop = (x: number, y: number, covered: number) => {
+    if (hood?.data[y * regions.width + x]) return Fate.Stays;
     if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
     const { below, isUnder } = hem(x, y);
     if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
@@ -149,9 +168,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
       case Region.LegSkin:
         return (repaintsShins || reachesShoes) && y < ankles ? Fate.Goes : Fate.Stays;
       case Region.Shoes:
-        return shoes && !shoes.data[y * regions.width + x] && y < ankles + 0.2 * span
-          ? Fate.Goes
-          : Fate.Stays;
+        return isWornHem?.(x, y) ? Fate.Goes : Fate.Stays;
       default:
         return Fate.Stays;
     }

@@ -1,0 +1,30 @@
+import { Region } from '../../body/types.ts';
+import type { UnderlayRequest } from '../types.ts';
+import type { Canvas } from './lay-skin.ts';
+import { blendPixel } from './pixels.ts';
+
+/** In pixels: this much of an arm's edge is tinted by the cloth that lay beside it. */
+const FRINGE = 2;
+
+/** Softens what stays where it now meets the backdrop, and takes the old cloth's tint off arms. */
+export function cleanEdges(
+  { picture, gone, backdrop }: Canvas,
+  { body, cover }: UnderlayRequest,
+): void {
+  const { width, data: regions } = body.regions;
+  const [erased, open] = [gone.data, backdrop.data];
+  const ways = [-1, 1, -width, width];
+  for (let i = open.indexOf(255); i >= 0; i = open.indexOf(255, i + 1)) {
+    if (cover.data[i] === 255) continue;
+    for (const step of ways) {
+      const region = regions[i + step];
+      if (open[i + step] !== 0 || erased[i + step]) continue;
+      const isArm = region === Region.LeftArm || region === Region.RightArm;
+      if (!isArm && region !== Region.UpperCloth && region !== Region.LowerCloth) continue;
+      const inside = i + (FRINGE + 1) * step;
+      if (isArm && regions[inside] === region)
+        for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);
+      blendPixel(picture, i + step, picture, i, 0.4);
+    }
+  }
+}
