@@ -12,7 +12,7 @@ import { lockParcel, moveDelivery, wrongStatus } from './transition.ts';
 
 export async function setAvailability(
   platform: Platform,
-  partnerId: string,
+  { partnerId, sessionHash }: { partnerId: string; sessionHash: string },
   status: PartnerStatusInput,
 ): Promise<void> {
   const now = platform.clock.now();
@@ -23,7 +23,7 @@ export async function setAvailability(
       return false;
     }
     const before = await findAvailability(tx, partnerId);
-    const seen = { lat: status.lat, lng: status.lng, seenAt: now };
+    const seen = { sessionHash, lat: status.lat, lng: status.lng, seenAt: now };
     await tx
       .insert(availablePartners)
       .values({ partnerId, ...seen })

@@ -12,7 +12,8 @@ import {
 import type { Api } from '../../platform/http/api.ts';
 import { wholeList } from '../../platform/paging.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { signedIn } from '../accounts/access.ts';
+import { digest } from '../../platform/tokens.ts';
+import { bearerToken, signedIn } from '../accounts/access.ts';
 import { deliver, giveUp, pickUp, reportLocation } from './job.ts';
 import { acceptOffer, declineOffer, setAvailability } from './offers.ts';
 import { findAvailability } from './partners.ts';
@@ -33,7 +34,8 @@ function addStatusRoutes(api: Api, platform: Platform): void {
     '/partner/status',
     { config, schema: { body: partnerStatusInputSchema, response } },
     async (request) => {
-      await setAvailability(platform, signedIn(request).id, request.body);
+      const phone = { partnerId: signedIn(request).id, sessionHash: digest(bearerToken(request)) };
+      await setAvailability(platform, phone, request.body);
       return request.body;
     },
   );

@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { amountColumn, idColumn, seqColumn, timeColumn } from '../../platform/columns.ts';
-import { userIdColumn, users } from '../accounts/tables.ts';
+import { sessions, userIdColumn, users } from '../accounts/tables.ts';
 import { orderIdColumn } from '../orders/tables.ts';
 
 // Spelled out, not parameters, so that the planner sees that the partial indexes apply.
@@ -83,9 +83,13 @@ export const offers = pgTable(
   ],
 );
 
-/** Partners whose Available switch is on. Switching off removes the row, and so the position. */
+/** Partners whose Available switch is on. Switching off or signing out removes the position. */
 export const availablePartners = pgTable('available_partners', {
   partnerId: userIdColumn().primaryKey(),
+  sessionHash: text()
+    .notNull()
+    .unique()
+    .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   seenAt: timeColumn().notNull(),

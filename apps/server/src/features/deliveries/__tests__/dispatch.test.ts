@@ -32,6 +32,13 @@ describe('offers', () => {
     expect((await partners[2].post(`${parcel.path}/accept`)).status).toBe(404);
   });
 
+  test('pass over a partner who has signed out', async () => {
+    const town = newTown();
+    const [nearest, next] = await partnersAt(town, 1, 2);
+    await ok(nearest.post('/auth/logout'));
+    expect(await hasOffer([next], await parcelIn(shop, town))).toEqual([true]);
+  });
+
   test('do not reach a partner who is level with the shop but far to its east', async () => {
     const town = newTown();
     const partner = await partnerIn(shop, { ...town, lng: town.lng + 0.11 }, 0);
