@@ -4,6 +4,7 @@ import { openPhoto } from './open-photo.ts';
 import { decideMaterials } from './parse/decide-materials.ts';
 import { gatherEvidence } from './parse/gather-evidence.ts';
 import { nameRegions } from './parse/name-regions.ts';
+import { openGapsBesideArms } from './parse/open-gaps.ts';
 import { setScene } from './parse/scene.ts';
 import { settleEdges } from './parse/settle-edges.ts';
 import { wornHems, wornSleeves } from './parse/worn-clothes.ts';
@@ -22,6 +23,8 @@ export async function readBody(models: Models, photoBytes: Uint8Array): Promise<
   const evidence = await gatherEvidence(scene);
   const coarse = nameRegions(scene, decideMaterials(scene, evidence), evidence);
   const regions = settleEdges(scene, coarse, photo);
+  const skinTone = skinToneOf(photo, regions, span);
+  openGapsBesideArms(photo, regions, skinTone);
   const hair = matteHair(photo, regions, span);
   openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
 
@@ -31,7 +34,7 @@ export async function readBody(models: Models, photoBytes: Uint8Array): Promise<
     span,
     regions,
     hair,
-    skinTone: skinToneOf(photo, regions, span),
+    skinTone,
     wornSleeve: wornSleeves(scene, coarse),
     wornHem: wornHems(scene, coarse),
   };

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { newMask, newPicture } from '../../raster/create.ts';
 import { rgbToLab, toLab } from '../../raster/lab.ts';
 import { matteHair } from '../hair-matte.ts';
+import { openGapsBesideArms } from '../parse/open-gaps.ts';
 import { settleEdges } from '../parse/settle-edges.ts';
 import { skinLikeness } from '../parse/skin-likeness.ts';
 import { Region } from '../types.ts';
@@ -39,6 +40,17 @@ it('moves a coarse edge to where the colour changes', () => {
   const box = { left: 0, top: 0, width: 120, height: 120 };
   const settled = settleEdges({ width: 40, height: 40, box, picture }, labels, photo);
   expect(settled.data.subarray(60 * 120).indexOf(Region.UpperCloth)).toBe(62);
+});
+
+it('gives the backdrop the thin end of a gap that was taken for arm', () => {
+  const [skin, wall] = [
+    [150, 90, 55],
+    [235, 235, 235],
+  ];
+  const { picture, labels } = columns(20, (x) => [Region.LeftArm, x < 3 ? wall : skin]);
+  labels.data.fill(Region.Background, 18 * 20, 18 * 20 + 3);
+  openGapsBesideArms(picture, labels, skin);
+  expect([labels.data[21], labels.data[24]]).toEqual([Region.Background, Region.LeftArm]);
 });
 
 it('finds a loose strand of fair hair on a dark top', () => {

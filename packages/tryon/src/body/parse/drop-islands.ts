@@ -4,7 +4,7 @@ import { findComponents, keepComponents } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { middle } from '../skeleton.ts';
+import { headAxes, middle } from '../skeleton.ts';
 import { Material, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
@@ -80,13 +80,15 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   for (const material of [Material.Hair, Material.Skin, Material.Shoes])
     dropPieces(labels, material, span, isClaimed(material));
   // An arm often cuts off a scrap of the top, which no prompt then reaches.
+  const isScrap = (i: number) =>
+    (topColours[bins[i]] > TOP_COLOUR_SHARE || isOddOnTrunk(i)) && !isWatch(i);
+  const head = headAxes(pose);
+  const isBeard = (i: number) => distance(head.at(0, 1.3), pointOf(scene, i)) < head.unit;
   dropPieces(
     labels,
     Material.Upper,
     span,
-    (i) =>
-      isClaimed(Material.Upper)(i) ||
-      ((topColours[bins[i]] > TOP_COLOUR_SHARE || isOddOnTrunk(i)) && !isWatch(i)),
+    (i) => (isClaimed(Material.Upper)(i) || isScrap(i)) && !isBeard(i),
   );
   dropPieces(labels, Material.Lower, span, (i) => i > hips && isClaimed(Material.Lower)(i));
   growIntoUndecided(labels);
