@@ -65,15 +65,24 @@ function lay({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void
 }
 
 /** Lays the cloth on the underlay from back to front, with contact shadows at each overlap. */
-export function composite(body: Body, underlay: Underlay, layers: Layer[], head: Mask): Picture {
+export function composite(
+  body: Body,
+  underlay: Underlay,
+  layers: Layer[],
+  bareHead: Mask,
+): Picture {
+  const { hood } = underlay;
+  const head = hood
+    ? { ...hood, data: hood.data.map((cover, i) => Math.max(cover, bareHead.data[i])) }
+    : bareHead;
   const pixels = new Uint8ClampedArray(underlay.picture.data);
   const surface = new Uint8Array(head.data.length);
   const headAndArms = newMask(head);
-  const [regions, backdrop] = [body.regions.data, underlay.backdrop?.data];
+  const [regions, backdrop] = [body.regions.data, underlay.backdrop.data];
   const [both, heads, arms] = [headAndArms.data, head.data, underlay.inFront.data];
   for (let i = 0; i < surface.length; i++) {
     both[i] = Math.min(255, arms[i] + heads[i]);
-    if (regions[i] !== Region.Background && !backdrop?.[i]) surface[i] = 1;
+    if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = 1;
   }
   for (const layer of layers) {
     const front = layer.piece.isSleeve ? head : headAndArms;

@@ -52,7 +52,7 @@ export interface Underlay {
    */
   inFront: Mask;
   /** Non-zero where worn cloth has become background, on which no contact shadow falls. */
-  backdrop?: Mask;
+  backdrop: Mask;
   /** Soft coverage of a raised hood that lies over the new collar, in front of all cloth. */
   hood?: Mask;
 }

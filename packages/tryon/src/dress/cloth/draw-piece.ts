@@ -20,7 +20,8 @@ export interface Layer extends Box {
 
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
 const MOST_TAPS = 4;
-const MOST_EDGE_GAIN = 2.5;
+/** An enlarged outline is sharpened at most this much; more shows the cut-out's pixel steps. */
+const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 3;
 /** In spans: the clear border that a layer keeps for its shadow. */
