@@ -75,16 +75,6 @@ describe('refining a coarse outline', () => {
     expect(errorOf(refineOnPlainGround(picture, truth, TEE), truth)).toBeLessThan(0.01);
   });
 
-  it('brings back a white cuff that the coarse outline left on an off-white ground', async () => {
-    const cuffs = mirrored('M680 350 L698 376 L608 436 L590 410Z', '#fff');
-    const { picture, truth } = await photograph(
-      mirrored(TEE_HALF, '#123'),
-      WHITE.replace('#fff', '#f6f6f6') + cuffs,
-    );
-
-    expect(holds(refineOnPlainGround(picture, truth, TEE), 644, 393)).toBe(true);
-  });
-
   it('brings back thin straps, and not the drop shadow', async () => {
     const half = 'M383 380 L480 300 V170 H486 V300 L545 400 V790 H383Z';
     const shadow = `<g transform="translate(14 14)">${mirrored(half, '#ccc')}</g>`;

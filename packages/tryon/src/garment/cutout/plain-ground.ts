@@ -27,8 +27,6 @@ const COMMON = 0.08;
 const RARE = 0.002;
 /** A strap a pixel or two wide is mostly ground, and differs from it by as little as this. */
 const FAINT = 12;
-/** White trim: its least distance from the ground, lit share, half thickness, and how far its parts are joined. */
-const TRIM = { apart: 0.3, lit: 0.25, radius: 7, reach: 14 };
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -40,7 +38,7 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
   const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
-  const clean = withWhiteTrim(withoutFringe(picture, mended, contrast), contrast);
+  const clean = withoutFringe(picture, mended, contrast);
   const { apart, grain } = contrast;
   return mayHaveStraps(cut)
     ? withFaintStraps(clean, (i) => apart[i] > FAINT + 6 * grain[i])
@@ -128,46 +126,4 @@ function withoutFringe(picture: Picture, shape: Mask, { apart, tint }: GroundCon
   const isFringe = (i: number) =>
     !core[i] && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
   return maskWhere(shape, (i) => shape.data[i] > 0 && !isFringe(i));
-}
-
-/**
- * White cuffs on a dark garment pass for ground, with the segmenter too. They are never quite its
- * colour, though, and unlike a shadow they are lighter than it in places.
- */
-function withWhiteTrim(shape: Mask, { apart, lighter, grain }: GroundContrast): Mask {
-  const pale = maskWhere(shape, (i) => shape.data[i] > 0 && apart[i] < 2 * SAME_COLOUR);
-  if (area(pale) > area(shape) / 4) return shape;
-  const differs = (by: number, i: number) => by > TRIM.apart + 3 * grain[i];
-  const marked = close(
-    maskWhere(shape, (i) => !shape.data[i] && differs(apart[i], i)),
-    3,
-  );
-  const { ids, parts } = findComponents(
-    open(
-      maskWhere(shape, (i) => marked.data[i] > 0 && !shape.data[i]),
-      TRIM.radius,
-    ),
-  );
-  const near = dilate(shape, 2).data;
-  const tallies = parts.map(() => ({ touching: 0, lit: 0 }));
-  ids.forEach((id, i) => {
-    if (id && near[i]) tallies[id - 1].touching++;
-    if (id && differs(lighter[i], i)) tallies[id - 1].lit++;
-  });
-  const largest = 0.02 * area(shape);
-  const isTrim = tallies.map(
-    ({ touching, lit }, k) =>
-      touching > 0 && parts[k].area < largest && lit > TRIM.lit * parts[k].area,
-  );
-  if (!isTrim.includes(true)) return shape;
-  const trim = close(
-    maskWhere(shape, (i) => ids[i] > 0 && isTrim[ids[i] - 1]),
-    4 * TRIM.reach,
-  );
-  const joined = close(
-    maskWhere(shape, (i) => shape.data[i] > 0 || trim.data[i] > 0),
-    TRIM.reach,
-  ).data;
-  const round = dilate(trim, TRIM.reach).data;
-  return maskWhere(shape, (i) => shape.data[i] > 0 || (joined[i] > 0 && round[i] > 0));
 }
