@@ -7,7 +7,7 @@ import { invert, maskOfLabels, newMask, newPicture } from '../../raster/create.t
 import type { Mask, Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, setPixel } from './pixels.ts';
+import { blendPixel, isArm, setPixel } from './pixels.ts';
 
 /** In spans: the rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = 0.05;
@@ -21,6 +21,8 @@ const UPRIGHT_COST = 2.5;
 const OUTWEIGHED = 2.5;
 /** In pixels: the rim is worked out on cells of this size. */
 const CELL = 2;
+/** In pixels: the width of an arm's soft edge. */
+const SOFT_EDGE = 2;
 
 /** Backdrop that is clear of the person's rim. */
 const clearOf = oncePerBody(({ regions, span }: Body) => {
@@ -107,10 +109,14 @@ export function eraseToBackdrop(
   if (!box) return;
   const brush = backdropBrush(picture, body);
   const near = boxBlur(crop(gone, box), rim).data;
+  // An arm's soft edge lies outside its label.
+  const around = [-1, 1, -picture.width, picture.width].map((step) => SOFT_EDGE * step);
+  const isBesideArm = (index: number) =>
+    around.some((step) => isArm(body.regions.data[index + step]) && !gone.data[index + step]);
   eachInBox(box, picture, (i, inPhoto) => {
     if (near[i] < 1 || cover.data[inPhoto] === 255) return;
     if (gone.data[inPhoto]) brush(inPhoto, 1);
-    else if (body.regions.data[inPhoto] === Region.Background)
+    else if (body.regions.data[inPhoto] === Region.Background && !isBesideArm(inPhoto))
       brush(inPhoto, smoothstep(0, 25, near[i]));
   });
 }

@@ -1,7 +1,7 @@
 import { Region } from '../../body/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import type { Canvas } from './lay-skin.ts';
-import { blendPixel } from './pixels.ts';
+import { blendPixel, isArm } from './pixels.ts';
 
 /** In pixels: this much of an arm's edge is tinted by the cloth that lay beside it. */
 const FRINGE = 2;
@@ -19,10 +19,9 @@ export function cleanEdges(
     for (const step of ways) {
       const region = regions[i + step];
       if (open[i + step] !== 0 || erased[i + step]) continue;
-      const isArm = region === Region.LeftArm || region === Region.RightArm;
-      if (!isArm && region !== Region.UpperCloth && region !== Region.LowerCloth) continue;
+      if (!isArm(region) && region !== Region.UpperCloth && region !== Region.LowerCloth) continue;
       const inside = i + (FRINGE + 1) * step;
-      if (isArm && regions[inside] === region)
+      if (isArm(region) && regions[inside] === region)
         for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);
       blendPixel(picture, i + step, picture, i, 0.4);
     }

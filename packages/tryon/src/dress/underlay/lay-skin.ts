@@ -12,7 +12,7 @@ import { indexAt, pointOf } from '../../raster/resample.ts';
 import type { Field, Mask, Picture } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backdropBrush } from './backdrop.ts';
-import { blendPixel, setPixel } from './pixels.ts';
+import { blendPixel, isArm, setPixel } from './pixels.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
@@ -58,10 +58,7 @@ export interface Canvas {
 }
 
 const isSkinRegion = (region: number) =>
-  region === Region.TorsoSkin ||
-  region === Region.LeftArm ||
-  region === Region.RightArm ||
-  region === Region.LegSkin;
+  region === Region.TorsoSkin || isArm(region) || region === Region.LegSkin;
 
 /** Repeatable noise from -1 to 1. */
 function noise(seed: number): number {
@@ -118,12 +115,7 @@ function baredPart({ body, cover, sleeveCover }: UnderlayRequest, gone: Mask, pa
   eachInBox(painter.box, gone, (_, i, x, y) => {
     if (!gone.data[i] || sleeveCover.data[i] === 255) return;
     const isHidden = cover.data[i] === 255 && !painter.isInFront?.(x, y);
-    if (
-      !isHidden &&
-      body.regions.data[i] !== Region.LeftArm &&
-      body.regions.data[i] !== Region.RightArm
-    )
-      bared.data[i] = 255;
+    if (!isHidden && !isArm(body.regions.data[i])) bared.data[i] = 255;
   });
   const box = boundsOf(bared, MATCH.within * body.span);
   return box && { box, away: distanceTo(crop(bared, box)) };

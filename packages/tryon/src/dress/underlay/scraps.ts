@@ -1,24 +1,29 @@
 import { type Body, Region } from '../../body/types.ts';
-import { distance, point, SIDES } from '../../geometry/point.ts';
+import { distance, type Pair, type Point, point, SIDES } from '../../geometry/point.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, eachInBox } from '../../raster/box.ts';
 import { coarsen } from '../../raster/coarse.ts';
-import { keepComponents } from '../../raster/components.ts';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, medianRgb } from './pixels.ts';
+import { colourOf, isArm, medianRgb } from './pixels.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
 const NEAR = 0.09;
+/** Out of 255: how much of that neighbourhood must be the top. */
+const NEARNESS = { neck: 8, hair: 60 };
 /** In pixels: nearness is worked out on cells of this size. */
 const CELL = 4;
 /** Hair that is thinner than this, out of 255, shows the top between its strands. */
 const THIN_HAIR = 215;
 /** Skin stays this near its usual hue, as a log ratio; a scrap is `nearerTop` times nearer the top's. */
 const HUE = { skin: 0.42, nearerTop: 1.2 };
-/** In square spans: anything smaller is a painted nail or a stud. */
-const LEAST_SCRAP = 0.0015;
+/** In spans: the widest collar that can pass for backdrop. */
+const COLLAR = 0.14;
+/** In spans from the knuckles: a painted nail is no scrap. */
+const HAND = 0.25;
+/** In levels: a colour this near the skin's needs no closer look. */
+const PLAINLY_SKIN = 45;
 /**
  * A tie is found only between garments this far apart in hue. It is off the top's hue by at most
  * `likeness` of that gap, and covers at most this many square spans.
@@ -50,7 +55,9 @@ function tiesOf(body: Body, topColour: Rgb): number[] {
   const { width, data } = body.regions;
   const lowerColour = colourOfRegion(body, Region.LowerCloth);
   const contrast = hueGap(topColour, lowerColour);
-  if (!(contrast > TIE.leastContrast)) return [];
+  // A white or black line down a leg is more likely a stripe.
+  const isColoured = hueGap(topColour, [0, 0, 0]) > TIE.leastContrast;
+  if (!(isColoured && contrast > TIE.leastContrast)) return [];
   const found = new Set<number>();
   const visit = (i: number) => {
     if (data[i] !== Region.LowerCloth || found.has(i)) return;
@@ -65,16 +72,37 @@ function tiesOf(body: Body, topColour: Rgb): number[] {
   return [...found];
 }
 
+/** Tells whether a pixel that is labelled as skin is a bit of the worn top. */
+function scrapTest({ photo, pose, span, skinTone }: Body, topColour: Rgb) {
+  const isNear = (joints: Pair<Point>, p: Point, spans: number) =>
+    SIDES.some((side) => distance(joints[side], p) < spans * span);
+  return (index: number, p: Point, isOnArm: boolean) => {
+    const colour = colourOf(photo, index);
+    const offSkin = rgbGap(colour, skinTone);
+    if (offSkin < PLAINLY_SKIN) return false;
+    // A dark patch on the neck may be a beard.
+    if (offSkin > Math.max(STRAP.offSkin, 2 * rgbGap(colour, topColour)))
+      if (isOnArm ? isNear(pose.shoulder, p, STRAP.within) : colour[2] > skinTone[2]) return true;
+    const offHue = hueGap(colour, skinTone);
+    if (offHue < HUE.skin) return false;
+    // A watch is not skin either, so on an arm only the top's own hue counts.
+    return (
+      !isOnArm ||
+      (HUE.nearerTop * hueGap(colour, topColour) < offHue && !isNear(pose.knuckles, p, HAND))
+    );
+  };
+}
+
 /** The body, with the bits of its worn top that passed for anything else labelled as that top. */
 export const withScraps = oncePerBody((body: Body): Body => {
-  const { photo, regions, hair, span, skinTone, pose } = body;
+  const { regions, hair, span } = body;
   const top = maskOfLabels(regions, Region.UpperCloth);
   const box = boundsOf(top, NEAR * span);
   if (!box) return body;
   const near = boxBlur(coarsen(top, CELL), (NEAR * span) / CELL);
   const topColour = colourOfRegion(body, Region.UpperCloth);
+  const isScrap = scrapTest(body, topColour);
 
-  const scraps = newMask(box);
   const labels = new Uint8Array(regions.data);
   // A scrap's blurred edge goes with it.
   const around = [0, -1, 1, -2, 2, -regions.width, regions.width];
@@ -82,28 +110,23 @@ export const withScraps = oncePerBody((body: Body): Body => {
     for (const step of around)
       if (regions.data[i + step] === regions.data[i]) labels[i + step] = Region.UpperCloth;
   };
-  eachInBox(box, regions, (inBox, i, x, y) => {
+  // A white collar before a white wall leaves a notch of backdrop between the neck and the top.
+  const closeNotch = (neck: number, step: number) => {
+    let length = 1;
+    while (length < COLLAR * span && regions.data[neck + length * step] === Region.Background)
+      length++;
+    if (regions.data[neck + length * step] !== Region.UpperCloth) return;
+    while (--length > 0) labels[neck + length * step] = Region.UpperCloth;
+  };
+  eachInBox(box, regions, (_, i, x, y) => {
     const region = regions.data[i];
     if (region === Region.UpperCloth || region === Region.Background) return;
     const nearness = near.data[((y / CELL) | 0) * near.width + ((x / CELL) | 0)];
-    if (region === Region.Hair && hair.data[i] < THIN_HAIR && nearness > 60)
+    if (region === Region.Hair && hair.data[i] < THIN_HAIR && nearness > NEARNESS.hair)
       labels[i] = Region.UpperCloth;
-    const isArm = region === Region.LeftArm || region === Region.RightArm;
-    if (!isArm && (region !== Region.TorsoSkin || nearness < 8)) return;
-    const colour = colourOf(photo, i);
-    const isStrap =
-      isArm &&
-      SIDES.some((side) => distance(pose.shoulder[side], point(x, y)) < STRAP.within * span) &&
-      rgbGap(colour, skinTone) > Math.max(STRAP.offSkin, 2 * rgbGap(colour, topColour));
-    if (isStrap) relabel(i);
-    const offSkin = hueGap(colour, skinTone);
-    if (offSkin < HUE.skin) return;
-    // A watch is not skin either, so on an arm only the top's own hue counts.
-    if (!isArm || HUE.nearerTop * hueGap(colour, topColour) < offSkin) scraps.data[inBox] = 255;
-  });
-  const large = keepComponents(scraps, ({ area }) => area > LEAST_SCRAP * span * span).data;
-  eachInBox(box, regions, (inBox, i) => {
-    if (large[inBox]) relabel(i);
+    const isNeck = region === Region.TorsoSkin && nearness > NEARNESS.neck;
+    if (isNeck) [-1, 1].forEach((step) => closeNotch(i, step));
+    if ((isNeck || isArm(region)) && isScrap(i, point(x, y), !isNeck)) relabel(i);
   });
   tiesOf(body, topColour).forEach(relabel);
   return { ...body, regions: { ...regions, data: labels } };
