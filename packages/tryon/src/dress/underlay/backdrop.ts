@@ -23,6 +23,8 @@ const OUTWEIGHED = 2.5;
 const CELL = 2;
 /** In pixels: the width of an arm's soft edge. */
 const SOFT_EDGE = 2;
+/** Out of 255: with this much erased round it, what lies beside an arm is its old cuff. */
+const AT_CUFF = 50;
 
 /** Backdrop that is clear of the person's rim. */
 const clearOf = oncePerBody(({ regions, span }: Body) => {
@@ -62,7 +64,10 @@ export function backdropBrush(
     const isAlike = [0, 1, 2].every(
       (k) => Math.abs(data[4 * index + k] - data[4 * source + k]) < 22,
     );
-    return isAlike ? index : index - i < HAIR_BEHIND.any * span * width ? source : -1;
+    if (isAlike) return index;
+    const mirrored = source - (index - i);
+    const lock = regions.data[mirrored] === Region.Hair ? mirrored : source;
+    return index - i < HAIR_BEHIND.any * span * width ? lock : -1;
   };
 
   return (index, share) => {
@@ -116,7 +121,10 @@ export function eraseToBackdrop(
   eachInBox(box, picture, (i, inPhoto) => {
     if (near[i] < 1 || cover.data[inPhoto] === 255) return;
     if (gone.data[inPhoto]) brush(inPhoto, 1);
-    else if (body.regions.data[inPhoto] === Region.Background && !isBesideArm(inPhoto))
+    else if (
+      body.regions.data[inPhoto] === Region.Background &&
+      (near[i] > AT_CUFF || !isBesideArm(inPhoto))
+    )
       brush(inPhoto, smoothstep(0, 25, near[i]));
   });
 }

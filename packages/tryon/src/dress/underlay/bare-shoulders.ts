@@ -108,6 +108,8 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
   );
   const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
   const tones = tonesOf(body);
+  // The relief is modelled from the front.
+  const facing = 1 - figure.turn ** 2;
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
 
   return (p: Point): Paint | undefined => {
@@ -124,7 +126,8 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
       SKIN_LIMIT +
       0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
       ARMPIT * smoothstep(0.33, 0.47, Math.abs(at.x));
-    const light = 1 + relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
+    const light =
+      1 + facing * relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
     const tone = mixRgb(tones.neck, tones.open, 0.7 * smoothstep(0.05, 0.3, belowChin));
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);

@@ -11,6 +11,7 @@ import { carryLowerUp } from './carry-up.ts';
 import { cleanEdges } from './clean-edges.ts';
 import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
+import { joinPeepingArms } from './join-peeping-arms.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
 import { colourOf, medianRgb } from './pixels.ts';
 import { planUnderlay } from './plan.ts';
@@ -58,6 +59,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
     laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
   }
   if (isUpper) restoreStrands(canvas, request, plan);
+  if (isUpper) joinPeepingArms(canvas, request);
   fillCracks(canvas, request, inLight(cloth, scene));
   cleanEdges(canvas, request);
   const inFront = inFrontOf(request, fates, canvas.paintedFront);

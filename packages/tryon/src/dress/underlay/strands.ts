@@ -34,12 +34,19 @@ const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
     crop(photo, near),
     maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 4),
   );
-  thin.data.forEach((isThin, i) => (picture.data[4 * i + 3] = isThin * mix(LEAST_REDRAWN, 1, smoothstep(60, 130, overCloth[i]))));
+  thin.data.forEach(
+    (isThin, i) =>
+      (picture.data[4 * i + 3] = isThin * mix(LEAST_REDRAWN, 1, smoothstep(60, 130, overCloth[i]))),
+  );
   return { box: near, picture };
 });
 
 /** Redraws the thin hair that lay on the worn top, so that it carries none of its colour. In place. */
-export function restoreStrands({ picture, gone }: Canvas, { body, cover }: UnderlayRequest, { keepsNeck }: Plan): void {
+export function restoreStrands(
+  { picture, gone, backdrop }: Canvas,
+  { body, cover }: UnderlayRequest,
+  { keepsNeck }: Plan,
+): void {
   const strands = strandsOf(body);
   if (!strands) return;
   eachInBox(strands.box, picture, (i, inPhoto) => {
@@ -50,7 +57,7 @@ export function restoreStrands({ picture, gone }: Canvas, { body, cover }: Under
     const covered = cover.data[inPhoto] / 255;
     const isLock = !keepsNeck && body.regions.data[inPhoto] === Region.Hair;
     const share = gone.data[inPhoto]
-      ? mix(STRAY * density, 1, covered)
+      ? mix(backdrop.data[inPhoto] ? 0 : STRAY * density, 1, covered)
       : Math.max(mixed, smoothstep(1, 0.7, density)) * (isLock ? 1 : covered);
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });
