@@ -63,7 +63,7 @@ export function findNeckline(
   const isOpen = back - crest > OPEN_NECK * chest;
   const shallowest = back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
   const endFits = (x: number, { crest: { x: widest } }: ShoulderPoints) =>
-    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + 0.16 * chest;
+    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + (hasCollar ? 0.02 : 0.16) * chest;
   const scoreOf = (curve: Curve) => {
     if (!endFits(curve.left, left) || !endFits(curve.right, right) || curve.low < shallowest)
       return -Infinity;

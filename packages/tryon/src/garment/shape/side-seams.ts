@@ -24,8 +24,9 @@ const ROW_STEP = 8;
 /** What a row of the seam costs, by what it passes through. */
 const Cost = {
   Outline: -1,
-  Crease: -0.7,
+  Crease: -0.6,
   WideSleeve: 0.12,
+  WideShortSleeve: 0.5,
   Air: 0.4,
   Sleeve: 4,
   Slope: 3.5,
@@ -113,7 +114,11 @@ function costsToHem(half: Half, edgeAt: EdgeAt, cut: GarmentCut, hem: number): F
       else {
         const crease = Math.max(0, edgeAt(half.place(point(x, y)).x, y, 1, 0));
         costs[x] =
-          Cost.Crease * crease + Math.min(Cost.WideSleeve, Math.max(0, sleeve - WIDEST_SLEEVE));
+          Cost.Crease * crease +
+          Math.min(
+            cut.sleeve === 'short' ? Cost.WideShortSleeve : Cost.WideSleeve,
+            Math.max(0, sleeve - WIDEST_SLEEVE),
+          );
       }
       if (table[row + 1]) {
         const next = nextColumn(table[row + 1], x);

@@ -5,6 +5,7 @@ import { indexAt } from '../../raster/resample.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { unusable } from '../refusal.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
+import { clearPastCuffs } from './cuff.ts';
 import { findEdges } from './edges.ts';
 import { halvesOf } from './half.ts';
 import { traceSideSeams } from './side-seams.ts';
@@ -45,6 +46,7 @@ export function fitUpperShape(laid: Flat, cut: GarmentCut): Pattern {
         };
       })
     : undefined;
+  if (sleeves) clearPastCuffs(flat.picture, panels, sleeves);
   const torso = {
     neck: forBothSides((side) => halves[side].place(shoulders[side].neck)),
     neckFront,
