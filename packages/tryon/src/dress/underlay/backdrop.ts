@@ -21,6 +21,8 @@ const UPRIGHT_COST = 2.5;
 const OUTWEIGHED = 2.5;
 /** In pixels: the rim is worked out on cells of this size. */
 const CELL = 2;
+/** How much of a renewed pixel is the renewed pixel above it. */
+const ROW_BLEND = 0.6;
 /** In pixels: the width of an arm's soft edge. */
 const SOFT_EDGE = 2;
 /** Out of 255: with this much erased round it, what lies beside an arm is its old cuff. */
@@ -118,13 +120,19 @@ export function eraseToBackdrop(
   const around = [-1, 1, -picture.width, picture.width].map((step) => SOFT_EDGE * step);
   const isBesideArm = (index: number) =>
     around.some((step) => isArm(body.regions.data[index + step]) && !gone.data[index + step]);
+  const clear = clearOf(body).data;
+  const renewed = newMask(box).data;
   eachInBox(box, picture, (i, inPhoto) => {
     if (near[i] < 1 || cover.data[inPhoto] === 255) return;
-    if (gone.data[inPhoto]) brush(inPhoto, 1);
-    else if (
+    const isRim =
       body.regions.data[inPhoto] === Region.Background &&
-      (near[i] > AT_CUFF || !isBesideArm(inPhoto))
-    )
-      brush(inPhoto, smoothstep(0, 25, near[i]));
+      (near[i] > AT_CUFF || !isBesideArm(inPhoto));
+    if (!gone.data[inPhoto] && !isRim) return;
+    const share = isRim ? smoothstep(0, 25, near[i]) : 1;
+    brush(inPhoto, share);
+    // Each row is mirrored about its own edge, which combs the backdrop unless rows are blended.
+    renewed[i] = clear[inPhoto] ? 0 : 1;
+    if (renewed[i] && renewed[i - box.width])
+      blendPixel(picture, inPhoto, picture, inPhoto - picture.width, ROW_BLEND * share);
   });
 }

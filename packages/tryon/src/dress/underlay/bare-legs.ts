@@ -27,7 +27,7 @@ const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with those legs. */
 const HIPS = 1.08;
 /** How dark the leg is just under the new hem, and just above the shoe. */
-const SHADOW = { hem: 0.16, shoe: 0.22 };
+const SHADOW = { hem: 0.26, shoe: 0.22 };
 const POSITIONS = steps(0, 2, 81);
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.3;
@@ -86,14 +86,14 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
 /** Light on the kneecap and the shin bone, as a change from 1. */
 function relief({ position, across }: LimbPlace): number {
   const knee =
-    0.1 * bump(position - 0.97, 0.06) * bump(across, 0.45) -
-    0.1 * bump(position - 1.08 + 0.05 * across * across, 0.04) * bump(across, 0.7);
-  const besideKnee = -0.07 * bump(position - 0.95, 0.1) * bump(Math.abs(across) - 0.6, 0.22);
+    0.12 * bump(position - 0.97, 0.05) * bump(across, 0.45) -
+    0.15 * bump(position - 1.08 + 0.05 * across * across, 0.04) * bump(across, 0.7);
+  const besideKnee = -0.13 * bump(position - 0.95, 0.1) * bump(Math.abs(across) - 0.6, 0.22);
   const shin = 0.09 * bump(position - 1.45, 0.3) * bump(across + 0.1, 0.25);
   const thigh = 0.06 * bump(position - 0.6, 0.25) * bump(across, 0.5);
-  const calf = -0.09 * bump(position - 1.5, 0.22) * bump(across + 0.6, 0.35);
-  const inside = -0.07 * smoothstep(0.1, -0.9, across);
-  return knee + besideKnee + shin + thigh + calf + inside - 0.08 * smoothstep(1, 2.1, position);
+  const calf = -0.16 * bump(position - 1.5, 0.22) * bump(across + 0.6, 0.35);
+  const inside = -0.13 * smoothstep(0.1, -0.9, across);
+  return knee + besideKnee + shin + thigh + calf + inside - 0.13 * smoothstep(1, 2.1, position);
 }
 
 /** The legs as they would be without the worn trousers or skirt. */
@@ -132,10 +132,7 @@ export function legPainter(
       if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
       const isBare = place.position > MID_THIGH;
       const colour = isBare
-        ? shadeSkin(
-            legs[isNear ? 0 : 1].colours(place),
-            1 + relief(place) - shadowOn(place, x, y),
-          )
+        ? shadeSkin(legs[isNear ? 0 : 1].colours(place), 1 + relief(place) - shadowOn(place, x, y))
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
       const trims = place.position < 1.9 ? Region.LegSkin : undefined;
       return { colour, depth: Math.max(near.depth, far.depth), clothed: isBare ? 0 : 1, trims };

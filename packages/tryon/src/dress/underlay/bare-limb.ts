@@ -16,6 +16,8 @@ const ACROSS = steps(-0.92, 0.92, 11);
 const COPIED = 0.9;
 /** Copied shading would streak, so `over` this stretch it gives way by `share` to a lit cylinder's. */
 const FADE = { share: 0.75, over: 0.45 };
+/** Face and hands are ruddier than the rest of a limb, which is greyed by this share. */
+const LESS_RUDDY = 0.12;
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
 export const MOST_COVERED = 1.4;
 
@@ -63,7 +65,12 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
 
 /** Smooths colours sampled at `ACROSS` into a function of the place across the limb. */
 function acrossLimb(colours: Rgb[]): (across: number) => Rgb {
-  const [red, green, blue] = [0, 1, 2].map((k) => smoothSeries(colours.map((colour) => colour[k]), 1));
+  const [red, green, blue] = [0, 1, 2].map((k) =>
+    smoothSeries(
+      colours.map((colour) => colour[k]),
+      1,
+    ),
+  );
   return (across) => {
     const index = ((across / 0.92 + 1) / 2) * (ACROSS.length - 1);
     return [valueAt(red, index), valueAt(green, index), valueAt(blue, index)];
@@ -93,16 +100,24 @@ export function limbColours(
   );
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
-  const litTone = mixRgb(body.skinTone, tonesOf(body).open, 0.4);
+  const exposed = mixRgb(body.skinTone, tonesOf(body).open, 0.4);
+  const litTone = mixRgb(exposed, [exposed[1], exposed[1], exposed[1]], isSeen ? 0 : LESS_RUDDY);
   const cylinder = (tone: Rgb, across: number) => {
     const towardsLight = sideLight * towardsRight;
     const round = 0.62 + 0.41 * Math.sqrt(1 - across * across);
-    return shadeSkin(tone, round + 0.08 * bump(across - 0.3 * towardsLight, 0.28) + 0.16 * towardsLight * across);
+    return shadeSkin(
+      tone,
+      round + 0.08 * bump(across - 0.3 * towardsLight, 0.28) + 0.16 * towardsLight * across,
+    );
   };
   const tone = isSeen ? medianRgb(seen.flat()) : litTone;
   const near = acrossLimb(
     ACROSS.map((across, k) =>
-      mixRgb(cylinder(tone, across), medianRgb(seen[k].length ? seen[k] : [tone]), isSeen && seen[k].length > 3 ? COPIED : 0),
+      mixRgb(
+        cylinder(tone, across),
+        medianRgb(seen[k].length ? seen[k] : [tone]),
+        isSeen && seen[k].length > 3 ? COPIED : 0,
+      ),
     ),
   );
   const far = acrossLimb(ACROSS.map((across) => cylinder(mixRgb(tone, litTone, 0.5), across)));

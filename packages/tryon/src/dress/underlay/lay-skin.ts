@@ -133,6 +133,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     ...fieldOf({ width: 64, height: 128 }, (i) => noise(i + 1)),
     step: TEXTURE.size * span,
   };
+  const grain = TEXTURE.grain / request.scene.softness;
   const erase = backdropBrush(picture, request.body);
   const dab = newPicture({ width: 1, height: 1 });
 
@@ -162,7 +163,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     const bare = 1 - paint.clothed;
     const texture =
       1 +
-      TEXTURE.grain * noise(inPhoto) +
+      grain * noise(inPhoto) +
       bare * TEXTURE.blotch * coarseAt(blotches, x - box.left, y - box.top);
     const matched = (k: number) =>
       (paint.colour[k] + bare * coarseAt(correction[k], x - box.left, y - box.top)) * texture;
