@@ -9,8 +9,8 @@ import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { blendPixel, isArm, setPixel } from './pixels.ts';
 
-/** In spans: the rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
-const RIM = 0.05;
+/** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
+const RIM = { spans: 0.035, leastPixels: 8 };
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** In spans: hair that falls behind a shoulder carries on this far down. */
@@ -28,10 +28,12 @@ const SOFT_EDGE = 2;
 /** Out of 255: with this much erased round it, what lies beside an arm is its old cuff. */
 const AT_CUFF = 50;
 
+const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
+
 /** Backdrop that is clear of the person's rim. */
 const clearOf = oncePerBody(({ regions, span }: Body) => {
   const person = coarsen(invert(maskOfLabels(regions, Region.Background)), CELL);
-  const near = boxBlur(person, Math.max(1, (0.7 * RIM * span) / CELL));
+  const near = boxBlur(person, (0.7 * rimOf(span)) / CELL);
   const clear = newMask(regions);
   for (let y = 0, i = 0; y < clear.height; y++) {
     const row = Math.floor(y / CELL) * near.width;
@@ -111,7 +113,7 @@ export function eraseToBackdrop(
   { body, cover }: UnderlayRequest,
   gone: Mask,
 ): void {
-  const rim = Math.max(3, RIM * body.span);
+  const rim = rimOf(body.span);
   const box = boundsOf(gone, rim);
   if (!box) return;
   const brush = backdropBrush(picture, body);

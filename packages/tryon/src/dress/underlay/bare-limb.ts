@@ -1,5 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { distance, scale } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
@@ -18,6 +19,8 @@ const COPIED = 0.9;
 const FADE = { share: 0.75, over: 0.45 };
 /** Face and hands are ruddier than the rest of a limb, which is greyed by this share. */
 const LESS_RUDDY = 0.12;
+/** No worn cuff hangs past this position. */
+const FURTHEST_CUFF = 2.6;
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
 export const MOST_COVERED = 1.4;
 
@@ -61,6 +64,24 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
       depth: radius - Math.sqrt(sideways * sideways + above * above),
     };
   };
+}
+
+/** Gives a quick test that is true for every pixel on a limb or its cuff, and few others. */
+export function limbReach({ joints, outer, inner }: Limb): (x: number, y: number) => boolean {
+  const reach = Math.max(...outer, ...inner);
+  const ends = [joints[0], joints[1], atIndex(joints, FURTHEST_CUFF)];
+  const boxes = [0, 1].map((bone) => {
+    const [from, to] = [ends[bone], ends[bone + 1]];
+    return {
+      x: (from.x + to.x) / 2,
+      y: (from.y + to.y) / 2,
+      halfWidth: Math.abs(from.x - to.x) / 2 + reach,
+      halfHeight: Math.abs(from.y - to.y) / 2 + reach,
+    };
+  });
+  const isIn = (box: (typeof boxes)[0], x: number, y: number) =>
+    Math.abs(x - box.x) < box.halfWidth && Math.abs(y - box.y) < box.halfHeight;
+  return (x, y) => isIn(boxes[0], x, y) || isIn(boxes[1], x, y);
 }
 
 /** Smooths colours sampled at `ACROSS` into a function of the place across the limb. */

@@ -11,7 +11,7 @@ import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import type { BareArm } from './bare-arm.ts';
-import { limbColours, limbGauge, type LimbPlace } from './bare-limb.ts';
+import { limbColours, limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
 import type { Paint, Painter } from './lay-skin.ts';
@@ -24,6 +24,8 @@ const OVERLAP = 0.35;
 const ROUNDING = { shade: 0.14, width: 0.045 };
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.022, rounding: 0.16 };
+/** In spans: a gap this narrow between a sleeve and the trunk shows no skin. */
+const SLIT = 0.05;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
@@ -32,7 +34,7 @@ function relief({ position, across }: LimbPlace): number {
   const deltoid =
     0.2 * bump(position - 0.06, 0.2) * bump(across - 0.25, 0.42) -
     0.08 * bump(position - 0.42 - 0.14 * across, 0.11) -
- 0.3 * bump(position - 0.4, 0.24) * bump(across + 1, 0.3);
+    0.3 * bump(position - 0.4, 0.24) * bump(across + 1, 0.3);
   const biceps = 0.08 * bump(position - 0.68, 0.16) * bump(across, 0.45);
   const elbow = -0.09 * bump(position - 1 + 0.06 * across, 0.07) * bump(across + 0.3, 0.6);
   return deltoid + biceps + elbow + 0.05 * bump(position - 1.3, 0.2) * bump(across - 0.2, 0.45);
@@ -84,7 +86,7 @@ function shoulderRounder({ span }: Body, { shoulders }: Figure, arm: BareArm) {
 
 /** The neck, the shoulders and any arms given, as they would be without the worn top. */
 export function upperBodyPainter(
-  { body, figure, scene, fit, cut }: UnderlayRequest,
+  { body, figure, scene, fit, cut, cover }: UnderlayRequest,
   bareArms: BareArm[],
   underLayer: Rgb,
 ): Painter {
@@ -93,12 +95,16 @@ export function upperBodyPainter(
   const arms = bareArms.map((arm) => ({
     ...arm,
     placeOf: limbGauge(arm),
+    isNear: limbReach(arm),
     rounded: shoulderRounder(body, figure, arm),
     colours: limbColours(body, arm, ARM_REGION[arm.side], wornSleeve[arm.side], scene.sideLight),
     end: wornSleeve[arm.side] + OVERLAP,
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? 2 : 0),
   }));
+  const slit = Math.ceil(SLIT * span);
+  const isInSlit = (i: number) =>
+    cover.data[i] < 255 && cover.data[i - slit] === 255 && cover.data[i + slit] === 255;
   const extent = [
     middle(pose.mouth),
     onTrunk(figure.trunk, 0, 0.5 * span),
@@ -111,7 +117,8 @@ export function upperBodyPainter(
   return {
     box: boxAround(extent, 0.27 * span, photo),
     isInFront: (x, y) =>
-      arms.some(({ placeOf, shown, side, end }) => {
+      arms.some(({ placeOf, isNear, shown, side, end }) => {
+        if (!isNear(x, y)) return false;
         const place = placeOf(x, y);
         const isBare = place.position > fit.sleeveEnd[side] - 0.15 && place.position < end;
         return (
@@ -130,7 +137,8 @@ export function upperBodyPainter(
       let paint = isAside ? undefined : shoulders(point(x, y));
       for (const { placeOf, rounded, colours, end, guessedEnd, shown, side } of arms) {
         const place = rounded(placeOf(x, y), x, y);
-        const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
+        const upSleeve = cut.sleeve === 'none' ? 0 : fit.sleeveEnd[side] - place.position;
+        const isSleeved = upSleeve > 0.3 || (upSleeve > 0 && isInSlit(y * cover.width + x));
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place), span, shown === Infinity);
         if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))

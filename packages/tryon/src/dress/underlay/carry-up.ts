@@ -41,8 +41,11 @@ export function carryLowerUp(canvas: Canvas, body: Body, fates: Mask): void {
   const { photo, regions, span } = body;
   const { width, height, data } = regions;
   const [shadow, band] = [Math.ceil(SHADOW * span), Math.ceil(BAND * span)];
+  const [first, end] = [fates.data.indexOf(Fate.Tail), fates.data.lastIndexOf(Fate.Tail)];
+  if (first < 0) return;
+  const [top, bottom] = [first, end].map((i) => Math.min(height - 1, Math.floor(i / width) + 1));
   for (let x = 0; x < width; x++) {
-    for (let y = 1; y < height; y++) {
+    for (let y = top; y <= bottom; y++) {
       if (
         fates.data[(y - 1) * width + x] !== Fate.Tail ||
         data[y * width + x] !== Region.LowerCloth

@@ -19,7 +19,7 @@ import { bendOf, frameAt } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, fromShoulders, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { limbGauge, MOST_COVERED } from './bare-limb.ts';
+import { limbGauge, limbReach, MOST_COVERED } from './bare-limb.ts';
 import { WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { HANGING, isBelowArmhole } from './in-front.ts';
 import type { Plan } from './plan.ts';
@@ -59,7 +59,8 @@ function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
   const [left, right] = [covered.at(0) ?? 0, covered.at(-1) ?? 0];
   return (x: number, y: number) => {
     const offset = point(x - centre.x, y - centre.y);
-    const [below, sideways] = [cross(across, offset), dot(across, offset)];
+    const below = cross(across, offset);
+    const sideways = dot(across, offset);
     const room = 2 + FLARE * Math.max(0, below - curve);
     return { below, isUnder: sideways > left - room && sideways < right + room };
   };
@@ -69,9 +70,11 @@ function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
 function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
   const arm = figure.arms[side];
   const placeOf = limbGauge(arm);
+  const isNear = limbReach(arm);
   const boneLength = distance(arm.joints[0], arm.joints[1]);
   const isForearmBehind = arm.isBehind || (arm.isFar && bendOf(arm).angle < HANGING);
   return (x: number, y: number, isCovered: boolean, isAside: boolean) => {
+    if (isCovered && !isNear(x, y)) return false;
     const place = placeOf(x, y);
     const { position, depth } = place;
     const past = position - fit.sleeveEnd[side];

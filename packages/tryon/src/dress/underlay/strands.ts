@@ -56,9 +56,10 @@ export function restoreStrands(
     // Over new cloth the compositor thins the hair; elsewhere it is thinned here.
     const covered = cover.data[inPhoto] / 255;
     const isLock = !keepsNeck && body.regions.data[inPhoto] === Region.Hair;
+    const overTop = Math.max(density ** 3, smoothstep(LEAST_REDRAWN, 0.7, mixed));
     const share = gone.data[inPhoto]
       ? mix(backdrop.data[inPhoto] ? 0 : STRAY * density, 1, covered)
-      : Math.max(mixed, smoothstep(1, 0.7, density)) * (isLock ? 1 : covered);
+      : Math.max(mixed, smoothstep(1, 0.7, density)) * mix(isLock ? overTop : 0, 1, covered);
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });
 }
