@@ -22,6 +22,8 @@ import type { ShoulderPoints } from './shoulders.ts';
 /** Most necklines end this far below the shoulder line; others need clearer edges to be believed. */
 const USUAL_DEPTH = 0.35;
 const DEEPEST = 1.8;
+/** Beneath a standing collar, an opening seldom goes deeper than this. */
+const OPEN_COLLAR = 0.6;
 const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.2 };
 /** An outline that dips this far is itself the neckline, unless an edge beneath it scores more. */
 const OPEN_NECK = 0.33;
@@ -63,7 +65,7 @@ export function findNeckline(
   const isOpen = back - crest > OPEN_NECK * chest;
   const shallowest = back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
   const endFits = (x: number, { crest: { x: widest } }: ShoulderPoints) =>
-    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + (hasCollar ? 0.02 : 0.16) * chest;
+    x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + (hasCollar ? 0.09 : 0.16) * chest;
   const scoreOf = (curve: Curve) => {
     if (!endFits(curve.left, left) || !endFits(curve.right, right) || curve.low < shallowest)
       return -Infinity;
@@ -71,7 +73,10 @@ export function findNeckline(
       return -Infinity;
     if (!isOpen && curve.low - crest > SLENDEREST * (curve.left + curve.right)) return -Infinity;
     const extra = (curve.low - base) / chest - (hasCollar ? 0 : USUAL_DEPTH);
-    const doubt = extra < 0 ? -extra * DOUBT.shallower : extra * DOUBT.deeper;
+    const doubt =
+      extra < 0
+        ? -extra * DOUBT.shallower
+        : extra * DOUBT.deeper + (hasCollar ? Math.max(0, extra - OPEN_COLLAR) : 0);
     const skew =
       Math.abs(curve.lean) + Math.abs(curve.left - left.crest.x - curve.right + right.crest.x) / 2;
     return (
@@ -105,6 +110,16 @@ export function findNeckline(
       .map((start) => climb(start, scoreOf, chest));
   });
   const candidates = { found, halves, chest, edges };
+  // A neckband's shadow makes a second edge beside the true one, so each side is tried further out.
+  const { curve: first } = highest(found);
+  for (const hop of [0.03 * chest, 0.06 * chest]) {
+    for (const curve of [
+      { ...first, left: first.left + hop, lean: first.lean - hop / 2 },
+      { ...first, right: first.right + hop, lean: first.lean + hop / 2 },
+    ]) {
+      found.push(climb({ curve, score: scoreOf(curve) }, scoreOf, chest));
+    }
+  }
   const strongest = highest(found);
   if (isOpen && strongest.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
   const best = isOpen
@@ -125,11 +140,12 @@ interface Candidates {
   edges: Edges;
 }
 
-/** Whether two curves could be the edges of one neckband: the lower one is wider too. */
+/** Whether two curves could be the edges of one neckband: the lower one is wider too, and no more pointed. */
 function formBand(upper: Curve, lower: Curve, chest: number, leastInset = 0.3): boolean {
   const band = (lower.low - upper.low) / chest;
   const inset = (lower.left + lower.right - upper.left - upper.right) / 2 / chest;
-  return band > 0.035 && band < WIDEST_BAND && inset > leastInset * band;
+  const [upperIsV, lowerIsV] = [upper.blunt < 1.25, lower.blunt < 1.25];
+  return (upperIsV || !lowerIsV) && band > 0.035 && band < WIDEST_BAND && inset > leastInset * band;
 }
 
 /** The clearest edge may be on the inside back: just under the back's top, or above a label. */
