@@ -75,6 +75,15 @@ describe('refining a coarse outline', () => {
     expect(errorOf(refineOnPlainGround(picture, truth, TEE), truth)).toBeLessThan(0.01);
   });
 
+  it('takes a hard shadow off a white garment on a grey ground', async () => {
+    const shadow = `<g transform="translate(-14 0)">${mirrored(TEE_HALF, '#777')}</g>`;
+    const tee = mirrored(TEE_HALF, '#f4f4f4');
+    const { picture, truth } = await photograph(tee, WHITE.replace('#fff', '#aaa') + shadow);
+    const { mask: withShadow } = await decode(svg(shadow + tee));
+
+    expect(errorOf(refineOnPlainGround(picture, withShadow, TEE), truth)).toBeLessThan(0.01);
+  });
+
   it('brings back thin straps, and not the drop shadow', async () => {
     const half = 'M383 380 L480 300 V170 H486 V300 L545 400 V790 H383Z';
     const shadow = `<g transform="translate(14 14)">${mirrored(half, '#ccc')}</g>`;

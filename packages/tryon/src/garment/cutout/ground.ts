@@ -17,6 +17,8 @@ export interface GroundContrast {
   apart: Float32Array;
   /** The part of `apart` that is hue and saturation, which a shadow leaves alone. */
   tint: Float32Array;
+  /** How much lighter than the ground it is; no shadow is. */
+  lighter: Float32Array;
   /** How far the ground itself strays from its smooth colour nearby. */
   grain: Float32Array;
 }
@@ -35,24 +37,29 @@ export function contrastWithGround(picture: Picture, ground: Mask): GroundContra
     const [l, a, b] = [guess.l, guess.a, guess.b].map((plane) =>
       enlarge({ ...blur(plane, 2), step: CELL }, picture),
     );
-    const [apart, tint] = [newField(picture), newField(picture).data];
+    const [apart, tint, lighter] = [
+      newField(picture),
+      newField(picture).data,
+      newField(picture).data,
+    ];
     for (let i = 0; i < tint.length; i++) {
       const [dl, da, db] = [
         LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i]),
         seen.a.data[i] - a[i],
         seen.b.data[i] - b[i],
       ];
+      lighter[i] = dl;
       tint[i] = Math.sqrt(da * da + db * db);
       apart.data[i] = Math.sqrt(dl * dl + da * da + db * db);
     }
-    return { apart, tint };
+    return { apart, tint, lighter };
   };
   const first = compare(ground).apart;
   const usual = meanNear(first, ground, 60);
   const strays = blur(first, 2).data;
   const clean = maskWhere(picture, (i) => ground.data[i] > 0 && strays[i] < STRAY + 2 * usual[i]);
-  const { apart, tint } = compare(clean);
-  return { apart: apart.data, tint, grain: meanNear(apart, clean, 90) };
+  const { apart, tint, lighter } = compare(clean);
+  return { apart: apart.data, tint, lighter, grain: meanNear(apart, clean, 90) };
 }
 
 /** The mean of a field over the given pixels, within about `sigma` of each pixel. */

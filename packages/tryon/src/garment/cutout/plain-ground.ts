@@ -1,7 +1,7 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
-import { fillHoles, findComponents } from '../../raster/components.ts';
+import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
@@ -27,6 +27,8 @@ const COMMON = 0.08;
 const RARE = 0.002;
 /** A strap a pixel or two wide is mostly ground, and differs from it by as little as this. */
 const FAINT = 12;
+/** Cloth this much lighter than the ground is told from its shadow, up to this many pixels in. */
+const PALE_ON_DARK = { lighter: 8, reach: 20 };
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -38,7 +40,7 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
   const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
-  const clean = withoutFringe(picture, mended, contrast);
+  const clean = withoutFringe(picture, withoutDropShadow(mended, contrast), contrast);
   const { apart, grain } = contrast;
   return mayHaveStraps(cut)
     ? withFaintStraps(clean, (i) => apart[i] > FAINT + 6 * grain[i])
@@ -126,4 +128,22 @@ function withoutFringe(picture: Picture, shape: Mask, { apart, tint }: GroundCon
   const isFringe = (i: number) =>
     !core[i] && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
   return maskWhere(shape, (i) => shape.data[i] > 0 && !isFringe(i));
+}
+
+/** The segmenter takes in a hard shadow. Round a pale garment on a darker ground, it is the darker grey. */
+function withoutDropShadow(shape: Mask, { apart, tint, lighter }: GroundContrast): Mask {
+  const pale = maskWhere(shape, (i) => shape.data[i] > 0 && lighter[i] > PALE_ON_DARK.lighter);
+  if (area(pale) < 0.6 * area(shape)) return shape;
+  const core = erode(shape, PALE_ON_DARK.reach).data;
+  const isShadow = (i: number) =>
+    !core[i] && lighter[i] < 0 && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT;
+  const clear = keepComponents(
+    maskWhere(shape, (i) => !shape.data[i] || isShadow(i)),
+    (part) => part.touchesFrame,
+  );
+  const kept = close(
+    maskWhere(shape, (i) => shape.data[i] > 0 && !clear.data[i]),
+    RIM,
+  ).data;
+  return maskWhere(shape, (i) => shape.data[i] > 0 && kept[i] > 0);
 }
