@@ -1,4 +1,6 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { json } from 'node:stream/consumers';
 import { GARMENT_KINDS, LENGTHS, SLEEVES } from '@ar-clothing/contract';
 import { startEngine, TryOnFailure, type Engine } from '@ar-clothing/tryon';
 import { Command, Option } from 'commander';
@@ -23,7 +25,7 @@ const messageOf = (error: unknown) =>
 const codeOf = (error: unknown) => (error instanceof TryOnFailure ? error.code : 'service_failed');
 
 async function readJobs({ batch, ...single }: Options): Promise<TryonJob[]> {
-  if (batch) return z.array(tryonJobSchema).parse(JSON.parse(await readFile(batch, 'utf8')));
+  if (batch) return z.array(tryonJobSchema).parse(await json(createReadStream(batch)));
   if (!single.person || !single.garment) throw new Error('give --person and --garment, or --batch');
   return [tryonJobSchema.parse(single)];
 }

@@ -41,7 +41,8 @@ describe('the tryon command', () => {
       { ...job, person: file('gone.jpg') },
       job,
     ];
-    await writeFile(file('jobs.json'), JSON.stringify(jobs));
+    // With the byte-order mark that Windows editors add.
+    await writeFile(file('jobs.json'), `\ufeff${JSON.stringify(jobs)}`);
 
     const lines = (await run('--batch', file('jobs.json'))).map((line) => JSON.parse(line));
 
