@@ -24,8 +24,6 @@ const OVERLAP = 0.35;
 const ROUNDING = { shade: 0.14, width: 0.045 };
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.022, rounding: 0.16 };
-/** In spans: a gap this narrow between a sleeve and the trunk shows no skin. */
-const SLIT = 0.05;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
@@ -86,7 +84,7 @@ function shoulderRounder({ span }: Body, { shoulders }: Figure, arm: BareArm) {
 
 /** The neck, the shoulders and any arms given, as they would be without the worn top. */
 export function upperBodyPainter(
-  { body, figure, scene, fit, cut, cover }: UnderlayRequest,
+  { body, figure, scene, fit, cut }: UnderlayRequest,
   bareArms: BareArm[],
   underLayer: Rgb,
 ): Painter {
@@ -102,9 +100,6 @@ export function upperBodyPainter(
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? 2 : 0),
   }));
-  const slit = Math.ceil(SLIT * span);
-  const isInSlit = (i: number) =>
-    cover.data[i] < 255 && cover.data[i - slit] === 255 && cover.data[i + slit] === 255;
   const extent = [
     middle(pose.mouth),
     onTrunk(figure.trunk, 0, 0.5 * span),
@@ -137,8 +132,7 @@ export function upperBodyPainter(
       let paint = isAside ? undefined : shoulders(point(x, y));
       for (const { placeOf, rounded, colours, end, guessedEnd, shown, side } of arms) {
         const place = rounded(placeOf(x, y), x, y);
-        const upSleeve = cut.sleeve === 'none' ? 0 : fit.sleeveEnd[side] - place.position;
-        const isSleeved = upSleeve > 0.3 || (upSleeve > 0 && isInSlit(y * cover.width + x));
+        const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place), span, shown === Infinity);
         if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))

@@ -1,5 +1,5 @@
 import { ARM_REGION, Region } from '../../body/types.ts';
-import { point, SIDES } from '../../geometry/point.ts';
+import { forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, eachInBox, paste } from '../../raster/box.ts';
@@ -10,7 +10,7 @@ import { bendOf, frameAt } from '../figure/limb.ts';
 import { stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { bareArmsOf } from './bare-arm.ts';
-import { limbGauge, type LimbPlace } from './bare-limb.ts';
+import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { Fate } from './sort-worn.ts';
 
 /** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
@@ -19,15 +19,31 @@ export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
 
 /** In radians: an arm bent less than this hangs beside the trunk. */
 export const HANGING = 1;
+/** In spans: how far down the arm its sleeve is looked for. */
+const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
 const EDGE = { from: 115, to: 235 };
 
+/** Tells whether skin has its sleeve further down the arm, and so is a slit that the sleeve missed. */
+function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
+  const arm = figure.arms[side];
+  const [isNear, placeOf] = [limbReach(arm), limbGauge(arm)];
+  return (x: number, y: number) => {
+    if (!isNear(x, y)) return false;
+    const { position } = placeOf(x, y);
+    if (position >= Math.min(1, fit.sleeveEnd[side])) return false;
+    const { along } = frameAt(arm, position);
+    return CUFF_SEARCH.some(
+      (spans) =>
+        sleeveCover.data[indexAt(sleeveCover, stepFrom(point(x, y), along, spans * body.span))] >
+        127,
+    );
+  };
+}
+
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
-export function inFrontOf(
-  { body, figure, cover }: UnderlayRequest,
-  fates: Mask,
-  painted: Mask,
-): Mask {
+export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask): Mask {
+  const { body, figure, cover } = request;
   const { regions } = body;
   const front = newMask(regions);
   const box = boundsOf(cover, 0.1 * body.span);
@@ -49,6 +65,7 @@ export function inFrontOf(
     };
   });
 
+  const isSlit = forBothSides((side) => slitTest(request, side));
   const things = newMask(box);
   eachInBox(box, regions, (i, inPhoto, x, y) => {
     const [region, fate] = [regions.data[inPhoto], fates.data[inPhoto]];
@@ -59,7 +76,10 @@ export function inFrontOf(
           (region === Region.LeftArm
             ? isLeftOver(x, y)
             : region === Region.RightArm && isRightOver(x, y));
-    if (isOver) things.data[i] = 255;
+    // A forearm may cross the other arm's sleeve, so real skin answers to its own sleeve alone.
+    const isMissed = (side: Side) =>
+      (region === ARM_REGION[side] || painted.data[inPhoto] > 0) && isSlit[side](x, y);
+    if (isOver && !SIDES.some(isMissed)) things.data[i] = 255;
   });
   // The outermost pixels still have the colour of the old cloth behind them.
   const soft = boxBlur(things, 2).data;
