@@ -20,10 +20,12 @@ async function dailySales({ db, clock, settings }: Platform, retailerId: string)
     startOfDay(subDays(now, daysAgo, inShopTime)),
   ).reverse();
   const startList = `{${starts.map((start) => start.toISOString())}}`;
+  // As a subquery, the list is parsed once and not for every order.
+  const bounds = sql`(select ${startList}::text::timestamptz[])`;
 
   const sold = await db
     .select({
-      day: sql<number>`width_bucket(${orders.paidAt}, ${startList}::text::timestamptz[]) - 1`,
+      day: sql<number>`width_bucket(${orders.paidAt}, ${bounds}) - 1`,
       revenueMinor: sum(orders.itemsMinor).mapWith(Number),
       orderCount: count(),
     })
