@@ -1,14 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Text } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -32,14 +24,16 @@ const BAND_COLOURS = [
 ] as const;
 
 function PassingLight({ frameHeight }: { frameHeight: number }) {
-  const travelled = useSharedValue(0);
-  useEffect(() => {
-    travelled.set(withRepeat(withTiming(1, { duration: 1800 }), -1));
-    return () => cancelAnimation(travelled);
-  }, [travelled]);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateY: travelled.get() * (frameHeight + BAND_HEIGHT) }],
-  }));
+  // A keyframe animation, so that the browser runs no script for each frame.
+  const style: CSSAnimationProperties = {
+    animationName: {
+      from: { transform: [{ translateY: 0 }] },
+      to: { transform: [{ translateY: frameHeight + BAND_HEIGHT }] },
+    },
+    animationDuration: 1800,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  };
   return (
     <Animated.View style={[styles.band, style]}>
       <LinearGradient colors={BAND_COLOURS} style={styles.fill} />
