@@ -4,6 +4,7 @@ import type { Garment } from '../garment/types.ts';
 import type { Pair } from '../geometry/point.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Mesh } from './cloth/mesh.ts';
+import type { Crease } from './cloth/relief.ts';
 import type { Figure } from './figure/types.ts';
 import type { Scene } from './light/scene.ts';
 
@@ -12,6 +13,7 @@ export interface Piece {
   /** The `Panel` whose pixels it shows. */
   panel: number;
   mesh: Mesh;
+  creases: Crease[];
   /** A sleeve lies on its arm; all other cloth lies beneath the arms. */
   isSleeve: boolean;
   /** It runs on into the pieces before it, so it casts no shadow on them. */

@@ -5,9 +5,10 @@ import { boxAround, type Box } from '../../raster/box.ts';
 import type { Piece } from '../types.ts';
 import { areaOf, trianglesOf, type Triangle, type Vertex } from './mesh.ts';
 import { paintRun, Plane, type Brush } from './paint-run.ts';
+import { reliefOf, type Relief } from './relief.ts';
 
 /** A piece drawn into its own box of the photo. */
-export interface Layer extends Box {
+export interface Layer extends Box, Relief {
   piece: Piece;
   /** sRGB, three bytes a pixel. */
   colour: Uint8ClampedArray;
@@ -15,7 +16,6 @@ export interface Layer extends Box {
   alpha: Float32Array;
   /** The vertices' slope, x then y. */
   slope: Float32Array;
-  fold: Float32Array;
 }
 
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
@@ -34,18 +34,17 @@ export function indexIn({ left, top, width, height }: Box, x: number, y: number)
 }
 
 /** A vertex's values in the order of `Plane`, followed by its place in the photo. */
-const valuesOf = ({ from, slope, opacity, fold = 0, solid = 0, to }: Vertex) => [
+const valuesOf = ({ from, slope, opacity, solid = 0, to }: Vertex) => [
   from.x,
   from.y,
   slope.x,
   slope.y,
   opacity,
-  fold,
   solid,
   to.x,
   to.y,
 ];
-const [X, Y] = [7, 8];
+const [X, Y] = [6, 7];
 
 function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
   const { planes, softness } = brush;
@@ -110,7 +109,7 @@ export function drawPiece(
     colour: new Uint8ClampedArray(3 * pixels),
     alpha: new Float32Array(pixels),
     slope: new Float32Array(2 * pixels),
-    fold: new Float32Array(pixels),
+    ...reliefOf(piece.creases, { left, top, width, height }),
   };
   const brush = {
     planes: new Float64Array(3 * X),

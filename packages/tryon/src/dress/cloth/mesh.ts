@@ -9,8 +9,6 @@ export interface Vertex {
   slope: Point;
   /** Clear at 0 and below, and opaque at 1 and above. */
   opacity: number;
-  /** The height of modelled folds, from -1 to 1. */
-  fold?: number;
   /** At 1, cloth is drawn even where the texture is clear, so that no hole shows the body. */
   solid?: number;
 }

@@ -9,8 +9,7 @@ export const Plane = {
   SlopeX: 6,
   SlopeY: 9,
   Opacity: 12,
-  Fold: 15,
-  Solid: 18,
+  Solid: 15,
 } as const;
 
 /** How one triangle is painted. */
@@ -28,6 +27,8 @@ export interface Brush {
 
 /** Turns the vertices' gradual `solid` into a crisp edge. */
 const SOLID_EDGE = 4;
+/** How far a ridge moves the print and the outline, for each pixel of its height. */
+const FOLD_SHIFT = { outwards: 0.9, down: 0.4 };
 
 /** Whether the panel lies at the end of a walk that, from another panel, stays on cloth. */
 function leadsTo(panels: Uint8Array, panel: number, from: number, stride: number, count: number) {
@@ -67,7 +68,7 @@ export function paintRun(
   first: number,
   last: number,
 ): void {
-  const { colour, alpha, slope, fold } = layer;
+  const { colour, alpha, slope, rise } = layer;
   const { planes, tapsX, tapsY, softness, edgeGain, overlapStep } = brush;
   const { width, height, data } = garment.texture;
   const panels = garment.panels.data;
@@ -78,8 +79,13 @@ export function paintRun(
     planes[plane] * x + planes[plane + 1] * y + planes[plane + 2];
 
   for (let x = first; x <= last; x++) {
-    const u = valueAt(Plane.U, x);
-    const v = valueAt(Plane.V, x);
+    const at = rowStart + x;
+    const slopeX = valueAt(Plane.SlopeX, x);
+    const slopeY = valueAt(Plane.SlopeY, x);
+    const shiftX = rise[at] * FOLD_SHIFT.outwards * slopeX;
+    const shiftY = rise[at] * (FOLD_SHIFT.outwards * slopeY + FOLD_SHIFT.down);
+    const u = valueAt(Plane.U, x) - shiftX * planes[Plane.U] - shiftY * planes[Plane.U + 1];
+    const v = valueAt(Plane.V, x) - shiftX * planes[Plane.V] - shiftY * planes[Plane.V + 1];
     if (u < -0.5 || v < -0.5 || u >= width - 0.5 || v >= height - 0.5) continue;
     const solid = Math.min(1, Math.max(0, SOLID_EDGE * (valueAt(Plane.Solid, x) - 0.5)));
     const column = (u + 0.5) | 0;
@@ -123,14 +129,12 @@ export function paintRun(
     const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;
 
-    const at = rowStart + x;
     alpha[at] += added * (1 - alpha[at]);
     const fresh = added / alpha[at];
     colour[3 * at] += (red * perTap - colour[3 * at]) * fresh;
     colour[3 * at + 1] += (green * perTap - colour[3 * at + 1]) * fresh;
     colour[3 * at + 2] += (blue * perTap - colour[3 * at + 2]) * fresh;
-    slope[2 * at] += (valueAt(Plane.SlopeX, x) - slope[2 * at]) * fresh;
-    slope[2 * at + 1] += (valueAt(Plane.SlopeY, x) - slope[2 * at + 1]) * fresh;
-    fold[at] += (valueAt(Plane.Fold, x) - fold[at]) * fresh;
+    slope[2 * at] += (slopeX - slope[2 * at]) * fresh;
+    slope[2 * at + 1] += (slopeY - slope[2 * at + 1]) * fresh;
   }
 }

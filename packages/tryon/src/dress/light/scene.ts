@@ -2,6 +2,8 @@ import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { lightnessAt } from './lightness.ts';
+import { sideLightOf } from './side-light.ts';
 
 /** The photo's light, as far as new cloth should share it. */
 export interface Scene {
@@ -29,21 +31,6 @@ const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
 /** Black is lifted by this share of the photo's darkest level, up to a limit. */
 const HAZE = { follow: 0.25, most: 8 };
 const MOST_GRAIN = 3;
-
-const lightnessAt = (data: Uint8Array, i: number) =>
-  0.3 * data[4 * i] + 0.59 * data[4 * i + 1] + 0.11 * data[4 * i + 2];
-
-/** Compares the face's two halves: skin is the one surface whose colour is known to be even. */
-function sideLightOf({ photo, pose }: Body, face: number[]): number {
-  const half = (sign: number) =>
-    median(
-      face
-        .filter((i) => sign * ((i % photo.width) - pose.nose.x) > 0)
-        .map((i) => lightnessAt(photo.data, i)),
-    );
-  const [left, right] = [half(-1), half(1)];
-  return clamp((4 * (right - left)) / (right + left), -1, 1) || 0;
-}
 
 /** A sharp edge makes most of its step in one pixel; a soft one needs several. */
 function softnessOf({ photo: { data }, regions }: Body): number {
@@ -84,7 +71,7 @@ export function readScene(body: Body): Scene {
   return {
     white: [whiteOf(0), whiteOf(1), whiteOf(2)],
     black: Math.min(HAZE.follow * quantile(lightness, 0.003), HAZE.most),
-    sideLight: sideLightOf(body, face),
+    sideLight: sideLightOf(body),
     softness: softnessOf(body),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
   };

@@ -15,7 +15,6 @@ import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { smoothSeries, steps } from '../../geometry/series.ts';
 import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
-import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
@@ -94,12 +93,11 @@ export function fitSkirt(
         to: onTrunk(trunk, share * half, depthAt(y) + sag),
         slope: point(0.9 * clamp(share, -1, 1), 0),
         opacity: 1,
-        fold: hangingFolds(share, (depthAt(y) - seat.waistDepth) / span),
       };
     }),
   );
   return {
-    pieces: [{ panel: Panel.Body, mesh, isSleeve: false }],
+    pieces: [{ panel: Panel.Body, mesh, creases: [], isSleeve: false }],
     sleeveEnd: { left: 0, right: 0 },
     hem,
   };

@@ -19,7 +19,6 @@ import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, smoothSeries, steps } from '../../geometry/series.ts';
 import { EASE } from '../cloth/drape.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
-import { limbFolds } from '../cloth/wrinkles.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
@@ -49,10 +48,6 @@ const MOST_TAPER = 0.11;
 const JOIN = { inner: 0.45, outer: 0.9 };
 /** In spans: the waistband dips, and a hem curves, this far at the front. */
 const SAG = { waist: 0.025, hem: 0.035 };
-/** In spans: how far folds push the outline in and out. */
-const FOLD_HEIGHT = 0.012;
-/** The valley between the legs, in fold heights. It tells shorts from a skirt. */
-const INSEAM_SHADE = 3.2;
 const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
 
 interface Wearer {
@@ -114,6 +109,7 @@ export function fitTrousers(
   const leg = (side: Side): Piece => ({
     panel: LEG_PANEL[side],
     isSleeve: false,
+    creases: [],
     mesh: halves[side]
       .slice(ROWS.seat - 2)
       .map((row) => across(side, row, [-OVERSHOOT, -EDGE, ...COLUMNS, 1 + EDGE, 1 + OVERSHOOT])),
@@ -123,7 +119,7 @@ export function fitTrousers(
   return {
     pieces: [
       ...farFirst.map(leg),
-      { panel: Panel.Body, mesh: seatMesh, isSleeve: false, isFlush: true },
+      { panel: Panel.Body, mesh: seatMesh, isSleeve: false, creases: [], isFlush: true },
     ],
     sleeveEnd: { left: 0, right: 0 },
     hem: Math.min(hems.left, hems.right),
@@ -243,15 +239,11 @@ function vertexOf(row: Row, side: Side, column: number, span: number, hem: numbe
     [SAG.waist * (1 - held * held), 0, SAG.hem * 4 * held * (1 - held)],
     row.position,
   );
-  const fold = parted * limbFolds(held, row.position, SIGN[side] + 4);
-  const ripple =
-    (FOLD_HEIGHT * span * fold * (2 * held - 1)) / (distance(row.inner, row.outer) || 1);
   return {
     from: between(row.flat.inner, row.flat.outer, column),
-    to: add(between(row.inner, row.outer, column + ripple), point(0, sag * span)),
+    to: add(between(row.inner, row.outer, column), point(0, sag * span)),
     slope: point(0.92 * SIGN[side] * mix(held, 2 * held - 1, parted), 0),
     opacity: 1,
     solid: isInside && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
-    fold: 0.8 * fold - INSEAM_SHADE * parted * (1 - held) ** 7,
   };
 }

@@ -2,6 +2,7 @@ import type { Body } from '../../body/types.ts';
 import { Panel, type Garment, type UpperShape } from '../../garment/types.ts';
 import { point, SIDES, type Side } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
+import { sleeveCreases, trunkCreases } from '../cloth/creases.ts';
 import { levelOfDepth } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Fit, Piece } from '../types.ts';
@@ -25,7 +26,8 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   const mesh = steps(top - 2, top + height + 2, GRID.rows).map((y) =>
     steps(left - 2, left + width + 2, GRID.columns).map((x) => torso(point(x, y))),
   );
-  const bodyPiece: Piece = { panel: Panel.Body, mesh, isSleeve: false };
+  const creases = trunkCreases(body, figure, hang.hemDepth);
+  const bodyPiece: Piece = { panel: Panel.Body, mesh, creases, isSleeve: false };
   const hem = levelOfDepth(figure.trunk, hang.hemDepth);
   if (!sleeves) return { pieces: [bodyPiece], sleeveEnd: { left: 0, right: 0 }, hem };
 
@@ -34,6 +36,7 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   const sleeve = (side: Side): Piece => ({
     panel: SLEEVE_PANEL[side],
     isSleeve: true,
+    creases: sleeveCreases(figure.arms[side], sleeveEnd[side], body.span),
     mesh: fitSleeve({
       tube: sleeves[side],
       arm: figure.arms[side],

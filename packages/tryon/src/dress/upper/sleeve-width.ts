@@ -2,7 +2,6 @@ import type { Tube } from '../../garment/types.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { EASE, LOOSE_CUT } from '../cloth/drape.ts';
-import { limbFolds } from '../cloth/wrinkles.ts';
 import { frameAt, radiusAt, reachAt, type Edge } from '../figure/limb.ts';
 import type { SleeveRequest } from './sleeve.ts';
 
@@ -14,8 +13,6 @@ const MOST_SLACK = { arm: 0.055, cuff: 0.015, bell: 0.15 };
 const FLARE = { cuff: 0.85, bell: 1.35 };
 /** This share of a loose sleeve's slack moves to whichever edge is lower. */
 const DROOP = 0.7;
-/** In spans: how far folds push a long sleeve's outline in and out. */
-const FOLD_HEIGHT = 0.005;
 /** The widest part of the upper arm. */
 const BICEPS = 0.25;
 
@@ -47,8 +44,6 @@ export function sleeveWidth(
       most * span,
     );
     const lower = (edge === 'outer' ? 1 : -1) * frameAt(arm, position).out.y;
-    const ripple =
-      end > 1 ? FOLD_HEIGHT * limbFolds(Number(edge === 'inner'), position, arm.outward) : 0;
     // Cloth lies close on the shoulder, and stands off further down.
     const free = smoothstep(-0.15, 0.7, position);
     // A short sleeve hangs straight from the widest part of the arm; it does not close in again.
@@ -57,6 +52,6 @@ export function sleeveWidth(
       reachAt(arm, edge, position),
       isHanging ? reachAt(arm, edge, BICEPS) : 0,
     );
-    return reach + (EASE * (0.4 + 0.6 * free) + ripple) * span + free * slack * (1 + DROOP * lower);
+    return reach + EASE * (0.4 + 0.6 * free) * span + free * slack * (1 + DROOP * lower);
   };
 }

@@ -6,7 +6,6 @@ import { steps } from '../../geometry/series.ts';
 import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
-import { limbFolds } from '../cloth/wrinkles.ts';
 import { frameAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import type { Arm } from '../figure/types.ts';
@@ -145,7 +144,6 @@ export function fitSleeve(request: SleeveRequest): Mesh {
         to: stepFrom(sewn, frameAt(arm, position).along, curve),
         slope: between(seam[i].slope, scale(facing, 0.95 * (1 - 2 * column)), free),
         opacity: 1,
-        fold: free * limbFolds(column, position, arm.outward),
         solid: isRim ? 0 : 1,
       };
     }),

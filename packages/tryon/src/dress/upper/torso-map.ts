@@ -5,7 +5,6 @@ import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
 import { drapeSide, EASE, LOOSE_CUT, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
-import { hangingFolds } from '../cloth/wrinkles.ts';
 import { SIGN } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
 import { SIDE_ON } from '../figure/turn.ts';
@@ -29,8 +28,6 @@ const MOST_FLARE = 0.4;
 const HIP_BONES = -0.25;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
-/** In spans: how far a fold moves the print and the outline. */
-const FOLD_HEIGHT = 0.007;
 /** A strap sits at most this far from the neck to the shoulder's tip. */
 const FURTHEST_STRAP = 0.6;
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
@@ -128,8 +125,6 @@ export function mapTorso(
     const depth = hang.depthAt(from.y) + lifted * top.lift + sag * (1 - Math.min(1, share * share));
     const lean = outline.neckLean * hang.scale * Math.max(0, flat.neckY - from.y);
     const across = unsettled + nearTop ** 2 * top.shift + lean;
-    const fold = hangingFolds(share, depth / span);
-    const ripple = FOLD_HEIGHT * span * fold;
 
     // The armhole faces the camera, as the sleeve that is sewn to it does.
     const round = isSleeveless ? 1 : mix(1, 0.45, smoothstep(0, 0.5, nearTop));
@@ -141,10 +136,9 @@ export function mapTorso(
     const above = (outline.depthAt(across) - depth) / (THICKNESS * span);
     return {
       from,
-      to: onTrunk(trunk, across + ripple * share, depth + ripple),
+      to: onTrunk(trunk, across, depth),
       slope: point(sideways, upright * Math.sqrt(1 - sideways * sideways)),
       opacity: isLoop ? 2 - above / 2 : opacity,
-      fold,
     };
   };
 }
