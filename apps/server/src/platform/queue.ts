@@ -24,8 +24,13 @@ export const worker = <Data extends object>(
 
 export interface Queue {
   declare(kind: JobKind<object>): Promise<void>;
-  /** The job commits or rolls back with `tx`. */
-  send<Data extends object>(tx: Db, kind: JobKind<Data>, data: Data): Promise<void>;
+  /** The job commits or rolls back with `tx`. One of a higher `priority` runs sooner. */
+  send<Data extends object>(
+    tx: Db,
+    kind: JobKind<Data>,
+    data: Data,
+    priority?: number,
+  ): Promise<void>;
   work(worker: Worker): Promise<void>;
   /** How many jobs, of one kind or of all, are running or ready to run. */
   unfinished(kind?: JobKind<object>): Promise<number>;
@@ -58,8 +63,8 @@ export async function openQueue({ db, queueConnection }: Database, log: Logger):
     declare: ({ name, options }) =>
       boss.createQueue(name, { ...DEFAULTS, ...options, notify: true }),
 
-    async send(tx, { name }, data) {
-      await boss.send(name, data, { db: fromDrizzle(tx, sql) });
+    async send(tx, { name }, data, priority = 0) {
+      await boss.send(name, data, { db: fromDrizzle(tx, sql), priority });
     },
 
     async work({ kind, run }) {

@@ -1,16 +1,24 @@
-import { TRYON, type GarmentCut } from '@ar-clothing/contract';
-import type { Engine, GarmentReading, RenderRequest } from '@ar-clothing/tryon';
+import type { GarmentCut } from '@ar-clothing/contract';
+import {
+  TryOnFailure,
+  type Engine,
+  type GarmentReading,
+  type RenderRequest,
+} from '@ar-clothing/tryon';
 import { and, inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Platform } from '../../platform/platform.ts';
 import { isReadable } from '../media/store.ts';
 import { media } from '../media/tables.ts';
+import { createPatience, type CallKind } from './patience.ts';
+import type { TryOnService } from './service.ts';
 
-/** Any shorter, and a starved engine would be killed again and again while it loads its models. */
-const HUNG_MS = TRYON.timeoutMs;
 /** Stopping a call restarts the engine, which costs more than letting a sound one finish. */
 const GRACE_MS = 5000;
 const MAX_PHOTOS = 100;
+
+type EngineCall<Output> = (signal: AbortSignal) => Promise<Output>;
 
 /** This process's engine, started at its first use. */
 export interface EngineHost {
@@ -25,7 +33,9 @@ export interface EngineHost {
   stop(): Promise<void>;
 }
 
-export function hostEngine({ db, clock }: Platform, startEngine: () => Engine): EngineHost {
+export function hostEngine({ db, clock }: Platform, service: TryOnService): EngineHost {
+  const patience = createPatience(service.leastPatienceMs);
+  const inTurn = pLimit(1);
   const stop = new AbortController();
   let started: Engine | undefined;
   const photos = new LRUCache<string, true>({
@@ -36,38 +46,49 @@ export function hostEngine({ db, clock }: Platform, startEngine: () => Engine): 
 
   function engine(): Engine {
     stop.signal.throwIfAborted();
-    return (started ??= startEngine());
+    return (started ??= service.startEngine());
   }
 
-  async function guarded<Output>(
-    call: (signal: AbortSignal) => Promise<Output>,
-    unwanted?: AbortSignal,
-  ): Promise<Output> {
+  async function timed<Output>(kind: CallKind, call: EngineCall<Output>, unwanted?: AbortSignal) {
     unwanted?.throwIfAborted();
     const kill = new AbortController();
     const killAfter = (ms: number) =>
       setTimeout(() => kill.abort(new Error('The try-on engine did not answer.')), ms);
-    const timers = [killAfter(HUNG_MS)];
+    const timers = [killAfter(patience.limitMs(kind))];
     const startGrace = () => timers.push(killAfter(GRACE_MS));
     unwanted?.addEventListener('abort', startGrace);
+    const startedAt = performance.now();
     try {
-      return await call(kill.signal);
+      const output = await call(kill.signal);
+      patience.record(kind, performance.now() - startedAt);
+      return output;
+    } catch (error) {
+      if (!(error instanceof TryOnFailure)) patience.reset();
+      throw error;
     } finally {
       unwanted?.removeEventListener('abort', startGrace);
       timers.forEach(clearTimeout);
     }
   }
 
+  // Calls wait here, so that the wait behind another does not count against one.
+  const guarded: typeof timed = (...call) => inTurn(() => timed(...call));
+
   return {
     stopping: stop.signal,
-    readGarment: (image, cut) => guarded((signal) => engine().readGarment(image, cut, signal)),
-    renderPreview: (request) => guarded((signal) => engine().render(request, signal)),
+    readGarment: (image, cut) =>
+      guarded('read', (signal) => engine().readGarment(image, cut, signal)),
+    renderPreview: (request) => guarded('render', (signal) => engine().render(request, signal)),
 
     render: (request, unwanted) =>
-      guarded((signal) => {
-        photos.set(request.photoId, true);
-        return engine().render(request, signal);
-      }, unwanted),
+      guarded(
+        'render',
+        (signal) => {
+          photos.set(request.photoId, true);
+          return engine().render(request, signal);
+        },
+        unwanted,
+      ),
 
     // Any process may have done the deleting, so each one looks after its own engine.
     async forgetDeletedPhotos() {

@@ -15,7 +15,7 @@ import type { TryOnService } from './service.ts';
 import type { Workshop } from './workshop.ts';
 
 export function tryOnFeature(platform: Platform, service: TryOnService): Feature {
-  const host = hostEngine(platform, service.startEngine);
+  const host = hostEngine(platform, service);
   const presence = createPresence(platform);
   const workshop: Workshop = {
     host,

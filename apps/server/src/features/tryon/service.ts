@@ -11,6 +11,8 @@ export interface StandIn {
 export interface TryOnService {
   /** Called at most once, and only in a process that works. */
   startEngine(): Engine;
+  /** In place of `LEAST_PATIENCE_MS`. */
+  leastPatienceMs?: number;
   /** A sandbox's stand-in, while it is switched on. */
   standIn?(): StandIn | undefined;
 }

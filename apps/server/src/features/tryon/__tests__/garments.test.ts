@@ -1,7 +1,7 @@
 import { TryOnFailure } from '@ar-clothing/tryon';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { upload } from '../../../__tests__/support/catalog.ts';
+import { plainPicture, upload } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import { storedFiles } from '../../../__tests__/support/traces.ts';
 import {
@@ -9,6 +9,7 @@ import {
   sendPhoto,
   untilChecked,
   untilEnded,
+  untilStatus,
 } from '../../../__tests__/support/tryon.ts';
 import { garments } from '../garments/tables.ts';
 import { COLLAR, gate, useFakeEngineShop } from './fake-engine.ts';
@@ -148,8 +149,9 @@ test('a shopper’s job goes ahead of a pile of garments', async () => {
   await expect.poll(() => reading.calls, EVENTUALLY).toHaveLength(1);
 
   const job = await ok(sendPhoto(customer, product));
-  await expect.poll(() => rendering.calls, EVENTUALLY).toHaveLength(1);
+  await untilStatus(customer, job, 'processing');
   reading.release();
+  await expect.poll(() => rendering.calls, EVENTUALLY).toHaveLength(1);
   const ready = async () =>
     (await ok(retailer.get('/shop/products'))).items.filter(
       ({ tryOn }) => tryOn.status === 'ready',
@@ -184,4 +186,21 @@ test('what an older engine read is read again, by a job or at a start, and its f
     expect(await isServed((await reload(product)).tryOn.cutoutKey)).toBe(true);
     expect(await storedFiles(shop)).not.toContain(cutoutKey);
   }
+});
+
+test('a new image is read before the rest of a catalogue that is being read again', async () => {
+  const retailer = await shop.as('retailer');
+  const old = [await publishWearable(retailer), await publishWearable(retailer)];
+  await shop.idle();
+  for (const product of old) {
+    await shop.db.update(garments).set({ engineVersion: 0 }).where(thisGarment(product));
+  }
+  const held = gate();
+  engine.onRead = held.read;
+  await shop.restart();
+  await expect.poll(() => held.calls, EVENTUALLY).toHaveLength(1);
+  await publishWearable(retailer, { image: await plainPicture(), cut: { kind: 'skirt' } });
+  held.release();
+  await shop.idle();
+  expect(held.calls.map(({ input }) => input.cut.kind)).toEqual(['top', 'skirt', 'top']);
 });

@@ -10,7 +10,7 @@ import {
   sendPhoto,
   untilEnded,
 } from '../../../__tests__/support/tryon.ts';
-import { tryOnWorkers } from '../jobs/tables.ts';
+import { tryOnJobs, tryOnWorkers } from '../jobs/tables.ts';
 import { gate, useFakeEngineShop } from './fake-engine.ts';
 
 const times = (count, make) =>
@@ -101,11 +101,13 @@ describe('a long queue', () => {
     engine.onRender = held.render;
     const customers = await times(32, () => shop.as('customer'));
     const answers = await times(32, (index) => sendPhoto(customers[index], product));
-    // Three quarters of 90 seconds, at the 2.5 seconds a job that a new worker assumes.
-    expect([count(answers, 201), count(answers, 503)]).toEqual([27, 5]);
+    // The 52 seconds that are planned, at the 2.5 seconds a job that a new worker assumes.
+    expect([count(answers, 201), count(answers, 503)]).toEqual([20, 12]);
     expect(answers.find(({ status }) => status === 503).body.code).toBe('busy');
 
-    const early = answers.findIndex(({ status }) => status === 201);
+    // The first in the queue, whose photo the engine will have forgotten by the end of it.
+    const [first] = await shop.db.select().from(tryOnJobs).orderBy(tryOnJobs.seq).limit(1);
+    const early = answers.findIndex(({ body }) => body.id === first.id);
     expect((await reusePhoto(customers[early], product, answers[early].body)).status).toBe(503);
 
     const second = { id: randomUUID(), newPhotoMs: 2500, reusedPhotoMs: 1000 };

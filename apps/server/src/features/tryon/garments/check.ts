@@ -13,6 +13,8 @@ export const CHECK_GARMENT: JobKind<{ garmentId: string }> = {
 };
 
 const CHECK_WITHIN_MINUTES = 10;
+/** Reading a whole catalogue again takes hours, and a retailer waits for a new image. */
+const CATCH_UP_PRIORITY = -1;
 
 const needsCheck = sql`(${garments.engineVersion} is distinct from ${ENGINE_VERSION}
   or (${garments.previewKey} is null and ${garments.problem} is null))`;
@@ -21,7 +23,12 @@ const changeStatus = (from: GarmentRow['status'], to: GarmentRow['status']) =>
   sql`case when ${garments.status} = ${from} then ${to} else ${garments.status} end`;
 
 /** Queues a check of those garments that need one and have none coming, and gives their rows. */
-export async function queueChecks({ clock, queue }: Platform, tx: Db, which?: SQL) {
+export async function queueChecks(
+  { clock, queue }: Platform,
+  tx: Db,
+  which?: SQL,
+  priority?: number,
+) {
   const due = await tx
     .update(garments)
     .set({
@@ -30,13 +37,13 @@ export async function queueChecks({ clock, queue }: Platform, tx: Db, which?: SQ
     })
     .where(and(which, needsCheck, isNull(garments.checkBy)))
     .returning();
-  for (const { id } of due) await queue.send(tx, CHECK_GARMENT, { garmentId: id });
+  for (const { id } of due) await queue.send(tx, CHECK_GARMENT, { garmentId: id }, priority);
   return due;
 }
 
 /** Catches up on garments that an older engine read, or that none did. */
 export const queueAllChecks = (platform: Platform) =>
-  platform.db.transaction((tx) => queueChecks(platform, tx));
+  platform.db.transaction((tx) => queueChecks(platform, tx, undefined, CATCH_UP_PRIORITY));
 
 export async function endChecks(db: Db, which: SQL): Promise<void> {
   await db

@@ -5,13 +5,17 @@ import pLimit from 'p-limit';
 import type { Db } from '../../../platform/database.ts';
 import { ApiError } from '../../../platform/errors.ts';
 import type { Platform } from '../../../platform/platform.ts';
+import { LEAST_PATIENCE_MS } from '../patience.ts';
 import { isOpen, tryOnJobs, tryOnWorkers } from './tables.ts';
 
 const BEAT_EVERY_MS = 5000;
 const isAlive = gt(tryOnWorkers.seenAt, sql`now() - interval '20 seconds'`);
 
-/** The rest is room for slower photos and for a restart of the engine. */
-const PLANNED_MS = 0.75 * TRYON.timeoutMs;
+const RESTART_MS = 5000;
+/** The uploads and polls of a full queue take the engine's processor time. */
+const CROWDED_SLOWDOWN = 1.25;
+/** A full queue still ends in time if the engine hangs once and is restarted. */
+const PLANNED_MS = (TRYON.timeoutMs - LEAST_PATIENCE_MS - RESTART_MS) / CROWDED_SLOWDOWN;
 /** Until a worker has timed its own jobs. */
 const ASSUMED_PACE = { newPhotoMs: 2500, reusedPhotoMs: 1000 };
 /** An engine remembers few photos, so in a long queue reuse is quick only this soon after. */
