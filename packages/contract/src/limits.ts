@@ -48,6 +48,7 @@ export const PRODUCT = {
   lowStockBelow: 3,
   maxSearch: 100,
   maxWishlisted: 500,
+  keepSaveKeyDays: 30,
 } as const;
 
 export const ORDER = {
@@ -56,6 +57,7 @@ export const ORDER = {
   deliveryFeeMinor: 200,
   paymentWindowMs: 15 * MINUTE,
   maxAbandonedPayments: 60,
+  alertAfterHours: 24,
   pollMs: 2 * SECOND,
   maxReason: 300,
   lowStockShown: 100,

@@ -5,7 +5,8 @@ import {
   reasonSchema,
   UNDER_WAY_STATUSES,
 } from '@ar-clothing/contract';
-import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
+import { subHours } from 'date-fns';
+import { and, asc, desc, eq, inArray, lte, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { invalidField } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -21,16 +22,27 @@ const hasClosedParty = sql<boolean>`exists (
   select from ${users} party
   where party.id in (${orders.customerId}, ${orders.retailerId}) and party.closed_at is not null)`;
 
+/** The shop has the next step, and after accepting, the customer can no longer cancel. */
+const isNeglected = (now: Date) =>
+  sql<boolean>`${and(
+    inArray(orders.status, ['paid', 'accepted']),
+    lte(orders.updatedAt, subHours(now, ORDER.alertAfterHours)),
+  )}`;
+
 const matches = (typed: string) =>
   sql`starts_with(${orders.id}::text, ${typed.replace('#', '').toLowerCase()})
     or ${customers.email} = ${typed.toLowerCase()}`;
 
 export function ordersPage(platform: Platform): OfficePage {
-  const { db, settings } = platform;
+  const { db, clock, settings } = platform;
   return {
     slug: 'orders',
     title: 'Orders',
-    waiting: () => db.$count(orders, and(eq(orders.status, 'picked_up'), hasClosedParty)),
+    waiting: () =>
+      db.$count(
+        orders,
+        or(and(eq(orders.status, 'picked_up'), hasClosedParty), isNeglected(clock.now())),
+      ),
 
     actions: {
       async cancel(id, fields) {
@@ -42,13 +54,21 @@ export function ordersPage(platform: Platform): OfficePage {
     },
 
     async render({ q }) {
+      const neglected = isNeglected(clock.now());
       const found = await db
-        .select({ order: orders, shop: shopNameSql, email: customers.email, hasClosedParty })
+        .select({
+          order: orders,
+          shop: shopNameSql,
+          shopEmail: users.email,
+          email: customers.email,
+          hasClosedParty,
+          neglected,
+        })
         .from(orders)
         .innerJoin(users, eq(users.id, orders.retailerId))
         .innerJoin(customers, eq(customers.id, orders.customerId))
         .where(and(isUnderWay, q ? sql`(${matches(q)})` : undefined))
-        .orderBy(desc(hasClosedParty), asc(orders.seq))
+        .orderBy(desc(hasClosedParty), desc(neglected), asc(orders.seq))
         .limit(ROWS_SHOWN);
       return (
         <>
@@ -66,7 +86,7 @@ export function ordersPage(platform: Platform): OfficePage {
           <Table
             empty={q ? 'No order under way matches.' : 'No order is under way.'}
             headings={['Order', 'Customer and shop', 'Status', 'Total', 'Decision']}
-            rows={found.map(({ order, shop, email, hasClosedParty }) => [
+            rows={found.map(({ order, shop, shopEmail, email, hasClosedParty, neglected }) => [
               <>
                 {orderLabel(order.id)}
                 <br />
@@ -80,6 +100,16 @@ export function ordersPage(platform: Platform): OfficePage {
               <>
                 {order.status.replace('_', ' ')}
                 {hasClosedParty && <strong> (an account is being deleted)</strong>}
+                {neglected && (
+                  <>
+                    <br />
+                    <strong>
+                      Waiting for the shop since {shopTime(order.updatedAt, settings)}
+                    </strong>
+                    <br />
+                    {shopEmail}
+                  </>
+                )}
               </>,
               formatMoney(order.totalMinor, order.currency),
               <Action name="cancel" id={order.id} label="Cancel and refund" secondary>

@@ -1,5 +1,5 @@
 import { orderLabel } from '@ar-clothing/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import { jobAfter } from '../../../__tests__/support/deliveries.ts';
@@ -132,4 +132,30 @@ test('the back office refunds no order that is unpaid or delivered', async () =>
   for (const { id } of [unpaid.order, order]) {
     expect((await office.act('orders', 'cancel', id, { reason: 'Lost' })).status).toBe(409);
   }
+});
+
+describe('an order that its shop leaves for a day', () => {
+  const shop = useShop();
+  const HOUR = 3600;
+
+  async function alerts() {
+    const page = await (await shop.office()).read('orders');
+    const listed = page.match(/Waiting for the shop since/g)?.length ?? 0;
+    expect(Number(/Orders <strong>\((\d+)\)/.exec(page)?.[1] ?? 0)).toBe(listed);
+    return listed;
+  }
+
+  test('alerts the back office at each step, until the shop takes it', async () => {
+    const { retailer, order } = await paidOrder(shop);
+    await ok(retailer.put('/shop', SHOP));
+    for (const step of ['accept', 'ready']) {
+      await shop.advanceClock(23 * HOUR);
+      expect(await alerts()).toBe(0);
+      await shop.advanceClock(HOUR);
+      expect(await alerts()).toBe(1);
+      await ok(retailer.post(`/orders/${order.id}/${step}`));
+    }
+    await shop.advanceClock(24 * HOUR);
+    expect(await alerts()).toBe(0);
+  });
 });
