@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
 import { addProductRoutes } from './product-routes.ts';
+import { dropOldSaveKeys } from './save-product.ts';
 import { products, wishlistItems } from './tables.ts';
 import { addWishlistRoutes } from './wishlist-routes.ts';
 
@@ -11,6 +12,7 @@ export const catalogFeature = (platform: Platform): Feature => ({
     addProductRoutes(api, platform);
     addWishlistRoutes(api, platform);
   },
+  sweeps: [() => dropOldSaveKeys(platform)],
 });
 
 export const catalogDeletion: DeletionPart = {

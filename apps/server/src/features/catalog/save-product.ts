@@ -1,5 +1,6 @@
-import type { Product, ProductInput, ProductPatch } from '@ar-clothing/contract';
-import { and, eq } from 'drizzle-orm';
+import { PRODUCT, type Product, type ProductInput, type ProductPatch } from '@ar-clothing/contract';
+import { subDays } from 'date-fns';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { invalidField, notFound } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -68,7 +69,7 @@ async function applyPatch(
 
 /** Runs a save, unless one with this key was made already: its answer may have been lost. */
 const saveOnce = (
-  db: Db,
+  { db, clock }: Platform,
   { retailerId, saveKey }: Saver,
   save: (tx: Db) => Promise<Product>,
 ): Promise<Product> =>
@@ -79,12 +80,17 @@ const saveOnce = (
     const [made] = await tx.select().from(productSaves).where(eq(productSaves.keyHash, keyHash));
     if (made) return viewProduct(tx, made.productId, retailerId);
     const product = await save(tx);
-    await tx.insert(productSaves).values({ keyHash, productId: product.id });
+    await tx.insert(productSaves).values({ keyHash, productId: product.id, savedAt: clock.now() });
     return product;
   });
 
+export async function dropOldSaveKeys({ db, clock }: Platform): Promise<void> {
+  const cutoff = subDays(clock.now(), PRODUCT.keepSaveKeyDays);
+  await db.delete(productSaves).where(lte(productSaves.savedAt, cutoff));
+}
+
 export const createProduct = (platform: Platform, saver: Saver, input: ProductInput) =>
-  saveOnce(platform.db, saver, async (tx) => {
+  saveOnce(platform, saver, async (tx) => {
     const [draft] = await tx
       .insert(products)
       .values({
@@ -101,7 +107,7 @@ export const createProduct = (platform: Platform, saver: Saver, input: ProductIn
   });
 
 export const changeProduct = (platform: Platform, saver: Saver, id: string, patch: ProductPatch) =>
-  saveOnce(platform.db, saver, async (tx) => {
+  saveOnce(platform, saver, async (tx) => {
     const [before] = await tx
       .select()
       .from(products)

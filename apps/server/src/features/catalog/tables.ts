@@ -65,10 +65,16 @@ export const productIdColumn = () =>
     .notNull()
     .references(() => products.id);
 
-export const productSaves = pgTable('product_saves', {
-  keyHash: text().primaryKey(),
-  productId: productIdColumn(),
-});
+/** The idempotency keys of recent saves. */
+export const productSaves = pgTable(
+  'product_saves',
+  {
+    keyHash: text().primaryKey(),
+    productId: productIdColumn(),
+    savedAt: timeColumn().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.savedAt)],
+);
 
 /** Whoever changes several variants' stock in one transaction locks them in order of id. */
 export const variants = pgTable(

@@ -18,10 +18,22 @@ import { isOpen, payments, type PaymentRow } from './tables.ts';
 export const CHECK_PAYMENT: JobKind<{ ref: string }> = { name: 'check-payment' };
 
 const RETRY_CHECK_MINUTES = 5;
-const LAST_CHECK_HOURS = 1;
+/**
+ * Hours after expiry at which an unpaid tracker is read again: 1, 2, 4 and so on, to 85 days. Its
+ * lifetime is not documented, and each gap is well inside the 90 days in which a card is refunded.
+ */
+const CHECK_HOURS = Array.from({ length: 12 }, (_, index) => 2 ** index);
 
 /** The states of a tracker whose money, or some of it, is with the shop. */
 const CHARGED_STATES = ['TRACKER_ENDED', 'TRACKER_PARTIAL_REFUND', 'TRACKER_DISPUTED'];
+/** The states of one that holds no money and can take none. */
+const CLOSED_STATES = [
+  'TRACKER_CANCELLED',
+  'TRACKER_EXPIRED',
+  'TRACKER_REVERSED',
+  'TRACKER_VOIDED',
+  'TRACKER_REFUNDED',
+];
 
 export const isExactly = ({ amountMinor, currency }: PaymentRow, money?: Partial<Money>) =>
   money?.amount === amountMinor && money.currency === currency;
@@ -113,9 +125,10 @@ export async function checkPayment(platform: Platform, safePay: SafePay, ref: st
     const problem = doubtAbout(payment, tracker);
     return db.transaction((tx) => returnLateCharge(platform, tx, ref, problem));
   }
-  const lastCheck = addHours(payment.expiresAt, LAST_CHECK_HOURS);
+  const isClosed = tracker && CLOSED_STATES.includes(tracker.state);
+  const checks = isClosed ? [] : CHECK_HOURS.map((hours) => addHours(payment.expiresAt, hours));
   await db
     .update(payments)
-    .set({ checkAt: askedAt < lastCheck ? lastCheck : null })
+    .set({ checkAt: checks.find((time) => time > askedAt) ?? null })
     .where(isUncharged);
 }

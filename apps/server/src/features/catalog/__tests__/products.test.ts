@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { categoryNamed, publish, SHOP, upload } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
-import { variants } from '../tables.ts';
+import { productSaves, variants } from '../tables.ts';
 
 const shop = useShop();
 let customer;
@@ -216,4 +216,16 @@ test('a wishlist holds a product once, and only while it is on sale', async () =
   expect(await saved()).toEqual([id]);
   await ok(customer.delete(`/wishlist/${id}`));
   expect(await saved()).toEqual([]);
+});
+
+test("a save's key is honoured for 30 days, and then dropped", async () => {
+  const retailer = await shop.as('retailer');
+  const { id } = await publish(retailer);
+  const rename = (name) =>
+    ok(retailer.patch(`/products/${id}`, { name }, { 'idempotency-key': 'rename' }));
+  await rename('First');
+  await shop.advanceClock(29 * 24 * 3600);
+  expect((await rename('Second')).name).toBe('First');
+  await shop.advanceClock(24 * 3600);
+  expect(await shop.db.$count(productSaves)).toBe(0);
 });

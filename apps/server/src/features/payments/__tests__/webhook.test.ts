@@ -111,6 +111,33 @@ test('a charge made after expiry, with no webhook, is found an hour later', asyn
   expect(trackerOf(shop, order).refunded).toBe(3200);
 });
 
+test.each([2, 30, 80 * 24])('so is one made %i hours after expiry', async (hours) => {
+  const { order } = await unpaidOrder(shop);
+  await shop.advanceClock(15 * 60 + hours * 3600);
+  chargeSilently(shop, order);
+  await shop.advanceClock(hours * 3600);
+  expect(trackerOf(shop, order).refunded).toBe(3200);
+});
+
+/** Lets more time pass than any tracker is watched for, and counts the readings of this one. */
+async function countReadings({ paymentRef }) {
+  const { server } = shop.sandbox.safePay.server;
+  let readings = 0;
+  const count = ({ method, url }) => method === 'GET' && url.endsWith(paymentRef) && readings++;
+  server.prependListener('request', count);
+  await shop.advanceClock(15 * 60);
+  for (let hours = 0.5; hours < 4096; hours *= 2) await shop.advanceClock(hours * 3600 + 1800);
+  server.off('request', count);
+  return readings;
+}
+
+test('a tracker that is never paid is read 13 times, and one that has closed only once', async () => {
+  expect(await countReadings((await unpaidOrder(shop)).order)).toBe(13);
+  const { order } = await unpaidOrder(shop);
+  shop.sandbox.safePay.trackers.save({ ...trackerOf(shop, order), charged: true, refunded: 3200 });
+  expect(await countReadings(order)).toBe(1);
+});
+
 test('the check is repeated until SafePay answers, however late', async () => {
   const { order } = await unpaidOrder(shop);
   chargeSilently(shop, order);

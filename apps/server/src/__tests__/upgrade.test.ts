@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { drizzle } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { productSaves } from '../features/catalog/tables.ts';
+import { BLANK_DATABASE, MIGRATIONS_DIR } from '../paths.ts';
+import { openTrackers } from '../sandbox/safepay/trackers.ts';
+import { ok } from './support/client.ts';
+import { trackerOf } from './support/safepay.ts';
+import { useShop } from './support/shop.ts';
+
+const dataDir = await mkdtemp(join(tmpdir(), 'ar-test-'));
+const [customer, retailer, category, product] = Array.from({ length: 4 }, () => randomUUID());
+
+const FIRST_RELEASE_ROWS = `
+  insert into users (id, email, name, role, approval, created_at) values
+    ('${customer}', 'customer@example.com', 'Customer', 'customer', 'approved', now()),
+    ('${retailer}', 'retailer@example.com', 'Retailer', 'retailer', 'approved', now());
+  insert into categories (id, name, sort, default_cut) values
+    ('${category}', 'Tops', 0, '{"kind": "top", "sleeve": "short", "length": "hip"}');
+  insert into products (id, retailer_id, category_id, name, price_minor, currency, status, search_terms, created_at)
+    values ('${product}', '${retailer}', '${category}', 'Red tee', 1500, 'PKR', 'active', 'red ed d tee ee e', now());
+  insert into product_saves values ('digest', '${product}');
+  insert into payments (ref, customer_id, page_token, amount_minor, currency, status, basket, expires_at)
+    values ('track_late', '${customer}', '', 1700, 'PKR', 'cancelled', '', now() - interval '3 days');
+  insert into orders (customer_id, retailer_id, items_minor, delivery_fee_minor, total_minor, currency,
+      status, payment_ref, delivery_code, created_at, updated_at)
+    values ('${customer}', '${retailer}', 1500, 200, 1700, 'PKR', 'cancelled', 'track_late', '0000', now(), now());`;
+
+beforeAll(async () => {
+  const migrationsFolder = join(dataDir, 'first-migration');
+  await cp(MIGRATIONS_DIR, migrationsFolder, { recursive: true });
+  const journalFile = join(migrationsFolder, 'meta/_journal.json');
+  const journal = JSON.parse(await readFile(journalFile, 'utf8'));
+  await writeFile(journalFile, JSON.stringify({ ...journal, entries: [journal.entries[0]] }));
+
+  const loadDataDir = new Blob([await readFile(BLANK_DATABASE)], { type: 'application/x-gzip' });
+  const database = await PGlite.create({ dataDir: join(dataDir, 'database'), loadDataDir });
+  await migrate(drizzle(database), { migrationsFolder });
+  await database.exec(FIRST_RELEASE_ROWS);
+  await database.close();
+  const charge = { token: 'track_late', amount: 1700, currency: 'PKR', charged: true, refunded: 0 };
+  openTrackers(join(dataDir, 'safepay.jsonl')).save(charge);
+});
+afterAll(() => rm(dataDir, { recursive: true }));
+const shop = useShop({ dataDir, databaseUrl: undefined });
+
+test("the first release's products are found, and their save keys kept", async () => {
+  await shop.advanceClock(0);
+  expect((await ok(shop.nobody.get('/products?q=re+tee'))).items).toMatchObject([{ id: product }]);
+  expect(await shop.db.$count(productSaves)).toBe(1);
+});
+
+test('a late charge that the first release had stopped looking for is refunded', async () => {
+  await shop.advanceClock(0);
+  expect(trackerOf(shop, { paymentRef: 'track_late' }).refunded).toBe(1700);
+});
