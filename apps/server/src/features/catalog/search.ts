@@ -3,9 +3,9 @@ import type { Db } from '../../platform/database.ts';
 import { PAGE_FETCH } from '../../platform/paging.ts';
 import { products } from './tables.ts';
 
-// Every ending of every word is indexed, and a search matches the start of an ending: together,
-// any part of a word. Unlike trigrams, this needs no extension, does not depend on the database's
-// locale, and serves the one- and two-letter words of Chinese and Japanese.
+// Every part of every word is indexed, so a search looks up exact terms: a match by prefix would
+// first gather all the products of each word. Unlike trigrams, this needs no extension, does not
+// depend on the database's locale, and serves the one- and two-letter words of Chinese and Japanese.
 
 /** Longer than any real word; it bounds the index for scripts that are written without spaces. */
 const MAX_TERM_LETTERS = 24;
@@ -32,24 +32,28 @@ const fold = (text: string) =>
     .replace(/[ςيكه]/g, (letter) => TWINS[letter])
     .normalize('NFC');
 
-const toTerm = (letters: string[]) => letters.slice(0, MAX_TERM_LETTERS).join('');
+const toTerm = (word: string) => [...word].slice(0, MAX_TERM_LETTERS).join('');
+
+function partsOf(word: string): string[] {
+  const letters = [...word];
+  return letters.flatMap((_, start) => {
+    const longest = letters.slice(start, start + MAX_TERM_LETTERS);
+    return longest.map((_, last) => longest.slice(0, last + 1).join(''));
+  });
+}
 
 /** A tsvector literal. Punctuation is dropped inside a word, so "tshirt" finds "T-shirt". */
 export function searchTermsOf({ name, colour = '' }: { name: string; colour?: string }): string {
   const words = fold(`${name} ${colour}`).split(/\s+/);
-  const endings = words.flatMap((word) =>
-    [...word.replace(NOT_A_LETTER, '')].map((_, start, letters) => toTerm(letters.slice(start))),
-  );
-  return [...new Set(endings)].map((ending) => `'${ending}'`).join(' ');
+  const parts = words.flatMap((word) => partsOf(word.replace(NOT_A_LETTER, '')));
+  return [...new Set(parts)].map((part) => `'${part}'`).join(' ');
 }
 
 /** Matches products whose name or colour holds every word of the search. */
 function matchesSearch(search: string): SQL {
   const words = fold(search).split(NOT_A_LETTER).filter(Boolean);
   if (words.length === 0) return sql`false`;
-  const query = words
-    .map((word) => `'${toTerm([...word.replace(PLURAL_ENDING, '')])}':*`)
-    .join(' & ');
+  const query = words.map((word) => `'${toTerm(word.replace(PLURAL_ENDING, ''))}'`).join(' & ');
   return sql`${products.searchTerms} @@ ${query}::tsquery`;
 }
 

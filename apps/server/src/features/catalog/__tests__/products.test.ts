@@ -176,6 +176,16 @@ describe('browsing', () => {
     },
   );
 
+  test('the longest name is found by any stretch of it, however far its letters unfold', async () => {
+    const letters = Array.from({ length: 120 }, (_, index) =>
+      String.fromCodePoint(0x3300 + (index % 88)),
+    );
+    const { name } = await publish(await shop.as('retailer'), { name: letters.join('') });
+    for (const q of [name.slice(0, 1), name.slice(40, 43), name.slice(20)]) {
+      expect(await namesFor({ q })).toEqual([name]);
+    }
+  });
+
   test('the list can be kept to products that offer try-on', async () => {
     const retailer = await shop.as('retailer');
     const garment = await drawGarment({
