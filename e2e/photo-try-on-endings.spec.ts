@@ -72,7 +72,7 @@ test('the engine’s refusals: an unusable garment, no person, and too little of
     await sharp(image).extract({ left: 0, top: 0, width, height }).jpeg().toBuffer(),
   );
   await expect(
-    text(page, 'Your hips and legs must be inside the frame for this garment.'),
+    text(page, 'Face the camera, with your hips and legs inside the frame.'),
   ).toBeVisible(ENGINE_PACE);
   await button(page, 'Adjust crop').click();
   await expect(heading(page, 'Frame your photo')).toBeVisible();

@@ -5,6 +5,7 @@ import { plainPicture } from '../apps/server/src/__tests__/support/catalog.ts';
 import { ok, PASSWORD } from '../apps/server/src/__tests__/support/client.ts';
 import {
   publishWearable,
+  sendPhoto,
   setTryOnMode,
   untilChecked,
 } from '../apps/server/src/__tests__/support/tryon.ts';
@@ -232,6 +233,30 @@ test('what is framed is what is sent, after a turn, a pinch, a drag and the butt
   const sent = await coloursOf(stored);
   for (const x of [0.05, 0.95]) {
     for (const y of [0.05, 0.5, 0.95]) expect(distance(framed(x, y), sent(x, y))).toBeLessThan(5);
+  }
+});
+
+test('a transparent portrait goes on white, as it does through the API', async ({
+  shop,
+  phone,
+}) => {
+  const { page, customer, product } = await openStandInTryOn({ shop, phone }, 'fixed');
+  const clear = { r: 0, g: 0, b: 0, alpha: 0 };
+  const portrait = await sharp(await plainPicture('#cc2222', 300, 800))
+    .ensureAlpha()
+    .extend({ left: 150, right: 150, background: clear })
+    .png()
+    .toBuffer();
+  await submitPhoto(page, portrait, 'image/png');
+  await expect(slider(page)).toBeVisible();
+  await ok(sendPhoto(customer, product, portrait));
+
+  const jobs = await jobsOf(customer);
+  expect(jobs).toHaveLength(2);
+  for (const { inputPhotoKey } of jobs) {
+    const colourAt = await coloursOf(await ok(customer.get(`/media/${inputPhotoKey}`)));
+    expect(colourAt(0.1, 0.5)).toEqual([255, 255, 255]);
+    expect(isRed(colourAt(0.5, 0.5))).toBe(true);
   }
 });
 

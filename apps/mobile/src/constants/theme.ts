@@ -18,6 +18,8 @@ export const colors = {
   fieldBorder: '#D5DAE0',
   track: '#EDF2F7',
   skeleton: '#E4E7EB',
+  /** What the server puts behind a transparent photo. */
+  photoGround: '#FFFFFF',
   /** The body in drawn tips. */
   figure: '#BCC7D3',
   success: '#078550',

@@ -26,7 +26,10 @@ async function openDraft(picture: PickedPicture): Promise<Draft> {
   if (frameWithin(size).height < MIN_FRAME_HEIGHT) {
     throw new UserError('That photo is too small to try anything on. Choose a larger one.');
   }
-  return { portrait: { uri: picture.uri, ...size }, crop: startingCrop(size) };
+  return {
+    portrait: { uri: picture.uri, mimeType: picture.mimeType, ...size },
+    crop: startingCrop(size),
+  };
 }
 
 /** The photo being cropped. `recovered` is one that was picked before the app restarted. */

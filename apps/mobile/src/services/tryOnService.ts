@@ -23,7 +23,8 @@ export const tryOnService = {
     if (photo.uri === undefined) {
       return api.post<TryOnJob>('/tryon', { productId, inputPhotoKey: photo.key }, { headers });
     }
-    const file = { uri: photo.uri, type: 'image/jpeg' } as const;
+    const type = photo.uri.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    const file = { uri: photo.uri, type } as const;
     return api.upload<TryOnJob>('/tryon', 'photo', file, {
       ...options,
       headers,

@@ -39,8 +39,8 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  // Shows through a transparent picture, as the JPEG will have it.
-  backdrop: { flex: 1, margin: 1, borderRadius: radius.lg, backgroundColor: colors.heading },
+  // Shows through a transparent picture, as the try-on will have it.
+  backdrop: { flex: 1, margin: 1, borderRadius: radius.lg, backgroundColor: colors.photoGround },
   photo: { position: 'absolute' },
   image: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Button, IconButton, Notice, Picture } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePanZoom } from '@/hooks/use-pan-zoom';
 import { type Size, WHOLE, zoomBy } from '@/utils/tryOn/crop';
@@ -61,7 +61,7 @@ export function TryOnPicture({ frame, photo, resultKey, productName, kind, child
               {...photo}
               label="Your photo"
               contentFit="contain"
-              style={styles.layer}
+              style={[styles.layer, photo.uri !== undefined && styles.ground]}
             />
           </Animated.View>
           {resultKey && result !== 'failed' && (
@@ -115,6 +115,7 @@ export function TryOnPicture({ frame, photo, resultKey, productName, kind, child
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill },
+  ground: { backgroundColor: colors.photoGround },
   inert: { pointerEvents: 'none' },
   mask: { overflow: 'hidden' },
   problem: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },

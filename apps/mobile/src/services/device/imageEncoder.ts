@@ -6,14 +6,14 @@ import type { PickedPicture } from './imagePicker';
 /** A file on this device that the server accepts. */
 export type EncodedPicture = { uri: string; type: 'image/jpeg' | 'image/png' };
 
-const MAY_BE_TRANSPARENT = /png|webp|gif|avif/;
+export const mayBeTransparent = (mimeType = '') => /png|webp|gif|avif/.test(mimeType);
 
 /**
  * Re-encodes a picked picture, upright and no larger than the server keeps it, because pickers
  * hand over HEIC under a JPEG's name. What may be transparent becomes a PNG.
  */
 export async function encodePicture({ uri, mimeType }: PickedPicture): Promise<EncodedPicture> {
-  const asPng = MAY_BE_TRANSPARENT.test(mimeType ?? '');
+  const asPng = mayBeTransparent(mimeType);
   const context = ImageManipulator.manipulate(uri);
   try {
     let image = await context.renderAsync();

@@ -42,8 +42,8 @@ export function endingMessage({ ending, resetsAt }: Halt, kind: GarmentKind): st
       return 'Use a clear, well-lit photo in which you face the camera.';
     case 'body_not_visible':
       return hangsFromShoulders(kind)
-        ? 'Both shoulders must be inside the frame for this garment.'
-        : 'Your hips and legs must be inside the frame for this garment.';
+        ? 'Face the camera, with both shoulders inside the frame.'
+        : 'Face the camera, with your hips and legs inside the frame.';
     case 'garment_unusable':
       return "We couldn't fit it from the shop's picture. This doesn't count as a try, so pick another garment.";
     case 'timeout':

@@ -1,3 +1,4 @@
+import { mockDeleted } from './deviceMocks';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -13,6 +14,7 @@ export const PICKED = {
   height: 4000,
   mimeType: 'image/jpeg',
 };
+export const SUBMIT = 'POST /tryon';
 export const POLL = 'GET /tryon/job-1';
 
 export const job = (changes) => ({
@@ -37,7 +39,7 @@ export function fakePhoto(decoded = PICKED) {
     release() {},
     async saveAsync({ format }) {
       steps.push(['save', format]);
-      return { uri: 'file:///cache/ImageManipulator/cropped.jpg' };
+      return { uri: `file:///cache/ImageManipulator/cropped.${format === 'png' ? 'png' : 'jpg'}` };
     },
   };
   const context = {
@@ -61,7 +63,7 @@ export const fakeShop = (routes) =>
       resetsAt: '2027-01-01T19:00:00.000Z',
       lastPhotoKey: 'photo-1.jpg',
     },
-    'POST /tryon': job(),
+    [SUBMIT]: job(),
     [POLL]: job({ status: 'processing' }),
     ...routes,
   });
@@ -83,3 +85,13 @@ export async function submitNewPhoto() {
   await press('Try it on');
   await pass(0);
 }
+
+export const shows = (words) => expect(screen.getByText(words)).toBeOnTheScreen();
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  mockDeleted.length = 0;
+  fakePhoto();
+});
+afterEach(() => jest.useRealTimers());
