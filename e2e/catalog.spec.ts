@@ -105,6 +105,25 @@ test('a save whose answer is lost changes the stock once', async ({ shop, phone 
   await expect(card(page, 'Plain tee')).toContainText('12 in stock');
 });
 
+test('an archived product can be published again, with its stock', async ({ shop, phone }) => {
+  const retailer = await shop.as('retailer');
+  const { id } = await publish(retailer);
+  const page = await phone(retailer);
+  await tab(page, 'Products').click();
+  await card(page, 'Plain tee').click();
+  await button(page, 'Archive product').click();
+  await button(page, 'Archive').click();
+  await expect(text(page, 'No products yet')).toBeVisible();
+  expect((await shop.nobody.get(`/products/${id}`)).status).toBe(404);
+
+  await choice(page, 'Archived').click();
+  await card(page, 'Plain tee').click();
+  await button(page, 'Publish').click();
+  await expect(choice(page, 'Active')).toBeChecked();
+  await expect(card(page, 'Plain tee')).toContainText('5 in stock');
+  expect((await shop.nobody.get(`/products/${id}`)).status).toBe(200);
+});
+
 test('the editor takes a large sideways photo, and refuses what is no picture', async ({
   shop,
   phone,

@@ -203,3 +203,29 @@ test('Move to cart asks for a size, and takes the product off the wishlist', asy
   await expect(text(page, 'Nothing saved yet')).toBeVisible();
   await expect.poll(() => linesOf(customer)).toMatchObject([{ productId: product.id, qty: 1 }]);
 });
+
+test('Move to cart works offline, and reaches the server after a restart', async ({
+  shop,
+  phone,
+}) => {
+  const product = await publish(await shop.as('retailer'));
+  const customer = await shop.as('customer');
+  await ok(customer.put(`/wishlist/${product.id}`));
+  const page = await phone(customer);
+  await tab(page, 'Wishlist').click();
+  await expect(button(page, 'Move to cart')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Move to cart').click();
+  await chooseSize(page);
+  await button(page, 'Add to cart').click();
+  await expect(text(page, 'Nothing saved yet')).toBeVisible();
+
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
+  await expect.poll(() => linesOf(customer)).toMatchObject([{ productId: product.id, qty: 1 }]);
+  await expect.poll(async () => (await ok(customer.get('/wishlist'))).items).toEqual([]);
+
+  await button(page, 'Add to wishlist').click();
+  await expect.poll(async () => (await ok(customer.get('/wishlist'))).items).toHaveLength(1);
+});

@@ -7,13 +7,13 @@ import {
 } from '@tanstack/react-query';
 import { catalogService } from '@/services/catalogService';
 import { keptOffline } from '@/services/queryClient';
+import { wishlistKey } from '@/services/wishlistService';
 import { usePagedQuery } from './use-paged-query';
 
 export const catalogKeys = {
   /** Every paged list of products, the retailer's own included. */
   lists: ['products'],
   product: (id: string) => ['product', id],
-  wishlist: ['wishlist'],
 };
 
 export const useCategories = () =>
@@ -47,7 +47,7 @@ export function listedProducts(client: QueryClient) {
   const lists = client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey: catalogKeys.lists });
   return lists
     .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .concat(client.getQueryData<Product[]>(catalogKeys.wishlist) ?? []);
+    .concat(client.getQueryData<Product[]>(wishlistKey) ?? []);
 }
 
 /** Opens at once, and offline, with a list's copy of the product while a fresh one is fetched. */

@@ -1,15 +1,33 @@
 import type { Product } from '@ar-clothing/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { catalogService } from '@/services/catalogService';
 import { keptOffline } from '@/services/queryClient';
+import { wishlistKey as queryKey, wishlistService, without } from '@/services/wishlistService';
+import { recordMove, useWishlistMoves } from '@/stores/wishlistMoves';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
-import { catalogKeys } from './use-catalog';
 
-const queryKey = catalogKeys.wishlist;
+const FRESH_MS = 60_000;
 
-export const useWishlist = () =>
-  useQuery({ queryKey, queryFn: catalogService.wishlist, staleTime: 60_000, ...keptOffline });
+/** The server's list, less what was moved to the cart since. Fetching it also sends those moves. */
+export function useWishlist() {
+  const moved = useWishlistMoves((state) => state.productIds);
+  return useQuery({
+    queryKey,
+    queryFn: wishlistService.sync,
+    select: (saved) => without(saved, moved),
+    staleTime: moved.length > 0 ? 0 : FRESH_MS,
+    ...keptOffline,
+  });
+}
+
+/** Takes a product that is now in the cart off the list, offline too. */
+export function useMovedToCart() {
+  const client = useQueryClient();
+  return ({ id }: Product) => {
+    recordMove(id);
+    void client.invalidateQueries({ queryKey });
+  };
+}
 
 type Change = { product: Product; saved: boolean };
 
@@ -19,14 +37,14 @@ export function useChangeWishlist() {
   const apply = ({ product, saved }: Change) =>
     client.setQueryData<Product[]>(queryKey, (products = []) => [
       ...(saved ? [product] : []),
-      ...products.filter(({ id }) => id !== product.id),
+      ...without(products, [product.id]),
     ]);
 
   return useMutation({
     mutationKey: queryKey,
     scope: { id: 'wishlist' },
     mutationFn: ({ product, saved }: Change) =>
-      (saved ? catalogService.addToWishlist : catalogService.removeFromWishlist)(product.id),
+      (saved ? wishlistService.add : wishlistService.remove)(product.id),
     onMutate: async (change) => {
       await client.cancelQueries({ queryKey });
       apply(change);

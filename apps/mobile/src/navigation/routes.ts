@@ -1,4 +1,4 @@
-import type { Address, Checkout } from '@ar-clothing/contract';
+import type { Address, Checkout, ProductStatus } from '@ar-clothing/contract';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -12,7 +12,7 @@ export type TabRoutes = {
   Cart: undefined;
   Orders: undefined;
   Dashboard: undefined;
-  Products: { status: 'active' | 'draft' } | undefined;
+  Products: { status: ProductStatus } | undefined;
   Deliveries: undefined;
   History: undefined;
   Profile: undefined;

@@ -1,11 +1,4 @@
-import type {
-  Category,
-  Page,
-  Product,
-  ProductQuery,
-  ProductStatus,
-  WishlistItem,
-} from '@ar-clothing/contract';
+import type { Category, Page, Product, ProductQuery, ProductStatus } from '@ar-clothing/contract';
 import { api } from './client';
 
 export const catalogService = {
@@ -16,9 +9,4 @@ export const catalogService = {
   ownProducts: (status: ProductStatus, cursor?: string) =>
     api.get<Page<Product>>('/shop/products', { params: { status, cursor } }),
   archiveProduct: (id: string) => api.patch(`/products/${id}`, { status: 'archived' }),
-
-  wishlist: async () =>
-    (await api.get<Page<WishlistItem>>('/wishlist')).items.map(({ product }) => product),
-  addToWishlist: (productId: string) => api.put(`/wishlist/${productId}`),
-  removeFromWishlist: (productId: string) => api.delete(`/wishlist/${productId}`),
 };

@@ -49,7 +49,10 @@ function Editor({ title, product, categories }: EditorProps) {
       form={form}
       unsaved={!archived && (form.dirty || queue.uploads.length > 0)}
       headerRight={
-        product && <ArchiveButton productId={product.id} onArchived={() => setArchived(true)} />
+        product &&
+        product.status !== 'archived' && (
+          <ArchiveButton productId={product.id} onArchived={() => setArchived(true)} />
+        )
       }
       actions={
         <View style={styles.pair}>

@@ -13,11 +13,16 @@ import { stockLabel, unitsInStock } from '@/utils/stock';
 const FILTERS = [
   { value: 'active', label: 'Active' },
   { value: 'draft', label: 'Draft' },
+  { value: 'archived', label: 'Archived' },
 ] as const;
 
 const EMPTY = {
   active: { title: 'No products yet', message: 'Publish a product and customers can find it.' },
   draft: { title: 'No drafts', message: 'Products that you save without publishing wait here.' },
+  archived: {
+    title: 'Nothing archived',
+    message: 'Products that you archive can be restored from here.',
+  },
 };
 
 function noteFor(product: Product) {

@@ -7,17 +7,15 @@ import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import { Button, Screen } from '@/components/ui';
 import { size, space } from '@/constants/theme';
-import { useOnline } from '@/hooks/use-online';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useChangeWishlist, useWishlist } from '@/hooks/use-wishlist';
+import { useMovedToCart, useWishlist } from '@/hooks/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
 import { unitsInStock } from '@/utils/stock';
 
 export function WishlistScreen() {
   const navigation = useAppNavigation();
   const wishlist = useWishlist();
-  const changeWishlist = useChangeWishlist();
-  const online = useOnline();
+  const movedToCart = useMovedToCart();
   const [moving, setMoving] = useState<Product>();
   useRefetchOnFocus(wishlist.refetch);
   return (
@@ -55,8 +53,7 @@ export function WishlistScreen() {
         <AddToCartSheet
           product={moving}
           onClose={() => setMoving(undefined)}
-          // The wishlist cannot change offline, so the product then stays in both.
-          onAdded={() => online && changeWishlist({ product: moving, saved: false })}
+          onAdded={() => movedToCart(moving)}
         />
       )}
     </Screen>

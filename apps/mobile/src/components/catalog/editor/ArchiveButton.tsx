@@ -14,7 +14,7 @@ export function ArchiveButton({ productId, onArchived }: Props) {
       <ConfirmSheet
         visible={asking}
         title="Archive this product?"
-        message="It leaves the shop and your lists. Orders already placed are not affected. To hide it only for a while, move it to your drafts."
+        message="It leaves the shop, and orders already placed are not affected. You can publish it again from Archived."
         confirmLabel="Archive"
         busy={archive.isPending}
         error={archive.error ? messageOf(archive.error) : undefined}
