@@ -2,62 +2,67 @@ import { Region, type Body } from '../body/types.ts';
 import { point } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
 import { smoothstep } from '../geometry/scalar.ts';
-import { crop } from '../raster/box.ts';
-import { coarseBlur, readRow } from '../raster/coarse.ts';
 import { newMask } from '../raster/create.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
+import type { Scene } from './light/scene.ts';
+import { shade, SHADOWS, shadowOf, type Shadow } from './light/shadow.ts';
 import type { Underlay } from './types.ts';
 
-/** A contact shadow: its darkest, and in spans, its softness and how far below its caster it falls. */
-const CLOTH_SHADOW = { depth: 0.4, softness: 0.022, drop: 0.014 };
-const BODY_SHADOW = { depth: 0.36, softness: 0.035, drop: 0.025 };
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
-const SEAM_REACH = { none: 0.05, full: 0.16 };
+const SEAM_REACH = { none: 0.02, full: 0.14 };
 
 interface Canvas {
   body: Body;
+  scene: Scene;
   pixels: Uint8ClampedArray;
   /** 1 where a shadow can fall: on the person, and on cloth already laid. */
   surface: Uint8Array;
 }
 
+/** What lies in front of a layer, and the shadows that it casts. */
+interface Front {
+  cover: Mask;
+  shadows: Shadow[];
+}
+
 /** Darkens whatever lies just outside a layer's edge. */
-function castShadow({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void {
+function castShadow({ body, scene, pixels, surface }: Canvas, layer: Layer, front: Front): void {
   const { width, height, left, top, alpha, piece } = layer;
-  const shadow = coarseBlur({ width, height, data: alpha }, CLOTH_SHADOW.softness * body.span);
+  const shadow = shadowOf({ width, height, data: alpha }, SHADOWS.cloth, body.span, scene);
   const [root] = piece.mesh;
   const seam = [root[1].to, root[root.length - 3].to];
-  const { data: hidden, width: stride } = front;
+  const { data: hidden, width: stride } = front.cover;
   const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
-    readRow(shadow, 0, y - CLOTH_SHADOW.drop * body.span, row);
+    shadow(0, y, row);
     for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
-      if (row[x] < 0.01 || alpha[i] > 0.99 || !surface[at]) continue;
-      let dark = CLOTH_SHADOW.depth * row[x] * (1 - hidden[at] / 255);
+      if (row[x] < 0.004 || alpha[i] > 0.99 || !surface[at]) continue;
+      let dark = row[x] * (1 - hidden[at] / 255);
       if (piece.isSleeve) {
         const { distance } = nearestOn(seam, point(left + x, top + y));
         dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
       }
-      for (let k = 4 * at; k < 4 * at + 3; k++) pixels[k] *= 1 - dark;
+      shade(pixels, 4 * at, dark);
     }
   }
 }
 
 /** Lays the cloth beneath whatever is in front of it, and in that thing's shadow. */
-function lay({ body, pixels, surface }: Canvas, layer: Layer, front: Mask): void {
+function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Front): void {
   const { width, height, left, top, alpha, colour } = layer;
-  const shadow = coarseBlur(crop(front, layer), BODY_SHADOW.softness * body.span);
-  const { data: hidden, width: stride } = front;
-  const row = new Float32Array(width);
+  const { data: hidden, width: stride } = cover;
+  const [near, far] = shadows.map(() => new Float32Array(width));
   for (let y = 0, i = 0; y < height; y++) {
-    readRow(shadow, 0, y - BODY_SHADOW.drop * body.span, row);
+    shadows[0](left, top + y, near);
+    shadows[1](left, top + y, far);
     for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
       if (alpha[i] === 0) continue;
+      const dark = near[x] + far[x] - near[x] * far[x];
+      if (dark > 0.004) shade(colour, 3 * i, dark);
       const shown = alpha[i] * (1 - hidden[at] / 255);
-      const light = 1 - (BODY_SHADOW.depth / 255) * row[x];
       for (let k = 0; k < 3; k++) {
-        pixels[4 * at + k] += (colour[3 * i + k] * light - pixels[4 * at + k]) * shown;
+        pixels[4 * at + k] += (colour[3 * i + k] - pixels[4 * at + k]) * shown;
       }
       if (shown > 0.5) surface[at] = 1;
     }
@@ -70,6 +75,7 @@ export function composite(
   underlay: Underlay,
   layers: Layer[],
   bareHead: Mask,
+  scene: Scene,
 ): Picture {
   const { hood } = underlay;
   const head = hood
@@ -84,10 +90,16 @@ export function composite(
     both[i] = Math.min(255, arms[i] + heads[i]);
     if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = 1;
   }
+  const underChin = shadowOf(head, SHADOWS.head, body.span, scene);
+  const [overSleeves, overTrunk] = [head, headAndArms].map((cover) => ({
+    cover,
+    shadows: [shadowOf(cover, SHADOWS.body, body.span, scene), underChin],
+  }));
+  const canvas = { body, scene, pixels, surface };
   for (const layer of layers) {
-    const front = layer.piece.isSleeve ? head : headAndArms;
-    if (!layer.piece.isFlush) castShadow({ body, pixels, surface }, layer, front);
-    lay({ body, pixels, surface }, layer, front);
+    const front = layer.piece.isSleeve ? overSleeves : overTrunk;
+    if (!layer.piece.isFlush) castShadow(canvas, layer, front);
+    lay(canvas, layer, front);
   }
   return { ...underlay.picture, data: new Uint8Array(pixels.buffer) };
 }

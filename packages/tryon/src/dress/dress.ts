@@ -1,6 +1,7 @@
 import { hangsFromShoulders, type GarmentKind } from '@ar-clothing/contract';
 import { Region, type Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
+import type { Coarse } from '../raster/coarse.ts';
 import type { Picture } from '../raster/types.ts';
 import { checkFit, checkVisible, guardCoverage } from './checks.ts';
 import { closeArmpit } from './cloth/close-armpit.ts';
@@ -8,9 +9,9 @@ import { coverOf } from './cloth/cover.ts';
 import { drawPiece } from './cloth/draw-piece.ts';
 import { composite } from './composite.ts';
 import { measureFigure } from './figure/measure-figure.ts';
-import { readWornShading, type WornShading } from './light/folds.ts';
 import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
+import { readWornLight } from './light/worn-light.ts';
 import { fitLower } from './lower/fit-lower.ts';
 import {
   dropHiddenArms,
@@ -27,19 +28,19 @@ const figureOf = oncePerBody(measureFigure);
 const sceneOf = oncePerBody(readScene);
 const skinOf = oncePerBody((body) => skinPositions(body, figureOf(body)));
 const headOf = oncePerBody(headMask);
-const wornTop = oncePerBody((body) => readWornShading(body, Region.UpperCloth));
+const wornTop = oncePerBody((body) => readWornLight(body, Region.UpperCloth));
 
 /** Worn trousers that end below this position on the leg. */
 const FULL_LENGTH = 1.6;
 
-/** The worn cloth whose folds each kind borrows. A skirt must not show the creases of trousers. */
-const WORN_SHADING: Partial<Record<GarmentKind, (body: Body) => WornShading | undefined>> = {
+/** The worn cloth whose light each kind borrows. A skirt must not show the shape of trousers. */
+const WORN_LIGHT: Partial<Record<GarmentKind, (body: Body) => Coarse | undefined>> = {
   top: wornTop,
   dress: wornTop,
-  // The folds of worn shorts would end halfway down the leg.
+  // The light on worn shorts would end halfway down the leg.
   trousers: oncePerBody((body) =>
     Math.min(body.wornHem.left, body.wornHem.right) > FULL_LENGTH
-      ? readWornShading(body, Region.LowerCloth)
+      ? readWornLight(body, Region.LowerCloth)
       : undefined,
   ),
 };
@@ -80,6 +81,6 @@ export function dress(body: Body, garment: Garment): Picture {
   if (hangsFromShoulders(cut.kind))
     dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
-  lightCloth(layers, sceneOf(body), WORN_SHADING[cut.kind]?.(body));
-  return composite(body, underlay, layers, headOf(body));
+  lightCloth(layers, sceneOf(body), WORN_LIGHT[cut.kind]?.(body));
+  return composite(body, underlay, layers, headOf(body), sceneOf(body));
 }

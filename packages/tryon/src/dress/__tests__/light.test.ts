@@ -2,19 +2,26 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { blurPicture } from '../../raster/blur.ts';
 import { coarseAt } from '../../raster/coarse.ts';
-import { readWornShading } from '../light/folds.ts';
 import { readScene } from '../light/scene.ts';
+import { readWornLight } from '../light/worn-light.ts';
 import { COLOURS, dummyBody } from './dummy.ts';
 
 function shadeAt(topColourAt, x, y) {
-  const { shade } = readWornShading(dummyBody({ topColourAt }), Region.UpperCloth);
-  return coarseAt(shade, x, y);
+  return coarseAt(readWornLight(dummyBody({ topColourAt }), Region.UpperCloth), x, y);
 }
 
-describe('folds borrowed from the worn top', () => {
-  it('keeps a crease', () => {
-    const creased = ({ x }) => COLOURS.top.map((v) => (Math.abs(x - 230) < 2 ? 0.8 * v : v));
-    expect(shadeAt(creased, 230, 220)).toBeLessThan(-0.04);
+describe('light borrowed from the worn top', () => {
+  const darkBand =
+    (height) =>
+    ({ y }) =>
+      COLOURS.top.map((v) => (Math.abs(y - 220) < height / 2 ? 0.8 * v : v));
+
+  it('keeps the broad shade under a chest', () => {
+    expect(shadeAt(darkBand(30), 240, 220)).toBeLessThan(-0.06);
+  });
+
+  it('leaves out a seam, which would show as a stain', () => {
+    expect(shadeAt(darkBand(3), 240, 220)).toBeGreaterThan(-0.025);
   });
 
   it('leaves out a print', () => {

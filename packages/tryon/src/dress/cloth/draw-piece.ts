@@ -6,6 +6,7 @@ import type { Piece } from '../types.ts';
 import { areaOf, trianglesOf, type Triangle, type Vertex } from './mesh.ts';
 import { paintRun, Plane, type Brush } from './paint-run.ts';
 import { reliefOf, type Relief } from './relief.ts';
+import { smoothOutline } from './smooth-outline.ts';
 
 /** A piece drawn into its own box of the photo. */
 export interface Layer extends Box, Relief {
@@ -25,7 +26,7 @@ const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 3;
 /** In spans: the clear border that a layer keeps for its shadow. */
-const SHADOW_ROOM = 0.05;
+const SHADOW_ROOM = 0.08;
 
 /** The layer's index of a photo pixel, or -1 outside its box. */
 export function indexIn({ left, top, width, height }: Box, x: number, y: number): number {
@@ -123,5 +124,6 @@ export function drawPiece(
   trianglesOf(piece.mesh).forEach((triangle, i) => {
     if (facesCamera(triangle)) drawTriangle(layer, garment, brush, values[i]);
   });
+  smoothOutline(layer, softness);
   return layer;
 }

@@ -10,6 +10,8 @@ export interface Crease {
   to: Point;
   /** How far its middle sags, as a share of its length; positive is clockwise from its direction. */
   bow: number;
+  /** How far it snakes to either side, as a share of its length. */
+  wave: number;
   /** From valley to ridge, at each end. */
   widths: [number, number];
   /** Its height over its width. */
@@ -44,12 +46,12 @@ const HOLLOW = Float32Array.from(
 );
 
 function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
-  const { from, to, bow, widths, steepness, peak } = crease;
+  const { from, to, bow, wave, widths, steepness, peak } = crease;
   const length = distance(from, to);
   const [alongX, alongY] = [(to.x - from.x) / length, (to.y - from.y) / length];
   // Cloth droops, so the ridge is on the upper side.
   const under = alongX < 0 ? -1 : 1;
-  const margin = REACH * Math.max(...widths) + Math.abs(bow) * length;
+  const margin = REACH * Math.max(...widths) + (Math.abs(bow) + Math.abs(wave)) * length;
   const rows = [Math.min(from.y, to.y), Math.max(from.y, to.y)].map(
     (y, end) => clamp(y + (2 * end - 1) * margin * Math.abs(alongX) - box.top, 0, box.height) | 0,
   );
@@ -64,7 +66,9 @@ function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
       const t = (dx * alongX + dy * alongY) / length;
       if (t <= 0 || t >= 1) continue;
       const width = mix(narrow, wide, t);
-      const across = under * (dy * alongX - dx * alongY - 4 * bow * length * t * (1 - t));
+      const across =
+        under *
+        (dy * alongX - dx * alongY - length * t * (1 - t) * (4 * bow + 10 * wave * (1 - 2 * t)));
       if (Math.abs(across) >= REACH * width) continue;
       const at = (across / (REACH * width) + 1) * (SAMPLES / 2);
       const strength = steepness * smoothstep(t < peak ? 0 : 1, peak, t);

@@ -1,20 +1,19 @@
 import { scatter } from '../../geometry/noise.ts';
 import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
-import { readRow } from '../../raster/coarse.ts';
+import { readRow, type Coarse } from '../../raster/coarse.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
-import type { WornShading } from './folds.ts';
 import type { Scene } from './scene.ts';
 
-/** How much darker cloth is where it turns away at the outline. */
-const ROUNDNESS = 0.34;
+/** How much darker cloth is where it turns away at the outline, at the least and for each unit of falloff. */
+const ROUNDNESS = { least: 0.3, more: 0.09 };
+/** How much glare from behind lights the outline. */
+const RIM_LIGHT = 0.85;
 /** How much side light and light from above change cloth that faces them. */
-const SIDE_LIGHT = 0.22;
-const TOP_LIGHT = 0.22;
+const SIDE_LIGHT = 0.18;
+const TOP_LIGHT = 0.19;
 /** The same for the flanks of a fold, which even light still shows from one side, and its valley's shade. */
-const FOLD_LIGHT = { side: [0.13, 0.26], top: 0.17, hollow: 0.2 };
-/** Modelled folds fade to this share where the worn cloth lends real ones. */
-const BESIDE_BORROWED = 0.7;
+const FOLD_LIGHT = { side: [0.13, 0.2], top: 0.15, hollow: 0.19 };
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 53;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
@@ -27,29 +26,30 @@ const RICH_SHADE = 0.7;
 const HIGHLIGHT = { from: 205, slope: 0.64 };
 
 /** How much lighter or darker each pixel is for the body's roundness and the cloth's folds. */
-function shadingOf(layer: Layer, scene: Scene, worn: WornShading | undefined): Float32Array {
+function shadingOf(layer: Layer, scene: Scene, worn: Coarse | undefined): Float32Array {
   const { alpha, slope, rise, hollow, left, top, width, height } = layer;
-  const trust = worn?.trust ?? 0;
-  const [modelled, folded] = [1 - 0.3 * trust, mix(1, BESIDE_BORROWED, trust)];
   const sideLight = SIDE_LIGHT * scene.sideLight;
+  const roundness = ROUNDNESS.least + ROUNDNESS.more * scene.falloff;
+  const rimLight = RIM_LIGHT * scene.glare;
   const raking =
     (scene.sideLight < 0 ? -1 : 1) *
     mix(FOLD_LIGHT.side[0], FOLD_LIGHT.side[1], Math.abs(scene.sideLight));
   const borrowed = new Float32Array(width);
   const shading = new Float32Array(alpha.length);
   for (let y = 0, i = 0; y < height; y++) {
-    if (worn) readRow(worn.shade, left, top + y, borrowed);
+    if (worn) readRow(worn, left, top + y, borrowed);
     const [up, down] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
     for (let x = 0; x < width; x++, i++) {
       if (alpha[i] === 0) continue;
       const sideways = slope[2 * i];
       const downwards = slope[2 * i + 1];
-      const facing = Math.sqrt(Math.max(0, 1 - sideways * sideways - downwards * downwards));
-      const form = sideLight * sideways - TOP_LIGHT * downwards - ROUNDNESS * (1 - facing);
+      const turned = 1 - Math.sqrt(Math.max(0, 1 - sideways * sideways - downwards * downwards));
+      const form =
+        sideLight * sideways - TOP_LIGHT * downwards + (rimLight * turned - roundness) * turned;
       const rightwards = (rise[x > 0 ? i - 1 : i] - rise[x < width - 1 ? i + 1 : i]) / 2;
       const upwards = (rise[i + down] - rise[i - up]) / 2;
       const fold = raking * rightwards + FOLD_LIGHT.top * upwards - FOLD_LIGHT.hollow * hollow[i];
-      shading[i] = modelled * form + folded * fold + borrowed[x];
+      shading[i] = scene.contrast * (form + fold) + borrowed[x];
     }
   }
   return shading;
@@ -77,7 +77,7 @@ function lightLayer(layer: Layer, shading: Float32Array, usual: number, scene: S
 }
 
 /** Shades the layers in place: roundness, folds, and the photo's own light and grain. */
-export function lightCloth(layers: Layer[], scene: Scene, worn: WornShading | undefined): void {
+export function lightCloth(layers: Layer[], scene: Scene, worn: Coarse | undefined): void {
   const shadings = layers.map((layer) => shadingOf(layer, scene, worn));
   const samples: number[] = [];
   layers.forEach(({ alpha }, n) => {

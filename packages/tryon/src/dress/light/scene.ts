@@ -2,16 +2,18 @@ import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { lightnessAt } from './lightness.ts';
-import { sideLightOf } from './side-light.ts';
+import { BLACK_LEVEL, lightnessAt, SURFACES } from './surfaces.ts';
+import { readDirection, type Direction } from './direction.ts';
 
 /** The photo's light, as far as new cloth should share it. */
-export interface Scene {
+export interface Scene extends Direction {
   /** What the flat-lay's white and black become, from 0 to 255. */
   white: Rgb;
   black: number;
-  /** From -1 (lit from the picture's left) to 1 (from its right). */
-  sideLight: number;
+  /** How deep its shadows are: 1 in a studio's soft light, and more in the sun. */
+  contrast: number;
+  /** From 0 to 1: how far the person stands against a window or the sky. */
+  glare: number;
   /** The camera's noise, in levels of 255. */
   grain: number;
   /** How many pixels wide the photo's sharpest edges are drawn. */
@@ -31,6 +33,29 @@ const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
 /** Black is lifted by this share of the photo's darkest level, up to a limit. */
 const HAZE = { follow: 0.25, most: 8 };
 const MOST_GRAIN = 3;
+/** A background this bright in parts, and this much brighter there than usual, puts the person in shade. */
+const GLARE = { level: [220, 245], above: [35, 85], dimming: 0.08 };
+/** The log of light over shade on the evenest surfaces, in soft and in hard light, and the contrast to match. */
+const CONTRAST = { spreads: [0.18, 0.7], gains: [1, 1.6] };
+
+/** A print adds to a surface's spread of lightness, so the two evenest surfaces speak for the light. */
+function contrastOf(lightnessOf: (regions: number[]) => number[]): number {
+  const [least, next = least] = SURFACES.map(lightnessOf)
+    .map((levels) =>
+      Math.log((BLACK_LEVEL + quantile(levels, 0.92)) / (BLACK_LEVEL + quantile(levels, 0.25))),
+    )
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b);
+  return interpolate(CONTRAST.spreads, CONTRAST.gains, (least + next) / 2 || 0);
+}
+
+function glareOf(background: number[]): number {
+  const bright = quantile(background, 0.9);
+  const glare =
+    interpolate(GLARE.level, [0, 1], bright) *
+    interpolate(GLARE.above, [0, 1], bright - median(background));
+  return glare || 0;
+}
 
 /** A sharp edge makes most of its step in one pixel; a soft one needs several. */
 function softnessOf({ photo: { data }, regions }: Body): number {
@@ -51,7 +76,12 @@ export function readScene(body: Body): Scene {
   const pixels = Array.from({ length: count }, (_, n) => 1 + n * STRIDE);
   const lightness = pixels.map((i) => lightnessAt(data, i));
   const highlight = quantile(lightness, 0.98);
-  const exposure = clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
+  const lightnessOf = (regions: number[]) =>
+    lightness.filter((_, n) => regions.includes(body.regions.data[pixels[n]]));
+  const glare = glareOf(lightnessOf([Region.Background]));
+  const exposure =
+    clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1) *
+    (1 - GLARE.dimming * glare);
 
   // Light is warm or cool; any green in a photo is its grass.
   const warmthAbove = (level: number) => {
@@ -71,7 +101,9 @@ export function readScene(body: Body): Scene {
   return {
     white: [whiteOf(0), whiteOf(1), whiteOf(2)],
     black: Math.min(HAZE.follow * quantile(lightness, 0.003), HAZE.most),
-    sideLight: sideLightOf(body),
+    ...readDirection(body),
+    contrast: contrastOf(lightnessOf),
+    glare,
     softness: softnessOf(body),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
   };

@@ -2,7 +2,7 @@ import type { Body } from '../../body/types.ts';
 import { Panel, type Garment, type UpperShape } from '../../garment/types.ts';
 import { point, SIDES, type Side } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { sleeveCreases, trunkCreases } from '../cloth/creases.ts';
+import { sleeveCreases, trunkCreases } from '../cloth/upper-creases.ts';
 import { levelOfDepth } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Fit, Piece } from '../types.ts';
