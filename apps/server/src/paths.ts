@@ -6,3 +6,4 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist');
 export const BLANK_DATABASE = beside('../blank-database/data.tar.gz');
+export const DEMO_PICTURES_DIR = beside('../demo-pictures');

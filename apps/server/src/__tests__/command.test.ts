@@ -1,8 +1,9 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { liveEnvironment, readEnvironment } from '../platform/environment.ts';
 import { ok } from './support/client.ts';
@@ -66,6 +67,24 @@ test('a data folder takes one sandbox at a time, and outlives a killed one', asy
   await sandbox.stop('SIGKILL');
   sandbox = await launchSandbox(flags);
   expect(await ok(sandbox.withSession(customer).get('/me'))).toEqual(customer.user);
+});
+
+test('the demo starts, with its pictures, over a database that was left half unpacked', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'ar-test-'));
+  await mkdir(join(folder, 'database'));
+  await writeFile(join(folder, 'database', 'PG_VERSION'), '');
+  await writeFile(join(folder, 'database.unfinished'), '');
+  const sandbox = await launchSandbox(['--demo', '--data', folder]);
+  onTestFinished(async () => {
+    await sandbox.stop();
+    await rm(folder, { recursive: true });
+  });
+  const [{ photos, tryOnImageUrl }] = (await ok(sandbox.nobody.get('/products'))).items;
+  const formats = [];
+  for (const path of [...photos, tryOnImageUrl, `${photos[0]}?size=thumb`]) {
+    formats.push((await sharp(await ok(sandbox.nobody.get(path))).metadata()).format);
+  }
+  expect(formats).toEqual(['jpeg', 'jpeg', 'png', 'webp']);
 });
 
 test('a sandbox serves the app and its API page, and keeps its controls from other host names', async () => {

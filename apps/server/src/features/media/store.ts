@@ -20,7 +20,14 @@ export const thumbnailName = (key: string) => `${key}.thumb`;
 
 export const isReadable = (now: Date) => or(isNull(media.expiresAt), gt(media.expiresAt, now));
 
-type NewFile = EncodedPicture | { bytes: Uint8Array; extension: 'bin' };
+export const drawThumbnail = (picture: Uint8Array): Promise<Buffer> =>
+  sharp(picture)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .webp({ effort: 2 })
+    .toBuffer();
+
+type NewFile =
+  (EncodedPicture & { thumbnail?: Uint8Array }) | { bytes: Uint8Array; extension: 'bin' };
 
 export interface NewMedia {
   ownerId: string;
@@ -31,17 +38,14 @@ export interface NewMedia {
 /** Stores a file that expires unless it is claimed. Never call it inside a transaction. */
 export async function storeMedia(
   { db, files, clock }: Platform,
-  { bytes, extension }: NewFile,
+  file: NewFile,
   { expiresAt = addDays(clock.now(), UNCLAIMED_DAYS), ...row }: NewMedia,
 ): Promise<string> {
-  const key = `${randomUUID()}.${extension}`;
+  const key = `${randomUUID()}.${file.extension}`;
   await db.insert(media).values({ key, expiresAt, ...row });
-  await files.write(key, bytes);
-  if (extension !== 'bin') {
-    const thumbnail = sharp(bytes)
-      .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .webp({ effort: 2 });
-    await files.write(thumbnailName(key), await thumbnail.toBuffer());
+  await files.write(key, file.bytes);
+  if (file.extension !== 'bin') {
+    await files.write(thumbnailName(key), file.thumbnail ?? (await drawThumbnail(file.bytes)));
   }
   return key;
 }
