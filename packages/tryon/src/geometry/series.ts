@@ -1,8 +1,11 @@
 import { clamp, mix } from './scalar.ts';
 
 /** `count` evenly spaced numbers, both ends included. */
-export const steps = (from: number, to: number, count: number): number[] =>
-  Array.from({ length: count }, (_, i) => mix(from, to, i / (count - 1)));
+export function steps(from: number, to: number, count: number): number[] {
+  const values: number[] = [];
+  for (let i = 0; i < Math.floor(count); i++) values.push(mix(from, to, i / (count - 1)));
+  return values;
+}
 
 /** The value at a fractional index, held beyond either end. */
 export function valueAt(values: ArrayLike<number>, index: number): number {
@@ -26,7 +29,7 @@ export function smoothSeries(values: readonly number[], passes: number): number[
 
 /** The value that `share` of the others lie below; NaN when there are none. */
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? NaN;
+  new Float64Array(values).sort()[Math.round(share * (values.length - 1))] ?? NaN;
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

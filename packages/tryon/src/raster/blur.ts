@@ -11,8 +11,8 @@ function blurRows({ width, height, data }: Field, radius: number, out: Float32Ar
     for (let x = 0; x < width; x++) {
       out[row + x] = sum * share;
       const entering = x + radius + 1;
-      sum += data[row + (entering > last ? last : entering)];
-      sum -= data[row + (x > radius ? x - radius : 0)];
+      sum +=
+        data[row + (entering > last ? last : entering)] - data[row + (x > radius ? x - radius : 0)];
     }
   }
 }

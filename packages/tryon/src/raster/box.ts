@@ -1,5 +1,6 @@
 import type { Point } from '../geometry/point.ts';
 import { clamp } from '../geometry/scalar.ts';
+import { wordsOf } from './runs.ts';
 import type { Field, Mask, Picture, Size } from './types.ts';
 
 export interface Box extends Size {
@@ -20,15 +21,20 @@ export function boxAround(points: Point[], margin: number, frame: Size): Box {
 /** The box round a mask's non-zero pixels, if it has any. */
 export function boundsOf(mask: Mask, margin = 0): Box | undefined {
   const { width, height, data } = mask;
+  const words = wordsOf(mask);
   const [low, high] = [
     { x: width, y: -1 },
     { x: -1, y: -1 },
   ];
   for (let y = 0; y < height; y++) {
-    let [first, last] = [0, width - 1];
-    while (first < width && !data[y * width + first]) first++;
+    const row = y * width;
+    let first = 0;
+    let last = width - 1;
+    while (first + 4 <= width && !words.getInt32(row + first, true)) first += 4;
+    while (first < width && !data[row + first]) first++;
     if (first === width) continue;
-    while (!data[y * width + last]) last--;
+    while (last > 3 && !words.getInt32(row + last - 3, true)) last -= 4;
+    while (!data[row + last]) last--;
     if (low.y < 0) low.y = y;
     high.y = y;
     low.x = Math.min(low.x, first);

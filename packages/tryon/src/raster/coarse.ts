@@ -44,11 +44,13 @@ export const coarseAt = (field: Coarse, x: number, y: number): number =>
 export function readRow(field: Coarse, left: number, y: number, row: Float32Array): void {
   const { step } = field;
   const down = (y + 0.5) / step - 0.5;
-  for (let x = 0; x < row.length;) {
-    const across = (left + x + 0.5) / step - 0.5;
-    const cell = Math.floor(across);
-    const from = sample(field, cell, down);
-    const rise = sample(field, cell + 1, down) - from;
-    for (let t = across - cell; t < 1 && x < row.length; t += 1 / step) row[x++] = from + rise * t;
+  const across = (left + 0.5) / step - 0.5;
+  let cell = Math.floor(across);
+  let t = across - cell;
+  let from = sample(field, cell, down);
+  for (let x = 0; x < row.length; t--) {
+    const to = sample(field, ++cell, down);
+    for (; t < 1 && x < row.length; t += 1 / step) row[x++] = from + (to - from) * t;
+    from = to;
   }
 }

@@ -1,10 +1,13 @@
-import { invert, maskWhere } from './create.ts';
-import type { Mask } from './types.ts';
+import { newMask } from './create.ts';
+import { paintRuns, type Run, runsOf } from './runs.ts';
+import { union } from './sets.ts';
+import type { Mask, Size } from './types.ts';
 
 export interface Component {
   id: number;
   area: number;
   touchesFrame: boolean;
+  runs: Run[];
 }
 
 export interface Components {
@@ -14,35 +17,48 @@ export interface Components {
   parts: Component[];
 }
 
-/** The four-connected pieces of the pixels that are at least half covered. */
-export function findComponents({ width, data }: Mask): Components {
-  const ids = new Int32Array(data.length);
-  const parts: Component[] = [];
-  const isNew = (i: number) => data[i] > 127 && ids[i] === 0;
-  for (let seed = 0; seed < data.length; seed++) {
-    if (!isNew(seed)) continue;
-    const part = { id: parts.length + 1, area: 0, touchesFrame: false };
-    parts.push(part);
-    const pending = [seed];
-    for (let at = pending.pop(); at !== undefined; at = pending.pop()) {
-      if (ids[at]) continue;
-      const row = at - (at % width);
-      let [from, to] = [at, at + 1];
-      while (from > row && isNew(from - 1)) from--;
-      while (to < row + width && isNew(to)) to++;
-      ids.fill(part.id, from, to);
-      part.area += to - from;
-      part.touchesFrame ||= from === row || to === row + width;
-      for (let step = -width; step <= width; step += 2 * width) {
-        if (row + step < 0 || row + step >= data.length) {
-          part.touchesFrame = true;
-          continue;
-        }
-        for (let i = from + step; i < to + step; i++) {
-          if (isNew(i) && (i === from + step || !isNew(i - 1))) pending.push(i);
-        }
-      }
+/** Joins each run to those that it meets in the row above (union-find). */
+function joinRuns(runs: Run[], { width, height }: Size): Component[] {
+  const parents = new Int32Array(runs.length);
+  const rootOf = (start: number) => {
+    let k = start;
+    while (parents[k] !== k) k = parents[k] = parents[parents[k]];
+    return k;
+  };
+  let first = 0;
+  runs.forEach(({ y, from, to }, k) => {
+    parents[k] = k;
+    while (runs[first].y < y - 1 || (runs[first].y < y && runs[first].to <= from)) first++;
+    for (let other = first; runs[other].y < y && runs[other].from < to; other++) {
+      const [one, two] = [rootOf(k), rootOf(other)];
+      parents[Math.max(one, two)] = Math.min(one, two);
     }
+  });
+  const parts = new Map<number, Component>();
+  runs.forEach((run, k) => {
+    const root = rootOf(k);
+    if (root === k) parts.set(k, { id: parts.size + 1, area: 0, touchesFrame: false, runs: [] });
+    const part = parts.get(root)!;
+    part.runs.push(run);
+    part.area += run.to - run.from;
+    part.touchesFrame ||= run.from === 0 || run.to === width || run.y === 0 || run.y === height - 1;
+  });
+  return [...parts.values()];
+}
+
+/** The four-connected pieces of the pixels that are at least half covered, topmost first. */
+export const piecesOf = (mask: Mask): Component[] => joinRuns(runsOf(mask), mask);
+
+export const maskOfPieces = (size: Size, pieces: Component[]): Mask =>
+  pieces.reduce((mask, { runs }) => paintRuns(mask, runs), newMask(size));
+
+/** `piecesOf`, with a map of them. */
+export function findComponents(mask: Mask): Components {
+  const { width } = mask;
+  const ids = new Int32Array(mask.data.length);
+  const parts = piecesOf(mask);
+  for (const { id, runs } of parts) {
+    for (const { y, from, to } of runs) ids.fill(id, y * width + from, y * width + to);
   }
   return { ids, parts };
 }
@@ -51,15 +67,27 @@ export function keepComponents(
   mask: Mask,
   keep: (part: Component, largestArea: number) => boolean,
 ): Mask {
-  const { ids, parts } = findComponents(mask);
+  const parts = piecesOf(mask);
   const largest = parts.reduce((most, part) => Math.max(most, part.area), 0);
-  const kept = [false, ...parts.map((part) => keep(part, largest))];
-  return maskWhere(mask, (i) => kept[ids[i]]);
+  return maskOfPieces(
+    mask,
+    parts.filter((part) => keep(part, largest)),
+  );
 }
 
 export const largestComponent = (mask: Mask): Mask =>
   keepComponents(mask, (part, largest) => part.area === largest);
 
+/** Whether a piece has any pixel in the mask. */
+export function overlaps({ runs }: Component, { width, data }: Mask): boolean {
+  for (const { y, from, to } of runs) {
+    for (let x = from; x < to; x++) if (data[y * width + x] > 127) return true;
+  }
+  return false;
+}
+
 /** Fills enclosed holes of up to `maxArea` pixels. */
 export const fillHoles = (mask: Mask, maxArea = Infinity): Mask =>
-  invert(keepComponents(invert(mask), (hole) => hole.touchesFrame || hole.area > maxArea));
+  joinRuns(runsOf(mask, false), mask)
+    .filter((hole) => !hole.touchesFrame && hole.area <= maxArea)
+    .reduce((filled, { runs }) => paintRuns(filled, runs), union(mask));

@@ -1,3 +1,4 @@
+import { runsOf, wordsOf } from './runs.ts';
 import type { Field, Mask, Picture, Size } from './types.ts';
 
 export const newMask = ({ width, height }: Size): Mask => ({
@@ -38,21 +39,21 @@ export function maskOfLabels(labels: Mask, ...wanted: number[]): Mask {
   const table = new Uint8Array(256);
   for (const label of wanted) table[label] = 255;
   const mask = newMask(labels);
-  const { data } = mask;
-  for (let i = 0; i < data.length; i++) data[i] = table[labels.data[i]];
+  const [from, { data }] = [labels.data, mask];
+  for (let i = 0; i < data.length; i++) data[i] = table[from[i]];
   return mask;
 }
 
 export function invert(mask: Mask): Mask {
   const inverse = newMask(mask);
   const { data } = inverse;
-  for (let i = 0; i < data.length; i++) data[i] = 255 - mask.data[i];
+  const [from, to] = [wordsOf(mask), wordsOf(inverse)];
+  let i = 0;
+  for (; i + 4 <= data.length; i += 4) to.setInt32(i, ~from.getInt32(i, true), true);
+  for (; i < data.length; i++) data[i] = 255 - mask.data[i];
   return inverse;
 }
 
 /** How many pixels are at least half covered. */
-export function area({ data }: Mask): number {
-  let count = 0;
-  for (let i = 0; i < data.length; i++) count += data[i] >> 7;
-  return count;
-}
+export const area = (mask: Mask): number =>
+  runsOf(mask).reduce((count, { from, to }) => count + to - from, 0);

@@ -57,4 +57,4 @@ export const rgbToLab = (rgb: Rgb): Lab =>
 
 /** CIE76. */
 export const colourDistance = (one: Lab, other: Lab): number =>
-  Math.hypot(one[0] - other[0], one[1] - other[1], one[2] - other[2]);
+  Math.sqrt((one[0] - other[0]) ** 2 + (one[1] - other[1]) ** 2 + (one[2] - other[2]) ** 2);

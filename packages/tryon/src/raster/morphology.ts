@@ -1,46 +1,52 @@
 import { boundsOf, crop, paste } from './box.ts';
-import { invert, newMask } from './create.ts';
+import { newMask } from './create.ts';
+import { type Run, runsOf } from './runs.ts';
+import { union } from './sets.ts';
 import type { Mask } from './types.ts';
 
-/** Runs a change on the part of the mask that it can reach. */
-function withinBounds(mask: Mask, reach: number, change: (part: Mask) => Mask): Mask {
-  const box = boundsOf(mask, reach);
-  return box ? paste(newMask(mask), change(crop(mask, box)), box) : newMask(mask);
-}
-
-/** Stamps the disc along each run of pixels, so the cost follows the outline and not the area. */
-function grow(mask: Mask, radius: number): Mask {
-  const { width, height, data } = mask;
-  const grown = newMask(mask);
+/** Sweeps a disc of the value along each run, in place. */
+function sweep(target: Mask, runs: Run[], radius: number, value: number): Mask {
+  const { width, height, data } = target;
   const rows = Math.floor(radius);
   const reaches = Int32Array.from({ length: rows + 1 }, (_, dy) =>
     Math.sqrt(radius * radius - dy * dy),
   );
-  for (let y = 0; y < height; y++) {
-    for (let x = 0, row = y * width; x < width; x++) {
-      if (data[row + x] < 128) continue;
-      const start = x;
-      while (x < width && data[row + x] > 127) x++;
-      for (let to = Math.max(0, y - rows); to <= Math.min(height - 1, y + rows); to++) {
-        const reach = reaches[Math.abs(to - y)];
-        grown.data.fill(
-          255,
-          to * width + Math.max(0, start - reach),
-          to * width + Math.min(width, x + reach),
-        );
+  // Neighbouring runs sweep nearly the same stretch of a row, which is then written only once.
+  const [starts, ends] = [new Int32Array(height), new Int32Array(height)];
+  const write = (row: number, from: number, to: number) => {
+    if (to - from > 24) data.fill(value, row * width + from, row * width + to);
+    else for (let x = from; x < to; x++) data[row * width + x] = value;
+  };
+  for (const { y, from, to } of runs) {
+    for (let row = Math.max(0, y - rows); row <= Math.min(height - 1, y + rows); row++) {
+      const reach = reaches[Math.abs(row - y)];
+      const start = Math.max(0, from - reach);
+      const end = Math.min(width, to + reach);
+      if (start > ends[row] || end < starts[row]) {
+        write(row, starts[row], ends[row]);
+        starts[row] = start;
+        ends[row] = end;
+      } else {
+        starts[row] = Math.min(starts[row], start);
+        ends[row] = Math.max(ends[row], end);
       }
     }
   }
-  return grown;
+  starts.forEach((start, row) => write(row, start, ends[row]));
+  return target;
 }
 
 /** Grows the mask by a disc. Like all here, it gives 0 or 255. */
 export const dilate = (mask: Mask, radius: number): Mask =>
-  withinBounds(mask, radius, (part) => grow(part, radius));
+  sweep(newMask(mask), runsOf(mask), radius, 255);
 
 /** Shrinks the mask by a disc. The frame's edge does not eat into it. */
-export const erode = (mask: Mask, radius: number): Mask =>
-  withinBounds(mask, 1, (part) => invert(grow(invert(part), radius)));
+export function erode(mask: Mask, radius: number): Mask {
+  const box = boundsOf(mask, 1);
+  if (!box) return newMask(mask);
+  const part = crop(mask, box);
+  return paste(newMask(mask), sweep(union(part), runsOf(part, false), radius, 0), box);
+}
 
 /** Removes parts thinner than the disc. */
 export const open = (mask: Mask, radius: number): Mask => dilate(erode(mask, radius), radius);

@@ -1,0 +1,58 @@
+import type { Mask } from './types.ts';
+
+/** Pixels `from` up to but not including `to`, in row `y`. */
+export interface Run {
+  y: number;
+  from: number;
+  to: number;
+}
+
+/** The top bit of four pixels at once, which is set where a pixel is at least half covered. */
+const TOP_BITS = 0x80808080 | 0;
+
+export const wordsOf = ({ data }: Mask): DataView =>
+  new DataView(data.buffer, data.byteOffset, data.length);
+
+/**
+ * The stretches of pixels that are at least half covered, or else of those that are not, in reading
+ * order. Work done on runs costs as much as the outline is long, whatever the area.
+ */
+export function runsOf(mask: Mask, covered = true): Run[] {
+  const { width, height, data } = mask;
+  const words = wordsOf(mask);
+  const skip = (start: number, end: number, bits: number) => {
+    let i = start;
+    while (i + 4 <= end && (words.getInt32(i, true) & TOP_BITS) === bits) i += 4;
+    while (i < end && (data[i] & 128) === (bits & 128)) i++;
+    return i;
+  };
+  const [wanted, other] = covered ? [TOP_BITS, 0] : [0, TOP_BITS];
+  const runs: Run[] = [];
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    const end = row + width;
+    for (let from = skip(row, end, other); from < end;) {
+      const to = skip(from, end, wanted);
+      runs.push({ y, from: from - row, to: to - row });
+      from = skip(to, end, other);
+    }
+  }
+  return runs;
+}
+
+/** Writes a value along the runs, in place, and returns the mask. */
+export function paintRuns(mask: Mask, runs: readonly Run[], value = 255): Mask {
+  const { width, data } = mask;
+  for (const { y, from, to } of runs) data.fill(value, y * width + from, y * width + to);
+  return mask;
+}
+
+/** Visits each pixel that is at least half covered. */
+export function eachCovered(
+  mask: Mask,
+  visit: (index: number, x: number, y: number) => void,
+): void {
+  for (const { y, from, to } of runsOf(mask)) {
+    for (let x = from, i = y * mask.width + from; x < to; x++, i++) visit(i, x, y);
+  }
+}

@@ -1,0 +1,30 @@
+// Masks as sets of pixels: those that are at least half covered. Every result is 0 or 255.
+import { newMask } from './create.ts';
+import { eachCovered, paintRuns, runsOf } from './runs.ts';
+import type { Field, Mask } from './types.ts';
+
+export const union = (...masks: Mask[]): Mask =>
+  masks.reduce((all, mask) => paintRuns(all, runsOf(mask)), newMask(masks[0]));
+
+export const without = (mask: Mask, taken: Mask): Mask => paintRuns(union(mask), runsOf(taken), 0);
+
+export const intersection = (mask: Mask, other: Mask): Mask =>
+  paintRuns(union(mask), runsOf(other, false), 0);
+
+/** The mask's pixels that pass the test. No others are tested. */
+export function subset(mask: Mask, test: (index: number, x: number, y: number) => boolean): Mask {
+  const passed = newMask(mask);
+  const { data } = passed;
+  eachCovered(mask, (i, x, y) => {
+    if (test(i, x, y)) data[i] = 255;
+  });
+  return passed;
+}
+
+/** The pixels whose value is more than `level`. */
+export function above(source: Field | Mask, level: number): Mask {
+  const mask = newMask(source);
+  const [values, { data }] = [source.data, mask];
+  for (let i = 0; i < data.length; i++) if (values[i] > level) data[i] = 255;
+  return mask;
+}
