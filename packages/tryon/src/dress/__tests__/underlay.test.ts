@@ -48,8 +48,8 @@ describe('what shows beneath a new garment', () => {
     expect(arm.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
-  it('is the whole worn sleeve where the elbow is too bent to paint', () => {
-    const body = dummyBody({ wornSleeve: 1.95, raise: 0.5, bend: -1.7 });
+  it('is the whole worn sleeve where the arm crosses the body', () => {
+    const body = dummyBody({ wornSleeve: 1.95, raise: 0.1, bend: -1.7 });
     const picture = dress(body, dummyGarment({ sleeve: 'short' }));
     const forearm = steps(0, 0.7, 8).map((share) => along(body, 'elbow', 'wrist', share));
     expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
@@ -81,11 +81,11 @@ describe('what shows beneath a new garment', () => {
     expect(colourAt(dress(body, dummyGarment()), point(182, 103))).toEqual(COLOURS.ground);
   });
 
-  it('is the whole worn sleeve below a short one, where there is no bare arm to paint from', () => {
-    const body = dummyBody({ wornSleeve: 1.95 });
+  it.each([0, 1.6])('is a whole bare forearm below a short sleeve, bent by %d', (bend) => {
+    const body = dummyBody({ wornSleeve: 1.95, raise: 0.8, bend });
     const picture = dress(body, dummyGarment({ sleeve: 'short' }));
-    const forearm = steps(0, 0.8, 8).map((share) => along(body, 'elbow', 'wrist', share));
-    expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
+    const forearm = steps(-0.12, 0.9, 30).map((share) => along(body, 'elbow', 'wrist', share));
+    expect(forearm.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
   it('is the whole worn trousers below a short dress', () => {

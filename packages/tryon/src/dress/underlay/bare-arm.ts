@@ -5,20 +5,18 @@ import { interpolate, median, smoothSeries, steps } from '../../geometry/series.
 import { type Edge, radiusAt, reachAt } from '../figure/limb.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
+import { ARM } from './anatomy.ts';
 import { edgesAt, MOST_COVERED } from './bare-limb.ts';
 
-/** In spans: an average bare arm's radius, from the shoulder over the deltoid to the wrist. */
-const ARM = {
-  at: [0, 0.25, 0.5, 0.8, 1, 1.25, 1.6, 1.9, 2],
-  radius: [0.15, 0.168, 0.146, 0.133, 0.12, 0.125, 0.1, 0.078, 0.078],
-};
 /** An arm is at most this many times as wide as the average, and hidden if it shows less than that. */
-const WIDTH = { most: 1.65, hidden: 0.62 };
+const WIDTH = { most: 1.8, hidden: 0.67 };
 /** In spans: the width of the clothed waist that goes with an average arm. */
-const WAIST = 1;
+const WAIST = 1.04;
 const POSITIONS = steps(0, 2, 81);
 /** The bare arm is measured this far past the worn cuff. */
 const MEASURED = 0.4;
+/** Past a cuff that ends beyond this position there is only the hand. */
+const AT_WRIST = 1.8;
 /** In spans: how far an edge may stand out from its usual place along that stretch. */
 const MOST_SWELL = 0.025;
 
@@ -30,6 +28,10 @@ export interface BareArm extends Limb {
   shown: number;
 }
 
+const usualRadius = (span: number, position: number) =>
+  (span * (interpolate(ARM.at, ARM.outer, position) + interpolate(ARM.at, ARM.inner, position))) /
+  2;
+
 interface Sighting {
   position: number;
   reach: number;
@@ -38,13 +40,17 @@ interface Sighting {
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
 function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
   const cuff = body.wornSleeve[side];
-  const all = steps(cuff + 0.025, cuff + (cuff > 1.8 ? 0.1 : MEASURED), 16).flatMap((position) => {
-    const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
-    return found ? { position, ...found } : [];
-  });
-  const free = all.filter(
+  const all = steps(cuff + 0.025, cuff + (cuff > AT_WRIST ? 0.1 : MEASURED), 16).flatMap(
+    (position) => {
+      const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
+      return found ? { position, ...found } : [];
+    },
+  );
+  const clear = all.filter(
     ({ position, stoppedBy }) => stoppedBy !== Region.UpperCloth || position > cuff + 0.15,
   );
+  // A hand that rests on the worn top has cloth all round it.
+  const free = clear.length === 0 && cuff > AT_WRIST ? all : clear;
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
   const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({
@@ -64,10 +70,7 @@ function insideSleeve(
   const { reach } = sliceAt(trunk, depthOfLevel(trunk, -0.35));
   const stoutness = clamp((reach.left + reach.right) / (WAIST * span), 0.95, WIDTH.most);
   const room = radiusAt(arm, position);
-  const radius = Math.min(
-    room - 0.008 * span,
-    stoutness * span * interpolate(ARM.at, ARM.radius, position),
-  );
+  const radius = Math.min(room - 0.008 * span, stoutness * usualRadius(span, position));
   return { position, reach: reachAt(arm, edge, position) - room + radius };
 }
 
@@ -76,7 +79,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const { span } = body;
   const arm = figure.arms[side];
   const cuff = body.wornSleeve[side];
-  const radius = span * interpolate(ARM.at, ARM.radius, cuff);
+  const radius = usualRadius(span, cuff);
   const [outer, inner] = (['outer', 'inner'] as const).map((edge) =>
     sightingsOf(body, arm, side, edge),
   );
@@ -90,8 +93,8 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const isHidden = isNarrow && cuff < 1.5;
   const mostInner = 2 * WIDTH.most * radius - outerAtCuff;
 
-  const outline = (atShoulder: number, seen: Sighting[]) => {
-    const model = (position: number) => span * interpolate(ARM.at, ARM.radius, position);
+  const outline = (edge: Edge, atShoulder: number, seen: Sighting[]) => {
+    const model = (position: number) => span * interpolate(ARM.at, ARM[edge], position);
     const places = [0, ...seen.map(({ position }) => position)];
     const errors = [
       atShoulder - model(0),
@@ -99,7 +102,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     ];
     return smoothSeries(
       POSITIONS.map((at) => model(at) + interpolate(places, errors, at)),
-      6,
+      4,
     );
   };
   const inSleeve = (edge: Edge) =>
@@ -108,8 +111,11 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
   return {
     ...arm,
-    outer: outline(cap, [...inSleeve('outer'), ...(isSeen ? outer : atCuff(0.6 * radius))]),
-    inner: outline(Math.max(ARM.radius[0] * span, 2 * ARM.radius[0] * span - cap), [
+    outer: outline('outer', cap, [
+      ...inSleeve('outer'),
+      ...(isSeen ? outer : atCuff(0.6 * radius)),
+    ]),
+    inner: outline('inner', Math.max(usualRadius(span, 0), 2 * usualRadius(span, 0) - cap), [
       ...inSleeve('inner'),
       ...(isNarrow || inner.length === 0
         ? atCuff(2 * radius - outerAtCuff)

@@ -10,19 +10,15 @@ import { sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
 import { type Leg, measureLegs } from '../lower/legs.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { edgesAt, limbColours, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts';
+import { LEG } from './anatomy.ts';
+import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts';
 import type { Painter } from './lay-skin.ts';
+import { limbColours } from './limb-colours.ts';
 import { mixRgb } from './pixels.ts';
-import { bump, shadeSkin } from './skin-tone.ts';
+import { shadeSkin } from './skin-tone.ts';
 
 /** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
 export const MID_THIGH = 0.5;
-/** A bare leg's edges in spans, over thigh, knee, calf and ankle. The calf is highest outside. */
-const LEG = {
-  at: [0, 0.5, 0.85, 1, 1.1, 1.28, 1.42, 1.65, 1.88, 2],
-  outer: [0.29, 0.235, 0.175, 0.16, 0.158, 0.176, 0.163, 0.118, 0.09, 0.097],
-  inner: [0.26, 0.225, 0.178, 0.168, 0.146, 0.158, 0.158, 0.105, 0.085, 0.097],
-};
 const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with those legs. */
 const HIPS = 1.08;
@@ -83,19 +79,6 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
   return { ...bones, outer: edgeOf('outer'), inner: edgeOf('inner') };
 }
 
-/** Light on the kneecap and the shin bone, as a change from 1. */
-function relief({ position, across }: LimbPlace): number {
-  const knee =
-    0.12 * bump(position - 0.97, 0.05) * bump(across, 0.45) -
-    0.15 * bump(position - 1.08 + 0.05 * across * across, 0.04) * bump(across, 0.7);
-  const besideKnee = -0.13 * bump(position - 0.95, 0.1) * bump(Math.abs(across) - 0.6, 0.22);
-  const shin = 0.09 * bump(position - 1.45, 0.3) * bump(across + 0.1, 0.25);
-  const thigh = 0.06 * bump(position - 0.6, 0.25) * bump(across, 0.5);
-  const calf = -0.16 * bump(position - 1.5, 0.22) * bump(across + 0.6, 0.35);
-  const inside = -0.13 * smoothstep(0.1, -0.9, across);
-  return knee + besideKnee + shin + thigh + calf + inside - 0.13 * smoothstep(1, 2.1, position);
-}
-
 /** The legs as they would be without the worn trousers or skirt. */
 export function legPainter(
   { body, figure, scene, fit }: UnderlayRequest,
@@ -107,7 +90,12 @@ export function legPainter(
   const nearFirst = SIDES.toSorted((a, b) => pose.knee[a].z - pose.knee[b].z);
   const legs = nearFirst.map((side) => {
     const limb = bareLeg(body, side, worn[side], girth);
-    const colours = limbColours(body, limb, Region.LegSkin, body.wornHem[side], scene.sideLight);
+    const colours = limbColours(
+      body,
+      limb,
+      { region: Region.LegSkin, hem: body.wornHem[side], marks: LEG.marks },
+      scene.sideLight,
+    );
     return { joints: limb.joints, placeOf: limbGauge(limb), colours };
   });
   const shadowOn = ({ position }: LimbPlace, x: number, y: number) => {
@@ -132,7 +120,7 @@ export function legPainter(
       if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
       const isBare = place.position > MID_THIGH;
       const colour = isBare
-        ? shadeSkin(legs[isNear ? 0 : 1].colours(place), 1 + relief(place) - shadowOn(place, x, y))
+        ? shadeSkin(legs[isNear ? 0 : 1].colours(place), 1 - shadowOn(place, x, y))
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
       const trims = place.position < 1.9 ? Region.LegSkin : undefined;
       return { colour, depth: Math.max(near.depth, far.depth), clothed: isBare ? 0 : 1, trims };

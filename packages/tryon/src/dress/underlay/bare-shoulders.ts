@@ -1,5 +1,5 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
-import type { Body } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import {
   between,
   cross,
@@ -11,10 +11,13 @@ import {
 } from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
+import { oncePerBody } from '../once-per-body.ts';
 import type { Paint } from './lay-skin.ts';
 import { mixRgb } from './pixels.ts';
 import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
@@ -32,6 +35,15 @@ export const WIDEST_NECKLINE = 0.4;
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
+
+/** Skin darkens by these shares within `width` spans of its outline, as it turns away. */
+const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
+/** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
+const HEAD_SHADOW = { depth: 0.42, softness: 0.05, drop: 0.05, aside: 0.05 };
+
+const headShadowOf = oncePerBody(({ regions, span }: Body) =>
+  coarseBlur(maskOfLabels(regions, Region.Face, Region.Hair), HEAD_SHADOW.softness * span),
+);
 
 /** Across and down from between the shoulder joints, in spans. */
 function inSpans({ span }: Body, { trunk }: Figure, p: Point): Point {
@@ -62,7 +74,7 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
 }
 
 /** Light on the collarbones and the hollows round them, as a change from 1. */
-function relief({ x, y }: Point, notch: Point, sideLight: number): number {
+function relief({ x, y }: Point, notch: Point): number {
   const [out, below] = [Math.abs(x - notch.x), y - notch.y];
   const fromBone = below + 0.13 * out - 0.012 * Math.sin(out * 15);
   const alongBone = smoothstep(0.02, 0.07, out) * smoothstep(0.44, 0.2, out);
@@ -71,23 +83,13 @@ function relief({ x, y }: Point, notch: Point, sideLight: number): number {
     0.1 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
     0.05 * bump(fromBone - 0.045, 0.03);
   const hollow = -0.07 * bump(out, 0.03) * bump(below + 0.015, 0.035);
-  const onNeck = smoothstep(-0.02, -0.14, below);
-  const roundNeck = -0.17 * onNeck * bump(out - 0.18, 0.075);
-  const tendons = 0.035 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
+  const tendons = 0.07 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
   const shoulderTop =
     0.14 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
   const breastbone =
     0.14 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
     0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
-  return (
-    shoulderTop +
-    breastbone +
-    alongBone * collarbone +
-    hollow +
-    roundNeck +
-    tendons +
-    0.2 * sideLight * (x - notch.x) * (1 + onNeck)
-  );
+  return shoulderTop + breastbone + alongBone * collarbone + hollow + tendons;
 }
 
 /** The distance from a line that runs downwards, positive on its left. */
@@ -109,8 +111,9 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
   const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
   const tones = tonesOf(body);
   // The relief is modelled from the front.
-  const facing = 1 - figure.turn ** 2;
+  const facing = 1 - 0.5 * figure.turn ** 2;
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
+  const head = headShadowOf(body);
 
   return (p: Point): Paint | undefined => {
     const at = inSpans(body, figure, p);
@@ -120,14 +123,20 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
     if (depth < -0.15) return undefined;
 
     const belowChin = at.y - chin.y + 1.5 * (at.x - chin.x) ** 2;
-    const underChin = 0.22 * bump(at.x - chin.x, 0.24) * smoothstep(0.15, -0.02, belowChin);
+    const underHead =
+      coarseAt(head, p.x + HEAD_SHADOW.aside * sideLight * span, p.y - HEAD_SHADOW.drop * span) /
+      255;
     const belowLimit =
       at.y -
       SKIN_LIMIT +
       0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
       ARMPIT * smoothstep(0.33, 0.47, Math.abs(at.x));
+    const onNeck = smoothstep(notch.y, notch.y - 0.14, at.y);
+    const turnsAway =
+      smoothstep(ROUNDING.width, 0, depth) * mix(ROUNDING.shoulder, ROUNDING.neck, onNeck);
     const light =
-      1 + facing * relief(at, notch, sideLight) - underChin - 0.1 * bump(belowLimit, 0.012);
+      (1 + facing * relief(at, notch) + 0.2 * sideLight * (at.x - notch.x) * (1 + onNeck)) *
+      (1 - turnsAway - HEAD_SHADOW.depth * underHead - 0.1 * bump(belowLimit, 0.012));
     const tone = mixRgb(tones.neck, tones.open, 0.7 * smoothstep(0.05, 0.3, belowChin));
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);

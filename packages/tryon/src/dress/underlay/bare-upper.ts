@@ -10,44 +10,31 @@ import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import type { UnderlayRequest } from '../types.ts';
+import { ARM } from './anatomy.ts';
 import type { BareArm } from './bare-arm.ts';
-import { limbColours, limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
+import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
 import type { Paint, Painter } from './lay-skin.ts';
+import { limbColours } from './limb-colours.ts';
 import { mixRgb } from './pixels.ts';
-import { bump, shadeSkin } from './skin-tone.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
-/** Skin darkens by `shade` within `width` spans of its outline, as it turns away. */
-const ROUNDING = { shade: 0.14, width: 0.045 };
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.022, rounding: 0.16 };
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
-/** Light on the deltoid, the elbow and the forearm, as a change from 1. */
-function relief({ position, across }: LimbPlace): number {
-  const deltoid =
-    0.2 * bump(position - 0.06, 0.2) * bump(across - 0.25, 0.42) -
-    0.08 * bump(position - 0.42 - 0.14 * across, 0.11) -
-    0.3 * bump(position - 0.4, 0.24) * bump(across + 1, 0.3);
-  const biceps = 0.08 * bump(position - 0.68, 0.16) * bump(across, 0.45);
-  const elbow = -0.09 * bump(position - 1 + 0.06 * across, 0.07) * bump(across + 0.3, 0.6);
-  return deltoid + biceps + elbow + 0.05 * bump(position - 1.3, 0.2) * bump(across - 0.2, 0.45);
-}
-
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
 function joinArm(
   torso: Paint | undefined,
   place: LimbPlace,
-  plain: Rgb,
+  colour: Rgb,
   span: number,
   isInFront: boolean,
 ): Paint {
   const { position, depth } = place;
-  const colour = shadeSkin(plain, 1 + relief(place));
   if (!torso) return { colour, depth, clothed: 0 };
   const softly = smoothstep(
     -JOIN * span,
@@ -95,7 +82,12 @@ export function upperBodyPainter(
     placeOf: limbGauge(arm),
     isNear: limbReach(arm),
     rounded: shoulderRounder(body, figure, arm),
-    colours: limbColours(body, arm, ARM_REGION[arm.side], wornSleeve[arm.side], scene.sideLight),
+    colours: limbColours(
+      body,
+      arm,
+      { region: ARM_REGION[arm.side], hem: wornSleeve[arm.side], marks: ARM.marks },
+      scene.sideLight,
+    ),
     end: wornSleeve[arm.side] + OVERLAP,
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? 2 : 0),
@@ -139,9 +131,6 @@ export function upperBodyPainter(
           paint.trims = ARM_REGION[side];
         paint.isGuess = place.position > end;
       }
-      if (!paint) return undefined;
-      const rounding = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, paint.depth);
-      paint.colour = shadeSkin(paint.colour, 1 - rounding);
       return paint;
     },
   };

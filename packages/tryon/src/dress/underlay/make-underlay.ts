@@ -1,8 +1,5 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import type { Garment } from '../../garment/types.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import type { Scene } from '../light/scene.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 import { eraseToBackdrop } from './backdrop.ts';
 import { legPainter } from './bare-legs.ts';
@@ -13,33 +10,18 @@ import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
 import { joinPeepingArms } from './join-peeping-arms.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
-import { colourOf, medianRgb } from './pixels.ts';
+import { plainColoursOf } from './plain-colours.ts';
 import { planUnderlay } from './plan.ts';
 import { withScraps } from './scraps.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
 import { hoodOf } from './worn-neck.ts';
 
-/** The plain under-layer is whichever of these is nearer the new cloth, so that it draws no eye. */
-const UNDER_LAYER: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };
-const PALE_FROM = 165;
-
-function clothColourOf({ texture }: Garment): Rgb {
-  const colours: Rgb[] = [];
-  for (let i = 0; 4 * i < texture.data.length; i += 401) {
-    if (texture.data[4 * i + 3] > 127) colours.push(colourOf(texture, i));
-  }
-  return medianRgb(colours);
-}
-
-const inLight = (colour: Rgb, { white }: Scene) =>
-  colour.map((value, k) => (value * white[k]) / 255) as Rgb;
-
 /** The photo as it would be beneath the new garment. */
 export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const isUpper = hangsFromShoulders(asked.cut.kind);
   const request = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
-  const { body, garment, scene } = request;
+  const { body } = request;
   const plan = planUnderlay(request);
   const fates = sortWorn(request, plan);
   const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);
@@ -52,15 +34,14 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
 
   eraseToBackdrop(canvas.picture, request, gone);
   if (!plan.keepsTail) carryLowerUp(canvas, body, fates);
-  const cloth = clothColourOf(garment);
-  const underLayer = inLight(UNDER_LAYER[cloth[1] > PALE_FROM ? 'pale' : 'dark'], scene);
+  const { cloth, underLayer } = plainColoursOf(request);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {
     laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
   }
   if (isUpper) restoreStrands(canvas, request, plan);
   if (isUpper) joinPeepingArms(canvas, request);
-  fillCracks(canvas, request, inLight(cloth, scene));
+  fillCracks(canvas, request, cloth);
   cleanEdges(canvas, request);
   const inFront = inFrontOf(request, fates, canvas.paintedFront);
   return {

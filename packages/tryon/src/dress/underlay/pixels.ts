@@ -39,3 +39,15 @@ export const mixRgb = (a: Rgb, b: Rgb, t: number): Rgb => [
   mix(a[1], b[1], t),
   mix(a[2], b[2], t),
 ];
+
+export const rgbGap = (a: Rgb, b: Rgb): number => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+
+/** Added to each channel, so that noise gives near-black no hue. */
+const NOISE_FLOOR = 24;
+
+/** How far apart two colours are in hue, whatever their lightness, as a log ratio. */
+export function hueGap(a: Rgb, b: Rgb): number {
+  const ratio = (k: number) => Math.log((a[k] + NOISE_FLOOR) / (b[k] + NOISE_FLOOR));
+  const green = ratio(1);
+  return Math.max(Math.abs(ratio(0) - green), Math.abs(green - ratio(2)));
+}

@@ -5,8 +5,8 @@ import { atIndex } from '../../geometry/polyline.ts';
 import { quantile, steps } from '../../geometry/series.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import { bendOf } from '../figure/limb.ts';
-import { OUT_OF_FRAME, regionAt, walk } from '../figure/probe.ts';
-import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { OUT_OF_FRAME, regionAt, SIGN, walk } from '../figure/probe.ts';
+import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { neckOf } from './worn-neck.ts';
@@ -21,7 +21,7 @@ const LONGEST_GUESS = 0.7;
 const LEAST_COLLAR = 0.035;
 /** In square spans: a neckline that shows this much of a hood has room for it. */
 const ROOM_FOR_HOOD = 0.09;
-/** In radians: a painted elbow or knee that is bent further than this does not look real. */
+/** In radians: a painted knee that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
 const LEAST_THIGH = 0.8;
@@ -79,19 +79,13 @@ function collarArea({ body, figure, cover }: UnderlayRequest): number {
 const isLongGuess = (wornEnd: number, newEnd: number) =>
   wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
 
-/**
- * Whole arms are painted only for a sleeveless garment, which kept sleeves would disguise, and only
- * where they hang fairly straight and end in a hand that shows.
- */
-function canPaint({ body, cut, fit }: UnderlayRequest, arm: BareArm): boolean {
-  if (body.wornSleeve[arm.side] < SHORT_SLEEVE) return true;
-  if (cut.sleeve !== 'none' && isLongGuess(body.wornSleeve[arm.side], fit.sleeveEnd[arm.side]))
-    return false;
-  const endsInFrame = inFrame(
-    body.photo,
-    atIndex(arm.joints, Math.min(2, body.wornSleeve[arm.side])),
-  );
-  return (arm.isSeen || !endsInFrame) && bendOf(arm).angle < MOST_BEND;
+/** A whole arm is painted only if it ends in a hand that shows, and does not cross the other arm. */
+function canPaint({ body, figure }: UnderlayRequest, { side, joints, isSeen }: BareArm): boolean {
+  const cuff = body.wornSleeve[side];
+  if (cuff < SHORT_SLEEVE) return true;
+  const isCrossed = SIGN[side] * fromShoulders(figure.trunk, joints[2]).across < 0;
+  const endsInFrame = inFrame(body.photo, atIndex(joints, Math.min(2, cuff)));
+  return (isSeen || !endsInFrame) && !isCrossed;
 }
 
 /** Painted legs are modelled standing; a seated person's thighs look short, or meet the shins at an angle. */
@@ -133,7 +127,8 @@ export function planUnderlay(request: UnderlayRequest): Plan {
   const arms = Object.values(bareArmsOf(body, figure));
   const baresArms =
     cut.sleeve === 'none' || SIDES.some((side) => body.wornSleeve[side] > fit.sleeveEnd[side]);
-  const keepsSleeves = baresArms && (isCoveredUp || !arms.every((arm) => canPaint(request, arm)));
+  const keepsSleeves =
+    baresArms && (neckOf(body) !== 'bare' || !arms.every((arm) => canPaint(request, arm)));
   return {
     keepsSleeves,
     paintedArms: baresArms && !keepsSleeves ? arms : [],

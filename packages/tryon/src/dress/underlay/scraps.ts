@@ -6,7 +6,7 @@ import { coarsen } from '../../raster/coarse.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, isArm, medianRgb } from './pixels.ts';
+import { colourOf, hueGap, isArm, medianRgb, rgbGap } from './pixels.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
 const NEAR = 0.09;
@@ -31,17 +31,6 @@ const PLAINLY_SKIN = 45;
 const TIE = { leastContrast: 0.6, likeness: 0.7, mostArea: 0.12 };
 /** `within` this many spans of a shoulder, a colour this far off skin may be a strap, whatever its hue. */
 const STRAP = { within: 0.25, offSkin: 130 };
-/** Added to each channel, so that noise gives near-black no hue. */
-const NOISE_FLOOR = 24;
-
-function hueGap(a: Rgb, b: Rgb): number {
-  const [red, green, blue] = [0, 1, 2].map((k) =>
-    Math.log((a[k] + NOISE_FLOOR) / (b[k] + NOISE_FLOOR)),
-  );
-  return Math.max(Math.abs(red - green), Math.abs(green - blue));
-}
-
-const rgbGap = (a: Rgb, b: Rgb) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 
 function colourOfRegion({ photo, regions }: Body, region: number): Rgb {
   const samples: Rgb[] = [];
@@ -76,7 +65,7 @@ function tiesOf(body: Body, topColour: Rgb): number[] {
 function scrapTest({ photo, pose, span, skinTone }: Body, topColour: Rgb) {
   const isNear = (joints: Pair<Point>, p: Point, spans: number) =>
     SIDES.some((side) => distance(joints[side], p) < spans * span);
-  return (index: number, p: Point, isOnArm: boolean) => {
+  return (index: number, p: Point, isOnArm: boolean, isAtCuff: boolean) => {
     const colour = colourOf(photo, index);
     const offSkin = rgbGap(colour, skinTone);
     if (offSkin < PLAINLY_SKIN) return false;
@@ -85,10 +74,11 @@ function scrapTest({ photo, pose, span, skinTone }: Body, topColour: Rgb) {
       if (isOnArm ? isNear(pose.shoulder, p, STRAP.within) : colour[2] > skinTone[2]) return true;
     const offHue = hueGap(colour, skinTone);
     if (offHue < HUE.skin) return false;
-    // A watch is not skin either, so on an arm only the top's own hue counts.
+    // A watch is not skin either, so on an arm only a cuff's trim or the top's own hue counts.
     return (
       !isOnArm ||
-      (HUE.nearerTop * hueGap(colour, topColour) < offHue && !isNear(pose.knuckles, p, HAND))
+      ((isAtCuff || HUE.nearerTop * hueGap(colour, topColour) < offHue) &&
+        !isNear(pose.knuckles, p, HAND))
     );
   };
 }
@@ -126,7 +116,8 @@ export const withScraps = oncePerBody((body: Body): Body => {
       labels[i] = Region.UpperCloth;
     const isNeck = region === Region.TorsoSkin && nearness > NEARNESS.neck;
     if (isNeck) [-1, 1].forEach((step) => closeNotch(i, step));
-    if ((isNeck || isArm(region)) && isScrap(i, point(x, y), !isNeck)) relabel(i);
+    if ((isNeck || isArm(region)) && isScrap(i, point(x, y), !isNeck, nearness > NEARNESS.neck))
+      relabel(i);
   });
   tiesOf(body, topColour).forEach(relabel);
   return { ...body, regions: { ...regions, data: labels } };

@@ -1,30 +1,48 @@
 import { type Body, Region } from '../../body/types.ts';
-import { smoothstep } from '../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import { colourOf, medianRgb, mixRgb } from './pixels.ts';
 
-/** Light bounces inside skin, so that its shade is redder: green and blue fall faster. */
-const FALL_OFF = [0.8, 1.05, 1.2];
-/** How strongly skin brightens in its own hue. */
-const GLOW = 2;
-const HIGHLIGHT: Rgb = [255, 245, 238];
+/**
+ * Light bounces inside skin, so that its shade is redder: for each share of green that is lost, red
+ * and blue lose these shares. `level` is the red of dark and of pale skin.
+ */
+const FALL_OFF = { level: [130, 225], red: [0.88, 0.58], blue: [1.06, 1.26] };
+/** Dark skin has more room to brighten than pale: this many times its headroom, within limits. */
+const GLOW = { perHeadroom: 1.8, least: 0.35, most: 1.5 };
+/** A highlight has the lamp's colour: it adds as much blue as green, and on dark and pale skin, this much red. */
+const GLARE_RED = [1.2, 0.7];
+/** A flush of 1 changes red, green and blue by these shares. */
+const FLUSH: Rgb = [0.005, -0.03, -0.022];
+/** The throat may lie in the chin's shadow, and counts as having at least this share of the face's light. */
+const DIMMEST_NECK = 0.85;
 
 /** The skin's colour in more or less light, 1 being that of `tone`. */
 export function shadeSkin(tone: Rgb, light: number): Rgb {
-  if (light > 1) {
-    // Dark skin has room to brighten in its own hue; white alone would turn it grey.
-    const gain = 1 + (light - 1) * GLOW * (1 - tone[0] / 255);
-    const lit: Rgb = [tone[0] * gain, tone[1] * gain, tone[2] * gain];
-    return mixRgb(lit, HIGHLIGHT, (light - 1) * (0.25 + tone[1] / 255));
-  }
-  const shade = 1 - light;
+  const pale = smoothstep(FALL_OFF.level[0], FALL_OFF.level[1], tone[0]);
+  const glow = clamp(GLOW.perHeadroom * (255 / tone[1] - 1), GLOW.least, GLOW.most);
+  const change = (light - 1) * (light > 1 ? glow : 1);
+  const glare = change * tone[1];
+  if (light > 1)
+    return [
+      tone[0] + glare * mix(GLARE_RED[0], GLARE_RED[1], pale),
+      tone[1] + glare,
+      tone[2] + glare,
+    ];
   return [
-    tone[0] * (1 - shade * FALL_OFF[0]),
-    tone[1] * (1 - shade * FALL_OFF[1]),
-    tone[2] * (1 - shade * FALL_OFF[2]),
+    tone[0] * (1 + change * mix(FALL_OFF.red[0], FALL_OFF.red[1], pale)),
+    tone[1] * (1 + change),
+    tone[2] * (1 + change * mix(FALL_OFF.blue[0], FALL_OFF.blue[1], pale)),
   ];
 }
+
+/** Redder skin, or for a negative `flush`, paler and yellower. */
+export const flushed = (tone: Rgb, flush: number): Rgb => [
+  tone[0] * (1 + flush * FLUSH[0]),
+  tone[1] * (1 + flush * FLUSH[1]),
+  tone[2] * (1 + flush * FLUSH[2]),
+];
 
 /** A smooth hump, 1 high, that is about a third as high at `width` from its middle. */
 export function bump(offset: number, width: number): number {
@@ -32,7 +50,7 @@ export function bump(offset: number, width: number): number {
   return inside > 0 ? inside * inside * inside * inside : 0;
 }
 
-/** The skin's tone in the `open` light, and on the `neck`, of which little may show. */
+/** The skin's tone in the `open` light, on the `neck`, of which little may show, and on a hidden `limb`. */
 export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) => {
   const stride = 23;
   const [neck, face] = [Region.TorsoSkin, Region.Face].map((region) => {
@@ -47,5 +65,8 @@ export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) =>
     };
   });
   const open = mixRgb(face.tone, skinTone, 0.4);
-  return { open, neck: mixRgb(open, neck.tone, 0.7 * smoothstep(0.02, 0.12, neck.area)) };
+  const lit = shadeSkin(neck.tone, Math.max(1, (DIMMEST_NECK * open[1]) / neck.tone[1]));
+  const throat = mixRgb(open, lit, 0.7 * smoothstep(0.02, 0.12, neck.area));
+  // Face and hands are ruddier than the rest of the body.
+  return { open, neck: throat, limb: flushed(mixRgb(open, throat, 0.5), -0.15) };
 });

@@ -1,0 +1,73 @@
+/**
+ * A muscle, a bone or a hollow on the front of a limb. It lies `at` a position along the limb and
+ * across it (-1 at the inner edge, 1 at the outer), and fades over `size` in the same two units.
+ */
+export interface Mark {
+  at: [number, number];
+  size: [number, number];
+  /** How far it moves outwards for each unit down the limb. */
+  slant?: number;
+  /** In radii of the limb: how far it stands out. */
+  height?: number;
+  /** The share of light that it loses, whatever the light's direction. */
+  shade?: number;
+  /** How much redder its skin is. */
+  flush?: number;
+}
+
+/** An average bare limb: how far each edge lies from its bones, in spans, and the marks on it. */
+export interface Anatomy {
+  at: number[];
+  outer: number[];
+  inner: number[];
+  marks: Mark[];
+}
+
+export const ARM: Anatomy = {
+  at: [0, 0.22, 0.48, 0.7, 0.93, 1.04, 1.2, 1.45, 1.7, 1.92, 2],
+  outer: [0.14, 0.162, 0.134, 0.127, 0.107, 0.112, 0.124, 0.104, 0.081, 0.069, 0.073],
+  inner: [0.14, 0.14, 0.132, 0.13, 0.106, 0.115, 0.116, 0.106, 0.082, 0.068, 0.071],
+  marks: [
+    // The deltoid, the dip below it, and the armpit.
+    { at: [0.14, 0.25], size: [0.2, 0.65], slant: 0.6, height: 0.3, flush: 0.2 },
+    { at: [0.42, 0.3], size: [0.12, 0.4], slant: 3, height: -0.1, shade: 0.03 },
+    { at: [0.4, -1], size: [0.22, 0.38], shade: 0.3 },
+    // The biceps, and the groove between it and the triceps.
+    { at: [0.66, -0.1], size: [0.2, 0.5], height: 0.16, flush: -0.4 },
+    { at: [0.72, 0.6], size: [0.2, 0.2], slant: -0.8, height: -0.06, shade: 0.03, flush: 0.4 },
+    // The elbow's pit, crease and point.
+    { at: [0.98, -0.2], size: [0.08, 0.4], height: -0.12, shade: 0.05 },
+    { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.09 },
+    { at: [1.02, 0.9], size: [0.11, 0.4], shade: 0.07, flush: 0.9 },
+    // The forearm's two bundles, the groove between them, and the wrist bone.
+    { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.2 },
+    { at: [1.28, -0.5], size: [0.2, 0.35], height: 0.1, flush: -0.5 },
+    { at: [1.6, 0.45], size: [0.25, 0.25], slant: -0.7, height: -0.06, shade: 0.05, flush: 0.3 },
+    { at: [1.96, 0.5], size: [0.045, 0.3], height: 0.1, flush: 0.4 },
+  ],
+};
+
+export const LEG: Anatomy = {
+  at: [0, 0.5, 0.85, 1, 1.1, 1.28, 1.42, 1.65, 1.88, 2],
+  outer: [0.29, 0.235, 0.175, 0.16, 0.158, 0.18, 0.165, 0.118, 0.09, 0.1],
+  inner: [0.26, 0.225, 0.182, 0.17, 0.143, 0.16, 0.165, 0.105, 0.085, 0.1],
+  marks: [
+    // The thigh's two muscles above the knee.
+    { at: [0.6, 0.3], size: [0.22, 0.5], height: 0.12 },
+    { at: [0.82, -0.45], size: [0.1, 0.4], height: 0.16, flush: -0.3 },
+    // The kneecap, the hollows beside it, and the fold below.
+    { at: [0.99, 0.05], size: [0.05, 0.4], height: 0.13, shade: 0.04, flush: 0.8 },
+    { at: [0.96, 0.62], size: [0.08, 0.2], height: -0.08, shade: 0.07 },
+    { at: [1.02, -0.5], size: [0.06, 0.22], slant: 3, height: -0.08, shade: 0.09 },
+    { at: [1.08, 0.05], size: [0.025, 0.5], shade: 0.07, flush: 0.4 },
+    // The shin bone, the calf beside it, and the ankle bones.
+    { at: [1.45, 0.05], size: [0.32, 0.25], slant: -0.3, height: 0.1, flush: -0.3 },
+    { at: [1.36, -0.65], size: [0.14, 0.3], height: 0.12 },
+    { at: [1.52, -0.45], size: [0.17, 0.22], slant: -1.4, height: -0.07, shade: 0.08 },
+    { at: [2, -0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
+    { at: [2.03, 0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
+    // Less light reaches the inside of the leg, and the floor.
+    { at: [0.9, -1], size: [0.8, 0.55], shade: 0.13 },
+    { at: [2.3, 0], size: [0.8, 4], shade: 0.14 },
+  ],
+};
