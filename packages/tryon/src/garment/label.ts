@@ -1,8 +1,9 @@
 import type { Point } from '../geometry/point.ts';
 import { boundsOf } from '../raster/box.ts';
-import { findComponents, largestComponent } from '../raster/components.ts';
-import { area, maskWhere, newMask } from '../raster/create.ts';
+import { keepComponents, largestComponent, overlaps } from '../raster/components.ts';
+import { area, newMask } from '../raster/create.ts';
 import { dilate, erode } from '../raster/morphology.ts';
+import { above, subset, union, without } from '../raster/sets.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import { paletteOf } from './palette.ts';
 import type { TorsoShape } from './types.ts';
@@ -19,37 +20,35 @@ const KEYHOLE = { across: 0.05, down: 0.3, solid: 0.45 };
  * opening near its middle. A contrasting neckband runs on out of the zone, so it stays.
  */
 export function findLabel(picture: Picture, panels: Mask, { neckFront, seam }: TorsoShape): Mask {
-  const { width } = panels;
   const chest = seam.right[0].x - seam.left[0].x;
-  const inZone = (i: number) =>
-    Math.abs((i % width) - neckFront.x) < ZONE.across * chest &&
-    Math.abs(i / width - neckFront.y) < ZONE.down * chest;
-  const cloth = maskWhere(panels, (i) => panels.data[i] > 0);
-  const shareOf = paletteOf(picture, (i) => cloth.data[i] > 0 && !inZone(i));
-  const { ids } = findComponents(maskWhere(panels, (i) => cloth.data[i] > 0 && shareOf(i) < RARE));
-  const keyholes = findKeyholes(cloth, (i) => shareOf(i) < RARE, neckFront, chest);
-  const inner = erode(cloth, 5);
-  const touching = new Set(ids.filter((id, i) => id > 0 && !inner.data[i]));
-  ids.forEach((id, i) => id > 0 && !inZone(i) && touching.delete(id));
-  return dilate(
-    maskWhere(panels, (i) => touching.has(ids[i]) || keyholes.data[i] > 0),
-    4,
+  const inZone = (x: number, y: number) =>
+    Math.abs(x - neckFront.x) < ZONE.across * chest &&
+    Math.abs(y - neckFront.y) < ZONE.down * chest;
+  const cloth = above(panels, 0);
+  const shareOf = paletteOf(
+    picture,
+    subset(cloth, (_, x, y) => !inZone(x, y)),
   );
+  const foreign = subset(cloth, (i) => shareOf(i) < RARE);
+  const rim = without(cloth, erode(cloth, 5));
+  const labels = keepComponents(
+    foreign,
+    (patch) =>
+      overlaps(patch, rim) &&
+      patch.runs.every(({ y, from, to }) => inZone(from, y) && inZone(to, y)),
+  );
+  return dilate(union(labels, findKeyhole(foreign, neckFront, chest)), 4);
 }
 
 /** A slit below the neckline that shows the ground: one tall patch of foreign colour. */
-function findKeyholes(
-  cloth: Mask,
-  isForeign: (index: number) => boolean,
-  neckFront: Point,
-  chest: number,
-): Mask {
-  const { width } = cloth;
-  const inZone = (i: number) =>
-    Math.abs((i % width) - neckFront.x) < KEYHOLE.across * chest &&
-    i / width < neckFront.y + KEYHOLE.down * chest;
+function findKeyhole(foreign: Mask, neckFront: Point, chest: number): Mask {
   const patch = largestComponent(
-    maskWhere(cloth, (i) => cloth.data[i] > 0 && inZone(i) && isForeign(i)),
+    subset(
+      foreign,
+      (_, x, y) =>
+        Math.abs(x - neckFront.x) < KEYHOLE.across * chest &&
+        y < neckFront.y + KEYHOLE.down * chest,
+    ),
   );
   const box = boundsOf(patch);
   const isSlit =
@@ -59,5 +58,5 @@ function findKeyholes(
     box.top < neckFront.y + ZONE.down * 1.5 * chest &&
     box.height < 0.2 * chest &&
     area(patch) > KEYHOLE.solid * box.width * box.height;
-  return isSlit ? patch : newMask(cloth);
+  return isSlit ? patch : newMask(foreign);
 }

@@ -1,27 +1,29 @@
-import type { Picture } from '../raster/types.ts';
+import { runsOf } from '../raster/runs.ts';
+import type { Mask, Picture } from '../raster/types.ts';
 
-/** Colours are counted in a cube with this many cells along each side. */
+/** Colours are counted in a cube with this many cells along each side, and one spare all round. */
 const CELLS = 12;
+const SIDE = CELLS + 2;
+/** A colour also counts this much for the cells beside its own. */
+const SPILL = 0.3;
+
+const levelOf = (byte: number) => 1 + ((byte * CELLS) >> 8);
+const cellOf = (data: Uint8Array, at: number) =>
+  (levelOf(data[at]) * SIDE + levelOf(data[at + 1])) * SIDE + levelOf(data[at + 2]);
 
 /** Gives, for any pixel, the share of the sampled pixels that have about its colour. */
-export function paletteOf(
-  { data }: Picture,
-  isSampled: (index: number) => boolean,
-): (index: number) => number {
-  const level = (at: number) => 1 + ((data[at] * CELLS) >> 8);
-  const side = CELLS + 2;
-  const cellOf = (i: number) => (level(4 * i) * side + level(4 * i + 1)) * side + level(4 * i + 2);
-  let counts = new Float32Array(side ** 3);
+export function paletteOf({ width, data }: Picture, sampled: Mask): (index: number) => number {
+  let counts = new Float32Array(SIDE ** 3);
   let total = 0;
-  for (let i = 0; i < data.length / 4; i++) {
-    if (!isSampled(i)) continue;
-    counts[cellOf(i)]++;
-    total++;
+  for (const { y, from, to } of runsOf(sampled)) {
+    for (let x = from; x < to; x++) counts[cellOf(data, 4 * (y * width + x))]++;
+    total += to - from;
   }
-  for (const step of [1, side, side * side]) {
+  for (const step of [1, SIDE, SIDE * SIDE]) {
     counts = counts.map(
-      (count, i, all) => count + 0.3 * ((all[i - step] ?? 0) + (all[i + step] ?? 0)),
+      (count, i, all) => count + SPILL * ((all[i - step] ?? 0) + (all[i + step] ?? 0)),
     );
   }
-  return (i) => counts[cellOf(i)] / (total || 1);
+  const shares = counts.map((count) => count / (total || 1));
+  return (i) => shares[cellOf(data, 4 * i)];
 }

@@ -5,9 +5,9 @@ import type { Mask } from './types.ts';
 const STEP_X = [1, 1, 0, -1, -1, -1, 0, 1];
 const STEP_Y = [0, 1, 1, 1, 0, -1, -1, -1];
 
-/** The outer edge pixels of the mask's topmost shape, clockwise on screen. */
+/** The outer edge pixels of a hard mask's topmost shape, clockwise on screen. */
 export function traceOutline({ width, height, data }: Mask): Point[] {
-  const first = data.findIndex((value) => value > 0);
+  const first = data.indexOf(255);
   if (first < 0) return [];
   const isSet = (x: number, y: number) =>
     x >= 0 && y >= 0 && x < width && y < height && data[y * width + x] > 0;

@@ -54,6 +54,12 @@ export function invert(mask: Mask): Mask {
   return inverse;
 }
 
+/** Writes the picture's alpha, in place, and returns the picture. */
+export function withAlpha(picture: Picture, { data }: Mask): Picture {
+  for (let i = 0; i < data.length; i++) picture.data[4 * i + 3] = data[i];
+  return picture;
+}
+
 /** How many pixels are at least half covered. */
 export const area = (mask: Mask): number =>
   runsOf(mask).reduce((count, { from, to }) => count + to - from, 0);

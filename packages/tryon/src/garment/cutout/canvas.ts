@@ -1,5 +1,7 @@
 import { median } from '../../geometry/series.ts';
 import { openPicture, toPicture } from '../../picture/open.ts';
+import { paste } from '../../raster/box.ts';
+import { newMask, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { unusable } from '../refusal.ts';
@@ -35,17 +37,15 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
   const left = (SIDE - source.width) >> 1;
   const top = (SIDE - source.height) >> 1;
   const square = { width: SIDE, height: SIDE };
-  const picture = { ...square, data: new Uint8Array(4 * SIDE * SIDE) };
-  const photo = { ...square, data: new Uint8Array(SIDE * SIDE) };
+  const frame = { width: source.width, height: source.height, left, top };
+  const picture = paste(newPicture(square), source, frame);
+  const photo = newMask(square);
   const rim: number[] = [];
   const corners: number[] = [];
   let clear = 0;
   for (let y = 0; y < source.height; y++) {
     const start = (top + y) * SIDE + left;
-    picture.data.set(
-      source.data.subarray(4 * y * source.width, 4 * (y + 1) * source.width),
-      4 * start,
-    );
+
     photo.data.fill(255, start, start + source.width);
     for (let x = 0; x < source.width; x++) {
       if (picture.data[4 * (start + x) + 3] < 128) clear++;
@@ -58,12 +58,9 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
     return { picture, ground: picture, photo, rim, precut: true };
   }
   const ground = fillUnknown(picture, groundAmong(rim, corners, picture));
-  for (let i = 0; i < photo.data.length; i++) {
-    if (!photo.data[i])
-      for (let c = 0; c < 3; c++) picture.data[4 * i + c] = ground.data[4 * i + c];
-    picture.data[4 * i + 3] = 255;
-  }
-  return { picture, ground, photo, rim, precut: false };
+  const laid = paste({ ...ground, data: ground.data.slice() }, source, frame);
+  for (let at = 3; at < laid.data.length; at += 4) laid.data[at] = 255;
+  return { picture: laid, ground, photo, rim, precut: false };
 }
 
 async function decode(bytes: Uint8Array): Promise<Picture> {

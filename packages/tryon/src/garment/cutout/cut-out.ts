@@ -1,16 +1,17 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import type { Sam } from '../../models/sam.ts';
-import { boundsOf, crop, paste } from '../../raster/box.ts';
+import { type Box, boundsOf, crop, paste } from '../../raster/box.ts';
 import { fillHoles, keepComponents } from '../../raster/components.ts';
 import { maskWhere, newMask } from '../../raster/create.ts';
+import { intersection } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Canvas } from './canvas.ts';
 import { refineOnPatternedGround } from './patterned-ground.ts';
 import { refineOnPlainGround } from './plain-ground.ts';
 import { segmentGarment } from './segment.ts';
 
-/** How far round the segmenter's outline the ground is studied, and missed straps are looked for. */
-const SURROUNDINGS = 160;
+/** How far round the segmenter's outline the ground is studied. Missed straps rise further. */
+const SURROUNDINGS = { around: 64, above: 160 };
 /** Holes of up to this many pixels are noise. */
 const PINHOLE = 40;
 
@@ -19,10 +20,16 @@ export async function cutOut(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise
   const { picture, photo } = canvas;
   if (canvas.precut) return tidy(maskWhere(picture, (i) => picture.data[4 * i + 3] > 127));
   const { rough, onPlainGround } = await segmentGarment(sam, canvas, cut);
-  const box = boundsOf(rough, SURROUNDINGS)!;
+  const box = surroundingsOf(rough);
   const refine = onPlainGround ? refineOnPlainGround : refineOnPatternedGround;
   const refined = paste(newMask(rough), refine(crop(picture, box), crop(rough, box), cut), box);
-  return tidy(maskWhere(picture, (i) => refined.data[i] > 0 && photo.data[i] > 0));
+  return tidy(intersection(refined, photo));
+}
+
+function surroundingsOf(rough: Mask): Box {
+  const { top } = boundsOf(rough, SURROUNDINGS.above)!;
+  const box = boundsOf(rough, SURROUNDINGS.around)!;
+  return { ...box, top, height: box.top + box.height - top };
 }
 
 const tidy = (mask: Mask): Mask =>

@@ -1,8 +1,15 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { type Box, boundsOf } from '../../raster/box.ts';
-import { findComponents } from '../../raster/components.ts';
-import { area, maskWhere, newMask } from '../../raster/create.ts';
+import {
+  type Component,
+  keepComponents,
+  maskOfPieces,
+  overlaps,
+  piecesOf,
+} from '../../raster/components.ts';
+import { area, invert, maskWhere, newMask } from '../../raster/create.ts';
 import { close } from '../../raster/morphology.ts';
+import { intersection, subset, union, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { mayHaveStraps } from './faint-straps.ts';
 import type { GroundContrast } from './ground.ts';
@@ -28,41 +35,38 @@ const SHADE = { tint: 3, depth: 32, share: 0.04, legsShare: 0.15, radius: 18 };
 export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: GarmentCut): Mask {
   const { width } = shape;
   const within = (limit: number, i: number) => apart[i] < limit + 2.5 * grain[i];
-  const tall = tallRuns(maskWhere(shape, (i) => within(NEAR_COLOUR, i)));
-  const { ids, parts } = findComponents(
-    maskWhere(shape, (i) => tall.data[i] > 0 && shape.data[i] > 0),
+  const patches = piecesOf(
+    intersection(shape, tallRuns(maskWhere(shape, (i) => within(NEAR_COLOUR, i)))),
   );
-  const patches = parts.map(() => ({
-    top: Infinity,
-    bottom: 0,
-    sumX: 0,
-    same: 0,
-    sides: 0,
-    banks: 0,
-    mouth: 0,
-  }));
   const hasBank = (from: number, step: number) => {
     for (let k = 1; k <= BANK; k++) if (!within(OTHER_COLOUR, from + k * step)) return true;
     return false;
   };
-  ids.forEach((id, i) => {
-    if (!id) return;
-    const patch = patches[id - 1];
-    patch.bottom = Math.floor(i / width);
-    patch.top = Math.min(patch.top, patch.bottom);
-    patch.sumX += i % width;
-    if (within(SAME_COLOUR, i)) patch.same++;
-    if (!shape.data[i + width]) patch.mouth++;
-    for (const step of [-1, 1]) {
-      if (ids[i + step] === id || !shape.data[i + step]) continue;
-      patch.sides++;
-      if (hasBank(i, step)) patch.banks++;
+  const measure = ({ runs }: Component) => {
+    const counts = { sumX: 0, same: 0, sides: 0, banks: 0, mouth: 0 };
+    for (const { y, from, to } of runs) {
+      for (let x = from, i = y * width + x; x < to; x++, i++) {
+        counts.sumX += x;
+        if (within(SAME_COLOUR, i)) counts.same++;
+        if (!shape.data[i + width]) counts.mouth++;
+      }
+      for (const [end, step] of [
+        [y * width + from, -1],
+        [y * width + to - 1, 1],
+      ]) {
+        if (!shape.data[end + step]) continue;
+        counts.sides++;
+        if (hasBank(end, step)) counts.banks++;
+      }
     }
-  });
+    return counts;
+  };
   const box = boundsOf(shape)!;
-  const isGap = patches.map(({ top, bottom, sumX, same, sides, banks, mouth }, k) => {
-    const size = parts[k].area;
-    const height = bottom - top + 1;
+  const gaps = patches.filter((patch) => {
+    const { sumX, same, sides, banks, mouth } = measure(patch);
+    const { area: size, runs } = patch;
+    const bottom = runs[runs.length - 1].y;
+    const height = bottom - runs[0].y + 1;
     const slenderness = (height * height) / size;
     if (same < 0.45 * size || banks < 0.7 * sides || sides < height) return false;
     const isCentral = isMiddle(sumX / size, box);
@@ -72,7 +76,7 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
     if (mouth > 0) return slenderness > 1.2;
     return isCentral === (cut.kind === 'trousers') && height > LOWEST_CLOSED_GAP && slenderness > 6;
   });
-  return maskWhere(shape, (i) => ids[i] > 0 && isGap[ids[i] - 1]);
+  return maskOfPieces(shape, gaps);
 }
 
 /**
@@ -87,10 +91,10 @@ export function withoutShadedCrooks(
   const { width } = shape;
   const hasLegs = cut.kind === 'trousers';
   const isGrey = (i: number) => tint[i] < SHADE.tint + 3 * grain[i] && apart[i] < SHADE.depth;
-  const coloured = maskWhere(shape, (i) => shape.data[i] > 0 && !isGrey(i));
+  const coloured = subset(shape, (i) => !isGrey(i));
   if (area(coloured) < (1 - (hasLegs ? SHADE.legsShare : SHADE.share)) * area(shape)) return shape;
 
-  const crooks = close(coloured, SHADE.radius).data;
+  const crooks = close(coloured, SHADE.radius);
   const box = boundsOf(shape)!;
   const isHigh = (i: number) => i < (box.top + 0.2 * box.height) * width;
   const hasStraps = mayHaveStraps(cut);
@@ -101,15 +105,17 @@ export function withoutShadedCrooks(
       : hasStraps
         ? isHigh(i) && !isMiddle(i % width, box)
         : !isHigh(i);
-  const clear = maskWhere(
-    shape,
-    (i) => !shape.data[i] || (crooks[i] > 0 && isGrey(i) && mayBeGap(i)),
+  const outside = invert(shape);
+  const clear = union(
+    outside,
+    subset(without(crooks, coloured), (i) => isGrey(i) && mayBeGap(i)),
   );
-  const { ids, parts } = findComponents(clear);
-  const opened = new Set(ids.filter((_, i) => !shape.data[i]));
-  if (hasStraps)
-    for (const { id } of parts.filter((part) => part.area > SHADE.radius ** 2)) opened.add(id);
-  return maskWhere(shape, (i) => !opened.has(ids[i]));
+  return invert(
+    keepComponents(
+      clear,
+      (part) => overlaps(part, outside) || (hasStraps && part.area > SHADE.radius ** 2),
+    ),
+  );
 }
 
 const isMiddle = (x: number, box: Box): boolean =>
@@ -118,11 +124,12 @@ const isMiddle = (x: number, box: Box): boolean =>
 function tallRuns(mask: Mask): Mask {
   const { width, height, data } = mask;
   const tall = newMask(mask);
-  for (let x = 0; x < width; x++) {
-    for (let y = 0, start = 0; y <= height; y++) {
-      if (y < height && data[y * width + x]) continue;
-      if (y - start >= LOWEST_GAP) for (let k = start; k < y; k++) tall.data[k * width + x] = 255;
-      start = y + 1;
+  const heights = new Int32Array(width);
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++) {
+      const run = (heights[x] = data[i] ? heights[x] + 1 : 0);
+      if (run > LOWEST_GAP) tall.data[i] = 255;
+      else if (run === LOWEST_GAP) for (let k = 0; k < run; k++) tall.data[i - k * width] = 255;
     }
   }
   return tall;

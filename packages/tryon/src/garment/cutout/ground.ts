@@ -1,8 +1,11 @@
 import { type Coarse, coarseBlur, coarsen, readRow } from '../../raster/coarse.ts';
 import { blur } from '../../raster/blur.ts';
-import { fieldOf, maskWhere, newField, newPicture } from '../../raster/create.ts';
+import { newField, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import { toLab } from '../../raster/lab.ts';
+import { type LabPlanes, toLab } from '../../raster/lab.ts';
+import { erode } from '../../raster/morphology.ts';
+import { runsOf } from '../../raster/runs.ts';
+import { above, subset } from '../../raster/sets.ts';
 import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
 
 /** Shadows change lightness and keep hue, so lightness counts for less. */
@@ -11,6 +14,9 @@ const LIGHTNESS_WEIGHT = 0.7;
 const STRAY = 6;
 /** The ground is smooth, so it is guessed on cells of this many pixels. */
 const CELL = 4;
+/** In pixels: how far round a place the ground's usual unevenness, and then its grain, are measured. */
+const USUAL_REACH = 60;
+const GRAIN_REACH = 90;
 
 /** How each pixel compares with the ground that would lie there, as distances in Lab. */
 export interface GroundContrast {
@@ -24,53 +30,53 @@ export interface GroundContrast {
 }
 
 export function contrastWithGround(picture: Picture, ground: Mask): GroundContrast {
-  const seen = toLab(picture);
   const small = shrink(picture);
-  const compare = (known: Mask) => {
-    const cells = coarsen(known, CELL).data;
-    const guess = toLab(
-      fillUnknown(
-        small,
-        maskWhere(small, (i) => cells[i] > 254),
-      ),
-    );
-    const [l, a, b] = [guess.l, guess.a, guess.b].map((plane) =>
-      enlarge({ ...blur(plane, 2), step: CELL }, picture),
-    );
-    const [apart, tint, lighter] = [
-      newField(picture),
-      newField(picture).data,
-      newField(picture).data,
-    ];
-    for (let i = 0; i < tint.length; i++) {
-      const [dl, da, db] = [
-        LIGHTNESS_WEIGHT * (seen.l.data[i] - l[i]),
-        seen.a.data[i] - a[i],
-        seen.b.data[i] - b[i],
-      ];
-      lighter[i] = dl;
-      tint[i] = Math.sqrt(da * da + db * db);
-      apart.data[i] = Math.sqrt(dl * dl + da * da + db * db);
-    }
-    return { apart, tint, lighter };
-  };
-  const first = compare(ground).apart;
-  const usual = meanNear(first, ground, 60);
-  const strays = blur(first, 2).data;
-  const clean = maskWhere(picture, (i) => ground.data[i] > 0 && strays[i] < STRAY + 2 * usual[i]);
-  const { apart, tint, lighter } = compare(clean);
-  return { apart: apart.data, tint, lighter, grain: meanNear(apart, clean, 90) };
+  const cells = above(coarsen(ground, CELL), 254);
+  const first = compare(toLab(small), guessGround(small, cells)).apart;
+  const usual = meanNear(first, cells, USUAL_REACH / CELL);
+  const clean = erode(
+    subset(cells, (i) => first.data[i] < STRAY + 2 * usual[i]),
+    1,
+  );
+  const guess = guessGround(small, clean);
+  const full = (plane: Field) => enlarge({ ...plane, step: CELL }, picture);
+  const { apart, tint, lighter } = compare(toLab(picture), {
+    l: full(guess.l),
+    a: full(guess.a),
+    b: full(guess.b),
+  });
+  const grain = full({ ...small, data: meanNear(coarsen(apart, CELL), clean, GRAIN_REACH / CELL) });
+  return { apart: apart.data, tint: tint.data, lighter: lighter.data, grain: grain.data };
+}
+
+function guessGround(small: Picture, known: Mask): LabPlanes {
+  const { l, a, b } = toLab(fillUnknown(small, known));
+  return { l: blur(l, 2), a: blur(a, 2), b: blur(b, 2) };
+}
+
+/** Writes the differences over the planes that it is given. */
+function compare({ l, a, b }: LabPlanes, ground: LabPlanes) {
+  for (let i = 0; i < l.data.length; i++) {
+    const lighter = LIGHTNESS_WEIGHT * (l.data[i] - ground.l.data[i]);
+    const tintSquared = (a.data[i] - ground.a.data[i]) ** 2 + (b.data[i] - ground.b.data[i]) ** 2;
+    l.data[i] = lighter;
+    a.data[i] = Math.sqrt(tintSquared);
+    b.data[i] = Math.sqrt(lighter * lighter + tintSquared);
+  }
+  return { lighter: l, tint: a, apart: b };
 }
 
 /** The mean of a field over the given pixels, within about `sigma` of each pixel. */
 export function meanNear(values: Field, among: Mask, sigma: number): Float32Array {
-  const sum = coarseBlur(
-    fieldOf(values, (i) => (among.data[i] ? values.data[i] : 0)),
-    sigma,
-  );
+  const kept = newField(values);
+  for (const { y, from, to } of runsOf(among)) {
+    const row = y * values.width;
+    kept.data.set(values.data.subarray(row + from, row + to), row + from);
+  }
+  const sum = coarseBlur(kept, sigma);
   const weight = coarseBlur(among, sigma).data;
   const data = sum.data.map((value, i) => (255 * value) / (weight[i] + 0.01));
-  return enlarge({ ...sum, data }, values);
+  return enlarge({ ...sum, data }, values).data;
 }
 
 function shrink(picture: Picture): Picture {
@@ -82,8 +88,8 @@ function shrink(picture: Picture): Picture {
   return small;
 }
 
-function enlarge(field: Coarse, { width, height }: Size): Float32Array {
+function enlarge(field: Coarse, { width, height }: Size): Field {
   const data = new Float32Array(width * height);
   for (let y = 0; y < height; y++) readRow(field, 0, y, data.subarray(y * width, (y + 1) * width));
-  return data;
+  return { width, height, data };
 }

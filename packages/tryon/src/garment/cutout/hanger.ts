@@ -3,6 +3,7 @@ import { type Box, boundsOf } from '../../raster/box.ts';
 import { findComponents, largestComponent } from '../../raster/components.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { close, dilate, open } from '../../raster/morphology.ts';
+import { subset, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 
@@ -23,9 +24,12 @@ export function withoutHanger(picture: Picture, mask: Mask): Mask {
   const foot = box && hookFoot(picture, thick, box);
   if (!foot) return mask;
   const end = Math.round(box.top + TOP_SHARE * box.height) * width;
-  const shareOf = paletteOf(picture, (i) => i > end && mask.data[i] > 0);
+  const shareOf = paletteOf(
+    picture,
+    subset(mask, (i) => i > end),
+  );
   const foreign = close(
-    maskWhere(mask, (i) => i < end && mask.data[i] > 0 && shareOf(i) < RARE),
+    subset(mask, (i) => i < end && shareOf(i) < RARE),
     3,
   );
   const { ids } = findComponents(foreign);
@@ -36,7 +40,7 @@ export function withoutHanger(picture: Picture, mask: Mask): Mask {
     maskWhere(mask, (i) => isHook(i) || (id > 0 && ids[i] === id)),
     4,
   );
-  return largestComponent(maskWhere(mask, (i) => mask.data[i] > 0 && !hanger.data[i]));
+  return largestComponent(without(mask, hanger));
 }
 
 /** The index of the pixel where a thin upright line meets the top of the shape, near its middle. */

@@ -2,8 +2,9 @@ import { quantile } from '../../geometry/series.ts';
 import { blur } from '../../raster/blur.ts';
 import { type Box, boundsOf } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { fieldOf, maskWhere } from '../../raster/create.ts';
+import { fieldOf } from '../../raster/create.ts';
 import { erode } from '../../raster/morphology.ts';
+import { above, subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Canvas } from './canvas.ts';
 
@@ -29,9 +30,9 @@ export function locateGarment(canvas: Canvas): { boxes: Box[]; onPlainGround: bo
     1.4,
   ).data;
   const stepAt = (i: number) =>
-    Math.hypot(grey[i + 1] - grey[i - 1], grey[i + width] - grey[i - width]);
-  const inner = erode(photo, 5).data;
-  const rimSteps = rim.filter((i) => inner[i]).map(stepAt);
+    Math.sqrt((grey[i + 1] - grey[i - 1]) ** 2 + (grey[i + width] - grey[i - width]) ** 2);
+  const inner = erode(photo, 5);
+  const rimSteps = rim.filter((i) => inner.data[i]).map(stepAt);
   // A tightly cropped garment can take up much of the rim.
   const isSmooth = quantile(rimSteps, 0.3) < SMOOTH_GRAIN;
   const grain = isSmooth ? 0 : quantile(rimSteps, 0.7);
@@ -39,7 +40,7 @@ export function locateGarment(canvas: Canvas): { boxes: Box[]; onPlainGround: bo
   if (grain < PLAIN_GRAIN) {
     const threshold = Math.max(FAINTEST_EDGE, 4 * grain);
     const box = boxRound(
-      maskWhere(picture, (i) => inner[i] > 0 && stepAt(i) > threshold),
+      subset(inner, (i) => stepAt(i) > threshold),
       0.005,
     );
     if (!box) return { boxes: [], onPlainGround: true };
@@ -85,10 +86,10 @@ function standingOut({ picture, ground, rim }: Canvas): Mask {
   const apart = blur(
     fieldOf(picture, (i) => difference(4 * i) + difference(4 * i + 1) + difference(4 * i + 2)),
     8,
-  ).data;
+  );
   const usual = quantile(
-    rim.map((i) => apart[i]),
+    rim.map((i) => apart.data[i]),
     0.9,
   );
-  return maskWhere(picture, (i) => apart[i] > 1.3 * usual + 25);
+  return above(apart, 1.3 * usual + 25);
 }

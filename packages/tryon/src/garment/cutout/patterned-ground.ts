@@ -2,9 +2,10 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { fillHoles, keepComponents } from '../../raster/components.ts';
-import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
+import { area, fieldOf, invert } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { dilate, open } from '../../raster/morphology.ts';
+import { dilate, erode, open } from '../../raster/morphology.ts';
+import { above, intersection, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
@@ -24,28 +25,20 @@ const RARE = 0.008;
  */
 export function refineOnPatternedGround(picture: Picture, rough: Mask, cut: GarmentCut): Mask {
   const solid = fillHoles(rough);
-  const outside = distanceTo(solid).data;
-  const inside = distanceTo(invert(solid)).data;
-  const ground = paletteOf(picture, (i) => outside[i] > 3 && outside[i] < SAMPLED);
-  const oddsWithin = (isCloth: (i: number) => boolean) => {
-    const cloth = paletteOf(picture, isCloth);
+  const ground = paletteOf(picture, without(dilate(solid, SAMPLED), dilate(solid, 3)));
+  const oddsAgainst = (sampled: Mask) => {
+    const cloth = paletteOf(picture, sampled);
     return fieldOf(rough, (i) => (cloth(i) - ground(i)) / (cloth(i) + ground(i) + 0.002));
   };
   // Gaps that the segmenter paved over spoil the garment's palette, so it is taken twice.
-  const first = blur(
-    oddsWithin((i) => inside[i] > RIM),
-    4,
-  ).data;
-  const odds = oddsWithin((i) => inside[i] > RIM && first[i] > 0);
-  const [fine, broad] = [blur(odds, 1).data, blur(odds, 3).data];
+  const core = erode(solid, RIM);
+  const odds = oddsAgainst(intersection(core, above(blur(oddsAgainst(core), 4), 0)));
+  const fine = blur(odds, 1).data;
 
-  const likeGround = open(
-    maskWhere(rough, (i) => !solid.data[i] || broad[i] < -0.4),
-    3,
-  );
+  const likeGround = open(invert(intersection(solid, above(blur(odds, 3), -0.4))), 3);
   // Patches that do not join the ground outside are prints of its colour.
   const gaps = keepComponents(likeGround, (part) => part.touchesFrame);
-  const shape = maskWhere(rough, (i) => solid.data[i] > 0 && !gaps.data[i]);
+  const shape = without(solid, gaps);
   if (area(shape) < (1 - MOST_LIKE_GROUND) * area(solid)) return solid;
 
   const depth = distanceTo(invert(shape)).data;
@@ -53,10 +46,7 @@ export function refineOnPatternedGround(picture: Picture, rough: Mask, cut: Garm
   const vote = fieldOf(rough, (i) =>
     near[i] ? clamp(depth[i] / RIM, 0, 1.5) - 0.3 + fine[i] : -1,
   );
-  const smooth = blur(vote, 1.5).data;
-  const clean = open(
-    maskWhere(rough, (i) => smooth[i] > 0),
-    2.5,
-  );
+
+  const clean = open(above(blur(vote, 1.5), 0), 2.5);
   return mayHaveStraps(cut) ? withFaintStraps(clean, (i) => ground(i) < RARE) : clean;
 }

@@ -1,10 +1,11 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
-import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
+import { fillHoles, keepComponents, overlaps } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
+import { intersection, subset, union, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
@@ -49,33 +50,28 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
 
 function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): Mask {
   const near = dilate(shape, 2);
-  const { ids, parts } = findComponents(
-    maskWhere(
-      shape,
-      (i) =>
-        !shape.data[i] &&
-        (apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i]),
-    ),
+  const vivid = subset(
+    invert(shape),
+    (i) => apart[i] > DEEPEST_SHADOW + 6 * grain[i] || tint[i] > SHADOW_TINT + 6 * grain[i],
   );
-  const touches = new Set(ids.filter((id, i) => id > 0 && near.data[i] > 0));
   const largest = 0.08 * area(shape);
-  return maskWhere(
+  return union(
     shape,
-    (i) => shape.data[i] > 0 || (touches.has(ids[i]) && parts[ids[i] - 1].area < largest),
+    keepComponents(vivid, (part) => part.area < largest && overlaps(part, near)),
   );
 }
 
 function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): Mask {
-  const shape = maskWhere(whole, (i) => whole.data[i] > 0 && !gaps.data[i]);
+  const shape = without(whole, gaps);
   const outside = distanceTo(shape).data;
   const inside = distanceTo(invert(shape)).data;
-  const core = maskWhere(shape, (i) => inside[i] > 3);
+  const core = erode(shape, 3);
   const nearCore = dilate(core, 4).data;
   const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
   const contrast = meanNear({ ...shape, data: apart }, core, 6);
   const pale = meanNear(
     fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))),
-    maskWhere(shape, (i) => inside[i] > RIM),
+    erode(shape, RIM),
     14,
   );
   const vote = fieldOf(shape, (i) => {
@@ -108,42 +104,31 @@ function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): M
 
 /** The pale ground of a bold print has a tint, which neither the photo's ground nor a shadow has. */
 function withPaleBites(picture: Picture, shape: Mask, { tint, grain }: GroundContrast): Mask {
-  const shareOf = paletteOf(picture, (i) => shape.data[i] > 0);
-  const mended = close(shape, 2 * BITE).data;
+  const shareOf = paletteOf(picture, shape);
   const isCloth = (i: number) => tint[i] > PALE_TINT + 3 * grain[i] && shareOf(i) > COMMON;
-  const bites = open(
-    maskWhere(shape, (i) => !shape.data[i] && mended[i] > 0 && isCloth(i)),
-    2,
-  );
-  const patches = dilate(bites, 1.5).data;
-  const patched = maskWhere(shape, (i) => shape.data[i] > 0 || patches[i] > 0);
-  const [before, after] = [shape, patched].map((mask) => fillHoles(mask, 2 * BITE * BITE).data);
-  return maskWhere(shape, (i) => patched.data[i] > 0 || after[i] > before[i]);
+  const bites = open(subset(without(close(shape, 2 * BITE), shape), isCloth), 2);
+  const patched = union(shape, dilate(bites, 1.5));
+  const [before, after] = [shape, patched].map((mask) => fillHoles(mask, 2 * BITE * BITE));
+  return union(patched, without(after, before));
 }
 
 /** Takes off the last of the rim that could be shaded ground, and is like nothing further in. */
 function withoutFringe(picture: Picture, shape: Mask, { apart, tint }: GroundContrast): Mask {
-  const core = erode(shape, RIM).data;
-  const shareOf = paletteOf(picture, (i) => core[i] > 0);
+  const core = erode(shape, RIM);
+  const shareOf = paletteOf(picture, core);
   const isFringe = (i: number) =>
-    !core[i] && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
-  return maskWhere(shape, (i) => shape.data[i] > 0 && !isFringe(i));
+    apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
+  return without(shape, subset(without(shape, core), isFringe));
 }
 
 /** The segmenter takes in a hard shadow. Round a pale garment on a darker ground, it is the darker grey. */
 function withoutDropShadow(shape: Mask, { apart, tint, lighter }: GroundContrast): Mask {
-  const pale = maskWhere(shape, (i) => shape.data[i] > 0 && lighter[i] > PALE_ON_DARK.lighter);
+  const pale = subset(shape, (i) => lighter[i] > PALE_ON_DARK.lighter);
   if (area(pale) < 0.6 * area(shape)) return shape;
-  const core = erode(shape, PALE_ON_DARK.reach).data;
-  const isShadow = (i: number) =>
-    !core[i] && lighter[i] < 0 && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT;
-  const clear = keepComponents(
-    maskWhere(shape, (i) => !shape.data[i] || isShadow(i)),
-    (part) => part.touchesFrame,
+  const shadow = subset(
+    without(shape, erode(shape, PALE_ON_DARK.reach)),
+    (i) => lighter[i] < 0 && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT,
   );
-  const kept = close(
-    maskWhere(shape, (i) => shape.data[i] > 0 && !clear.data[i]),
-    RIM,
-  ).data;
-  return maskWhere(shape, (i) => shape.data[i] > 0 && kept[i] > 0);
+  const clear = keepComponents(union(invert(shape), shadow), (part) => part.touchesFrame);
+  return intersection(shape, close(without(shape, clear), RIM));
 }

@@ -3,8 +3,9 @@ import { point, type Point } from '../../geometry/point.ts';
 import type { Sam } from '../../models/sam.ts';
 import { type Box, boundsOf } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { area, fieldOf, maskWhere } from '../../raster/create.ts';
+import { area, maskWhere } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { above, union } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { unusable } from '../refusal.ts';
 import type { Canvas } from './canvas.ts';
@@ -35,22 +36,22 @@ export async function segmentGarment(
   for (const box of boxes) tries.push(await segment({ box, inside: [] }));
   const merits = tries.map((logits) => merit(logits, canvas));
   const first = tries[merits.indexOf(Math.max(...merits))];
-  const found = mainShape(first);
+  const found = mainShape(above(first, 0));
   if (area(found) === 0) throw unusable('empty');
   const box = onPlainGround ? boxes[0] : boundsOf(found, 6)!;
   // A box alone can drop pale patches. Points bring them back, unless they lead somewhere else.
   const second = await segment({ box, inside: spotsOn(found, box, cut) });
-  const join = onPlainGround ? Math.max : (a: number, b: number) => a + b;
-  const both = mainShape(fieldOf(first, (i) => join(first.data[i], second.data[i])));
+  const both = mainShape(
+    onPlainGround
+      ? union(above(first, 0), above(second, 0))
+      : maskWhere(first, (i) => first.data[i] + second.data[i] > 0),
+  );
   const agree = Math.abs(area(both) / area(found) - 1) < MOST_CHANGE;
   return { rough: agree ? both : found, onPlainGround };
 }
 
-const mainShape = (logits: Field): Mask =>
-  keepComponents(
-    maskWhere(logits, (i) => logits.data[i] > 0),
-    (part, largest) => part.area > 0.05 * largest,
-  );
+const mainShape = (mask: Mask): Mask =>
+  keepComponents(mask, (part, largest) => part.area > 0.05 * largest);
 
 /** Places that are cloth on any garment of the kind, and seldom printed. */
 function spotsOn(found: Mask, box: Box, { kind }: GarmentCut): Point[] {
@@ -65,9 +66,9 @@ function spotsOn(found: Mask, box: Box, { kind }: GarmentCut): Point[] {
 
 /** High for a large, sure shape that keeps clear of the photo's rim. */
 function merit(logits: Field, { rim }: Canvas): number {
-  const above = (level: number) => area(maskWhere(logits, (i) => logits.data[i] > level));
-  const sureness = above(SURE_LOGIT) / (above(-SURE_LOGIT) + 1);
+  const areaAbove = (level: number) => area(above(logits, level));
+  const sureness = areaAbove(SURE_LOGIT) / (areaAbove(-SURE_LOGIT) + 1);
   const onRim = rim.filter((i) => logits.data[i] > 0).length / rim.length;
-  const size = above(0) / logits.data.length;
+  const size = areaAbove(0) / logits.data.length;
   return size < PATTERN_PIECE ? -1 : sureness + 0.8 * Math.sqrt(size) - onRim;
 }

@@ -1,7 +1,7 @@
 import { steps } from '../../geometry/series.ts';
 import { fromPicture, toPicture } from '../../picture/open.ts';
 import { boundsOf, crop } from '../../raster/box.ts';
-import { maskWhere } from '../../raster/create.ts';
+import { maskWhere, withAlpha } from '../../raster/create.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 
 /** The furthest a flat-lay may be turned, in degrees. */
@@ -24,13 +24,15 @@ export interface Flat {
 }
 
 export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
-  const mirrors = steps(-MOST_TILT, MOST_TILT, 2 * MOST_TILT + 1).map(mirrorFinder(mask));
-  const best = mirrors.reduce((a, b) => (b.symmetry > a.symmetry ? b : a));
-  const tilt = best.symmetry > mirrors[MOST_TILT].symmetry + WORTH_TURNING ? best.tilt : 0;
+  const mirrorAt = mirrorFinder(mask);
+  const bestOf = (tilts: number[]) =>
+    tilts.map(mirrorAt).reduce((a, b) => (b.symmetry > a.symmetry ? b : a));
+  const rough = bestOf(steps(-MOST_TILT, MOST_TILT, 13)).tilt;
+  const best = bestOf(steps(rough - 3, rough + 3, 7));
+  const tilt = best.symmetry > mirrorAt(0).symmetry + WORTH_TURNING ? best.tilt : 0;
 
-  const data = Uint8Array.from(picture.data);
-  mask.data.forEach((value, i) => (data[4 * i + 3] = value));
-  const cutout = { ...picture, data };
+  const part = boundsOf(mask, MARGIN)!;
+  const cutout = withAlpha(crop(picture, part), crop(mask, part));
   const background = { r: 0, g: 0, b: 0, alpha: 0 };
   const upright = tilt
     ? await toPicture(fromPicture(cutout).rotate(-tilt, { background }))
@@ -61,8 +63,8 @@ function mirrorFinder({ width, height, data }: Mask) {
       let matched = 0;
       for (let i = 0; i < xs.length; i++) {
         const away = 2 * (xs[i] * nx + ys[i] * ny - centre - shift);
-        const x = Math.round(xs[i] - away * nx);
-        if (x >= 0 && x < width && data[Math.round(ys[i] - away * ny) * width + x]) matched++;
+        const x = Math.floor(xs[i] - away * nx + 0.5);
+        if (x >= 0 && x < width && data[Math.floor(ys[i] - away * ny + 0.5) * width + x]) matched++;
       }
       const symmetry = matched / xs.length;
       if (symmetry > best.symmetry) best = { tilt, axis: centre + shift, symmetry };

@@ -1,4 +1,7 @@
 import { cross, distance, SIDES, subtract, unit } from '../../geometry/point.ts';
+import { maskOfLabels } from '../../raster/create.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
 import { Panel, type UpperShape } from '../types.ts';
@@ -18,7 +21,7 @@ export function clearPastCuffs(
   sleeves: NonNullable<UpperShape['sleeves']>,
 ): void {
   const { width, data } = panels;
-  const shareOf = paletteOf(picture, (i) => data[i] > 0);
+  const shareOf = paletteOf(picture, above(panels, 0));
   for (const side of SIDES) {
     const [outer, inner] = [sleeves[side].outer, sleeves[side].inner].map(
       (edge) => edge[edge.length - 1],
@@ -28,7 +31,7 @@ export function clearPastCuffs(
     const past = (i: number) =>
       way * cross(along, { x: (i % width) - outer.x, y: i / width - outer.y });
     const beyond: number[] = [];
-    data.forEach((value, i) => value === panel && past(i) > 0 && beyond.push(i));
+    eachCovered(maskOfLabels(panels, panel), (i) => past(i) > 0 && beyond.push(i));
     const foreign = beyond.filter((i) => shareOf(i) < RARE);
     const isScrap =
       beyond.length < MOST * distance(outer, inner) ** 2 && foreign.length > beyond.length / 2;

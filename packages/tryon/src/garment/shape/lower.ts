@@ -3,7 +3,9 @@ import { forBothSides, type Pair, point, type Point } from '../../geometry/point
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { median, quantile, steps } from '../../geometry/series.ts';
+import { newMask } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
+import { paintRuns, runsOf } from '../../raster/runs.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
 import { bestOf, type Half, halvesOf } from './half.ts';
@@ -22,7 +24,7 @@ export function fitLowerShape(flat: Flat, cut: GarmentCut): Pattern {
   const halves = halvesOf(trimmed);
   const sides = forBothSides((side) => sideSeam(halves[side]));
   const seam = forBothSides((side) => resample(sides[side], SEAM_POINTS).map(halves[side].place));
-  const panels = { ...mask, data: mask.data.map((value) => (value ? Panel.Body : Panel.None)) };
+  const panels = paintRuns(newMask(mask), runsOf(mask), Panel.Body);
   if (cut.kind === 'skirt') return { panels, shape: { hangsFrom: 'waist', seam } };
 
   const parting = partingOf(trimmed, halves, sides);

@@ -56,7 +56,7 @@ export function traceSideSeams(halves: Pair<Half>, edgeAt: EdgeAt, cut: GarmentC
       const widening = (half.outer[y + (x >> 1)] ?? 0) / x - 1;
       return -Math.abs(half.outer[y] - x) - Cost.Misfit * Math.max(0, widening - FLARE / 2);
     }
-    const room = Math.max(...half.outer.slice(0, y + 1)) / x - 1;
+    const room = half.widest[Math.min(y, half.height - 1)] / x - 1;
     const drop = (half.top[x] - half.top[Math.round(0.78 * x)]) / x;
     if (!(table[row]?.[x] < Infinity)) return -Infinity;
     const flare = follow(table, x, row, Math.round(x / ROW_STEP)).at(-1)!.x / x - 1;
@@ -131,12 +131,17 @@ function costsToHem(half: Half, edgeAt: EdgeAt, cut: GarmentCut, hem: number): F
   return table;
 }
 
-const nextColumn = (below: Float32Array, x: number): number =>
-  bestOf(
-    Math.max(1, x - ROW_STEP),
-    Math.min(below.length - 1, x + ROW_STEP),
-    (next) => -below[next] - slopeCost(next - x),
-  );
+function nextColumn(below: Float32Array, x: number): number {
+  let best = Math.max(1, x - ROW_STEP);
+  let least = Infinity;
+  for (let next = best; next <= Math.min(below.length - 1, x + ROW_STEP); next++) {
+    const cost = below[next] + slopeCost(next - x);
+    if (cost >= least) continue;
+    best = next;
+    least = cost;
+  }
+  return best;
+}
 
 function follow(table: Float32Array[], x: number, firstRow: number, rows = Infinity): Point[] {
   const path = [point(x, firstRow * ROW_STEP)];

@@ -1,10 +1,13 @@
 import { distance, point, type Point } from '../../geometry/point.ts';
 import { resample } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
-import { findComponents } from '../../raster/components.ts';
-import { maskWhere } from '../../raster/create.ts';
+import { maskOfPieces, piecesOf } from '../../raster/components.ts';
+import { newMask } from '../../raster/create.ts';
 import { traceOutline } from '../../raster/contour.ts';
 import { dilate, open } from '../../raster/morphology.ts';
+import { paintRuns } from '../../raster/runs.ts';
+import { intersection, subset, union } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Tube } from '../types.ts';
 import { bestOf, type Half } from './half.ts';
@@ -31,28 +34,24 @@ export function findSleeve(half: Half, shoulder: Point, seam: Point[]): Sleeve |
   const middle = Math.round(seam[0].x / 2);
   const hem = Math.max(...half.bottom.slice(0, middle), ys[ys.length - 1]);
   const borderAt = half.outer.map((_, y) => (y > hem ? middle : interpolate(ys, xs, y)));
-  const beyond = maskWhere(half, (i) => {
-    const [x, y] = [i % half.width, Math.floor(i / half.width)];
-    return x > borderAt[y] && half.has(x, y);
-  });
-  const [armpit] = seam;
-  const thick = open(beyond, SLIVER);
-  const { ids } = findComponents(thick);
-  const id = ids.find((value, i) => value > 0 && i > half.width * (shoulder.y + armpit.y) * 0.45);
-  if (!id) return undefined;
-  const core = maskWhere(half, (i) => ids[i] === id);
-  const near = dilate(core, SLIVER + 2);
-  const cloth = maskWhere(
-    half,
-    (i) => beyond.data[i] > 0 && (near.data[i] > 0 || i < armpit.y * half.width),
+  const beyond = paintRuns(
+    newMask(half),
+    half.runs.map((run) => ({
+      ...run,
+      from: clamp(Math.floor(borderAt[run.y]) + 1, run.from, run.to),
+    })),
   );
+  const [armpit] = seam;
+  const armhole = 0.45 * (shoulder.y + armpit.y);
+  const core = piecesOf(open(beyond, SLIVER)).find(({ runs }) => runs[runs.length - 1].y > armhole);
+  if (!core) return undefined;
+  const whole = intersection(beyond, dilate(maskOfPieces(half, [core]), SLIVER + 2));
   return {
-    cloth,
-    tube: tubeOf(
-      traceOutline(maskWhere(half, (i) => beyond.data[i] > 0 && near.data[i] > 0)),
-      shoulder,
-      armpit,
+    cloth: union(
+      whole,
+      subset(beyond, (_, __, y) => y < armpit.y),
     ),
+    tube: tubeOf(traceOutline(whole), shoulder, armpit),
   };
 }
 

@@ -1,8 +1,9 @@
 import { forBothSides, type Pair, point, type Point, SIDES } from '../../geometry/point.ts';
 import { interpolate, steps } from '../../geometry/series.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { maskWhere } from '../../raster/create.ts';
+
 import { open } from '../../raster/morphology.ts';
+import { subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import type { Edges } from './edges.ts';
@@ -137,6 +138,6 @@ function below(mask: Mask, line: Point[]): Mask {
   const edge = Array.from({ length: mask.width }, (_, x) =>
     x < xs[0] || x > xs[xs.length - 1] ? 0 : interpolate(xs, ys, x),
   );
-  const front = maskWhere(mask, (i) => mask.data[i] > 0 && i / mask.width >= edge[i % mask.width]);
+  const front = subset(mask, (_, x, y) => y + 0.5 >= edge[x]);
   return keepComponents(front, (part, largest) => part.area > 0.03 * largest);
 }

@@ -1,7 +1,9 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { forBothSides } from '../../geometry/point.ts';
 import { resample, smoothLine } from '../../geometry/polyline.ts';
+import { newMask } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { eachCovered, paintRuns, runsOf } from '../../raster/runs.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { unusable } from '../refusal.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
@@ -26,18 +28,14 @@ export function fitUpperShape(laid: Flat, cut: GarmentCut): Pattern {
     edges,
     hasSleeves,
   );
-  const panels = { ...front, data: front.data.map((value) => (value ? Panel.Body : Panel.None)) };
+  const panels = paintRuns(newMask(front), runsOf(front), Panel.Body);
   const sleeves = hasSleeves
     ? forBothSides((side) => {
         const half = halves[side];
         const sleeve = findSleeve(half, shoulders[side].shoulder, seams[side]);
         if (!sleeve) throw unusable('sleeves');
-        sleeve.cloth.data.forEach((value, i) => {
-          if (!value) return;
-          const at = indexAt(
-            panels,
-            half.place({ x: i % half.width, y: Math.floor(i / half.width) }),
-          );
+        eachCovered(sleeve.cloth, (_, x, y) => {
+          const at = indexAt(panels, half.place({ x, y }));
           if (panels.data[at]) panels.data[at] = side === 'left' ? Panel.LeftLimb : Panel.RightLimb;
         });
         return {
