@@ -1,8 +1,14 @@
 import { defineConfig } from 'vitest/config';
 
+const testsOf = (workspace: string) => [`${workspace}/src/**/__tests__/**/*.test.ts`];
+
 export default defineConfig({
   test: {
-    include: ['{packages/*,apps/server}/src/**/__tests__/**/*.test.ts'],
+    projects: [
+      { extends: true, test: { name: 'packages', include: testsOf('packages/*') } },
+      // Each file has a shop of its own. Loading the server and PGlite again would double the time.
+      { extends: true, test: { name: 'server', include: testsOf('apps/server'), isolate: false } },
+    ],
     globalSetup: 'scripts/vitest-setup.js',
     // The engine's child process inherits these, so it runs from source too.
     execArgv: ['--import', 'tsx'],

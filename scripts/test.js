@@ -4,6 +4,9 @@ import { run } from './run.js';
 
 const WORKSPACES = ['packages/contract', 'packages/tryon', 'apps/server', 'apps/mobile'];
 
+/** These would only repeat themselves in the run on PostgreSQL. */
+const NEVER_ON_POSTGRES = '**/{cli/**,command.test.ts,upgrade.test.ts}';
+
 const STAGES = {
   lint() {
     run('npx prettier --check .');
@@ -15,7 +18,8 @@ const STAGES = {
   async server() {
     await buildAll();
     run('npx vitest run', { env: { TEST_DATABASE_URL: '' } });
-    if (process.env.TEST_DATABASE_URL) run('npx vitest run apps/server');
+    if (process.env.TEST_DATABASE_URL)
+      run(`npx vitest run apps/server --exclude "${NEVER_ON_POSTGRES}"`);
     else console.log('Set TEST_DATABASE_URL to run the API and race tests on PostgreSQL too.');
   },
   app: () => run('npm test --workspace apps/mobile'),

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { TRYON } from '@ar-clothing/contract';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { createLog } from '../../platform/log.ts';
 import { untilIdle } from '../../sandbox/idle.ts';
@@ -20,7 +21,10 @@ export function useShop({ restarts = false, ...options } = {}) {
 
   async function start() {
     const settings = { port: 0, currency: 'PKR', timeZone: 'Asia/Karachi', log };
-    sandbox = await startSandbox({ ...settings, dataDir, databaseUrl: database?.url, ...options });
+    // A call that a test holds open is not taken for a hang, however slow the machine.
+    const leastPatienceMs = TRYON.timeoutMs;
+    const storage = { dataDir, databaseUrl: database?.url };
+    sandbox = await startSandbox({ ...settings, ...storage, leastPatienceMs, ...options });
   }
 
   beforeAll(async () => {

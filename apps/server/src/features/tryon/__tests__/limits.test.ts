@@ -35,6 +35,11 @@ describe('the daily limit', () => {
     const { now } = await shop.advanceClock(0);
     await shop.advanceClock((Date.parse(time) - Date.parse(now)) / 1000 + extraSeconds);
   }
+  // So that the queue has room for all of a day's tries, even before any has been rendered.
+  beforeAll(async () => {
+    const pace = { newPhotoMs: 1, reusedPhotoMs: 1, seenAt: sql`now() + interval '1 day'` };
+    await shop.db.insert(tryOnWorkers).values({ id: randomUUID(), ...pace });
+  });
   // So that no test runs across the shop's midnight.
   beforeEach(async () => advanceTo((await allowance(await shop.as('customer'))).resetsAt, 3600));
 
