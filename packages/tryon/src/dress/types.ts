@@ -28,6 +28,8 @@ export interface Fit {
   sleeveEnd: Pair<number>;
   /** Where the new hem ends: -1 at the shoulders, 0 at the hip, 1 at the knee, 2 at the ankle. */
   hem: number;
+  /** The worn top is so long that it would hide new trousers or a skirt, and goes inside them. */
+  tucksTop?: boolean;
 }
 
 export interface UnderlayRequest {

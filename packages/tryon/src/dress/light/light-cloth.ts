@@ -14,6 +14,8 @@ const SIDE_LIGHT = 0.18;
 const TOP_LIGHT = 0.19;
 /** The same for the flanks of a fold, which even light still shows from one side, and its valley's shade. */
 const FOLD_LIGHT = { side: [0.13, 0.2], top: 0.15, hollow: 0.19 };
+/** Cloth is matt: a ridge gains this share of the light that a valley loses. More looks like satin. */
+const MATT = 0.65;
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 53;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
@@ -49,7 +51,7 @@ function shadingOf(layer: Layer, scene: Scene, worn: Coarse | undefined): Float3
       const rightwards = (rise[x > 0 ? i - 1 : i] - rise[x < width - 1 ? i + 1 : i]) / 2;
       const upwards = (rise[i + down] - rise[i - up]) / 2;
       const fold = raking * rightwards + FOLD_LIGHT.top * upwards - FOLD_LIGHT.hollow * hollow[i];
-      shading[i] = scene.contrast * (form + fold) + borrowed[x];
+      shading[i] = scene.contrast * (form + (fold > 0 ? MATT * fold : fold)) + borrowed[x];
     }
   }
   return shading;

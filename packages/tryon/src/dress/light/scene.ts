@@ -33,6 +33,8 @@ const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
 /** Black is lifted by this share of the photo's darkest level, up to a limit. */
 const HAZE = { follow: 0.25, most: 8 };
 const MOST_GRAIN = 3;
+/** A leaf's green is at most this far below its red, even in the sun, and at least this far above its blue. */
+const LEAF = { overRed: 10, overBlue: 25 };
 /** A background this bright in parts, and this much brighter there than usual, puts the person in shade. */
 const GLARE = { level: [220, 245], above: [35, 85], dimming: 0.08 };
 /** The log of light over shade on the evenest surfaces, in soft and in hard light, and the contrast to match. */
@@ -83,11 +85,13 @@ export function readScene(body: Body): Scene {
     clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1) *
     (1 - GLARE.dimming * glare);
 
-  // Light is warm or cool; any green in a photo is its grass.
+  // Light is warm or cool; anything greener than it is red is grass or leaves, and says nothing.
+  const isLeaf = (i: number) =>
+    data[4 * i + 1] > Math.max(data[4 * i] - LEAF.overRed, data[4 * i + 2] + LEAF.overBlue);
   const warmthAbove = (level: number) => {
-    const bright = pixels.filter((_, n) => lightness[n] >= level);
+    const bright = pixels.filter((i, n) => lightness[n] >= level && !isLeaf(i));
     const [red, blue] = [0, 2].map((k) => median(bright.map((i) => data[4 * i + k])) + 1);
-    return Math.log(red / blue);
+    return Math.log(red / blue) || 0;
   };
   const warmest = interpolate(LAMP.highlights, [CAST.most, LAMP.most], warmthAbove(highlight));
   const warmth = clamp(CAST.follow * warmthAbove(median(lightness)), -CAST.most, warmest);

@@ -12,9 +12,9 @@ import { fitTrousers } from './trousers.ts';
 export function fitLower(body: Body, figure: Figure, garment: Garment, shape: LowerShape): Fit {
   const flat = measureFlatLower(garment, shape);
   const legs = measureLegs(body, figure);
-  const seat = seatOn(body, figure, legs, flat);
+  const wearer = { body, figure, legs, seat: seatOn(body, figure, legs, flat) };
   const { length } = garment.cut;
   return shape.legs
-    ? fitTrousers({ body, figure, legs, seat }, flat, shape.legs, length)
-    : fitSkirt(body, figure, legs, flat, seat, length);
+    ? fitTrousers(wearer, flat, shape.legs, length)
+    : fitSkirt(wearer, flat, length);
 }

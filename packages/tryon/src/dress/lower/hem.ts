@@ -9,7 +9,7 @@ const HEMS: Record<GarmentLength, typeof SHORTEST> = {
   thigh: SHORTEST,
   knee: { from: 0.88, to: 1.1, toCover: 1.25 },
   calf: { from: 1.35, to: 1.6, toCover: 1.72 },
-  ankle: { from: 1.93, to: 2, toCover: 2.2 },
+  ankle: { from: 1.95, to: 2.04, toCover: 2.2 },
 };
 const OVERLAP = 0.05;
 

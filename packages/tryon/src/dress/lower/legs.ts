@@ -42,7 +42,10 @@ const GIRTH = { least: 0.85, most: 1.6 };
 const SEARCH = 2.3;
 /** How far worn cloth may pull an edge beyond the leg's radius. Trousers stand off the ankle most. */
 const MOST_BULGE = { at: [0.3, 1, 2], radii: [1.12, 1.2, 1.5] };
-const LEG_REGIONS = [Region.LowerCloth, Region.LegSkin];
+/** A thigh shows where it points when this share of it is in frame, and it is this many spans wide. */
+const LEAST_THIGH = 0.3;
+const THINNEST_THIGH = 0.25;
+const LEG_REGIONS: number[] = [Region.LowerCloth, Region.LegSkin];
 
 /** A cut across a leg. */
 export interface Ring {
@@ -59,21 +62,43 @@ export type Leg = (position: number) => Ring;
 
 type Axis = Pick<Ring, 'centre' | 'out'>[];
 
+/** Moves a knee that is out of frame to where the thigh points, if the two thighs leave the frame apart. */
+function aimThigh({ regions, span }: Body, hip: Point, knee: Point, side: Side): Point {
+  const y = regions.height - 2;
+  const shown = (y - hip.y) / (knee.y - hip.y);
+  if (shown < LEAST_THIGH || shown > 1.2) return knee;
+  const thighs: { from: number; to: number }[] = [];
+  for (let x = 0, isOnThigh = false; x < regions.width; x++) {
+    const region = regions.data[y * regions.width + x];
+    // A hand may lie across a thigh, so only the background ends one.
+    if (region === Region.Background) isOnThigh = false;
+    if (!LEG_REGIONS.includes(region)) continue;
+    if (isOnThigh) thighs[thighs.length - 1].to = x;
+    else thighs.push({ from: x, to: x });
+    isOnThigh = true;
+  }
+  const whole = thighs.filter(({ from, to }) => to - from > THINNEST_THIGH * span);
+  if (whole.length !== 2) return knee;
+  const { from, to } = whole[side === 'left' ? 0 : 1];
+  return point(hip.x + ((from + to) / 2 - hip.x) / shown, knee.y);
+}
+
 /** A smooth line through the joints. Out of frame, a leg carries on beside the trunk's own line. */
-function axisOf({ pose, photo, span }: Body, { trunk }: Figure, side: Side): Axis {
+function axisOf(body: Body, { trunk }: Figure, side: Side): Axis {
+  const { pose, photo, span } = body;
   const hips = sliceAt(trunk, trunk.depth.hip);
   const halfHips = Math.max(distance(pose.hip.left, pose.hip.right) / 2, 0.12 * span);
   const guess = (level: number, share: number) =>
     onTrunk(trunk, SIGN[side] * share * halfHips, depthOfLevel(trunk, level));
   const seesKnees = SIDES.every((each) => inFrame(photo, pose.knee[each]));
-  const knee = seesKnees ? pose.knee[side] : guess(1, 0.9);
+  const knee = seesKnees ? pose.knee[side] : aimThigh(body, guess(0, 1), guess(1, 0.9), side);
   const below = point(knee.x, knee.y + trunk.depth.ankle - trunk.depth.knee);
   const ankle =
     seesKnees && pose.ankle[side].y < photo.height + 0.3 * span ? pose.ankle[side] : below;
   const joints = [guess(0, 1), knee, ankle];
   const centres = smoothLine(
     POSITIONS.map((position) => atIndex(joints, position)),
-    10,
+    4,
   );
   return centres.map((centre, i) => {
     const along = unit(subtract(atIndex(centres, i + 3), atIndex(centres, i - 3)));
@@ -96,9 +121,7 @@ function edgesSeen(body: Body, own: Axis, other: Axis) {
     const radius = modelRadius(body, i);
     const start = [0, 0.5, -0.5]
       .map((shift) => shift * radius)
-      .find((shift) =>
-        LEG_REGIONS.some((region) => region === regionAt(body, stepFrom(centre, out, shift))),
-      );
+      .find((shift) => LEG_REGIONS.includes(regionAt(body, stepFrom(centre, out, shift))));
     const apart = dot(subtract(centre, other[i].centre), out);
     const edge = (sign: number, limit: number) => {
       if (start === undefined) return undefined;

@@ -1,46 +1,49 @@
 import type { GarmentLength } from '@ar-clothing/contract';
-import type { Body } from '../../body/types.ts';
 import { Panel } from '../../garment/types.ts';
 import {
   cross,
   dot,
   forBothSides,
-  type Pair,
   point,
   type Side,
   SIDES,
   subtract,
 } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { smoothSeries, steps } from '../../geometry/series.ts';
+import { interpolate, smoothSeries, steps } from '../../geometry/series.ts';
+import type { Surface } from '../cloth/creases.ts';
 import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk, sliceAt } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
 import type { Fit } from '../types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
-import type { Leg } from './legs.ts';
-import { CROTCH, type Seat } from './seat.ts';
+import { skirtCreases } from './lower-creases.ts';
+import { CROTCH, upturnAt } from './seat.ts';
+import type { Wearer } from './types.ts';
 
 const ROWS = 40;
 /** Columns run a little past the side seams, so that frills keep their own outline. */
 const COLUMNS = steps(-1.15, 1.15, 33);
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
+/** In spans: how far the cloth sinks between a seated person's knees, which are this far out to its sides. */
+const LAP_SAG = 0.12;
+const KNEES = 0.8;
+/** A skirt that hangs free shows this share of the legs' shape. */
+const SKIRT_FOLLOWS = 0.4;
 /** In spans: each row must clear the legs this far above and below it. */
 const NEAR_ROW = 0.1;
 
 /** A skirt hugs the hips, then hangs at its own width, or wider where the legs stand apart. */
-export function fitSkirt(
-  body: Body,
-  { trunk }: Figure,
-  legs: Pair<Leg>,
-  flat: FlatLower,
-  seat: Seat,
-  length: GarmentLength,
-): Fit {
+export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength): Fit {
+  const {
+    body,
+    figure: { trunk },
+    legs,
+    seat,
+  } = wearer;
   const { span, wornHem } = body;
   const natural = levelOfDepth(trunk, seat.waistDepth + seat.scale * (flat.bottom - flat.waistY));
   const hem = hemPosition(length, natural, Math.max(wornHem.left, wornHem.right));
@@ -88,17 +91,38 @@ export function fitSkirt(
       const share = SIGN[side] * wrapRow(Math.abs(column), (seat.scale * flatHalf) / half);
       const sag =
         HEM_SAG * span * smoothstep(flat.waistY, flat.hemY, y) * Math.max(0, 1 - share * share);
+      const level = levelOfDepth(trunk, depthAt(y));
+      const slung =
+        LAP_SAG *
+        span *
+        seat.seated *
+        smoothstep(0, 1, level) *
+        smoothstep(KNEES, 0, Math.abs(share));
+      const round = 0.9 * clamp(share, -1, 1);
       return {
         from: point(flat.centreAt(y) + column * flatHalf, y),
-        to: onTrunk(trunk, share * half, depthAt(y) + sag),
-        slope: point(0.9 * clamp(share, -1, 1), 0),
+        to: onTrunk(trunk, share * half, depthAt(y) + sag + slung),
+        slope: point(
+          round,
+          -mix(SKIRT_FOLLOWS, 1, seat.seated) *
+            upturnAt(seat, level) *
+            Math.sqrt(1 - round * round),
+        ),
         opacity: 1,
       };
     }),
   );
+  const surface: Surface = (across, along) => {
+    const depth = depthOfLevel(trunk, along);
+    const reach = interpolate(rows.map(depthAt), tucked[across < 0 ? 'left' : 'right'], depth);
+    return onTrunk(trunk, across * reach, depth);
+  };
   return {
-    pieces: [{ panel: Panel.Body, mesh, creases: [], isSleeve: false }],
+    pieces: [
+      { panel: Panel.Body, mesh, creases: skirtCreases(wearer, surface, hem), isSleeve: false },
+    ],
     sleeveEnd: { left: 0, right: 0 },
     hem,
+    tucksTop: seat.tucksTop,
   };
 }

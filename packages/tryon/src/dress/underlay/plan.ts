@@ -25,8 +25,6 @@ const ROOM_FOR_HOOD = 0.09;
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
 const LEAST_THIGH = 0.8;
-/** A worn top that hangs below this level is a tunic, a coat or a dress. */
-const TUNIC = 0.25;
 /** A hem below this level shows no leg. */
 const ANKLE = 1.8;
 /** A new hem at or below this level may show the lower garment carried up to it. */
@@ -112,7 +110,7 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     (cut.kind === 'trousers' || !isLongGuess(wornHem, fit.hem)) &&
     fit.hem < Math.min(ANKLE, wornHem + 0.1);
   if (!hangsFromShoulders(cut.kind)) {
-    const tucksTop = tailLength(request, TUNIC) > 0;
+    const tucksTop = Boolean(fit.tucksTop);
     return {
       keepsSleeves: true,
       paintedArms: [],
