@@ -7,7 +7,7 @@ import { invert, maskOfLabels, newMask, newPicture } from '../../raster/create.t
 import type { Mask, Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, isArm, setPixel } from './pixels.ts';
+import { blendPixel, foldInto, isArm, setPixel } from './pixels.ts';
 
 /** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = { spans: 0.035, leastPixels: 8 };
@@ -91,8 +91,7 @@ export function backdropBrush(
       if (gap > limit) continue;
       furthest = Math.min(furthest, OUTWEIGHED * gap * cost);
       const edge = index + gap * stride;
-      const mirrored =
-        edge + Math.min(room - gap, turn - Math.abs((gap % (2 * turn)) - turn)) * stride;
+      const mirrored = edge + Math.min(room - gap, foldInto(gap, turn)) * stride;
       const from = 4 * (clear.data[mirrored] ? mirrored : edge);
       const nearness = 1 / (gap * cost * gap * cost);
       const weight = nearness * nearness;

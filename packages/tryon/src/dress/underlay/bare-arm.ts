@@ -38,8 +38,7 @@ interface Sighting {
 }
 
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
-function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
-  const cuff = body.wornSleeve[side];
+function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge, cuff: number): Sighting[] {
   const all = steps(cuff + 0.025, cuff + (cuff > AT_WRIST ? 0.1 : MEASURED), 16).flatMap(
     (position) => {
       const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
@@ -81,7 +80,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const cuff = body.wornSleeve[side];
   const radius = usualRadius(span, cuff);
   const [outer, inner] = (['outer', 'inner'] as const).map((edge) =>
-    sightingsOf(body, arm, side, edge),
+    sightingsOf(body, arm, side, edge, cuff),
   );
   const [outerAtCuff, innerAtCuff] = [outer, inner].map((edge) => edge.at(0)?.reach ?? radius);
   const isSeen = outer.length > 0;
@@ -107,6 +106,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   };
   const inSleeve = (edge: Edge) =>
     cuff > MOST_COVERED ? [0.5, 1].map((at) => insideSleeve(body, figure, arm, edge, at)) : [];
+  const atHand = isHidden && isSeen ? sightingsOf(body, arm, side, 'outer', AT_WRIST) : [];
   const atCuff = (reach: number) => [{ position: cuff + 0.05, reach }];
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
   return {
@@ -114,6 +114,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     outer: outline('outer', cap, [
       ...inSleeve('outer'),
       ...(isSeen ? outer : atCuff(0.6 * radius)),
+      ...atHand.slice(-1),
     ]),
     inner: outline('inner', Math.max(usualRadius(span, 0), 2 * usualRadius(span, 0) - cap), [
       ...inSleeve('inner'),

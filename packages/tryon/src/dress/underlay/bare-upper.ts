@@ -23,6 +23,8 @@ import { mixRgb } from './pixels.ts';
 const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.022, rounding: 0.16 };
+/** The position of the knuckles. */
+const KNUCKLES = 2.3;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
@@ -90,7 +92,7 @@ export function upperBodyPainter(
     ),
     end: wornSleeve[arm.side] + OVERLAP,
     // A loose top may have hidden more of an arm that hangs behind it.
-    guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? 2 : 0),
+    guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? KNUCKLES : 0),
   }));
   const extent = [
     middle(pose.mouth),

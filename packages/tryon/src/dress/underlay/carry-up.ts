@@ -1,70 +1,82 @@
 import { type Body, Region } from '../../body/types.ts';
+import { forBothSides, type Point, type Side } from '../../geometry/point.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { boxBlur } from '../../raster/blur.ts';
+import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import type { Mask } from '../../raster/types.ts';
+import { SIGN } from '../figure/probe.ts';
+import type { UnderlayRequest } from '../types.ts';
 import type { Canvas } from './lay-skin.ts';
-import { blendPixel } from './pixels.ts';
+import { lowerClothIn, SHADOW } from './lower-cloth.ts';
+import type { NewHem } from './new-hem.ts';
+import { blendColour, mixRgb } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
 
-/** In spans: the strip below the worn top that lies in its shadow, and is replaced as well. */
-const SHADOW = 0.03;
-/** In spans: how deep a band of the lower garment is mirrored upwards. */
-const BAND = 0.12;
+/** In spans: the lower garment is looked at this far round the tail. */
+const AROUND = 0.4;
+/** The waist lies `inHem` spans inside the new hem, and the hips `taper` by at least this slope up to it. */
+const WAIST = { inHem: 0.025, taper: 0.1 };
+/** The real edge shows where backdrop lies this many pixels beyond it, and is read over this many spans. */
+const CLEAR = 4;
+const STEADY = 0.07;
+/** Out of 255: backdrop inside the hips with this much of the tail round it is a misread edge. */
+const CRACK = 50;
+/** Cloth darkens by `shade` within `width` spans of the hips' outline, as it turns away. */
+const ROUNDING = { shade: 0.16, width: 0.14 };
 
-/** Fills from the side what is left of the tail between the lower garment and another part of the body. */
-function carryAcross(
-  { picture, backdrop }: Canvas,
-  { regions }: Body,
-  { data: fates }: Mask,
-): void {
-  const isLeft = (i: number) => fates[i] === Fate.Tail && backdrop.data[i] > 0;
-  const isLower = (i: number) =>
-    regions.data[i] === Region.LowerCloth || (fates[i] === Fate.Tail && !isLeft(i));
-  for (let from = fates.indexOf(Fate.Tail); from >= 0; from = fates.indexOf(Fate.Tail, from + 1)) {
-    if (!isLeft(from)) continue;
-    let to = from;
-    while (isLeft(to + 1)) to++;
-    const isEnclosed = [from - 1, to + 1].every((i) => regions.data[i] !== Region.Background);
-    const [edge, step] = isLower(from - 1) ? [from - 1, -1] : [to + 1, 1];
-    if (isEnclosed && isLower(edge)) {
-      for (let n = 1, source = edge; n <= to - from + 1; n++) {
-        if (isLower(source + step)) source += step;
-        blendPixel(picture, edge - n * step, picture, source, 1);
-      }
-      backdrop.data.fill(0, from, to + 1);
-    }
-    from = to;
-  }
+/** One side of the hips in each row of the box: a line from the waist to where the real edge shows. */
+function outlineOf({ regions, span }: Body, box: Box, corner: Point, side: Side): number[] {
+  const sign = SIGN[side];
+  const waist = clamp(Math.round(corner.y) - box.top, 0, box.height - 1);
+  const edges = Array.from({ length: box.height }, (_, n) => {
+    const start = (box.top + n) * regions.width;
+    const row = regions.data.subarray(start, start + regions.width);
+    const x = sign < 0 ? row.indexOf(Region.LowerCloth) : row.lastIndexOf(Region.LowerCloth);
+    const isFree = n > waist && x >= 0 && row[x + sign * CLEAR] === Region.Background;
+    return { reach: x < 0 ? -Infinity : sign * x, isFree };
+  });
+  const firstFree = edges.findIndex(({ isFree }) => isFree);
+  const end = firstFree < 0 ? box.height : firstFree + Math.ceil(STEADY * span);
+  const reaches = edges.slice(0, end).map(({ reach }) => reach);
+  const hips = Math.max(...reaches);
+  const rise = Math.max(1, reaches.indexOf(hips) - waist);
+  const atWaist = Math.min(sign * corner.x - WAIST.inHem * span, hips - WAIST.taper * rise);
+  return edges.map(({ reach }, row) => {
+    const down = clamp((row - waist) / rise, 0, 1);
+    return sign * Math.max(reach, mix(atWaist, hips, down * (1.3 - 0.3 * down)));
+  });
 }
 
-/** Continues the lower garment upwards through the worn top's tail, column by column. In place. */
-export function carryLowerUp(canvas: Canvas, body: Body, fates: Mask): void {
-  const { picture, backdrop } = canvas;
-  const { photo, regions, span } = body;
-  const { width, height, data } = regions;
-  const [shadow, band] = [Math.ceil(SHADOW * span), Math.ceil(BAND * span)];
-  const [first, end] = [fates.data.indexOf(Fate.Tail), fates.data.lastIndexOf(Fate.Tail)];
-  if (first < 0) return;
-  const [top, bottom] = [first, end].map((i) => Math.min(height - 1, Math.floor(i / width) + 1));
-  for (let x = 0; x < width; x++) {
-    for (let y = top; y <= bottom; y++) {
-      if (
-        fates.data[(y - 1) * width + x] !== Fate.Tail ||
-        data[y * width + x] !== Region.LowerCloth
-      )
-        continue;
-      let last = y;
-      while (last < y + shadow + band && data[(last + 3) * width + x] === Region.LowerCloth) last++;
-      if (last < y + 2 * shadow && last + 4 < height) continue;
-      const mirror = Math.min(y + shadow, last);
-      for (let row = mirror - 1; row >= 0; row--) {
-        const i = row * width + x;
-        if (row < y && data[i] !== Region.UpperCloth) break;
-        if (row < y && fates.data[i] !== Fate.Tail && fates.data[i + shadow * width] !== Fate.Tail)
-          break;
-        const back = band - Math.abs(((mirror - row) % (2 * band)) - band);
-        blendPixel(picture, i, photo, Math.min(mirror + back, last) * width + x, 1);
-        backdrop.data[i] = 0;
-      }
-    }
-  }
-  carryAcross(canvas, body, fates);
+/** Continues the lower garment up through the worn top's tail, to the new hem. In place. */
+export function carryLowerUp(
+  { picture, backdrop }: Canvas,
+  { body, cover }: UnderlayRequest,
+  fates: Mask,
+  hem: NewHem,
+): void {
+  const { regions, span } = body;
+  const tail = maskOfLabels(fates, Fate.Tail);
+  for (let i = 0; i < tail.data.length; i++) if (cover.data[i] === 255) tail.data[i] = 0;
+  const box = boundsOf(tail, AROUND * span);
+  const clothAt = box && lowerClothIn(body, box);
+  if (!clothAt) return;
+  const { left, right } = forBothSides((side) => outlineOf(body, box, hem.corners[side], side));
+  const near = boxBlur(crop(tail, box), 1.5 * SHADOW * span).data;
+  eachInBox(box, picture, (i, inPhoto, x, y) => {
+    if (near[i] < 1 || cover.data[inPhoto] === 255) return;
+    const region = regions.data[inPhoto];
+    const inside = Math.min(x - left[y - box.top], right[y - box.top] - x);
+    // The tail's shadow goes with it, and so does any gap that its edge left.
+    const share =
+      region === Region.LowerCloth && fates.data[inPhoto] === Fate.Stays
+        ? smoothstep(0, 50, near[i])
+        : tail.data[inPhoto] || (region === Region.Background && near[i] > CRACK)
+          ? smoothstep(-1, 1, inside)
+          : 0;
+    if (share === 0) return;
+    const shade = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, inside) * (near[i] / 255);
+    blendColour(picture, inPhoto, mixRgb(clothAt(x, y), [0, 0, 0], shade), share);
+    if (share > 0.5) backdrop.data[inPhoto] = 0;
+  });
 }

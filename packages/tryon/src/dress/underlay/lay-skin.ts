@@ -149,7 +149,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     )
       return;
     const paint = painter.paintAt(x, y);
-    if (!paint || (paint.isGuess && !isGone)) return;
+    if (!paint || (paint.isGuess && !backdrop.data[inPhoto])) return;
     // Only a limb's outline is sure enough to be drawn over the backdrop.
     if (region === Region.Background && paint.trims === undefined && away.data[i] > 2) return;
     const alpha = smoothstep(-1, 1, paint.depth);

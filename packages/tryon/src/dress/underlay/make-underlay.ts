@@ -10,6 +10,7 @@ import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
 import { joinPeepingArms } from './join-peeping-arms.ts';
 import { type Canvas, laySkin } from './lay-skin.ts';
+import { measureHem } from './new-hem.ts';
 import { plainColoursOf } from './plain-colours.ts';
 import { planUnderlay } from './plan.ts';
 import { withScraps } from './scraps.ts';
@@ -23,7 +24,8 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const request = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
   const { body } = request;
   const plan = planUnderlay(request);
-  const fates = sortWorn(request, plan);
+  const hem = measureHem(request);
+  const fates = sortWorn(request, plan, hem);
   const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);
   const canvas: Canvas = {
     picture: { ...body.photo, data: new Uint8Array(body.photo.data) },
@@ -33,7 +35,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   };
 
   eraseToBackdrop(canvas.picture, request, gone);
-  if (!plan.keepsTail) carryLowerUp(canvas, body, fates);
+  if (!plan.keepsTail) carryLowerUp(canvas, request, fates, hem);
   const { cloth, underLayer } = plainColoursOf(request);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {

@@ -20,6 +20,12 @@ export function blendPixel(
   }
 }
 
+/** Moves a pixel's colour towards another. */
+export function blendColour({ data }: Picture, index: number, colour: Rgb, share: number): void {
+  for (let k = 0; k < 3; k++)
+    data[4 * index + k] = mix(data[4 * index + k], clamp(colour[k], 0, 255), share) + 0.5;
+}
+
 export function setPixel({ data }: Picture, index: number, colour: Rgb, alpha: number): void {
   for (let k = 0; k < 3; k++) data[4 * index + k] = clamp(colour[k], 0, 255);
   data[4 * index + 3] = Math.round(255 * alpha);
@@ -51,3 +57,7 @@ export function hueGap(a: Rgb, b: Rgb): number {
   const green = ratio(1);
   return Math.max(Math.abs(ratio(0) - green), Math.abs(green - ratio(2)));
 }
+
+/** Counts up to `length` and back down, again and again, so that a strip repeats without a seam. */
+export const foldInto = (count: number, length: number): number =>
+  length - Math.abs((count % (2 * length)) - length);

@@ -27,10 +27,10 @@ const MOST_BEND = 0.95;
 const LEAST_THIGH = 0.8;
 /** A hem below this level shows no leg. */
 const ANKLE = 1.8;
-/** A new hem at or below this level may show the lower garment carried up to it. */
-const WAIST = -0.36;
-/** In spans: the furthest that the lower garment is carried up. */
-const MOST_CARRIED = 0.2;
+/** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
+const CARRIED = { waist: -0.45, crotch: 0.55 };
+/** In spans: a tail shorter than a `sliver` always goes; one longer than a `layer` stays with its sleeves. */
+const TAIL = { sliver: 0.06, layer: 0.2 };
 
 /** What becomes of the worn clothes. Each part is either kept whole or replaced whole. */
 export interface Plan {
@@ -97,6 +97,13 @@ const isStanding = ({ pose: { hip, knee, ankle }, photo }: Body) =>
     );
   });
 
+function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): boolean {
+  const length = tailLength(request, request.fit.hem);
+  if (length < TAIL.sliver) return false;
+  if (keepsSleeves && length > TAIL.layer) return true;
+  return request.fit.hem < CARRIED.waist || tailLength(request, CARRIED.crotch) > 0;
+}
+
 export function planUnderlay(request: UnderlayRequest): Plan {
   const { body, figure, cut, fit } = request;
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
@@ -129,12 +136,17 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     baresArms && (neckOf(body) !== 'bare' || !arms.every((arm) => canPaint(request, arm)));
   return {
     keepsSleeves,
-    paintedArms: baresArms && !keepsSleeves ? arms : [],
+    paintedArms: keepsSleeves
+      ? []
+      : arms.filter(
+          ({ shown, side }) =>
+            baresArms || (shown < Infinity && fit.sleeveEnd[side] < SHORT_SLEEVE),
+        ),
     keepsNeck:
       neckOf(body) !== 'bare' ||
       (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
     hoodIsOver: neckOf(body) === 'hooded' && collarArea(request) < ROOM_FOR_HOOD,
-    keepsTail: tailLength(request, fit.hem) > (fit.hem < WAIST ? 0.06 : MOST_CARRIED),
+    keepsTail: keepsTail(request, keepsSleeves),
     tucksTop: false,
     paintsLegs,
   };

@@ -1,27 +1,19 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { type Body, Region } from '../../body/types.ts';
-import {
-  cross,
-  distance,
-  dot,
-  forBothSides,
-  point,
-  type Side,
-  SIDES,
-} from '../../geometry/point.ts';
-import { steps } from '../../geometry/series.ts';
+import { distance, forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
+import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { bendOf, frameAt } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
-import { depthOfLevel, fromShoulders, sliceAt } from '../figure/trunk.ts';
+import { fromShoulders } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { limbGauge, limbReach, MOST_COVERED } from './bare-limb.ts';
 import { WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { HANGING, isBelowArmhole } from './in-front.ts';
+import { FLARE, type NewHem } from './new-hem.ts';
 import type { Plan } from './plan.ts';
 import { hoodOf } from './worn-neck.ts';
 
@@ -36,35 +28,12 @@ export const Fate = {
   Over: 3,
 } as const;
 
-/** Kept cloth widens by this much for each pixel below the hem or cuff that it comes out of. */
-const FLARE = 0.4;
-/** In spans: a hem is measured this far above its lowest point, where it has its full width. */
-const HEM_CURVE = 0.12;
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
 /** Worn trousers that end past this position rest on the shoe. */
 const AT_SHOE = 1.95;
 /** In spans: a shoe's top is this wide, and curves down on both sides of its tongue. */
 const SHOE_TOP = { halfWidth: 0.2, curve: 2 };
-
-/** Tells how far below the new hem a point is, and whether it could have come out from under it. */
-function hemGauge({ body, figure, fit, cover, sleeveCover }: UnderlayRequest) {
-  const curve = HEM_CURVE * body.span;
-  const { centre, across } = sliceAt(figure.trunk, depthOfLevel(figure.trunk, fit.hem) - curve);
-  const covered = steps(-2 * body.span, 2 * body.span, 400).filter((offset) => {
-    const p = stepFrom(centre, across, offset);
-    const i = indexAt(cover, p);
-    return inFrame(cover, p) && cover.data[i] > 127 && sleeveCover.data[i] < 128;
-  });
-  const [left, right] = [covered.at(0) ?? 0, covered.at(-1) ?? 0];
-  return (x: number, y: number) => {
-    const offset = point(x - centre.x, y - centre.y);
-    const below = cross(across, offset);
-    const sideways = dot(across, offset);
-    const room = 2 + FLARE * Math.max(0, below - curve);
-    return { below, isUnder: sideways > left - room && sideways < right + room };
-  };
-}
 
 /** Tells whether a pixel is a worn sleeve past the new cuff, no wider at first than that cuff. */
 function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
@@ -118,10 +87,9 @@ function wornHemTest({ regions, pose: { ankle }, span, wornHem }: Body) {
 }
 
 /** The `Fate` of each pixel. */
-export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
+export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mask {
   const { body, figure, cut, fit, cover } = request;
   const { regions, span } = body;
-  const hem = hemGauge(request);
   const isUpper = hangsFromShoulders(cut.kind);
   const waistband = (boundsOf(cover)?.top ?? 0) + 0.15 * span;
   const sleeveTests = plan.keepsSleeves ? SIDES.map((side) => keptSleeveTest(request, side)) : [];
@@ -137,7 +105,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
   const ofTop = (x: number, y: number, covered: number) => {
     if (hood?.data[y * regions.width + x]) return Fate.Stays;
     if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
-    const { below, isUnder } = hem(x, y);
+    const [below, isUnder] = [hem.below(x, y), hem.isUnder(x, y)];
     if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
       return Fate.Over;
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
@@ -149,8 +117,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan): Mask {
   const ofLower = (x: number, y: number) => {
     if (!isUpper && y < waistband) return Fate.Stays;
     if (plan.paintsLegs || reachesShoes) return Fate.Goes;
-    const { below, isUnder } = hem(x, y);
-    return below > 0 && isUnder ? Fate.Stays : Fate.Goes;
+    return hem.below(x, y) > 0 && hem.isUnder(x, y) ? Fate.Stays : Fate.Goes;
   };
   const ofTopOverLower = (x: number, y: number, covered: number) => {
     if (!plan.tucksTop) return Fate.Over;
