@@ -13,14 +13,14 @@ import {
 import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { bridge, interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { usualArmRadius } from './build.ts';
 import { SIDE_ON } from './turn.ts';
-import { bendOf, frameAt } from './limb.ts';
+import { bendOf, frameAt, type Bones } from './limb.ts';
+import { peepsOut } from './peeping.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
 import type { Arm } from './types.ts';
 
 const POSITIONS = steps(0, 2, 25);
-/** An average arm's radius in spans, at the shoulder, biceps, elbow, forearm and wrist. */
-const MODEL = { at: [0, 0.45, 1, 1.3, 2], radius: [0.17, 0.16, 0.13, 0.13, 0.085] };
 /** Arms run from this much thinner to this much thicker than the model. */
 const GIRTH = { least: 0.8, most: 1.55 };
 /** A worn sleeve is about this much wider than the arm in it. */
@@ -51,13 +51,10 @@ interface Crossing {
   isBare: boolean;
 }
 
-type Bones = Pick<Arm, 'joints' | 'outward'>;
-
 /** Hot loops run faster when every point has the same fields. */
 const placeOf = ({ x, y }: Point) => point(x, y);
 
-const modelRadius = (body: Body, position: number) =>
-  body.span * interpolate(MODEL.at, MODEL.radius, position);
+const modelRadius = (body: Body, position: number) => body.span * usualArmRadius(position);
 
 function crossArm(body: Body, side: Side, bones: Bones, position: number): Crossing {
   const { centre, out } = frameAt(bones, position);
@@ -167,5 +164,6 @@ export function measureArms(body: Body, turn: number, likelyGirth: number): Pair
     showsHand: showsHand(body, bones[side].joints),
     isFar: SIGN[side] * turn > FAR_TURN,
     isBehind: isBehind(body, side, bones[side].joints, SIGN[side] * turn),
+    peepsOut: peepsOut(body, bones[side], side),
   }));
 }

@@ -5,7 +5,7 @@ import { valueAt } from '../../geometry/series.ts';
 import type { Limb } from './types.ts';
 
 export type Edge = 'outer' | 'inner';
-type Bones = Pick<Limb, 'joints' | 'outward'>;
+export type Bones = Pick<Limb, 'joints' | 'outward'>;
 
 export interface LimbFrame {
   centre: Point;
@@ -28,6 +28,11 @@ export function bendOf(bones: Bones): { angle: number; inside: Edge } {
     inside: dot(lower.along, upper.out) > 0 ? 'outer' : 'inner',
   };
 }
+
+/** In radians: an arm bent less than this hangs beside the trunk. */
+const HANGING = 1;
+
+export const isHanging = (arm: Bones): boolean => bendOf(arm).angle < HANGING;
 
 export const reachAt = (limb: Limb, edge: Edge, position: number): number =>
   valueAt(limb[edge], (position / 2) * (limb[edge].length - 1));

@@ -17,8 +17,8 @@ import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
 import { stepFrom } from './probe.ts';
-import { measureWidths, type Row } from './trunk-width.ts';
-import type { Arm, Slice, Trunk } from './types.ts';
+import { measureWidths } from './trunk-width.ts';
+import type { Arm, Row, Slice, Trunk } from './types.ts';
 
 /** Slices are this many spans apart. */
 const SPACING = 0.06;

@@ -1,5 +1,12 @@
 import type { Pair, Point } from '../../geometry/point.ts';
 
+/** A line across the body, at a level: -1 at the shoulders, 0 at the hips, 1 at the knees. */
+export interface Row {
+  centre: Point;
+  across: Point;
+  level: number;
+}
+
 /** A slice across the trunk, or lower down, across both legs. */
 export interface Slice {
   /** On the line from mid-shoulders through mid-hips and mid-knees to mid-ankles. */
@@ -37,6 +44,8 @@ export interface Arm extends Limb {
   isFar: boolean;
   /** The forearm passes behind the trunk. */
   isBehind: boolean;
+  /** It hangs bare beside the trunk, and the worn top hides part of its width. */
+  peepsOut: boolean;
 }
 
 /** Where the top of a shoulder runs, from the base of the neck to the tip. */
