@@ -6,7 +6,7 @@ import { newMask } from '../raster/create.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
-import { shade, SHADOWS, shadowOf, type Shadow } from './light/shadow.ts';
+import { shade, SHADOWS, shadowOf, type Shadow, type ShadowKind } from './light/shadow.ts';
 import type { Underlay } from './types.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
@@ -27,9 +27,14 @@ interface Front {
 }
 
 /** Darkens whatever lies just outside a layer's edge. */
-function castShadow({ body, scene, pixels, surface }: Canvas, layer: Layer, front: Front): void {
+function castShadow(
+  { body, scene, pixels, surface }: Canvas,
+  layer: Layer,
+  front: Front,
+  kind: ShadowKind,
+): void {
   const { width, height, left, top, alpha, piece } = layer;
-  const shadow = shadowOf({ width, height, data: alpha }, SHADOWS.cloth, body.span, scene);
+  const shadow = shadowOf({ width, height, data: alpha }, kind, body.span, scene);
   const [root] = piece.mesh;
   const seam = [root[1].to, root[root.length - 3].to];
   const { data: hidden, width: stride } = front.cover;
@@ -98,7 +103,8 @@ export function composite(
   const canvas = { body, scene, pixels, surface };
   for (const layer of layers) {
     const front = layer.piece.isSleeve ? overSleeves : overTrunk;
-    if (!layer.piece.isFlush) castShadow(canvas, layer, front);
+    if (!layer.piece.isFlush) castShadow(canvas, layer, front, SHADOWS.cloth);
+    if (layer.piece.hangsFree) castShadow(canvas, layer, front, SHADOWS.skirt);
     lay(canvas, layer, front);
   }
   return { ...underlay.picture, data: new Uint8Array(pixels.buffer) };

@@ -18,6 +18,8 @@ export interface Piece {
   isSleeve: boolean;
   /** It runs on into the pieces before it, so it casts no shadow on them. */
   isFlush?: boolean;
+  /** It stands off the legs as a skirt does, and casts a long shadow on them. */
+  hangsFree?: boolean;
 }
 
 /** A garment fitted to a body. */

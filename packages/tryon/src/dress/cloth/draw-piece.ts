@@ -26,7 +26,7 @@ const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 3;
 /** In spans: the clear border that a layer keeps for its shadow. */
-const SHADOW_ROOM = 0.08;
+const SHADOW_ROOM = { close: 0.07, long: 0.2 };
 
 /** The layer's index of a photo pixel, or -1 outside its box. */
 export function indexIn({ left, top, width, height }: Box, x: number, y: number): number {
@@ -97,7 +97,7 @@ export function drawPiece(
   const vertices = piece.mesh.flat();
   const { left, top, width, height } = boxAround(
     vertices.map(({ to }) => to),
-    SHADOW_ROOM * span,
+    SHADOW_ROOM[piece.hangsFree ? 'long' : 'close'] * span,
     photo,
   );
   const pixels = width * height;

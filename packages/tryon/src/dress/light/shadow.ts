@@ -8,9 +8,12 @@ import type { Scene } from './scene.ts';
  */
 export const SHADOWS = {
   cloth: { depth: 0.26, core: 0.55, softness: 0.036, drop: 0.012, thrown: 0.02 },
+  skirt: { depth: 0.26, core: 0, softness: 0.05, drop: 0.09, thrown: 0.02 },
   body: { depth: 0.2, core: 0.45, softness: 0.04, drop: 0.024, thrown: 0.025 },
   head: { depth: 0.15, core: 0, softness: 0.08, drop: 0.2, thrown: 0.16 },
 };
+export type ShadowKind = typeof SHADOWS.cloth;
+
 /** No shadow is darker than this. */
 const DEEPEST = 0.5;
 /** Light that has bounced off skin or cloth has its colour, so the weaker channels darken this much more. */
@@ -22,7 +25,7 @@ export type Shadow = (left: number, y: number, row: Float32Array) => void;
 /** The caster's coverage runs from 0 to 1 in a field, and to 255 in a mask. */
 export function shadowOf(
   caster: Field | Mask,
-  { depth, core, softness, drop, thrown }: typeof SHADOWS.cloth,
+  { depth, core, softness, drop, thrown }: ShadowKind,
   span: number,
   { sideLight, contrast }: Scene,
 ): Shadow {

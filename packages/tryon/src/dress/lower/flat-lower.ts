@@ -1,7 +1,8 @@
 import type { Garment, LowerShape } from '../../garment/types.ts';
 import { between, type Point, type Side } from '../../geometry/point.ts';
 import { smoothLine } from '../../geometry/polyline.ts';
-import { interpolate } from '../../geometry/series.ts';
+import { interpolate, steps } from '../../geometry/series.ts';
+import { indexAt } from '../../raster/resample.ts';
 import { SIGN } from '../figure/probe.ts';
 
 /** Trousers or a skirt laid flat, measured in texture pixels. */
@@ -15,10 +16,15 @@ export interface FlatLower {
   bottom: number;
   centreAt(y: number): number;
   halfWidthAt(side: Side, y: number): number;
+  /** The first point of solid cloth on the way from an edge to the opposite one; a traced edge may stand off it. */
+  ontoCloth(edge: Point, opposite: Point): Point;
 }
 
 /** The hips lie this many waist widths below the waistband, or this share of the way to the crotch. */
 const HIP_DROP = { skirt: 0.5, trousers: 0.6 };
+
+/** How far across a leg the cloth is looked for. */
+const SEARCH = steps(0, 0.25, 26);
 
 /** The column at which a line that runs downwards crosses a row. */
 export function columnOf(line: Point[]): (y: number) => number {
@@ -42,6 +48,10 @@ export function measureFlatLower({ texture }: Garment, { seam, legs }: LowerShap
     hemY: hem.y,
     bottom: texture.height - 1,
     centreAt,
+    ontoCloth: (edge, opposite) =>
+      SEARCH.map((share) => between(edge, opposite, share)).find(
+        (p) => texture.data[4 * indexAt(texture, p) + 3] > 200,
+      ) ?? edge,
     halfWidthAt: (side, y) => Math.max(SIGN[side] * (sides[side](y) - centreAt(y)), 4),
   };
 }

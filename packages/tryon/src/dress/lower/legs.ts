@@ -142,6 +142,19 @@ function edgesSeen(body: Body, own: Axis, other: Axis) {
   });
 }
 
+/** Where worn trousers end on a leg. They may lie on the shoe, well past the ankle. */
+export function wornHemOn(body: Body, leg: Leg, side: Side): number {
+  const isWorn = (position: number) => {
+    const { centre, out, outer, inner } = leg(position);
+    return steps(-0.6 * inner, 0.6 * outer, 3).some(
+      (by) => regionAt(body, stepFrom(centre, out, by)) === Region.LowerCloth,
+    );
+  };
+  const onShoe = POSITIONS.filter((position) => position >= 2);
+  const last = onShoe.findLast((_, i) => onShoe.slice(0, i + 1).every(isWorn));
+  return Math.max(body.wornHem[side], last ?? 0);
+}
+
 /** Both legs as they are under the worn clothes: built on the joints, bounded by the outline. */
 export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
   const axes = forBothSides((side) => axisOf(body, figure, side));

@@ -26,8 +26,8 @@ import type { Wearer } from './types.ts';
 const ROWS = 40;
 /** Columns run a little past the side seams, so that frills keep their own outline. */
 const COLUMNS = steps(-1.15, 1.15, 33);
-/** In spans: a hem curves down this far at the front. */
-const HEM_SAG = 0.03;
+/** A camera looks down on a hem, so it curves down at the front by this share of its half width. */
+const HEM_SAG = 0.1;
 /** In spans: how far the cloth sinks between a seated person's knees, which are this far out to its sides. */
 const LAP_SAG = 0.12;
 const KNEES = 0.8;
@@ -46,7 +46,7 @@ export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength)
   } = wearer;
   const { span, wornHem } = body;
   const natural = levelOfDepth(trunk, seat.waistDepth + seat.scale * (flat.bottom - flat.waistY));
-  const hem = hemPosition(length, natural, Math.max(wornHem.left, wornHem.right));
+  const hem = hemPosition(length, natural, Math.max(wornHem.left, wornHem.right), seat.seated);
   const lowest = mix(flat.hemY, flat.bottom, 0.5);
   const depthAt = (y: number) =>
     mix(seat.waistDepth, depthOfLevel(trunk, hem), (y - flat.waistY) / (lowest - flat.waistY));
@@ -90,7 +90,7 @@ export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength)
       const [flatHalf, half] = [flat.halfWidthAt(side, y), tucked[side][row]];
       const share = SIGN[side] * wrapRow(Math.abs(column), (seat.scale * flatHalf) / half);
       const sag =
-        HEM_SAG * span * smoothstep(flat.waistY, flat.hemY, y) * Math.max(0, 1 - share * share);
+        HEM_SAG * half * smoothstep(flat.waistY, flat.hemY, y) * Math.max(0, 1 - share * share);
       const level = levelOfDepth(trunk, depthAt(y));
       const slung =
         LAP_SAG *
@@ -119,7 +119,13 @@ export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength)
   };
   return {
     pieces: [
-      { panel: Panel.Body, mesh, creases: skirtCreases(wearer, surface, hem), isSleeve: false },
+      {
+        panel: Panel.Body,
+        mesh,
+        creases: skirtCreases(wearer, surface, hem),
+        isSleeve: false,
+        hangsFree: true,
+      },
     ],
     sleeveEnd: { left: 0, right: 0 },
     hem,

@@ -12,6 +12,7 @@ import { smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { smoothSeries, steps } from '../../geometry/series.ts';
 import { EASE } from '../cloth/drape.ts';
+import type { Edge } from '../figure/limb.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk } from '../figure/trunk.ts';
 import { columnOf, type FlatLower } from './flat-lower.ts';
@@ -21,6 +22,8 @@ import type { Wearer } from './types.ts';
 export const ROWS = { seat: 12, leg: 44 };
 /** In thigh widths: a hem may curve this far below its corners. */
 const HEM_ROOM = 0.15;
+/** Below this share of a leg's length, its edges round off into the hem. */
+const HEM_CORNERS = 0.85;
 /** A leg that is wider than the wearer's shows this share of its flat width. */
 const DRAPE = 0.9;
 /** The share of the cloth with no room between the legs that moves to the outside. */
@@ -33,8 +36,8 @@ const NOTCH = 0.035;
 const MOST_TAPER = 0.13;
 /** How far down the leg each edge takes to ease out of the seat's line. */
 const JOIN = { inner: 0.45, outer: 0.9 };
-/** Larger sizes grow more at the hips than at the ankles, where this share of the extra width is left. */
-const GRADING = 0.35;
+/** Larger sizes grow more at the hips than at the ankles: by this power of how far the hips' width over the legs' length is above the usual. */
+const GRADING = { usual: 0.46, power: 0.65 };
 
 /** One row of one half of the trousers: its two ends in the flat-lay, and in the photo. */
 export interface Row {
@@ -64,12 +67,13 @@ function seatRows(
     const half = flat.halfWidthAt(side, y);
     const own = DRAPE * seat.scale * half * smoothstep(0, flat.hipY, y);
     const reach = Math.min(Math.max(seat.snugAt(side, depth), own), seat.roomAt(side, depth));
+    const [fly, seam] = [0, SIGN[side] * half].map((x) => point(flat.centreAt(y) + x, y));
     const low = Math.max(0, share) ** 2;
     const middle = ((1 - low) * (seat.snugAt('right', depth) - seat.snugAt('left', depth))) / 3;
     return {
       flat: {
-        inner: point(flat.centreAt(y), y),
-        outer: point(flat.centreAt(y) + SIGN[side] * half, y),
+        inner: fly,
+        outer: y < flat.hipY / 2 ? seam : flat.ontoCloth(seam, fly),
       },
       inner: add(onTrunk(trunk, middle, depth), scale(fork, low)),
       outer: add(onTrunk(trunk, SIGN[side] * reach, depth), scale(lift, low)),
@@ -79,38 +83,50 @@ function seatRows(
 }
 
 /** Rows of the flat leg, each at a share of its length. They turn to follow a slanting hem, so that it is level when worn. */
-function flatLegRows(tube: Tube, crotchY: number) {
+function flatLegRows(flat: FlatLower, tube: Tube, crotchY: number) {
   const [innerHem, outerHem] = [tube.inner, tube.outer].map(
     (edge) => edge[edge.length - 1].y - crotchY,
   );
   const past =
     (HEM_ROOM * distance(tube.inner[0], tube.outer[0])) / Math.max(1, Math.min(innerHem, outerHem));
   const [innerAt, outerAt] = [columnOf(tube.inner), columnOf(tube.outer)];
-  return steps(0, 1 + Math.min(past, 1), ROWS.leg).map((share) => {
+  const rows = steps(0, 1 + Math.min(past, 1), ROWS.leg).map((share) => {
     const [innerY, outerY] = [crotchY + share * innerHem, crotchY + share * outerHem];
     return { share, inner: point(innerAt(innerY), innerY), outer: point(outerAt(outerY), outerY) };
   });
+  const onCloth = (edge: Edge, opposite: Edge) =>
+    smoothLine(
+      rows.map((row) =>
+        row.share < HEM_CORNERS ? flat.ontoCloth(row[edge], row[opposite]) : row[edge],
+      ),
+      3,
+    );
+  const [inner, outer] = [onCloth('inner', 'outer'), onCloth('outer', 'inner')];
+  return rows.map(({ share }, i) => ({ share, inner: inner[i], outer: outer[i] }));
 }
 
 function legRows(
   { body: { span }, figure: { trunk }, legs, seat }: Wearer,
+  flat: FlatLower,
   tube: Tube,
   side: Side,
   hem: number,
   crotch: Row,
 ): Row[] {
-  const flats = flatLegRows(tube, crotch.flat.inner.y);
+  const flats = flatLegRows(flat, tube, crotch.flat.inner.y);
   const positions = flats.map(({ share }) => mix(CROTCH, hem, share));
   const rings = positions.map(legs[side]);
-  const lengthScale =
-    (depthOfLevel(trunk, hem) - depthOfLevel(trunk, CROTCH)) /
-    distance(flats[0].outer, flats[ROWS.leg - 1].outer);
-  const ankleScale = Math.min(seat.scale, mix(lengthScale, seat.scale, GRADING));
+  const { hip, ankle } = trunk.depth;
+  const build = (seat.snugAt('left', hip) + seat.snugAt('right', hip)) / (ankle - hip);
+  const ankleScale =
+    seat.scale / Math.max(1, mix(build / GRADING.usual, 1, seat.seated)) ** GRADING.power;
   const slack = smoothSeries(
     rings.map(({ outer, inner }, i) => {
       const widthScale = mix(seat.scale, ankleScale, smoothstep(CROTCH, 1.6, positions[i]));
       const own = DRAPE * widthScale * distance(flats[i].inner, flats[i].outer);
-      return Math.max(EASE * span, (own - outer - inner) / 2);
+      // On a raised thigh, spare cloth hangs underneath.
+      const hidden = seat.seated * smoothstep(1.2, 0.9, positions[i]);
+      return Math.max(EASE * span, ((1 - hidden) * (own - outer - inner)) / 2);
     }),
     12,
   );
@@ -130,7 +146,7 @@ function legRows(
     const drop = distance(rings[i - 1].centre, rings[i].centre);
     outers[i] = Math.max(outers[i], outers[i - 1] - MOST_TAPER * drop);
   }
-  const edge = (name: 'inner' | 'outer', sign: number, reaches: number[]) => {
+  const edge = (name: Edge, sign: number, reaches: number[]) => {
     const line = smoothLine(
       rings.map((ring, i) => stepFrom(ring.centre, ring.out, sign * reaches[i])),
       8,
@@ -155,7 +171,7 @@ export function halfRows(
   hem: number,
 ): Row[] {
   const hips = seatRows(wearer, flat, tube.inner[0].y, side);
-  const rows = [...hips, ...legRows(wearer, tube, side, hem, hips[hips.length - 1])];
+  const rows = [...hips, ...legRows(wearer, flat, tube, side, hem, hips[hips.length - 1])];
   const outers = smoothLine(
     rows.map(({ outer }) => outer),
     8,

@@ -19,6 +19,7 @@ import { depthOfLevel, levelOfDepth } from '../figure/trunk.ts';
 import type { Fit, Piece } from '../types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
+import { wornHemOn } from './legs.ts';
 import { trouserCreases } from './lower-creases.ts';
 import { CROTCH, upturnAt } from './seat.ts';
 import { halfRows, ROWS, type Row } from './trouser-rows.ts';
@@ -75,6 +76,7 @@ export function fitTrousers(
   const {
     body,
     figure: { trunk },
+    legs,
     seat,
   } = wearer;
   const inseam = seat.scale * (flat.hemY - tubes.left.inner[0].y);
@@ -84,7 +86,10 @@ export function fitTrousers(
     hemPosition(
       length,
       natural,
-      length === 'ankle' ? wornHem[side] : Math.max(wornHem.left, wornHem.right),
+      length === 'ankle'
+        ? wornHemOn(body, legs[side], side)
+        : Math.max(wornHem.left, wornHem.right),
+      seat.seated,
     ),
   );
   const halves = forBothSides((side) => halfRows(wearer, flat, tubes[side], side, hems[side]));

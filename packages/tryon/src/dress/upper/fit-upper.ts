@@ -27,7 +27,13 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
     steps(left - 2, left + width + 2, GRID.columns).map((x) => torso(point(x, y))),
   );
   const creases = trunkCreases(body, figure, hang.hemDepth);
-  const bodyPiece: Piece = { panel: Panel.Body, mesh, creases, isSleeve: false };
+  const bodyPiece: Piece = {
+    panel: Panel.Body,
+    mesh,
+    creases,
+    isSleeve: false,
+    hangsFree: cut.kind === 'dress',
+  };
   const hem = levelOfDepth(figure.trunk, hang.hemDepth);
   if (!sleeves) return { pieces: [bodyPiece], sleeveEnd: { left: 0, right: 0 }, hem };
 
