@@ -1,7 +1,8 @@
+import { decoderOfAnyWidth, encoderOfAnyWidth } from './any-width.ts';
 import { type ImageModel, loadImageModel } from './litert.ts';
 import { loadOnnxModel } from './onnx.ts';
 import { createSam, type Sam } from './sam.ts';
-import { readWeights, WEIGHTS, type WeightsFile } from './weights.ts';
+import { isReplaced, readWeights, WEIGHTS, type WeightsFile } from './weights.ts';
 
 export interface Models {
   poseDetector: ImageModel;
@@ -30,14 +31,23 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
     };
   }
 
+  // The edits know the packaged graphs only.
+  const takesAnyWidth = !(
+    (await isReplaced(WEIGHTS.samEncoder, weightsDir)) ||
+    (await isReplaced(WEIGHTS.samDecoder, weightsDir))
+  );
+  const loadEdited = (edit: typeof encoderOfAnyWidth) => (weights: Uint8Array) =>
+    loadOnnxModel(takesAnyWidth ? edit(weights) : weights);
+
   return {
     poseDetector: await timed(loadImageModel, WEIGHTS.poseDetector),
     roughLandmarks: await timed(loadImageModel, WEIGHTS.roughLandmarks),
     poseLandmarks: await timed(loadImageModel, WEIGHTS.poseLandmarks),
     personMask: await timed(loadImageModel, WEIGHTS.personMask),
     sam: createSam(
-      await timed(loadOnnxModel, WEIGHTS.samEncoder),
-      await timed(loadOnnxModel, WEIGHTS.samDecoder),
+      await timed(loadEdited(encoderOfAnyWidth), WEIGHTS.samEncoder),
+      await timed(loadEdited(decoderOfAnyWidth), WEIGHTS.samDecoder),
+      takesAnyWidth,
     ),
     elapsedMs: () => elapsed,
   };

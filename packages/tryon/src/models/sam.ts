@@ -2,9 +2,11 @@ import type { Point } from '../geometry/point.ts';
 import { fromPicture, toPicture } from '../picture/open.ts';
 import type { Box } from '../raster/box.ts';
 import type { Field, Picture, Size } from '../raster/types.ts';
-import type { OnnxModel } from './onnx.ts';
+import type { OnnxInput, OnnxModel } from './onnx.ts';
 
 const INPUT_SIDE = 1024;
+/** The embedding has one cell for each square of this many pixels. */
+const CELL_SIDE = 16;
 const MEAN = [123.675, 116.28, 103.53];
 const SPREAD = [58.395, 57.12, 57.375];
 const NO_MASK = { data: new Float32Array(256 * 256), dims: [1, 1, 256, 256] };
@@ -23,17 +25,23 @@ export interface Prompt {
  */
 export interface Segment {
   (prompt: Prompt, size?: Size): Promise<Field>;
-  /** The embedding: 256 planes of 64 by 64 cells, with the picture at the top left. */
-  features: Float32Array;
+  features: Features;
+}
+
+/** The embedding: 256 planes of 64 rows of cells, with the picture at the top left. */
+export interface Features {
+  data: Float32Array;
+  columns: number;
 }
 
 /** MobileSAM. Embedding takes about a second; each prompt after it takes a small part of that. */
 export interface Sam {
-  embed(picture: Picture): Promise<Segment>;
+  /** A tall picture is padded to a square, as in training, unless `isPadded` is off to save time. */
+  embed(picture: Picture, options?: { isPadded: boolean }): Promise<Segment>;
 }
 
 /** Colour planes, with the picture at the top left. Alpha is ignored. */
-async function encoderInput(picture: Picture, zoom: number): Promise<Float32Array> {
+async function encoderInput(picture: Picture, zoom: number, side: number): Promise<OnnxInput> {
   const [width, height] = [picture.width, picture.height].map((side) =>
     Math.max(1, Math.round(side * zoom)),
   );
@@ -41,17 +49,17 @@ async function encoderInput(picture: Picture, zoom: number): Promise<Float32Arra
     zoom === 1
       ? picture
       : await toPicture(fromPicture(picture).resize(width, height, { fit: 'fill' }));
-  const input = new Float32Array(3 * INPUT_SIDE * INPUT_SIDE);
+  const input = new Float32Array(3 * INPUT_SIDE * side);
   for (let channel = 0; channel < 3; channel++) {
     const [mean, gain] = [MEAN[channel], 1 / SPREAD[channel]];
     for (let y = 0; y < height; y++) {
-      const row = (channel * INPUT_SIDE + y) * INPUT_SIDE;
+      const row = (channel * INPUT_SIDE + y) * side;
       for (let x = 0; x < width; x++) {
         input[row + x] = (data[(y * width + x) * 4 + channel] - mean) * gain;
       }
     }
   }
-  return input;
+  return { data: input, dims: [1, 3, INPUT_SIDE, side] };
 }
 
 function labelledPoints({ inside, outside = [], box }: Prompt) {
@@ -67,16 +75,18 @@ function labelledPoints({ inside, outside = [], box }: Prompt) {
   ];
 }
 
-export const createSam = (encoder: OnnxModel, decoder: OnnxModel): Sam => ({
-  async embed(picture) {
+export const createSam = (encoder: OnnxModel, decoder: OnnxModel, takesAnyWidth: boolean): Sam => ({
+  async embed(picture, { isPadded } = { isPadded: true }) {
     const zoom = INPUT_SIDE / Math.max(picture.width, picture.height);
+    const filled = isPadded || !takesAnyWidth ? INPUT_SIDE : Math.round(picture.width * zoom);
+    const columns = Math.ceil(filled / CELL_SIDE);
     const embedding = await encoder({
-      input: { data: await encoderInput(picture, zoom), dims: [1, 3, INPUT_SIDE, INPUT_SIDE] },
+      input: await encoderInput(picture, zoom, columns * CELL_SIDE),
     });
     const segment = async (prompt: Prompt, { width, height }: Size = picture) => {
       const points = labelledPoints(prompt);
       const data = await decoder({
-        image_embeddings: { data: embedding, dims: [1, 256, 64, 64] },
+        image_embeddings: { data: embedding, dims: [1, 256, 64, columns] },
         point_coords: {
           data: Float32Array.from(points.flatMap(({ x, y }) => [x * zoom, y * zoom])),
           dims: [1, points.length, 2],
@@ -91,6 +101,6 @@ export const createSam = (encoder: OnnxModel, decoder: OnnxModel): Sam => ({
       });
       return { width, height, data };
     };
-    return Object.assign(segment, { features: embedding });
+    return Object.assign(segment, { features: { data: embedding, columns } });
   },
 });

@@ -47,14 +47,13 @@ export interface WeightsFile {
 export const packageFolder = (name: string): string =>
   path.dirname(createRequire(import.meta.url).resolve(name));
 
+export const isReplaced = async ({ file }: WeightsFile, weightsDir = ''): Promise<boolean> =>
+  weightsDir !== '' && (await readdir(weightsDir)).includes(file);
+
 /** The operator's file of that name if there is one, else the packaged one, checked by hash. */
-export async function readWeights(
-  { from, file, sha256 }: WeightsFile,
-  weightsDir?: string,
-): Promise<Uint8Array> {
-  if (weightsDir && (await readdir(weightsDir)).includes(file)) {
-    return readFile(path.join(weightsDir, file));
-  }
+export async function readWeights(weights: WeightsFile, weightsDir = ''): Promise<Uint8Array> {
+  const { from, file, sha256 } = weights;
+  if (await isReplaced(weights, weightsDir)) return readFile(path.join(weightsDir, file));
   const bytes = await readFile(path.join(packageFolder(from), file));
   if (createHash('sha256').update(bytes).digest('hex') !== sha256) {
     throw new Error(`${file} in ${from} is not the pinned file. Run "npm ci" to restore it.`);

@@ -1,7 +1,8 @@
 import { point } from '../../geometry/point.ts';
+import type { Features } from '../../models/sam.ts';
 import { newField } from '../../raster/create.ts';
 import { indexAt, resize } from '../../raster/resample.ts';
-import type { Field, Size } from '../../raster/types.ts';
+import type { Field } from '../../raster/types.ts';
 import type { Scene } from './scene.ts';
 
 const CHANNELS = 256;
@@ -10,36 +11,46 @@ const CELLS = 64;
 
 type Where = (index: number) => boolean;
 
-function cellsOf({ width, height }: Size) {
+function cellsOf({ width, height, features }: Scene) {
   const step = Math.max(width, height) / CELLS;
-  return { step, width: Math.round(width / step), height: Math.round(height / step) };
+  return {
+    step,
+    width: Math.min(features.columns, Math.round(width / step)),
+    height: Math.round(height / step),
+  };
 }
 
 function meanFeatures(scene: Scene, where: Where): Float32Array {
   const { step, width, height } = cellsOf(scene);
+  const { data, columns } = scene.features;
   const cells: number[] = [];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       if (where(indexAt(scene, point((x + 0.5) * step, (y + 0.5) * step))))
-        cells.push(y * CELLS + x);
+        cells.push(y * columns + x);
     }
   }
   return Float32Array.from({ length: CHANNELS }, (_, channel) => {
     let sum = 0;
-    for (const cell of cells) sum += scene.features[channel * CELLS * CELLS + cell];
+    for (const cell of cells) sum += data[channel * CELLS * columns + cell];
     return sum / (cells.length || 1);
   });
 }
 
 /** Sets each cell to `start` plus the weighted sum of its features. */
-function project(features: Float32Array, weights: Float32Array, start: number, cells: Field): void {
+function project(
+  { data: features, columns }: Features,
+  weights: Float32Array,
+  start: number,
+  cells: Field,
+): void {
   const { width, height, data } = cells;
-  const plane = CELLS * CELLS;
+  const plane = CELLS * columns;
   data.fill(start);
   for (let channel = 0; channel < CHANNELS; channel += 4) {
     const [a, b, c, d] = weights.subarray(channel);
     for (let y = 0, cell = 0; y < height; y++) {
-      for (let x = 0, i = channel * plane + y * CELLS; x < width; x++, i++, cell++) {
+      for (let x = 0, i = channel * plane + y * columns; x < width; x++, i++, cell++) {
         data[cell] +=
           a * features[i] +
           b * features[i + plane] +

@@ -2,7 +2,7 @@ import { distance, dot, type Point, point, scale, subtract, turned } from '../..
 import { nearestOn } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import type { Models } from '../../models/load-models.ts';
-import type { Prompt } from '../../models/sam.ts';
+import type { Features, Prompt } from '../../models/sam.ts';
 import { fromPicture, toPicture } from '../../picture/open.ts';
 import { type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
@@ -34,7 +34,7 @@ export interface Scene extends Size {
   span: number;
   /** A coarse outline of the person, as logits. It bridges narrow gaps. */
   outline: Field;
-  features: Float32Array;
+  features: Features;
   segment(prompt: Prompt): Promise<Field>;
 }
 
@@ -111,7 +111,7 @@ export async function setScene(
       .toBuffer(),
   ]);
   const [mask] = await models.personMask(new Float32Array(maskInput).map((value) => value / 255));
-  const segment = await models.sam.embed(person);
+  const segment = await models.sam.embed(person, { isPadded: false });
   const colours = toLab(small);
   const onGrid = movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom));
   const inCrop = (points: Point[]) =>
