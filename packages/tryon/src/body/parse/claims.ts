@@ -1,12 +1,13 @@
 import { SIDES } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
+import { steps } from '../../geometry/series.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
 import { headAxes, onTorso, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { settleLooseHair } from './loose-hair.ts';
-import type { Scene } from './scene.ts';
+import { readAt, type Scene } from './scene.ts';
 import { faceColour } from './skin-likeness.ts';
 
 /** Logits beyond this say no more. */
@@ -37,8 +38,9 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
   return fieldOf(scene, (i) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
+    if (evidence.hasTanTop && Math.max(face.data[i], limbs) < -2) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
-    if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : -LIMIT;
+    if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : limbs > -2 ? -LIMIT : RULED_OUT;
     if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
     if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
@@ -50,12 +52,23 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
   });
 }
 
+/** Down the spine, between the top's end and the lower garment's start, nearest the usual waist. */
+function waistLevel(scene: Scene, lower: Field): number {
+  const levels = steps(0.6, 1.45, 18);
+  const share = (part: Field, down: number) =>
+    steps(-1, 1, 9).filter((across) => readAt(part, onTorso(scene.pose, across, down)) > 0).length /
+    9;
+  const start = levels.find((down) => share(lower, down) > 0.3) ?? WAIST;
+  return Math.max(WAIST, start);
+}
+
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */
 function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Field[]) {
   const { width, height, pose, outline } = scene;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const [upperClaim, lowerClaim] = [newField(scene), newField(scene)];
   const [skin, hair] = taken;
+  const waist = waistLevel(scene, lower);
   for (let y = 0, i = 0; y < height; y++) {
     for (let x = 0; x < width; x++, i++) {
       const down = spine.down(x, y);
@@ -63,9 +76,9 @@ function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Fie
       const upper = isFree
         ? Math.max(top.data[i], sleeves.left.data[i], sleeves.right.data[i])
         : top.data[i];
-      const lean = upper * lower.data[i] > 0 ? clamp(20 * (down - WAIST), -3, 3) : 0;
+      const lean = upper * lower.data[i] > 0 ? clamp(20 * (down - waist), -3, 3) : 0;
       const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
-      upperClaim.data[i] = down > 1.5 || isOnHead ? RULED_OUT : limit(upper) - Math.max(lean, 0);
+      upperClaim.data[i] = down > 1.6 || isOnHead ? RULED_OUT : limit(upper) - Math.max(lean, 0);
       lowerClaim.data[i] = down < 0.4 ? RULED_OUT : limit(lower.data[i]) + Math.min(lean, 0);
     }
   }

@@ -1,9 +1,19 @@
-import { add, distance, type Point, scale, subtract, turned, unit } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
+import {
+  add,
+  distance,
+  type Pair,
+  type Point,
+  scale,
+  SIDES,
+  subtract,
+  turned,
+  unit,
+} from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
-import { inFrame } from '../../raster/resample.ts';
+import { inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
-import { onTorso } from '../skeleton.ts';
+import { armBones, onTorso } from '../skeleton.ts';
 import { chestPoints } from './find-top.ts';
 import { absent, readAt, type Scene } from './scene.ts';
 
@@ -14,6 +24,10 @@ const STEP = 0.05;
 const BARE_LIKENESS = 0.4;
 /** The least total excess over that: less is a print or a glint. */
 const LEAST_EVIDENCE = 0.7;
+
+/** In spans from its bones, where an arm surely ends; and along them, where the fingers do. */
+const ARM_REACH = 0.2;
+const FINGERTIPS = 3.6;
 
 interface Place {
   at: number;
@@ -85,4 +99,19 @@ export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promi
   );
   const cuffs = stretches.flatMap(({ cloth }) => cloth ?? []);
   return scene.segment({ inside, outside: [...outside, ...cuffs] });
+}
+
+/** Beside tan cloth a prompt for skin runs on into the cloth, and only the bones can bound it. In place. */
+export function keepToBones(scene: Scene, bareArms: Pair<Field>): void {
+  const arms = SIDES.map((side) => {
+    const bones = armBones(scene.pose, side);
+    return [...bones, atIndex(bones, FINGERTIPS)];
+  });
+  for (const { data } of new Set(Object.values(bareArms))) {
+    for (let i = 0; i < data.length; i++) {
+      if (data[i] < -4) continue;
+      const away = Math.min(...arms.map((bones) => nearestOn(bones, pointOf(scene, i)).distance));
+      data[i] = Math.min(data[i], 80 * (ARM_REACH - away / scene.span));
+    }
+  }
 }

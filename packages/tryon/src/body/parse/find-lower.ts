@@ -14,6 +14,9 @@ import { absent, readAt, type Scene } from './scene.ts';
 /** A colour that makes up this share of the top counts as the top's. */
 const TOP_COLOUR_SHARE = 0.05;
 
+/** In spans: the band along the frame's lower edge whose colours are surely not the top's. */
+const FOOT_OF_FRAME = 0.1;
+
 /** The box round what is left of the person between waist and ankles. */
 function boxBelowTop(scene: Scene, isLeft: (index: number) => boolean): Box | undefined {
   const { pose, span, outline } = scene;
@@ -37,35 +40,51 @@ export async function findLower(
   const { pose, span, bins, outline } = scene;
   const topColours = paletteOf(bins, (i) => top.data[i] > 1);
   const isUnlikeTop = (at: Point) => topColours[bins[indexAt(scene, at)]] < TOP_COLOUR_SHARE;
-  const isUsable = (at: Point) =>
+  const isUsable = (at: Point, leastOutline = 0) =>
     inFrame(scene, at) &&
-    readAt(outline, at) > 0 &&
+    readAt(outline, at) > leastOutline &&
     readAt(skin, at) < 0.3 &&
     taken.every((part) => readAt(part, at) < -1);
   const onLegs = (places: number[]) =>
-    SIDES.flatMap((side) => places.map((at) => atIndex(legBones(pose, side), at))).filter(isUsable);
+    SIDES.flatMap((side) => places.map((at) => atIndex(legBones(pose, side), at))).filter((at) =>
+      isUsable(at),
+    );
 
   const spine = spineAxes(pose);
   const atFrame = SIDES.map((side) => point(pose.hip[side].x, scene.height - 1 - 0.03 * span))
-    .filter((at) => at.y < pose.knee.left.y && isUsable(at))
+    .filter((at) => at.y < pose.knee.left.y && isUsable(at, -3))
     .filter((at) => spine.down(at.x, at.y) > (isUnlikeTop(at) ? 0.7 : 1.15));
   // A top may reach over the hips, so the lowest cloth in view is the surest.
   const legs = onLegs([0.42, 0.8, 1.3, 1.6]);
-  const inside = [legs.length > 1 ? legs : [], atFrame, legs, onLegs([0.15])].find(
-    (points) => points.length > 0,
-  );
+  const foot = (scene.height - FOOT_OF_FRAME * span) * scene.width;
+  const footColours = paletteOf(bins, (i) => i > foot && outline.data[i] > -1);
+  const isTail = (at: Point) =>
+    atFrame.length > 0 &&
+    footColours[bins[indexAt(scene, at)]] < 0.05 &&
+    topColours[bins[indexAt(scene, at)]] > 0.003;
+  const tail = onLegs([0.42]).filter(isTail);
+  const inside = [
+    legs.length > 1 && tail.length === 0 ? legs : [],
+    atFrame,
+    legs,
+    onLegs([0.15]),
+  ].find((points) => points.length > 0);
   if (!inside) return absent(scene);
 
   const betweenLegs = [0.7, 1.3]
     .map((at) => middle(forBothSides((side) => atIndex(legBones(pose, side), at))))
     .filter((at) => readAt(outline, at) < -0.5);
-  const box = boxBelowTop(scene, (i) => [top, ...taken].every(({ data }) => data[i] < 0));
+  const hem = Math.max(0, ...tail.map(({ y }) => y)) * scene.width;
+  const box = boxBelowTop(
+    scene,
+    (i) => i > hem && [top, ...taken].every(({ data }) => data[i] < 0),
+  );
   const corners = box
     ? [point(box.left, box.top), point(box.left + box.width, box.top + box.height)]
     : [];
   return scene.segment({
     inside,
-    outside: [...chestPoints(scene), ...betweenLegs],
+    outside: [...chestPoints(scene), ...betweenLegs, ...tail],
     box: box && boxAround([...corners, ...inside], 0, scene),
   });
 }

@@ -11,6 +11,7 @@ import { readAt, type Scene } from './scene.ts';
 
 /** Forearms and hands lie within this many spans of their bones. */
 const FOREARM_REACH = 0.2;
+const UPPER_ARM_REACH = 0.16;
 /** A point with less skin likeness than this is safe to prompt as cloth. */
 const NOT_SKIN = 0.15;
 /** In CIE76: two points this close in colour are taken for one cloth. */
@@ -21,7 +22,13 @@ const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
     (side) => nearestOn(armBones(pose, side).slice(1), at).distance > FOREARM_REACH * span,
   );
 
-/** The pixels of the torso between two levels, without the forearms that cross it. */
+/** On a turned body the near upper arm lies over the torso. */
+const clearOfUpperArms = ({ pose, span }: Scene, at: Point) =>
+  SIDES.every(
+    (side) => nearestOn(armBones(pose, side).slice(0, 2), at).distance > UPPER_ARM_REACH * span,
+  );
+
+/** The pixels of the torso between two levels, without the arms that cross it. */
 export function torsoPatch(scene: Scene, from: number, to: number): Mask {
   const spine = spineAxes(scene.pose);
   const reach = (0.45 * scene.span) / spine.unit;
@@ -30,7 +37,7 @@ export function torsoPatch(scene: Scene, from: number, to: number): Mask {
     const at = pointOf(scene, i);
     const down = spine.down(at.x, at.y);
     const isOnTorso = down > from && down < to && Math.abs(spine.across(at.x, at.y)) < reach;
-    return isOnTorso && clearOfForearms(scene, at);
+    return isOnTorso && clearOfForearms(scene, at) && clearOfUpperArms(scene, at);
   });
 }
 

@@ -5,13 +5,13 @@ import { fieldOf } from '../../raster/create.ts';
 import { inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
-import { findBareStretches, segmentBare } from './find-bare-limbs.ts';
+import { findBareStretches, keepToBones, segmentBare } from './find-bare-limbs.ts';
 import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
 import { chestLevel, findSleeve, findTop, torsoPatch } from './find-top.ts';
 import { absent, type Scene } from './scene.ts';
-import { faceColour, skinLikeness, unlikeCloth } from './skin-likeness.ts';
+import { faceColour, isTan, skinLikeness, unlikeCloth, unlikeHair } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
 export interface Evidence {
@@ -29,6 +29,8 @@ export interface Evidence {
   likeness: Field;
   /** The same, lowered where it could as well be their clothes. */
   skin: Field;
+  /** The top has the colour of the skin, so that colour says little. */
+  hasTanTop: boolean;
 }
 
 /** Past this place on the arm a sleeve needs a prompt of its own. */
@@ -100,7 +102,9 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     skinBeside((i) => hips.data[i] > 0),
   ];
   const skin = fieldOf(scene, (i) => Math.min(notTop.data[i], notHips.data[i]));
-  const { bareArms, sleeves } = await findArms(scene, onLimbs(skin));
+  const { bareArms, sleeves } = await findArms(scene, onLimbs(unlikeHair(scene, skin, face, hair)));
+  const hasTanTop = isTan(top, likeness);
+  if (hasTanTop) keepToBones(scene, bareArms);
 
   const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
   const hands = SIDES.map((side) => [1, 2, 3.6].map((at) => atIndex(armBones(pose, side), at)));
@@ -117,5 +121,18 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     bareLegs,
   ]);
   const shoes = await findShoes(scene, person);
-  return { person, face, hair, top, lower, shoes, bareLegs, bareArms, sleeves, skin, likeness };
+  return {
+    person,
+    face,
+    hair,
+    top,
+    lower,
+    shoes,
+    bareLegs,
+    bareArms,
+    sleeves,
+    skin,
+    likeness,
+    hasTanTop,
+  };
 }

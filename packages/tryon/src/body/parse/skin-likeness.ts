@@ -14,6 +14,9 @@ const LIGHTNESS_OFFSET = 16;
 /** How far skin strays from the face, in the log of saturation and in radians of hue. */
 const SPREAD = { paler: 0.55, richer: 0.5, hue: 0.3 };
 
+/** Under a cool light pale skin is almost grey, and its hue is unsure by this much in a* and b*. */
+const GREY_SKIN = { slack: 4, chroma: [14, 5] } as const;
+
 export const medianColour = ({ l, a, b }: LabPlanes, pixels: number[]): Lab =>
   [l, a, b].map(({ data }) => median(pixels.map((i) => data[i]))) as Lab;
 
@@ -36,12 +39,13 @@ export function faceColour(scene: Scene): Lab {
 export function skinLikeness({ l, a, b }: LabPlanes, [skinL, skinA, skinB]: Lab): Field {
   const skinChroma = Math.hypot(skinA, skinB) + 1;
   const skinLight = skinL + LIGHTNESS_OFFSET;
+  const slack = GREY_SKIN.slack * smoothstep(...GREY_SKIN.chroma, skinChroma);
   return fieldOf(l, (i) => {
     const light = (l.data[i] + LIGHTNESS_OFFSET) / skinLight;
-    const along = (a.data[i] * skinA + b.data[i] * skinB) / skinChroma + 1;
+    const along = (a.data[i] * skinA + b.data[i] * skinB) / skinChroma + 1 + 2 * slack;
     if (along <= 0) return 0;
     const hue = (b.data[i] * skinA - a.data[i] * skinB) / skinChroma / along / SPREAD.hue;
-    const saturation = Math.log(along / skinChroma / Math.sqrt(light));
+    const saturation = Math.log(along / (skinChroma + 2 * slack) / Math.sqrt(light));
     const stray = saturation / (saturation < 0 ? SPREAD.paler : SPREAD.richer);
     const lit = smoothstep(0.3, 0.55, light) * smoothstep(2.1, 1.5, light);
     return lit * Math.exp(-(hue * hue + stray * stray) / 2);
@@ -66,6 +70,23 @@ export function unlikeCloth(
     if (likeness.data[i] < 0.02) return 0;
     const shared = cloth[scene.bins[i]] / EVEN_SHARE;
     const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
-    return (likeness.data[i] * byLook) / (1 + shared * shared);
+    const doubt = shared * shared * smoothstep(0.85, 0.55, look.data[i]);
+    return (likeness.data[i] * byLook) / (1 + doubt);
   });
+}
+
+/** Skin likeness, taken from the ends of fair hair that the hair's prompt missed. */
+export function unlikeHair(scene: Scene, skin: Field, face: Field, hair: Field): Field {
+  const isHair = (i: number) => hair.data[i] > 1 && face.data[i] < 0;
+  const colours = paletteOf(scene.bins, isHair);
+  const look = resemblance(scene, isHair, (i) => face.data[i] > 1);
+  return fieldOf(scene, (i) =>
+    look.data[i] > 0.7 && colours[scene.bins[i]] > 0.01 ? 0 : skin.data[i],
+  );
+}
+
+/** Whether a garment has, on the whole, the colour of its wearer's skin. */
+export function isTan(cloth: Field, likeness: Field): boolean {
+  const values = likeness.data.filter((_, i) => cloth.data[i] > 1);
+  return median(values) > 0.3;
 }
