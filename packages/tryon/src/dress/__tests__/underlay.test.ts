@@ -88,13 +88,16 @@ describe('what shows beneath a new garment', () => {
     expect(forearm.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
-  it('is the whole worn trousers below a short dress', () => {
+  it('is bare legs below a short dress', () => {
     const body = dummyBody();
     const picture = dress(body, shortDress());
     const shin = steps(0, 0.8, 8).map((share) => along(body, 'knee', 'ankle', share));
-    expect(shin.map((at) => colourAt(picture, at))).toEqual(
-      shin.map((at) => colourAt(body.photo, at)),
-    );
+    expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
+  });
+
+  it('is the worn trousers below a short dress, where the frame cuts the thighs', () => {
+    const picture = dress(dummyBody({ height: 405 }), shortDress());
+    expect(colourAt(picture, point(212, 402))).toEqual(COLOURS.trousers);
   });
 
   it('is bare legs below shorts, with background between them', async () => {

@@ -66,8 +66,9 @@ export const LEG: Anatomy = {
     { at: [1.52, -0.45], size: [0.17, 0.22], slant: -1.4, height: -0.07, shade: 0.08 },
     { at: [2, -0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
     { at: [2.03, 0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
-    // Less light reaches the inside of the leg, and the floor.
+    // Less light reaches the inside of the leg.
     { at: [0.9, -1], size: [0.8, 0.55], shade: 0.13 },
-    { at: [2.3, 0], size: [0.8, 4], shade: 0.14 },
+    // Legs are less ruddy than the face that gives them their tone.
+    { at: [1.2, 0], size: [4, 9], flush: -0.5 },
   ],
 };

@@ -1,26 +1,27 @@
 import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
-import { coarsen } from '../../raster/coarse.ts';
-import { invert, maskOfLabels, newMask, newPicture } from '../../raster/create.ts';
+import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
+import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { dilate, erode } from '../../raster/morphology.ts';
+import { eachCovered } from '../../raster/runs.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { blendPixel, foldInto, isArm, setPixel } from './pixels.ts';
+import { hairBehindOf } from './hair-behind.ts';
+import { blendColour, blendPixel, foldInto, isArm } from './pixels.ts';
 
 /** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = { spans: 0.035, leastPixels: 8 };
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
-/** In spans: hair that falls behind a shoulder carries on this far down. */
-const HAIR_BEHIND = { any: 0.1, alike: 0.3 };
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
 const UPRIGHT_COST = 2.5;
 /** Backdrop that costs this many times as much as the nearest has no say. */
 const OUTWEIGHED = 2.5;
-/** In pixels: the rim is worked out on cells of this size. */
-const CELL = 2;
+/** Backdrop is trusted from this share of the rim outwards. */
+const CLEAR_OF_RIM = 0.85;
+/** In pixels: the search for clear backdrop takes strides this long. */
+const STRIDE = 3;
 /** How much of a renewed pixel is the renewed pixel above it. */
 const ROW_BLEND = 0.6;
 /** In pixels: the width of an arm's soft edge. */
@@ -30,18 +31,14 @@ const AT_CUFF = 50;
 
 const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
+export const backgroundOf = oncePerBody(({ regions }: Body) =>
+  maskOfLabels(regions, Region.Background),
+);
+
 /** Backdrop that is clear of the person's rim. */
-const clearOf = oncePerBody(({ regions, span }: Body) => {
-  const person = coarsen(invert(maskOfLabels(regions, Region.Background)), CELL);
-  const near = boxBlur(person, (0.7 * rimOf(span)) / CELL);
-  const clear = newMask(regions);
-  for (let y = 0, i = 0; y < clear.height; y++) {
-    const row = Math.floor(y / CELL) * near.width;
-    for (let x = 0; x < clear.width; x++, i++)
-      if (near.data[row + ((x / CELL) | 0)] < 4) clear.data[i] = 255;
-  }
-  return clear;
-});
+const clearOf = oncePerBody((body: Body) =>
+  erode(backgroundOf(body), CLEAR_OF_RIM * rimOf(body.span)),
+);
 
 /**
  * Gives a function that moves a pixel towards what is likely behind the person: the backdrop
@@ -51,35 +48,21 @@ export function backdropBrush(
   picture: Picture,
   body: Body,
 ): (index: number, share: number) => void {
-  const { photo, regions, span } = body;
+  const { photo, span } = body;
   const { width, height, data } = photo;
   const clear = clearOf(body);
   const turn = Math.ceil(MIRRORED * span);
-  const behind = newPicture({ width: 1, height: 1 });
-
-  /** The pixel of hair that belongs here, behind a shoulder, if any does. */
-  const hairAbove = (index: number) => {
-    let i = index;
-    while (regions.data[i] === Region.UpperCloth && index - i < HAIR_BEHIND.alike * span * width)
-      i -= width;
-    const source = i - 4 * width;
-    if (regions.data[i] !== Region.Hair || regions.data[source] !== Region.Hair) return -1;
-    // Dark hair beside a dark top is easily taken for that top.
-    const isAlike = [0, 1, 2].every(
-      (k) => Math.abs(data[4 * index + k] - data[4 * source + k]) < 22,
-    );
-    if (isAlike) return index;
-    const mirrored = source - (index - i);
-    const lock = regions.data[mirrored] === Region.Hair ? mirrored : source;
-    return index - i < HAIR_BEHIND.any * span * width ? lock : -1;
-  };
-
+  const hairAbove = hairBehindOf(body);
   return (index, share) => {
     if (clear.data[index]) return;
     const hair = hairAbove(index);
     if (hair >= 0) return blendPixel(picture, index, photo, hair, share);
-    let [total, red, green, blue] = [0, 0, 0, 0];
-    const [x, y] = [index % width, Math.floor(index / width)];
+    let total = 0;
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    const x = index % width;
+    const y = (index - x) / width;
     let furthest = Infinity;
     for (let way = 0; way < 4; way++) {
       const stride = (way & 1 ? 1 : -1) * (way < 2 ? 1 : width);
@@ -87,8 +70,9 @@ export function backdropBrush(
       const room = way === 0 ? x : way === 1 ? width - 1 - x : way === 2 ? y : height - 1 - y;
       const limit = Math.min(room, furthest / cost);
       let gap = 1;
-      while (gap <= limit && !clear.data[index + gap * stride]) gap++;
+      while (gap <= limit && !clear.data[index + gap * stride]) gap += STRIDE;
       if (gap > limit) continue;
+      while (clear.data[index + (gap - 1) * stride]) gap--;
       furthest = Math.min(furthest, OUTWEIGHED * gap * cost);
       const edge = index + gap * stride;
       const mirrored = edge + Math.min(room - gap, foldInto(gap, turn)) * stride;
@@ -101,8 +85,7 @@ export function backdropBrush(
       blue += weight * data[from + 2];
     }
     if (total === 0) return;
-    setPixel(behind, 0, [red / total + 0.5, green / total + 0.5, blue / total + 0.5], 1);
-    blendPixel(picture, index, behind, 0, share);
+    blendColour(picture, index, [red / total, green / total, blue / total], share);
   };
 }
 
@@ -113,27 +96,26 @@ export function eraseToBackdrop(
   gone: Mask,
 ): void {
   const rim = rimOf(body.span);
-  const box = boundsOf(gone, rim);
-  if (!box) return;
+  const { width, data: regions } = body.regions;
   const brush = backdropBrush(picture, body);
-  const near = boxBlur(crop(gone, box), rim).data;
+  const near = coarseBlur(gone, 0.6 * rim);
   // An arm's soft edge lies outside its label.
-  const around = [-1, 1, -picture.width, picture.width].map((step) => SOFT_EDGE * step);
+  const around = [-1, 1, -width, width].map((step) => SOFT_EDGE * step);
   const isBesideArm = (index: number) =>
-    around.some((step) => isArm(body.regions.data[index + step]) && !gone.data[index + step]);
+    around.some((step) => isArm(regions[index + step]) && !gone.data[index + step]);
   const clear = clearOf(body).data;
-  const renewed = newMask(box).data;
-  eachInBox(box, picture, (i, inPhoto) => {
-    if (near[i] < 1 || cover.data[inPhoto] === 255) return;
-    const isRim =
-      body.regions.data[inPhoto] === Region.Background &&
-      (near[i] > AT_CUFF || !isBesideArm(inPhoto));
-    if (!gone.data[inPhoto] && !isRim) return;
-    const share = isRim ? smoothstep(0, 25, near[i]) : 1;
-    brush(inPhoto, share);
+  const renewed = newMask(gone).data;
+  eachCovered(dilate(gone, 1.2 * rim), (i, x, y) => {
+    if (cover.data[i] === 255 || clear[i]) return;
+    let share = 1;
+    if (regions[i] === Region.Background) {
+      const nearness = coarseAt(near, x, y);
+      if (nearness <= AT_CUFF && isBesideArm(i)) return;
+      share = smoothstep(3, 25, nearness);
+    } else if (!gone.data[i]) return;
+    brush(i, share);
     // Each row is mirrored about its own edge, which combs the backdrop unless rows are blended.
-    renewed[i] = clear[inPhoto] ? 0 : 1;
-    if (renewed[i] && renewed[i - box.width])
-      blendPixel(picture, inPhoto, picture, inPhoto - picture.width, ROW_BLEND * share);
+    renewed[i] = 1;
+    if (renewed[i - width]) blendPixel(picture, i, picture, i - width, ROW_BLEND * share);
   });
 }

@@ -4,7 +4,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { type Edge, radiusAt, reachAt } from '../figure/limb.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
-import type { Figure, Limb } from '../figure/types.ts';
+import type { Arm, Figure, Limb } from '../figure/types.ts';
 import { ARM } from './anatomy.ts';
 import { edgesAt, MOST_COVERED } from './bare-limb.ts';
 
@@ -20,7 +20,7 @@ const AT_WRIST = 1.8;
 /** In spans: how far an edge may stand out from its usual place along that stretch. */
 const MOST_SWELL = 0.025;
 
-export interface BareArm extends Limb {
+export interface BareArm extends Arm {
   side: Side;
   /** Some of its skin shows past the worn cuff. */
   isSeen: boolean;

@@ -1,32 +1,41 @@
 import { type Body, Region } from '../../body/types.ts';
-import { between, type Pair, point, type Side, SIDES } from '../../geometry/point.ts';
+import { between, type Pair, type Side, SIDES } from '../../geometry/point.ts';
 import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
+import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Edge } from '../figure/limb.ts';
 import { regionAt, stepFrom } from '../figure/probe.ts';
 import { sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
 import { type Leg, measureLegs } from '../lower/legs.ts';
+import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { LEG } from './anatomy.ts';
 import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts';
-import type { Painter } from './lay-skin.ts';
+import type { Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
 import { mixRgb } from './pixels.ts';
-import { shadeSkin } from './skin-tone.ts';
 
 /** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
 export const MID_THIGH = 0.5;
 const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with those legs. */
 const HIPS = 1.08;
-/** How dark the leg is just under the new hem, and just above the shoe. */
-const SHADOW = { hem: 0.26, shoe: 0.22 };
+/** How dark the leg is just under the new hem, near the floor, and inside the shoe. */
+const SHADOW = { hem: 0.2, floor: 0.07, shoe: 0.6 };
 const POSITIONS = steps(0, 2, 81);
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.3;
+
+/** In spans: how far the shade inside a shoe reaches up the ankle. */
+const SHOE_SHADE = 0.035;
+
+const shoeShadowOf = oncePerBody(({ regions, span }: Body) =>
+  coarseBlur(maskOfLabels(regions, Region.Shoes), SHOE_SHADE * span),
+);
 
 const modelAt = (span: number, edge: Edge, position: number) =>
   span * interpolate(LEG.at, LEG[edge], position);
@@ -98,15 +107,11 @@ export function legPainter(
     );
     return { joints: limb.joints, placeOf: limbGauge(limb), colours };
   });
-  const shadowOn = ({ position }: LimbPlace, x: number, y: number) => {
-    const overShoe = [1, 2, 3].filter(
-      (k) => regionAt(body, point(x, y + k * 0.012 * span)) === Region.Shoes,
-    );
-    return (
-      SHADOW.hem * smoothstep(fit.hem + 0.22, fit.hem, position) +
-      (SHADOW.shoe * overShoe.length) / 3
-    );
-  };
+  const shoes = shoeShadowOf(body);
+  const shadowOn = ({ position }: LimbPlace, x: number, y: number) =>
+    SHADOW.floor * smoothstep(0.6, 2.1, position) +
+    SHADOW.hem * smoothstep(fit.hem + 0.22, fit.hem, position) +
+    (SHADOW.shoe * coarseAt(shoes, x, y)) / 255;
   return {
     box: boxAround(
       legs.flatMap(({ joints }) => joints),
@@ -120,10 +125,16 @@ export function legPainter(
       if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
       const isBare = place.position > MID_THIGH;
       const colour = isBare
-        ? shadeSkin(legs[isNear ? 0 : 1].colours(place), 1 - shadowOn(place, x, y))
+        ? mixRgb(legs[isNear ? 0 : 1].colours(place), [0, 0, 0], shadowOn(place, x, y))
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
       const trims = place.position < 1.9 ? Region.LegSkin : undefined;
-      return { colour, depth: Math.max(near.depth, far.depth), clothed: isBare ? 0 : 1, trims };
+      return {
+        colour,
+        depth: Math.max(near.depth, far.depth),
+        clothed: isBare ? 0 : 1,
+        trims,
+        isGuess: false,
+      };
     },
   };
 }

@@ -1,8 +1,8 @@
 import type { Body } from '../../body/types.ts';
 import { distance, scale } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { bendOf, frameAt, reachAt } from '../figure/limb.ts';
+import { valueAt } from '../../geometry/series.ts';
+import { bendOf, frameAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
 
@@ -20,32 +20,47 @@ export interface LimbPlace {
   depth: number;
 }
 
-/** Gives a function that tells where a pixel lies on a limb. It is called for very many pixels. */
+/** A limb's two bones, as plain numbers: gauges are called for very many pixels. */
+const bonesOf = (limb: Limb) =>
+  [0, 1].map((bone) => {
+    const { along, out } = frameAt(limb, bone + 0.5);
+    const { x, y } = limb.joints[bone];
+    const length = distance(limb.joints[bone], limb.joints[bone + 1]) || 1;
+    return { x, y, alongX: along.x, alongY: along.y, outX: out.x, outY: out.y, length };
+  });
+
+type Bone = ReturnType<typeof bonesOf>[number];
+const runOn = (bone: Bone, x: number, y: number) =>
+  (x - bone.x) * bone.alongX + (y - bone.y) * bone.alongY;
+const asideOf = (bone: Bone, x: number, y: number) =>
+  (x - bone.x) * bone.outX + (y - bone.y) * bone.outY;
+
+function squaredDistance(bone: Bone, length: number, x: number, y: number): number {
+  const run = runOn(bone, x, y);
+  const beyond = run - clamp(run, 0, length);
+  const aside = asideOf(bone, x, y);
+  return beyond * beyond + aside * aside;
+}
+
+/** Gives a function that tells where a pixel lies on a limb. */
 export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
-  const [upper, lower] = [0, 1].map((bone) => ({
-    ...frameAt(limb, bone + 0.5),
-    from: limb.joints[bone],
-    length: distance(limb.joints[bone], limb.joints[bone + 1]) || 1,
-  }));
+  const [upper, lower] = bonesOf(limb);
   const outsideOfBend = bendOf(limb).inside === 'inner' ? 1 : -1;
+  const rowsPerBone = (limb.outer.length - 1) / 2;
   return (x, y) => {
-    let position = 0;
-    let offset = 0;
-    let least = Infinity;
-    for (let bone = 0; bone < 2; bone++) {
-      const { from, along, out, length } = bone ? lower : upper;
-      const run = (x - from.x) * along.x + (y - from.y) * along.y;
-      const aside = (x - from.x) * out.x + (y - from.y) * out.y;
-      const beyond = run - clamp(run, 0, length);
-      const away = Math.sqrt(aside * aside + beyond * beyond);
-      if (away >= least) continue;
-      least = away;
-      // The limb is round at its first two joints, and runs straight on past the last.
-      position = bone + (bone ? Math.max(run, 0) : Math.min(run, length)) / length;
-      offset = position === 1 ? outsideOfBend * away : aside;
-    }
-    const outer = reachAt(limb, 'outer', position);
-    const radius = (outer + reachAt(limb, 'inner', position)) / 2;
+    const toUpper = squaredDistance(upper, upper.length, x, y);
+    const toLower = squaredDistance(lower, lower.length, x, y);
+    // The limb is round at its first two joints, and runs straight on past the last.
+    const position =
+      toUpper <= toLower
+        ? Math.min(runOn(upper, x, y) / upper.length, 1)
+        : Math.max(runOn(lower, x, y) / lower.length, 0) + 1;
+    const offset =
+      position === 1
+        ? outsideOfBend * Math.sqrt(toUpper)
+        : asideOf(position < 1 ? upper : lower, x, y);
+    const outer = valueAt(limb.outer, position * rowsPerBone);
+    const radius = (outer + valueAt(limb.inner, position * rowsPerBone)) / 2;
     const sideways = offset - outer + radius;
     const above = Math.min(position, 0) * upper.length;
     return {
@@ -57,21 +72,12 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
 }
 
 /** Gives a quick test that is true for every pixel on a limb or its cuff, and few others. */
-export function limbReach({ joints, outer, inner }: Limb): (x: number, y: number) => boolean {
-  const reach = Math.max(...outer, ...inner);
-  const ends = [joints[0], joints[1], atIndex(joints, FURTHEST_CUFF)];
-  const boxes = [0, 1].map((bone) => {
-    const [from, to] = [ends[bone], ends[bone + 1]];
-    return {
-      x: (from.x + to.x) / 2,
-      y: (from.y + to.y) / 2,
-      halfWidth: Math.abs(from.x - to.x) / 2 + reach,
-      halfHeight: Math.abs(from.y - to.y) / 2 + reach,
-    };
-  });
-  const isIn = (box: (typeof boxes)[0], x: number, y: number) =>
-    Math.abs(x - box.x) < box.halfWidth && Math.abs(y - box.y) < box.halfHeight;
-  return (x, y) => isIn(boxes[0], x, y) || isIn(boxes[1], x, y);
+export function limbReach(limb: Limb): (x: number, y: number) => boolean {
+  const [upper, lower] = bonesOf(limb);
+  const reach = Math.max(...limb.outer, ...limb.inner) ** 2;
+  return (x, y) =>
+    squaredDistance(upper, upper.length, x, y) < reach ||
+    squaredDistance(lower, (FURTHEST_CUFF - 1) * lower.length, x, y) < reach;
 }
 
 /** The distances from the bone to both edges of the given regions, if the limb is there. */

@@ -18,7 +18,7 @@ import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import type { Paint } from './lay-skin.ts';
+import type { Paint } from './painter.ts';
 import { mixRgb } from './pixels.ts';
 import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
 
@@ -141,6 +141,6 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);
     const colour = mixRgb(shadeSkin(tone, light), mixRgb([0, 0, 0], plain, binding), clothed);
-    return { colour, depth: depth * span, clothed };
+    return { colour, depth: depth * span, clothed, trims: undefined, isGuess: false };
   };
 }

@@ -15,7 +15,7 @@ import type { BareArm } from './bare-arm.ts';
 import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
-import type { Paint, Painter } from './lay-skin.ts';
+import type { Paint, Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
 import { mixRgb } from './pixels.ts';
 
@@ -37,7 +37,7 @@ function joinArm(
   isInFront: boolean,
 ): Paint {
   const { position, depth } = place;
-  if (!torso) return { colour, depth, clothed: 0 };
+  if (!torso) return { colour, depth, clothed: 0, trims: undefined, isGuess: false };
   const softly = smoothstep(
     -JOIN * span,
     JOIN * span,
@@ -53,6 +53,8 @@ function joinArm(
     colour: mixRgb(torso.colour, colour, share),
     depth: Math.max(depth, torso.depth) + fillet * smoothstep(0.2, 0, position),
     clothed: torso.clothed * (1 - share),
+    trims: undefined,
+    isGuess: false,
   };
 }
 
@@ -102,22 +104,20 @@ export function upperBodyPainter(
       [0, Math.min(1, end), end].map((at) => atIndex(joints, at)),
     ),
   ];
+  const isOverTrunk = ({ shown, side, end, isBehind }: (typeof arms)[number], place: LimbPlace) =>
+    place.depth > 0 &&
+    (place.across > 0 ? place.depth < shown : shown === Infinity) &&
+    place.position > fit.sleeveEnd[side] - 0.15 &&
+    place.position < (isBehind ? Math.min(1, end) : end) &&
+    isBelowArmhole(place);
 
   return {
     box: boxAround(extent, 0.27 * span, photo),
-    isInFront: (x, y) =>
-      arms.some(({ placeOf, isNear, shown, side, end }) => {
-        if (!isNear(x, y)) return false;
-        const place = placeOf(x, y);
-        const isBare = place.position > fit.sleeveEnd[side] - 0.15 && place.position < end;
-        return (
-          (place.across > 0 ? place.depth < shown : shown === Infinity) &&
-          isBare &&
-          place.depth > 0 &&
-          isBelowArmhole(place) &&
-          !(figure.arms[side].isBehind && place.position > 1)
-        );
-      }),
+    isInFront(x, y) {
+      for (const arm of arms)
+        if (arm.isNear(x, y) && isOverTrunk(arm, arm.placeOf(x, y))) return true;
+      return false;
+    },
     paintAt(x, y) {
       // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
       const isAside =

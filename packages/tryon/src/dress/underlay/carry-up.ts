@@ -7,7 +7,7 @@ import { maskOfLabels } from '../../raster/create.ts';
 import type { Mask } from '../../raster/types.ts';
 import { SIGN } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './lay-skin.ts';
+import type { Canvas } from './canvas.ts';
 import { lowerClothIn, SHADOW } from './lower-cloth.ts';
 import type { NewHem } from './new-hem.ts';
 import { blendColour, mixRgb } from './pixels.ts';

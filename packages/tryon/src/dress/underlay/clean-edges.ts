@@ -1,10 +1,17 @@
 import { Region } from '../../body/types.ts';
 import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './lay-skin.ts';
+import type { Canvas } from './canvas.ts';
 import { blendPixel, isArm } from './pixels.ts';
 
 /** In pixels: this much of an arm's edge is tinted by the cloth that lay beside it. */
 const FRINGE = 2;
+const HARD_EDGED: number[] = [
+  Region.LeftArm,
+  Region.RightArm,
+  Region.UpperCloth,
+  Region.LowerCloth,
+  Region.Shoes,
+];
 
 /** Softens what stays where it now meets the backdrop, and takes the old cloth's tint off arms. */
 export function cleanEdges(
@@ -19,7 +26,7 @@ export function cleanEdges(
     for (const step of ways) {
       const region = regions[i + step];
       if (open[i + step] !== 0 || erased[i + step]) continue;
-      if (!isArm(region) && region !== Region.UpperCloth && region !== Region.LowerCloth) continue;
+      if (!HARD_EDGED.includes(region)) continue;
       const inside = i + (FRINGE + 1) * step;
       if (isArm(region) && regions[inside] === region)
         for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);

@@ -1,10 +1,10 @@
 import { Region } from '../../body/types.ts';
-import { boundsOf, eachInBox } from '../../raster/box.ts';
-import { findComponents } from '../../raster/components.ts';
-import { newMask } from '../../raster/create.ts';
+import { piecesOf } from '../../raster/components.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { subset, union, without } from '../../raster/sets.ts';
 import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './lay-skin.ts';
+import { backgroundOf } from './backdrop.ts';
+import type { Canvas } from './canvas.ts';
 import { colourOf, mixRgb, setPixel } from './pixels.ts';
 
 /**
@@ -16,6 +16,8 @@ const LARGEST_CRACK = { trunk: 0.008, sleeve: 0.001 };
 const CRACK_LIGHT = 0.55;
 /** In pixels: a crack with hair this near above it shows that hair instead. */
 const HAIR_REACH = 10;
+/** Out of 255: nothing shows through cloth that covers this much. */
+const OPAQUE = 250;
 
 /** Fills pinholes between arms and cloth with that cloth in shadow, so that no backdrop shines through. */
 export function fillCracks(
@@ -23,37 +25,25 @@ export function fillCracks(
   { body, cover, sleeveCover }: UnderlayRequest,
   cloth: Rgb,
 ): void {
-  const box = boundsOf(cover, 0.1 * body.span);
-  if (!box) return;
-  const seeThrough = newMask(box);
-  eachInBox(box, cover, (i, inPhoto) => {
-    const isOpen = backdrop.data[inPhoto] || body.regions.data[inPhoto] === Region.Background;
-    if (isOpen && cover.data[inPhoto] < 250) seeThrough.data[i] = 255;
-  });
-  const { ids, parts } = findComponents(seeThrough);
-  const besideCloth = new Set<number>();
-  const besideTrunk = new Set<number>();
-  const hairAbove = new Map<number, Rgb>();
-  eachInBox(box, cover, (i, inPhoto) => {
-    if (!ids[i]) return;
-    if (cover.data[inPhoto] > 0) besideCloth.add(ids[i]);
-    if (cover.data[inPhoto] > sleeveCover.data[inPhoto]) besideTrunk.add(ids[i]);
-    const above = inPhoto - HAIR_REACH * cover.width;
-    if (body.regions.data[above] === Region.Hair)
-      hairAbove.set(ids[i], colourOf(body.photo, above));
-  });
-  const isCrack = [
-    false,
-    ...parts.map(
-      (part) =>
-        !part.touchesFrame &&
-        besideCloth.has(part.id) &&
-        part.area < LARGEST_CRACK[besideTrunk.has(part.id) ? 'trunk' : 'sleeve'] * body.span ** 2,
-    ),
-  ];
+  const { photo, regions, span } = body;
+  const seeThrough = without(
+    union(backdrop, backgroundOf(body)),
+    subset(cover, (i) => cover.data[i] >= OPAQUE),
+  );
   const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
-  eachInBox(box, cover, (i, inPhoto) => {
-    if (isCrack[ids[i]] && backdrop.data[inPhoto])
-      setPixel(picture, inPhoto, hairAbove.get(ids[i]) ?? shade, 1);
-  });
+  for (const { runs, area, touchesFrame } of piecesOf(seeThrough)) {
+    if (touchesFrame || area > LARGEST_CRACK.trunk * span ** 2) continue;
+    const pixels = runs.flatMap(({ y, from, to }) =>
+      Array.from({ length: to - from }, (_, n) => y * cover.width + from + n),
+    );
+    const isCrack =
+      pixels.some((i) => cover.data[i] > sleeveCover.data[i]) ||
+      (area < LARGEST_CRACK.sleeve * span ** 2 && pixels.some((i) => cover.data[i] > 0));
+    if (!isCrack) continue;
+    const hair = pixels
+      .map((i) => i - HAIR_REACH * cover.width)
+      .findLast((i) => regions.data[i] === Region.Hair);
+    const colour = hair === undefined ? shade : colourOf(photo, hair);
+    for (const i of pixels) if (backdrop.data[i]) setPixel(picture, i, colour, 1);
+  }
 }

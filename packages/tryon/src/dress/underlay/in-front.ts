@@ -1,38 +1,40 @@
 import { ARM_REGION, Region } from '../../body/types.ts';
-import { forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
+import { forBothSides, point, type Side } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, eachInBox, paste } from '../../raster/box.ts';
-import { newMask } from '../../raster/create.ts';
+import { boundsOf, crop, paste } from '../../raster/box.ts';
+import { dilate } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
-import { bendOf, frameAt } from '../figure/limb.ts';
+import { frameAt, isHanging } from '../figure/limb.ts';
 import { stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { bareArmsOf } from './bare-arm.ts';
 import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
+import { isArm } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
 
 /** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
 export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
   position > 0.12 - 0.4 * Math.max(across, -1.1);
 
-/** In radians: an arm bent less than this hangs beside the trunk. */
-export const HANGING = 1;
 /** In spans: how far down the arm its sleeve is looked for. */
 const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
-const EDGE = { from: 115, to: 235 };
+const EDGE = { softness: 2, from: 115, to: 235 };
+/** In spans: only what lies this near the new cloth can hide it or cast a shadow on it. */
+const BESIDE_CLOTH = 0.1;
 
 /** Tells whether skin has its sleeve further down the arm, and so is a slit that the sleeve missed. */
 function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
   const arm = figure.arms[side];
   const [isNear, placeOf] = [limbReach(arm), limbGauge(arm)];
+  const end = Math.min(1, fit.sleeveEnd[side]);
+  const { along } = frameAt(arm, 0);
   return (x: number, y: number) => {
-    if (!isNear(x, y)) return false;
-    const { position } = placeOf(x, y);
-    if (position >= Math.min(1, fit.sleeveEnd[side])) return false;
-    const { along } = frameAt(arm, position);
+    if (end === 0 || !isNear(x, y) || placeOf(x, y).position >= end) return false;
     return CUFF_SEARCH.some(
       (spans) =>
         sleeveCover.data[indexAt(sleeveCover, stepFrom(point(x, y), along, spans * body.span))] >
@@ -45,13 +47,10 @@ function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Sid
 export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask): Mask {
   const { body, figure, cover } = request;
   const { regions } = body;
-  const front = newMask(regions);
-  const box = boundsOf(cover, 0.1 * body.span);
-  if (!box) return front;
   const arms = bareArmsOf(body, figure);
-  const [isLeftOver, isRightOver] = SIDES.map((side) => {
+  const isArmOver = forBothSides((side) => {
     const placeOf = limbGauge(figure.arms[side]);
-    const isHalfHidden = arms[side].shown < Infinity && bendOf(arms[side]).angle < HANGING;
+    const isHalfHidden = arms[side].shown < Infinity && isHanging(arms[side]);
     return (x: number, y: number) => {
       const place = placeOf(x, y);
       if (!isHalfHidden || place.position > 2) return isBelowArmhole(place);
@@ -66,24 +65,23 @@ export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask):
   });
 
   const isSlit = forBothSides((side) => slitTest(request, side));
-  const things = newMask(box);
-  eachInBox(box, regions, (i, inPhoto, x, y) => {
-    const [region, fate] = [regions.data[inPhoto], fates.data[inPhoto]];
-    const isOver =
-      region === Region.UpperCloth
-        ? fate === Fate.Over || painted.data[inPhoto] > 0
-        : fate === Fate.Stays &&
-          (region === Region.LeftArm
-            ? isLeftOver(x, y)
-            : region === Region.RightArm && isRightOver(x, y));
-    // A forearm may cross the other arm's sleeve, so real skin answers to its own sleeve alone.
-    const isMissed = (side: Side) =>
-      (region === ARM_REGION[side] || painted.data[inPhoto] > 0) && isSlit[side](x, y);
-    if (isOver && !SIDES.some(isMissed)) things.data[i] = 255;
-  });
+  const isOver = (i: number, x: number, y: number) => {
+    const region = regions.data[i];
+    if (region === Region.UpperCloth)
+      // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
+      return painted.data[i]
+        ? !isSlit.left(x, y) && !isSlit.right(x, y)
+        : fates.data[i] === Fate.Over;
+    if (!isArm(region) || fates.data[i] !== Fate.Stays) return false;
+    const side = region === Region.LeftArm ? 'left' : 'right';
+    return isArmOver[side](x, y) && !isSlit[side](x, y);
+  };
+  const front = subset(dilate(cover, BESIDE_CLOTH * body.span), isOver);
+  const box = boundsOf(front, EDGE.softness);
+  if (!box) return front;
   // The outermost pixels still have the colour of the old cloth behind them.
-  const soft = boxBlur(things, 2).data;
-  for (let i = 0; i < soft.length; i++)
-    if (things.data[i]) things.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, soft[i]);
+  const things = crop(front, box);
+  const soft = boxBlur(things, EDGE.softness).data;
+  eachCovered(things, (i) => (things.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, soft[i])));
   return paste(front, things, box);
 }

@@ -12,7 +12,7 @@ import { frameAt } from '../figure/limb.ts';
 import { SIGN } from '../figure/probe.ts';
 import type { Arm } from '../figure/types.ts';
 import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './lay-skin.ts';
+import type { Canvas } from './canvas.ts';
 import { colourOf, mixRgb, setPixel } from './pixels.ts';
 import { shadeSkin } from './skin-tone.ts';
 

@@ -1,4 +1,5 @@
 import { type Body, Region } from '../../body/types.ts';
+import { noise, scatter } from '../../geometry/noise.ts';
 import { scale } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
@@ -9,62 +10,32 @@ import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { indexAt, pointOf } from '../../raster/resample.ts';
-import type { Field, Mask, Picture } from '../../raster/types.ts';
+import { subset } from '../../raster/sets.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backdropBrush } from './backdrop.ts';
-import { blendPixel, isArm, setPixel } from './pixels.ts';
+import type { Canvas } from './canvas.ts';
+import { onLattice, type Painter } from './painter.ts';
+import { blendColour, isArm, mixRgb, setPixel } from './pixels.ts';
+import { flushed, shadeSkin } from './skin-tone.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
 /** In spans: painted skin is compared with the real skin this near, and follows it this far. A pixel
  * that is redder or greener by `mostTint` levels is a scrap of cloth. */
 const MATCH = { within: 0.11, carry: 0.22, mostTint: 40 };
-/** Unevenness of lightness, as a share: fine grain, and blotches of `size` spans. */
-const TEXTURE = { grain: 0.028, blotch: 0.02, size: 0.03 };
-/** The colours of real and painted skin are compared on cells of this many pixels. */
-const CELL = 3;
-
-/** What a part of the body looks like at one pixel. */
-export interface Paint {
-  colour: Rgb;
-  /** Pixels from the part's outline; negative outside. */
-  depth: number;
-  /** 1 on the plain under-layer and 0 on skin. */
-  clothed: number;
-  /** The region whose real outline gives way to the painted one near a cuff or hem. */
-  trims?: number;
-  /** It is too unsure to cover anything but erased cloth. */
-  isGuess?: boolean;
-}
-
-/** A model of a part of the body without its clothes. */
-export interface Painter {
-  box: Box;
-  /** Undefined is well off the part. */
-  paintAt(x: number, y: number): Paint | undefined;
-  /** Where the part lies in front of the new cloth. */
-  isInFront?(x: number, y: number): boolean;
-}
-
-/** The underlay while it is being made. */
-export interface Canvas {
-  picture: Picture;
-  /** What has been erased. */
-  gone: Mask;
-  /** What is erased and not yet painted over. */
-  backdrop: Mask;
-  /** Painted limbs that lie in front of the new cloth. */
-  paintedFront: Mask;
-}
+/** Skin is mottled in patches of each `size` in spans, by this share of `light` and this much `flush`. */
+const MOTTLE = [
+  { size: 0.13, light: 0.025, flush: 0.45 },
+  { size: 0.035, light: 0.016, flush: 0.3 },
+];
+/** The unevenness of single pixels in a crisp photo, as a share of their lightness. */
+const GRAIN = 0.024;
+/** In spans: skin is modelled, and compared with real skin, on cells of these sizes. */
+const CELL = { model: 0.013, match: 0.02 };
 
 const isSkinRegion = (region: number) =>
   region === Region.TorsoSkin || isArm(region) || region === Region.LegSkin;
-
-/** Repeatable noise from -1 to 1. */
-function noise(seed: number): number {
-  const mixed = Math.imul(seed ^ (seed >>> 15), 0x2c1b3c6d);
-  return Math.imul(mixed ^ (mixed >>> 13), 0x297a2d39) / 2 ** 31;
-}
 
 /** What to add to painted skin, per channel, for it to meet the real skin beside it without a seam. */
 function correctionOf(
@@ -74,10 +45,11 @@ function correctionOf(
   box: Box,
   away: Field,
 ): Coarse[] {
-  const cells = { width: Math.ceil(box.width / CELL), height: Math.ceil(box.height / CELL) };
+  const step = Math.ceil(CELL.match * span);
+  const cells = { width: Math.ceil(box.width / step), height: Math.ceil(box.height / step) };
   const [errors, trusted] = [newPicture(cells), newMask(cells)];
   for (let cell = 0; cell < trusted.data.length; cell++) {
-    const at = scale(pointOf(cells, cell), CELL);
+    const at = scale(pointOf(cells, cell), step);
     const apart = away.data[indexAt(box, at)] / span;
     const i = (box.top + at.y) * photo.width + box.left + at.x;
     if (apart < 0.6 * SEAM || apart > MATCH.within) continue;
@@ -98,24 +70,34 @@ function correctionOf(
   }
   const spread = fillUnknown(errors, trusted).data;
   const carried = distanceTo(trusted).data.map(
-    (cellsAway) => smoothstep(MATCH.carry * span, 0, cellsAway * CELL) ** 1.5,
+    (cellsAway) => smoothstep(MATCH.carry * span, 0, cellsAway * step) ** 1.5,
   );
   return [0, 1, 2].map((k) => ({
     ...boxBlur(
       fieldOf(cells, (i) => carried[i] * (spread[4 * i + k] - 128)),
-      (0.014 * span) / CELL,
+      1,
     ),
-    step: CELL,
+    step,
   }));
+}
+
+function mottled(colour: Rgb, x: number, y: number): Rgb {
+  let light = 1;
+  let flush = 0;
+  for (const patch of MOTTLE) {
+    light += patch.light * noise(x / patch.size, y / patch.size);
+    flush += patch.flush * noise(y / patch.size, x / patch.size);
+  }
+  return shadeSkin(flushed(colour, flush), light);
 }
 
 /** The erased cloth that will show, inside the painter's box and with room round it. */
 function baredPart({ body, cover, sleeveCover }: UnderlayRequest, gone: Mask, painter: Painter) {
-  const bared = newMask(gone);
-  eachInBox(painter.box, gone, (_, i, x, y) => {
-    if (!gone.data[i] || sleeveCover.data[i] === 255) return;
-    const isHidden = cover.data[i] === 255 && !painter.isInFront?.(x, y);
-    if (!isHidden && !isArm(body.regions.data[i])) bared.data[i] = 255;
+  const { left, top, width, height } = painter.box;
+  const bared = subset(gone, (i, x, y) => {
+    if (x < left || y < top || x >= left + width || y >= top + height) return false;
+    if (sleeveCover.data[i] === 255 || isArm(body.regions.data[i])) return false;
+    return cover.data[i] < 255 || Boolean(painter.isInFront?.(x, y));
   });
   const box = boundsOf(bared, MATCH.within * body.span);
   return box && { box, away: distanceTo(crop(bared, box)) };
@@ -129,13 +111,20 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
   if (!bared) return;
   const { box, away } = bared;
   const correction = correctionOf(request.body, gone, painter, box, away);
-  const blotches = {
-    ...fieldOf({ width: 64, height: 128 }, (i) => noise(i + 1)),
-    step: TEXTURE.size * span,
-  };
-  const grain = TEXTURE.grain / request.scene.softness;
+  const paintAt = onLattice(
+    (x, y) => {
+      const paint = painter.paintAt(x, y);
+      if (!paint || paint.clothed === 1) return paint;
+      const skin = mottled(paint.colour, x / span, y / span);
+      for (let k = 0; k < 3; k++) skin[k] += coarseAt(correction[k], x - box.left, y - box.top);
+      paint.colour = mixRgb(skin, paint.colour, paint.clothed);
+      return paint;
+    },
+    box,
+    Math.ceil(CELL.model * span),
+  );
+  const { softness } = request.scene;
   const erase = backdropBrush(picture, request.body);
-  const dab = newPicture({ width: 1, height: 1 });
 
   eachInBox(box, picture, (i, inPhoto, x, y) => {
     const region = regions.data[inPhoto];
@@ -148,11 +137,11 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
         : share === 0 || !(isSkinRegion(region) || region === Region.Background)
     )
       return;
-    const paint = painter.paintAt(x, y);
+    const paint = paintAt(x, y);
     if (!paint || (paint.isGuess && !backdrop.data[inPhoto])) return;
     // Only a limb's outline is sure enough to be drawn over the backdrop.
     if (region === Region.Background && paint.trims === undefined && away.data[i] > 2) return;
-    const alpha = smoothstep(-1, 1, paint.depth);
+    const alpha = smoothstep(-softness, softness, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
     if (alpha < 1 && !isGone && paint.trims === region) {
       erase(inPhoto, Math.min(1, 2 * share) * (1 - alpha));
@@ -160,16 +149,11 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     }
     if (alpha === 0) return;
 
-    const bare = 1 - paint.clothed;
-    const texture =
-      1 +
-      grain * noise(inPhoto) +
-      bare * TEXTURE.blotch * coarseAt(blotches, x - box.left, y - box.top);
-    const matched = (k: number) =>
-      (paint.colour[k] + bare * coarseAt(correction[k], x - box.left, y - box.top)) * texture;
-    setPixel(dab, 0, [matched(0), matched(1), matched(2)], 1);
+    const grain = 1 + (GRAIN / softness) * scatter(x, y);
+    const { colour } = paint;
     // Real skin is never covered by the under-layer.
-    blendPixel(picture, inPhoto, dab, 0, isGone ? alpha : alpha * share * bare);
+    const shown = isGone ? alpha : alpha * share * (1 - paint.clothed);
+    blendColour(picture, inPhoto, [colour[0] * grain, colour[1] * grain, colour[2] * grain], shown);
     if (alpha > 0.5) backdrop.data[inPhoto] = 0;
     if (alpha > 0.5 && isGone && painter.isInFront?.(x, y)) paintedFront.data[inPhoto] = 255;
   });

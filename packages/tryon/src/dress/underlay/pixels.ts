@@ -1,4 +1,4 @@
-import { Region } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
@@ -39,6 +39,16 @@ export const colourOf = ({ data }: Picture, index: number): Rgb => [
 
 export const medianRgb = (colours: Rgb[]): Rgb =>
   [0, 1, 2].map((k) => median(colours.map((colour) => colour[k]))) as Rgb;
+
+/** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
+const STRIDE = 97;
+
+export function colourOfRegion({ photo, regions }: Body, region: number): Rgb {
+  const samples: Rgb[] = [];
+  for (let i = 0; i < regions.data.length; i += STRIDE)
+    if (regions.data[i] === region) samples.push(colourOf(photo, i));
+  return medianRgb(samples);
+}
 
 export const mixRgb = (a: Rgb, b: Rgb, t: number): Rgb => [
   mix(a[0], b[0], t),

@@ -109,12 +109,13 @@ export function planUnderlay(request: UnderlayRequest): Plan {
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
   const isCoveredUp = neckOf(body) === 'covered';
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
+  const showsKnees = SIDES.every((side) => inFrame(body.photo, body.pose.knee[side]));
   const paintsLegs =
     cut.kind !== 'top' &&
     !isCoveredUp &&
     isStanding(body) &&
-    // A dress or a skirt can be worn over trousers; shorts cannot.
-    (cut.kind === 'trousers' || !isLongGuess(wornHem, fit.hem)) &&
+    // A strip of painted thigh looks worse than a dress over trousers; shorts cannot go over them.
+    (cut.kind === 'trousers' || !isLongGuess(wornHem, fit.hem) || showsKnees) &&
     fit.hem < Math.min(ANKLE, wornHem + 0.1);
   if (!hangsFromShoulders(cut.kind)) {
     const tucksTop = Boolean(fit.tucksTop);

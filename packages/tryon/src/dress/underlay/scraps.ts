@@ -6,7 +6,7 @@ import { coarsen } from '../../raster/coarse.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, hueGap, isArm, medianRgb, rgbGap } from './pixels.ts';
+import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from './pixels.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
 const NEAR = 0.09;
@@ -31,13 +31,6 @@ const PLAINLY_SKIN = 45;
 const TIE = { leastContrast: 0.6, likeness: 0.7, mostArea: 0.12 };
 /** `within` this many spans of a shoulder, a colour this far off skin may be a strap, whatever its hue. */
 const STRAP = { within: 0.25, offSkin: 130 };
-
-function colourOfRegion({ photo, regions }: Body, region: number): Rgb {
-  const samples: Rgb[] = [];
-  for (let i = 0; i < regions.data.length; i += 97)
-    if (regions.data[i] === region) samples.push(colourOf(photo, i));
-  return medianRgb(samples);
-}
 
 /** The pixels of a tie or a fringe that hangs from the top over the lower garment. */
 function tiesOf(body: Body, topColour: Rgb): number[] {

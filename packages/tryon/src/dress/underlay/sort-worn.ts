@@ -6,13 +6,13 @@ import { maskOfLabels, newMask } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
-import { bendOf, frameAt } from '../figure/limb.ts';
+import { frameAt, isHanging } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { limbGauge, limbReach, MOST_COVERED } from './bare-limb.ts';
 import { WIDEST_NECKLINE } from './bare-shoulders.ts';
-import { HANGING, isBelowArmhole } from './in-front.ts';
+import { isBelowArmhole } from './in-front.ts';
 import { FLARE, type NewHem } from './new-hem.ts';
 import type { Plan } from './plan.ts';
 import { hoodOf } from './worn-neck.ts';
@@ -41,7 +41,7 @@ function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
   const placeOf = limbGauge(arm);
   const isNear = limbReach(arm);
   const boneLength = distance(arm.joints[0], arm.joints[1]);
-  const isForearmBehind = arm.isBehind || (arm.isFar && bendOf(arm).angle < HANGING);
+  const isForearmBehind = arm.isBehind || (arm.isFar && isHanging(arm));
   return (x: number, y: number, isCovered: boolean, isAside: boolean) => {
     if (isCovered && !isNear(x, y)) return false;
     const place = placeOf(x, y);
@@ -59,6 +59,7 @@ function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
 function sliverTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
   const placeOf = limbGauge(figure.arms[side]);
   return (x: number, y: number) => {
+    if (fit.sleeveEnd[side] === 0) return false;
     const { position } = placeOf(x, y);
     if (position > Math.min(fit.sleeveEnd[side], 1.9) - 0.1) return false;
     const { out } = frameAt(figure.arms[side], position);
@@ -105,7 +106,8 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   const ofTop = (x: number, y: number, covered: number) => {
     if (hood?.data[y * regions.width + x]) return Fate.Stays;
     if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
-    const [below, isUnder] = [hem.below(x, y), hem.isUnder(x, y)];
+    const below = hem.below(x, y);
+    const isUnder = hem.isUnder(x, y);
     if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
       return Fate.Over;
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;

@@ -6,7 +6,7 @@ import { area, maskOfLabels, maskWhere } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './lay-skin.ts';
+import type { Canvas } from './canvas.ts';
 import { blendPixel } from './pixels.ts';
 import type { Plan } from './plan.ts';
 

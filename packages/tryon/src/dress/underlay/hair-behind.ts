@@ -1,0 +1,33 @@
+import { type Body, Region } from '../../body/types.ts';
+import { oncePerBody } from '../once-per-body.ts';
+import { colourOf, colourOfRegion, rgbGap } from './pixels.ts';
+
+/** In spans: hair that falls behind a shoulder carries on this far down, and further if it looks alike. */
+const REACH = { any: 0.1, alike: 0.3 };
+/** In levels: cloth this near the hair's usual colour may be hair that passed for a dark top. */
+const ALIKE = 34;
+/** In pixels: the hair's edge is mixed with the cloth, and is not copied. */
+const FRINGE = 4;
+
+/** Gives a function that tells which pixel of hair lies behind a pixel of the worn top, or -1. */
+export const hairBehindOf = oncePerBody((body: Body) => {
+  const { photo, span } = body;
+  const { width, data: regions } = body.regions;
+  const usual = colourOfRegion(body, Region.Hair);
+  const sources = new Map<number, number>();
+  for (
+    let end = regions.indexOf(Region.Hair);
+    end >= 0;
+    end = regions.indexOf(Region.Hair, end + 1)
+  ) {
+    const source = end - FRINGE * width;
+    if (regions[source] !== Region.Hair) continue;
+    for (let n = 1; n < REACH.alike * span && regions[end + n * width] === Region.UpperCloth; n++) {
+      const [i, mirrored] = [end + n * width, source - n * width];
+      if (rgbGap(colourOf(photo, i), usual) < ALIKE) sources.set(i, i);
+      else if (n < REACH.any * span)
+        sources.set(i, regions[mirrored] === Region.Hair ? mirrored : source);
+    }
+  }
+  return (index: number) => sources.get(index) ?? -1;
+});
