@@ -6,7 +6,7 @@ import { layOnCanvas } from './cutout/canvas.ts';
 import { cutOut } from './cutout/cut-out.ts';
 import { withoutHanger } from './cutout/hanger.ts';
 import { straighten } from './cutout/straighten.ts';
-import { findLabel } from './label.ts';
+import { findBlemishes } from './blemishes.ts';
 import { fitLowerShape } from './shape/lower.ts';
 import { fitUpperShape } from './shape/upper.ts';
 import { makeTexture } from './texture.ts';
@@ -35,7 +35,7 @@ export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut):
     cut,
   );
   checkShape(shape, cut);
-  const label =
-    shape.hangsFrom === 'shoulders' ? findLabel(flat.picture, panels, shape.torso) : undefined;
-  return { cut, texture: makeTexture(flat.picture, panels, label), panels, shape };
+  const blemishes =
+    shape.hangsFrom === 'shoulders' ? findBlemishes(flat, panels, shape.torso) : undefined;
+  return { cut, texture: makeTexture(flat.picture, panels, blemishes), panels, shape };
 }

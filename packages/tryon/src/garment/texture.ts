@@ -13,8 +13,8 @@ const CROOK = 6;
 /** A colour is the garment's own from this share of it up. */
 const OWN_COLOUR = 0.01;
 
-/** The cloth of the panels with a soft edge. Its rim, the label and all beyond take its colour. */
-export function makeTexture(picture: Picture, panels: Mask, label?: Mask): Picture {
+/** The cloth of the panels with a soft edge. Its rim, any blemishes and all beyond take its colour. */
+export function makeTexture(picture: Picture, panels: Mask, blemishes?: Mask): Picture {
   const cloth = above(panels, 0);
   const crooks = dilate(open(without(close(cloth, CROOK), cloth), 1), CROOK);
   const core = erode(open(cloth, 2 * MIXED_RIM), MIXED_RIM);
@@ -24,6 +24,6 @@ export function makeTexture(picture: Picture, panels: Mask, label?: Mask): Pictu
     without(erode(cloth, 1), dilate(core, 2 * MIXED_RIM)),
     (i) => shareOf(i) > OWN_COLOUR,
   );
-  const pure = without(union(core, straps), label ? union(crooks, label) : crooks);
+  const pure = without(union(core, straps), blemishes ? union(crooks, blemishes) : crooks);
   return withAlpha(fillUnknown(picture, pure), feather(cloth, 0.9));
 }

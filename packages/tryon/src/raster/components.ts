@@ -78,13 +78,16 @@ export function keepComponents(
 export const largestComponent = (mask: Mask): Mask =>
   keepComponents(mask, (part, largest) => part.area === largest);
 
-/** Whether a piece has any pixel in the mask. */
-export function overlaps({ runs }: Component, { width, data }: Mask): boolean {
+/** The share of a piece that lies in the mask. */
+export function shareIn({ runs, area }: Component, { width, data }: Mask): number {
+  let count = 0;
   for (const { y, from, to } of runs) {
-    for (let x = from; x < to; x++) if (data[y * width + x] > 127) return true;
+    for (let x = from; x < to; x++) count += data[y * width + x] >> 7;
   }
-  return false;
+  return count / area;
 }
+
+export const overlaps = (piece: Component, mask: Mask): boolean => shareIn(piece, mask) > 0;
 
 /** Fills enclosed holes of up to `maxArea` pixels. */
 export const fillHoles = (mask: Mask, maxArea = Infinity): Mask =>

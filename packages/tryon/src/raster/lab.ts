@@ -58,3 +58,13 @@ export const rgbToLab = (rgb: Rgb): Lab =>
 /** CIE76. */
 export const colourDistance = (one: Lab, other: Lab): number =>
   Math.sqrt((one[0] - other[0]) ** 2 + (one[1] - other[1]) ** 2 + (one[2] - other[2]) ** 2);
+
+/** Brightness from 0 to 255, as JPEG weighs it. */
+export function lumaOf(picture: Picture): Field {
+  const luma = newField(picture);
+  const [from, to] = [picture.data, luma.data];
+  for (let i = 0; i < to.length; i++) {
+    to[i] = 0.299 * from[4 * i] + 0.587 * from[4 * i + 1] + 0.114 * from[4 * i + 2];
+  }
+  return luma;
+}

@@ -1,3 +1,4 @@
+import { median } from '../geometry/series.ts';
 import type { Mask } from './types.ts';
 
 /** Pixels `from` up to but not including `to`, in row `y`. */
@@ -55,4 +56,10 @@ export function eachCovered(
   for (const { y, from, to } of runsOf(mask)) {
     for (let x = from, i = y * mask.width + from; x < to; x++, i++) visit(i, x, y);
   }
+}
+
+export function medianOver(among: Mask, valueAt: (index: number) => number): number {
+  const values: number[] = [];
+  eachCovered(among, (i) => values.push(valueAt(i)));
+  return median(values);
 }

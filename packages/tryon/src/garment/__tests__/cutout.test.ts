@@ -75,6 +75,18 @@ describe('refining a coarse outline', () => {
     expect(errorOf(refineOnPlainGround(picture, truth, TEE), truth)).toBeLessThan(0.01);
   });
 
+  it('brings back white cuffs that only their ribs and edges give away', async () => {
+    const band = 'M680 350 L697 375 L607 435 L590 410Z';
+    const ribs = `<pattern id="ribs" width="9" height="9" patternUnits="userSpaceOnUse" patternTransform="rotate(-34)">
+    <rect width="9" height="9" fill="#fff"/><rect width="3" height="9" fill="#f2f2f2"/></pattern>`;
+    const tee = mirrored(TEE_HALF, '#246');
+    const { picture, truth } = await photograph(ribs + mirrored(band, 'url(#ribs)') + tee, WHITE);
+    const found = refineOnPlainGround(picture, (await decode(svg(tee))).mask, TEE);
+
+    expect([holds(found, 644, 392), holds(found, 768 - 644, 392)]).toEqual([true, true]);
+    expect(errorOf(found, truth)).toBeLessThan(0.01);
+  });
+
   it('takes a hard shadow off a white garment on a grey ground', async () => {
     const shadow = `<g transform="translate(-14 0)">${mirrored(TEE_HALF, '#777')}</g>`;
     const tee = mirrored(TEE_HALF, '#f4f4f4');

@@ -1,8 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { distance, point, SIDES } from '../../geometry/point.ts';
+import { add, distance, point, SIDES } from '../../geometry/point.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { readCutOut } from '../read-garment.ts';
 import { Panel } from '../types.ts';
-import { AXIS, LONG_TOP, mirrored, read, readDrawn, svg, TEE, TEE_HALF } from './flat-lay.ts';
+import {
+  AXIS,
+  decode,
+  LONG_TOP,
+  mirrored,
+  read,
+  readDrawn,
+  svg,
+  TEE,
+  TEE_HALF,
+} from './flat-lay.ts';
 
 const expectNear = (found, wanted, within) => expect(distance(found, wanted)).toBeLessThan(within);
 
@@ -109,6 +121,42 @@ describe('tops and dresses', () => {
     });
 
     expect(colourAt(point(AXIS, 338))).toEqual([0xee, 0xdd, 0xcc]);
+  });
+
+  it('keeps a contrasting neckband, whose seam is a clearer edge than the opening', async () => {
+    const tee = mirrored(
+      TEE_HALF.replace('M383 215 Q440 215 455 150', 'M383 156 L455 150'),
+      '#eee',
+    );
+    const band =
+      '<path d="M320 152 A64 72 0 0 0 448 152" fill="none" stroke="#16c" stroke-width="12"/>';
+    const label = '<rect x="350" y="170" width="68" height="47" fill="#444"/>';
+    const { panelAt } = await read(svg(tee + label + band), TEE);
+
+    expect([195, 225].map((y) => panelAt(point(AXIS, y)))).toEqual([Panel.None, Panel.Body]);
+  });
+
+  it('paints over the ground in a keyhole, and leaves a white button', async () => {
+    const colourOf = async (detail) => {
+      const tee = mirrored(TEE_HALF, '#224466');
+      const { picture } = await decode(
+        svg(`<rect width="768" height="1024" fill="#fff"/>${tee}${detail}`),
+      );
+      const { texture, shape } = await readCutOut(picture, (await decode(svg(tee))).mask, TEE);
+      return texture.data[4 * indexAt(texture, add(shape.torso.neckFront, point(0, 35)))];
+    };
+
+    expect(await colourOf('<ellipse cx="384" cy="255" rx="5" ry="28" fill="#fff"/>')).toBe(0x22);
+    expect(await colourOf('<circle cx="384" cy="250" r="10" fill="#fff"/>')).toBe(0xff);
+  });
+
+  it('gives a cap sleeve its whole cuff', async () => {
+    const half = 'M383 215 Q440 215 455 150 L560 190 L670 320 Q620 385 545 392 V790 H383Z';
+    const { shape } = await read(svg(mirrored(half, '#246')), TEE);
+
+    for (const { outer, inner } of Object.values(shape.sleeves)) {
+      expect(distance(outer.at(-1), inner.at(-1))).toBeGreaterThan(100);
+    }
   });
 
   it('finds the armpit and cuff whatever the width, and wherever the sleeves point', async () => {

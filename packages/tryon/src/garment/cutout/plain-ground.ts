@@ -11,6 +11,7 @@ import { paletteOf } from '../palette.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
 import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
+import { withPaleTrim } from './pale-trim.ts';
 
 /** The segmenter's outline is good to about this many pixels. */
 const RIM = 7;
@@ -41,7 +42,10 @@ export function refineOnPlainGround(picture: Picture, rough: Mask, cut: GarmentC
   const whole = withMissedCloth(solid, contrast);
   const shape = settleRim(whole, findGaps(whole, contrast, cut), contrast);
   const mended = withoutShadedCrooks(withPaleBites(picture, shape, contrast), contrast, cut);
-  const clean = withoutFringe(picture, withoutDropShadow(mended, contrast), contrast);
+  const clean = withPaleTrim(
+    picture,
+    withoutFringe(picture, withoutDropShadow(mended, contrast), contrast),
+  );
   const { apart, grain } = contrast;
   return mayHaveStraps(cut)
     ? withFaintStraps(clean, (i) => apart[i] > FAINT + 6 * grain[i])

@@ -2,6 +2,10 @@ import { steps } from '../../geometry/series.ts';
 import { fromPicture, toPicture } from '../../picture/open.ts';
 import { boundsOf, crop } from '../../raster/box.ts';
 import { maskWhere, withAlpha } from '../../raster/create.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import { dilate } from '../../raster/morphology.ts';
+import { medianOver } from '../../raster/runs.ts';
+import { without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 
 /** The furthest a flat-lay may be turned, in degrees. */
@@ -21,6 +25,8 @@ export interface Flat {
   axis: number;
   /** The share of the cloth whose mirror image is cloth too. */
   symmetry: number;
+  /** The usual colour of what it lay on, unless that was clear. */
+  ground?: Rgb;
 }
 
 export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
@@ -41,7 +47,19 @@ export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
   const box = boundsOf(cloth, MARGIN)!;
   const cropped = crop(cloth, box);
   const { axis, symmetry } = mirrorFinder(cropped)(0);
-  return { picture: crop(upright, box), mask: cropped, axis: Math.round(axis), symmetry };
+  return {
+    picture: crop(upright, box),
+    mask: cropped,
+    axis: Math.round(axis),
+    symmetry,
+    ground: groundRound(picture, mask),
+  };
+}
+
+function groundRound({ data }: Picture, mask: Mask): Rgb | undefined {
+  const ring = without(dilate(mask, MARGIN), dilate(mask, MARGIN - 1));
+  const usual = (channel: number) => medianOver(ring, (i) => data[4 * i + channel]);
+  return usual(3) > 127 ? [usual(0), usual(1), usual(2)] : undefined;
 }
 
 /** For a tilt, clockwise in degrees, finds the best mirror line near the cloth's centre. */

@@ -17,6 +17,8 @@ export const TUBE_POINTS = 12;
 const SLIVER = 5;
 /** How much a wide cuff counts against long edges when its corners are chosen. */
 const CUFF_WEIGHT = 0.72;
+/** A short sleeve has hardly any inner edge. Its cuff counts for more, or it would pass for one. */
+const SHORT_CUFF_WEIGHT = 0.93;
 /** A corner level with the shoulder, and within this share of the sleeve's reach, is a puffed head. */
 const NEAREST_CUFF = 0.7;
 
@@ -27,7 +29,12 @@ export interface Sleeve {
 }
 
 /** The cloth beyond the armhole and the side seam that hangs from the shoulder, if there is any. */
-export function findSleeve(half: Half, shoulder: Point, seam: Point[]): Sleeve | undefined {
+export function findSleeve(
+  half: Half,
+  shoulder: Point,
+  seam: Point[],
+  isShort: boolean,
+): Sleeve | undefined {
   const border = [shoulder, ...seam];
   const [ys, xs] = [border.map(({ y }) => y), border.map(({ x }) => x)];
   // Below the hem there is no body, so a wide cuff may reach in past the seam.
@@ -51,12 +58,12 @@ export function findSleeve(half: Half, shoulder: Point, seam: Point[]): Sleeve |
       whole,
       subset(beyond, (_, __, y) => y < armpit.y),
     ),
-    tube: tubeOf(traceOutline(whole), shoulder, armpit),
+    tube: tubeOf(traceOutline(whole), shoulder, armpit, isShort),
   };
 }
 
 /** Splits a sleeve's clockwise outline at the two cuff corners: those that span the most. */
-function tubeOf(outline: Point[], shoulder: Point, armpit: Point): Tube {
+function tubeOf(outline: Point[], shoulder: Point, armpit: Point, isShort: boolean): Tube {
   const nearest = (p: Point) => bestOf(0, outline.length - 1, (i) => -distance(outline[i], p));
   const start = nearest(shoulder);
   const count = (nearest(armpit) - start + outline.length) % outline.length;
@@ -79,8 +86,15 @@ function tubeOf(outline: Point[], shoulder: Point, armpit: Point): Tube {
       if (span > best.span) best = { outer, inner, span };
     }
   }
+  const inner = isShort
+    ? bestOf(
+        best.inner,
+        rim.length - 2,
+        (i) => distance(armpit, rim[i]) + SHORT_CUFF_WEIGHT * distance(rim[best.outer], rim[i]),
+      )
+    : best.inner;
   return {
     outer: resample(rim.slice(0, best.outer + 1), TUBE_POINTS),
-    inner: resample(rim.slice(best.inner).reverse(), TUBE_POINTS),
+    inner: resample(rim.slice(inner).reverse(), TUBE_POINTS),
   };
 }

@@ -8,7 +8,9 @@ import type { Mask } from '../../raster/types.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
+import { aboveNeckband } from './neckband.ts';
 import { findNeckline } from './neckline.ts';
+
 import { findShoulders, type ShoulderPoints } from './shoulders.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
@@ -45,9 +47,10 @@ export function readTop(
   if (isHood(shoulders.left) && isHood(shoulders.right))
     return { seams, ...withHoodDown(flat, halves, shoulders, chest) };
 
-  const neckline = findNeckline(halves, shoulders, chest, edges);
+  const found = findNeckline(halves, shoulders, chest, edges);
+  if (found.length === 1) return { seams, shoulders, neckFront: found[0], front: flat.mask };
+  const neckline = aboveNeckband(found, flat, chest);
   const neckFront = neckline[neckline.length >> 1];
-  if (neckline.length === 1) return { seams, shoulders, neckFront, front: flat.mask };
   const front = below(flat.mask, neckline);
   // Cutting through a collar can leave horns on it.
   const blunt = open(front, 0.025 * chest);

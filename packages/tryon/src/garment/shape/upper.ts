@@ -32,7 +32,12 @@ export function fitUpperShape(laid: Flat, cut: GarmentCut): Pattern {
   const sleeves = hasSleeves
     ? forBothSides((side) => {
         const half = halves[side];
-        const sleeve = findSleeve(half, shoulders[side].shoulder, seams[side]);
+        const sleeve = findSleeve(
+          half,
+          shoulders[side].shoulder,
+          seams[side],
+          cut.sleeve === 'short',
+        );
         if (!sleeve) throw unusable('sleeves');
         eachCovered(sleeve.cloth, (_, x, y) => {
           const at = indexAt(panels, half.place({ x, y }));
