@@ -12,6 +12,9 @@ import type { Underlay } from './types.ts';
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.02, full: 0.14 };
 
+/** A shadow lighter than this changes no pixel. */
+const FAINTEST = 0.004;
+
 interface Canvas {
   body: Body;
   scene: Scene;
@@ -42,9 +45,9 @@ function castShadow(
   for (let y = 0, i = 0; y < height; y++) {
     shadow(0, y, row);
     for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
-      if (row[x] < 0.004 || alpha[i] > 0.99 || !surface[at]) continue;
+      if (row[x] < FAINTEST || alpha[i] > 0.99 || !surface[at]) continue;
       let dark = row[x] * (1 - hidden[at] / 255);
-      if (piece.isSleeve) {
+      if (piece.isSleeve && dark > 0) {
         const { distance } = nearestOn(seam, point(left + x, top + y));
         dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
       }
@@ -62,14 +65,15 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
     shadows[0](left, top + y, near);
     shadows[1](left, top + y, far);
     for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
-      if (alpha[i] === 0) continue;
+      if (alpha[i] === 0 || hidden[at] === 255) continue;
       const dark = near[x] + far[x] - near[x] * far[x];
-      if (dark > 0.004) shade(colour, 3 * i, dark);
-      const shown = alpha[i] * (1 - hidden[at] / 255);
+      if (dark > FAINTEST) shade(colour, 3 * i, dark);
+      const shown = (alpha[i] * (255 - hidden[at]) + 0.5) | 0;
       for (let k = 0; k < 3; k++) {
-        pixels[4 * at + k] += (colour[3 * i + k] - pixels[4 * at + k]) * shown;
+        pixels[4 * at + k] =
+          ((colour[3 * i + k] * shown + pixels[4 * at + k] * (255 - shown) + 127) / 255) | 0;
       }
-      if (shown > 0.5) surface[at] = 1;
+      if (shown > 127) surface[at] = 1;
     }
   }
 }

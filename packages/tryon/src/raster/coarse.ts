@@ -8,32 +8,37 @@ export interface Coarse extends Field {
   step: number;
 }
 
-/** The mean of each cell; for a picture, of one channel. */
+/** The mean of each cell, or for speed, of about `samples` of its pixels each way; for a picture, of one channel. */
 export function coarsen(
   { width, height, data }: Field | Mask | Picture,
   step: number,
   channel = 0,
+  samples = step,
 ): Coarse {
   const channels = (data.length / (width * height)) | 0;
   const cells = newField({ width: Math.ceil(width / step), height: Math.ceil(height / step) });
+  const stride = Math.ceil(step / samples) | 0;
+  const inset = ((step - 1) % stride) >> 1;
   for (let row = 0, cell = 0; row < cells.height; row++) {
     const bottom = Math.min(height, (row + 1) * step);
     for (let left = 0; left < width; left += step, cell++) {
       const right = Math.min(width, left + step);
       let sum = 0;
-      for (let y = row * step; y < bottom; y++) {
-        for (let x = left; x < right; x++) sum += data[channels * (y * width + x) + channel];
+      let count = 0;
+      for (let y = Math.min(row * step + inset, bottom - 1); y < bottom; y += stride) {
+        for (let x = Math.min(left + inset, right - 1); x < right; x += stride, count++)
+          sum += data[channels * (y * width + x) + channel];
       }
-      cells.data[cell] = sum / ((bottom - row * step) * (right - left));
+      cells.data[cell] = sum / count;
     }
   }
   return { ...cells, step };
 }
 
 /** A wide blur, worked out on cells about half its size. */
-export function coarseBlur(source: Field | Mask, sigma: number): Coarse {
+export function coarseBlur(source: Field | Mask, sigma: number, samples?: number): Coarse {
   const step = Math.max(1, Math.round(sigma / 2));
-  return { ...blur(coarsen(source, step), sigma / step), step };
+  return { ...blur(coarsen(source, step, 0, samples), sigma / step), step };
 }
 
 /** The value at a pixel of the full-size raster. */

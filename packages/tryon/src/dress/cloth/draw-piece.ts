@@ -2,6 +2,7 @@ import type { Body } from '../../body/types.ts';
 import type { Garment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { boxAround, type Box } from '../../raster/box.ts';
+import type { Picture } from '../../raster/types.ts';
 import type { Piece } from '../types.ts';
 import { areaOf, trianglesOf, type Triangle, type Vertex } from './mesh.ts';
 import { paintRun, Plane, type Brush } from './paint-run.ts';
@@ -68,7 +69,7 @@ function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
 const crossing = (upper: number[], lower: number[], y: number) =>
   upper[X] + ((lower[X] - upper[X]) * (y - upper[Y])) / (lower[Y] - upper[Y]);
 
-function drawTriangle(layer: Layer, garment: Garment, brush: Brush, corners: number[][]): void {
+function drawTriangle(layer: Layer, brush: Brush, corners: number[][]): void {
   corners.sort((one, other) => one[Y] - other[Y]);
   const [top, middle, bottom] = corners;
   loadBrush(brush, top, middle, bottom);
@@ -78,9 +79,15 @@ function drawTriangle(layer: Layer, garment: Garment, brush: Brush, corners: num
     const short = y < middle[Y] ? crossing(top, middle, y) : crossing(middle, bottom, y);
     const first = Math.max(Math.ceil(Math.min(long, short)), layer.left) | 0;
     const last = (Math.min(Math.ceil(Math.max(long, short)), layer.left + layer.width) - 1) | 0;
-    if (first <= last) paintRun(layer, garment, brush, y, first, last);
+    if (first <= last) paintRun(layer, brush, y, first, last);
   }
 }
+
+/** A stored garment's bytes may not start on a whole number, and are then copied. */
+const texelsOf = ({ data }: Picture) =>
+  data.byteOffset % 4
+    ? new Int32Array(new Uint8Array(data).buffer)
+    : new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
 const facesCamera = (triangle: Triangle) => areaOf(triangle, 'from') * areaOf(triangle, 'to') > 0;
 
@@ -113,6 +120,8 @@ export function drawPiece(
     ...reliefOf(piece.creases, { left, top, width, height }),
   };
   const brush = {
+    texels: texelsOf(garment.texture),
+    panels: garment.panels,
     planes: new Float64Array(3 * X),
     tapsX: 1,
     tapsY: 1,
@@ -122,7 +131,7 @@ export function drawPiece(
   };
   const values = trianglesOf(piece.mesh.map((row) => row.map(valuesOf)));
   trianglesOf(piece.mesh).forEach((triangle, i) => {
-    if (facesCamera(triangle)) drawTriangle(layer, garment, brush, values[i]);
+    if (facesCamera(triangle)) drawTriangle(layer, brush, values[i]);
   });
   smoothOutline(layer, softness);
   return layer;

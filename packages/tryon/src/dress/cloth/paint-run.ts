@@ -1,4 +1,5 @@
-import { Panel, type Garment } from '../../garment/types.ts';
+import { Panel } from '../../garment/types.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Layer } from './draw-piece.ts';
 
@@ -14,6 +15,9 @@ export const Plane = {
 
 /** How one triangle is painted. */
 export interface Brush {
+  /** The flat-lay, one RGBA pixel to a number, and its `Panel` labels. */
+  texels: Int32Array;
+  panels: Mask;
   planes: Float64Array;
   /** Each pixel averages this many samples across and down, spread over `softness` pixels. */
   tapsX: number;
@@ -27,6 +31,8 @@ export interface Brush {
 
 /** Turns the vertices' gradual `solid` into a crisp edge. */
 const SOLID_EDGE = 4;
+const EVEN_BYTES = 0x00ff00ff;
+const ROUNDING = 0x00800080;
 /** How far a ridge moves the print and the outline, for each pixel of its height. */
 const FOLD_SHIFT = { outwards: 0.9, down: 0.4 };
 
@@ -59,81 +65,72 @@ function nearness(
   return near;
 }
 
+/** Mixes two RGBA pixels, two channels at a time. `share` is out of 256. */
+function mixPixels(one: number, other: number, share: number): number {
+  const even =
+    (Math.imul(one & EVEN_BYTES, 256 - share) + Math.imul(other & EVEN_BYTES, share)) | 0;
+  const odd =
+    Math.imul((one >>> 8) & EVEN_BYTES, 256 - share) + Math.imul((other >>> 8) & EVEN_BYTES, share);
+  return (((even + ROUNDING) >>> 8) & EVEN_BYTES) | ((odd + ROUNDING) & ~EVEN_BYTES);
+}
+
 /** Paints one row of a triangle. This is the engine's hottest loop, so it calls and allocates little. */
-export function paintRun(
-  layer: Layer,
-  garment: Garment,
-  brush: Brush,
-  y: number,
-  first: number,
-  last: number,
-): void {
+export function paintRun(layer: Layer, brush: Brush, y: number, first: number, last: number): void {
   const { colour, alpha, slope, rise } = layer;
-  const { planes, tapsX, tapsY, softness, edgeGain, overlapStep } = brush;
-  const { width, height, data } = garment.texture;
-  const panels = garment.panels.data;
+  const { texels, panels, planes, tapsX, tapsY, softness, edgeGain, overlapStep } = brush;
+  const { width, height, data: labels } = panels;
   const { panel } = layer.piece;
   const rowStart = (y - layer.top) * layer.width - layer.left;
   const perTap = 1 / (tapsX * tapsY);
-  const valueAt = (plane: number, x: number) =>
-    planes[plane] * x + planes[plane + 1] * y + planes[plane + 2];
+  const tapWidth = softness / tapsX;
+  const tapHeight = softness / tapsY;
+  const valueAt = (plane: number, x: number, row: number) =>
+    planes[plane] * x + planes[plane + 1] * row + planes[plane + 2];
 
   for (let x = first; x <= last; x++) {
     const at = rowStart + x;
-    const slopeX = valueAt(Plane.SlopeX, x);
-    const slopeY = valueAt(Plane.SlopeY, x);
-    const shiftX = rise[at] * FOLD_SHIFT.outwards * slopeX;
-    const shiftY = rise[at] * (FOLD_SHIFT.outwards * slopeY + FOLD_SHIFT.down);
-    const u = valueAt(Plane.U, x) - shiftX * planes[Plane.U] - shiftY * planes[Plane.U + 1];
-    const v = valueAt(Plane.V, x) - shiftX * planes[Plane.V] - shiftY * planes[Plane.V + 1];
+    const slopeX = valueAt(Plane.SlopeX, x, y);
+    const slopeY = valueAt(Plane.SlopeY, x, y);
+    const flatX = x - rise[at] * FOLD_SHIFT.outwards * slopeX;
+    const flatY = y - rise[at] * (FOLD_SHIFT.outwards * slopeY + FOLD_SHIFT.down);
+    const u = valueAt(Plane.U, flatX, flatY);
+    const v = valueAt(Plane.V, flatX, flatY);
     if (u < -0.5 || v < -0.5 || u >= width - 0.5 || v >= height - 0.5) continue;
-    const solid = Math.min(1, Math.max(0, SOLID_EDGE * (valueAt(Plane.Solid, x) - 0.5)));
+    const solid = clamp(SOLID_EDGE * (valueAt(Plane.Solid, x, y) - 0.5), 0, 1);
     const column = (u + 0.5) | 0;
     const row = (v + 0.5) | 0;
-    const here = panels[row * width + column];
-    const near = here === panel ? 3 : nearness(garment.panels, panel, column, row, overlapStep);
+    const here = labels[row * width + column];
+    const near = here === panel ? 3 : nearness(panels, panel, column, row, overlapStep);
     if (near === 0 && solid === 0) continue;
 
-    let red = 0;
-    let green = 0;
-    let blue = 0;
-    let cover = 0;
-    for (let j = 0; j < tapsY; j++) {
-      const dy = softness * ((j + 0.5) / tapsY - 0.5);
-      for (let i = 0; i < tapsX; i++) {
-        const dx = softness * ((i + 0.5) / tapsX - 0.5);
-        const tu = Math.min(
-          width - 1.001,
-          Math.max(0, u + dx * planes[Plane.U] + dy * planes[Plane.U + 1]),
-        );
-        const tv = Math.min(
-          height - 1.001,
-          Math.max(0, v + dx * planes[Plane.V] + dy * planes[Plane.V + 1]),
-        );
-        // Bilinear weights for the four texture pixels round the tap.
-        const d = (tu - (tu | 0)) * (tv - (tv | 0));
-        const b = tu - (tu | 0) - d;
-        const c = tv - (tv | 0) - d;
-        const a = 1 - b - c - d;
-        const up = 4 * ((tv | 0) * width + (tu | 0));
-        const down = up + 4 * width;
-        red += a * data[up] + b * data[up + 4] + c * data[down] + d * data[down + 4];
-        green += a * data[up + 1] + b * data[up + 5] + c * data[down + 1] + d * data[down + 5];
-        blue += a * data[up + 2] + b * data[up + 6] + c * data[down + 2] + d * data[down + 6];
-        cover += a * data[up + 3] + b * data[up + 7] + c * data[down + 3] + d * data[down + 7];
+    // Two channels are summed in each number.
+    let redBlue = 0;
+    let greenCover = 0;
+    for (let j = 0, dy = (tapHeight - softness) / 2; j < tapsY; j++, dy += tapHeight) {
+      for (let i = 0, dx = (tapWidth - softness) / 2; i < tapsX; i++, dx += tapWidth) {
+        const tu =
+          (256 * clamp(u + dx * planes[Plane.U] + dy * planes[Plane.U + 1], 0, width - 1.01)) | 0;
+        const tv =
+          (256 * clamp(v + dx * planes[Plane.V] + dy * planes[Plane.V + 1], 0, height - 1.01)) | 0;
+        const corner = (tv >> 8) * width + (tu >> 8);
+        const above = mixPixels(texels[corner], texels[corner + 1], tu & 255);
+        const below = mixPixels(texels[corner + width], texels[corner + width + 1], tu & 255);
+        const texel = mixPixels(above, below, tv & 255);
+        redBlue += texel & EVEN_BYTES;
+        greenCover += (texel >>> 8) & EVEN_BYTES;
       }
     }
     const share = here === Panel.None ? Math.min(near, 1) : near / 3;
-    const opacity = Math.min(1, valueAt(Plane.Opacity, x));
-    const cloth = 0.5 + edgeGain * ((cover * perTap) / 255 - 0.5);
+    const opacity = Math.min(1, valueAt(Plane.Opacity, x, y));
+    const cloth = 0.5 + edgeGain * (((greenCover >> 16) * perTap) / 255 - 0.5);
     const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;
 
     alpha[at] += added * (1 - alpha[at]);
     const fresh = added / alpha[at];
-    colour[3 * at] += (red * perTap - colour[3 * at]) * fresh;
-    colour[3 * at + 1] += (green * perTap - colour[3 * at + 1]) * fresh;
-    colour[3 * at + 2] += (blue * perTap - colour[3 * at + 2]) * fresh;
+    colour[3 * at] += ((redBlue & 0xffff) * perTap - colour[3 * at]) * fresh;
+    colour[3 * at + 1] += ((greenCover & 0xffff) * perTap - colour[3 * at + 1]) * fresh;
+    colour[3 * at + 2] += ((redBlue >> 16) * perTap - colour[3 * at + 2]) * fresh;
     slope[2 * at] += (slopeX - slope[2 * at]) * fresh;
     slope[2 * at + 1] += (slopeY - slope[2 * at + 1]) * fresh;
   }

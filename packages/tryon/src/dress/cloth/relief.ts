@@ -1,4 +1,4 @@
-import { distance, type Point } from '../../geometry/point.ts';
+import { cross, distance, dot, point, type Point, subtract, unit } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
 import type { Box } from '../../raster/box.ts';
@@ -30,7 +30,7 @@ export interface Relief {
 
 /** A crease reaches this many widths to each side. */
 const REACH = 2.6;
-const SAMPLES = 256;
+const SAMPLES = 2048;
 
 /** A crease cut across, from the ridge's side to the other. */
 const SECTION = Float32Array.from(steps(-REACH, REACH, SAMPLES + 1), (across) => {
@@ -45,36 +45,47 @@ const HOLLOW = Float32Array.from(
     Math.exp(-2.2 * Math.hypot(across - 0.1, 0.2)) * smoothstep(REACH, 1, Math.abs(across)),
 );
 
+/** The columns of a row in which `start + slope * x` lies between two values. */
+function columnsBetween(start: number, slope: number, low: number, high: number): [number, number] {
+  const [one, other] = [low, high].map((value) => (value - start) / (slope || 1e-6));
+  return one < other ? [one, other] : [other, one];
+}
+
 function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
   const { from, to, bow, wave, widths, steepness, peak } = crease;
   const length = distance(from, to);
-  const [alongX, alongY] = [(to.x - from.x) / length, (to.y - from.y) / length];
+  if (!(length >= 1)) return;
+  const along = unit(subtract(to, from));
   // Cloth droops, so the ridge is on the upper side.
-  const under = alongX < 0 ? -1 : 1;
-  const margin = REACH * Math.max(...widths) + (Math.abs(bow) + Math.abs(wave)) * length;
-  const rows = [Math.min(from.y, to.y), Math.max(from.y, to.y)].map(
-    (y, end) => clamp(y + (2 * end - 1) * margin * Math.abs(alongX) - box.top, 0, box.height) | 0,
-  );
-  const columns = [Math.min(from.x, to.x), Math.max(from.x, to.x)].map(
-    (x, end) => clamp(x + (2 * end - 1) * margin * Math.abs(alongY) - box.left, 0, box.width) | 0,
-  );
-  const [narrow, wide] = widths;
-  for (let y = rows[0]; y < rows[1]; y++) {
-    const dy = y + box.top - from.y;
-    for (let x = columns[0]; x < columns[1]; x++) {
-      const dx = x + box.left - from.x;
-      const t = (dx * alongX + dy * alongY) / length;
-      if (t <= 0 || t >= 1) continue;
-      const width = mix(narrow, wide, t);
-      const across =
-        under *
-        (dy * alongX - dx * alongY - length * t * (1 - t) * (4 * bow + 10 * wave * (1 - 2 * t)));
-      if (Math.abs(across) >= REACH * width) continue;
-      const at = (across / (REACH * width) + 1) * (SAMPLES / 2);
-      const strength = steepness * smoothstep(t < peak ? 0 : 1, peak, t);
-      const i = y * box.width + x;
-      rise[i] += strength * width * mix(SECTION[at | 0], SECTION[(at | 0) + 1], at - (at | 0));
-      hollow[i] += strength * HOLLOW[at | 0];
+  const under = along.x < 0 ? -1 : 1;
+  // Its width, its sideways offset and its strength, at each pixel of its length.
+  const [width, offset, strength] = [
+    (t: number) => mix(widths[0], widths[1], t),
+    (t: number) => length * t * (1 - t) * (4 * bow + 10 * wave * (1 - 2 * t)),
+    (t: number) => steepness * smoothstep(t < peak ? 0 : 1, peak, t),
+  ].map((profile) => new Float32Array(length + 2).map((_, run) => profile(run / length)));
+  const low = Math.min(...offset.map((by, run) => by - REACH * width[run]));
+  const high = Math.max(...offset.map((by, run) => by + REACH * width[run]));
+  const margin = Math.max(-low, high);
+
+  const lastRow = Math.min(box.height, Math.max(from.y, to.y) + margin - box.top);
+  for (let y = Math.max(0, Math.min(from.y, to.y) - margin - box.top) | 0; y < lastRow; y++) {
+    const rowStart = point(box.left - from.x, box.top + y - from.y);
+    const [runAtLeft, asideAtLeft] = [dot(along, rowStart), cross(along, rowStart)];
+    const byLength = columnsBetween(runAtLeft, along.x, 0, length);
+    const byWidth = columnsBetween(asideAtLeft, -along.y, low, high);
+    const last = Math.min(box.width - 1, byLength[1], byWidth[1]);
+    for (
+      let x = Math.ceil(clamp(Math.max(byLength[0], byWidth[0]), 0, box.width)) | 0;
+      x <= last;
+      x++
+    ) {
+      const run = (runAtLeft + along.x * x + 0.5) | 0;
+      const aside = (under * (asideAtLeft - along.y * x - offset[run])) / width[run];
+      if (aside <= -REACH || aside >= REACH) continue;
+      const at = ((aside + REACH) * (SAMPLES / (2 * REACH))) | 0;
+      rise[y * box.width + x] += strength[run] * width[run] * SECTION[at];
+      hollow[y * box.width + x] += strength[run] * HOLLOW[at];
     }
   }
 }

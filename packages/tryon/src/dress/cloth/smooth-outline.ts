@@ -2,7 +2,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import type { Layer } from './draw-piece.ts';
 
 /** The weights of a pixel's neighbours, across and down alike. They add up to 1. */
-const KERNEL = [1, 3, 4, 3, 1].map((weight) => weight / 12);
+const KERNEL = Float32Array.of(1, 3, 4, 3, 1).map((weight) => weight / 12);
 const RADIUS = 2;
 /** A crisp photo's outline is sharpened this much after it is blurred. */
 const CRISPNESS = 2;
@@ -11,47 +11,58 @@ const SPECK = 0.25;
 /** How deep in shade the rolled edge of a hem or seam is, as a `hollow`. */
 const ROLLED_EDGE = 1.3;
 
+/** The pixels within the kernel's reach of the outline. */
+function findRim({ width, height, alpha }: Layer): number[] {
+  const rim = [];
+  const down = (RADIUS * width) | 0;
+  for (let y = RADIUS; y < height - RADIUS; y++) {
+    for (let i = y * width + RADIUS; i < (y + 1) * width - RADIUS; i++) {
+      const around =
+        alpha[i] + alpha[i - RADIUS] + alpha[i + RADIUS] + alpha[i - down] + alpha[i + down];
+      if (around > 0.3 && around < 4.9) rim.push(i);
+    }
+  }
+  return rim;
+}
+
+function coverAround({ width, alpha }: Layer, i: number): number {
+  let cover = 0;
+  for (let row = 0; row < KERNEL.length; row++) {
+    const start = i + (row - RADIUS) * width - RADIUS;
+    for (let n = 0; n < KERNEL.length; n++) cover += KERNEL[row] * KERNEL[n] * alpha[start + n];
+  }
+  return cover;
+}
+
+/** The most solid of a pixel and those near it; of equals, the nearest. */
+function solidNear({ width, alpha }: Layer, i: number): number {
+  let best = i;
+  for (let reach = 1; reach <= RADIUS && alpha[best] < 0.95; reach++) {
+    for (const at of [i - reach, i + reach, i - reach * width, i + reach * width]) {
+      if (alpha[at] > alpha[best]) best = at;
+    }
+  }
+  return best;
+}
+
 /**
  * Rounds off, in place, the steps and specks that a cut-out leaves in a layer's outline. The rim
  * takes its colour from the cloth inside, so that no halo of the flat-lay's ground shows.
  */
 export function smoothOutline(layer: Layer, softness: number): void {
-  const { width, height, alpha, colour, slope, hollow, piece } = layer;
-  const drawn = alpha.slice();
+  const { alpha, colour, slope, hollow, piece } = layer;
   const gain = Math.max(1, CRISPNESS / softness);
-  const [across, down] = [RADIUS, RADIUS * width];
-  const sums = new Float64Array(5);
-  for (let y = RADIUS; y < height - RADIUS; y++) {
-    for (let i = y * width + RADIUS; i < (y + 1) * width - RADIUS; i++) {
-      const around =
-        drawn[i] + drawn[i - across] + drawn[i + across] + drawn[i - down] + drawn[i + down];
-      if (around === 0 || around > 4.95) continue;
-
-      let [cover, total] = [0, 1e-9];
-      sums.fill(0);
-      for (let row = 0; row < KERNEL.length; row++) {
-        for (
-          let column = 0, at = i - down - across + row * width;
-          column < KERNEL.length;
-          column++, at++
-        ) {
-          if (drawn[at] === 0) continue;
-          const share = KERNEL[row] * KERNEL[column] * drawn[at];
-          const weight = share * drawn[at] * drawn[at];
-          cover += share;
-          total += weight;
-          for (let k = 0; k < 3; k++) sums[k] += weight * colour[3 * at + k];
-          for (let k = 0; k < 2; k++) sums[3 + k] += weight * slope[2 * at + k];
-        }
-      }
-      const isStrap = drawn[i - across] + drawn[i + across] < drawn[i] && cover > SPECK;
-      if (!isStrap) alpha[i] = clamp(0.5 + gain * (cover - 0.5), 0, 1);
-      if (!piece.isFlush) hollow[i] += ROLLED_EDGE * (1 - cover);
-      const borrowed = 1 - drawn[i] * drawn[i];
-      for (let k = 0; k < 3; k++)
-        colour[3 * i + k] += (sums[k] / total - colour[3 * i + k]) * borrowed;
-      for (let k = 0; k < 2; k++)
-        slope[2 * i + k] += (sums[3 + k] / total - slope[2 * i + k]) * borrowed;
-    }
-  }
+  const rim = findRim(layer);
+  const smoothed = rim.map((i) => {
+    const cover = coverAround(layer, i);
+    const isStrap = alpha[i - RADIUS] + alpha[i + RADIUS] < alpha[i] && cover > SPECK;
+    const opacity = isStrap ? alpha[i] : clamp(0.5 + gain * (cover - 0.5), 0, 1);
+    if (opacity === 0) return 0;
+    if (!piece.isFlush) hollow[i] += ROLLED_EDGE * (1 - cover);
+    const solid = solidNear(layer, i);
+    for (let k = 0; k < 3; k++) colour[3 * i + k] = colour[3 * solid + k];
+    for (let k = 0; k < 2; k++) slope[2 * i + k] = slope[2 * solid + k];
+    return opacity;
+  });
+  rim.forEach((i, n) => (alpha[i] = smoothed[n]));
 }

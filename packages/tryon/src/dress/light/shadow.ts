@@ -14,6 +14,8 @@ export const SHADOWS = {
 };
 export type ShadowKind = typeof SHADOWS.cloth;
 
+/** A shadow is so soft that this many samples of its caster each way do for a cell. */
+const SAMPLES = 2;
 /** No shadow is darker than this. */
 const DEEPEST = 0.5;
 /** Light that has bounced off skin or cloth has its colour, so the weaker channels darken this much more. */
@@ -29,7 +31,7 @@ export function shadowOf(
   span: number,
   { sideLight, contrast }: Scene,
 ): Shadow {
-  const darkness = coarseBlur(caster, softness * span);
+  const darkness = coarseBlur(caster, softness * span, SAMPLES);
   const full = caster.data instanceof Float32Array ? 1 : 255;
   const { data } = darkness;
   for (let i = 0; i < data.length; i++) {
@@ -42,8 +44,8 @@ export function shadowOf(
 
 /** Darkens the colour that starts at an index, in place. */
 export function shade(colours: Uint8ClampedArray, at: number, dark: number): void {
-  const strongest = Math.max(colours[at], colours[at + 1], colours[at + 2], 1);
-  for (let k = at; k < at + 3; k++) {
-    colours[k] *= (1 - dark) * (1 - RICHNESS * dark * (1 - colours[k] / strongest));
-  }
+  const weakest = (1 - dark) * (1 - RICHNESS * dark);
+  const perLevel =
+    (1 - dark - weakest) / Math.max(colours[at], colours[at + 1], colours[at + 2], 1);
+  for (let k = at; k < at + 3; k++) colours[k] *= weakest + perLevel * colours[k];
 }

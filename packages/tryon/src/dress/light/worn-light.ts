@@ -7,8 +7,9 @@ import { fieldOf, maskOfLabels } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
 import { BLACK_LEVEL } from './surfaces.ts';
 
-/** The worn cloth is read at about this many cells to a span. */
-const CELLS_PER_SPAN = 36;
+/** The worn cloth is read at about this many cells to a span, from this many pixels of each, each way. */
+const CELLS_PER_SPAN = 30;
+const SAMPLES = 3;
 /**
  * Blur radii in spans. Anything finer than `form` is the old garment's own folds, seams and
  * pockets, which would show as stains; anything wider than `whole` is modelled already.
@@ -68,8 +69,11 @@ function findPlain([red, green, blue]: Field[], worn: Field) {
 export function readWornLight({ photo, regions, span }: Body, region: number): Coarse {
   const step = Math.max(1, Math.round(span / CELLS_PER_SPAN));
   const cells = span / step;
-  const channels = [0, 1, 2].map((channel) => coarsen(photo, step, channel));
-  const { light, plain, trust } = findPlain(channels, coarsen(maskOfLabels(regions, region), step));
+  const channels = [0, 1, 2].map((channel) => coarsen(photo, step, channel, SAMPLES));
+  const { light, plain, trust } = findPlain(
+    channels,
+    coarsen(maskOfLabels(regions, region), step, 0, SAMPLES),
+  );
   const [form, whole] = [BAND.form, BAND.whole].map((sigma) =>
     weightedBlur(light, plain, sigma * cells),
   );
