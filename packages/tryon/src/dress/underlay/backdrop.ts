@@ -22,6 +22,8 @@ const OUTWEIGHED = 2.5;
 const CLEAR_OF_RIM = 0.85;
 /** In pixels: the search for clear backdrop takes strides this long. */
 const STRIDE = 3;
+/** A speck is narrower than `width` pixels, and differs from plain backdrop by more than `levels`. */
+const SPECK = { width: 9, levels: 8 };
 /** How much of a renewed pixel is the renewed pixel above it. */
 const ROW_BLEND = 0.6;
 /** In pixels: the width of an arm's soft edge. */
@@ -39,6 +41,13 @@ export const backgroundOf = oncePerBody(({ regions }: Body) =>
 const clearOf = oncePerBody((body: Body) =>
   erode(backgroundOf(body), CLEAR_OF_RIM * rimOf(body.span)),
 );
+
+/** A stray hair or a speck on plain backdrop would be mirrored too, so the `edge` pixel stands in for it. */
+function withoutSpeck({ data }: Picture, index: number, edge: number, stride: number): number {
+  const beyond = data[4 * (index + SPECK.width * stride) + 1];
+  const isPlain = Math.abs(beyond - data[4 * edge + 1]) < SPECK.levels;
+  return isPlain && Math.abs(beyond - data[4 * index + 1]) > SPECK.levels ? edge : index;
+}
 
 /**
  * Gives a function that moves a pixel towards what is likely behind the person: the backdrop
@@ -76,7 +85,7 @@ export function backdropBrush(
       furthest = Math.min(furthest, OUTWEIGHED * gap * cost);
       const edge = index + gap * stride;
       const mirrored = edge + Math.min(room - gap, foldInto(gap, turn)) * stride;
-      const from = 4 * (clear.data[mirrored] ? mirrored : edge);
+      const from = 4 * (clear.data[mirrored] ? withoutSpeck(photo, mirrored, edge, stride) : edge);
       const nearness = 1 / (gap * cost * gap * cost);
       const weight = nearness * nearness;
       total += weight;

@@ -9,7 +9,7 @@ import { ARM } from './anatomy.ts';
 import { edgesAt, MOST_COVERED } from './bare-limb.ts';
 
 /** An arm is at most this many times as wide as the average, and hidden if it shows less than that. */
-const WIDTH = { most: 1.8, hidden: 0.67 };
+const WIDTH = { most: 1.8, wrist: 1.08, hidden: 0.67 };
 /** In spans: the width of the clothed waist that goes with an average arm. */
 const WAIST = 1.04;
 const POSITIONS = steps(0, 2, 81);
@@ -17,6 +17,8 @@ const POSITIONS = steps(0, 2, 81);
 const MEASURED = 0.4;
 /** Past a cuff that ends beyond this position there is only the hand. */
 const AT_WRIST = 1.8;
+/** Where the arm is narrowest. */
+const WRIST = 1.92;
 /** In spans: how far an edge may stand out from its usual place along that stretch. */
 const MOST_SWELL = 0.025;
 
@@ -56,6 +58,16 @@ function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge, cuff: number
     position,
     reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),
   }));
+}
+
+/** An arm that never comes out of its sleeve has gone behind the trunk where the worn top is narrowest. */
+function behindTop(body: Body, arm: Limb, cuff: number, most: number): Sighting {
+  const edges = steps(cuff + 0.05, cuff + MEASURED, 12).map((position) => {
+    const found = edgesAt(body, arm, position, [Region.UpperCloth], 0.5 * body.span);
+    return { position, reach: Math.min(most, found?.outer.reach ?? most) };
+  });
+  const least = Math.min(...edges.map(({ reach }) => reach));
+  return edges.find(({ reach }) => reach < least + MOST_SWELL * body.span) ?? edges[0];
 }
 
 /** Far from any bare skin, the arm lies in the middle of its sleeve and is as stout as the trunk. */
@@ -106,6 +118,10 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   };
   const inSleeve = (edge: Edge) =>
     cuff > MOST_COVERED ? [0.5, 1].map((at) => insideSleeve(body, figure, arm, edge, at)) : [];
+  // A hand is wider than the wrist that the cuff hides.
+  const handSwell = Math.max(0, (outerAtCuff + innerAtCuff) / 2 - WIDTH.wrist * radius);
+  const atWrist = (reach: number) =>
+    cuff > WRIST && !isNarrow ? [{ position: WRIST - 0.05, reach: reach - handSwell }] : [];
   const atHand = isHidden && isSeen ? sightingsOf(body, arm, side, 'outer', AT_WRIST) : [];
   const atCuff = (reach: number) => [{ position: cuff + 0.05, reach }];
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
@@ -113,11 +129,13 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     ...arm,
     outer: outline('outer', cap, [
       ...inSleeve('outer'),
-      ...(isSeen ? outer : atCuff(0.6 * radius)),
+      ...atWrist(outerAtCuff),
+      ...(isSeen ? outer : [behindTop(body, arm, cuff, 0.6 * radius)]),
       ...atHand.slice(-1),
     ]),
     inner: outline('inner', Math.max(usualRadius(span, 0), 2 * usualRadius(span, 0) - cap), [
       ...inSleeve('inner'),
+      ...atWrist(innerAtCuff),
       ...(isNarrow || inner.length === 0
         ? atCuff(2 * radius - outerAtCuff)
         : inner.map((each) => ({ ...each, reach: Math.min(each.reach, mostInner) }))),

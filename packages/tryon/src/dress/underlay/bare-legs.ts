@@ -25,7 +25,7 @@ const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with those legs. */
 const HIPS = 1.08;
 /** How dark the leg is just under the new hem, near the floor, and inside the shoe. */
-const SHADOW = { hem: 0.2, floor: 0.07, shoe: 0.6 };
+const SHADOW = { hem: 0.12, floor: 0.07, shoe: 0.6 };
 const POSITIONS = steps(0, 2, 81);
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.3;

@@ -1,13 +1,16 @@
 import type { Body } from '../../body/types.ts';
-import { distance, scale } from '../../geometry/point.ts';
+import { cross, distance, point, scale, unit } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import { bendOf, frameAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
+import { bump } from './skin-tone.ts';
 
 /** No worn cuff hangs past this position. */
 const FURTHEST_CUFF = 2.6;
+/** A joint that is bent double stands out by this share of its radius. */
+const JOINT_POINT = 0.14;
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
 export const MOST_COVERED = 1.4;
 
@@ -47,6 +50,13 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
   const [upper, lower] = bonesOf(limb);
   const outsideOfBend = bendOf(limb).inside === 'inner' ? 1 : -1;
   const rowsPerBone = (limb.outer.length - 1) / 2;
+  const tip = unit(point(upper.alongX - lower.alongX, upper.alongY - lower.alongY));
+  const opening = Math.sin(bendOf(limb).angle / 2);
+  // The outside of a bent joint is not a ball: the bone makes a point.
+  const roundJoint = (x: number, y: number, away: number) => {
+    const offTip = Math.abs(cross(tip, point(x - lower.x, y - lower.y))) / (away || 1);
+    return away * (1 - JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening);
+  };
   return (x, y) => {
     const toUpper = squaredDistance(upper, upper.length, x, y);
     const toLower = squaredDistance(lower, lower.length, x, y);
@@ -57,7 +67,7 @@ export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
         : Math.max(runOn(lower, x, y) / lower.length, 0) + 1;
     const offset =
       position === 1
-        ? outsideOfBend * Math.sqrt(toUpper)
+        ? outsideOfBend * roundJoint(x, y, Math.sqrt(toUpper))
         : asideOf(position < 1 ? upper : lower, x, y);
     const outer = valueAt(limb.outer, position * rowsPerBone);
     const radius = (outer + valueAt(limb.inner, position * rowsPerBone)) / 2;

@@ -79,7 +79,7 @@ function relief({ x, y }: Point, notch: Point): number {
   const fromBone = below + 0.13 * out - 0.012 * Math.sin(out * 15);
   const alongBone = smoothstep(0.02, 0.07, out) * smoothstep(0.44, 0.2, out);
   const collarbone =
-    0.16 * bump(fromBone, 0.018) -
+    0.11 * bump(fromBone, 0.02) -
     0.1 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
     0.05 * bump(fromBone - 0.045, 0.03);
   const hollow = -0.07 * bump(out, 0.03) * bump(below + 0.015, 0.035);

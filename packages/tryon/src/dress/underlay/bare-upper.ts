@@ -93,6 +93,7 @@ export function upperBodyPainter(
       scene.sideLight,
     ),
     end: wornSleeve[arm.side] + OVERLAP,
+    trimmedTo: Math.max(arm.shown < Infinity ? 0 : 2, wornSleeve[arm.side] + 0.08),
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? KNUCKLES : 0),
   }));
@@ -124,13 +125,12 @@ export function upperBodyPainter(
         cut.sleeve !== 'none' &&
         Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
       let paint = isAside ? undefined : shoulders(point(x, y));
-      for (const { placeOf, rounded, colours, end, guessedEnd, shown, side } of arms) {
+      for (const { placeOf, rounded, colours, end, guessedEnd, trimmedTo, shown, side } of arms) {
         const place = rounded(placeOf(x, y), x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place), span, shown === Infinity);
-        if (place.position > 0.2 && place.position < Math.max(2, wornSleeve[side] + 0.08))
-          paint.trims = ARM_REGION[side];
+        if (place.position > 0.2 && place.position < trimmedTo) paint.trims = ARM_REGION[side];
         paint.isGuess = place.position > end;
       }
       return paint;

@@ -143,7 +143,9 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     if (region === Region.Background && paint.trims === undefined && away.data[i] > 2) return;
     const alpha = smoothstep(-softness, softness, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
-    if (alpha < 1 && !isGone && paint.trims === region) {
+    const isBeside =
+      region === Region.Background && paint.trims !== undefined && away.data[i] < SEAM * span;
+    if (alpha < 1 && !isGone && (paint.trims === region || isBeside)) {
       erase(inPhoto, Math.min(1, 2 * share) * (1 - alpha));
       backdrop.data[inPhoto] = 255;
     }

@@ -4,7 +4,7 @@ import type { UnderlayRequest } from '../types.ts';
 import { colourOf, hueGap, medianRgb, mixRgb } from './pixels.ts';
 
 /** The under-layer is the new cloth's own colour in this much light, so that it reads as its lining. */
-const LINING_LIGHT = 0.9;
+const LINING_LIGHT = 0.85;
 /** A lining this near the skin's hue could pass for skin, so the nearer of two neutrals is used. */
 const SKIN_LIKE = 0.14;
 const NEUTRAL: Record<'pale' | 'dark', Rgb> = { pale: [232, 228, 223], dark: [34, 33, 36] };

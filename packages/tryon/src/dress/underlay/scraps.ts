@@ -22,6 +22,8 @@ const HUE = { skin: 0.42, nearerTop: 1.2 };
 const COLLAR = 0.14;
 /** In spans from the knuckles: a painted nail is no scrap. */
 const HAND = 0.25;
+/** In spans from the mouth: a dark patch may be a beard. */
+const BEARD = 0.36;
 /** In levels: a colour this near the skin's needs no closer look. */
 const PLAINLY_SKIN = 45;
 /**
@@ -62,9 +64,10 @@ function scrapTest({ photo, pose, span, skinTone }: Body, topColour: Rgb) {
     const colour = colourOf(photo, index);
     const offSkin = rgbGap(colour, skinTone);
     if (offSkin < PLAINLY_SKIN) return false;
-    // A dark patch on the neck may be a beard.
-    if (offSkin > Math.max(STRAP.offSkin, 2 * rgbGap(colour, topColour)))
-      if (isOnArm ? isNear(pose.shoulder, p, STRAP.within) : colour[2] > skinTone[2]) return true;
+    if (offSkin > Math.max(STRAP.offSkin, 2 * rgbGap(colour, topColour))) {
+      const mayBeBeard = colour[2] <= skinTone[2] && isNear(pose.mouth, p, BEARD);
+      if (isOnArm ? isNear(pose.shoulder, p, STRAP.within) : !mayBeBeard) return true;
+    }
     const offHue = hueGap(colour, skinTone);
     if (offHue < HUE.skin) return false;
     // A watch is not skin either, so on an arm only a cuff's trim or the top's own hue counts.

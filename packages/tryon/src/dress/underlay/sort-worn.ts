@@ -30,6 +30,8 @@ export const Fate = {
 
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
+/** In spans: kept cloth this far above the shoulder joints is a hood or a scarf, however wide. */
+const ABOVE_SHOULDERS = 0.3;
 /** Worn trousers that end past this position rest on the shoe. */
 const AT_SHOE = 1.95;
 /** In spans: a shoe's top is this wide, and curves down on both sides of its tongue. */
@@ -113,7 +115,10 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
     if (!plan.keepsNeck) return Fate.Goes;
     const { across, depth } = fromShoulders(figure.trunk, point(x, y));
-    const isInOpening = cut.sleeve === 'none' || Math.abs(across) < WIDEST_NECKLINE * span;
+    const isInOpening =
+      cut.sleeve === 'none' ||
+      depth < -ABOVE_SHOULDERS * span ||
+      Math.abs(across) < WIDEST_NECKLINE * span;
     return isInOpening && depth < 0.8 * span ? Fate.Stays : Fate.Goes;
   };
   const ofLower = (x: number, y: number) => {
