@@ -13,14 +13,9 @@ import { lightCloth } from './light/light-cloth.ts';
 import { readScene } from './light/scene.ts';
 import { readWornLight } from './light/worn-light.ts';
 import { fitLower } from './lower/fit-lower.ts';
-import {
-  dropHiddenArms,
-  headMask,
-  hideBehindTrunk,
-  keepSkinInFront,
-  skinPositions,
-} from './occlusion.ts';
+import { dropHiddenArms, headMask, keepSkinInFront, skinPositions } from './occlusion.ts';
 import { oncePerBody } from './once-per-body.ts';
+import { trimSleeves } from './trim-sleeves.ts';
 import { makeUnderlay } from './underlay/make-underlay.ts';
 import { fitUpper } from './upper/fit-upper.ts';
 
@@ -59,10 +54,8 @@ export function dress(body: Body, garment: Garment): Picture {
 
   const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body, sceneOf(body).softness));
   const sleeves = layers.filter(({ piece }) => piece.isSleeve);
-  for (const sleeve of sleeves) {
-    closeArmpit(layers[0], sleeve, body);
-    hideBehindTrunk(sleeve, layers[0], body, figure);
-  }
+  for (const sleeve of sleeves) closeArmpit(layers[0], sleeve, body);
+  trimSleeves(sleeves, layers[0], body, figure);
   const cover = coverOf(layers, body.photo);
   guardCoverage(cover, figure, cut);
 

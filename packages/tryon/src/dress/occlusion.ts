@@ -1,26 +1,42 @@
 import { ARM_REGION, Region, type Body } from '../body/types.ts';
 import { Panel } from '../garment/types.ts';
-import { point, SIDES, type Side } from '../geometry/point.ts';
+import {
+  forBothSides,
+  OTHER_SIDE,
+  point,
+  SIDES,
+  subtract,
+  unit,
+  type Point,
+  type Side,
+} from '../geometry/point.ts';
 import { atIndex, nearestOn } from '../geometry/polyline.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { feather } from '../raster/blur.ts';
 import { boundsOf, crop, paste } from '../raster/box.ts';
 import { maskOfLabels, maskWhere, newField } from '../raster/create.ts';
+import { pointOf } from '../raster/resample.ts';
 import type { Field, Mask } from '../raster/types.ts';
-import { indexIn, type Layer } from './cloth/draw-piece.ts';
+import { type Layer } from './cloth/draw-piece.ts';
+import { locate } from './figure/limb.ts';
+import { stepFrom } from './figure/probe.ts';
 import type { Arm, Figure } from './figure/types.ts';
 import type { Fit } from './types.ts';
 
 /** In pixels: how soft the edge of anything in front of the cloth is. */
-const EDGE_SOFTNESS = 0.9;
+export const EDGE_SOFTNESS = 0.9;
 /** Skin this far along the arm beyond its cuff is never covered by its own sleeve. */
 const PAST_CUFF = 0.12;
 /** The other arm's skin is in front of a sleeve from this position on. */
 const FOREARM = 0.9;
 /** A hand reaches this far along the arm. */
 const FINGERTIPS = 2.7;
+/** In spans from the wrist: a hand is everything within `radius` of this stretch. */
+const HAND = { from: 0.12, to: 0.4, radius: 0.135 };
+/** Skin beyond this that is not a hand on show is the other arm's, and goes under a long sleeve. */
+const PAST_WRIST = 1.85;
 
-const sideOfSleeve = ({ piece }: Layer): Side =>
+export const sideOfSleeve = ({ piece }: Layer): Side =>
   piece.panel === Panel.LeftLimb ? 'left' : 'right';
 
 /** Hair and face, which are in front of all cloth. */
@@ -33,22 +49,37 @@ export function headMask({ regions, hair }: Body): Mask {
   return head;
 }
 
+/** Tells whether a point lies on a hand that shows, which may rest on the other arm. */
+function handTest({ pose, span }: Body, { showsHand, isTucked }: Arm, side: Side) {
+  const wrist = pose.wrist[side];
+  const along = unit(subtract(pose.knuckles[side], wrist));
+  const palm = [HAND.from, HAND.to].map((spans) => stepFrom(wrist, along, spans * span));
+  return (p: Point) => showsHand && !isTucked && nearestOn(palm, p).distance < HAND.radius * span;
+}
+
 /** For each pixel of bare arm, its position along that arm; hands lie between 2 and 3. */
-export function skinPositions({ regions }: Body, { arms }: Figure): Field {
-  const { width, data } = regions;
+export function skinPositions(body: Body, { arms }: Figure): Field {
+  const { regions } = body;
   const positions = newField(regions);
+  const isHand = forBothSides((side) => handTest(body, arms[side], side));
   for (const side of SIDES) {
     const bones = [...arms[side].joints, atIndex(arms[side].joints, FINGERTIPS)];
+    const other = OTHER_SIDE[side];
     const region = ARM_REGION[side];
-    for (let i = data.indexOf(region); i >= 0; i = data.indexOf(region, i + 1)) {
-      positions.data[i] = nearestOn(bones, point(i % width, Math.floor(i / width))).index;
+    for (let i = regions.data.indexOf(region); i >= 0; i = regions.data.indexOf(region, i + 1)) {
+      const p = pointOf(regions, i);
+      const { index } = nearestOn(bones, p);
+      const isStray =
+        index > PAST_WRIST &&
+        (arms[side].isTucked || (!isHand[side](p) && locate(arms[other], p).radii < 1.2));
+      positions.data[i] = isHand[other](p) ? 3 : isStray ? PAST_WRIST : index;
     }
   }
   return positions;
 }
 
 /** From 0 to 1: how far the arm is behind the trunk at a position along it. */
-const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
+export const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
   mix(Number(isFar), Number(isBehind), smoothstep(0.75, 1, position));
 
 /**
@@ -83,9 +114,8 @@ export function dropHiddenArms(
 /** Takes out of a sleeve the hands and bare forearms that pass in front of it. */
 export function keepSkinInFront(sleeve: Layer, body: Body, positions: Field, fit: Fit): void {
   const own = sideOfSleeve(sleeve);
-  const other = own === 'left' ? 'right' : 'left';
   const ownFrom = fit.sleeveEnd[own] + PAST_CUFF;
-  const otherFrom = Math.max(fit.sleeveEnd[other], FOREARM);
+  const otherFrom = Math.max(fit.sleeveEnd[OTHER_SIDE[own]], FOREARM);
   const [regions, along] = [crop(body.regions, sleeve).data, crop(positions, sleeve).data];
   const { alpha } = sleeve;
   const skin = maskWhere(
@@ -96,21 +126,4 @@ export function keepSkinInFront(sleeve: Layer, body: Body, positions: Field, fit
   if (!box) return;
   const cover = paste(skin, feather(crop(skin, box), EDGE_SOFTNESS), box).data;
   for (let i = 0; i < alpha.length; i++) if (cover[i]) alpha[i] *= 1 - cover[i] / 255;
-}
-
-/** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
-export function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure): void {
-  const arm = figure.arms[sideOfSleeve(sleeve)];
-  if (!arm.isBehind && !arm.isFar) return;
-  for (let y = sleeve.top, i = 0; y < sleeve.top + sleeve.height; y++) {
-    for (let x = sleeve.left; x < sleeve.left + sleeve.width; x++, i++) {
-      if (sleeve.alpha[i] === 0) continue;
-      const at = indexIn(trunk, x, y);
-      const isOnTrousers = body.regions.data[y * body.regions.width + x] === Region.LowerCloth;
-      // The power keeps sleeve under the trunk's soft edge, or the photo would show through there.
-      const hidden = isOnTrousers ? 1 : at < 0 ? 0 : trunk.alpha[at] ** 4;
-      if (hidden === 0) continue;
-      sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, nearestOn(arm.joints, point(x, y)).index);
-    }
-  }
 }

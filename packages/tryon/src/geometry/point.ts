@@ -8,6 +8,7 @@ export interface Point {
 export type Side = 'left' | 'right';
 export type Pair<T> = Record<Side, T>;
 export const SIDES: readonly Side[] = ['left', 'right'];
+export const OTHER_SIDE: Pair<Side> = { left: 'right', right: 'left' };
 
 export const point = (x: number, y: number): Point => ({ x, y });
 export const add = (a: Point, b: Point): Point => point(a.x + b.x, a.y + b.y);

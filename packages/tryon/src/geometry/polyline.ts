@@ -50,3 +50,12 @@ export function nearestOn(line: readonly Point[], p: Point): { index: number; di
   }
   return { index, distance: Math.sqrt(least) };
 }
+
+/** The point at `t`, from 0 to 1, on the Bézier curve with these control points. */
+export function onCurve(controls: readonly Point[], t: number): Point {
+  if (controls.length === 1) return controls[0];
+  return onCurve(
+    controls.slice(1).map((p, i) => between(controls[i], p, t)),
+    t,
+  );
+}

@@ -71,6 +71,13 @@ describe('dressing a body', () => {
     expect(isCloth(colourAt(result, between(knee.left, ankle.left, 0.3)))).toBe(false);
   });
 
+  it('puts the middle of the garment near the front of a body seen from the side', () => {
+    const turned = dummyBody({ raise: 1, halfWidth: 60 });
+    turned.pose.shoulder.left.z = 600;
+    const disc = boundsOf(where(dress(turned, dummyGarment()), isPrint));
+    expect(disc.left + disc.width / 2).toBeLessThan(180 + 0.25 * 120);
+  });
+
   it('clips the garment at the frame of a close selfie', () => {
     const result = dress(dummyBody({ height: 200 }), dummyGarment());
     expect(isCloth(colourAt(result, point(270, 199)))).toBe(true);

@@ -11,10 +11,11 @@ import {
   type Side,
 } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { bridge, interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { usualArmRadius } from './build.ts';
-import { SIDE_ON } from './turn.ts';
+import { SIDE_ON, sideOnness } from './turn.ts';
+import { findPocket, isTucked } from './hand.ts';
 import { bendOf, frameAt, type Bones } from './limb.ts';
 import { peepsOut } from './peeping.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, walk } from './probe.ts';
@@ -25,10 +26,15 @@ const POSITIONS = steps(0, 2, 25);
 const GIRTH = { least: 0.8, most: 1.55 };
 /** A worn sleeve is about this much wider than the arm in it. */
 const SLEEVE_BULK = 1.15;
+/** Seen from the side, an arm is this share thicker, and its sleeve reaches this many radii further back. */
+const ARM_DEPTH = 0.2;
+const SHOULDER_BLADE = 0.35;
 /** An edge further out than this many model radii belongs to something else. */
 const SEARCH = 2.4;
 /** How far a worn sleeve's outline may pull an edge beyond the arm's radius. */
 const MOST_BULGE = { at: [0.1, 0.4, 0.8, 1], radii: [1.3, 1.15, 1.15, 1.3] };
+/** In radii: how much further out than the bare arm below it the shoulder's muscle may stand. */
+const DELTOID = 0.1;
 /** The same for bare skin. */
 const MOST_MUSCLE = 1.45;
 /** A bare arm whose other edge is hidden may lie this many radii off its bone. */
@@ -56,9 +62,16 @@ const placeOf = ({ x, y }: Point) => point(x, y);
 
 const modelRadius = (body: Body, position: number) => body.span * usualArmRadius(position);
 
-function crossArm(body: Body, side: Side, bones: Bones, position: number): Crossing {
+function crossArm(
+  body: Body,
+  side: Side,
+  bones: Bones,
+  position: number,
+  sideOn: number,
+): Crossing {
   const { centre, out } = frameAt(bones, position);
   const radius = modelRadius(body, position);
+  const search = (SEARCH + (position < 0.7 ? sideOn : 0)) * radius;
   const isBare = position > body.wornSleeve[side];
   const inside = isBare ? [ARM_REGION[side]] : [ARM_REGION[side], Region.UpperCloth];
   // A joint can be estimated a little off its arm.
@@ -69,7 +82,7 @@ function crossArm(body: Body, side: Side, bones: Bones, position: number): Cross
 
   const edge = (sign: number) => {
     const from = stepFrom(centre, out, start);
-    const { length, stoppedBy } = walk(body, from, scale(out, sign), inside, SEARCH * radius);
+    const { length, stoppedBy } = walk(body, from, scale(out, sign), inside, search);
     const isHidden = [undefined, OUT_OF_FRAME, Region.Hair, Region.Face].includes(stoppedBy);
     return isHidden ? undefined : length + sign * start;
   };
@@ -80,7 +93,7 @@ function crossArm(body: Body, side: Side, bones: Bones, position: number): Cross
   if (!isInCrook) return crossing;
   // Outside it, the point of the elbow stands out further than either half of the arm.
   const tip = unit(subtract(frameAt(bones, 0).along, frameAt(bones, 2).along));
-  const toTip = walk(body, centre, tip, inside, SEARCH * radius);
+  const toTip = walk(body, centre, tip, inside, search);
   const convex = crook === 'outer' ? 'inner' : 'outer';
   const isTipSeen = Math.abs(position - 1) < 0.1 && toTip.stoppedBy === Region.Background;
   const reach = isTipSeen ? Math.max(crossing[convex] ?? 0, toTip.length) : crossing[convex];
@@ -99,8 +112,20 @@ function girthOf(body: Body, crossings: Crossing[][], likely: number): number {
   return clamp(median([...ratios, likely, likely, likely]), GIRTH.least, GIRTH.most);
 }
 
-function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'outer' | 'inner'> {
-  const radii = POSITIONS.map((position) => girth * modelRadius(body, position));
+function edgesOf(
+  body: Body,
+  crossings: Crossing[],
+  girth: number,
+  sideOn: number,
+): Pick<Arm, 'outer' | 'inner'> {
+  const radii = POSITIONS.map(
+    (position) => girth * (1 + ARM_DEPTH * sideOn) * modelRadius(body, position),
+  );
+  // Under a short sleeve, the arm is little thicker than where it comes out.
+  const belowCuff = crossings.flatMap(({ outer, isBare }, i) =>
+    isBare && outer !== undefined && POSITIONS[i] < 1.1 ? [outer / radii[i]] : [],
+  );
+  const inSleeve = belowCuff.length > 1 ? Math.max(median(belowCuff) + DELTOID, 0.9) : Infinity;
   const inRadii = (edge: 'outer' | 'inner', other: 'outer' | 'inner') =>
     crossings.map((crossing, i) => {
       const [own, facing] = [crossing[edge], crossing[other]];
@@ -113,8 +138,14 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number): Pick<Arm, 'o
       const offCentre = facing === undefined ? unseen : Math.max(0, 1 - facing / radii[i]);
       const most = crossing.isBare
         ? MOST_MUSCLE
-        : interpolate(MOST_BULGE.at, MOST_BULGE.radii, POSITIONS[i]);
-      return clamp(own / radii[i], 0.1, most + offCentre);
+        : interpolate(MOST_BULGE.at, MOST_BULGE.radii, POSITIONS[i]) +
+          SHOULDER_BLADE * sideOn * smoothstep(0.8, 0.3, POSITIONS[i]);
+      const isCovered = edge === 'outer' && !crossing.isBare;
+      return clamp(
+        own / radii[i],
+        0.1,
+        Math.min(most + offCentre, isCovered ? inSleeve : Infinity),
+      );
     });
   const inPixels = (ratios: (number | undefined)[]) =>
     smoothSeries(bridge(ratios, 1), 3).map((ratio, i) => ratio * radii[i]);
@@ -150,20 +181,31 @@ function isBehind(body: Body, side: Side, joints: Point[], away: number): boolea
 /** `likelyGirth` stands in for the arms' thickness where their edges cannot be seen. */
 export function measureArms(body: Body, turn: number, likelyGirth: number): Pair<Arm> {
   const { shoulder, elbow, wrist } = body.pose;
+  const sideOn = sideOnness(turn);
+  const pockets = forBothSides((side) => {
+    const isNear = SIGN[side] * turn < FAR_TURN;
+    const isSleeved = body.wornSleeve[side] > 1.8;
+    const guessed = [shoulder[side], elbow[side], wrist[side]];
+    return isNear && isSleeved && !showsHand(body, guessed)
+      ? findPocket(body, wrist[side])
+      : undefined;
+  });
   const bones = forBothSides((side): Bones => ({
-    joints: [placeOf(shoulder[side]), placeOf(elbow[side]), placeOf(wrist[side])],
+    joints: [placeOf(shoulder[side]), placeOf(elbow[side]), pockets[side] ?? placeOf(wrist[side])],
     outward: SIGN[side] > 0 ? -1 : 1,
   }));
   const crossings = forBothSides((side) =>
-    POSITIONS.map((position) => crossArm(body, side, bones[side], position)),
+    POSITIONS.map((position) => crossArm(body, side, bones[side], position, sideOn)),
   );
   const girth = girthOf(body, [crossings.left, crossings.right], likelyGirth);
   return forBothSides((side) => ({
     ...bones[side],
-    ...edgesOf(body, crossings[side], girth),
+    ...edgesOf(body, crossings[side], girth, sideOn),
     showsHand: showsHand(body, bones[side].joints),
+    endsInPocket: pockets[side] !== undefined,
+    isTucked: isTucked(body, side),
     isFar: SIGN[side] * turn > FAR_TURN,
-    isBehind: isBehind(body, side, bones[side].joints, SIGN[side] * turn),
+    isBehind: !pockets[side] && isBehind(body, side, bones[side].joints, SIGN[side] * turn),
     peepsOut: peepsOut(body, bones[side], side),
   }));
 }

@@ -24,6 +24,8 @@ const NECK_WIDTH = { least: 0.17, most: 0.25, flare: 0.015 };
 const TOWARDS_HEAD = 0.4;
 /** In spans, from the shoulder joint to the outline. */
 const TIP = { least: 0.08, most: 0.23 };
+/** In spans: how far the seam of a worn sleeve stands off the shoulder. */
+const WORN_SEAM = 0.018;
 /** The tip lies this far round from straight up towards the arm's outer edge. */
 const TIP_TURN = 0.42;
 /** In spans: the most that a shoulder rises above the straight line from neck to tip. */
@@ -48,7 +50,8 @@ function tipOf(body: Body, trunk: Trunk, arm: Arm, side: Side, room: number): Po
   const most = TIP.most * room * body.span;
   const ray = toOutline(body, side, arm.joints[0], direction, 1.4 * most);
   const guess = Math.max(0.75 * reachAt(arm, 'outer', 0), ray.isHidden ? ray.length : 0);
-  const radius = clamp(ray.isSeen ? ray.length : guess, TIP.least * body.span, most);
+  const worn = body.wornSleeve[side] > 0 ? WORN_SEAM * body.span : 0;
+  const radius = clamp(ray.isSeen ? ray.length - worn : guess, TIP.least * body.span, most);
   return stepFrom(arm.joints[0], direction, radius);
 }
 

@@ -16,7 +16,7 @@ const PEEPING_ARM = 0.16;
 /** On the far side the trunk hides the arm, so it is as wide as it looks, or this share of the model. */
 const FAR_SIDE = 0.8;
 /** Below the crotch the legs may part, so background no longer ends a slice. */
-const LEVEL = { ribs: -0.52, crotch: 0.1 };
+const LEVEL = { ribs: -0.52, waist: -0.45, crotch: 0.1 };
 
 interface WornSleeve {
   arm: Arm;
@@ -53,7 +53,8 @@ function boundsAlong(
       return { least: seen, most: length - stride / 2, skin };
     }
     if (region === Region.LeftArm || region === Region.RightArm) skin += stride;
-    if (region === Region.UpperCloth || region === Region.LowerCloth) {
+    if (region === Region.LowerCloth && level > LEVEL.waist) isTrunk = true;
+    else if (region === Region.UpperCloth || region === Region.LowerCloth) {
       // Beyond an arm, cloth near it is more likely its sleeve than the trunk again.
       isTrunk = radiiToSleeve(sleeves, p) > (passedArm ? 2 : 1);
       passedArm ||= !isTrunk;

@@ -1,6 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { distance } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
 
 /** The pose model overstates depth about twofold. */
 const DEPTH_TRUST = 0.5;
@@ -14,6 +14,9 @@ export function turnOf({ pose: { shoulder } }: Body): number {
   const away = DEPTH_TRUST * (shoulder.right.z - shoulder.left.z);
   return clamp(away / Math.hypot(away, distance(shoulder.left, shoulder.right)), -0.9, 0.9);
 }
+
+/** From 0 for a body that shows its front, to 1 for one seen from the side. */
+export const sideOnness = (turn: number): number => smoothstep(0.65, 0.9, Math.abs(turn));
 
 /** The share of its full width that a turned chest shows. */
 export const breadthOf = (turn: number): number =>

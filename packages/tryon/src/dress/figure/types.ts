@@ -40,6 +40,10 @@ export interface Limb {
 export interface Arm extends Limb {
   /** False when the hand is in a pocket or behind something. */
   showsHand: boolean;
+  /** The worn sleeve ends in a trouser pocket, at the last joint. */
+  endsInPocket: boolean;
+  /** The hand is under the other arm. */
+  isTucked: boolean;
   /** The upper arm is behind the trunk, on the far side of a turned body. */
   isFar: boolean;
   /** The forearm passes behind the trunk. */

@@ -24,6 +24,10 @@ const MOST_STRETCH = 1.35;
 const SHOULDER_CAP = 0.15;
 /** A forearm whose hand is in a pocket points at least this steeply down. */
 const POCKET_STEEPNESS = 0.8;
+/** A sleeve runs on to here, so that the pocket's own edge cuts it off. */
+const IN_POCKET = 2.15;
+/** The sleeve of a folded arm runs on to here, beneath the other one. */
+const UNDER_ARM = 2.45;
 
 const isPocketed = (arm: Arm) =>
   !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET_STEEPNESS;
@@ -49,6 +53,8 @@ export function chooseCuffs(
   const canCover = Math.max(covering.left, covering.right) <= furthest;
   return forBothSides((side) => {
     const cuff = canCover ? covering[side] : declared;
+    if (sleeve === 'long' && arms[side].endsInPocket) return IN_POCKET;
+    if (sleeve === 'long' && arms[side].isTucked) return UNDER_ARM;
     if (sleeve !== 'long' || !isPocketed(arms[side])) return cuff;
     // With no hand to end on, the sleeve runs on to the pocket below the hem.
     const [, elbow, wrist] = arms[side].joints.map((joint) => fromShoulders(trunk, joint).depth);

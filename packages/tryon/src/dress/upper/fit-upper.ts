@@ -4,6 +4,7 @@ import { point, SIDES, type Side } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { sleeveCreases, trunkCreases } from '../cloth/upper-creases.ts';
 import { levelOfDepth } from '../figure/trunk.ts';
+import { sideOnness } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Fit, Piece } from '../types.ts';
 import { chooseCuffs } from './cuffs.ts';
@@ -46,10 +47,12 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
     mesh: fitSleeve({
       tube: sleeves[side],
       arm: figure.arms[side],
+      shoulder: figure.shoulders[side],
       end: sleeveEnd[side],
       panels: garment.panels,
       hidesWorn: sleeveEnd[side] > body.wornSleeve[side],
       looseness: flat.looseness,
+      sideOn: figure.arms[side].isFar ? 0 : sideOnness(figure.turn),
       span: body.span,
       scale: hang.scale,
       torso,

@@ -1,7 +1,7 @@
 import type { GarmentCut, GarmentLength } from '@ar-clothing/contract';
 import { Region, type Body } from '../../body/types.ts';
 import { SIDES, type Point } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { quantile, steps } from '../../geometry/series.ts';
 import { locate } from '../figure/limb.ts';
 import { regionAt } from '../figure/probe.ts';
@@ -22,6 +22,8 @@ const HEM_OVERLAP = 0.04;
 /** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
 const MOST_STRETCH = 1.4;
 const ALWAYS_DROPS = 0.3;
+/** Hips between these widths in spans let a hem fall up to `drop` lower, or the top would look squat. */
+const FULL_HIPS = { from: 1.25, to: 1.6, drop: 0.25 };
 /** The level that a top rides up to, unless the worn one ends lower. */
 const HITCHED = -0.22;
 /** Seen from the front, a seated thigh is shorter than this share of the trunk. */
@@ -39,7 +41,7 @@ function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
       return (
         !arms[side].isBehind &&
         position > 1 &&
-        position <= body.wornSleeve[side] &&
+        (position <= body.wornSleeve[side] || arms[side].endsInPocket) &&
         radii < SLEEVE_RADII
       );
     });
@@ -55,11 +57,18 @@ function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
   return quantile(bottoms, 0.9);
 }
 
-/** A top rides up over a lap, and over spread thighs. */
-function ridesUp({ trunk }: Figure, from: number, to: number): boolean {
+const hasHandInPocket = ({ arms }: Figure) => SIDES.some((side) => arms[side].endsInPocket);
+
+/** A top rides up over a lap, over spread thighs, and over a hand in a pocket. */
+function ridesUp(figure: Figure, from: number, to: number): boolean {
+  const { trunk } = figure;
   const [hips, thighs] = [from, to].map((depth) => sliceAt(trunk, depth).reach);
   const isSeated = trunk.depth.knee - trunk.depth.hip < SEATED_THIGH * trunk.depth.hip;
-  return isSeated || thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right);
+  return (
+    isSeated ||
+    hasHandInPocket(figure) ||
+    thighs.left + thighs.right > SPREAD_THIGHS * (hips.left + hips.right)
+  );
 }
 
 /** The hem's depth: near its `natural` one, within its declared length, and over an old hem close by. */
@@ -71,7 +80,10 @@ export function chooseHem(
 ): number {
   const { trunk } = figure;
   const { from, to, toCover } = HEMS[length];
-  const [highest, lowest] = [depthOfLevel(trunk, from), depthOfLevel(trunk, to)];
+  const { reach } = sliceAt(trunk, trunk.depth.hip);
+  const fullness = smoothstep(FULL_HIPS.from, FULL_HIPS.to, (reach.left + reach.right) / body.span);
+  const drop = length === 'hip' ? FULL_HIPS.drop * fullness : 0;
+  const [highest, lowest] = [depthOfLevel(trunk, from), depthOfLevel(trunk, to + drop)];
   const isHitched = length === 'hip' && ridesUp(figure, highest, lowest);
   const worn = [wornTopDepth(body, figure)];
   if (kind === 'dress')
@@ -81,8 +93,8 @@ export function chooseHem(
     depthOfLevel(trunk, toCover),
     Math.max(MOST_STRETCH * natural, declared + ALWAYS_DROPS * body.span),
   );
-  const covering = worn
-    .map((depth) => depth + HEM_OVERLAP * body.span)
-    .filter((depth) => depth <= furthest);
+  // A hem stops short of a pocket, so that the sleeve is seen to go into it.
+  const overlap = (hasHandInPocket(figure) ? -1 : 1) * HEM_OVERLAP * body.span;
+  const covering = worn.map((depth) => depth + overlap).filter((depth) => depth <= furthest);
   return Math.max(isHitched ? depthOfLevel(trunk, HITCHED) : declared, ...covering);
 }

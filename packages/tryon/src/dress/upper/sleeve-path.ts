@@ -8,7 +8,7 @@ import {
   unit,
   type Point,
 } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
+import { atIndex, lengthOf, onCurve } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { bendOf, frameAt, reachAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
@@ -18,6 +18,8 @@ import type { SleeveRequest } from './sleeve.ts';
 const ROOT_LENGTH = 0.3;
 /** How much of a quarter circle the sleeve follows as it leaves the shoulder's tip. */
 const SHOULDER_ROUND = 0.28;
+/** In spans: the length of the curve over the shoulder. */
+const SHOULDER_CURVE = 0.36;
 /** A sleeve starts at least this far across the arm's inner half. */
 const ROOT_WIDTH = 0.7;
 /** The outside of the elbow is rounded over this much of each bone. */
@@ -69,4 +71,20 @@ export function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: P
     );
   }
   return { start, at };
+}
+
+/** Bends the start of the outer edge so that it runs on from the shoulder line with no corner. */
+export function roundShoulder({ shoulder, span }: SleeveRequest, line: Point[]): Point[] {
+  const [start] = line;
+  const last = line
+    .slice(0, -2)
+    .findLastIndex((_, row) => lengthOf(line.slice(0, row + 1)) < SHOULDER_CURVE * span);
+  const end = line[last];
+  const reach = distance(start, end) / 3;
+  const slope = unit(subtract(shoulder.tip, shoulder.crest));
+  const handles = [
+    stepFrom(start, unit(between(slope, unit(subtract(end, start)), 0.25)), reach),
+    stepFrom(end, unit(subtract(end, line[last + 2])), reach),
+  ];
+  return line.map((p, row) => (row < last ? onCurve([start, ...handles, end], row / last) : p));
 }

@@ -1,5 +1,15 @@
 import { Panel, type Tube } from '../../garment/types.ts';
-import { between, distance, dot, scale, subtract, turned, unit } from '../../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  dot,
+  scale,
+  subtract,
+  turned,
+  unit,
+  type Point,
+} from '../../geometry/point.ts';
 import { atIndex, lengthOf, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
@@ -8,8 +18,8 @@ import type { Mask } from '../../raster/types.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
 import { frameAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
-import type { Arm } from '../figure/types.ts';
-import { edgeOnArm } from './sleeve-path.ts';
+import type { Arm, ShoulderLine } from '../figure/types.ts';
+import { edgeOnArm, roundShoulder } from './sleeve-path.ts';
 import { sleeveWidth } from './sleeve-width.ts';
 import type { TorsoMap } from './torso-map.ts';
 
@@ -18,12 +28,15 @@ export interface SleeveRequest {
   /** The flat-lay's `Panel` labels. */
   panels: Mask;
   arm: Arm;
+  shoulder: ShoulderLine;
   /** The cuff's position along the arm. */
   end: number;
   /** The cuff is as far down as the worn one, and must cover it all round. */
   hidesWorn: boolean;
   /** From 0 for a fitted cut to 1 for an oversized one. */
   looseness: number;
+  /** From 0 to 1: the body is seen from the side, so that the whole arch of the sleeve's head shows. */
+  sideOn: number;
   span: number;
   /** Photo pixels for each texture pixel. */
   scale: number;
@@ -38,6 +51,8 @@ const CUFF_CURVE = 0.02;
 const CUT_EDGE = { inset: 3, softness: 1.5 };
 /** The inner edge of a cap sleeve is stretched to at most this many times its length. */
 const MOST_INNER_STRETCH = 2;
+/** In spans: how far the head of a sleeve arches over the shoulder, seen from the side. */
+const HEAD_ARCH = 0.17;
 const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
 const EDGE = { points: 32, passes: 6 };
@@ -68,10 +83,11 @@ function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): (Place & { pos
       position,
     };
   });
-  const tos = smoothLine(
+  const line = smoothLine(
     places.map(({ to }) => to),
     1,
   );
+  const tos = edge === 'outer' ? roundShoulder(request, line) : line;
   return places.map((place, row) => ({ ...place, to: tos[row] }));
 }
 
@@ -116,15 +132,22 @@ function innerRim({ panels }: SleeveRequest, edge: Vertex, beyond: Vertex): Vert
   ];
 }
 
+/** The sleeve's head keeps its curve, which would otherwise be added to the shoulder's own. */
+const smoothBelowHead = (edge: Point[]) =>
+  smoothLine(edge, EDGE.passes).map((p, i) => between(edge[i], p, smoothstep(3, 9, i)));
+
 export function fitSleeve(request: SleeveRequest): Mesh {
   const { tube, arm, torso } = request;
   const flat = {
-    outer: smoothLine(resample(tube.outer, EDGE.points), EDGE.passes),
+    outer: smoothBelowHead(resample(tube.outer, EDGE.points)),
     inner: smoothLine(resample(tube.inner, EDGE.points), EDGE.passes),
   };
   const [outer, inner] = [layEdge(request, flat, 'outer'), layEdge(request, flat, 'inner')];
   const last = outer.length - 1;
   const seam = COLUMNS.map((column) => torso(between(flat.outer[0], flat.inner[0], column)));
+  const { along, out } = frameAt(arm, 0);
+  const forwards = unit(scale(add(along, out), -1));
+  const arch = HEAD_ARCH * request.sideOn * request.span;
 
   const core = outer.map((_, row) =>
     COLUMNS.map((column, i): Vertex => {
@@ -132,7 +155,8 @@ export function fitSleeve(request: SleeveRequest): Mesh {
       const bow = subtract(seam[i].to, between(seam[0].to, seam[seam.length - 1].to, column));
       const facing = unit(subtract(outer[row].to, inner[row].to));
       const position = mix(outer[row].position, inner[row].position, column);
-      const sewn = stepFrom(between(outer[row].to, inner[row].to, column), bow, 1 - free);
+      const head = stepFrom(bow, forwards, arch * 4 * column * (1 - column));
+      const sewn = stepFrom(between(outer[row].to, inner[row].to, column), head, 1 - free);
       const curve =
         CUFF_CURVE *
         request.span *

@@ -7,7 +7,7 @@ import { drapeSide, EASE, LOOSE_CUT, wrapRow, type HangingRow } from '../cloth/d
 import type { Vertex } from '../cloth/mesh.ts';
 import { SIGN } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
-import { SIDE_ON } from '../figure/turn.ts';
+import { SIDE_ON, sideOnness } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import { CHEST_DEPTH, type Hang } from './hang.ts';
@@ -22,7 +22,7 @@ export type TorsoMap = (from: Point) => Vertex;
 /** In spans: how far the chest's middle stands before the spine. */
 const CHEST_FORWARD = 0.18;
 /** However far the body turns, this share of its width stays on the far side of the garment's middle. */
-const FAR_SHARE = 0.36;
+const FAR_SHARE = { turned: 0.36, sideOn: 0.17 };
 /** A top widens by at most this many pixels for each pixel of drop. */
 const MOST_FLARE = 0.4;
 const HIP_BONES = -0.25;
@@ -62,8 +62,9 @@ export function mapTorso(
   const { shape } = flat;
   const outline = shoulderOutline(body, figure);
   const { reach: chest } = sliceAt(trunk, CHEST_DEPTH * span);
-  const front = mix(CHEST_FORWARD * span * figure.turn, outline.neckCentre, 0.3);
-  const farSide = FAR_SHARE * (chest.left + chest.right);
+  const sideOn = sideOnness(figure.turn);
+  const front = mix(CHEST_FORWARD * (1 + 2 * sideOn) * span * figure.turn, outline.neckCentre, 0.3);
+  const farSide = mix(FAR_SHARE.turned, FAR_SHARE.sideOn, sideOn) * (chest.left + chest.right);
   const centre = clamp(front, farSide - chest.left, chest.right - farSide);
 
   /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */

@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+import { ARM_REGION } from '../../body/types.ts';
+import { between, SIDES } from '../../geometry/point.ts';
+import { pointOf } from '../../raster/resample.ts';
+import { dress } from '../dress.ts';
+import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';
+
+describe('long sleeves on folded arms', () => {
+  const folded = () => dummyBody({ raise: 0, bend: -1.57 });
+  const handOf = ({ pose }) => between(pose.wrist.left, pose.knuckles.left, 0.9);
+
+  it('cover hands that are tucked out of sight', () => {
+    const body = folded();
+    for (const side of SIDES) body.pose.knuckles[side].visibility = 0.2;
+    expect(isCloth(colourAt(dress(body, dummyGarment()), handOf(body)))).toBe(true);
+  });
+
+  it('leave a hand that rests on the other arm, whichever arm its skin was given to', () => {
+    const body = folded();
+    body.regions.data.forEach((region, i) => {
+      if (region === ARM_REGION.left && pointOf(body.regions, i).x > 275)
+        body.regions.data[i] = ARM_REGION.right;
+    });
+    expect(colourAt(dress(body, dummyGarment()), handOf(body))).toEqual(COLOURS.skin);
+  });
+});

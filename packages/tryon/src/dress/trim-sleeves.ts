@@ -1,0 +1,63 @@
+import { Region, type Body } from '../body/types.ts';
+import { OTHER_SIDE, point } from '../geometry/point.ts';
+import { nearestOn } from '../geometry/polyline.ts';
+import { smoothstep } from '../geometry/scalar.ts';
+import { blur, feather } from '../raster/blur.ts';
+import { crop, eachInBox } from '../raster/box.ts';
+import { maskOfLabels } from '../raster/create.ts';
+import { indexIn, type Layer } from './cloth/draw-piece.ts';
+import type { Arm, Figure } from './figure/types.ts';
+import { behindTrunk, EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
+
+/** A sleeve darkens by `depth` at a pocket's edge, over about `softness` spans. */
+const POCKET_SHADE = { depth: 0.6, softness: 0.05 };
+
+const positionOn = ({ joints }: Arm, x: number, y: number) => nearestOn(joints, point(x, y)).index;
+
+/** The power keeps cloth under another layer's soft edge, or the photo would show through there. */
+function hiddenBy(layer: Layer, x: number, y: number): number {
+  const at = indexIn(layer, x, y);
+  return at < 0 ? 0 : layer.alpha[at] ** 4;
+}
+
+/** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
+function hideBehindTrunk(sleeve: Layer, arm: Arm, trunk: Layer, { regions }: Body): void {
+  eachInBox(sleeve, regions, (i, inPhoto, x, y) => {
+    if (sleeve.alpha[i] === 0) return;
+    const hidden = regions.data[inPhoto] === Region.LowerCloth ? 1 : hiddenBy(trunk, x, y);
+    if (hidden > 0) sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, positionOn(arm, x, y));
+  });
+}
+
+/** Ends a sleeve at the edge of the trouser pocket that the worn one ends in, and in its shade. */
+function endInPocket(sleeve: Layer, arm: Arm, { regions, span }: Body): void {
+  const trousers = feather(maskOfLabels(crop(regions, sleeve), Region.LowerCloth), EDGE_SOFTNESS);
+  const nearness = blur(trousers, POCKET_SHADE.softness * span).data;
+  eachInBox(sleeve, regions, (i, _, x, y) => {
+    if (sleeve.alpha[i] === 0) return;
+    const atCuff = smoothstep(1.8, 1.9, positionOn(arm, x, y));
+    sleeve.alpha[i] *= 1 - (atCuff * trousers.data[i]) / 255;
+    const light = 1 - POCKET_SHADE.depth * atCuff * Math.min(1, nearness[i] / 128);
+    for (let k = 3 * i; k < 3 * i + 3; k++) sleeve.colour[k] *= light;
+  });
+}
+
+/** Passes the end of a folded arm's sleeve beneath the other sleeve's upper arm and elbow. */
+function tuckUnder(sleeve: Layer, arm: Arm, other: Layer, otherArm: Arm, { regions }: Body): void {
+  eachInBox(sleeve, regions, (i, _, x, y) => {
+    if (sleeve.alpha[i] === 0 || positionOn(arm, x, y) < 1.6) return;
+    sleeve.alpha[i] *=
+      1 - hiddenBy(other, x, y) * smoothstep(1.3, 1.15, positionOn(otherArm, x, y));
+  });
+}
+
+/** Takes out of each sleeve, given from back to front, whatever the pose hides of it. */
+export function trimSleeves(sleeves: Layer[], trunk: Layer, body: Body, { arms }: Figure): void {
+  sleeves.forEach((sleeve, order) => {
+    const side = sideOfSleeve(sleeve);
+    const arm = arms[side];
+    if (arm.isBehind || arm.isFar) hideBehindTrunk(sleeve, arm, trunk, body);
+    if (arm.endsInPocket) endInPocket(sleeve, arm, body);
+    if (arm.isTucked && order > 0) tuckUnder(sleeve, arm, sleeves[0], arms[OTHER_SIDE[side]], body);
+  });
+}
