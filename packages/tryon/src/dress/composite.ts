@@ -2,7 +2,7 @@ import { Region, type Body } from '../body/types.ts';
 import { point } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
 import { smoothstep } from '../geometry/scalar.ts';
-import { newMask } from '../raster/create.ts';
+import { boxAround, type Box } from '../raster/box.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
@@ -78,6 +78,11 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
   }
 }
 
+const cornersOf = ({ left, top, width, height }: Box) => [
+  point(left, top),
+  point(left + width, top + height),
+];
+
 /** Lays the cloth on the underlay from back to front, with contact shadows at each overlap. */
 export function composite(
   body: Body,
@@ -92,12 +97,16 @@ export function composite(
     : bareHead;
   const pixels = new Uint8ClampedArray(underlay.picture.data);
   const surface = new Uint8Array(head.data.length);
-  const headAndArms = newMask(head);
-  const [regions, backdrop] = [body.regions.data, underlay.backdrop.data];
-  const [both, heads, arms] = [headAndArms.data, head.data, underlay.inFront.data];
-  for (let i = 0; i < surface.length; i++) {
-    both[i] = Math.min(255, arms[i] + heads[i]);
-    if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = 1;
+  const headAndArms = { ...head, data: new Uint8Array(head.data) };
+  const [regions, backdrop, arms] = [body.regions, underlay.backdrop, underlay.inFront].map(
+    ({ data }) => data,
+  );
+  const { left, top, width, height } = boxAround(layers.flatMap(cornersOf), 0, head);
+  for (let y = top; y < top + height; y++) {
+    for (let i = y * head.width + left, end = i + width; i < end; i++) {
+      if (arms[i]) headAndArms.data[i] = Math.min(255, arms[i] + head.data[i]);
+      if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = 1;
+    }
   }
   const underChin = shadowOf(head, SHADOWS.head, body.span, scene);
   const [overSleeves, overTrunk] = [head, headAndArms].map((cover) => ({

@@ -47,7 +47,8 @@ const HOLLOW = Float32Array.from(
 
 /** The columns of a row in which `start + slope * x` lies between two values. */
 function columnsBetween(start: number, slope: number, low: number, high: number): [number, number] {
-  const [one, other] = [low, high].map((value) => (value - start) / (slope || 1e-6));
+  const one = (low - start) / (slope || 1e-6);
+  const other = (high - start) / (slope || 1e-6);
   return one < other ? [one, other] : [other, one];
 }
 

@@ -2,7 +2,7 @@ import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { BLACK_LEVEL, lightnessAt, SURFACES } from './surfaces.ts';
+import { BLACK_LEVEL, FACE, lightnessAt, SURFACES } from './surfaces.ts';
 import { readDirection, type Direction } from './direction.ts';
 
 /** The photo's light, as far as new cloth should share it. */
@@ -23,7 +23,9 @@ export interface Scene extends Direction {
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 79;
 /** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
-const EXPOSURE = { bright: 228, follow: 0.68, least: 0.58 };
+const EXPOSURE = { bright: 228, follow: 0.62, least: 0.58 };
+/** White cloth is at least this much lighter than any skin, which tells where nothing in the photo is white. */
+const WHITE_OVER_SKIN = 1.18;
 /** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
 const CAST = { follow: 0.3, most: 0.09 };
 /** When even the highlights are this warm (the log of red over blue), the light is a lamp, and the limit rises. */
@@ -80,9 +82,10 @@ export function readScene(body: Body): Scene {
   const highlight = quantile(lightness, 0.98);
   const lightnessOf = (regions: number[]) =>
     lightness.filter((_, n) => regions.includes(body.regions.data[pixels[n]]));
+  const whitest = Math.max(highlight, WHITE_OVER_SKIN * quantile(lightnessOf(FACE), 0.9) || 0);
   const glare = glareOf(lightnessOf([Region.Background]));
   const exposure =
-    clamp(mix(1, highlight / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1) *
+    clamp(mix(1, whitest / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1) *
     (1 - GLARE.dimming * glare);
 
   // Light is warm or cool; anything greener than it is red is grass or leaves, and says nothing.
