@@ -17,6 +17,8 @@ const POSITIONS = steps(0, 2, 81);
 const MEASURED = 0.4;
 /** Past a cuff that ends beyond this position there is only the hand. */
 const AT_WRIST = 1.8;
+/** Passes of smoothing that keep a ragged cuff out of the arm's outline. */
+const STEADYING = 12;
 /** Where the arm is narrowest. */
 const WRIST = 1.92;
 /** In spans: how far an edge may stand out from its usual place along that stretch. */
@@ -111,9 +113,13 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
       atShoulder - model(0),
       ...seen.map(({ position, reach }) => reach - model(position)),
     ];
+    const offsets = smoothSeries(
+      POSITIONS.map((at) => interpolate(places, errors, at)),
+      STEADYING,
+    );
     return smoothSeries(
-      POSITIONS.map((at) => model(at) + interpolate(places, errors, at)),
-      4,
+      POSITIONS.map((at, i) => model(at) + offsets[i]),
+      3,
     );
   };
   const inSleeve = (edge: Edge) =>

@@ -133,7 +133,7 @@ export function legPainter(
         depth: Math.max(near.depth, far.depth),
         clothed: isBare ? 0 : 1,
         trims,
-        isGuess: false,
+        sureness: 1,
       };
     },
   };

@@ -36,6 +36,8 @@ const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
 
+/** A worn `sleeve` shorter than this is a strap: the shoulder gets `room`, in spans, to fill its real outline. */
+const STRAP = { sleeve: 0.15, room: 0.03 };
 /** Skin darkens by these shares within `width` spans of its outline, as it turns away. */
 const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
@@ -61,7 +63,8 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
   const base = local(between(figure.shoulders.left.neck, figure.shoulders.right.neck));
   const sign = SIGN[side];
   const joint = local(body.pose.shoulder[side]);
-  const lowered = (p: Point) => point(p.x, p.y + CLOTH_THICKNESS);
+  const drop = body.wornSleeve[side] < STRAP.sleeve ? -STRAP.room : CLOTH_THICKNESS;
+  const lowered = (p: Point) => point(p.x, p.y + drop);
   const corners = [
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
@@ -87,7 +90,7 @@ function relief({ x, y }: Point, notch: Point): number {
   const shoulderTop =
     0.14 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
   const breastbone =
-    0.14 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
+    0.18 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
     0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
   return shoulderTop + breastbone + alongBone * collarbone + hollow + tendons;
 }
@@ -141,6 +144,6 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
     const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
     const clothed = smoothstep(-1.5, 0, belowLimit * span);
     const colour = mixRgb(shadeSkin(tone, light), mixRgb([0, 0, 0], plain, binding), clothed);
-    return { colour, depth: depth * span, clothed, trims: undefined, isGuess: false };
+    return { colour, depth: depth * span, clothed, trims: undefined, sureness: 1 };
   };
 }

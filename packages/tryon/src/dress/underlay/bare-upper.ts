@@ -4,13 +4,16 @@ import { dot, point, scale, SIDES, turned, unit } from '../../geometry/point.ts'
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxAround } from '../../raster/box.ts';
+import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { frameAt } from '../figure/limb.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
+import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { ARM } from './anatomy.ts';
+import { backgroundOf } from './backdrop.ts';
 import type { BareArm } from './bare-arm.ts';
 import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
@@ -28,6 +31,17 @@ const KNUCKLES = 2.3;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
+/** In spans: the person's outline is smoothed this much. */
+const OUTLINE_SOFTNESS = 0.025;
+
+/** Gives a function that tells roughly how many pixels inside the person's smoothed outline a point is. */
+const outlineGaugeOf = oncePerBody((body: Body) => {
+  const sigma = OUTLINE_SOFTNESS * body.span;
+  const backdrop = coarseBlur(backgroundOf(body), sigma);
+  // Across a blurred edge, coverage changes by about two fifths for each sigma.
+  return (x: number, y: number) => ((0.5 - coarseAt(backdrop, x, y) / 255) * sigma) / 0.4;
+});
+
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
 function joinArm(
   torso: Paint | undefined,
@@ -37,7 +51,7 @@ function joinArm(
   isInFront: boolean,
 ): Paint {
   const { position, depth } = place;
-  if (!torso) return { colour, depth, clothed: 0, trims: undefined, isGuess: false };
+  if (!torso) return { colour, depth, clothed: 0, trims: undefined, sureness: 1 };
   const softly = smoothstep(
     -JOIN * span,
     JOIN * span,
@@ -54,7 +68,7 @@ function joinArm(
     depth: Math.max(depth, torso.depth) + fillet * smoothstep(0.2, 0, position),
     clothed: torso.clothed * (1 - share),
     trims: undefined,
-    isGuess: false,
+    sureness: 1,
   };
 }
 
@@ -81,6 +95,7 @@ export function upperBodyPainter(
 ): Painter {
   const { span, photo, pose, wornSleeve } = body;
   const shoulders = shoulderPainter(body, figure, scene.sideLight, underLayer);
+  const insideOutline = outlineGaugeOf(body);
   const arms = bareArms.map((arm) => ({
     ...arm,
     placeOf: limbGauge(arm),
@@ -131,8 +146,11 @@ export function upperBodyPainter(
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
         paint = joinArm(paint, place, colours(place), span, shown === Infinity);
         if (place.position > 0.2 && place.position < trimmedTo) paint.trims = ARM_REGION[side];
-        paint.isGuess = place.position > end;
+        paint.sureness = smoothstep(end, end - OVERLAP / 2, place.position);
       }
+      // Neck and shoulders never stand out past the clothed outline.
+      if (paint && paint.trims === undefined)
+        paint.depth = Math.min(paint.depth, insideOutline(x, y));
       return paint;
     },
   };

@@ -57,7 +57,7 @@ function correctionOf(
     if (!round.every((step) => isSkinRegion(regions.data[i + step]) && !gone.data[i + step]))
       continue;
     const paint = painter.paintAt(box.left + at.x, box.top + at.y);
-    if (!paint || paint.isGuess || paint.depth < 2 || paint.clothed > 0) continue;
+    if (!paint || paint.sureness < 1 || paint.depth < 2 || paint.clothed > 0) continue;
     const [red, green] = [0, 1].map((k) => photo.data[4 * i + k] - paint.colour[k]);
     if (Math.abs(red - green) > MATCH.mostTint) continue;
     setPixel(
@@ -138,9 +138,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     )
       return;
     const paint = paintAt(x, y);
-    if (!paint || (paint.isGuess && !backdrop.data[inPhoto])) return;
-    // Only a limb's outline is sure enough to be drawn over the backdrop.
-    if (region === Region.Background && paint.trims === undefined && away.data[i] > 2) return;
+    if (!paint || (paint.sureness === 0 && !backdrop.data[inPhoto])) return;
     const alpha = smoothstep(-softness, softness, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
     const isBeside =
@@ -154,7 +152,7 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     const grain = 1 + (GRAIN / softness) * scatter(x, y);
     const { colour } = paint;
     // Real skin is never covered by the under-layer.
-    const shown = isGone ? alpha : alpha * share * (1 - paint.clothed);
+    const shown = isGone ? alpha : alpha * share * paint.sureness * (1 - paint.clothed);
     blendColour(picture, inPhoto, [colour[0] * grain, colour[1] * grain, colour[2] * grain], shown);
     if (alpha > 0.5) backdrop.data[inPhoto] = 0;
     if (alpha > 0.5 && isGone && painter.isInFront?.(x, y)) paintedFront.data[inPhoto] = 255;

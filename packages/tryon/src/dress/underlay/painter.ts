@@ -11,8 +11,8 @@ export interface Paint {
   clothed: number;
   /** The region whose real outline gives way to the painted one near a cuff or hem. */
   trims: number | undefined;
-  /** It is too unsure to cover anything but erased cloth. */
-  isGuess: boolean;
+  /** From 1 down to 0, where the model is too unsure to cover anything but bare backdrop. */
+  sureness: number;
 }
 
 /** Undefined is well off the part. */
@@ -33,7 +33,6 @@ const isAlike = (one: Paint, other: Paint | undefined): other is Paint =>
   other !== undefined &&
   one.clothed === other.clothed &&
   one.trims === other.trims &&
-  one.isGuess === other.isGuess &&
   Math.abs(one.colour[1] - other.colour[1]) < SMOOTH;
 
 /** Paints only the corners of cells `step` pixels wide, and blends between them wherever that is smooth. */
@@ -69,7 +68,7 @@ export function onLattice(paintAt: PaintAt, box: Box, step: number): PaintAt {
       depth: blend(a.depth, b.depth, c.depth, d.depth, across, down),
       clothed: a.clothed,
       trims: a.trims,
-      isGuess: a.isGuess,
+      sureness: blend(a.sureness, b.sureness, c.sureness, d.sureness, across, down),
     };
   };
 }
