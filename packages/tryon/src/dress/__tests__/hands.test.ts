@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { ARM_REGION } from '../../body/types.ts';
+import { ARM_REGION, Region } from '../../body/types.ts';
 import { between, SIDES } from '../../geometry/point.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
+import { measureFigure } from '../figure/measure-figure.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';
 
 describe('long sleeves on folded arms', () => {
@@ -23,4 +24,14 @@ describe('long sleeves on folded arms', () => {
     });
     expect(colourAt(dress(body, dummyGarment()), handOf(body))).toEqual(COLOURS.skin);
   });
+});
+
+it('puts a sleeve behind the trunk where the bare wrist goes into the worn clothes', () => {
+  const body = dummyBody({ raise: 0.3, bend: -0.7, halfWidth: 60 });
+  expect(measureFigure(body).arms.left.isBehind).toBe(false);
+  body.regions.data.forEach((region, i) => {
+    if (region === ARM_REGION.left && pointOf(body.regions, i).y > 262)
+      body.regions.data[i] = Region.LowerCloth;
+  });
+  expect(measureFigure(body).arms.left.isBehind).toBe(true);
 });

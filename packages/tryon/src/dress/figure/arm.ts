@@ -171,7 +171,11 @@ function isBehind(body: Body, side: Side, joints: Point[], away: number): boolea
     beyond(wrist[side], hip[side]) > 0 &&
     wrist[side].y > elbow[side].y;
   if (isAkimbo && !showsHand(body, joints)) return true;
-  if (body.wornSleeve[side] < 1.2) return shareOn(body, joints, 1.2, 1.9, CLOTH) > 0.6;
+  if (body.wornSleeve[side] < 1.2) {
+    // With no hand to be seen, it is enough that the wrist goes into the clothes.
+    const from = showsHand(body, joints) || isTucked(body, side) ? 1.2 : 1.7;
+    return shareOn(body, joints, from, 1.9, CLOTH) > 0.6;
+  }
   if (shareOn(body, joints, 1.8, 2.4, [...SKIN, OUT_OF_FRAME]) > 0 || away < -FAR_TURN)
     return false;
   const isBesideHips = SIGN[side] * (wrist[side].x - hip[side].x) > 0.1 * body.span;
