@@ -2,7 +2,7 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import { render, screen } from '@testing-library/react-native';
 import { press } from '@/__tests__/support/render';
 import { Text } from '@/components/ui';
-import { reportCrash, startCrashReports } from '@/services/device/crashReports';
+import { startCrashReports } from '@/services/device/crashReports';
 import { CrashBoundary } from '../CrashBoundary';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -19,8 +19,15 @@ it('runs without Firebase', () => {
   getCrashlytics.mockImplementationOnce(() => {
     throw new Error('No Firebase App');
   });
-  startCrashReports();
-  reportCrash(new Error('lost'));
+  recordError.mockClear();
+  // A copy that no other test has started.
+  jest.isolateModules(() => {
+    jest.doMock('@react-native-firebase/crashlytics', () => ({ getCrashlytics, recordError }));
+    const unstarted = jest.requireActual('@/services/device/crashReports');
+    unstarted.startCrashReports();
+    unstarted.reportCrash(new Error('lost'));
+  });
+  expect(getCrashlytics.mock.results.at(-1).type).toBe('throw');
   expect(recordError).not.toHaveBeenCalled();
 });
 
