@@ -1,7 +1,8 @@
 import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
 import type { Models } from '../models/load-models.ts';
 import type { Mask, Picture } from '../raster/types.ts';
-import { checkKind, checkOutline, checkShape, checkSize, checkUnworn } from './checks.ts';
+import { checkKind, checkProportions } from './checks/declared-cut.ts';
+import { checkOutline, checkSize, checkUnworn } from './checks/photo.ts';
 import { layOnCanvas } from './cutout/canvas.ts';
 import { cutOut } from './cutout/cut-out.ts';
 import { withoutHanger } from './cutout/hanger.ts';
@@ -34,7 +35,7 @@ export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut):
     flat,
     cut,
   );
-  checkShape(shape, cut);
+  checkProportions(shape, cut);
   const blemishes =
     shape.hangsFrom === 'shoulders' ? findBlemishes(flat, panels, shape.torso) : undefined;
   return { cut, texture: makeTexture(flat.picture, panels, blemishes), panels, shape };

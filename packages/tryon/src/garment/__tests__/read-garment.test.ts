@@ -4,7 +4,7 @@ import { drawFigure, drawGarment } from '../../drawn/index.ts';
 import { loadModels } from '../../models/load-models.ts';
 import { readGarment } from '../read-garment.ts';
 import { cutoutOf, restoreGarment, storeGarment } from '../stored.ts';
-import { LONG_HALF, LONG_TOP, mirrored, svg, TEE, TEE_HALF } from './flat-lay.ts';
+import { LONG_HALF, LONG_TOP, mirrored, read, svg, TEE, TEE_HALF } from './flat-lay.ts';
 
 let models;
 beforeAll(async () => {
@@ -78,10 +78,28 @@ describe('refusals', () => {
     );
   });
 
-  it('refuses a tee declared as sleeveless', async () => {
-    const image = await png(mirrored(TEE_HALF, '#246'));
-    await expect(readGarment(models, image, { ...TEE, sleeve: 'none' })).rejects.toMatchObject(
-      refusal(/sleeve length/),
+  const SHORTS = 'M383 300 H540 L600 640 L410 660 L390 530 H383Z';
+  const SKIRT = 'M383 200 H490 L660 800 H383Z';
+  const CAMISOLE = 'M383 380 L480 300 V170 H488 V300 L545 400 V790 H383Z';
+  const JEANS = 'M383 100 H480 L505 260 L490 920 H420 L395 290 H383Z';
+  const MAXI = 'M383 100 L420 70 L470 90 L520 190 L480 210 L465 180 L540 980 H383Z';
+  it.each([
+    ['a tee', 'top none hip', TEE_HALF, /sleeve length/],
+    ['a tee', 'top long hip', TEE_HALF, /sleeve length/],
+    ['a tee', 'skirt none knee', TEE_HALF, /Check the kind/],
+    ['a camisole', 'top short hip', CAMISOLE, /sleeve length/],
+    ['a camisole', 'trousers none thigh', CAMISOLE, /Check the kind/],
+    ['a maxi dress', 'top short hip', MAXI, /Check the kind/],
+    ['shorts', 'top none hip', SHORTS, /Check the kind/],
+    ['shorts', 'skirt none thigh', SHORTS, /Check the kind/],
+    ['shorts', 'trousers none ankle', SHORTS, /Check the kind/],
+    ['jeans', 'trousers none thigh', JEANS, /Check the kind/],
+    ['a skirt', 'trousers none ankle', SKIRT, /Check the kind/],
+    ['a skirt', 'dress none knee', SKIRT, /Check the kind/],
+  ])('refuses %s declared as %s', async (_, declared, half, reason) => {
+    const [kind, sleeve, length] = declared.split(' ');
+    await expect(read(svg(mirrored(half, '#246')), { kind, sleeve, length })).rejects.toMatchObject(
+      refusal(reason),
     );
   });
 
