@@ -33,8 +33,8 @@ export interface Brush {
 const SOLID_EDGE = 4;
 const EVEN_BYTES = 0x00ff00ff;
 const ROUNDING = 0x00800080;
-/** How far a ridge moves the print and the outline, for each pixel of its height. */
-const FOLD_SHIFT = { outwards: 0.9, down: 0.4 };
+/** How far a fold moves the print and the outline, for each pixel of its height. The body keeps valleys from sinking in. */
+const FOLD_SHIFT = { outwards: 0.9, inwards: 0.35, down: 0.4 };
 
 /** Whether the panel lies at the end of a walk that, from another panel, stays on cloth. */
 function leadsTo(panels: Uint8Array, panel: number, from: number, stride: number, count: number) {
@@ -91,8 +91,9 @@ export function paintRun(layer: Layer, brush: Brush, y: number, first: number, l
     const at = rowStart + x;
     const slopeX = valueAt(Plane.SlopeX, x, y);
     const slopeY = valueAt(Plane.SlopeY, x, y);
-    const flatX = x - rise[at] * FOLD_SHIFT.outwards * slopeX;
-    const flatY = y - rise[at] * (FOLD_SHIFT.outwards * slopeY + FOLD_SHIFT.down);
+    const outwards = rise[at] * (rise[at] > 0 ? FOLD_SHIFT.outwards : FOLD_SHIFT.inwards);
+    const flatX = x - outwards * slopeX;
+    const flatY = y - outwards * slopeY - rise[at] * FOLD_SHIFT.down;
     const u = valueAt(Plane.U, flatX, flatY);
     const v = valueAt(Plane.V, flatX, flatY);
     if (u < -0.5 || v < -0.5 || u >= width - 0.5 || v >= height - 0.5) continue;

@@ -31,6 +31,8 @@ export interface Relief {
 /** A crease reaches this many widths to each side. */
 const REACH = 2.6;
 const SAMPLES = 2048;
+/** A valley shallower than this is open to the light, and would look like a scratch if it were dark. */
+const SHUT = 0.45;
 
 /** A crease cut across, from the ridge's side to the other. */
 const SECTION = Float32Array.from(steps(-REACH, REACH, SAMPLES + 1), (across) => {
@@ -86,7 +88,7 @@ function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
       if (aside <= -REACH || aside >= REACH) continue;
       const at = ((aside + REACH) * (SAMPLES / (2 * REACH))) | 0;
       rise[y * box.width + x] += strength[run] * width[run] * SECTION[at];
-      hollow[y * box.width + x] += strength[run] * HOLLOW[at];
+      hollow[y * box.width + x] += Math.min(1, strength[run] / SHUT) * strength[run] * HOLLOW[at];
     }
   }
 }

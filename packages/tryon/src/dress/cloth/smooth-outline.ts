@@ -9,7 +9,7 @@ const CRISPNESS = 2;
 /** Cloth narrower than the kernel is a strap, and is left as it is, unless it covers less than this. */
 const SPECK = 0.25;
 /** How deep in shade the rolled edge of a hem or seam is, as a `hollow`. */
-const ROLLED_EDGE = 1.3;
+const ROLLED_EDGE = 0.9;
 
 /** The pixels within the kernel's reach of the outline. */
 function findRim({ width, height, alpha }: Layer): number[] {
@@ -38,8 +38,10 @@ function coverAround({ width, alpha }: Layer, i: number): number {
 function solidNear({ width, alpha }: Layer, i: number): number {
   let best = i;
   for (let reach = 1; reach <= RADIUS && alpha[best] < 0.95; reach++) {
-    for (const at of [i - reach, i + reach, i - reach * width, i + reach * width]) {
-      if (alpha[at] > alpha[best]) best = at;
+    for (let row = i - reach * width; row <= i + reach * width; row += reach * width) {
+      for (let at = row - reach; at <= row + reach; at += reach) {
+        if (alpha[at] > alpha[best]) best = at;
+      }
     }
   }
   return best;

@@ -1,7 +1,8 @@
 import type { Body } from '../../body/types.ts';
-import { distance, forBothSides, SIDES } from '../../geometry/point.ts';
+import { add, between, distance, forBothSides, scale, SIDES, unit } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { bendOf, frameAt, reachAt } from '../figure/limb.ts';
+import { bendOf, frameAt, reachAt, type Edge } from '../figure/limb.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { onTrunk, sliceAt } from '../figure/trunk.ts';
 import type { Figure, Limb } from '../figure/types.ts';
@@ -15,6 +16,8 @@ const ARMPIT = 0.5;
 const LEAN = { from: 0.005, to: 0.05 };
 /** In radians: an elbow that counts as straight, and as fully bent. */
 const ELBOW = { straight: 0.3, bent: 1.3 };
+/** The crook lies no further from the elbow than the arm's radius over this. */
+const SHARPEST_CROOK = 0.55;
 
 /**
  * One half of a top or dress, from the spine (0) to the side (1), in spans below the shoulders.
@@ -55,11 +58,12 @@ function trunkFamilies(waist: number, hem: number, raised: number, gathered: num
     sag: 0.07,
   };
   const rumples: Family = {
-    count: 5,
+    count: 4,
     first: [0.75, 0.1, 0.3, 0.45],
     last: [0.7, waist - 0.4, 0.1, waist],
-    widths: [0.014, 0.028],
-    steepness: 0.11,
+    widths: [0.022, 0.04],
+    steepness: 0.15,
+    sag: 0.07,
     peak: 0.5,
   };
   return [pinchedAtArmpit, pulledFromArmpit, hangingFromChest, gatheredAboveHip, rumples];
@@ -122,10 +126,10 @@ function sleeveFamilies(arm: Limb, end: number): Family[] {
   };
   const fanningFromCrook: Family = {
     count: 4,
-    first: [1.4 * crook, 0.8, -0.6 * crook, 0.6],
-    last: [1.4 * crook, 1.15, -0.6 * crook, 1.4],
-    widths: [0.013, 0.04],
-    steepness: mix(0.42, 0.75, bent),
+    first: [1.3 * crook, mix(0.8, 0.92, bent), -0.5 * crook, 0.6],
+    last: [1.3 * crook, mix(1.15, 1.08, bent), -0.5 * crook, 1.4],
+    widths: [0.016, 0.045],
+    steepness: mix(0.42, 0.62, bent),
     sag: 0.06,
   };
   const stackedAtCuff: Family = {
@@ -142,10 +146,18 @@ function sleeveFamilies(arm: Limb, end: number): Family[] {
 
 /** The folds of a sleeve that ends at a position along the arm. */
 export function sleeveCreases(arm: Limb, end: number, span: number): Crease[] {
-  const surface: Surface = (across, along) => {
-    const { centre, out } = frameAt(arm, along);
-    const reach = reachAt(arm, across > 0 ? 'outer' : 'inner', along) + LOOSE_CUT * span;
-    return stepFrom(centre, out, across * reach);
+  const [upper, lower] = [0, 2].map((position) => frameAt(arm, position).out);
+  const { angle, inside } = bendOf(arm);
+  // The edges of the two bones meet in a corner in the crook, and go round the point of the elbow.
+  const edgeOf = (edge: Edge) => {
+    const corner = edge === inside ? 1 / Math.max(Math.cos(angle / 2), SHARPEST_CROOK) : 1;
+    return [upper, scale(unit(add(upper, lower)), corner), lower].map((out, joint) => {
+      const reach = reachAt(arm, edge, joint) + LOOSE_CUT * span;
+      return stepFrom(arm.joints[joint], out, edge === 'outer' ? reach : -reach);
+    });
   };
+  const [inner, outer] = [edgeOf('inner'), edgeOf('outer')];
+  const surface: Surface = (across, along) =>
+    between(atIndex(inner, along), atIndex(outer, along), (across + 1) / 2);
   return layCreases(sleeveFamilies(arm, end), surface, span, arm.joints[1].x);
 }

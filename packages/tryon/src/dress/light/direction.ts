@@ -21,7 +21,7 @@ const PART = {
   middle: steps(0.35, 0.5, 5),
 };
 /** The log of the right flank's lightness over the left's under full side light, and the most that one surface counts for. */
-const SIDE = { full: 0.24, most: 0.4 };
+const SIDE = { full: 0.26, most: 0.4 };
 /** The log of skin's lightness at its middle over that at its rim, for a falloff of 0, 1 and 2. */
 const RIM = [-0.08, 0.11, 0.33];
 
@@ -57,7 +57,8 @@ export function readDirection({ photo, regions: { width, height, data }, span }:
       .filter(Number.isFinite)
       .reduce((sum, ratio, _, all) => sum + clamp(ratio, -SIDE.most, SIDE.most) / all.length, 0);
   return {
-    sideLight: clamp(vote(SURFACES, 'side') / SIDE.full, -1, 1),
+    // The face counts twice: it is round, and faces the camera.
+    sideLight: clamp(vote([FACE, ...SURFACES], 'side') / SIDE.full, -1, 1),
     falloff: interpolate(RIM, [0, 1, 2], vote([FACE, SKIN], 'rim')),
   };
 }

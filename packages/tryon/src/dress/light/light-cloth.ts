@@ -1,4 +1,5 @@
 import { scatter } from '../../geometry/noise.ts';
+import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
@@ -8,13 +9,18 @@ import type { Scene } from './scene.ts';
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 149;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = { lit: 100, shaded: 30 };
+const SHEEN = { lit: 110, shaded: 36 };
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
 const RICH_SHADE = 0.7;
+/** Highlights level off before they clip, at this much more than the room above the cloth's strongest channel. */
+const HEADROOM = 0.04;
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 215, slope: 0.72 };
+
+/** The level of the light that spills from a bright background, before the photo's exposure dims it. */
+const DAZZLING = 300;
 
 const EASED = Float32Array.from({ length: 256 }, (_, level) =>
   Math.min(level, HIGHLIGHT.from + (level - HIGHLIGHT.from) * HIGHLIGHT.slope),
@@ -35,26 +41,31 @@ function usualShading(layers: Layer[], lamp: Lamp, worn: Coarse | undefined): nu
 
 function lightLayer(layer: Layer, scene: Scene, worn: Coarse | undefined, usual: number): void {
   const { colour, alpha, left, top, width, height } = layer;
-  const { black, grain } = scene;
+  const { black, grain, bloom } = scene;
   const lamp = lampOf(scene);
   const gains = Float64Array.from(scene.white, (white) => (white - black) / 255);
   const borrowed = new Float32Array(width);
+  const veil = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
     if (worn) readRow(worn, left, top + y, borrowed);
+    if (bloom) readRow(bloom, left, top + y, veil);
     for (let x = 0; x < width; x++, i++) {
       if (alpha[i] === 0) continue;
       const strongest = Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2], 1);
       const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) * (1 / 255);
       const shading = shadingAt(layer, lamp, i) + borrowed[x] - usual;
-      const change = shading * (1 - PALE_SOFTENING * paleness * paleness);
-      const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * (1 / 255);
+      const room = 1 - strongest * (1 / 255);
+      const change =
+        shading > 0
+          ? (shading * (HEADROOM + room)) / (HEADROOM + room + shading)
+          : shading * (1 - PALE_SOFTENING * paleness * paleness);
+      const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
       const richness = change > 0 ? 0 : (change * RICH_SHADE) / strongest;
       const offset = black + grain * scatter(x, y);
       for (let k = 0; k < 3; k++) {
         const flat = colour[3 * i + k];
-        const lit =
-          EASED[flat] * (1 + change + richness * (strongest - flat)) + sheen * (255 - flat);
-        colour[3 * i + k] = lit * gains[k] + offset;
+        const lit = EASED[flat] * (1 + change + richness * (strongest - flat)) + sheen;
+        colour[3 * i + k] = mix(lit, DAZZLING, veil[x]) * gains[k] + offset;
       }
     }
   }

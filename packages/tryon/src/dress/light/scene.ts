@@ -1,8 +1,10 @@
 import { Region, type Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
+import type { Coarse } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { BLACK_LEVEL, FACE, lightnessAt, SURFACES } from './surfaces.ts';
+import { readBloom } from './bloom.ts';
 import { readDirection, type Direction } from './direction.ts';
 
 /** The photo's light, as far as new cloth should share it. */
@@ -12,8 +14,8 @@ export interface Scene extends Direction {
   black: number;
   /** How deep its shadows are: 1 in a studio's soft light, and more in the sun. */
   contrast: number;
-  /** From 0 to 1: how far the person stands against a window or the sky. */
-  glare: number;
+  /** Against a window or the sky: how far its light veils each place, from 0 to 1. */
+  bloom?: Coarse;
   /** The camera's noise, in levels of 255. */
   grain: number;
   /** How many pixels wide the photo's sharpest edges are drawn. */
@@ -38,21 +40,27 @@ const MOST_GRAIN = 3;
 /** A leaf's green is at most this far below its red, even in the sun, and at least this far above its blue. */
 const LEAF = { overRed: 10, overBlue: 25 };
 /** A background this bright in parts, and this much brighter there than usual, puts the person in shade. */
-const GLARE = { level: [220, 245], above: [35, 85], dimming: 0.08 };
+const GLARE = { level: [220, 245], above: [35, 85], dimming: 0.12, least: 0.15 };
 /** The log of light over shade on the evenest surfaces, in soft and in hard light, and the contrast to match. */
-const CONTRAST = { spreads: [0.18, 0.7], gains: [1, 1.6] };
+const CONTRAST = { spreads: [0.24, 0.75], gains: [1, 1.6] };
 
-/** A print adds to a surface's spread of lightness, so the two evenest surfaces speak for the light. */
+/** A print adds to a surface's spread of lightness, so the least even surface is left out. */
 function contrastOf(lightnessOf: (regions: number[]) => number[]): number {
-  const [least, next = least] = SURFACES.map(lightnessOf)
+  const evenest = SURFACES.map(lightnessOf)
     .map((levels) =>
       Math.log((BLACK_LEVEL + quantile(levels, 0.92)) / (BLACK_LEVEL + quantile(levels, 0.25))),
     )
     .filter(Number.isFinite)
-    .sort((a, b) => a - b);
-  return interpolate(CONTRAST.spreads, CONTRAST.gains, (least + next) / 2 || 0);
+    .sort((a, b) => a - b)
+    .slice(0, -1);
+  return interpolate(
+    CONTRAST.spreads,
+    CONTRAST.gains,
+    evenest.reduce((sum, spread) => sum + spread / evenest.length, 0),
+  );
 }
 
+/** From 0 to 1: how far the person stands against a window or the sky. */
 function glareOf(background: number[]): number {
   const bright = quantile(background, 0.9);
   const glare =
@@ -110,7 +118,7 @@ export function readScene(body: Body): Scene {
     black: Math.min(HAZE.follow * quantile(lightness, 0.003), HAZE.most),
     ...readDirection(body),
     contrast: contrastOf(lightnessOf),
-    glare,
+    bloom: glare > GLARE.least ? readBloom(body, glare) : undefined,
     softness: softnessOf(body),
     grain: Math.min(1.2 * median(roughness) || 0, MOST_GRAIN),
   };
