@@ -7,6 +7,7 @@ import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
 import { shade, SHADOWS, shadowOf, type Shadow, type ShadowKind } from './light/shadow.ts';
+import { lightnessAt } from './light/surfaces.ts';
 import type { Underlay } from './types.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
@@ -15,11 +16,16 @@ const SEAM_REACH = { none: 0.02, full: 0.14 };
 /** A shadow lighter than this changes no pixel. */
 const FAINTEST = 0.004;
 
+/** What a shadow would fall on. The background is too far away to take any. */
+const Surface = { None: 0, Person: 1, Cloth: 2 };
+/** Dark cloth bounces little light, so one piece shades another this much more. It sets a sleeve apart from the trunk. */
+const ON_DARK_CLOTH = 0.9;
+
 interface Canvas {
   body: Body;
   scene: Scene;
   pixels: Uint8ClampedArray;
-  /** 1 where a shadow can fall: on the person, and on cloth already laid. */
+  /** The `Surface` of each pixel. */
   surface: Uint8Array;
 }
 
@@ -51,6 +57,8 @@ function castShadow(
         const { distance } = nearestOn(seam, point(left + x, top + y));
         dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
       }
+      if (surface[at] === Surface.Cloth)
+        dark *= 1 + ON_DARK_CLOTH * (1 - lightnessAt(pixels, at) / 255);
       shade(pixels, 4 * at, dark);
     }
   }
@@ -73,7 +81,7 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
         pixels[4 * at + k] =
           ((colour[3 * i + k] * shown + pixels[4 * at + k] * (255 - shown) + 127) / 255) | 0;
       }
-      if (shown > 127) surface[at] = 1;
+      if (shown > 127) surface[at] = Surface.Cloth;
     }
   }
 }
@@ -105,7 +113,7 @@ export function composite(
   for (let y = top; y < top + height; y++) {
     for (let i = y * head.width + left, end = i + width; i < end; i++) {
       if (arms[i]) headAndArms.data[i] = Math.min(255, arms[i] + head.data[i]);
-      if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = 1;
+      if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = Surface.Person;
     }
   }
   const underChin = shadowOf(head, SHADOWS.head, body.span, scene);

@@ -23,7 +23,9 @@ const figureOf = oncePerBody(measureFigure);
 const sceneOf = oncePerBody(readScene);
 const skinOf = oncePerBody((body) => skinPositions(body, figureOf(body)));
 const headOf = oncePerBody(headMask);
-const wornTop = oncePerBody((body) => readWornLight(body, Region.UpperCloth));
+const wornTop = oncePerBody((body) =>
+  readWornLight(body, Region.UpperCloth, sceneOf(body).contrast),
+);
 
 /** Worn trousers that end below this position on the leg. */
 const FULL_LENGTH = 1.6;
@@ -35,7 +37,7 @@ const WORN_LIGHT: Partial<Record<GarmentKind, (body: Body) => Coarse | undefined
   // The light on worn shorts would end halfway down the leg.
   trousers: oncePerBody((body) =>
     Math.min(body.wornHem.left, body.wornHem.right) > FULL_LENGTH
-      ? readWornLight(body, Region.LowerCloth)
+      ? readWornLight(body, Region.LowerCloth, sceneOf(body).contrast)
       : undefined,
   ),
 };
@@ -74,6 +76,6 @@ export function dress(body: Body, garment: Garment): Picture {
   if (hangsFromShoulders(cut.kind))
     dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
-  lightCloth(layers, sceneOf(body), WORN_LIGHT[cut.kind]?.(body));
+  lightCloth(layers, sceneOf(body), body.span, WORN_LIGHT[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body), sceneOf(body));
 }

@@ -43,8 +43,8 @@ function trunkFamilies(waist: number, hem: number, raised: number, gathered: num
   };
   const hangingFromChest: Family = {
     count: 2,
-    first: [0.4, 0.55, -0.05, hem + 0.45],
-    last: [0.8, 0.6, 0.95, hem + 0.45],
+    first: [0.4, 0.55, -0.05, waist + 0.55],
+    last: [0.8, 0.6, 0.95, waist + 0.55],
     widths: [0.035, 0.115],
     steepness: 0.36 * (1 - gathered),
     peak: 0.65,
@@ -66,7 +66,22 @@ function trunkFamilies(waist: number, hem: number, raised: number, gathered: num
     sag: 0.07,
     peak: 0.5,
   };
-  return [pinchedAtArmpit, pulledFromArmpit, hangingFromChest, gatheredAboveHip, rumples];
+  const hangingFromHip: Family = {
+    count: 2,
+    first: [0.45, waist - 0.2, 0.05, hem + 0.5],
+    last: [0.95, waist - 0.2, 1.1, hem + 0.5],
+    widths: [0.03, 0.1],
+    steepness: 0.45 * smoothstep(0.3, 1, hem - waist),
+    peak: 0.6,
+  };
+  return [
+    pinchedAtArmpit,
+    pulledFromArmpit,
+    hangingFromChest,
+    hangingFromHip,
+    gatheredAboveHip,
+    rumples,
+  ];
 }
 
 /** The folds of a top or dress whose hem is at a depth. */

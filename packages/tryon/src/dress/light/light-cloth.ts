@@ -4,12 +4,13 @@ import { median } from '../../geometry/series.ts';
 import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
 import { lampOf, shadingAt, type Lamp } from './lamp.ts';
+import { liftShadows } from './lift-shadows.ts';
 import type { Scene } from './scene.ts';
 
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 149;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = { lit: 110, shaded: 36 };
+const SHEEN = { lit: 130, shaded: 46 };
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
@@ -39,10 +40,15 @@ function usualShading(layers: Layer[], lamp: Lamp, worn: Coarse | undefined): nu
   return median(samples) || 0;
 }
 
-function lightLayer(layer: Layer, scene: Scene, worn: Coarse | undefined, usual: number): void {
+function lightLayer(
+  layer: Layer,
+  scene: Scene,
+  lamp: Lamp,
+  worn: Coarse | undefined,
+  usual: number,
+): void {
   const { colour, alpha, left, top, width, height } = layer;
   const { black, grain, bloom } = scene;
-  const lamp = lampOf(scene);
   const gains = Float64Array.from(scene.white, (white) => (white - black) / 255);
   const borrowed = new Float32Array(width);
   const veil = new Float32Array(width);
@@ -72,7 +78,14 @@ function lightLayer(layer: Layer, scene: Scene, worn: Coarse | undefined, usual:
 }
 
 /** Shades the layers in place: roundness, folds, the light on the worn cloth, and the photo's cast and grain. */
-export function lightCloth(layers: Layer[], scene: Scene, worn: Coarse | undefined): void {
-  const usual = usualShading(layers, lampOf(scene), worn);
-  for (const layer of layers) lightLayer(layer, scene, worn, usual);
+export function lightCloth(
+  layers: Layer[],
+  scene: Scene,
+  span: number,
+  worn: Coarse | undefined,
+): void {
+  const lamp = lampOf(scene, span);
+  layers.forEach(liftShadows);
+  const usual = usualShading(layers, lamp, worn);
+  for (const layer of layers) lightLayer(layer, scene, lamp, worn, usual);
 }

@@ -44,7 +44,7 @@ export function shadowOf(
 
 /** Darkens the colour that starts at an index, in place. */
 export function shade(colours: Uint8ClampedArray, at: number, dark: number): void {
-  const weakest = (1 - dark) * (1 - RICHNESS * dark);
+  const weakest = (1 - dark) * Math.max(0, 1 - RICHNESS * dark);
   const perLevel =
     (1 - dark - weakest) / Math.max(colours[at], colours[at + 1], colours[at + 2], 1);
   for (let k = at; k < at + 3; k++) colours[k] *= weakest + perLevel * colours[k];

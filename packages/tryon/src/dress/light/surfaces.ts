@@ -9,5 +9,5 @@ export const SURFACES = [FACE, SKIN, [Region.UpperCloth], [Region.LowerCloth]];
 export const BLACK_LEVEL = 20;
 
 /** The luma of a picture's pixel, from 0 to 255. */
-export const lightnessAt = (data: Uint8Array, i: number): number =>
+export const lightnessAt = (data: Uint8Array | Uint8ClampedArray, i: number): number =>
   0.3 * data[4 * i] + 0.59 * data[4 * i + 1] + 0.11 * data[4 * i + 2];

@@ -15,7 +15,7 @@ const SAMPLES = 3;
  * pockets, which would show as stains; anything wider than `whole` is modelled already.
  */
 const BAND = { form: 0.085, whole: 0.5 };
-/** Cloth this far from the commonest colour is print, not shadow. */
+/** Cloth this far from the commonest colour is print, not shadow, in soft light. */
 const PRINT = { hue: 0.07, darker: 0.6, darkerOnWhite: 0.26, lighter: 0.42 };
 /** The most that is borrowed, as a log ratio, and in spans, how gently it fades at prints and edges. */
 const MOST = 0.17;
@@ -36,7 +36,7 @@ function weightedBlur(values: Field, weights: Field, sigma: number): Float32Arra
 }
 
 /** The cloth's log lightness, the part of it that is neither print nor edge, and how far to trust that. */
-function findPlain([red, green, blue]: Field[], worn: Field) {
+function findPlain([red, green, blue]: Field[], worn: Field, contrast: number) {
   const total = fieldOf(red, (i) => red.data[i] + green.data[i] + blue.data[i] + 3 * BLACK_LEVEL);
   const light = fieldOf(red, (i) => Math.log(total.data[i]));
   const hues = [red, blue].map(({ data }) =>
@@ -50,7 +50,7 @@ function findPlain([red, green, blue]: Field[], worn: Field) {
   const darker = mix(PRINT.darker, PRINT.darkerOnWhite, smoothstep(128, 230, level));
   const isPrint = fieldOf(red, (i) => {
     const hue = Math.hypot(hues[0].data[i] - usualRed, hues[1].data[i] - usualBlue);
-    const lighter = light.data[i] - usual;
+    const lighter = (light.data[i] - usual) / contrast;
     return cloth.data[i] * Number(hue > PRINT.hue || lighter > PRINT.lighter || lighter < -darker);
   });
   const nearPrint = boxBlur(isPrint, 1).data;
@@ -66,22 +66,28 @@ function findPlain([red, green, blue]: Field[], worn: Field) {
  * The broad light and shade on the worn cloth in one region, as the log of how much lighter than
  * usual it is. It shows this chest, belly or knee in this light. It is 0 where that cannot be told.
  */
-export function readWornLight({ photo, regions, span }: Body, region: number): Coarse {
+export function readWornLight(
+  { photo, regions, span }: Body,
+  region: number,
+  contrast = 1,
+): Coarse {
   const step = Math.max(1, Math.round(span / CELLS_PER_SPAN));
   const cells = span / step;
   const channels = [0, 1, 2].map((channel) => coarsen(photo, step, channel, SAMPLES));
   const { light, plain, trust } = findPlain(
     channels,
     coarsen(maskOfLabels(regions, region), step, 0, SAMPLES),
+    contrast,
   );
   const [form, whole] = [BAND.form, BAND.whole].map((sigma) =>
     weightedBlur(light, plain, sigma * cells),
   );
+  const most = MOST * contrast;
   const presence = blur(plain, FADE * cells).data;
   const shade = fieldOf(
     plain,
     (i) =>
-      trust * MOST * Math.tanh((form[i] - whole[i]) / MOST) * smoothstep(0.1, 0.9, presence[i]),
+      trust * most * Math.tanh((form[i] - whole[i]) / most) * smoothstep(0.1, 0.9, presence[i]),
   );
   return { ...shade, step };
 }

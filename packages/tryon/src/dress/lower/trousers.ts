@@ -6,6 +6,7 @@ import {
   forBothSides,
   type Pair,
   point,
+  type Point,
   scale,
   type Side,
   SIDES,
@@ -21,8 +22,8 @@ import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
 import { wornHemOn } from './legs.ts';
 import { trouserCreases } from './lower-creases.ts';
-import { CROTCH, upturnAt } from './seat.ts';
-import { halfRows, ROWS, type Row } from './trouser-rows.ts';
+import { CROTCH, upturnAt, type Seat } from './seat.ts';
+import { halfRows, ROWS, SHORTS, type Row } from './trouser-rows.ts';
 import type { Wearer } from './types.ts';
 
 /** The mesh runs this far past each edge. Its solid cloth fades out over `EDGE`, and only the flat-lay's own fringe goes further. */
@@ -34,35 +35,46 @@ const COLUMNS = [...steps(0, 1, 13), 1 + EDGE, 1 + OVERSHOOT];
 const WAIST_SAG = 0.025;
 /** In spans, by the hem's position: it curves down round the leg, or up where it rests on the shoe. */
 const HEM_SAG = { at: [1.95, 2.08], spans: [0.035, -0.02] };
+/** In spans: how much lower the hem of shorts is inside than outside, which tells them from a skirt. */
+const SHORTS_SLANT = 0.08;
 /** The positions between which one round seat becomes two round legs. */
 const PARTING = { from: -0.05, to: 0.42 };
+/** Little light gets in between the thighs, so this much of a leg's width is lit as if it sloped down, by position. */
+const INSEAM = { width: 0.35, at: [0.12, 0.3, 0.7, 1.2], slope: [0, 0.75, 0.75, 0] };
+/** In positions: above the hem, the flat-lay's own outline takes over from solid cloth. */
+const OWN_HEM = 0.12;
 const LEG_PANEL = { left: Panel.LeftLimb, right: Panel.RightLimb };
+
+/** In spans: how far a row dips, `column` of the way from its inner end. */
+function sagOf({ position }: Row, column: number, hem: number): number {
+  const curve = interpolate(HEM_SAG.at, HEM_SAG.spans, hem) * 4 * column * (1 - column);
+  const slant = hem < SHORTS ? SHORTS_SLANT * (0.7 - column) : 0;
+  return interpolate(
+    [-0.3, CROTCH, hem],
+    [WAIST_SAG * (1 - column * column), 0, curve + slant],
+    position,
+  );
+}
+
+function slopeOf(seat: Seat, { inner, outer, position }: Row, column: number): Point {
+  const round = 0.92 * mix(column, 2 * column - 1, smoothstep(PARTING.from, PARTING.to, position));
+  const outwards = subtract(outer, inner);
+  // Both halves must agree on the light along the fly.
+  const facing = unit(point(outwards.x, outwards.y * smoothstep(0, CROTCH, position)));
+  const shut = interpolate(INSEAM.at, INSEAM.slope, position) * smoothstep(INSEAM.width, 0, column);
+  const upturn = upturnAt(seat, position) * Math.sqrt(1 - round * round);
+  return add(scale(facing, round), point(0, shut - upturn));
+}
 
 function vertexOf({ body, seat }: Wearer, row: Row, column: number, hem: number): Vertex {
   const held = clamp(column, 0, 1);
-  const sag = interpolate(
-    [-0.3, CROTCH, hem],
-    [
-      WAIST_SAG * (1 - held * held),
-      0,
-      interpolate(HEM_SAG.at, HEM_SAG.spans, hem) * 4 * held * (1 - held),
-    ],
-    row.position,
-  );
-  const round = 0.92 * mix(held, 2 * held - 1, smoothstep(PARTING.from, PARTING.to, row.position));
-  const outwards = subtract(row.outer, row.inner);
-  // Both halves must agree on the light along the fly.
-  const facing = unit(point(outwards.x, outwards.y * smoothstep(0, CROTCH, row.position)));
   return {
     from: between(row.flat.inner, row.flat.outer, column),
-    to: add(between(row.inner, row.outer, column), point(0, sag * body.span)),
-    slope: add(
-      scale(facing, round),
-      point(0, -upturnAt(seat, row.position) * Math.sqrt(1 - round * round)),
-    ),
+    to: add(between(row.inner, row.outer, column), point(0, sagOf(row, held, hem) * body.span)),
+    slope: slopeOf(seat, row, held),
     opacity: 1,
     // A rounded fork or a nick in the cut-out must not leave a hole.
-    solid: column === held && row.position > 0 && row.position < hem - 0.12 ? 1 : 0,
+    solid: Number(column === held && row.position > 0 && row.position < hem - OWN_HEM),
   };
 }
 
