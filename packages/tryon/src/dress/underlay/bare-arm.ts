@@ -1,8 +1,11 @@
 import { ARM_REGION, type Body, Region } from '../../body/types.ts';
 import { distance, forBothSides, type Pair, type Side } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
+import { inFrame } from '../../raster/resample.ts';
 import { type Edge, radiusAt, reachAt } from '../figure/limb.ts';
+import { OUT_OF_FRAME } from '../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Arm, Figure, Limb } from '../figure/types.ts';
 import { ARM } from './anatomy.ts';
@@ -15,6 +18,8 @@ const WAIST = 1.04;
 const POSITIONS = steps(0, 2, 81);
 /** The bare arm is measured this far past the worn cuff. */
 const MEASURED = 0.4;
+/** An arm that leaves the frame this soon after its cuff shows too little to be called hidden. */
+const CUT_OFF = 0.15;
 /** Past a cuff that ends beyond this position there is only the hand. */
 const AT_WRIST = 1.8;
 /** Passes of smoothing that keep a ragged cuff out of the arm's outline. */
@@ -46,7 +51,7 @@ function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge, cuff: number
   const all = steps(cuff + 0.025, cuff + (cuff > AT_WRIST ? 0.1 : MEASURED), 16).flatMap(
     (position) => {
       const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
-      return found ? { position, ...found } : [];
+      return found && found.stoppedBy !== OUT_OF_FRAME ? { position, ...found } : [];
     },
   );
   const clear = all.filter(
@@ -97,13 +102,14 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     sightingsOf(body, arm, side, edge, cuff),
   );
   const [outerAtCuff, innerAtCuff] = [outer, inner].map((edge) => edge.at(0)?.reach ?? radius);
+  const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
   const isSeen = outer.length > 0;
   const widest = Math.max(
     outerAtCuff + innerAtCuff,
     (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0),
   );
   const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
-  const isHidden = isNarrow && cuff < 1.5;
+  const isHidden = isNarrow && cuff < 1.5 && !isCutOff;
   const mostInner = 2 * WIDTH.most * radius - outerAtCuff;
 
   const outline = (edge: Edge, atShoulder: number, seen: Sighting[]) => {
@@ -128,6 +134,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const handSwell = Math.max(0, (outerAtCuff + innerAtCuff) / 2 - WIDTH.wrist * radius);
   const atWrist = (reach: number) =>
     cuff > WRIST && !isNarrow ? [{ position: WRIST - 0.05, reach: reach - handSwell }] : [];
+  const filling = (edge: Edge) => [insideSleeve(body, figure, arm, edge, Math.min(cuff, 2))];
   const atHand = isHidden && isSeen ? sightingsOf(body, arm, side, 'outer', AT_WRIST) : [];
   const atCuff = (reach: number) => [{ position: cuff + 0.05, reach }];
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
@@ -136,7 +143,11 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     outer: outline('outer', cap, [
       ...inSleeve('outer'),
       ...atWrist(outerAtCuff),
-      ...(isSeen ? outer : [behindTop(body, arm, cuff, 0.6 * radius)]),
+      ...(isSeen
+        ? outer
+        : isCutOff
+          ? filling('outer')
+          : [behindTop(body, arm, cuff, 0.6 * radius)]),
       ...atHand.slice(-1),
     ]),
     inner: outline('inner', Math.max(usualRadius(span, 0), 2 * usualRadius(span, 0) - cap), [

@@ -26,9 +26,16 @@ const GIRTH = { least: 0.72, most: 1.55 };
 const HIPS = 1.08;
 /** How dark the leg is just under the new hem, near the floor, and inside the shoe. */
 const SHADOW = { hem: 0.12, floor: 0.07, shoe: 0.6 };
+/** Where a leg is narrowest, and where the real ankle or the top of the shoe is looked for. */
+const NARROWEST = 1.88;
+const ANKLES = steps(1.85, 2.15, 11);
+/** In spans: the least radius of an ankle. */
+const LEAST_ANKLE = 0.075;
+/** In spans: the furthest that a leg's edge is steered to meet the real one. */
+const MOST_STEERED = 0.14;
 const POSITIONS = steps(0, 2, 81);
 /** The leg runs on into the shoe, this far past the ankle. */
-const INTO_SHOE = 0.3;
+const INTO_SHOE = 0.4;
 
 /** In spans: how far the shade inside a shoe reaches up the ankle. */
 const SHOE_SHADE = 0.035;
@@ -65,6 +72,27 @@ function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
   );
 }
 
+type Bones = Pick<Limb, 'joints' | 'outward'>;
+type Sighting = Record<Edge | 'position', number>;
+
+function edgesOfSkin(body: Body, bones: Bones, position: number): Sighting | undefined {
+  const edges = edgesAt(body, bones, position, [Region.LegSkin, Region.Shoes], 0.3 * body.span);
+  return edges && { position, outer: edges.outer.reach, inner: edges.inner.reach };
+}
+
+/** An ankle of about its usual radius, moved and narrowed just enough to fit into the shoe. */
+function edgesOfAnkle(body: Body, bones: Bones, usual: number): Sighting | undefined {
+  const least = LEAST_ANKLE * body.span;
+  // The first sight of a shoe is only the tip of its tongue.
+  const shoe = ANKLES.map((position) => edgesOfSkin(body, bones, position)).find(
+    (edges) => edges && edges.outer + edges.inner > 2 * least,
+  );
+  if (!shoe) return undefined;
+  const radius = Math.min(usual, (shoe.outer + shoe.inner) / 2);
+  const middle = clamp(0, radius - shoe.inner, shoe.outer - radius);
+  return { position: NARROWEST, outer: radius + middle, inner: radius - middle };
+}
+
 /** The leg in the middle of the worn cloth, steered into the real skin where that shows. */
 function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
   const middleAt = (position: number) => {
@@ -73,15 +101,19 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
   };
   const joints: Limb['joints'] = [middleAt(0), middleAt(1), middleAt(2)];
   const bones = { joints, outward: side === 'left' ? 1 : -1 } as const;
-  const hem = body.wornHem[side] < MOST_COVERED ? body.wornHem[side] : 1.85;
-  const seen = edgesAt(body, bones, hem + 0.05, [Region.LegSkin, Region.Shoes], 0.3 * body.span);
+  const cuff = body.wornHem[side];
+  const seen =
+    cuff < MOST_COVERED
+      ? edgesOfSkin(body, bones, cuff + 0.05)
+      : edgesOfAnkle(body, bones, girth * modelAt(body.span, 'outer', NARROWEST));
   const edgeOf = (edge: Edge) => {
     const model = (position: number) => girth * modelAt(body.span, edge, position);
-    const error = seen
-      ? clamp(seen[edge].reach - model(hem + 0.05), -0.1 * body.span, 0.1 * body.span)
-      : 0;
+    if (!seen) return smoothSeries(POSITIONS.map(model), 6);
+    const most = MOST_STEERED * body.span;
+    const error = clamp(seen[edge] - model(seen.position), -most, most);
+    const steered = (at: number) => error * smoothstep(seen.position - 0.65, seen.position, at);
     return smoothSeries(
-      POSITIONS.map((at) => model(at) + error * smoothstep(hem - 0.6, hem, at)),
+      POSITIONS.map((at) => model(at) + steered(at)),
       6,
     );
   };

@@ -1,3 +1,4 @@
+import { headAxes } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import { colourOf, colourOfRegion, rgbGap } from './pixels.ts';
@@ -6,6 +7,8 @@ import { colourOf, colourOfRegion, rgbGap } from './pixels.ts';
 const REACH = { any: 0.1, alike: 0.3 };
 /** In levels: cloth this near the hair's usual colour may be hair that passed for a dark top. */
 const ALIKE = 34;
+/** In the head's own units: hair that ends above the chin does not reach the shoulder. */
+export const LONG_HAIR = 1.4;
 /** In pixels: the hair's edge is mixed with the cloth, and is not copied. */
 const FRINGE = 4;
 
@@ -14,6 +17,7 @@ export const hairBehindOf = oncePerBody((body: Body) => {
   const { photo, span } = body;
   const { width, data: regions } = body.regions;
   const usual = colourOfRegion(body, Region.Hair);
+  const head = headAxes(body.pose);
   const sources = new Map<number, number>();
   for (
     let end = regions.indexOf(Region.Hair);
@@ -21,7 +25,8 @@ export const hairBehindOf = oncePerBody((body: Body) => {
     end = regions.indexOf(Region.Hair, end + 1)
   ) {
     const source = end - FRINGE * width;
-    if (regions[source] !== Region.Hair) continue;
+    if (regions[source] !== Region.Hair || head.down(end % width, end / width) < LONG_HAIR)
+      continue;
     for (let n = 1; n < REACH.alike * span && regions[end + n * width] === Region.UpperCloth; n++) {
       const [i, mirrored] = [end + n * width, source - n * width];
       if (rgbGap(colourOf(photo, i), usual) < ALIKE) sources.set(i, i);

@@ -21,9 +21,12 @@ import { flushed, shadeSkin } from './skin-tone.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
-/** In spans: painted skin is compared with the real skin this near, and follows it this far. A pixel
- * that is redder or greener by `mostTint` levels is a scrap of cloth. */
-const MATCH = { within: 0.11, carry: 0.22, mostTint: 40 };
+/**
+ * Painted skin is compared with the real skin `within` this many spans, and follows it for `carry`
+ * spans. A pixel that is redder or greener by `mostTint` levels is a scrap of cloth, and a limb that
+ * is darker by the share `deepestShade` lies in the old cloth's shadow.
+ */
+const MATCH = { within: 0.11, carry: 0.22, mostTint: 40, deepestShade: 0.45 };
 /** Skin is mottled in patches of each `size` in spans, by this share of `light` and this much `flush`. */
 const MOTTLE = [
   { size: 0.13, light: 0.025, flush: 0.45 },
@@ -60,6 +63,7 @@ function correctionOf(
     if (!paint || paint.sureness < 1 || paint.depth < 2 || paint.clothed > 0) continue;
     const [red, green] = [0, 1].map((k) => photo.data[4 * i + k] - paint.colour[k]);
     if (Math.abs(red - green) > MATCH.mostTint) continue;
+    if (paint.trims !== undefined && green < -MATCH.deepestShade * paint.colour[1]) continue;
     setPixel(
       errors,
       cell,

@@ -17,14 +17,16 @@ import { planUnderlay } from './plan.ts';
 import { withScraps } from './scraps.ts';
 import { Fate, sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
+import { withTrueShoes } from './true-shoes.ts';
 import { hoodOf } from './worn-neck.ts';
 
 /** The photo as it would be beneath the new garment. */
 export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const isUpper = hangsFromShoulders(asked.cut.kind);
-  const request = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
-  const { body } = request;
-  const plan = planUnderlay(request);
+  const sorted = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
+  const plan = planUnderlay(sorted);
+  const body = plan.paintsLegs ? withTrueShoes(sorted.body) : sorted.body;
+  const request = { ...asked, body };
   const hem = measureHem(request);
   const fates = sortWorn(request, plan, hem);
   const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);

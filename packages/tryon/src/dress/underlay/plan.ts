@@ -1,15 +1,16 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { type Body, Region } from '../../body/types.ts';
-import { distance, SIDES, turned } from '../../geometry/point.ts';
+import { distance, SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
-import { quantile, steps } from '../../geometry/series.ts';
+import { steps } from '../../geometry/series.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import { bendOf } from '../figure/limb.ts';
-import { OUT_OF_FRAME, regionAt, SIGN, walk } from '../figure/probe.ts';
-import { depthOfLevel, fromShoulders, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { regionAt, SIGN } from '../figure/probe.ts';
+import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { neckOf } from './worn-neck.ts';
+import { keepsTail } from './worn-tail.ts';
 
 /** A worn sleeve that ends before this leaves enough bare arm to paint the rest from. */
 const SHORT_SLEEVE = 1.2;
@@ -27,10 +28,6 @@ const MOST_BEND = 0.95;
 const LEAST_THIGH = 0.8;
 /** A hem below this level shows no leg. */
 const ANKLE = 1.8;
-/** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
-const CARRIED = { waist: -0.45, crotch: 0.55 };
-/** In spans: a tail shorter than a `sliver` always goes; one longer than a `layer` stays with its sleeves. */
-const TAIL = { sliver: 0.06, layer: 0.2 };
 
 /** What becomes of the worn clothes. Each part is either kept whole or replaced whole. */
 export interface Plan {
@@ -48,18 +45,6 @@ export interface Plan {
   tucksTop: boolean;
   /** Bare legs replace the worn trousers or skirt below the new hem. */
   paintsLegs: boolean;
-}
-
-/** How far the worn top hangs below a level, in spans, at the middle of the body. */
-function tailLength({ body, figure }: UnderlayRequest, level: number): number {
-  const hem = depthOfLevel(figure.trunk, level);
-  const down = turned(sliceAt(figure.trunk, hem).across);
-  const lengths = steps(-0.3, 0.3, 7).map((across) => {
-    const from = onTrunk(figure.trunk, across * body.span, hem);
-    const { length, stoppedBy } = walk(body, from, down, [Region.UpperCloth], body.span);
-    return stoppedBy === OUT_OF_FRAME && length > 0 ? body.span : length;
-  });
-  return quantile(lengths, 0.3) / body.span;
 }
 
 /** How much of the worn top the new neckline shows, in square spans. */
@@ -96,13 +81,6 @@ const isStanding = ({ pose: { hip, knee, ankle }, photo }: Body) =>
       distance(hip[side], knee[side]) > LEAST_THIGH * distance(knee[side], ankle[side])
     );
   });
-
-function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): boolean {
-  const length = tailLength(request, request.fit.hem);
-  if (length < TAIL.sliver) return false;
-  if (keepsSleeves && length > TAIL.layer) return true;
-  return request.fit.hem < CARRIED.waist || tailLength(request, CARRIED.crotch) > 0;
-}
 
 export function planUnderlay(request: UnderlayRequest): Plan {
   const { body, figure, cut, fit } = request;

@@ -1,3 +1,4 @@
+import { headAxes } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
 import { distance, type Pair, type Point, point, SIDES } from '../../geometry/point.ts';
 import { boxBlur } from '../../raster/blur.ts';
@@ -6,6 +7,7 @@ import { coarsen } from '../../raster/coarse.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
+import { LONG_HAIR } from './hair-behind.ts';
 import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from './pixels.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
@@ -89,6 +91,7 @@ export const withScraps = oncePerBody((body: Body): Body => {
   const topColour = colourOfRegion(body, Region.UpperCloth);
   const isScrap = scrapTest(body, topColour);
 
+  const head = headAxes(body.pose);
   const labels = new Uint8Array(regions.data);
   // A scrap's blurred edge goes with it.
   const around = [0, -1, 1, -2, 2, -regions.width, regions.width];
@@ -108,7 +111,12 @@ export const withScraps = oncePerBody((body: Body): Body => {
     const region = regions.data[i];
     if (region === Region.UpperCloth || region === Region.Background) return;
     const nearness = near.data[((y / CELL) | 0) * near.width + ((x / CELL) | 0)];
-    if (region === Region.Hair && hair.data[i] < THIN_HAIR && nearness > NEARNESS.hair)
+    if (
+      region === Region.Hair &&
+      hair.data[i] < THIN_HAIR &&
+      nearness > NEARNESS.hair &&
+      head.down(x, y) > LONG_HAIR
+    )
       labels[i] = Region.UpperCloth;
     const isNeck = region === Region.TorsoSkin && nearness > NEARNESS.neck;
     if (isNeck) [-1, 1].forEach((step) => closeNotch(i, step));

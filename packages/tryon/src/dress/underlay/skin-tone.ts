@@ -2,7 +2,7 @@ import { type Body, Region } from '../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, medianRgb, mixRgb } from './pixels.ts';
+import { colourOf, hueGap, medianRgb, mixRgb } from './pixels.ts';
 
 /**
  * Light bounces inside skin, so that its shade is redder: for each share of green that is lost, red
@@ -43,6 +43,13 @@ export const flushed = (tone: Rgb, flush: number): Rgb => [
   tone[1] * (1 + flush * FLUSH[1]),
   tone[2] * (1 + flush * FLUSH[2]),
 ];
+
+/** Cloth could pass for skin within this share of the way from its `hue` to grey, and of its `red`. */
+const SKIN_LIKE = { hue: 0.6, red: 0.3 };
+
+export const couldBeSkin = (colour: Rgb, { skinTone }: Body): boolean =>
+  hueGap(colour, skinTone) < SKIN_LIKE.hue * hueGap([128, 128, 128], skinTone) &&
+  Math.abs(colour[0] / skinTone[0] - 1) < SKIN_LIKE.red;
 
 /** A smooth hump, 1 high, that is about a third as high at `width` from its middle. */
 export function bump(offset: number, width: number): number {

@@ -1,9 +1,8 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { type Body, Region } from '../../body/types.ts';
+import { Region } from '../../body/types.ts';
 import { distance, forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
 import { boundsOf } from '../../raster/box.ts';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { open } from '../../raster/morphology.ts';
+import { newMask } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
@@ -32,10 +31,6 @@ export const Fate = {
 const SLIVER = 0.05;
 /** In spans: kept cloth this far above the shoulder joints is a hood or a scarf, however wide. */
 const ABOVE_SHOULDERS = 0.3;
-/** Worn trousers that end past this position rest on the shoe. */
-const AT_SHOE = 1.95;
-/** In spans: a shoe's top is this wide, and curves down on both sides of its tongue. */
-const SHOE_TOP = { halfWidth: 0.2, curve: 2 };
 
 /** Tells whether a pixel is a worn sleeve past the new cuff, no wider at first than that cuff. */
 function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
@@ -74,21 +69,6 @@ function sliverTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: S
   };
 }
 
-/** Tells whether a pixel of shoe is really the worn hem: a thin bit, or cloth bunched above the ankle. */
-function wornHemTest({ regions, pose: { ankle }, span, wornHem }: Body) {
-  const shoes = open(maskOfLabels(regions, Region.Shoes), SLIVER * span);
-  return (x: number, y: number) => {
-    const side = Math.abs(x - ankle.left.x) < Math.abs(x - ankle.right.x) ? 'left' : 'right';
-    const [aside, below] = [(x - ankle[side].x) / span, (y - ankle[side].y) / span];
-    if (!shoes.data[y * regions.width + x]) return below < 2 * SLIVER;
-    return (
-      wornHem[side] > AT_SHOE &&
-      Math.abs(aside) < SHOE_TOP.halfWidth &&
-      below < SHOE_TOP.curve * aside * aside
-    );
-  };
-}
-
 /** The `Fate` of each pixel. */
 export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mask {
   const { body, figure, cut, fit, cover } = request;
@@ -103,7 +83,6 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
 
   const hood = plan.hoodIsOver ? hoodOf(body) : undefined;
-  const isWornHem = plan.paintsLegs ? wornHemTest(body) : undefined;
 
   const ofTop = (x: number, y: number, covered: number) => {
     if (hood?.data[y * regions.width + x]) return Fate.Stays;
@@ -144,8 +123,6 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
           : Fate.Stays;
       case Region.LegSkin:
         return (repaintsShins || reachesShoes) && y < ankles ? Fate.Goes : Fate.Stays;
-      case Region.Shoes:
-        return isWornHem?.(x, y) ? Fate.Goes : Fate.Stays;
       default:
         return Fate.Stays;
     }

@@ -9,6 +9,7 @@ import type { UnderlayRequest } from '../types.ts';
 import type { Canvas } from './canvas.ts';
 import { blendPixel } from './pixels.ts';
 import type { Plan } from './plan.ts';
+import { neckOf } from './worn-neck.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;
@@ -48,7 +49,8 @@ export function restoreStrands(
   { keepsNeck }: Plan,
 ): void {
   const strands = strandsOf(body);
-  if (!strands) return;
+  // A raised hood passes for hair, and is no such thing.
+  if (!strands || neckOf(body) === 'hooded') return;
   eachInBox(strands.box, picture, (i, inPhoto) => {
     const mixed = strands.picture.data[4 * i + 3] / 255;
     if (mixed === 0) return;

@@ -1,0 +1,75 @@
+import { Region } from '../../body/types.ts';
+import { turned } from '../../geometry/point.ts';
+import { quantile, steps } from '../../geometry/series.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { OUT_OF_FRAME, regionAt, stepFrom, walk } from '../figure/probe.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { UnderlayRequest } from '../types.ts';
+import { colourOf, hueGap, medianRgb, rgbGap } from './pixels.ts';
+import { couldBeSkin } from './skin-tone.ts';
+
+/** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
+const CARRIED = { waist: -0.45, crotch: 0.42 };
+/** In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. */
+const TAIL = { sliver: 0.06, layer: 0.2 };
+/** Less than this `share` of plain cloth is off its usual colour by this much `hue` or this many `levels`. */
+const PLAIN = { share: 0.1, hue: 0.18, levels: 130 };
+/** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
+const BELOW_TAIL = 0.08;
+
+/** How far the worn top hangs below a level, in spans, and the lower garment's colours where it ends. */
+function tailBelow({ body, figure }: UnderlayRequest, level: number) {
+  const { photo, span } = body;
+  const hem = depthOfLevel(figure.trunk, level);
+  const down = turned(sliceAt(figure.trunk, hem).across);
+  const drops = steps(-0.3, 0.3, 7).map((across) => {
+    const from = onTrunk(figure.trunk, across * span, hem);
+    const { length, stoppedBy } = walk(body, from, down, [Region.UpperCloth], 2 * span);
+    return {
+      length: stoppedBy === OUT_OF_FRAME && length > 0 ? span : length,
+      below: stepFrom(from, down, length + BELOW_TAIL * span),
+    };
+  });
+  return {
+    length:
+      quantile(
+        drops.map(({ length }) => length),
+        0.3,
+      ) / span,
+    lowerColours: drops
+      .filter(({ below }) => regionAt(body, below) === Region.LowerCloth)
+      .map(({ below }) => colourOf(photo, indexAt(photo, below))),
+  };
+}
+
+/** A print or a panel cannot be carried far without smearing. */
+function isPlainBelow({ body, figure, fit }: UnderlayRequest): boolean {
+  const { trunk } = figure;
+  const depths = steps(depthOfLevel(trunk, fit.hem), depthOfLevel(trunk, CARRIED.crotch), 30);
+  const colours = depths
+    .flatMap((depth) =>
+      steps(-0.7, 0.7, 30).map((across) => onTrunk(trunk, across * body.span, depth)),
+    )
+    .filter((p) => regionAt(body, p) === Region.LowerCloth)
+    .map((p) => colourOf(body.photo, indexAt(body.photo, p)));
+  const usual = medianRgb(colours);
+  const others = colours.filter(
+    (colour) => hueGap(colour, usual) > PLAIN.hue || rgbGap(colour, usual) > PLAIN.levels,
+  );
+  return others.length < PLAIN.share * colours.length;
+}
+
+/** Whether the worn top stays below the new hem, for want of a lower garment that can take its place. */
+export function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): boolean {
+  const { length, lowerColours } = tailBelow(request, request.fit.hem);
+  if (length < TAIL.sliver) return false;
+  if (lowerColours.length === 0 || request.fit.hem < CARRIED.waist) return true;
+  if (length < TAIL.layer) return false;
+  return (
+    keepsSleeves ||
+    !isPlainBelow(request) ||
+    // Plain tan cloth from hip to waist would look like a bare midriff.
+    couldBeSkin(medianRgb(lowerColours), request.body) ||
+    tailBelow(request, CARRIED.crotch).length > 0
+  );
+}
