@@ -35,6 +35,8 @@ const FINGERTIPS = 2.7;
 const HAND = { from: 0.12, to: 0.4, radius: 0.135 };
 /** Skin beyond this that is not a hand on show is the other arm's, and goes under a long sleeve. */
 const PAST_WRIST = 1.85;
+/** Further along than any arm reaches: the position of a hand that rests on the other arm. */
+const ON_HAND = 4;
 
 export const sideOfSleeve = ({ piece }: Layer): Side =>
   piece.panel === Panel.LeftLimb ? 'left' : 'right';
@@ -72,7 +74,7 @@ export function skinPositions(body: Body, { arms }: Figure): Field {
       const isStray =
         index > PAST_WRIST &&
         (arms[side].isTucked || (!isHand[side](p) && locate(arms[other], p).radii < 1.2));
-      positions.data[i] = isHand[other](p) ? 3 : isStray ? PAST_WRIST : index;
+      positions.data[i] = isHand[other](p) ? ON_HAND : isStray ? PAST_WRIST : index;
     }
   }
   return positions;
@@ -84,7 +86,7 @@ export const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
 
 /**
  * Takes out of `inFront` any arm that should be inside a new sleeve, so that no sliver of it shows,
- * and any guessed arm that is behind the trunk.
+ * and any guessed arm that is behind the trunk. A hand on the other arm is put in.
  */
 export function dropHiddenArms(
   { data: inFront }: Mask,
@@ -95,6 +97,7 @@ export function dropHiddenArms(
 ): void {
   const { width, data } = body.regions;
   for (let i = 0; i < data.length; i++) {
+    if (positions[i] === ON_HAND) inFront[i] = 255;
     if (inFront[i] === 0) continue;
     if (positions[i] > 0) {
       const side = data[i] === ARM_REGION.left ? 'left' : 'right';

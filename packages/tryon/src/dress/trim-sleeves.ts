@@ -1,11 +1,12 @@
 import { Region, type Body } from '../body/types.ts';
-import { OTHER_SIDE, point } from '../geometry/point.ts';
+import { OTHER_SIDE, point, type Side } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
 import { smoothstep } from '../geometry/scalar.ts';
 import { blur, feather } from '../raster/blur.ts';
 import { crop, eachInBox } from '../raster/box.ts';
 import { maskOfLabels } from '../raster/create.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
+import { SIGN } from './figure/probe.ts';
 import type { Arm, Figure } from './figure/types.ts';
 import { behindTrunk, EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
 
@@ -20,11 +21,26 @@ function hiddenBy(layer: Layer, x: number, y: number): number {
   return at < 0 ? 0 : layer.alpha[at] ** 4;
 }
 
+/** For each row of the trunk, its outermost solid column on one side. */
+function edgesOf({ left, width, height, alpha }: Layer, side: Side): number[] {
+  const isSolid = (value: number) => value > 0.99;
+  return Array.from({ length: height }, (_, y) => {
+    const row = alpha.subarray(y * width, (y + 1) * width);
+    const x = side === 'left' ? row.findIndex(isSolid) : row.findLastIndex(isSolid);
+    return x < 0 ? NaN : left + x;
+  });
+}
+
 /** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
 function hideBehindTrunk(sleeve: Layer, arm: Arm, trunk: Layer, { regions }: Body): void {
+  const side = sideOfSleeve(sleeve);
+  const edges = edgesOf(trunk, side);
   eachInBox(sleeve, regions, (i, inPhoto, x, y) => {
     if (sleeve.alpha[i] === 0) return;
-    const hidden = regions.data[inPhoto] === Region.LowerCloth ? 1 : hiddenBy(trunk, x, y);
+    // The body hides the arm where the neckline leaves it bare, too.
+    const isWithin = SIGN[side] * (edges[y - trunk.top] - x) > 0;
+    const isHidden = isWithin || regions.data[inPhoto] === Region.LowerCloth;
+    const hidden = isHidden ? 1 : hiddenBy(trunk, x, y);
     if (hidden > 0) sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, positionOn(arm, x, y));
   });
 }

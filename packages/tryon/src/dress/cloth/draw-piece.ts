@@ -89,7 +89,13 @@ const texelsOf = ({ data }: Picture) =>
     ? new Int32Array(new Uint8Array(data).buffer)
     : new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
-const facesCamera = (triangle: Triangle) => areaOf(triangle, 'from') * areaOf(triangle, 'to') > 0;
+/** A solid triangle shows even when it is mirrored in the flat-lay, or it would leave a hole. */
+function facesCamera(triangle: Triangle): boolean {
+  const area = areaOf(triangle, 'to');
+  return (
+    area * areaOf(triangle, 'from') > 0 || (area !== 0 && triangle.every(({ solid }) => solid))
+  );
+}
 
 /**
  * Draws the piece's panel through its mesh, averaging over `softness` pixels. Cloth that is folded

@@ -2,6 +2,7 @@ import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import {
   distance,
   forBothSides,
+  OTHER_SIDE,
   point,
   scale,
   subtract,
@@ -80,11 +81,11 @@ function crossArm(
     .find((shift) => inside.includes(regionAt(body, stepFrom(centre, out, shift))));
   if (start === undefined) return { isBare };
 
+  const hiding = [undefined, OUT_OF_FRAME, Region.Hair, Region.Face, ARM_REGION[OTHER_SIDE[side]]];
   const edge = (sign: number) => {
     const from = stepFrom(centre, out, start);
     const { length, stoppedBy } = walk(body, from, scale(out, sign), inside, search);
-    const isHidden = [undefined, OUT_OF_FRAME, Region.Hair, Region.Face].includes(stoppedBy);
-    return isHidden ? undefined : length + sign * start;
+    return hiding.includes(stoppedBy) ? undefined : length + sign * start;
   };
   const crossing = { outer: edge(1), inner: edge(-1), isBare };
   // Inside a bent elbow, the walk runs on into the arm's other half.

@@ -13,7 +13,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import { median, quantile } from '../../geometry/series.ts';
 import { frameAt, reachAt } from './limb.ts';
 import { SIGN, stepFrom, walk } from './probe.ts';
-import { fromShoulders, onTrunk } from './trunk.ts';
+import { fromShoulders, onTrunk, sliceAt } from './trunk.ts';
 import type { Arm, ShoulderLine, Trunk } from './types.ts';
 
 /** In spans: how far the neck's base lies above the shoulder joints. */
@@ -32,6 +32,8 @@ const TIP_TURN = 0.42;
 const MOST_CROWN = 0.035;
 /** Seen from the side, the back stands out beyond the joints, so the limits grow by this share. */
 const SIDE_ON_ROOM = 0.9;
+/** In spans: the far tip lies `inset` inside the chest at `depth`, and is moved by `most` at most. */
+const FAR_CHEST = { depth: 0.4, inset: 0.02, most: 0.15 };
 
 const upOf = (trunk: Trunk) => unit(subtract(onTrunk(trunk, 0, -1), onTrunk(trunk, 0, 0)));
 
@@ -88,6 +90,13 @@ function crestOf(body: Body, trunk: Trunk, side: Side, halfway: Point): Point {
   return stepFrom(halfway, upOf(trunk), isSeen ? Math.min(length, most) : most / 4);
 }
 
+/** The far shoulder's joint is hidden, and its tip cannot lie further in than the chest below it. */
+function outToChest({ span }: Body, trunk: Trunk, side: Side, tip: Point): Point {
+  const chest = sliceAt(trunk, FAR_CHEST.depth * span).reach[side] - FAR_CHEST.inset * span;
+  const short = chest - SIGN[side] * fromShoulders(trunk, tip).across;
+  return stepFrom(tip, trunk.slices[0].across, SIGN[side] * clamp(short, 0, FAR_CHEST.most * span));
+}
+
 export function measureShoulders(
   body: Body,
   trunk: Trunk,
@@ -108,7 +117,8 @@ export function measureShoulders(
     const { seen, atLeast } = sightings[side];
     const height = seen.length ? quantile(seen, 0.7) : Math.max(usual, atLeast);
     const bounded = clamp(height, NECK_HEIGHT.least * span, NECK_HEIGHT.most * room * span);
-    const [neck, tip] = [onTrunk(trunk, necks[side], -bounded), tips[side]];
+    const neck = onTrunk(trunk, necks[side], -bounded);
+    const tip = arms[side].isFar ? outToChest(body, trunk, side, tips[side]) : tips[side];
     return { neck, crest: crestOf(body, trunk, side, between(neck, tip)), tip };
   });
 }

@@ -13,6 +13,7 @@ export interface FlatTorso {
   shape: TorsoShape;
   bounds: Box;
   neckY: number;
+  hasSleeves: boolean;
   hasStraps: boolean;
   /** From 0 for a fitted cut to 1 for an oversized one. Only a long sleeve gives a measure for it. */
   looseness: number;
@@ -55,6 +56,7 @@ function crestOf({ panels }: Garment, neck: Point, shoulder: Point): Point {
 
 export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso {
   const { panels } = garment;
+  const hasSleeves = garment.cut.sleeve !== 'none';
   const bounds = boundsOf(maskOfLabels(panels, Panel.Body), 3) ?? { left: 0, top: 0, ...panels };
   const seams = forBothSides((side) => {
     const line = smoothLine(resample(shape.seam[side], SEAM.points), SEAM.passes);
@@ -69,7 +71,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
   function halfWidthAt(side: Side, y: number): number {
     const [shoulder, armpit] = [shape.shoulder[side], shape.seam[side][0]];
     const x =
-      y < armpit.y && garment.cut.sleeve !== 'none'
+      y < armpit.y && hasSleeves
         ? interpolate([shoulder.y, armpit.y], [shoulder.x, armpit.x], y)
         : interpolate(seams[side].ys, seams[side].xs, y);
     return Math.max(SIGN[side] * (x - centreAt(y)), bounds.width / 10);
@@ -77,9 +79,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
 
   const crest = forBothSides((side) => crestOf(garment, shape.neck[side], shape.shoulder[side]));
   const chest = shape.seam.right[0].x - shape.seam.left[0].x;
-  const hasStraps =
-    garment.cut.sleeve === 'none' &&
-    shape.neck.left.x - shape.shoulder.left.x < WIDEST_STRAP * chest;
+  const hasStraps = !hasSleeves && shape.neck.left.x - shape.shoulder.left.x < WIDEST_STRAP * chest;
   const tube = garment.shape.hangsFrom === 'shoulders' ? garment.shape.sleeves?.left : undefined;
   const isLong = tube && garment.cut.sleeve === 'long';
   const looseness = isLong
@@ -115,6 +115,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     shape,
     bounds,
     neckY: neck.y,
+    hasSleeves,
     hasStraps,
     looseness,
     crest,

@@ -1,25 +1,15 @@
-import { Panel, type Tube } from '../../garment/types.ts';
-import {
-  add,
-  between,
-  distance,
-  dot,
-  scale,
-  subtract,
-  turned,
-  unit,
-  type Point,
-} from '../../geometry/point.ts';
+import type { Tube } from '../../garment/types.ts';
+import { add, between, distance, scale, subtract, unit, type Point } from '../../geometry/point.ts';
 import { atIndex, lengthOf, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
-import { indexAt } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Mesh, Vertex } from '../cloth/mesh.ts';
 import { frameAt, type Edge } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import type { Arm, ShoulderLine } from '../figure/types.ts';
 import { edgeOnArm, roundShoulder } from './sleeve-path.ts';
+import { withRim } from './sleeve-rim.ts';
 import { sleeveWidth } from './sleeve-width.ts';
 import type { TorsoMap } from './torso-map.ts';
 
@@ -43,12 +33,8 @@ export interface SleeveRequest {
   torso: TorsoMap;
 }
 
-/** In spans: how far the mesh runs past edges and cuff, so that the cloth's own outline shows. */
-const OVERSHOOT = 0.16;
 /** In spans: how much further along the arm the middle of a cuff is than its corners. */
 const CUFF_CURVE = 0.02;
-/** In pixels: how far inside its panel a sleeve is cut where it lay against the body, and that edge's softness. */
-const CUT_EDGE = { inset: 3, softness: 1.5 };
 /** The inner edge of a cap sleeve is stretched to at most this many times its length. */
 const MOST_INNER_STRETCH = 2;
 /** In spans: how far the head of a sleeve arches over the shoulder, seen from the side. */
@@ -57,10 +43,10 @@ const COLUMNS = steps(0, 1, 11);
 const ROWS_PER_BONE = 22;
 const EDGE = { points: 32, passes: 6 };
 
-type Place = Pick<Vertex, 'from' | 'to'>;
+type Place = Pick<Vertex, 'from' | 'to'> & { position: number };
 
 /** Matching points of one edge, in the flat-lay and on the arm, from the seam to the cuff. */
-function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): (Place & { position: number })[] {
+function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): Place[] {
   const { arm, end, torso } = request;
   const { start, at } = edgeOnArm(request, edge, torso(flat[edge][0]).to);
   // Both edges reach the elbow equally far from the cuff.
@@ -89,47 +75,6 @@ function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): (Place & { pos
   );
   const tos = edge === 'outer' ? roundShoulder(request, line) : line;
   return places.map((place, row) => ({ ...place, to: tos[row] }));
-}
-
-/** The vertex moved outwards, square to the line from `a` to `b` and away from `inside`. */
-function overshoot(
-  request: SleeveRequest,
-  vertex: Vertex,
-  a: Place,
-  b: Place,
-  inside: Place,
-): Vertex {
-  const move = (space: keyof Place, length: number) => {
-    const normal = unit(turned(subtract(b[space], a[space])));
-    const away = Math.sign(dot(normal, subtract(vertex[space], inside[space]))) || 1;
-    return stepFrom(vertex[space], normal, away * length);
-  };
-  const length = OVERSHOOT * request.span;
-  return {
-    ...vertex,
-    from: move('from', length / request.scale),
-    to: move('to', 0.7 * length),
-    solid: 0,
-  };
-}
-
-/** The last two vertices of a row. Where the sleeve lay against the body, the mesh draws its edge. */
-function innerRim({ panels }: SleeveRequest, edge: Vertex, beyond: Vertex): Vertex[] {
-  const outwards = (space: keyof Place, by: number) =>
-    stepFrom(edge[space], unit(subtract(beyond[space], edge[space])), by);
-  const isAgainstBody =
-    panels.data[indexAt(panels, outwards('from', 2 * CUT_EDGE.inset))] === Panel.Body;
-  if (!isAgainstBody) return [edge, beyond];
-  return [
-    { ...edge, from: outwards('from', -CUT_EDGE.inset), solid: 1 },
-    {
-      ...edge,
-      from: outwards('from', 0),
-      to: outwards('to', CUT_EDGE.softness),
-      solid: 1,
-      opacity: 0,
-    },
-  ];
 }
 
 /** The sleeve's head keeps its curve, which would otherwise be added to the shoulder's own. */
@@ -172,22 +117,5 @@ export function fitSleeve(request: SleeveRequest): Mesh {
       };
     }),
   );
-
-  const middle = COLUMNS.length >> 1;
-  const rows = core.map((vertices, row) => {
-    const [before, after] = [core[Math.max(0, row - 3)], core[Math.min(last, row + 3)]];
-    // An inner edge can be too short to have a direction, so it borrows the middle's.
-    const beyond = (i: number, guide: number) =>
-      overshoot(request, vertices[i], before[guide], after[guide], vertices[middle]);
-    const rim = beyond(COLUMNS.length - 1, middle);
-    return [
-      beyond(0, 0),
-      ...vertices.slice(0, -1),
-      ...innerRim(request, vertices[COLUMNS.length - 1], rim),
-    ];
-  });
-  const cuff = rows[last].map((vertex, i) =>
-    overshoot(request, vertex, outer[last], inner[last], rows[last - 6][i]),
-  );
-  return [...rows, cuff];
+  return withRim(request, core);
 }

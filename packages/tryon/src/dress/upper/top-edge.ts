@@ -66,7 +66,7 @@ export function settleTopEdge(
     const wanted = outline.neckCentre + sign * Math.max(neckWidth, Math.min(opening / 2, widest));
     const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
     // A strap moves as one; a wider shoulder keeps its tip in place.
-    const endShift = Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
+    const endShift = !flat.hasSleeves && Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
     const knot = (from: Point, by: number, thickness = THICKNESS) => {
       const depth = hang.depthAt(from.y);
       const room = 0.7 * LIFT_REACH * (hang.depthAt(flat.armpitY[side]) - depth);

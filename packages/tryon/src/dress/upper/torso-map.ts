@@ -95,7 +95,7 @@ export function mapTorso(
     const furthest = flat.hasStraps
       ? mix(SIGN[side] * outline[side].neck.across, tip, FURTHEST_STRAP)
       : tip;
-    const top = cut.sleeve === 'none' ? Math.min(reach, furthest / Math.max(share, 0.1)) : tip;
+    const top = flat.hasSleeves ? tip : Math.min(reach, furthest / Math.max(share, 0.1));
     // Seen from the side, the back is rounded, and no sleeve covers it.
     const t = interpolate([shoulderY, armpitY], [0, 1], y);
     return mix(top, reach, Math.abs(figure.turn) > SIDE_ON ? 1 - (1 - t) ** 4 : t);
@@ -115,7 +115,6 @@ export function mapTorso(
 
   const topEdgeAt = settleTopEdge(span, outline, flat, hang, (from) => place(from).across);
   const armpitY = (flat.armpitY.left + flat.armpitY.right) / 2;
-  const isSleeveless = cut.sleeve === 'none';
 
   return (from) => {
     const { across: unsettled, share, opacity } = place(from);
@@ -128,12 +127,12 @@ export function mapTorso(
     const across = unsettled + nearTop ** 2 * top.shift + lean;
 
     // The armhole faces the camera, as the sleeve that is sewn to it does.
-    const round = isSleeveless ? 1 : mix(1, 0.45, smoothstep(0, 0.5, nearTop));
+    const round = flat.hasSleeves ? mix(1, 0.45, smoothstep(0, 0.5, nearTop)) : 1;
     const sideways = 0.95 * round * clamp(share, -1, 1);
     const upright = interpolate(PROFILE.drop, PROFILE.slope, depth / span);
     // The loop of a strap, which a flat-lay shows whole, goes behind the shoulder.
     const isLoop =
-      isSleeveless && (across < outline.left.neck.across || across > outline.right.neck.across);
+      !flat.hasSleeves && (across < outline.left.neck.across || across > outline.right.neck.across);
     const above = (outline.depthAt(across) - depth) / (THICKNESS * span);
     return {
       from,
