@@ -78,7 +78,7 @@ function trouserFamilies(hem: number, bend: number, seated: number): Family[] {
 
 /** The folds of one half of a pair of trousers. */
 export function trouserCreases(
-  { body, legs, seat }: Wearer,
+  { body, legs, stance }: Wearer,
   rows: Row[],
   side: Side,
   hem: number,
@@ -92,13 +92,13 @@ export function trouserCreases(
   const [hip, knee, ankle] = [0, 1, 2].map((position) => legs[side](position).centre);
   const sine = SIGN[side] * cross(unit(subtract(ankle, knee)), unit(subtract(knee, hip)));
   const bend = Math.sign(sine) * smoothstep(KNEE.straight, KNEE.bent, Math.abs(sine));
-  return layCreases(trouserFamilies(hem, bend, seat.seated), surface, body.span, knee.x);
+  return layCreases(trouserFamilies(hem, bend, stance.seated), surface, body.span, knee.x);
 }
 
 /** The folds of a skirt, on a surface that runs from side to side, by position along the legs. */
-export function skirtCreases({ body, seat }: Wearer, surface: Surface, hem: number): Crease[] {
-  const { seated } = seat;
-  const heldAt = mix(0, 1, seated);
+export function skirtCreases({ body, stance }: Wearer, surface: Surface, hem: number): Crease[] {
+  const { seated } = stance;
+  const heldAt = seated;
   const hanging: Family = {
     count: 6,
     first: [-0.9, heldAt, -0.95, hem + 0.4],

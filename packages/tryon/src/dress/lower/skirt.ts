@@ -5,7 +5,7 @@ import {
   dot,
   forBothSides,
   point,
-  type Side,
+  type Point,
   SIDES,
   subtract,
 } from '../../geometry/point.ts';
@@ -20,7 +20,8 @@ import type { Fit } from '../types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
 import { skirtCreases } from './lower-creases.ts';
-import { CROTCH, upturnAt } from './seat.ts';
+import type { Seat } from './seat.ts';
+import { CROTCH, upturnAt, type Stance } from './stance.ts';
 import type { Wearer } from './types.ts';
 
 const ROWS = 40;
@@ -36,21 +37,8 @@ const SKIRT_FOLLOWS = 0.4;
 /** In spans: each row must clear the legs this far above and below it. */
 const NEAR_ROW = 0.1;
 
-/** A skirt hugs the hips, then hangs at its own width, or wider where the legs stand apart. */
-export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength): Fit {
-  const {
-    body,
-    figure: { trunk },
-    legs,
-    seat,
-  } = wearer;
-  const { span, wornHem } = body;
-  const natural = levelOfDepth(trunk, seat.waistDepth + seat.scale * (flat.bottom - flat.waistY));
-  const hem = hemPosition(length, natural, Math.max(wornHem.left, wornHem.right), seat.seated);
-  const lowest = mix(flat.hemY, flat.bottom, 0.5);
-  const depthAt = (y: number) =>
-    mix(seat.waistDepth, depthOfLevel(trunk, hem), (y - flat.waistY) / (lowest - flat.waistY));
-
+/** How far from the spine a skirt must reach to clear the hips and legs. */
+function clearance({ body: { span }, figure: { trunk }, legs, seat }: Wearer): Seat['snugAt'] {
   const legEdges = SIDES.flatMap((side) =>
     steps(CROTCH, 2, 30)
       .map(legs[side])
@@ -59,74 +47,82 @@ export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength)
         stepFrom(centre, out, -inner),
       ]),
   );
-  function snugAt(side: Side, depth: number): number {
+  return (side, depth) => {
     const { centre, across } = sliceAt(trunk, depth);
     const reaches = legEdges
       .map((edge) => subtract(edge, centre))
       .filter((offset) => Math.abs(cross(across, offset)) < NEAR_ROW * span)
       .map((offset) => SIGN[side] * dot(offset, across) + 2 * EASE * span);
     return Math.max(levelOfDepth(trunk, depth) < CROTCH ? seat.snugAt(side, depth) : 0, ...reaches);
-  }
+  };
+}
 
+/** The way the cloth faces, at a `share` of the way out to either side. */
+function slopeOf(stance: Stance, share: number, level: number): Point {
+  const round = 0.9 * clamp(share, -1, 1);
+  const upturn = mix(SKIRT_FOLLOWS, 1, stance.seated) * upturnAt(stance, level);
+  return point(round, -upturn * Math.sqrt(1 - round * round));
+}
+
+/** A skirt hugs the hips, then hangs at its own width, or wider where the legs stand apart. */
+export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength): Fit {
+  const { body, figure, seat, stance } = wearer;
+  const { trunk } = figure;
+  const natural = levelOfDepth(trunk, seat.waistDepth + seat.scale * (flat.bottom - flat.waistY));
+  const hem = hemPosition(
+    length,
+    natural,
+    Math.max(body.wornHem.left, body.wornHem.right),
+    stance.seated,
+  );
+  const lowest = mix(flat.hemY, flat.bottom, 0.5);
   const rows = steps(0, flat.bottom, ROWS);
-  const sides = forBothSides((side) =>
-    drapeSide(
-      rows.map((y) => ({
-        depth: depthAt(y),
-        snug: snugAt(side, depthAt(y)),
-        flat: seat.scale * flat.halfWidthAt(side, y),
-      })),
-    ),
+  const depths = rows.map((y) =>
+    mix(seat.waistDepth, depthOfLevel(trunk, hem), (y - flat.waistY) / (lowest - flat.waistY)),
   );
-  const tucked = forBothSides((side) =>
-    smoothSeries(
-      sides[side].map((reach, row) => Math.min(reach, seat.roomAt(side, depthAt(rows[row])))),
+
+  const snugAt = clearance(wearer);
+  const halves = forBothSides((side) => {
+    const hanging = depths.map((depth, row) => ({
+      depth,
+      snug: snugAt(side, depth),
+      flat: seat.scale * flat.halfWidthAt(side, rows[row]),
+    }));
+    return smoothSeries(
+      drapeSide(hanging).map((reach, row) => Math.min(reach, seat.roomAt(side, depths[row]))),
       1,
-    ),
-  );
-  const mesh = rows.map((y, row) =>
-    COLUMNS.map((column): Vertex => {
+    );
+  });
+  const mesh = rows.map((y, row) => {
+    const level = levelOfDepth(trunk, depths[row]);
+    const hemSag = HEM_SAG * smoothstep(flat.waistY, flat.hemY, y);
+    const lapSag = LAP_SAG * body.span * stance.seated * smoothstep(0, 1, level);
+    return COLUMNS.map((column): Vertex => {
       const side = column < 0 ? 'left' : 'right';
-      const [flatHalf, half] = [flat.halfWidthAt(side, y), tucked[side][row]];
+      const [flatHalf, half] = [flat.halfWidthAt(side, y), halves[side][row]];
       const share = SIGN[side] * wrapRow(Math.abs(column), (seat.scale * flatHalf) / half);
       const sag =
-        HEM_SAG * half * smoothstep(flat.waistY, flat.hemY, y) * Math.max(0, 1 - share * share);
-      const level = levelOfDepth(trunk, depthAt(y));
-      const slung =
-        LAP_SAG *
-        span *
-        seat.seated *
-        smoothstep(0, 1, level) *
-        smoothstep(KNEES, 0, Math.abs(share));
-      const round = 0.9 * clamp(share, -1, 1);
+        hemSag * half * Math.max(0, 1 - share * share) +
+        lapSag * smoothstep(KNEES, 0, Math.abs(share));
       return {
         from: point(flat.centreAt(y) + column * flatHalf, y),
-        to: onTrunk(trunk, share * half, depthAt(y) + sag + slung),
-        slope: point(
-          round,
-          -mix(SKIRT_FOLLOWS, 1, seat.seated) *
-            upturnAt(seat, level) *
-            Math.sqrt(1 - round * round),
-        ),
+        to: onTrunk(trunk, share * half, depths[row] + sag),
+        slope: slopeOf(stance, share, level),
         opacity: 1,
       };
-    }),
-  );
+    });
+  });
   const surface: Surface = (across, along) => {
     const depth = depthOfLevel(trunk, along);
-    const reach = interpolate(rows.map(depthAt), tucked[across < 0 ? 'left' : 'right'], depth);
-    return onTrunk(trunk, across * reach, depth);
+    return onTrunk(
+      trunk,
+      across * interpolate(depths, halves[across < 0 ? 'left' : 'right'], depth),
+      depth,
+    );
   };
+  const creases = skirtCreases(wearer, surface, hem);
   return {
-    pieces: [
-      {
-        panel: Panel.Body,
-        mesh,
-        creases: skirtCreases(wearer, surface, hem),
-        isSleeve: false,
-        hangsFree: true,
-      },
-    ],
+    pieces: [{ panel: Panel.Body, mesh, creases, isSleeve: false, hangsFree: true }],
     sleeveEnd: { left: 0, right: 0 },
     hem,
     tucksTop: seat.tucksTop,

@@ -16,7 +16,7 @@ import type { Edge } from '../figure/limb.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk } from '../figure/trunk.ts';
 import { columnOf, type FlatLower } from './flat-lower.ts';
-import { CROTCH } from './seat.ts';
+import { CROTCH } from './stance.ts';
 import type { Wearer } from './types.ts';
 
 export const ROWS = { seat: 12, leg: 44 };
@@ -48,7 +48,7 @@ export interface Row {
 }
 
 function seatRows(
-  { body, figure: { trunk }, legs, seat }: Wearer,
+  { body, figure: { trunk }, legs, seat, stance }: Wearer,
   flat: FlatLower,
   crotchY: number,
   side: Side,
@@ -60,7 +60,7 @@ function seatRows(
     stepFrom(thigh.centre, thigh.out, thigh.outer + EASE * body.span),
     onTrunk(trunk, SIGN[side] * seat.snugAt(side, crotchDepth), crotchDepth),
   );
-  const fork = subtract(seat.fork, onTrunk(trunk, 0, crotchDepth));
+  const fork = subtract(stance.fork, onTrunk(trunk, 0, crotchDepth));
   return steps(0, crotchY, ROWS.seat).map((y) => {
     const share = (y - flat.waistY) / (crotchY - flat.waistY);
     const depth = mix(seat.waistDepth, crotchDepth, share);
@@ -106,7 +106,7 @@ function flatLegRows(flat: FlatLower, tube: Tube, crotchY: number) {
 }
 
 function legRows(
-  { body: { span }, figure: { trunk }, legs, seat }: Wearer,
+  { body: { span }, figure: { trunk }, legs, seat, stance }: Wearer,
   flat: FlatLower,
   tube: Tube,
   side: Side,
@@ -119,13 +119,13 @@ function legRows(
   const { hip, ankle } = trunk.depth;
   const build = (seat.snugAt('left', hip) + seat.snugAt('right', hip)) / (ankle - hip);
   const ankleScale =
-    seat.scale / Math.max(1, mix(build / GRADING.usual, 1, seat.seated)) ** GRADING.power;
+    seat.scale / Math.max(1, mix(build / GRADING.usual, 1, stance.seated)) ** GRADING.power;
   const slack = smoothSeries(
     rings.map(({ outer, inner }, i) => {
       const widthScale = mix(seat.scale, ankleScale, smoothstep(CROTCH, 1.6, positions[i]));
       const own = DRAPE * widthScale * distance(flats[i].inner, flats[i].outer);
       // On a raised thigh, spare cloth hangs underneath.
-      const hidden = seat.seated * smoothstep(1.2, 0.9, positions[i]);
+      const hidden = stance.seated * smoothstep(1.2, 0.9, positions[i]);
       return Math.max(EASE * span, ((1 - hidden) * (own - outer - inner)) / 2);
     }),
     12,

@@ -22,7 +22,7 @@ import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
 import { wornHemOn } from './legs.ts';
 import { trouserCreases } from './lower-creases.ts';
-import { CROTCH, upturnAt, type Seat } from './seat.ts';
+import { CROTCH, upturnAt, type Stance } from './stance.ts';
 import { halfRows, ROWS, SHORTS, type Row } from './trouser-rows.ts';
 import type { Wearer } from './types.ts';
 
@@ -56,22 +56,22 @@ function sagOf({ position }: Row, column: number, hem: number): number {
   );
 }
 
-function slopeOf(seat: Seat, { inner, outer, position }: Row, column: number): Point {
+function slopeOf(stance: Stance, { inner, outer, position }: Row, column: number): Point {
   const round = 0.92 * mix(column, 2 * column - 1, smoothstep(PARTING.from, PARTING.to, position));
   const outwards = subtract(outer, inner);
   // Both halves must agree on the light along the fly.
   const facing = unit(point(outwards.x, outwards.y * smoothstep(0, CROTCH, position)));
   const shut = interpolate(INSEAM.at, INSEAM.slope, position) * smoothstep(INSEAM.width, 0, column);
-  const upturn = upturnAt(seat, position) * Math.sqrt(1 - round * round);
+  const upturn = upturnAt(stance, position) * Math.sqrt(1 - round * round);
   return add(scale(facing, round), point(0, shut - upturn));
 }
 
-function vertexOf({ body, seat }: Wearer, row: Row, column: number, hem: number): Vertex {
+function vertexOf({ body, stance }: Wearer, row: Row, column: number, hem: number): Vertex {
   const held = clamp(column, 0, 1);
   return {
     from: between(row.flat.inner, row.flat.outer, column),
     to: add(between(row.inner, row.outer, column), point(0, sagOf(row, held, hem) * body.span)),
-    slope: slopeOf(seat, row, held),
+    slope: slopeOf(stance, row, held),
     opacity: 1,
     // A rounded fork or a nick in the cut-out must not leave a hole.
     solid: Number(column === held && row.position > 0 && row.position < hem - OWN_HEM),
@@ -85,12 +85,8 @@ export function fitTrousers(
   tubes: Pair<Tube>,
   length: GarmentLength,
 ): Fit {
-  const {
-    body,
-    figure: { trunk },
-    legs,
-    seat,
-  } = wearer;
+  const { body, figure, legs, seat, stance } = wearer;
+  const { trunk } = figure;
   const inseam = seat.scale * (flat.hemY - tubes.left.inner[0].y);
   const natural = levelOfDepth(trunk, depthOfLevel(trunk, CROTCH) + inseam);
   const { wornHem } = body;
@@ -101,7 +97,7 @@ export function fitTrousers(
       length === 'ankle'
         ? wornHemOn(body, legs[side], side)
         : Math.max(wornHem.left, wornHem.right),
-      seat.seated,
+      stance.seated,
     ),
   );
   const halves = forBothSides((side) => halfRows(wearer, flat, tubes[side], side, hems[side]));

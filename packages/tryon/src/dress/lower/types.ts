@@ -3,11 +3,13 @@ import type { Pair } from '../../geometry/point.ts';
 import type { Figure } from '../figure/types.ts';
 import type { Leg } from './legs.ts';
 import type { Seat } from './seat.ts';
+import type { Stance } from './stance.ts';
 
 /** Whoever trousers or a skirt are fitted to. */
 export interface Wearer {
   body: Body;
   figure: Figure;
   legs: Pair<Leg>;
+  stance: Stance;
   seat: Seat;
 }

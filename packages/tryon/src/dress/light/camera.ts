@@ -1,0 +1,48 @@
+import { Region, type Body } from '../../body/types.ts';
+import { interpolate, median, quantile } from '../../geometry/series.ts';
+import { levelsOf, type Sample } from './samples.ts';
+import { lightnessAt } from './surfaces.ts';
+
+/** The marks that the camera leaves on everything in a photo. */
+export interface Camera {
+  /** What the flat-lay's black becomes, from 0 to 255. */
+  black: number;
+  /** The camera's noise, in levels of 255. */
+  grain: number;
+  /** How many pixels wide the photo's sharpest edges are drawn. */
+  softness: number;
+}
+
+/** How many pixels wide the sharper edges are in a crisp and in a soft photo, and the softness to match. */
+const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
+/** Black is lifted by this share of the photo's darkest level, up to a limit. */
+const HAZE = { follow: 0.25, most: 8 };
+/** Grain is this many times the face's roughness from pixel to pixel, up to a limit. */
+const GRAIN = { follow: 1.2, most: 3 };
+
+/** A sharp edge makes most of its step in one pixel; a soft one needs several. */
+function softnessOf({ photo: { data }, regions }: Body): number {
+  const stepAt = (i: number, reach: number) =>
+    Math.abs(lightnessAt(data, i + 1 + reach) - lightnessAt(data, i - reach));
+  const widths: number[] = [];
+  for (let i = 3; i < regions.data.length - 4; i += 7) {
+    if (regions.data[i] === Region.Background) continue;
+    const step = stepAt(i, 0);
+    if (step > EDGE.leastStep && stepAt(i, 3) > step) widths.push(stepAt(i, 3) / step);
+  }
+  return interpolate(EDGE.widths, EDGE.softness, quantile(widths, 0.3) || 1);
+}
+
+export function readCamera(body: Body, samples: Sample[]): Camera {
+  const { data } = body.photo;
+  const roughness = samples
+    .filter(({ region }) => region === Region.Face)
+    .map(({ index, lightness }) =>
+      Math.abs(lightness - (lightnessAt(data, index - 1) + lightnessAt(data, index + 1)) / 2),
+    );
+  return {
+    black: Math.min(HAZE.follow * quantile(levelsOf(samples), 0.003), HAZE.most),
+    grain: Math.min(GRAIN.follow * median(roughness) || 0, GRAIN.most),
+    softness: softnessOf(body),
+  };
+}

@@ -1,0 +1,49 @@
+import { clamp, mix } from '../../geometry/scalar.ts';
+import { interpolate, median, quantile } from '../../geometry/series.ts';
+import type { Rgb } from '../../raster/lab.ts';
+import type { Picture } from '../../raster/types.ts';
+import { levelsOf, type Sample } from './samples.ts';
+import { FACE } from './surfaces.ts';
+
+/** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
+const EXPOSURE = { bright: 228, follow: 0.62, least: 0.58 };
+/** White cloth is at least this much lighter than any skin, which tells where nothing in the photo is white. */
+const WHITE_OVER_SKIN = 1.18;
+/** Someone who stands against the light is this much in shade. */
+const AGAINST_LIGHT = 0.12;
+/** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
+const CAST = { follow: 0.3, most: 0.09 };
+/** When even the highlights are this warm, the light is a lamp, and the limit rises. */
+const LAMP = { highlights: [0.2, 0.5], most: 0.22 };
+/** A leaf's green is at most this far below its red, even in the sun, and at least this far above its blue. */
+const LEAF = { belowRed: 10, aboveBlue: 25 };
+
+/** The log of red over blue. Grass and leaves have little blue in any light, so they count as neutral. */
+function warmthAt({ data }: Picture, index: number): number {
+  const [red, green, blue] = [0, 1, 2].map((k) => data[4 * index + k]);
+  const isLeaf = green > Math.max(red - LEAF.belowRed, blue + LEAF.aboveBlue);
+  return isLeaf ? 0 : Math.log((red + 1) / (blue + 1));
+}
+
+/** The colour that white cloth would have in the photo: its exposure and its cast. */
+export function whiteOf(photo: Picture, samples: Sample[], glare: number): Rgb {
+  const levels = levelsOf(samples);
+  const highlight = quantile(levels, 0.98);
+  const whitest = Math.max(
+    highlight,
+    WHITE_OVER_SKIN * quantile(levelsOf(samples, FACE), 0.9) || 0,
+  );
+  const exposure = clamp(mix(1, whitest / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
+
+  const warmthAbove = (least: number) =>
+    median(
+      samples
+        .filter(({ lightness }) => lightness >= least)
+        .map(({ index }) => warmthAt(photo, index)),
+    );
+  const warmest = interpolate(LAMP.highlights, [CAST.most, LAMP.most], warmthAbove(highlight));
+  const warmth = clamp(CAST.follow * warmthAbove(median(levels)), -CAST.most, warmest);
+  const level = 255 * exposure * (1 - AGAINST_LIGHT * glare);
+  const tinted = (towardsRed: number) => level * (1 + (towardsRed * warmth - Math.abs(warmth)) / 2);
+  return [tinted(1), tinted(0), tinted(-1)];
+}
