@@ -71,10 +71,10 @@ export function skinPositions(body: Body, { arms }: Figure): Field {
     for (let i = regions.data.indexOf(region); i >= 0; i = regions.data.indexOf(region, i + 1)) {
       const p = pointOf(regions, i);
       const { index } = nearestOn(bones, p);
-      const isStray =
-        index > PAST_WRIST &&
-        (arms[side].isTucked || (!isHand[side](p) && locate(arms[other], p).radii < 1.2));
-      positions.data[i] = isHand[other](p) ? ON_HAND : isStray ? PAST_WRIST : index;
+      const isOnOtherArm = index > PAST_WRIST && locate(arms[other], p).radii < 1.2;
+      const isStray = isOnOtherArm || (index > PAST_WRIST && arms[side].isTucked);
+      const isResting = isHand[other](p) || (isOnOtherArm && isHand[side](p));
+      positions.data[i] = isResting ? ON_HAND : isStray ? PAST_WRIST : index;
     }
   }
   return positions;
