@@ -2,9 +2,27 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { blurPicture } from '../../raster/blur.ts';
 import { coarseAt } from '../../raster/coarse.ts';
+import { pointOf } from '../../raster/resample.ts';
 import { readScene } from '../light/scene.ts';
 import { readWornLight } from '../light/worn-light.ts';
 import { COLOURS, dummyBody } from './dummy.ts';
+
+const stripes = ({ y }) => (y % 12 < 6 ? [250, 250, 250] : COLOURS.top);
+
+function repainted(body, colourOf) {
+  const { photo, regions } = body;
+  regions.data.forEach((region, i) => {
+    const colour = [...photo.data.subarray(4 * i, 4 * i + 3)];
+    photo.data.set(colourOf(pointOf(photo, i), region === Region.Background, colour), 4 * i);
+  });
+  return body;
+}
+const relit = (body, gainAt) =>
+  repainted(body, (p, isGround, colour) =>
+    isGround ? colour : colour.map((v) => Math.min(255, v * gainAt(p))),
+  );
+const against = (groundAt) =>
+  repainted(dummyBody(), (p, isGround, colour) => (isGround ? groundAt(p) : colour));
 
 function shadeAt(topColourAt, x, y) {
   return coarseAt(readWornLight(dummyBody({ topColourAt }), Region.UpperCloth), x, y);
@@ -31,8 +49,7 @@ describe('light borrowed from the worn top', () => {
   });
 
   it('takes nothing from stripes', () => {
-    const striped = ({ y }) => (y % 12 < 6 ? [250, 250, 250] : COLOURS.top);
-    for (const y of [200, 206]) expect(shadeAt(striped, 240, y)).toBeCloseTo(0, 2);
+    for (const y of [200, 206]) expect(shadeAt(stripes, 240, y)).toBeCloseTo(0, 2);
   });
 });
 
@@ -41,6 +58,38 @@ describe('the scene', () => {
     const body = dummyBody();
     expect(readScene(body).softness).toBe(1);
     expect(readScene({ ...body, photo: blurPicture(body.photo, 2) }).softness).toBeGreaterThan(2);
+  });
+
+  it.each([-1, 1])('finds light from side %i on clothes, whatever their print', (side) => {
+    const body = relit(
+      dummyBody({ topColourAt: stripes }),
+      ({ x }) => 0.8 + (side * (x - 240)) / 200,
+    );
+    expect(side * readScene(body).sideLight).toBeGreaterThan(0.5);
+    expect(Math.abs(readScene(dummyBody({ topColourAt: stripes })).sideLight)).toBeLessThan(0.1);
+  });
+
+  it('takes deep shadows for hard light, but not stripes', () => {
+    expect(readScene(dummyBody({ topColourAt: stripes })).contrast).toBe(1);
+    const dappled = relit(dummyBody(), ({ y }) => (y % 30 < 15 ? 1 : 0.4));
+    expect(readScene(dappled).contrast).toBeGreaterThan(1.3);
+  });
+
+  it('takes no cast from sunlit grass', () => {
+    const [red, , blue] = readScene(against(() => [200, 225, 90])).white;
+    expect(red).toBe(blue);
+  });
+
+  it('keeps white bright before a grey backdrop', () => {
+    const body = against(() => [150, 150, 150]);
+    expect(Math.max(...readScene(body).white)).toBeGreaterThan(230);
+  });
+
+  it('veils the side that is against a bright window, and nothing in a white studio', () => {
+    const { bloom } = readScene(against(({ x }) => (x > 300 ? [255, 255, 255] : [90, 90, 90])));
+    expect(coarseAt(bloom, 298, 400)).toBeGreaterThan(0.1);
+    expect(coarseAt(bloom, 200, 400)).toBe(0);
+    expect(readScene(dummyBody()).bloom).toBeUndefined();
   });
 
   it('leaves white alone in a bright photo, and dims and warms it under a dim lamp', () => {

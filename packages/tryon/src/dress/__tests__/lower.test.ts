@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { mirrored, read, svg } from '../../garment/__tests__/flat-lay.ts';
 import { between, point, SIDES } from '../../geometry/point.ts';
+import { steps } from '../../geometry/series.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { coverOf } from '../cloth/cover.ts';
 import { drawPiece } from '../cloth/draw-piece.ts';
@@ -70,6 +71,42 @@ describe('trousers', () => {
     }
   });
 
+  it('have a hem that dips inside each leg when they are shorts, unlike a skirt', () => {
+    const { covers } = wear(shorts);
+    const hemAt = (x) => steps(300, 420, 121).findLast((y) => covers(point(x, y)));
+    expect(hemAt(252)).toBeGreaterThan(hemAt(284));
+    expect(hemAt(252)).toBeGreaterThan(hemAt(240) + 10);
+  });
+
+  it('come down as far as a worn pair that lies on the shoe', () => {
+    const body = dummyBody();
+    for (const side of SIDES) body.pose.ankle[side].y = 505;
+    expect(wear(slim, body).covers(point(268, 522))).toBe(true);
+  });
+
+  it('follow thighs that leave the frame apart', () => {
+    const body = dummyBody({ height: 380 });
+    const { width, data } = body.regions;
+    for (let y = 315; y < 380; y++) {
+      for (let x = 0; x < width; x++) {
+        const isLeg = Math.abs(Math.abs(x - 240) - 28 - 0.5 * (y - 290)) < 20;
+        data[y * width + x] = isLeg ? Region.LowerCloth : Region.Background;
+      }
+    }
+    const { covers } = wear(slim, body);
+    expect([155, 240, 325].map((x) => covers(point(x, 375)))).toEqual([true, false, true]);
+  });
+
+  it('go round all of a long top that is tucked in', () => {
+    const body = dummyBody();
+    const { width, data } = body.regions;
+    for (let y = 220; y < 350; y++) data.fill(Region.UpperCloth, y * width + 186, y * width + 295);
+    const { fit, widthAt } = wear(slim, body);
+    expect(fit.tucksTop).toBe(true);
+    expect(widthAt(264)).toBeGreaterThan(104);
+    expect(wear(slim).fit.tucksTop).toBe(false);
+  });
+
   it('follow the legs in any stance, without folding over', () => {
     const spread = fc.record({
       knee: fc.integer({ min: 18, max: 80 }),
@@ -104,4 +141,18 @@ it('hangs a skirt across both legs, widening to its declared length', () => {
   expect(covers(point(240, 430))).toBe(true);
   expect(widthAt(430)).toBeGreaterThan(1.2 * widthAt(295));
   expect(widthAt(500)).toBe(0);
+});
+
+it('lets a skirt sink between the knees of someone who sits', () => {
+  const body = dummyBody();
+  for (const side of SIDES) {
+    Object.assign(body.pose.knee[side], point(240 + SIGN[side] * 70, 335));
+    Object.assign(body.pose.ankle[side], point(240 + SIGN[side] * 70, 450));
+  }
+  body.regions.data.fill(Region.Background, 320 * body.regions.width);
+  const { covers, pose } = wear(skirt, body);
+  const hemAt = (x) => steps(300, 500, 201).findLast((y) => covers(point(x, y)));
+
+  for (const side of SIDES) expect(covers(pose.knee[side])).toBe(true);
+  expect(hemAt(240)).toBeGreaterThan(hemAt(310) + 14);
 });

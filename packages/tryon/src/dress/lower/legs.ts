@@ -1,21 +1,17 @@
 import { Region, type Body } from '../../body/types.ts';
 import {
-  between,
-  distance,
   dot,
   forBothSides,
   type Pair,
-  point,
   type Point,
   scale,
   type Side,
   SIDES,
   subtract,
-  turned,
   unit,
 } from '../../geometry/point.ts';
-import { atIndex, smoothLine } from '../../geometry/polyline.ts';
-import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import { atIndex } from '../../geometry/polyline.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import {
   bridge,
   interpolate,
@@ -24,14 +20,11 @@ import {
   steps,
   valueAt,
 } from '../../geometry/series.ts';
-import { inFrame } from '../../raster/resample.ts';
-import { regionAt, SIGN, stepFrom, walk } from '../figure/probe.ts';
-import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
+import { regionAt, stepFrom, walk } from '../figure/probe.ts';
+import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
+import { axisOf, LAST_POSITION, LEG_REGIONS, POSITIONS, type Axis } from './leg-axis.ts';
 
-/** A leg is measured from the hip (0) through the knee (1) to a little past the ankle (2). */
-const LAST = 2.25;
-const POSITIONS = steps(0, LAST, 46);
 /** An average leg's radius in spans, at the hip, thigh, knee, calf and ankle. */
 const MODEL = { at: [0, 0.3, 1, 1.35, 1.9], radius: [0.27, 0.26, 0.17, 0.165, 0.11] };
 /** In spans: the hips that go with the average leg. */
@@ -42,10 +35,6 @@ const GIRTH = { least: 0.85, most: 1.6 };
 const SEARCH = 2.3;
 /** How far worn cloth may pull an edge beyond the leg's radius. Trousers stand off the ankle most. */
 const MOST_BULGE = { at: [0.3, 1, 2], radii: [1.12, 1.2, 1.5] };
-/** A thigh shows where it points when this share of it is in frame, and it is this many spans wide. */
-const LEAST_THIGH = 0.3;
-const THINNEST_THIGH = 0.25;
-const LEG_REGIONS: number[] = [Region.LowerCloth, Region.LegSkin];
 
 /** A cut across a leg. */
 export interface Ring {
@@ -59,58 +48,6 @@ export interface Ring {
 }
 
 export type Leg = (position: number) => Ring;
-
-type Axis = Pick<Ring, 'centre' | 'out'>[];
-
-/** Moves a knee that is out of frame to where the thigh points, if the two thighs leave the frame apart. */
-function aimThigh({ regions, span }: Body, hip: Point, knee: Point, side: Side): Point {
-  const y = regions.height - 2;
-  const shown = (y - hip.y) / (knee.y - hip.y);
-  if (shown < LEAST_THIGH || shown > 1.2) return knee;
-  const thighs: { from: number; to: number }[] = [];
-  for (let x = 0, isOnThigh = false; x < regions.width; x++) {
-    const region = regions.data[y * regions.width + x];
-    // A hand may lie across a thigh, so only the background ends one.
-    if (region === Region.Background) isOnThigh = false;
-    if (!LEG_REGIONS.includes(region)) continue;
-    if (isOnThigh) thighs[thighs.length - 1].to = x;
-    else thighs.push({ from: x, to: x });
-    isOnThigh = true;
-  }
-  const whole = thighs.filter(({ from, to }) => to - from > THINNEST_THIGH * span);
-  if (whole.length !== 2) return knee;
-  const { from, to } = whole[side === 'left' ? 0 : 1];
-  return point(hip.x + ((from + to) / 2 - hip.x) / shown, knee.y);
-}
-
-/** A smooth line through the joints. Out of frame, a leg carries on beside the trunk's own line. */
-function axisOf(body: Body, { trunk }: Figure, side: Side): Axis {
-  const { pose, photo, span } = body;
-  const hips = sliceAt(trunk, trunk.depth.hip);
-  const halfHips = Math.max(distance(pose.hip.left, pose.hip.right) / 2, 0.12 * span);
-  const guess = (level: number, share: number) =>
-    onTrunk(trunk, SIGN[side] * share * halfHips, depthOfLevel(trunk, level));
-  const seesKnees = SIDES.every((each) => inFrame(photo, pose.knee[each]));
-  const knee = seesKnees ? pose.knee[side] : aimThigh(body, guess(0, 1), guess(1, 0.9), side);
-  const below = point(knee.x, knee.y + trunk.depth.ankle - trunk.depth.knee);
-  const ankle =
-    seesKnees && pose.ankle[side].y < photo.height + 0.3 * span ? pose.ankle[side] : below;
-  const joints = [guess(0, 1), knee, ankle];
-  const centres = smoothLine(
-    POSITIONS.map((position) => atIndex(joints, position)),
-    4,
-  );
-  return centres.map((centre, i) => {
-    const along = unit(subtract(atIndex(centres, i + 3), atIndex(centres, i - 3)));
-    const square = scale(turned(along), -SIGN[side]);
-    return {
-      centre,
-      out: unit(
-        between(scale(hips.across, SIGN[side]), square, smoothstep(-0.15, 0.5, POSITIONS[i])),
-      ),
-    };
-  });
-}
 
 const modelRadius = ({ span }: Body, i: number) =>
   span * interpolate(MODEL.at, MODEL.radius, POSITIONS[i]);
@@ -202,7 +139,7 @@ export function measureLegs(body: Body, figure: Figure): Pair<Leg> {
     ];
     const aparts = seen[side].map(({ apart }) => apart);
     return (position) => {
-      const index = (position / LAST) * (POSITIONS.length - 1);
+      const index = (position / LAST_POSITION) * (POSITIONS.length - 1);
       return {
         centre: atIndex(centres, index),
         out: unit(atIndex(outs, index)),
