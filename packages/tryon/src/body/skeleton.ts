@@ -4,6 +4,7 @@ import {
   distance,
   dot,
   forBothSides,
+  otherSide,
   type Pair,
   type Point,
   scale,
@@ -12,6 +13,7 @@ import {
   turned,
   unit,
 } from '../geometry/point.ts';
+import { nearestOn } from '../geometry/polyline.ts';
 import { clamp } from '../geometry/scalar.ts';
 import type { Joint, Pose } from './types.ts';
 
@@ -19,6 +21,9 @@ import type { Joint, Pose } from './types.ts';
 const LEAST_SPAN_TO_SPINE = 0.6;
 /** The eye-to-mouth distance, in spans, of any head that is not steeply tilted. */
 const HEAD_UNIT = { least: 0.16, most: 0.32 };
+
+/** In spans: knuckles this near the other arm's bones rest on it. */
+const RESTING = 0.25;
 
 export const middle = ({ left, right }: Pair<Point>): Point => between(left, right);
 
@@ -30,6 +35,16 @@ export const spanOf = ({ shoulder, hip }: Pose): number =>
 
 export const armBones = (pose: Pose, side: Side): Joint[] =>
   [pose.shoulder, pose.elbow, pose.wrist, pose.knuckles].map((pair) => pair[side]);
+
+/** The arm that lies over the other where they cross: the one whose hand is seen to rest there. */
+export function frontArm(pose: Pose): Side {
+  const merit = forBothSides((side) => {
+    const other = armBones(pose, otherSide(side)).slice(0, 3);
+    const rests = nearestOn(other, pose.knuckles[side]).distance < RESTING * spanOf(pose);
+    return pose.wrist[side].visibility * (rests ? 2 : 1);
+  });
+  return merit.left > merit.right ? 'left' : 'right';
+}
 
 export const legBones = (pose: Pose, side: Side): Joint[] =>
   [pose.hip, pose.knee, pose.ankle, pose.toe].map((pair) => pair[side]);

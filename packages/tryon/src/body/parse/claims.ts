@@ -1,10 +1,12 @@
 import { SIDES } from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
+import { pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
-import { headAxes, onTorso, spineAxes } from '../skeleton.ts';
+import { armBones, headAxes, legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { settleLooseHair } from './loose-hair.ts';
 import { readAt, type Scene } from './scene.ts';
@@ -20,6 +22,8 @@ const SHADE_LIGHTNESS = 30;
 const REDDEST = { ofFace: 1.55, least: 33 };
 /** Down the spine, where a top most often ends. */
 const WAIST = 0.95;
+/** In spans. */
+const HALF_NECK = 0.2;
 const OUTLINE_WEIGHT = 0.9;
 
 const limit = (logit: number) => clamp(logit, -LIMIT, LIMIT);
@@ -34,11 +38,20 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
     (field) => boxBlur(field, 1).data,
   );
   const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceColour(scene)[1]);
+  const neck = [middle(pose.ear), middle(pose.shoulder)];
+  const isOnCollar = (i: number) =>
+    head.down(i % width, i / width) > 1.75 &&
+    nearestOn(neck, pointOf(scene, i)).distance > HALF_NECK * span;
+  const thighs = SIDES.map((side) => [0, 0.5].map((at) => atIndex(legBones(pose, side), at)));
+  const isOnHips = (i: number) =>
+    i > thighs[0][0].y * width &&
+    thighs.some((bone) => nearestOn(bone, pointOf(scene, i)).distance < 0.33 * span);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
   return fieldOf(scene, (i) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
-    if (evidence.hasTanTop && Math.max(face.data[i], limbs) < -2) return RULED_OUT;
+    if (evidence.hasTanTop && limbs < -2 && (face.data[i] < -2 || isOnCollar(i))) return RULED_OUT;
+    if (limbs < -3 && face.data[i] < -3 && isOnHips(i)) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
     if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : limbs > -2 ? -LIMIT : RULED_OUT;
     if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
@@ -64,7 +77,7 @@ function waistLevel(scene: Scene, lower: Field): number {
 
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */
 function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Field[]) {
-  const { width, height, pose, outline } = scene;
+  const { width, height, pose, span, outline } = scene;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const [upperClaim, lowerClaim] = [newField(scene), newField(scene)];
   const [skin, hair] = taken;
@@ -80,6 +93,19 @@ function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Fie
       const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
       upperClaim.data[i] = down > 1.6 || isOnHead ? RULED_OUT : limit(upper) - Math.max(lean, 0);
       lowerClaim.data[i] = down < 0.4 ? RULED_OUT : limit(lower.data[i]) + Math.min(lean, 0);
+      // A sleeve may lie on the lap.
+      if (
+        lower.data[i] > -LIMIT &&
+        skin.data[i] < 0 &&
+        SIDES.some(
+          (side) =>
+            sleeves[side].data[i] > 0 &&
+            pose.wrist[side].visibility > 0.5 &&
+            nearestOn(armBones(pose, side).slice(0, 3), { x, y }).distance < 0.13 * span,
+        )
+      ) {
+        [upperClaim.data[i], lowerClaim.data[i]] = [LIMIT, -LIMIT];
+      }
     }
   }
   return [upperClaim, lowerClaim];

@@ -9,6 +9,7 @@ import type { Field, Mask } from '../../raster/types.ts';
 import { claimsOf } from './claims.ts';
 import { dropIslands } from './drop-islands.ts';
 import type { Evidence } from './gather-evidence.ts';
+import { reclaimLostCorners } from './lost-corners.ts';
 import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
@@ -102,5 +103,6 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
     labels.data[i] = best;
   }
   dropIslands(scene, labels, claims, evidence.likeness);
+  reclaimLostCorners(scene, labels);
   return labels;
 }

@@ -1,33 +1,20 @@
-import {
-  add,
-  distance,
-  type Pair,
-  type Point,
-  scale,
-  SIDES,
-  subtract,
-  turned,
-  unit,
-} from '../../geometry/point.ts';
-import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { add, distance, type Point, scale, subtract, turned, unit } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
-import { inFrame, pointOf } from '../../raster/resample.ts';
+import { inFrame } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
-import { armBones, onTorso } from '../skeleton.ts';
+import { onTorso } from '../skeleton.ts';
+import type { Joint } from '../types.ts';
 import { chestPoints } from './find-top.ts';
 import { absent, readAt, type Scene } from './scene.ts';
 
 /** Skin is sought this many spans to either side of a bone, which may be a little misplaced. */
-const SEARCH_REACH = 0.15;
+const SEARCH_REACH = { seen: 0.15, hidden: 0.27 };
 const STEP = 0.05;
 /** A place counts towards a bare stretch when its skin likeness is above this. */
 const BARE_LIKENESS = 0.4;
 /** The least total excess over that: less is a print or a glint. */
 const LEAST_EVIDENCE = 0.7;
-
-/** In spans from its bones, where an arm surely ends; and along them, where the fingers do. */
-const ARM_REACH = 0.2;
-const FINGERTIPS = 3.6;
 
 interface Place {
   at: number;
@@ -72,15 +59,16 @@ function stretchesOf(places: Place[]): BareStretch[] {
 export function findBareStretches(
   scene: Scene,
   skin: Field,
-  bones: Point[],
+  bones: Joint[],
   [start, end]: [number, number],
 ): BareStretch[] {
+  const reach = bones[1].visibility > 0.5 ? SEARCH_REACH.seen : SEARCH_REACH.hidden;
   const places = steps(start, end, Math.round((end - start) / STEP) + 1).map((at) => {
     const centre = atIndex(bones, at);
     const across = turned(unit(subtract(atIndex(bones, at + STEP), centre)));
     const [best] = steps(-1, 1, 17)
       .map((offset) => {
-        const where = add(centre, scale(across, offset * SEARCH_REACH * scene.span));
+        const where = add(centre, scale(across, offset * reach * scene.span));
         const likeness = inFrame(scene, where) ? readAt(skin, where) : 0;
         return { at, centre, where, likeness: likeness * (1 - 0.25 * offset * offset) };
       })
@@ -99,19 +87,4 @@ export async function segmentBare(scene: Scene, stretches: BareStretch[]): Promi
   );
   const cuffs = stretches.flatMap(({ cloth }) => cloth ?? []);
   return scene.segment({ inside, outside: [...outside, ...cuffs] });
-}
-
-/** Beside tan cloth a prompt for skin runs on into the cloth, and only the bones can bound it. In place. */
-export function keepToBones(scene: Scene, bareArms: Pair<Field>): void {
-  const arms = SIDES.map((side) => {
-    const bones = armBones(scene.pose, side);
-    return [...bones, atIndex(bones, FINGERTIPS)];
-  });
-  for (const { data } of new Set(Object.values(bareArms))) {
-    for (let i = 0; i < data.length; i++) {
-      if (data[i] < -4) continue;
-      const away = Math.min(...arms.map((bones) => nearestOn(bones, pointOf(scene, i)).distance));
-      data[i] = Math.min(data[i], 80 * (ARM_REACH - away / scene.span));
-    }
-  }
 }

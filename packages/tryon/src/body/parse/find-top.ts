@@ -17,7 +17,7 @@ const NOT_SKIN = 0.15;
 /** In CIE76: two points this close in colour are taken for one cloth. */
 const SAME_CLOTH = 7;
 
-const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
+export const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
   SIDES.every(
     (side) => nearestOn(armBones(pose, side).slice(1), at).distance > FOREARM_REACH * span,
   );

@@ -1,20 +1,21 @@
-import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
+import { forBothSides, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { blur } from '../../raster/blur.ts';
 import { fieldOf } from '../../raster/create.ts';
-import { inFrame, pointOf } from '../../raster/resample.ts';
+import { pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
-import { findBareStretches, keepToBones, segmentBare } from './find-bare-limbs.ts';
+import { type Arms, findArms } from './find-arms.ts';
+import { findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
-import { chestLevel, findSleeve, findTop, torsoPatch } from './find-top.ts';
-import { absent, type Scene } from './scene.ts';
-import { faceColour, isTan, skinLikeness, unlikeCloth, unlikeHair } from './skin-likeness.ts';
+import { chestLevel, findTop, torsoPatch } from './find-top.ts';
+import type { Scene } from './scene.ts';
+import { faceColour, isTan, skinLikeness, unlikeCloth } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
-export interface Evidence {
+export interface Evidence extends Arms {
   person: Field;
   face: Field;
   hair: Field;
@@ -22,53 +23,12 @@ export interface Evidence {
   lower: Field;
   shoes: Field;
   bareLegs: Field;
-  bareArms: Pair<Field>;
-  /** Asked for only where the sleeve nears the elbow. */
-  sleeves: Pair<Field>;
   /** From 0 to 1: how well a pixel's colour fits this person's skin. */
   likeness: Field;
   /** The same, lowered where it could as well be their clothes. */
   skin: Field;
   /** The top has the colour of the skin, so that colour says little. */
   hasTanTop: boolean;
-}
-
-/** Past this place on the arm a sleeve needs a prompt of its own. */
-const LONG_SLEEVE = 1.1;
-/** In spans: arms that come closer than this may touch. */
-const APART = 0.35;
-
-async function findArms(
-  scene: Scene,
-  skin: Field,
-): Promise<Pick<Evidence, 'bareArms' | 'sleeves'>> {
-  const { pose, span } = scene;
-  const stretches = forBothSides((side) => {
-    const other = side === 'left' ? 'right' : 'left';
-    const hand = [2, 3.4].map((at) => atIndex(armBones(pose, other), at));
-    const isOtherHand = (at: Point) => nearestOn(hand, at).distance < 0.2 * span;
-    return findBareStretches(scene, skin, armBones(pose, side), [0, 3.2]).filter(
-      ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),
-    );
-  });
-  const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
-  const meet = stretches.left.some(({ points }) =>
-    points.some((at) => nearestOn(armBones(pose, 'right'), at).distance < APART * span),
-  );
-  // Two bare arms that are apart can be told by their bones, and share one prompt.
-  const isShared = !meet && Math.max(cuffs.left, cuffs.right) < LONG_SLEEVE;
-  const left = await segmentBare(
-    scene,
-    isShared ? [...stretches.left, ...stretches.right] : stretches.left,
-  );
-  const bareArms = { left, right: isShared ? left : await segmentBare(scene, stretches.right) };
-  const sleeves = forBothSides(() => absent(scene));
-  for (const side of SIDES) {
-    if (Math.min(cuffs.left, cuffs.right) < LONG_SLEEVE || !inFrame(scene, pose.elbow[side]))
-      continue;
-    sleeves[side] = await findSleeve(scene, side, cuffs[side]);
-  }
-  return { bareArms, sleeves };
 }
 
 /** Prompts for one part after another, each answer helping to place the next prompt. */
@@ -102,9 +62,8 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     skinBeside((i) => hips.data[i] > 0),
   ];
   const skin = fieldOf(scene, (i) => Math.min(notTop.data[i], notHips.data[i]));
-  const { bareArms, sleeves } = await findArms(scene, onLimbs(unlikeHair(scene, skin, face, hair)));
   const hasTanTop = isTan(top, likeness);
-  if (hasTanTop) keepToBones(scene, bareArms);
+  const { bareArms, sleeves } = await findArms(scene, onLimbs(skin), hasTanTop);
 
   const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
   const hands = SIDES.map((side) => [1, 2, 3.6].map((at) => atIndex(armBones(pose, side), at)));

@@ -1,5 +1,9 @@
+import { boxBlur } from '../../raster/blur.ts';
 import { boxAround, eachInBox } from '../../raster/box.ts';
-import type { Field } from '../../raster/types.ts';
+import { area, fieldOf, maskWhere } from '../../raster/create.ts';
+import { distanceTo } from '../../raster/distance.ts';
+import { open } from '../../raster/morphology.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { paletteOf } from './palette.ts';
@@ -11,10 +15,26 @@ const FIRM = 3;
 /** A colour that makes up this share of the hair is never taken from it. */
 const MAIN_COLOUR = 0.15;
 
+/** In L*: strands stray this far from their neighbours, and skin less. */
+const STREAK = 1.6;
+
+/** Where the picture is rough over more than the width of an edge. */
+function streaked({ colours: { l } }: Scene): Mask {
+  const even = boxBlur(l, 1).data;
+  const roughness = boxBlur(
+    fieldOf(l, (i) => Math.min(Math.abs(l.data[i] - even[i]), 3 * STREAK)),
+    1,
+  ).data;
+  return open(
+    maskWhere(l, (i) => roughness[i] > STREAK),
+    2.5,
+  );
+}
+
 /** Gives the hair the locks beside the neck, and takes a collar or the throat from it. In place. */
 export function settleLooseHair(
   scene: Scene,
-  { face, hair, top }: Evidence,
+  { face, hair, top, likeness }: Evidence,
   claims: Record<'background' | 'hair' | 'skin' | 'upper', Field>,
 ): void {
   const { bins, pose, span, width } = scene;
@@ -32,6 +52,10 @@ export function settleLooseHair(
   );
   const backdropColours = paletteOf(bins, (i) => claims.background.data[i] > FIRM);
   const looksLikeHair = resemblance(scene, isCrown, isTop).data;
+  const isShort =
+    area(maskWhere(scene, (i) => hair.data[i] > 1 && downAt(i) > 1.2)) < 0.004 * span * span;
+  const streaks = streaked(scene).data;
+  const toHair = distanceTo(maskWhere(scene, (i) => hair.data[i] > 0)).data;
   const box = boxAround(
     [-2.6, 2.6].flatMap((across) => [head.at(across, 0), head.at(across, 4.5)]),
     0,
@@ -49,11 +73,27 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
+    if (isShort && down > 1 && face.data[i] > -2 && likeness.data[i] > 0.05) {
+      claims.hair.data[i] = -3 * FIRM;
+      return;
+    }
     // Fair hair has the colour of skin, and only the prompts tell them apart.
     if (face.data[i] < -2 && looksLikeHair[i] > 0.6 && claims.skin.data[i] < 0)
       claims.skin.data[i] -= 2 * FIRM;
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
     const isAtCollar = across < 1.15 && down > 1.4 && down < 2.6;
+    if (
+      down > 1.6 &&
+      !isThroat &&
+      streaks[i] &&
+      toHair[i] < 0.25 * span &&
+      asHair > 0.01 + 2 * asTop &&
+      claims.background.data[i] < 0
+    ) {
+      claims.hair.data[i] = Math.max(claims.hair.data[i], 1);
+      claims.skin.data[i] = Math.min(claims.skin.data[i], -FIRM);
+      return;
+    }
     const isTopLike = isAtCollar
       ? asTop + 0.01 > asHair || (looksLikeHair[i] < 0.6 && asTop > 0.003)
       : (down > 1.4 && asHair < 0.03 && asTop > 4 * asHair) ||

@@ -4,10 +4,11 @@ import { smoothstep } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { armBones, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
+import { armBones, frontArm, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { Material } from './material.ts';
+import { partArms } from './part-arms.ts';
 import type { Scene } from './scene.ts';
 
 const REGION_OF_MATERIAL = {
@@ -55,7 +56,7 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
   const { pose, span } = scene;
   const { face, bareArms, bareLegs } = evidence;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
-  const front = pose.wrist.left.visibility > pose.wrist.right.visibility ? 'left' : 'right';
+  const front = frontArm(pose);
   const parts: Part[] = [
     {
       region: Region.TorsoSkin,
@@ -110,5 +111,6 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     }
     if (regions.data[i] === Region.TorsoSkin && isFace(at)) regions.data[i] = Region.Face;
   });
+  partArms(scene, regions);
   return regions;
 }

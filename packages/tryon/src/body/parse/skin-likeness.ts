@@ -70,19 +70,8 @@ export function unlikeCloth(
     if (likeness.data[i] < 0.02) return 0;
     const shared = cloth[scene.bins[i]] / EVEN_SHARE;
     const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
-    const doubt = shared * shared * smoothstep(0.85, 0.55, look.data[i]);
-    return (likeness.data[i] * byLook) / (1 + doubt);
+    return (likeness.data[i] * byLook) / (1 + shared * shared);
   });
-}
-
-/** Skin likeness, taken from the ends of fair hair that the hair's prompt missed. */
-export function unlikeHair(scene: Scene, skin: Field, face: Field, hair: Field): Field {
-  const isHair = (i: number) => hair.data[i] > 1 && face.data[i] < 0;
-  const colours = paletteOf(scene.bins, isHair);
-  const look = resemblance(scene, isHair, (i) => face.data[i] > 1);
-  return fieldOf(scene, (i) =>
-    look.data[i] > 0.7 && colours[scene.bins[i]] > 0.01 ? 0 : skin.data[i],
-  );
 }
 
 /** Whether a garment has, on the whole, the colour of its wearer's skin. */

@@ -1,0 +1,81 @@
+import {
+  forBothSides,
+  otherSide,
+  type Pair,
+  type Point,
+  type Side,
+  SIDES,
+} from '../../geometry/point.ts';
+import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { boxAround } from '../../raster/box.ts';
+import { inFrame } from '../../raster/resample.ts';
+import type { Field } from '../../raster/types.ts';
+import { armBones } from '../skeleton.ts';
+import { type BareStretch, findBareStretches, segmentBare } from './find-bare-limbs.ts';
+import { findSleeve } from './find-top.ts';
+import { absent, type Scene } from './scene.ts';
+
+/** Past this place on the arm a sleeve needs a prompt of its own. */
+const LONG_SLEEVE = 1.1;
+/** In spans from its bones, where an arm surely ends. */
+const REACH = 0.2;
+/** In spans: half the side of the box round a hand. */
+const HAND = 0.17;
+/** Along the bones, where the fingers end. */
+const FINGERTIPS = 3.6;
+
+export interface Arms {
+  bareArms: Pair<Field>;
+  /** Asked for only where the sleeve nears the elbow. */
+  sleeves: Pair<Field>;
+}
+
+function toFingertips({ pose }: Scene, side: Side): Point[] {
+  const bones = armBones(pose, side);
+  return [...bones, atIndex(bones, FINGERTIPS)];
+}
+
+/** An arm's bare stretches, less the other's hand lying on its sleeve. */
+function stretchesOn(scene: Scene, skin: Field, side: Side): BareStretch[] {
+  const hand = toFingertips(scene, otherSide(side)).slice(2);
+  const isOtherHand = (at: Point) => nearestOn(hand, at).distance < REACH * scene.span;
+  return findBareStretches(scene, skin, armBones(scene.pose, side), [0, 3.2]).filter(
+    ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),
+  );
+}
+
+/** Beside tan cloth a hand cannot be found by colour, and its prompt runs on unless it is boxed. */
+function segmentHand(scene: Scene, side: Side): Promise<Field> {
+  const [forearm, hand] = [1.6, 2.8].map((at) => atIndex(armBones(scene.pose, side), at));
+  return scene.segment({
+    inside: [hand],
+    outside: [forearm],
+    box: boxAround([hand], HAND * scene.span, scene),
+  });
+}
+
+export async function findArms(scene: Scene, skin: Field, hasTanTop: boolean): Promise<Arms> {
+  const stretches = forBothSides((side) => stretchesOn(scene, skin, side));
+  const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
+  const segmentArm = (side: Side) => {
+    const { visibility, ...hand } = scene.pose.knuckles[side];
+    const isBoxed = hasTanTop && cuffs[side] > 1.5 && visibility > 0.5 && inFrame(scene, hand);
+    return isBoxed ? segmentHand(scene, side) : segmentBare(scene, stretches[side]);
+  };
+  // Bare arms share a prompt. Two hands are too small and too far apart for one.
+  const shared =
+    Math.max(cuffs.left, cuffs.right) < LONG_SLEEVE
+      ? await segmentBare(scene, [...stretches.left, ...stretches.right])
+      : undefined;
+  const bareArms = {
+    left: shared ?? (await segmentArm('left')),
+    right: shared ?? (await segmentArm('right')),
+  };
+  const sleeves = forBothSides(() => absent(scene));
+  if (Math.min(cuffs.left, cuffs.right) >= LONG_SLEEVE) {
+    for (const side of SIDES.filter((each) => inFrame(scene, scene.pose.elbow[each]))) {
+      sleeves[side] = await findSleeve(scene, side, cuffs[side]);
+    }
+  }
+  return { bareArms, sleeves };
+}
