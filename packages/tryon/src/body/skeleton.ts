@@ -4,7 +4,7 @@ import {
   distance,
   dot,
   forBothSides,
-  otherSide,
+  OTHER_SIDE,
   type Pair,
   type Point,
   scale,
@@ -39,7 +39,7 @@ export const armBones = (pose: Pose, side: Side): Joint[] =>
 /** The arm that lies over the other where they cross: the one whose hand is seen to rest there. */
 export function frontArm(pose: Pose): Side {
   const merit = forBothSides((side) => {
-    const other = armBones(pose, otherSide(side)).slice(0, 3);
+    const other = armBones(pose, OTHER_SIDE[side]).slice(0, 3);
     const rests = nearestOn(other, pose.knuckles[side]).distance < RESTING * spanOf(pose);
     return pose.wrist[side].visibility * (rests ? 2 : 1);
   });

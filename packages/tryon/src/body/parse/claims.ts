@@ -89,7 +89,8 @@ function clothClaims(scene: Scene, { top, lower, sleeves }: Evidence, taken: Fie
       const upper = isFree
         ? Math.max(top.data[i], sleeves.left.data[i], sleeves.right.data[i])
         : top.data[i];
-      const lean = upper * lower.data[i] > 0 ? clamp(20 * (down - waist), -3, 3) : 0;
+      const isOpen = upper * lower.data[i] > 0 || (upper > 0 && upper < 2 && lower.data[i] > -2);
+      const lean = isOpen ? clamp(20 * (down - waist), -3, 3) : 0;
       const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
       upperClaim.data[i] = down > 1.6 || isOnHead ? RULED_OUT : limit(upper) - Math.max(lean, 0);
       lowerClaim.data[i] = down < 0.4 ? RULED_OUT : limit(lower.data[i]) + Math.min(lean, 0);

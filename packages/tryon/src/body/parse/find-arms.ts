@@ -1,6 +1,6 @@
 import {
   forBothSides,
-  otherSide,
+  OTHER_SIDE,
   type Pair,
   type Point,
   type Side,
@@ -37,7 +37,7 @@ function toFingertips({ pose }: Scene, side: Side): Point[] {
 
 /** An arm's bare stretches, less the other's hand lying on its sleeve. */
 function stretchesOn(scene: Scene, skin: Field, side: Side): BareStretch[] {
-  const hand = toFingertips(scene, otherSide(side)).slice(2);
+  const hand = toFingertips(scene, OTHER_SIDE[side]).slice(2);
   const isOtherHand = (at: Point) => nearestOn(hand, at).distance < REACH * scene.span;
   return findBareStretches(scene, skin, armBones(scene.pose, side), [0, 3.2]).filter(
     ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),

@@ -14,19 +14,19 @@ import type { Scene } from './scene.ts';
 /** In spans: how far cloth may stick out past what the models saw. */
 const REACH = 0.25;
 /** A shadow is darker than its wall and of its hue. Lost cloth is lighter, in L*, or off in a* and b*. */
-const UNLIKE_SHADOW = { lighter: 2, hue: 12 };
+const UNLIKE_SHADOW = { lighter: 2, hue: 8 };
 /** In spans: the widest shaded fold between lit pieces of cloth. */
 const FOLD = 0.1;
 
 /** The pieces that lie against the clothes and end within reach. Others are patches of the wall. */
-function attachedPieces(lost: Mask, labels: Mask, far: Mask): Mask {
+function attachedPieces(lost: Mask, labels: Mask, far: Mask, span: number): Mask {
   const { ids } = findComponents(open(lost, 1));
-  const piecesBeside = (mask: Mask) => {
-    const { data } = dilate(mask, 2);
+  const piecesBeside = (mask: Mask, gap: number) => {
+    const { data } = dilate(mask, gap);
     return new Set(ids.filter((id, i) => id > 0 && data[i] > 0));
   };
-  const attached = piecesBeside(maskOfLabels(labels, Material.Upper, Material.Lower));
-  for (const id of piecesBeside(far)) attached.delete(id);
+  const attached = piecesBeside(maskOfLabels(labels, Material.Upper, Material.Lower), FOLD * span);
+  for (const id of piecesBeside(far, 2)) attached.delete(id);
   return maskWhere(lost, (i) => ids[i] > 0 && attached.has(ids[i]));
 }
 
@@ -66,7 +66,7 @@ export function reclaimLostCorners(
       );
     });
     if (!lost.data.includes(255)) continue;
-    const found = attachedPieces(lost, labels, far);
+    const found = attachedPieces(lost, labels, far, span);
     if (!found.data.includes(255)) continue;
     const round = dilate(found, FOLD * span).data;
     const whole = close(
