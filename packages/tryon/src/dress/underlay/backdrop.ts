@@ -1,12 +1,14 @@
 import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
-import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
+import { boxBlur } from '../../raster/blur.ts';
+import { coarseAt, coarsen } from '../../raster/coarse.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
 import { dilate, erode } from '../../raster/morphology.ts';
 import { eachCovered } from '../../raster/runs.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
+import { without } from '../../raster/sets.ts';
+import type { Picture } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
-import type { UnderlayRequest } from '../types.ts';
+import type { Canvas } from './canvas.ts';
 import { hairBehindOf } from './hair-behind.ts';
 import { blendColour, blendPixel, foldInto, isArm } from './pixels.ts';
 
@@ -15,7 +17,9 @@ const RIM = { spans: 0.035, leastPixels: 8 };
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
-const UPRIGHT_COST = 2.5;
+const UPRIGHT_COST = 2;
+/** Backdrop whose `samples` along a line differ by `doubles` levels on average costs twice as much. */
+const CHANGE = { samples: 3, doubles: 16 };
 /** Backdrop that costs this many times as much as the nearest has no say. */
 const OUTWEIGHED = 2.5;
 /** Backdrop is trusted from this share of the rim outwards. */
@@ -47,6 +51,18 @@ function withoutSpeck({ data }: Picture, index: number, edge: number, stride: nu
   const beyond = data[4 * (index + SPECK.width * stride) + 1];
   const isPlain = Math.abs(beyond - data[4 * edge + 1]) < SPECK.levels;
   return isPlain && Math.abs(beyond - data[4 * index + 1]) > SPECK.levels ? edge : index;
+}
+
+/** How much the backdrop changes along a line. One that changes little is likely to run on behind the person. */
+function changeAlong({ data }: Picture, edge: number, length: number, stride: number): number {
+  let change = 0;
+  for (let n = 1; n <= CHANGE.samples; n++) {
+    const further = edge + Math.floor((n * length) / CHANGE.samples) * stride;
+    change +=
+      Math.abs(data[4 * further] - data[4 * edge]) +
+      Math.abs(data[4 * further + 2] - data[4 * edge + 2]);
+  }
+  return change / (2 * CHANGE.samples * CHANGE.doubles);
 }
 
 /**
@@ -82,11 +98,12 @@ export function backdropBrush(
       while (gap <= limit && !clear.data[index + gap * stride]) gap += STRIDE;
       if (gap > limit) continue;
       while (clear.data[index + (gap - 1) * stride]) gap--;
-      furthest = Math.min(furthest, OUTWEIGHED * gap * cost);
       const edge = index + gap * stride;
       const mirrored = edge + Math.min(room - gap, foldInto(gap, turn)) * stride;
       const from = 4 * (clear.data[mirrored] ? withoutSpeck(photo, mirrored, edge, stride) : edge);
-      const nearness = 1 / (gap * cost * gap * cost);
+      const away = gap * cost * (1 + changeAlong(photo, edge, Math.min(room - gap, turn), stride));
+      const nearness = 1 / (away * away);
+      furthest = Math.min(furthest, OUTWEIGHED * away);
       const weight = nearness * nearness;
       total += weight;
       red += weight * data[from];
@@ -99,23 +116,18 @@ export function backdropBrush(
 }
 
 /** Replaces what is gone, and the rim round it, with the backdrop, wherever that can show. In place. */
-export function eraseToBackdrop(
-  picture: Picture,
-  { body, cover }: UnderlayRequest,
-  gone: Mask,
-): void {
+export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): void {
   const rim = rimOf(body.span);
   const { width, data: regions } = body.regions;
   const brush = backdropBrush(picture, body);
-  const near = coarseBlur(gone, 0.6 * rim);
+  const step = Math.round(rim / 2);
+  const near = { ...boxBlur(coarsen(gone, step), 2), step };
   // An arm's soft edge lies outside its label.
   const around = [-1, 1, -width, width].map((step) => SOFT_EDGE * step);
   const isBesideArm = (index: number) =>
     around.some((step) => isArm(regions[index + step]) && !gone.data[index + step]);
-  const clear = clearOf(body).data;
   const renewed = newMask(gone).data;
-  eachCovered(dilate(gone, 1.2 * rim), (i, x, y) => {
-    if (cover.data[i] === 255 || clear[i]) return;
+  eachCovered(without(without(dilate(gone, rim), hidden), clearOf(body)), (i, x, y) => {
     let share = 1;
     if (regions[i] === Region.Background) {
       const nearness = coarseAt(near, x, y);

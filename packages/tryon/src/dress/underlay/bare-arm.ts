@@ -4,8 +4,8 @@ import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
-import { type Edge, radiusAt, reachAt } from '../figure/limb.ts';
-import { OUT_OF_FRAME } from '../figure/probe.ts';
+import { type Edge, frameAt, radiusAt, reachAt } from '../figure/limb.ts';
+import { OUT_OF_FRAME, regionAt, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Arm, Figure, Limb } from '../figure/types.ts';
 import { ARM } from './anatomy.ts';
@@ -18,6 +18,8 @@ const WAIST = 1.04;
 const POSITIONS = steps(0, 2, 81);
 /** The bare arm is measured this far past the worn cuff. */
 const MEASURED = 0.4;
+/** In spans: how far from its bones an arm's edge is looked for. */
+const FURTHEST_EDGE = 0.32;
 /** An arm that leaves the frame this soon after its cuff shows too little to be called hidden. */
 const CUT_OFF = 0.15;
 /** Past a cuff that ends beyond this position there is only the hand. */
@@ -50,7 +52,9 @@ interface Sighting {
 function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge, cuff: number): Sighting[] {
   const all = steps(cuff + 0.025, cuff + (cuff > AT_WRIST ? 0.1 : MEASURED), 16).flatMap(
     (position) => {
-      const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.32 * body.span)?.[edge];
+      const found = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span)?.[
+        edge
+      ];
       return found && found.stoppedBy !== OUT_OF_FRAME ? { position, ...found } : [];
     },
   );
@@ -66,6 +70,16 @@ function sightingsOf(body: Body, arm: Limb, side: Side, edge: Edge, cuff: number
     reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),
   }));
 }
+
+/** The outer edge of an arm that the worn top half hides, wherever it shows from a position down. */
+const glimpsesOf = (body: Body, arm: Limb, side: Side, from: number): Sighting[] =>
+  POSITIONS.filter((position) => position > from).flatMap((position) => {
+    const { centre, out } = frameAt(arm, position);
+    const reach = steps(0, FURTHEST_EDGE * body.span, 60).findLast(
+      (length) => regionAt(body, stepFrom(centre, out, length)) === ARM_REGION[side],
+    );
+    return reach === undefined ? [] : { position, reach };
+  });
 
 /** An arm that never comes out of its sleeve has gone behind the trunk where the worn top is narrowest. */
 function behindTop(body: Body, arm: Limb, cuff: number, most: number): Sighting {
@@ -135,7 +149,8 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const atWrist = (reach: number) =>
     cuff > WRIST && !isNarrow ? [{ position: WRIST - 0.05, reach: reach - handSwell }] : [];
   const filling = (edge: Edge) => [insideSleeve(body, figure, arm, edge, Math.min(cuff, 2))];
-  const atHand = isHidden && isSeen ? sightingsOf(body, arm, side, 'outer', AT_WRIST) : [];
+  const further =
+    (isHidden && isSeen) || arm.peepsOut ? glimpsesOf(body, arm, side, cuff + MEASURED) : [];
   const atCuff = (reach: number) => [{ position: cuff + 0.05, reach }];
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - 0.012 * span;
   return {
@@ -148,7 +163,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
         : isCutOff
           ? filling('outer')
           : [behindTop(body, arm, cuff, 0.6 * radius)]),
-      ...atHand.slice(-1),
+      ...further,
     ]),
     inner: outline('inner', Math.max(usualRadius(span, 0), 2 * usualRadius(span, 0) - cap), [
       ...inSleeve('inner'),

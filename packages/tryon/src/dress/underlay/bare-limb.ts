@@ -1,7 +1,11 @@
 import type { Body } from '../../body/types.ts';
 import { cross, distance, point, scale, unit } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
+import { boxAround } from '../../raster/box.ts';
+import { newMask } from '../../raster/create.ts';
+import type { Mask, Size } from '../../raster/types.ts';
 import { bendOf, frameAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
@@ -9,6 +13,8 @@ import { bump } from './skin-tone.ts';
 
 /** No worn cuff hangs past this position. */
 const FURTHEST_CUFF = 2.6;
+/** In pixels: no part of a limb that matters is narrower than this. */
+const LEAP = 8;
 /** A joint that is bent double stands out by this share of its radius. */
 const JOINT_POINT = 0.14;
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
@@ -88,6 +94,29 @@ export function limbReach(limb: Limb): (x: number, y: number) => boolean {
   return (x, y) =>
     squaredDistance(upper, upper.length, x, y) < reach ||
     squaredDistance(lower, (FURTHEST_CUFF - 1) * lower.length, x, y) < reach;
+}
+
+/** The pixels of a limb whose place passes a test, which is run at every pixel only along the edge. */
+export function partOfLimb(limb: Limb, frame: Size, test: (place: LimbPlace) => boolean): Mask {
+  const placeOf = limbGauge(limb);
+  const ends = [...limb.joints, atIndex(limb.joints, FURTHEST_CUFF)];
+  const { left, top, width, height } = boxAround(
+    ends,
+    Math.max(...limb.outer, ...limb.inner),
+    frame,
+  );
+  const part = newMask(frame);
+  for (let y = top; y < top + height; y++) {
+    let before = false;
+    for (let from = left; from < left + width; from += LEAP) {
+      const to = Math.min(from + LEAP, left + width);
+      const passes = test(placeOf(to - 1, y));
+      for (let x = from; x < to && (passes || before); x++)
+        if (passes === before || test(placeOf(x, y))) part.data[y * frame.width + x] = 255;
+      before = passes;
+    }
+  }
+  return part;
 }
 
 /** The distances from the bone to both edges of the given regions, if the limb is there. */

@@ -15,7 +15,7 @@ import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { SIGN } from '../figure/probe.ts';
-import { fromShoulders } from '../figure/trunk.ts';
+import { fromShoulders, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Paint } from './painter.ts';
@@ -29,8 +29,6 @@ import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
 export const SKIN_LIMIT = 0.21;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
-/** In spans: half the width of the widest neckline of a sleeved garment. */
-export const WIDEST_NECKLINE = 0.4;
 /** The neck's half width in spans, where a collar hides it. */
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
@@ -65,13 +63,18 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
   const joint = local(body.pose.shoulder[side]);
   const drop = body.wornSleeve[side] < STRAP.sleeve ? -STRAP.room : CLOTH_THICKNESS;
   const lowered = (p: Point) => point(p.x, p.y + drop);
+  // On the side that a body is turned to, the chest stands out past the shoulder.
+  const furthest = (x: number, depth: number) => {
+    const chest = (sign * sliceAt(figure.trunk, depth * body.span).reach[side]) / body.span;
+    return sign * (chest - x) > 0 ? mix(x, chest, smoothstep(0.4, 0.7, sign * figure.turn)) : x;
+  };
   const corners = [
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
     lowered(between(neck, tip, 0.08)),
     lowered(lowered(between(neck, tip, 0.8))),
-    point(joint.x + sign * 0.06, joint.y + 0.05),
-    point(joint.x - sign * 0.02, joint.y + 0.75),
+    point(furthest(joint.x + sign * 0.06, 0.05), joint.y + 0.05),
+    point(furthest(joint.x - sign * 0.02, 0.6), joint.y + 0.75),
   ];
   return smoothLine(resample(corners, 26), 1);
 }
@@ -133,7 +136,9 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
       at.y -
       SKIN_LIMIT +
       0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
-      ARMPIT * smoothstep(0.33, 0.47, Math.abs(at.x));
+      ARMPIT *
+        smoothstep(0.7, 0.4, SIGN[side] * figure.turn) *
+        smoothstep(0.33, 0.47, Math.abs(at.x));
     const onNeck = smoothstep(notch.y, notch.y - 0.14, at.y);
     const turnsAway =
       smoothstep(ROUNDING.width, 0, depth) * mix(ROUNDING.shoulder, ROUNDING.neck, onNeck);

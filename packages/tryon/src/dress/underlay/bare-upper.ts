@@ -6,20 +6,22 @@ import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxAround } from '../../raster/box.ts';
 import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { union } from '../../raster/sets.ts';
 import { frameAt } from '../figure/limb.ts';
 import { SIGN } from '../figure/probe.ts';
-import { fromShoulders, onTrunk } from '../figure/trunk.ts';
+import { onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { ARM } from './anatomy.ts';
 import { backgroundOf } from './backdrop.ts';
 import type { BareArm } from './bare-arm.ts';
-import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
-import { shoulderPainter, WIDEST_NECKLINE } from './bare-shoulders.ts';
+import { limbGauge, type LimbPlace, partOfLimb } from './bare-limb.ts';
+import { shoulderPainter } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
 import type { Paint, Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
+import { openingTest } from './neckline.ts';
 import { mixRgb } from './pixels.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
@@ -27,7 +29,7 @@ const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.022, rounding: 0.16 };
 /** The position of the knuckles. */
-const KNUCKLES = 2.3;
+const KNUCKLES = 2.5;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 
@@ -89,17 +91,18 @@ function shoulderRounder({ span }: Body, { shoulders }: Figure, arm: BareArm) {
 
 /** The neck, the shoulders and any arms given, as they would be without the worn top. */
 export function upperBodyPainter(
-  { body, figure, scene, fit, cut }: UnderlayRequest,
+  request: UnderlayRequest,
   bareArms: BareArm[],
   underLayer: Rgb,
 ): Painter {
+  const { body, figure, scene, fit, cut } = request;
   const { span, photo, pose, wornSleeve } = body;
+  const isOpen = openingTest(request);
   const shoulders = shoulderPainter(body, figure, scene.sideLight, underLayer);
   const insideOutline = outlineGaugeOf(body);
   const arms = bareArms.map((arm) => ({
     ...arm,
     placeOf: limbGauge(arm),
-    isNear: limbReach(arm),
     rounded: shoulderRounder(body, figure, arm),
     colours: limbColours(
       body,
@@ -107,10 +110,13 @@ export function upperBodyPainter(
       { region: ARM_REGION[arm.side], hem: wornSleeve[arm.side], marks: ARM.marks },
       scene.sideLight,
     ),
-    end: wornSleeve[arm.side] + OVERLAP,
-    trimmedTo: Math.max(arm.shown < Infinity ? 0 : 2, wornSleeve[arm.side] + 0.08),
+    end: arm.peepsOut ? KNUCKLES : wornSleeve[arm.side] + OVERLAP,
+    trimmedTo: Math.max(arm.shown < Infinity && !arm.peepsOut ? 0 : 2, wornSleeve[arm.side] + 0.08),
     // A loose top may have hidden more of an arm that hangs behind it.
-    guessedEnd: Math.max(wornSleeve[arm.side] + OVERLAP, arm.shown < Infinity ? KNUCKLES : 0),
+    guessedEnd: Math.max(
+      wornSleeve[arm.side] + OVERLAP,
+      arm.shown < Infinity || arm.peepsOut ? KNUCKLES : 0,
+    ),
   }));
   const extent = [
     middle(pose.mouth),
@@ -129,17 +135,13 @@ export function upperBodyPainter(
 
   return {
     box: boxAround(extent, 0.27 * span, photo),
-    isInFront(x, y) {
-      for (const arm of arms)
-        if (arm.isNear(x, y) && isOverTrunk(arm, arm.placeOf(x, y))) return true;
-      return false;
-    },
+    front:
+      arms.length > 0
+        ? union(...arms.map((arm) => partOfLimb(arm, photo, (place) => isOverTrunk(arm, place))))
+        : undefined,
     paintAt(x, y) {
       // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
-      const isAside =
-        cut.sleeve !== 'none' &&
-        Math.abs(fromShoulders(figure.trunk, point(x, y)).across) > WIDEST_NECKLINE * span;
-      let paint = isAside ? undefined : shoulders(point(x, y));
+      let paint = isOpen(x, y) ? shoulders(point(x, y)) : undefined;
       for (const { placeOf, rounded, colours, end, guessedEnd, trimmedTo, shown, side } of arms) {
         const place = rounded(placeOf(x, y), x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;

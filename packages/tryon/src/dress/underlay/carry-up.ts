@@ -4,9 +4,9 @@ import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
 import { maskOfLabels } from '../../raster/create.ts';
+import { without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { SIGN } from '../figure/probe.ts';
-import type { UnderlayRequest } from '../types.ts';
 import type { Canvas } from './canvas.ts';
 import { lowerClothIn, SHADOW } from './lower-cloth.ts';
 import type { NewHem } from './new-hem.ts';
@@ -50,21 +50,21 @@ function outlineOf({ regions, span }: Body, box: Box, corner: Point, side: Side)
 
 /** Continues the lower garment up through the worn top's tail, to the new hem. In place. */
 export function carryLowerUp(
-  { picture, backdrop }: Canvas,
-  { body, cover }: UnderlayRequest,
+  { picture, hidden, backdrop }: Canvas,
+  body: Body,
   fates: Mask,
   hem: NewHem,
 ): void {
   const { regions, span } = body;
-  const tail = maskOfLabels(fates, Fate.Tail);
-  for (let i = 0; i < tail.data.length; i++) if (cover.data[i] === 255) tail.data[i] = 0;
+  const tail = without(maskOfLabels(fates, Fate.Tail), hidden);
   const box = boundsOf(tail, AROUND * span);
+  const seam = boundsOf(tail, 2 * SHADOW * span);
   const clothAt = box && lowerClothIn(body, box);
-  if (!clothAt) return;
+  if (!clothAt || !seam) return;
   const { left, right } = forBothSides((side) => outlineOf(body, box, hem.corners[side], side));
-  const near = boxBlur(crop(tail, box), 1.5 * SHADOW * span).data;
-  eachInBox(box, picture, (i, inPhoto, x, y) => {
-    if (near[i] < 1 || cover.data[inPhoto] === 255) return;
+  const near = boxBlur(crop(tail, seam), 1.5 * SHADOW * span).data;
+  eachInBox(seam, picture, (i, inPhoto, x, y) => {
+    if (near[i] < 1 || hidden.data[inPhoto]) return;
     const region = regions.data[inPhoto];
     const inside = Math.min(x - left[y - box.top], right[y - box.top] - x);
     // The tail's shadow goes with it, and so does any gap that its edge left.

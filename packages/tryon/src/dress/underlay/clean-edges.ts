@@ -1,5 +1,6 @@
-import { Region } from '../../body/types.ts';
-import type { UnderlayRequest } from '../types.ts';
+import { type Body, Region } from '../../body/types.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { without } from '../../raster/sets.ts';
 import type { Canvas } from './canvas.ts';
 import { blendPixel, isArm } from './pixels.ts';
 
@@ -14,15 +15,11 @@ const HARD_EDGED: number[] = [
 ];
 
 /** Softens what stays where it now meets the backdrop, and takes the old cloth's tint off arms. */
-export function cleanEdges(
-  { picture, gone, backdrop }: Canvas,
-  { body, cover }: UnderlayRequest,
-): void {
+export function cleanEdges({ picture, gone, hidden, backdrop }: Canvas, body: Body): void {
   const { width, data: regions } = body.regions;
   const [erased, open] = [gone.data, backdrop.data];
   const ways = [-1, 1, -width, width];
-  for (let i = open.indexOf(255); i >= 0; i = open.indexOf(255, i + 1)) {
-    if (cover.data[i] === 255) continue;
+  eachCovered(without(backdrop, hidden), (i) => {
     for (const step of ways) {
       const region = regions[i + step];
       if (open[i + step] !== 0 || erased[i + step]) continue;
@@ -32,5 +29,5 @@ export function cleanEdges(
         for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);
       blendPixel(picture, i + step, picture, i, 0.4);
     }
-  }
+  });
 }

@@ -1,7 +1,7 @@
 import { Region } from '../../body/types.ts';
 import { piecesOf } from '../../raster/components.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { subset, union, without } from '../../raster/sets.ts';
+import { union, without } from '../../raster/sets.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backgroundOf } from './backdrop.ts';
 import type { Canvas } from './canvas.ts';
@@ -16,20 +16,15 @@ const LARGEST_CRACK = { trunk: 0.008, sleeve: 0.001 };
 const CRACK_LIGHT = 0.55;
 /** In pixels: a crack with hair this near above it shows that hair instead. */
 const HAIR_REACH = 10;
-/** Out of 255: nothing shows through cloth that covers this much. */
-const OPAQUE = 250;
 
 /** Fills pinholes between arms and cloth with that cloth in shadow, so that no backdrop shines through. */
 export function fillCracks(
-  { picture, backdrop }: Canvas,
+  { picture, hidden, backdrop }: Canvas,
   { body, cover, sleeveCover }: UnderlayRequest,
   cloth: Rgb,
 ): void {
   const { photo, regions, span } = body;
-  const seeThrough = without(
-    union(backdrop, backgroundOf(body)),
-    subset(cover, (i) => cover.data[i] >= OPAQUE),
-  );
+  const seeThrough = without(union(backdrop, backgroundOf(body)), hidden);
   const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
   for (const { runs, area, touchesFrame } of piecesOf(seeThrough)) {
     if (touchesFrame || area > LARGEST_CRACK.trunk * span ** 2) continue;

@@ -3,15 +3,17 @@ import { noise, scatter } from '../../geometry/noise.ts';
 import { scale } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
-import { type Coarse, coarseAt } from '../../raster/coarse.ts';
+import { boundsOf, type Box, crop } from '../../raster/box.ts';
+import { type Coarse, coarseAt, coarsen } from '../../raster/coarse.ts';
 import { fieldOf, newMask, newPicture } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { indexAt, pointOf } from '../../raster/resample.ts';
-import { subset } from '../../raster/sets.ts';
-import type { Field, Mask } from '../../raster/types.ts';
+import { dilate } from '../../raster/morphology.ts';
+import { pointOf } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above, subset, union, without } from '../../raster/sets.ts';
+import type { Mask } from '../../raster/types.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backdropBrush } from './backdrop.ts';
 import type { Canvas } from './canvas.ts';
@@ -21,6 +23,8 @@ import { flushed, shadeSkin } from './skin-tone.ts';
 
 /** In spans: real skin this near old cloth lies in its shadow, and is painted over. */
 const SEAM = 0.06;
+/** In pixels: skin is painted this far under the new cloth's edge. */
+const UNDER_EDGE = 3;
 /**
  * Painted skin is compared with the real skin `within` this many spans, and follows it for `carry`
  * spans. A pixel that is redder or greener by `mostTint` levels is a scrap of cloth, and a limb that
@@ -46,14 +50,14 @@ function correctionOf(
   gone: Mask,
   painter: Painter,
   box: Box,
-  away: Field,
+  awayAt: (x: number, y: number) => number,
 ): Coarse[] {
   const step = Math.ceil(CELL.match * span);
   const cells = { width: Math.ceil(box.width / step), height: Math.ceil(box.height / step) };
   const [errors, trusted] = [newPicture(cells), newMask(cells)];
   for (let cell = 0; cell < trusted.data.length; cell++) {
     const at = scale(pointOf(cells, cell), step);
-    const apart = away.data[indexAt(box, at)] / span;
+    const apart = awayAt(box.left + at.x, box.top + at.y) / span;
     const i = (box.top + at.y) * photo.width + box.left + at.x;
     if (apart < 0.6 * SEAM || apart > MATCH.within) continue;
     const round = [0, -3, 3, -3 * photo.width, 3 * photo.width];
@@ -95,26 +99,36 @@ function mottled(colour: Rgb, x: number, y: number): Rgb {
   return shadeSkin(flushed(colour, flush), light);
 }
 
-/** The erased cloth that will show, inside the painter's box and with room round it. */
-function baredPart({ body, cover, sleeveCover }: UnderlayRequest, gone: Mask, painter: Painter) {
+/** The erased cloth that will show inside the painter's box. */
+function baredPart(
+  { gone, hidden }: Canvas,
+  { body, sleeveCover }: UnderlayRequest,
+  painter: Painter,
+) {
+  const covered = painter.front ? without(hidden, painter.front) : hidden;
   const { left, top, width, height } = painter.box;
-  const bared = subset(gone, (i, x, y) => {
-    if (x < left || y < top || x >= left + width || y >= top + height) return false;
-    if (sleeveCover.data[i] === 255 || isArm(body.regions.data[i])) return false;
-    return cover.data[i] < 255 || Boolean(painter.isInFront?.(x, y));
+  return subset(without(gone, covered), (i, x, y) => {
+    const isInBox = x >= left && y >= top && x < left + width && y < top + height;
+    return isInBox && sleeveCover.data[i] < 255 && !isArm(body.regions.data[i]);
   });
-  const box = boundsOf(bared, MATCH.within * body.span);
-  return box && { box, away: distanceTo(crop(bared, box)) };
+}
+
+/** Gives a function that tells roughly how many pixels a point of the box is from the mask. */
+function distanceGauge(mask: Mask, box: Box, step: number) {
+  const cells = { ...distanceTo(above(coarsen(crop(mask, box), step), 0)), step };
+  return (x: number, y: number) => step * coarseAt(cells, x - box.left, y - box.top);
 }
 
 /** Paints a part of the body where its old cloth is gone, fading into the real skin beside it. */
 export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Painter): void {
   const { picture, gone, backdrop, paintedFront } = canvas;
   const { regions, span } = request.body;
-  const bared = baredPart(request, gone, painter);
-  if (!bared) return;
-  const { box, away } = bared;
-  const correction = correctionOf(request.body, gone, painter, box, away);
+  const bared = baredPart(canvas, request, painter);
+  const box = boundsOf(bared, MATCH.within * span);
+  if (!box) return;
+  const step = Math.ceil(CELL.model * span);
+  const awayAt = distanceGauge(bared, box, step);
+  const correction = correctionOf(request.body, gone, painter, box, awayAt);
   const paintAt = onLattice(
     (x, y) => {
       const paint = painter.paintAt(x, y);
@@ -125,29 +139,24 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
       return paint;
     },
     box,
-    Math.ceil(CELL.model * span),
+    step,
   );
   const { softness } = request.scene;
   const erase = backdropBrush(picture, request.body);
 
-  eachInBox(box, picture, (i, inPhoto, x, y) => {
+  const beside = without(dilate(bared, 1.3 * SEAM * span), gone);
+  eachCovered(union(dilate(bared, UNDER_EDGE), beside), (inPhoto, x, y) => {
     const region = regions.data[inPhoto];
     const isGone = gone.data[inPhoto] > 0;
+    if (!isGone && !isSkinRegion(region) && region !== Region.Background) return;
     const fade = region === Region.Background ? 1 : 0.3;
-    const share = smoothstep(1.3 * SEAM * span, fade * SEAM * span, away.data[i]);
-    if (
-      isGone
-        ? away.data[i] > 3
-        : share === 0 || !(isSkinRegion(region) || region === Region.Background)
-    )
-      return;
+    const share = isGone ? 1 : smoothstep(1.3 * SEAM * span, fade * SEAM * span, awayAt(x, y));
+    if (share === 0) return;
     const paint = paintAt(x, y);
     if (!paint || (paint.sureness === 0 && !backdrop.data[inPhoto])) return;
     const alpha = smoothstep(-softness, softness, paint.depth);
     // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
-    const isBeside =
-      region === Region.Background && paint.trims !== undefined && away.data[i] < SEAM * span;
-    if (alpha < 1 && !isGone && (paint.trims === region || isBeside)) {
+    if (alpha < 1 && !isGone && paint.trims === region) {
       erase(inPhoto, Math.min(1, 2 * share) * (1 - alpha));
       backdrop.data[inPhoto] = 255;
     }
@@ -159,6 +168,6 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     const shown = isGone ? alpha : alpha * share * paint.sureness * (1 - paint.clothed);
     blendColour(picture, inPhoto, [colour[0] * grain, colour[1] * grain, colour[2] * grain], shown);
     if (alpha > 0.5) backdrop.data[inPhoto] = 0;
-    if (alpha > 0.5 && isGone && painter.isInFront?.(x, y)) paintedFront.data[inPhoto] = 255;
+    if (alpha > 0.5 && isGone && painter.front?.data[inPhoto]) paintedFront.data[inPhoto] = 255;
   });
 }

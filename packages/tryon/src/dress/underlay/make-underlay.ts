@@ -1,5 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { above } from '../../raster/sets.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 import { eraseToBackdrop } from './backdrop.ts';
 import { legPainter } from './bare-legs.ts';
@@ -33,12 +34,13 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const canvas: Canvas = {
     picture: { ...body.photo, data: new Uint8Array(body.photo.data) },
     gone,
+    hidden: above(request.cover, 254),
     backdrop: { ...gone, data: new Uint8Array(gone.data) },
     paintedFront: newMask(gone),
   };
 
-  eraseToBackdrop(canvas.picture, request, gone);
-  if (!plan.keepsTail) carryLowerUp(canvas, request, fates, hem);
+  eraseToBackdrop(canvas, body);
+  if (!plan.keepsTail) carryLowerUp(canvas, body, fates, hem);
   const { cloth, underLayer } = plainColoursOf(request);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {
@@ -47,7 +49,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   if (isUpper) restoreStrands(canvas, request, plan);
   if (isUpper) joinPeepingArms(canvas, request);
   fillCracks(canvas, request, cloth);
-  cleanEdges(canvas, request);
+  cleanEdges(canvas, body);
   const inFront = inFrontOf(request, fates, canvas.paintedFront);
   return {
     picture: canvas.picture,

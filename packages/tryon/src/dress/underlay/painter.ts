@@ -1,6 +1,7 @@
 import { mix } from '../../geometry/scalar.ts';
 import type { Box } from '../../raster/box.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import type { Mask } from '../../raster/types.ts';
 
 /** What a part of the body looks like at one pixel. */
 export interface Paint {
@@ -23,7 +24,7 @@ export interface Painter {
   box: Box;
   paintAt: PaintAt;
   /** Where the part lies in front of the new cloth. */
-  isInFront?(x: number, y: number): boolean;
+  front?: Mask;
 }
 
 /** In levels of green: corners of a cell that differ by more than this have an edge between them. */

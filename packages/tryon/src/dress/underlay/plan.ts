@@ -118,8 +118,8 @@ export function planUnderlay(request: UnderlayRequest): Plan {
     paintedArms: keepsSleeves
       ? []
       : arms.filter(
-          ({ shown, side }) =>
-            baresArms || (shown < Infinity && fit.sleeveEnd[side] < SHORT_SLEEVE),
+          ({ shown, peepsOut, side }) =>
+            baresArms || ((shown < Infinity || peepsOut) && fit.sleeveEnd[side] < FULL_LENGTH),
         ),
     keepsNeck:
       neckOf(body) !== 'bare' ||

@@ -4,14 +4,16 @@ import { distance, forBothSides, point, type Side, SIDES } from '../../geometry/
 import { boundsOf } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { stepFrom } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
+import { backgroundOf } from './backdrop.ts';
 import { limbGauge, limbReach, MOST_COVERED } from './bare-limb.ts';
-import { WIDEST_NECKLINE } from './bare-shoulders.ts';
 import { isBelowArmhole } from './in-front.ts';
+import { openingTest } from './neckline.ts';
 import { FLARE, type NewHem } from './new-hem.ts';
 import type { Plan } from './plan.ts';
 import { hoodOf } from './worn-neck.ts';
@@ -29,8 +31,8 @@ export const Fate = {
 
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
-/** In spans: kept cloth this far above the shoulder joints is a hood or a scarf, however wide. */
-const ABOVE_SHOULDERS = 0.3;
+/** In spans below the shoulder joints: where openings show kept cloth. Higher up it is a hood or a scarf. */
+const YOKE = { top: -0.3, bottom: 0.8 };
 
 /** Tells whether a pixel is a worn sleeve past the new cuff, no wider at first than that cuff. */
 function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
@@ -82,6 +84,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
     plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
   const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
 
+  const isOpen = openingTest(request);
   const hood = plan.hoodIsOver ? hoodOf(body) : undefined;
 
   const ofTop = (x: number, y: number, covered: number) => {
@@ -93,12 +96,8 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
       return Fate.Over;
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
     if (!plan.keepsNeck) return Fate.Goes;
-    const { across, depth } = fromShoulders(figure.trunk, point(x, y));
-    const isInOpening =
-      cut.sleeve === 'none' ||
-      depth < -ABOVE_SHOULDERS * span ||
-      Math.abs(across) < WIDEST_NECKLINE * span;
-    return isInOpening && depth < 0.8 * span ? Fate.Stays : Fate.Goes;
+    const depth = fromShoulders(figure.trunk, point(x, y)).depth / span;
+    return depth < YOKE.top || (depth < YOKE.bottom && isOpen(x, y)) ? Fate.Stays : Fate.Goes;
   };
   const ofLower = (x: number, y: number) => {
     if (!isUpper && y < waistband) return Fate.Stays;
@@ -129,11 +128,9 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   };
 
   const fates = newMask(regions);
-  for (let y = 0, i = 0; y < regions.height; y++) {
-    for (let x = 0; x < regions.width; x++, i++) {
-      if (regions.data[i] !== Region.Background)
-        fates.data[i] = fateOf(regions.data[i], x, y, cover.data[i]);
-    }
+  for (const { y, from, to } of runsOf(backgroundOf(body), false)) {
+    for (let x = from, i = y * regions.width + from; x < to; x++, i++)
+      fates.data[i] = fateOf(regions.data[i], x, y, cover.data[i]);
   }
   return fates;
 }
