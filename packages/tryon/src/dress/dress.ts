@@ -76,6 +76,6 @@ export function dress(body: Body, garment: Garment): Picture {
   if (hangsFromShoulders(cut.kind))
     dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
-  lightCloth(layers, sceneOf(body), body.span, WORN_LIGHT[cut.kind]?.(body));
+  lightCloth(layers, cover, sceneOf(body), body.span, WORN_LIGHT[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body), sceneOf(body));
 }

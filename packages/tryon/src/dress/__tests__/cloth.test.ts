@@ -107,6 +107,13 @@ describe('plain cloth', () => {
     expect(Math.max(...levels) - Math.min(...levels)).toBeGreaterThan(8);
   });
 
+  it('stays cream when it is cream', () => {
+    const garment = dummyGarment();
+    garment.texture.data = garment.texture.data.map((v, i) => [252, 244, 218, v][i % 4]);
+    const [red, , blue] = colourAt(dress(dummyBody(), garment), point(240, 190));
+    expect(red - blue).toBeGreaterThan(29);
+  });
+
   it('shows a dark sleeve apart from the trunk that it crosses', () => {
     const body = dummyBody({ raise: 0.1, bend: -1.6 });
     const forearm = atIndex([body.pose.elbow.left, body.pose.wrist.left], 0.5);

@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { blurPicture } from '../../raster/blur.ts';
 import { coarseAt } from '../../raster/coarse.ts';
+import { maskWhere } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
+import { bloomOver } from '../light/bloom.ts';
 import { readScene } from '../light/scene.ts';
 import { readWornLight } from '../light/worn-light.ts';
 import { COLOURS, dummyBody } from './dummy.ts';
@@ -86,10 +88,16 @@ describe('the scene', () => {
   });
 
   it('veils the side that is against a bright window, and nothing in a white studio', () => {
-    const { bloom } = readScene(against(({ x }) => (x > 300 ? [255, 255, 255] : [90, 90, 90])));
-    expect(coarseAt(bloom, 298, 400)).toBeGreaterThan(0.1);
-    expect(coarseAt(bloom, 200, 400)).toBe(0);
-    expect(readScene(dummyBody()).bloom).toBeUndefined();
+    const body = against(({ x }) => (x > 300 ? [255, 255, 255] : [90, 90, 90]));
+    const bloomAt = (clothEdge, x) => {
+      const cover = maskWhere(body.photo, (i) => pointOf(body.photo, i).x < clothEdge);
+      return coarseAt(bloomOver(cover, readScene(body).dazzle), x, 400);
+    };
+    expect(bloomAt(300, 298)).toBeGreaterThan(0.1);
+    expect(bloomAt(300, 200)).toBe(0);
+    // A wide skirt hides the window that was behind it.
+    expect(bloomAt(400, 320)).toBeCloseTo(0, 3);
+    expect(readScene(dummyBody()).dazzle).toBeUndefined();
   });
 
   it('leaves white alone in a bright photo, and dims and warms it under a dim lamp', () => {

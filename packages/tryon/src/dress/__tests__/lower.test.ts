@@ -156,3 +156,15 @@ it('lets a skirt sink between the knees of someone who sits', () => {
   for (const side of SIDES) expect(covers(pose.knee[side])).toBe(true);
   expect(hemAt(240)).toBeGreaterThan(hemAt(310) + 14);
 });
+
+it('hangs a skirt straight down past bent knees', () => {
+  const body = dummyBody();
+  for (const side of SIDES) body.pose.knee[side].x += 30;
+  for (const side of SIDES) body.pose.ankle[side].x -= 30;
+  body.regions.data.fill(Region.Background, 320 * body.regions.width);
+  const { covers } = wear(skirt, body);
+  const leftAt = (y) => steps(100, 240, 141).find((x) => covers(point(x, y)));
+  const flare = (from, to) => (leftAt(from) - leftAt(to)) / (to - from);
+
+  expect(Math.abs(flare(410, 440) - flare(340, 400))).toBeLessThan(0.15);
+});

@@ -22,6 +22,8 @@ export interface Layer extends Box, Relief {
 
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
 const MOST_TAPS = 4;
+/** One sample stands for at most this many texture pixels each way; more makes thin lines jagged. */
+const WIDEST_TAP = 1.3;
 /** An enlarged outline is sharpened at most this much; more shows the cut-out's pixel steps. */
 const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
@@ -58,8 +60,10 @@ function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
   }
   const acrossStep = Math.sqrt(planes[Plane.U] ** 2 + planes[Plane.V] ** 2);
   const downStep = Math.sqrt(planes[Plane.U + 1] ** 2 + planes[Plane.V + 1] ** 2);
-  brush.tapsX = clamp(Math.round(softness * acrossStep), Math.round(softness), MOST_TAPS) | 0;
-  brush.tapsY = clamp(Math.round(softness * downStep), Math.round(softness), MOST_TAPS) | 0;
+  const tapsFor = (step: number) =>
+    clamp(Math.ceil((softness * step) / WIDEST_TAP), Math.round(softness), MOST_TAPS) | 0;
+  brush.tapsX = tapsFor(acrossStep);
+  brush.tapsY = tapsFor(downStep);
   brush.edgeGain = clamp(1 / (softness * Math.min(acrossStep, downStep)), 1, MOST_EDGE_GAIN);
   brush.overlapStep =
     clamp(Math.round((SEAM_OVERLAP * Math.min(acrossStep, downStep)) / 3), 1, 9) | 0;

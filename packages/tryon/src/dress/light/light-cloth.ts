@@ -2,7 +2,9 @@ import { scatter } from '../../geometry/noise.ts';
 import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
+import type { Mask } from '../../raster/types.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
+import { bloomOver } from './bloom.ts';
 import { lampOf, shadingAt, type Lamp } from './lamp.ts';
 import { liftShadows } from './lift-shadows.ts';
 import type { Scene } from './scene.ts';
@@ -14,20 +16,32 @@ const SHEEN = { lit: 130, shaded: 46 };
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
-const RICH_SHADE = 0.7;
+const RICH_SHADE = 0.9;
 /** Highlights level off before they clip, at this much more than the room above the cloth's strongest channel. */
 const HEADROOM = 0.04;
+/** In hard light, bright cloth is true where it is lit, and this much darker overall for each unit of extra contrast. */
+const HARD_LIGHT = 0.2;
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 215, slope: 0.72 };
 
 /** The level of the light that spills from a bright background, before the photo's exposure dims it. */
 const DAZZLING = 300;
 
-const EASED = Float32Array.from({ length: 256 }, (_, level) =>
-  Math.min(level, HIGHLIGHT.from + (level - HIGHLIGHT.from) * HIGHLIGHT.slope),
+/** What is left of a colour, by its strongest channel. All channels ease alike, so that cream stays cream. */
+const EASING = Float32Array.from({ length: 256 }, (_, level) =>
+  Math.min(1, (HIGHLIGHT.from + (level - HIGHLIGHT.from) * HIGHLIGHT.slope) / level),
 );
 
-function usualShading(layers: Layer[], lamp: Lamp, worn: Coarse | undefined): number {
+/** All the light on one picture's cloth. */
+interface Lighting {
+  scene: Scene;
+  lamp: Lamp;
+  /** The broad light on the worn cloth. */
+  worn?: Coarse;
+  bloom?: Coarse;
+}
+
+function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
   const samples: number[] = [];
   for (const layer of layers) {
     const { alpha, left, top, width } = layer;
@@ -40,15 +54,10 @@ function usualShading(layers: Layer[], lamp: Lamp, worn: Coarse | undefined): nu
   return median(samples) || 0;
 }
 
-function lightLayer(
-  layer: Layer,
-  scene: Scene,
-  lamp: Lamp,
-  worn: Coarse | undefined,
-  usual: number,
-): void {
+function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
   const { colour, alpha, left, top, width, height } = layer;
-  const { black, grain, bloom } = scene;
+  const { black, grain } = scene;
+  const sunken = HARD_LIGHT * (scene.contrast - 1);
   const gains = Float64Array.from(scene.white, (white) => (white - black) / 255);
   const borrowed = new Float32Array(width);
   const veil = new Float32Array(width);
@@ -59,8 +68,8 @@ function lightLayer(
       if (alpha[i] === 0) continue;
       const strongest = Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2], 1);
       const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) * (1 / 255);
-      const shading = shadingAt(layer, lamp, i) + borrowed[x] - usual;
       const room = 1 - strongest * (1 / 255);
+      const shading = shadingAt(layer, lamp, i) + borrowed[x] - usual - sunken * (1 - room);
       const change =
         shading > 0
           ? (shading * (HEADROOM + room)) / (HEADROOM + room + shading)
@@ -70,7 +79,7 @@ function lightLayer(
       const offset = black + grain * scatter(x, y);
       for (let k = 0; k < 3; k++) {
         const flat = colour[3 * i + k];
-        const lit = EASED[flat] * (1 + change + richness * (strongest - flat)) + sheen;
+        const lit = EASING[strongest] * flat * (1 + change + richness * (strongest - flat)) + sheen;
         colour[3 * i + k] = mix(lit, DAZZLING, veil[x]) * gains[k] + offset;
       }
     }
@@ -80,12 +89,14 @@ function lightLayer(
 /** Shades the layers in place: roundness, folds, the light on the worn cloth, and the photo's cast and grain. */
 export function lightCloth(
   layers: Layer[],
+  cover: Mask,
   scene: Scene,
   span: number,
   worn: Coarse | undefined,
 ): void {
-  const lamp = lampOf(scene, span);
+  const bloom = scene.dazzle && bloomOver(cover, scene.dazzle);
+  const lighting = { scene, lamp: lampOf(scene, span), worn, bloom };
   layers.forEach(liftShadows);
-  const usual = usualShading(layers, lamp, worn);
-  for (const layer of layers) lightLayer(layer, scene, lamp, worn, usual);
+  const usual = usualShading(layers, lighting);
+  for (const layer of layers) lightLayer(layer, lighting, usual);
 }

@@ -2,7 +2,7 @@ import { Region, type Body } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Coarse } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { readBloom } from './bloom.ts';
+import { readDazzle } from './bloom.ts';
 import { readCamera, type Camera } from './camera.ts';
 import { readDirection, type Direction } from './direction.ts';
 import { levelsOf, samplesOf, type Sample } from './samples.ts';
@@ -15,8 +15,8 @@ export interface Scene extends Direction, Camera {
   white: Rgb;
   /** How deep its shadows are: 1 in a studio's soft light, and more in the sun. */
   contrast: number;
-  /** Against a window or the sky: how far its light veils each place, from 0 to 1. */
-  bloom?: Coarse;
+  /** Against a window or the sky: where that shows, from 0 to 1. */
+  dazzle?: Coarse;
 }
 
 /** A background this bright in parts, and this much brighter there than usual, is a window or the sky. */
@@ -55,6 +55,6 @@ export function readScene(body: Body): Scene {
     ...readCamera(body, samples),
     white: whiteOf(body.photo, samples, glare),
     contrast: contrastOf(samples),
-    bloom: glare > GLARE.least ? readBloom(body, glare) : undefined,
+    dazzle: glare > GLARE.least ? readDazzle(body, glare) : undefined,
   };
 }

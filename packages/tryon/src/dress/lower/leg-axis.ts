@@ -24,8 +24,8 @@ export const LAST_POSITION = 2.25;
 export const POSITIONS = steps(0, LAST_POSITION, 46);
 export const LEG_REGIONS: number[] = [Region.LowerCloth, Region.LegSkin];
 
-/** A thigh shows where it points when the frame cuts it between these positions, and it is this many spans wide. */
-const THIGH = { from: 0.3, to: 1.2, thinnest: 0.25 };
+/** A thigh shows where it points when the frame cuts it between these positions, and it, or the pair, is this many spans wide. */
+const THIGH = { from: 0.3, to: 1.2, thinnest: 0.25, narrowestPair: 0.7 };
 /** In spans: how far thighs that touch may move a knee. They could be a skirt. */
 const MOST_TOGETHER = 0.25;
 /** In spans: the least half width of the hip joints, which meet in a side view. */
@@ -57,6 +57,7 @@ function aimThigh(body: Body, hip: Point, knee: Point, side: Side): Point {
   if (thighs.length !== 1 && thighs.length !== 2) return knee;
   const areApart = thighs.length === 2;
   const { from, to } = thighs[areApart && side === 'right' ? 1 : 0];
+  if (!areApart && to - from < THIGH.narrowestPair * body.span) return knee;
   const middle = mix(from, to, areApart ? 0.5 : 0.5 + SIGN[side] / 4);
   const most = areApart ? Infinity : MOST_TOGETHER * body.span;
   return point(clamp(hip.x + (middle - hip.x) / shown, knee.x - most, knee.x + most), knee.y);

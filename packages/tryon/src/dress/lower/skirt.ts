@@ -1,6 +1,7 @@
 import type { GarmentLength } from '@ar-clothing/contract';
 import { Panel } from '../../garment/types.ts';
 import {
+  between,
   cross,
   dot,
   forBothSides,
@@ -16,6 +17,7 @@ import { drapeSide, EASE, wrapRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk, sliceAt } from '../figure/trunk.ts';
+import type { Trunk } from '../figure/types.ts';
 import type { Fit } from '../types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
@@ -37,8 +39,25 @@ const SKIRT_FOLLOWS = 0.4;
 /** In spans: each row must clear the legs this far above and below it. */
 const NEAR_ROW = 0.1;
 
+/** The trunk with its column running straight down from the hips, as cloth hangs, however the knees bend. */
+function plumbed(trunk: Trunk): Trunk {
+  const { hip, knee, ankle } = trunk.depth;
+  const [hipX, kneeX, ankleX] = [hip, knee, ankle].map((depth) => onTrunk(trunk, 0, depth).x);
+  const lean = ((kneeX + ankleX) / 2 - hipX) / (ankle - hip);
+  const slices = trunk.slices.map((slice, i) => {
+    const depth = i * trunk.spacing;
+    const free = smoothstep(depthOfLevel(trunk, CROTCH), knee, depth);
+    return {
+      ...slice,
+      centre: point(mix(slice.centre.x, hipX + lean * (depth - hip), free), slice.centre.y),
+      across: between(slice.across, point(1, 0), free),
+    };
+  });
+  return { ...trunk, slices };
+}
+
 /** How far from the spine a skirt must reach to clear the hips and legs. */
-function clearance({ body: { span }, figure: { trunk }, legs, seat }: Wearer): Seat['snugAt'] {
+function clearance({ body: { span }, legs, seat }: Wearer, trunk: Trunk): Seat['snugAt'] {
   const legEdges = SIDES.flatMap((side) =>
     steps(CROTCH, 2, 30)
       .map(legs[side])
@@ -67,7 +86,7 @@ function slopeOf(stance: Stance, share: number, level: number): Point {
 /** A skirt hugs the hips, then hangs at its own width, or wider where the legs stand apart. */
 export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength): Fit {
   const { body, figure, seat, stance } = wearer;
-  const { trunk } = figure;
+  const trunk = plumbed(figure.trunk);
   const natural = levelOfDepth(trunk, seat.waistDepth + seat.scale * (flat.bottom - flat.waistY));
   const hem = hemPosition(
     length,
@@ -81,7 +100,7 @@ export function fitSkirt(wearer: Wearer, flat: FlatLower, length: GarmentLength)
     mix(seat.waistDepth, depthOfLevel(trunk, hem), (y - flat.waistY) / (lowest - flat.waistY)),
   );
 
-  const snugAt = clearance(wearer);
+  const snugAt = clearance(wearer, trunk);
   const halves = forBothSides((side) => {
     const hanging = depths.map((depth, row) => ({
       depth,
