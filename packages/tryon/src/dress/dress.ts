@@ -57,7 +57,7 @@ export function dress(body: Body, garment: Garment): Picture {
   const layers = fit.pieces.map((piece) => drawPiece(garment, piece, body, sceneOf(body).softness));
   const sleeves = layers.filter(({ piece }) => piece.isSleeve);
   for (const sleeve of sleeves) closeArmpit(layers[0], sleeve, body);
-  trimSleeves(sleeves, layers[0], body, figure);
+  trimSleeves(sleeves, layers[0], body, figure, fit);
   const cover = coverOf(layers, body.photo);
   guardCoverage(cover, figure, cut);
 

@@ -6,12 +6,19 @@ import { blur, feather } from '../raster/blur.ts';
 import { crop, eachInBox } from '../raster/box.ts';
 import { maskOfLabels } from '../raster/create.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
+import { usualArmRadius } from './figure/build.ts';
+import { bendOf } from './figure/limb.ts';
 import { SIGN } from './figure/probe.ts';
 import type { Arm, Figure } from './figure/types.ts';
 import { behindTrunk, EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
+import type { Fit } from './types.ts';
 
 /** A sleeve darkens by `depth` at a pocket's edge, over about `softness` spans. */
 const POCKET_SHADE = { depth: 0.6, softness: 0.05 };
+/** In radians: a forearm that is bent further than this comes back over its upper arm. */
+const DOUBLED_BACK = 2;
+/** Every forearm is at least this share as thick as an average one. */
+const FOREARM_CORE = 0.85;
 
 const positionOn = ({ joints }: Arm, x: number, y: number) => nearestOn(joints, point(x, y)).index;
 
@@ -67,12 +74,35 @@ function tuckUnder(sleeve: Layer, arm: Arm, other: Layer, otherArm: Arm, { regio
   });
 }
 
+/** Takes out of a short sleeve its own raised forearm, which the worn sleeve hides in the photo. */
+function clearForearm(sleeve: Layer, { joints }: Arm, { regions, span }: Body): void {
+  const forearm = joints.slice(1);
+  eachInBox(sleeve, regions, (i, _, x, y) => {
+    if (sleeve.alpha[i] === 0) return;
+    const { index, distance } = nearestOn(forearm, point(x, y));
+    sleeve.alpha[i] *= smoothstep(
+      -1,
+      1,
+      distance - span * usualArmRadius(1 + index) * FOREARM_CORE,
+    );
+  });
+}
+
 /** Takes out of each sleeve, given from back to front, whatever the pose hides of it. */
-export function trimSleeves(sleeves: Layer[], trunk: Layer, body: Body, { arms }: Figure): void {
+export function trimSleeves(
+  sleeves: Layer[],
+  trunk: Layer,
+  body: Body,
+  { arms }: Figure,
+  fit: Fit,
+): void {
   sleeves.forEach((sleeve, order) => {
     const side = sideOfSleeve(sleeve);
     const arm = arms[side];
     if (arm.isBehind || arm.isFar) hideBehindTrunk(sleeve, arm, trunk, body);
+    const isDoubled = bendOf(arm).angle > DOUBLED_BACK && !arm.isBehind && !arm.isFar;
+    if (isDoubled && fit.sleeveEnd[side] < 1 && body.wornSleeve[side] > 1)
+      clearForearm(sleeve, arm, body);
     if (arm.endsInPocket) endInPocket(sleeve, arm, body);
     if (arm.isTucked && order > 0) tuckUnder(sleeve, arm, sleeves[0], arms[OTHER_SIDE[side]], body);
   });

@@ -35,3 +35,12 @@ it('puts a sleeve behind the trunk where the bare wrist goes into the worn cloth
   });
   expect(measureFigure(body).arms.left.isBehind).toBe(true);
 });
+
+it('keeps a forearm that the worn sleeve covered in front of its own new short sleeve', () => {
+  const body = dummyBody({ raise: 1.5, bend: 2.9, wornSleeve: 1.9 });
+  const { elbow, wrist } = body.pose;
+  const picture = dress(body, dummyGarment({ sleeve: 'short' }));
+  for (const along of [0.72, 0.76, 0.8]) {
+    expect(isCloth(colourAt(picture, between(elbow.left, wrist.left, along)))).toBe(false);
+  }
+});

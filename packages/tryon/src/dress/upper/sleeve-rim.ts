@@ -54,13 +54,16 @@ function clearOfBody({ panels }: SleeveRequest, edge: Vertex, beyond: Vertex): V
   };
 }
 
-/** Where the sleeve lay against the body, the cut-out has no true outline, so the mesh draws one. */
-function cutRim(edge: Vertex, beyond: Vertex): Vertex[] {
+/**
+ * Where the sleeve lay against the body, the cut-out has no true outline, so the mesh draws one,
+ * as solid as the middle of its row.
+ */
+function cutRim(edge: Vertex, beyond: Vertex, { solid }: Vertex): Vertex[] {
   const outwards = (space: Space, by: number) =>
     stepFrom(edge[space], unit(subtract(beyond[space], edge[space])), by);
   return [
-    { ...edge, from: outwards('from', -CUT_EDGE.inset), solid: 1 },
-    { ...edge, to: outwards('to', CUT_EDGE.softness), solid: 1, opacity: 0 },
+    { ...edge, from: outwards('from', -CUT_EDGE.inset), solid },
+    { ...edge, to: outwards('to', CUT_EDGE.softness), solid, opacity: 0 },
   ];
 }
 
@@ -78,7 +81,7 @@ export function withRim(request: SleeveRequest, core: Mesh): Mesh {
   const rowOf = (row: number, rim?: Vertex) => [
     beyond(row, 0, 0),
     ...core[row].slice(0, inner),
-    ...(rim ? [core[row][inner], rim] : cutRim(core[row][inner], rims[row])),
+    ...(rim ? [core[row][inner], rim] : cutRim(core[row][inner], rims[row], core[row][middle])),
   ];
 
   // The cut runs unbroken from the armpit, or the edge would be ragged.
