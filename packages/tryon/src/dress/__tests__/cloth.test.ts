@@ -83,14 +83,25 @@ describe('the outline', () => {
 });
 
 describe('a black band in the flat-lay', () => {
-  const banded = (level) => {
-    const layer = layerOf(({ x }) => [1, x < 10 ? 5 : level]);
-    liftShadows(layer);
-    return layer.colour[3 * at(5, 30)];
-  };
+  function sleeveEdge(trunkAt, level) {
+    const trunk = layerOf((p) => [1, trunkAt(p)]);
+    trunk.slope.fill(0);
+    const sleeve = { ...layerOf(({ x }) => [1, x < 10 ? 5 : level]), piece: { isSleeve: true } };
+    liftShadows([trunk, sleeve]);
+    return sleeve.colour[3 * at(5, 30)];
+  }
 
-  it('is lifted on dark cloth, where it is shadow', () => expect(banded(90)).toBeGreaterThan(60));
-  it('stays on pale cloth, where it is trim', () => expect(banded(220)).toBe(5));
+  it('is lifted on plain dark cloth, where it is shadow', () => {
+    expect(sleeveEdge(() => 90, 90)).toBeGreaterThan(60);
+  });
+
+  it('stays on pale cloth, where it is trim', () => {
+    expect(sleeveEdge(() => 220, 220)).toBe(5);
+  });
+
+  it('stays on cloth with a black print', () => {
+    expect(sleeveEdge(({ y }) => (y % 20 < 3 ? 5 : 90), 90)).toBe(5);
+  });
 });
 
 describe('plain cloth', () => {

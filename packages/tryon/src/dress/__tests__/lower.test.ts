@@ -162,9 +162,9 @@ it('hangs a skirt straight down past bent knees', () => {
   for (const side of SIDES) body.pose.knee[side].x += 30;
   for (const side of SIDES) body.pose.ankle[side].x -= 30;
   body.regions.data.fill(Region.Background, 320 * body.regions.width);
-  const { covers } = wear(skirt, body);
-  const leftAt = (y) => steps(100, 240, 141).find((x) => covers(point(x, y)));
-  const flare = (from, to) => (leftAt(from) - leftAt(to)) / (to - from);
+  const [bent, straight] = [wear(skirt, body), wear(skirt)].map(({ covers }) =>
+    steps(100, 240, 141).find((x) => covers(point(x, 400))),
+  );
 
-  expect(Math.abs(flare(410, 440) - flare(340, 400))).toBeLessThan(0.15);
+  expect(Math.abs(bent - straight)).toBeLessThan(8);
 });

@@ -1,39 +1,58 @@
 import { smoothstep } from '../../geometry/scalar.ts';
-import { median, quantile } from '../../geometry/series.ts';
+import { median } from '../../geometry/series.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
 
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
-const STRIDE = 101;
-/** In cloth whose strongest channel is below this level, anything much darker is shadow, not trim. */
+const STRIDE = 53;
+/** Only cloth whose strongest channel is below this level has shadows that reach black. */
 const DARK = 135;
-/** Plain cloth's lightest tenth is at most this many times as light as its median. */
-const PLAIN = 1.45;
+/** A panel has a dark print when more than this share of its middle is this much darker than usual. */
+const PRINT = { share: 0.01, darker: 0.6 };
 /** No shadow of the flat-lay's stays darker than this share of the cloth's colour. */
 const FLOOR = 0.8;
-/** The slopes between which the middle of a panel, where prints are, gives way to its flanks. */
+/** The slopes between which the middle of a panel gives way to its flanks. */
 const FLANK = { from: 0.1, to: 0.4 };
 
+const levelAt = ({ colour }: Layer, i: number) =>
+  Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]);
+
+function sampleOf({ alpha }: Layer): number[] {
+  const pixels = [];
+  for (let i = 0; i < alpha.length; i += STRIDE) if (alpha[i] > 0.9) pixels.push(i);
+  return pixels;
+}
+
+function hasDarkPrint(layer: Layer): boolean {
+  const middle = sampleOf(layer)
+    .filter((i) => Math.abs(layer.slope[2 * i]) < FLANK.to)
+    .map((i) => levelAt(layer, i));
+  const darkest = PRINT.darker * median(middle);
+  return middle.filter((level) => level < darkest).length > PRINT.share * middle.length;
+}
+
+function lift(layer: Layer): void {
+  const { colour, alpha, slope } = layer;
+  const sample = sampleOf(layer);
+  const floors = [0, 1, 2].map((k) => FLOOR * median(sample.map((i) => colour[3 * i + k])));
+  const floor = Math.max(...floors);
+  if (!(floor < FLOOR * DARK)) return;
+  for (let i = 0; i < alpha.length; i++) {
+    if (alpha[i] === 0 || levelAt(layer, i) >= floor) continue;
+    const onFlank = smoothstep(
+      FLANK.from,
+      FLANK.to,
+      Math.abs(slope[2 * i]) + Math.abs(slope[2 * i + 1]),
+    );
+    const share = onFlank * (1 - levelAt(layer, i) / floor);
+    for (let k = 0; k < 3; k++) colour[3 * i + k] += share * floors[k];
+  }
+}
+
 /**
- * Lifts, in place, the black bands that a dark garment has where its sleeves shaded its sides when
+ * Lifts, in place, the black bands that a plain dark top has where its sleeves shaded its sides when
  * it was photographed. On a lifted or crossed arm they would be in the wrong place.
  */
-export function liftShadows({ colour, alpha, slope }: Layer): void {
-  const samples: Uint8ClampedArray[] = [];
-  for (let i = 0; i < alpha.length; i += STRIDE)
-    if (alpha[i] > 0.9) samples.push(colour.subarray(3 * i, 3 * i + 3));
-  const levels = samples.map((rgb) => Math.max(...rgb));
-  const usual = median(levels);
-  if (!(usual < DARK && quantile(levels, 0.9) < PLAIN * usual)) return;
-
-  const floors = [0, 1, 2].map((k) => FLOOR * median(samples.map((rgb) => rgb[k])));
-  for (let i = 0; i < alpha.length; i++) {
-    if (alpha[i] === 0) continue;
-    const deficit =
-      1 - Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) / (FLOOR * usual);
-    if (deficit <= 0) continue;
-    const lift =
-      deficit *
-      smoothstep(FLANK.from, FLANK.to, Math.abs(slope[2 * i]) + Math.abs(slope[2 * i + 1]));
-    for (let k = 0; k < 3; k++) colour[3 * i + k] += lift * floors[k];
-  }
+export function liftShadows([trunk, ...sleeves]: Layer[]): void {
+  if (sleeves.some(({ piece }) => piece.isSleeve) && !hasDarkPrint(trunk))
+    [trunk, ...sleeves].forEach(lift);
 }

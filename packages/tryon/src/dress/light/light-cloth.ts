@@ -12,7 +12,7 @@ import type { Scene } from './scene.ts';
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 149;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = { lit: 130, shaded: 46 };
+const SHEEN = { lit: 90, shaded: 36 };
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
@@ -96,7 +96,7 @@ export function lightCloth(
 ): void {
   const bloom = scene.dazzle && bloomOver(cover, scene.dazzle);
   const lighting = { scene, lamp: lampOf(scene, span), worn, bloom };
-  layers.forEach(liftShadows);
+  liftShadows(layers);
   const usual = usualShading(layers, lighting);
   for (const layer of layers) lightLayer(layer, lighting, usual);
 }
