@@ -121,7 +121,7 @@ export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): 
   const { width, data: regions } = body.regions;
   const brush = backdropBrush(picture, body);
   const step = Math.round(rim / 2);
-  const near = { ...boxBlur(coarsen(gone, step), 2), step };
+  const near = { ...boxBlur(coarsen(gone, step, 0, 2), 2), step };
   // An arm's soft edge lies outside its label.
   const around = [-1, 1, -width, width].map((step) => SOFT_EDGE * step);
   const isBesideArm = (index: number) =>

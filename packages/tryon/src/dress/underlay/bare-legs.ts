@@ -3,8 +3,7 @@ import { between, type Pair, type Side, SIDES } from '../../geometry/point.ts';
 import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
-import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
-import { maskOfLabels } from '../../raster/create.ts';
+import { coarseAt } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Edge } from '../figure/limb.ts';
 import { regionAt, stepFrom } from '../figure/probe.ts';
@@ -18,6 +17,7 @@ import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts
 import type { Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
 import { mixRgb } from './pixels.ts';
+import { softRegions } from './soft-regions.ts';
 
 /** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
 export const MID_THIGH = 0.5;
@@ -40,9 +40,7 @@ const INTO_SHOE = 0.4;
 /** In spans: how far the shade inside a shoe reaches up the ankle. */
 const SHOE_SHADE = 0.035;
 
-const shoeShadowOf = oncePerBody(({ regions, span }: Body) =>
-  coarseBlur(maskOfLabels(regions, Region.Shoes), SHOE_SHADE * span),
-);
+const shoeShadowOf = oncePerBody((body) => softRegions(body, [Region.Shoes], SHOE_SHADE));
 
 const modelAt = (span: number, edge: Edge, position: number) =>
   span * interpolate(LEG.at, LEG[edge], position);
@@ -143,7 +141,7 @@ export function legPainter(
   const shadowOn = ({ position }: LimbPlace, x: number, y: number) =>
     SHADOW.floor * smoothstep(0.6, 2.1, position) +
     SHADOW.hem * smoothstep(fit.hem + 0.22, fit.hem, position) +
-    (SHADOW.shoe * coarseAt(shoes, x, y)) / 255;
+    SHADOW.shoe * coarseAt(shoes, x, y);
   return {
     box: boxAround(
       legs.flatMap(({ joints }) => joints),

@@ -11,8 +11,7 @@ import {
 } from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
-import { maskOfLabels } from '../../raster/create.ts';
+import { coarseAt } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders, sliceAt } from '../figure/trunk.ts';
@@ -21,6 +20,7 @@ import { oncePerBody } from '../once-per-body.ts';
 import type { Paint } from './painter.ts';
 import { mixRgb } from './pixels.ts';
 import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
+import { softRegions } from './soft-regions.ts';
 
 /**
  * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
@@ -41,8 +41,8 @@ const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
 const HEAD_SHADOW = { depth: 0.42, softness: 0.05, drop: 0.05, aside: 0.05 };
 
-const headShadowOf = oncePerBody(({ regions, span }: Body) =>
-  coarseBlur(maskOfLabels(regions, Region.Face, Region.Hair), HEAD_SHADOW.softness * span),
+const headShadowOf = oncePerBody((body) =>
+  softRegions(body, [Region.Face, Region.Hair], HEAD_SHADOW.softness),
 );
 
 /** Across and down from between the shoulder joints, in spans. */
@@ -129,9 +129,11 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
     if (depth < -0.15) return undefined;
 
     const belowChin = at.y - chin.y + 1.5 * (at.x - chin.x) ** 2;
-    const underHead =
-      coarseAt(head, p.x + HEAD_SHADOW.aside * sideLight * span, p.y - HEAD_SHADOW.drop * span) /
-      255;
+    const underHead = coarseAt(
+      head,
+      p.x + HEAD_SHADOW.aside * sideLight * span,
+      p.y - HEAD_SHADOW.drop * span,
+    );
     const belowLimit =
       at.y -
       SKIN_LIMIT +

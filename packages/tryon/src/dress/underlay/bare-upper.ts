@@ -1,10 +1,10 @@
 import { middle } from '../../body/skeleton.ts';
-import { ARM_REGION, type Body } from '../../body/types.ts';
+import { ARM_REGION, type Body, Region } from '../../body/types.ts';
 import { dot, point, scale, SIDES, turned, unit } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxAround } from '../../raster/box.ts';
-import { coarseAt, coarseBlur } from '../../raster/coarse.ts';
+import { coarseAt } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { union } from '../../raster/sets.ts';
 import { frameAt } from '../figure/limb.ts';
@@ -14,7 +14,6 @@ import type { Figure } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { ARM } from './anatomy.ts';
-import { backgroundOf } from './backdrop.ts';
 import type { BareArm } from './bare-arm.ts';
 import { limbGauge, type LimbPlace, partOfLimb } from './bare-limb.ts';
 import { shoulderPainter } from './bare-shoulders.ts';
@@ -23,6 +22,7 @@ import type { Paint, Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
 import { openingTest } from './neckline.ts';
 import { mixRgb } from './pixels.ts';
+import { softRegions } from './soft-regions.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
@@ -39,9 +39,9 @@ const OUTLINE_SOFTNESS = 0.025;
 /** Gives a function that tells roughly how many pixels inside the person's smoothed outline a point is. */
 const outlineGaugeOf = oncePerBody((body: Body) => {
   const sigma = OUTLINE_SOFTNESS * body.span;
-  const backdrop = coarseBlur(backgroundOf(body), sigma);
+  const backdrop = softRegions(body, [Region.Background], OUTLINE_SOFTNESS);
   // Across a blurred edge, coverage changes by about two fifths for each sigma.
-  return (x: number, y: number) => ((0.5 - coarseAt(backdrop, x, y) / 255) * sigma) / 0.4;
+  return (x: number, y: number) => ((0.5 - coarseAt(backdrop, x, y)) * sigma) / 0.4;
 });
 
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */

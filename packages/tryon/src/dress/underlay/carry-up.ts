@@ -3,8 +3,7 @@ import { forBothSides, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
-import { maskOfLabels } from '../../raster/create.ts';
-import { without } from '../../raster/sets.ts';
+import { subset, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { SIGN } from '../figure/probe.ts';
 import type { Canvas } from './canvas.ts';
@@ -56,7 +55,7 @@ export function carryLowerUp(
   hem: NewHem,
 ): void {
   const { regions, span } = body;
-  const tail = without(maskOfLabels(fates, Fate.Tail), hidden);
+  const tail = subset(without(fates, hidden), (i) => fates.data[i] === Fate.Tail);
   const box = boundsOf(tail, AROUND * span);
   const seam = boundsOf(tail, 2 * SHADOW * span);
   const clothAt = box && lowerClothIn(body, box);

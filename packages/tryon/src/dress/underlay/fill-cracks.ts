@@ -5,7 +5,7 @@ import { union, without } from '../../raster/sets.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backgroundOf } from './backdrop.ts';
 import type { Canvas } from './canvas.ts';
-import { colourOf, mixRgb, setPixel } from './pixels.ts';
+import { blendColour, colourOf, mixRgb, setPixel } from './pixels.ts';
 
 /**
  * In square spans: erased cloth that leaves a smaller hole than this, with no backdrop beside it, is
@@ -39,6 +39,11 @@ export function fillCracks(
       .map((i) => i - HAIR_REACH * cover.width)
       .findLast((i) => regions.data[i] === Region.Hair);
     const colour = hair === undefined ? shade : colourOf(photo, hair);
-    for (const i of pixels) if (backdrop.data[i]) setPixel(picture, i, colour, 1);
+    for (const i of pixels.filter((each) => backdrop.data[each])) {
+      setPixel(picture, i, colour, 1);
+      // The soft edge of a painted arm was mixed with the backdrop.
+      for (const next of [i - 1, i + 1])
+        if (!seeThrough.data[next]) blendColour(picture, next, colour, 0.5);
+    }
   }
 }

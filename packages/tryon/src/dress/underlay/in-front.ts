@@ -1,5 +1,5 @@
 import { ARM_REGION, Region } from '../../body/types.ts';
-import { forBothSides, point, type Side } from '../../geometry/point.ts';
+import { forBothSides, type Point, point, type Side } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { boundsOf, crop, paste } from '../../raster/box.ts';
@@ -11,7 +11,7 @@ import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { bareArmsOf } from './bare-arm.ts';
+import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
 import { isArm } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
@@ -43,27 +43,34 @@ function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Sid
   };
 }
 
+/** Tells whether a pixel of bare arm lies over the new cloth, as far as the arm's own place goes. */
+function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: BareArm) {
+  const arm = figure.arms[side];
+  const placeOf = limbGauge(arm);
+  const isHalfHidden = shown < Infinity && isHanging(arm);
+  const showsAt = new Map<number, boolean>();
+  // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
+  const showsBeside = (p: Point, position: number) => {
+    const { out } = frameAt(arm, position);
+    const { length } = walk(body, p, out, [ARM_REGION[side]], 0.3 * body.span);
+    return cover.data[indexAt(cover, stepFrom(p, out, length + 2))] < 128;
+  };
+  return (x: number, y: number) => {
+    const place = placeOf(x, y);
+    if (!isBelowArmhole(place)) return false;
+    if (!isHalfHidden || place.position > 2) return true;
+    const slice = Math.round(place.position * body.span);
+    if (!showsAt.has(slice)) showsAt.set(slice, showsBeside(point(x, y), place.position));
+    return showsAt.get(slice) === true;
+  };
+}
+
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
 export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask): Mask {
   const { body, figure, cover } = request;
   const { regions } = body;
   const arms = bareArmsOf(body, figure);
-  const isArmOver = forBothSides((side) => {
-    const placeOf = limbGauge(figure.arms[side]);
-    const isHalfHidden = arms[side].shown < Infinity && isHanging(arms[side]);
-    return (x: number, y: number) => {
-      const place = placeOf(x, y);
-      if (!isHalfHidden || place.position > 2) return isBelowArmhole(place);
-      // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
-      const { out } = frameAt(figure.arms[side], place.position);
-      const { length } = walk(body, point(x, y), out, [ARM_REGION[side]], 0.3 * body.span);
-      return (
-        isBelowArmhole(place) &&
-        cover.data[indexAt(cover, stepFrom(point(x, y), out, length + 2))] < 128
-      );
-    };
-  });
-
+  const isArmOver = forBothSides((side) => overTest(request, arms[side]));
   const isSlit = forBothSides((side) => slitTest(request, side));
   const isOver = (i: number, x: number, y: number) => {
     const region = regions.data[i];

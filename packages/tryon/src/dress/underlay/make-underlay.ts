@@ -1,6 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { above } from '../../raster/sets.ts';
+import { newMask } from '../../raster/create.ts';
+import { above, union } from '../../raster/sets.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 import { eraseToBackdrop } from './backdrop.ts';
 import { legPainter } from './bare-legs.ts';
@@ -9,14 +9,13 @@ import { carryLowerUp } from './carry-up.ts';
 import { cleanEdges } from './clean-edges.ts';
 import { fillCracks } from './fill-cracks.ts';
 import { inFrontOf } from './in-front.ts';
-import { joinPeepingArms } from './join-peeping-arms.ts';
 import type { Canvas } from './canvas.ts';
 import { laySkin } from './lay-skin.ts';
 import { measureHem } from './new-hem.ts';
 import { plainColoursOf } from './plain-colours.ts';
 import { planUnderlay } from './plan.ts';
 import { withScraps } from './scraps.ts';
-import { Fate, sortWorn } from './sort-worn.ts';
+import { sortWorn } from './sort-worn.ts';
 import { restoreStrands } from './strands.ts';
 import { withTrueShoes } from './true-shoes.ts';
 import { hoodOf } from './worn-neck.ts';
@@ -30,7 +29,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const request = { ...asked, body };
   const hem = measureHem(request);
   const fates = sortWorn(request, plan, hem);
-  const gone = maskOfLabels(fates, Fate.Goes, Fate.Tail);
+  const gone = union(fates);
   const canvas: Canvas = {
     picture: { ...body.photo, data: new Uint8Array(body.photo.data) },
     gone,
@@ -47,7 +46,6 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
     laySkin(canvas, request, upperBodyPainter(request, plan.paintedArms, underLayer));
   }
   if (isUpper) restoreStrands(canvas, request, plan);
-  if (isUpper) joinPeepingArms(canvas, request);
   fillCracks(canvas, request, cloth);
   cleanEdges(canvas, body);
   const inFront = inFrontOf(request, fates, canvas.paintedFront);

@@ -56,7 +56,8 @@ export const mixRgb = (a: Rgb, b: Rgb, t: number): Rgb => [
   mix(a[2], b[2], t),
 ];
 
-export const rgbGap = (a: Rgb, b: Rgb): number => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+export const rgbGap = (a: Rgb, b: Rgb): number =>
+  Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
 
 /** Added to each channel, so that noise gives near-black no hue. */
 const NOISE_FLOOR = 24;

@@ -7,6 +7,7 @@ import { coarsen } from '../../raster/coarse.ts';
 import { maskOfLabels } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
+import { cuffCornersOf } from './cuff-corners.ts';
 import { LONG_HAIR } from './hair-behind.ts';
 import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from './pixels.ts';
 
@@ -87,7 +88,7 @@ export const withScraps = oncePerBody((body: Body): Body => {
   const top = maskOfLabels(regions, Region.UpperCloth);
   const box = boundsOf(top, NEAR * span);
   if (!box) return body;
-  const near = boxBlur(coarsen(top, CELL), (NEAR * span) / CELL);
+  const near = boxBlur(coarsen(top, CELL, 0, 1), (NEAR * span) / CELL);
   const topColour = colourOfRegion(body, Region.UpperCloth);
   const isScrap = scrapTest(body, topColour);
 
@@ -124,5 +125,8 @@ export const withScraps = oncePerBody((body: Body): Body => {
       relabel(i);
   });
   tiesOf(body, topColour).forEach(relabel);
-  return { ...body, regions: { ...regions, data: labels } };
+  const sorted = { ...body, regions: { ...regions, data: labels } };
+  for (const i of SIDES.flatMap((side) => cuffCornersOf(sorted, side)))
+    labels[i] = Region.UpperCloth;
+  return sorted;
 });

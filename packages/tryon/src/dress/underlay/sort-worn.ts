@@ -18,15 +18,15 @@ import { FLARE, type NewHem } from './new-hem.ts';
 import type { Plan } from './plan.ts';
 import { hoodOf } from './worn-neck.ts';
 
-/** What becomes of a pixel of the photo. */
+/** What becomes of a pixel of the photo. Read as coverage, a map of fates is what gets erased. */
 export const Fate = {
   Stays: 0,
   /** Makes way for skin, or for the backdrop where the body is not. */
-  Goes: 1,
+  Goes: 255,
   /** The worn top below the new hem, which makes way for the lower garment. */
-  Tail: 2,
+  Tail: 254,
   /** Stays, and lies in front of the new cloth: a worn sleeve, or the top over new trousers. */
-  Over: 3,
+  Over: 1,
 } as const;
 
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
