@@ -11,7 +11,7 @@ const REASONS = {
   uncut: `The garment could not be told apart from what lies behind it. ${RETAKE}`,
   shapeless: `This does not have the outline of the kind of garment chosen. Check the kind, sleeve and length. ${RETAKE}`,
   sleeves:
-    'The sleeves in this picture do not match the sleeve length chosen. Check the sleeve choice, or take the picture again with both sleeves laid out beside the body.',
+    'The sleeves in this picture do not match the sleeve length chosen. Check the sleeve choice, or take the picture again, upright, with both sleeves laid out beside the body.',
   worn: `This picture shows a person. Try-on needs the garment alone. ${RETAKE}`,
 } as const;
 

@@ -40,3 +40,13 @@ export function bridge(values: (number | undefined)[], fallback: number): number
   const [xs, ys] = [seen.map(({ i }) => i), seen.map(({ value }) => value)];
   return values.map((_, i) => interpolate(xs, ys, i));
 }
+
+/** The whole number from `from` to `to` that scores highest. */
+export function bestOf(from: number, to: number, score: (value: number) => number): number {
+  let [best, highest] = [Math.round(from), -Infinity];
+  for (let value = Math.round(from); value <= to; value++) {
+    const mark = score(value);
+    if (mark > highest) [best, highest] = [value, mark];
+  }
+  return best;
+}

@@ -6,6 +6,7 @@ import { area, maskWhere } from '../../raster/create.ts';
 import { close, dilate, open } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { layOnCanvas } from '../cutout/canvas.ts';
+import { withBrokenStraps } from '../cutout/faint-straps.ts';
 import { withoutHanger } from '../cutout/hanger.ts';
 import { locateGarment } from '../cutout/locate.ts';
 import { refineOnPatternedGround } from '../cutout/patterned-ground.ts';
@@ -96,6 +97,28 @@ describe('refining a coarse outline', () => {
     expect(errorOf(refineOnPlainGround(picture, withShadow, TEE), truth)).toBeLessThan(0.01);
   });
 
+  it('opens a gap beside a sleeve that a soft shadow half fills', async () => {
+    const half =
+      'M383 215 Q440 215 455 150 L560 190 L650 760 L570 770 Q590 560 545 370 Q490 560 555 790 H383Z';
+    const shadow = `<filter id="soft"><feGaussianBlur stdDeviation="8"/></filter>
+    <g filter="url(#soft)" transform="translate(16 16)">${mirrored(half, '#999')}</g>`;
+    const { picture, truth } = await photograph(mirrored(half, '#623'), WHITE + shadow);
+    const found = refineOnPlainGround(picture, close(truth, 40), LONG_TOP);
+
+    expect([holds(found, 535, 580), holds(found, 565, 580)]).toEqual([false, false]);
+    expect(errorOf(found, truth)).toBeLessThan(0.02);
+  });
+
+  it('follows a strap that colour alone lost, and not a joint in the floor', async () => {
+    const bodice = 'M383 380 L483 300 L545 400 V790 H383Z';
+    const floor = `<rect width="768" height="1024" fill="#ccb"/><rect x="283" width="4" height="1024" fill="#776"/>`;
+    const strap = '<path d="M483 304 L500 150" stroke="#722" stroke-width="4"/>';
+    const { picture, truth } = await photograph(mirrored(bodice, '#722'), floor + strap);
+    const found = withBrokenStraps(picture, truth);
+
+    expect([holds(found, 494, 204), holds(found, 285, 204)]).toEqual([true, false]);
+  });
+
   it('brings back thin straps, and not the drop shadow', async () => {
     const half = 'M383 380 L480 300 V170 H486 V300 L545 400 V790 H383Z';
     const shadow = `<g transform="translate(14 14)">${mirrored(half, '#ccc')}</g>`;
@@ -117,6 +140,14 @@ describe('a hanger', () => {
     const found = withoutHanger(picture, mask);
 
     expect([60, 135, 300].map((y) => holds(found, AXIS, y))).toEqual([false, false, true]);
+  });
+
+  it('is not confused with a collar beneath a joint in the floor', async () => {
+    const joint = '<rect x="382" width="5" height="260" fill="#444"/>';
+    const lowered = `<g transform="translate(0 150)">${wood + tee}</g>`;
+    const { picture, truth } = await photograph(lowered, WHITE + joint);
+
+    expect(holds(withoutHanger(picture, truth), AXIS, 285)).toBe(true);
   });
 
   it('is not confused with a contrasting collar, which has no hook', async () => {

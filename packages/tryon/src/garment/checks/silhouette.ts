@@ -1,7 +1,7 @@
-import { steps } from '../../geometry/series.ts';
+import { bestOf, steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import type { Flat } from '../cutout/straighten.ts';
-import { bestOf, type Half, halvesOf } from '../shape/half.ts';
+import { type Half, halvesOf } from '../shape/half.ts';
 
 /** What an outline shows by itself, whatever was declared. Each is the lesser of its two sides. */
 export interface Silhouette {

@@ -21,6 +21,8 @@ const NEAR_COLOUR = 3.5;
 /** Cloth beside a gap differs by this much, within `BANK` pixels. */
 const OTHER_COLOUR = 6;
 const BANK = 8;
+/** Past a soft shadow, it may be this far off, if it differs by more than any shade. */
+const SHADED_BANK = 32;
 /** Gaps run up and down; stripes and lettering of the ground's colour are lower than this. */
 const LOWEST_GAP = 22;
 /** A gap that is closed below must be this tall, or it is taken for a print. */
@@ -40,6 +42,8 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
   );
   const hasBank = (from: number, step: number) => {
     for (let k = 1; k <= BANK; k++) if (!within(OTHER_COLOUR, from + k * step)) return true;
+    for (let k = BANK; k <= SHADED_BANK; k++)
+      if (!within(SHADE.depth, from + k * step)) return true;
     return false;
   };
   const measure = ({ runs }: Component) => {
@@ -68,7 +72,7 @@ export function findGaps(shape: Mask, { apart, grain }: GroundContrast, cut: Gar
     const bottom = runs[runs.length - 1].y;
     const height = bottom - runs[0].y + 1;
     const slenderness = (height * height) / size;
-    if (same < 0.45 * size || banks < 0.7 * sides || sides < height) return false;
+    if (same < 0.35 * size || banks < 0.7 * sides || sides < height) return false;
     const isCentral = isMiddle(sumX / size, box);
     const isBetweenStraps = bottom < box.top + box.height / 3;
     if (cut.kind === 'trousers' ? !isCentral : cut.sleeve === 'none' && !isBetweenStraps)

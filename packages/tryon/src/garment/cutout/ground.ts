@@ -1,11 +1,12 @@
+import { clamp } from '../../geometry/scalar.ts';
 import { type Coarse, coarseBlur, coarsen, readRow } from '../../raster/coarse.ts';
 import { blur } from '../../raster/blur.ts';
-import { newField, newPicture } from '../../raster/create.ts';
+import { area, newField, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
-import { runsOf } from '../../raster/runs.ts';
-import { above, subset } from '../../raster/sets.ts';
+import { medianOver, runsOf } from '../../raster/runs.ts';
+import { above, subset, without } from '../../raster/sets.ts';
 import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
 
 /** Shadows change lightness and keep hue, so lightness counts for less. */
@@ -17,6 +18,10 @@ const CELL = 4;
 /** In pixels: how far round a place the ground's usual unevenness, and then its grain, are measured. */
 const USUAL_REACH = 60;
 const GRAIN_REACH = 90;
+/** Compression tints the ground this near the garment, which counts as grain too. */
+const RINGING = 8;
+/** The garment's shadow reaches this far. */
+const SHADOW_REACH = 28;
 
 /** How each pixel compares with the ground that would lie there, as distances in Lab. */
 export interface GroundContrast {
@@ -32,21 +37,36 @@ export interface GroundContrast {
 export function contrastWithGround(picture: Picture, ground: Mask): GroundContrast {
   const small = shrink(picture);
   const cells = above(coarsen(ground, CELL), 254);
-  const first = compare(toLab(small), guessGround(small, cells)).apart;
+  const rough = guessGround(small, cells);
+  const first = compare(toLab(small), rough, rough.l).apart;
   const usual = meanNear(first, cells, USUAL_REACH / CELL);
   const clean = erode(
     subset(cells, (i) => first.data[i] < STRAY + 2 * usual[i]),
     1,
   );
   const guess = guessGround(small, clean);
+  const unshaded = erode(clean, SHADOW_REACH / CELL);
+  const lit = area(unshaded) > area(clean) / 10 ? guessGround(small, unshaded).l : guess.l;
   const full = (plane: Field) => enlarge({ ...plane, step: CELL }, picture);
-  const { apart, tint, lighter } = compare(toLab(picture), {
-    l: full(guess.l),
-    a: full(guess.a),
-    b: full(guess.b),
-  });
-  const grain = full({ ...small, data: meanNear(coarsen(apart, CELL), clean, GRAIN_REACH / CELL) });
-  return { apart: apart.data, tint: tint.data, lighter: lighter.data, grain: grain.data };
+  const { apart, tint, lighter } = compare(
+    toLab(picture),
+    {
+      l: full(guess.l),
+      a: full(guess.a),
+      b: full(guess.b),
+    },
+    full(lit),
+  );
+  const grain = meanNear(coarsen(apart, CELL), clean, GRAIN_REACH / CELL);
+  const beside = without(ground, erode(ground, RINGING));
+  const ringing = medianOver(beside, (i) => tint.data[i]);
+
+  return {
+    apart: apart.data,
+    tint: tint.data,
+    lighter: lighter.data,
+    grain: full({ ...small, data: grain.map((value) => Math.max(value, ringing)) }).data,
+  };
 }
 
 function guessGround(small: Picture, known: Mask): LabPlanes {
@@ -54,10 +74,12 @@ function guessGround(small: Picture, known: Mask): LabPlanes {
   return { l: blur(l, 2), a: blur(a, 2), b: blur(b, 2) };
 }
 
-/** Writes the differences over the planes that it is given. */
-function compare({ l, a, b }: LabPlanes, ground: LabPlanes) {
+/** Writes the differences over the planes that it is given. Ground is anything from shaded to `lit`. */
+function compare({ l, a, b }: LabPlanes, ground: LabPlanes, lit: Field) {
   for (let i = 0; i < l.data.length; i++) {
-    const lighter = LIGHTNESS_WEIGHT * (l.data[i] - ground.l.data[i]);
+    const usual = ground.l.data[i];
+    const lighter =
+      LIGHTNESS_WEIGHT * (l.data[i] - clamp(l.data[i], usual, Math.max(usual, lit.data[i])));
     const tintSquared = (a.data[i] - ground.a.data[i]) ** 2 + (b.data[i] - ground.b.data[i]) ** 2;
     l.data[i] = lighter;
     a.data[i] = Math.sqrt(tintSquared);

@@ -5,9 +5,10 @@ import { fillHoles, keepComponents, overlaps } from '../../raster/components.ts'
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
-import { intersection, subset, union, without } from '../../raster/sets.ts';
+import { subset, union, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { paletteOf } from '../palette.ts';
+import { withoutDropShadow } from './drop-shadow.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
 import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
 import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
@@ -17,6 +18,8 @@ import { withPaleTrim } from './pale-trim.ts';
 const RIM = 7;
 /** The radius of the bites that it takes out of pale cloth. */
 const BITE = 24;
+/** A tinted patch of fewer pixels than this comes from compression. */
+const SMALLEST_BITE = 160;
 /** Pixels within this colour distance of the ground, grain aside, may be ground. */
 const SAME_COLOUR = 2.5;
 /** No shadow takes the ground further than this, or tints it by more than the second. */
@@ -29,8 +32,6 @@ const COMMON = 0.08;
 const RARE = 0.002;
 /** A strap a pixel or two wide is mostly ground, and differs from it by as little as this. */
 const FAINT = 12;
-/** Cloth this much lighter than the ground is told from its shadow, up to this many pixels in. */
-const PALE_ON_DARK = { lighter: 8, reach: 20 };
 
 /**
  * The segmenter knows what is garment, but only coarsely. Where cloth and ground differ, colour
@@ -110,7 +111,10 @@ function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): M
 function withPaleBites(picture: Picture, shape: Mask, { tint, grain }: GroundContrast): Mask {
   const shareOf = paletteOf(picture, shape);
   const isCloth = (i: number) => tint[i] > PALE_TINT + 3 * grain[i] && shareOf(i) > COMMON;
-  const bites = open(subset(without(close(shape, 2 * BITE), shape), isCloth), 2);
+  const bites = keepComponents(
+    open(subset(without(close(shape, 2 * BITE), shape), isCloth), 2),
+    (bite) => bite.area > SMALLEST_BITE,
+  );
   const patched = union(shape, dilate(bites, 1.5));
   const [before, after] = [shape, patched].map((mask) => fillHoles(mask, 2 * BITE * BITE));
   return union(patched, without(after, before));
@@ -123,16 +127,4 @@ function withoutFringe(picture: Picture, shape: Mask, { apart, tint }: GroundCon
   const isFringe = (i: number) =>
     apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT && shareOf(i) < RARE;
   return without(shape, subset(without(shape, core), isFringe));
-}
-
-/** The segmenter takes in a hard shadow. Round a pale garment on a darker ground, it is the darker grey. */
-function withoutDropShadow(shape: Mask, { apart, tint, lighter }: GroundContrast): Mask {
-  const pale = subset(shape, (i) => lighter[i] > PALE_ON_DARK.lighter);
-  if (area(pale) < 0.6 * area(shape)) return shape;
-  const shadow = subset(
-    without(shape, erode(shape, PALE_ON_DARK.reach)),
-    (i) => lighter[i] < 0 && apart[i] < DEEPEST_SHADOW && tint[i] < SHADOW_TINT,
-  );
-  const clear = keepComponents(union(invert(shape), shadow), (part) => part.touchesFrame);
-  return intersection(shape, close(without(shape, clear), RIM));
 }

@@ -51,13 +51,3 @@ export function halvesOf({ mask, axis }: Flat): Pair<Half> {
     return { width, height, runs, has, outer, widest, top, bottom, place };
   });
 }
-
-/** The whole number from `from` to `to` that scores highest. */
-export function bestOf(from: number, to: number, score: (value: number) => number): number {
-  let [best, highest] = [Math.round(from), -Infinity];
-  for (let value = Math.round(from); value <= to; value++) {
-    const mark = score(value);
-    if (mark > highest) [best, highest] = [value, mark];
-  }
-  return best;
-}

@@ -2,13 +2,13 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { median, quantile, steps } from '../../geometry/series.ts';
+import { bestOf, median, quantile, steps } from '../../geometry/series.ts';
 import { newMask } from '../../raster/create.ts';
 import { open } from '../../raster/morphology.ts';
 import { paintRuns, runsOf } from '../../raster/runs.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
-import { bestOf, type Half, halvesOf } from './half.ts';
+import { type Half, halvesOf } from './half.ts';
 import { TUBE_POINTS } from './sleeve.ts';
 
 /** The crotch lies between these many hip widths below the waistband, even if the legs touch. */

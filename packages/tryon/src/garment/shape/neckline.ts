@@ -1,5 +1,5 @@
 import { type Pair, point, type Point } from '../../geometry/point.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
 import { sample } from '../../raster/resample.ts';
 import type { Edges } from './edges.ts';
@@ -24,7 +24,7 @@ const USUAL_DEPTH = 0.35;
 const DEEPEST = 1.8;
 /** Beneath a standing collar, an opening seldom goes deeper than this. */
 const OPEN_COLLAR = 0.6;
-const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.2 };
+const DOUBT = { shallower: 0.3, deeper: 0.04, skewed: 0.5, square: 0.2, pointed: 0.12 };
 /** An outline that dips this far is itself the neckline, unless an edge beneath it scores more. */
 const OPEN_NECK = 0.33;
 const OUTLINE_SCORE = 0.42;
@@ -83,7 +83,8 @@ export function findNeckline(
       support(draw(curve, halves), edges) -
       doubt -
       (DOUBT.skewed * skew) / chest -
-      DOUBT.square * Math.max(0, curve.blunt - 2.1)
+      DOUBT.square * Math.max(0, curve.blunt - 2.1) -
+      (hasCollar ? 0 : DOUBT.pointed * shallowVee(curve, extra))
     );
   };
 
@@ -132,6 +133,10 @@ export function findNeckline(
     halves,
   );
 }
+
+/** From 0 to 1. A shallow V is rare, and two stray creases can make one. */
+const shallowVee = ({ blunt }: Curve, extraDepth: number): number =>
+  smoothstep(1.7, 1.2, blunt) * smoothstep(0.35, 0.1, extraDepth);
 
 interface Candidates {
   found: Scored[];

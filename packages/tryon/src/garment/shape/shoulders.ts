@@ -1,6 +1,7 @@
 import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
-import { bestOf, type Half } from './half.ts';
+import { bestOf } from '../../geometry/series.ts';
+import { type Half } from './half.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
 /** A dip this deep between the top of the neck and the shoulder is the foot of a collar or hood. */

@@ -1,8 +1,8 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { forBothSides, type Pair, point, type Point } from '../../geometry/point.ts';
-import { median } from '../../geometry/series.ts';
+import { bestOf, median } from '../../geometry/series.ts';
 import type { EdgeAt } from './edges.ts';
-import { bestOf, type Half } from './half.ts';
+import { type Half } from './half.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
 /** Tees, blouses and dresses alike have their armpit about this far below the top of the shoulder. */

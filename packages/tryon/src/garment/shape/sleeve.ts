@@ -1,7 +1,7 @@
 import { distance, point, type Point } from '../../geometry/point.ts';
 import { resample } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { interpolate } from '../../geometry/series.ts';
+import { bestOf, interpolate } from '../../geometry/series.ts';
 import { maskOfPieces, piecesOf } from '../../raster/components.ts';
 import { newMask } from '../../raster/create.ts';
 import { traceOutline } from '../../raster/contour.ts';
@@ -10,7 +10,7 @@ import { paintRuns } from '../../raster/runs.ts';
 import { intersection, subset, union } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Tube } from '../types.ts';
-import { bestOf, type Half } from './half.ts';
+import { type Half } from './half.ts';
 
 export const TUBE_POINTS = 12;
 /** Slivers beside the seam that are thinner than twice this belong to the body. */
