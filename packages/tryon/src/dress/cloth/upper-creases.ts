@@ -135,16 +135,16 @@ function sleeveFamilies(arm: Limb, end: number): Family[] {
     first: [1.1, 0.25, -0.8, 0.75],
     last: [1.2, 0.6, -0.8, 0.95],
     widths: [0.02, 0.05],
-    steepness: 0.32 * (1 - bent),
+    steepness: mix(0.34, 0.22, bent),
     sag: 0.05,
     peak: 0.5,
   };
   const fanningFromCrook: Family = {
     count: 4,
-    first: [1.3 * crook, mix(0.8, 0.92, bent), -0.5 * crook, 0.6],
-    last: [1.3 * crook, mix(1.15, 1.08, bent), -0.5 * crook, 1.4],
+    first: [1.3 * crook, mix(0.8, 0.92, bent), -0.8 * crook, 0.55],
+    last: [1.3 * crook, mix(1.15, 1.08, bent), -0.8 * crook, 1.45],
     widths: [0.016, 0.045],
-    steepness: mix(0.42, 0.62, bent),
+    steepness: mix(0.42, 0.75, bent),
     sag: 0.06,
   };
   const stackedAtCuff: Family = {

@@ -5,7 +5,7 @@ import type { Scene } from './scene.ts';
 /** How much darker cloth is where it turns away at the outline, at the least and for each unit of falloff. */
 const ROUNDNESS = { least: 0.3, more: 0.09 };
 /** An outline that faces up is open to the sky or ceiling, and is spared this share of that. */
-const SKY = 0.85;
+const SKY = 0.6;
 /** How much side light and light from above change cloth that faces them. */
 const FORM_LIGHT = { side: 0.18, top: 0.24 };
 /** The same for the flanks of a fold, which even light still shows from one side, and its valley's shade. */
@@ -31,6 +31,7 @@ export function shadingAt(
   { slope, rise, hollow, top, width }: Layer,
   lamp: Lamp,
   i: number,
+  foldGain: number,
 ): number {
   const sideways = slope[2 * i];
   const downwards = slope[2 * i + 1];
@@ -46,5 +47,7 @@ export function shadingAt(
   const upwards =
     i >= width && i + width < rise.length ? (rise[i + width] - rise[i - width]) / 2 : 0;
   const fold = lamp.raking * rightwards + FOLD_LIGHT.top * upwards - FOLD_LIGHT.hollow * hollow[i];
-  return lamp.contrast * (form + (fold > 0 ? MATT * fold : fold) - lamp.fade * (top + row));
+  return (
+    lamp.contrast * (form + foldGain * (fold > 0 ? MATT * fold : fold) - lamp.fade * (top + row))
+  );
 }

@@ -13,6 +13,8 @@ import type { Scene } from './scene.ts';
 const STRIDE = 149;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
 const SHEEN = { lit: 90, shaded: 36 };
+/** Dark cloth bounces no light into its folds, so on black they are this much deeper. */
+const DARK_FOLDS = 1.1;
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
@@ -48,7 +50,7 @@ function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
     for (let i = 0; i < alpha.length; i += STRIDE) {
       if (alpha[i] < 0.5) continue;
       const borrowed = worn ? coarseAt(worn, left + (i % width), top + i / width) : 0;
-      samples.push(shadingAt(layer, lamp, i) + borrowed);
+      samples.push(shadingAt(layer, lamp, i, 1) + borrowed);
     }
   }
   return median(samples) || 0;
@@ -69,7 +71,11 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
       const strongest = Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2], 1);
       const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) * (1 / 255);
       const room = 1 - strongest * (1 / 255);
-      const shading = shadingAt(layer, lamp, i) + borrowed[x] - usual - sunken * (1 - room);
+      const shading =
+        shadingAt(layer, lamp, i, 1 + DARK_FOLDS * room * room) +
+        borrowed[x] -
+        usual -
+        sunken * (1 - room);
       const change =
         shading > 0
           ? (shading * (HEADROOM + room)) / (HEADROOM + room + shading)
