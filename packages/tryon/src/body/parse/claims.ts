@@ -1,7 +1,7 @@
 import { SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { steps } from '../../geometry/series.ts';
+import { median, steps } from '../../geometry/series.ts';
 import { boxBlur } from '../../raster/blur.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
@@ -46,6 +46,9 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
   const isOnHips = (i: number) =>
     i > thighs[0][0].y * width &&
     thighs.some((bone) => nearestOn(bone, pointOf(scene, i)).distance < 0.33 * span);
+  const armLines = SIDES.map((side) => armBones(pose, side));
+  const isByArm = (i: number) =>
+    armLines.some((bones) => nearestOn(bones, pointOf(scene, i)).distance < 0.25 * span);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
   return fieldOf(scene, (i) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
@@ -53,7 +56,8 @@ function skinClaim(scene: Scene, evidence: Evidence): Field {
     if (evidence.hasTanTop && limbs < -2 && (face.data[i] < -2 || isOnCollar(i))) return RULED_OUT;
     if (limbs < -3 && face.data[i] < -3 && isOnHips(i)) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
-    if (isTanCloth && face.data[i] < 0) return limbs > 2 ? 0 : limbs > -2 ? -LIMIT : RULED_OUT;
+    if (isTanCloth && face.data[i] < 0)
+      return limbs > 2 ? 0 : limbs > -2 || isByArm(i) ? -LIMIT : RULED_OUT;
     if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
     if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
@@ -130,7 +134,14 @@ export function claimsOf(scene: Scene, evidence: Evidence): Field[] {
     Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2)) * width;
   const skin = skinClaim(scene, evidence);
   const hair = fieldOf(scene, (i) => (i < chest ? limit(evidence.hair.data[i]) : RULED_OUT));
-  const shoes = fieldOf(scene, (i) => (i > shins ? limit(evidence.shoes.data[i]) : RULED_OUT));
+  const ankles = Math.min(pose.ankle.left.y, pose.ankle.right.y) * width;
+  const { likeness } = evidence;
+  const areTan =
+    median(likeness.data.filter((_, i) => i > ankles && evidence.shoes.data[i] > 1)) > 0.15;
+  const isShin = (i: number) => !areTan && i < ankles && likeness.data[i] > 0.2;
+  const shoes = fieldOf(scene, (i) =>
+    i > shins && !isShin(i) ? limit(evidence.shoes.data[i]) : RULED_OUT,
+  );
   const [upper, lower] = clothClaims(scene, evidence, [skin, hair]);
   const parts = [hair, skin, upper, lower, shoes];
   const background = backgroundClaim(scene, evidence.person, parts);

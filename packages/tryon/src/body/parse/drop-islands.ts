@@ -83,12 +83,13 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   const isScrap = (i: number) =>
     (topColours[bins[i]] > TOP_COLOUR_SHARE || isOddOnTrunk(i)) && !isWatch(i);
   const head = headAxes(pose);
+  const isByJaw = (i: number) => distance(head.at(0, 1), pointOf(scene, i)) < 1.5 * head.unit;
   const isBeard = (i: number) => distance(head.at(0, 1.3), pointOf(scene, i)) < head.unit;
   dropPieces(
     labels,
     Material.Upper,
     span,
-    (i) => (isClaimed(Material.Upper)(i) || isScrap(i)) && !isBeard(i),
+    (i) => (isClaimed(Material.Upper)(i) || (isScrap(i) && !isByJaw(i))) && !isBeard(i),
   );
   dropPieces(labels, Material.Lower, span, (i) => i > hips && isClaimed(Material.Lower)(i));
   growIntoUndecided(labels);

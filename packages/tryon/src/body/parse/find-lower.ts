@@ -2,22 +2,24 @@ import { forBothSides, type Point, point, SIDES } from '../../geometry/point.ts'
 import { atIndex } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf, type Box, boxAround } from '../../raster/box.ts';
-import { largestComponent } from '../../raster/components.ts';
-import { maskWhere } from '../../raster/create.ts';
-import { dilate, open } from '../../raster/morphology.ts';
+import { findComponents, largestComponent } from '../../raster/components.ts';
+import { area, fieldOf, maskWhere, newMask } from '../../raster/create.ts';
+import { close, dilate, open } from '../../raster/morphology.ts';
 import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
-import type { Field } from '../../raster/types.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
 import { chestPoints, clearOfForearms } from './find-top.ts';
 import { type Palette, paletteOf } from './palette.ts';
 import { absent, readAt, type Scene } from './scene.ts';
 
 /** A colour belongs to a garment when it makes up `main` of it, and occurs there from `trace`. */
-const SHARE = { main: 0.05, trace: 0.003 };
+const SHARE = { main: 0.05, trace: 0.0005 };
 /** In spans: the band along the frame's lower edge whose colours are surely not the top's. */
 const FOOT_OF_FRAME = 0.1;
 /** A point on the hips is prompted when its colour is this much commoner on the legs than on the top. */
 const LEG_ODDS = 2;
+
+const FIRM = 4;
 
 /** What is known when the lower garment is sought. */
 interface Search {
@@ -30,6 +32,13 @@ interface Search {
 
 const shareAt = (scene: Scene, palette: Palette, at: Point) =>
   palette[scene.bins[indexAt(scene, at)]];
+
+function coloursRound(scene: Scene, points: Point[]): Palette {
+  const marked = newMask(scene);
+  for (const at of points) marked.data[indexAt(scene, at)] = 255;
+  const near = dilate(marked, 0.15 * scene.span).data;
+  return paletteOf(scene.bins, (i) => near[i] > 0);
+}
 
 function onLegs({ scene, mayBeCloth }: Search, places: number[]): Point[] {
   return SIDES.flatMap((side) =>
@@ -49,25 +58,34 @@ function atFootOfFrame({ scene, topColours, mayBeCloth }: Search): Point[] {
     );
 }
 
-/** Points on the thighs with a colour that the top has and the foot of the frame has not. */
-function onTail(search: Search): Point[] {
+/** Cloth on the thighs with a colour that the top has and the foot of the frame has not. */
+function findTail(search: Search, limbs: Field[]): Mask {
   const { scene, topColours } = search;
-  const foot = (scene.height - FOOT_OF_FRAME * scene.span) * scene.width;
-  const footColours = paletteOf(scene.bins, (i) => i > foot && scene.outline.data[i] > -1);
-  return onLegs(search, [0.42]).filter(
+  const { bins, outline, span } = scene;
+  const foot = (scene.height - FOOT_OF_FRAME * span) * scene.width;
+  const footColours = paletteOf(
+    bins,
+    (i) => i > foot && outline.data[i] > -1 && limbs.every(({ data }) => data[i] < 0),
+  );
+  const points = onLegs(search, [0.42]).filter(
     (at) =>
       shareAt(scene, footColours, at) < SHARE.main && shareAt(scene, topColours, at) > SHARE.trace,
   );
+  if (points.length === 0) return newMask(scene);
+  const colours = coloursRound(scene, points);
+  const alike = maskWhere(
+    scene,
+    (i) =>
+      colours[bins[i]] > 0.02 + 4 * footColours[bins[i]] && limbs.every(({ data }) => data[i] < -1),
+  );
+  const { ids } = findComponents(close(open(alike, 1), 0.04 * span));
+  const pieces = points.map((at) => ids[indexAt(scene, at)]);
+  return maskWhere(scene, (i) => ids[i] > 0 && pieces.includes(ids[i]));
 }
 
 /** Points just under the waistband, without which the answer fades before it gets there. */
 function onHips({ scene, top, topColours, mayBeCloth }: Search, lowerDown: Point[]): Point[] {
-  const marked = new Set(lowerDown.map((at) => indexAt(scene, at)));
-  const near = dilate(
-    maskWhere(scene, (i) => marked.has(i)),
-    0.15 * scene.span,
-  );
-  const legColours = paletteOf(scene.bins, (i) => near.data[i] > 0);
+  const legColours = coloursRound(scene, lowerDown);
   const isLikeLegs = (at: Point) =>
     shareAt(scene, legColours, at) > SHARE.main + LEG_ODDS * shareAt(scene, topColours, at);
   return [-0.8, 0.8].flatMap((across) =>
@@ -101,13 +119,13 @@ function boxBelowTop(
   return boxAround([...corners, ...inside], 0, scene);
 }
 
-/** The trousers or skirt. `limbs` holds the logits of bare arms and legs. */
+/** The trousers or skirt, and the top with any tail that its own prompt missed. `limbs` holds the logits of bare arms and legs. */
 export async function findLower(
   scene: Scene,
   top: Field,
   skin: Field,
   limbs: Field[],
-): Promise<Field> {
+): Promise<Record<'top' | 'lower', Field>> {
   const { pose, bins, outline } = scene;
   const search: Search = {
     scene,
@@ -118,25 +136,33 @@ export async function findLower(
   };
   // A top may reach over the hips, so the lowest cloth in view is the surest.
   const [legs, foot] = [onLegs(search, [0.42, 0.8, 1.3, 1.6]), atFootOfFrame(search)];
-  const tail = foot.length > 0 ? onTail(search) : [];
-  const inside = [
-    legs.length > 1 && tail.length === 0 ? legs : [],
-    foot,
-    legs,
-    onLegs(search, [0.15]),
-  ].find((points) => points.length > 0);
-  if (!inside) return absent(scene);
+  const tail = foot.length > 0 ? findTail(search, limbs) : newMask(scene);
+  const hasTail = area(tail) > 0;
+  const inside = [legs.length > 1 && !hasTail ? legs : [], foot, legs, onLegs(search, [0.15])].find(
+    (points) => points.length > 0,
+  );
+  if (!inside) return { top, lower: absent(scene) };
 
   const betweenLegs = [0.7, 1.3]
     .map((at) => middle(forBothSides((side) => atIndex(legBones(pose, side), at))))
     .filter((at) => readAt(outline, at) < -0.5);
-  const hem = Math.max(0, ...tail.map(({ y }) => y)) * scene.width;
+  const hem = hasTail
+    ? Math.max(...legs.filter((at) => readAt(tail, at) > 0).map(({ y }) => y)) * scene.width
+    : 0;
   const taken = [top, ...limbs];
-  return scene.segment({
-    inside: tail.length > 0 ? inside : [...inside, ...onHips(search, inside)],
-    outside: [...chestPoints(scene), ...betweenLegs, ...tail],
-    box: boxBelowTop(scene, (i) => i > hem && taken.every(({ data }) => data[i] < 0), inside),
+  const lower = await scene.segment({
+    inside: hasTail ? inside : [...inside, ...onHips(search, inside)],
+    outside: [...chestPoints(scene), ...betweenLegs],
+    box: boxBelowTop(
+      scene,
+      (i) => i > hem && !tail.data[i] && taken.every(({ data }) => data[i] < 0),
+      inside,
+    ),
   });
+  return {
+    top: fieldOf(scene, (i) => (tail.data[i] ? FIRM : top.data[i])),
+    lower: fieldOf(scene, (i) => (tail.data[i] ? -FIRM : lower.data[i])),
+  };
 }
 
 export async function findShoes(scene: Scene, person: Field): Promise<Field> {

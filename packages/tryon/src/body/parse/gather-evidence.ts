@@ -74,7 +74,7 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     findBareStretches(scene, legSkin, legBones(pose, side), [0.1, 2]),
   );
   const bareLegs = await segmentBare(scene, [...legs.left, ...legs.right]);
-  const lower = await findLower(scene, top, smooth(skin), [
+  const clothes = await findLower(scene, top, smooth(skin), [
     bareArms.left,
     bareArms.right,
     bareLegs,
@@ -84,8 +84,7 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
     person,
     face,
     hair,
-    top,
-    lower,
+    ...clothes,
     shoes,
     bareLegs,
     bareArms,

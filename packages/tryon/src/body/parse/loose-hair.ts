@@ -73,7 +73,7 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
-    if (isShort && down > 1 && face.data[i] > -2 && likeness.data[i] > 0.05) {
+    if (isShort && down > 1 && (likeness.data[i] > 0.05 || top.data[i] > -2.5)) {
       claims.hair.data[i] = -3 * FIRM;
       return;
     }

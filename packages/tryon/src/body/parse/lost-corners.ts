@@ -6,7 +6,7 @@ import { fillUnknown } from '../../raster/fill.ts';
 import { toLab } from '../../raster/lab.ts';
 import { close, dilate, open } from '../../raster/morphology.ts';
 import type { Mask } from '../../raster/types.ts';
-import { middle } from '../skeleton.ts';
+import { onTorso } from '../skeleton.ts';
 import { Material } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
@@ -18,14 +18,14 @@ const UNLIKE_SHADOW = { lighter: 2, hue: 8 };
 /** In spans: the widest shaded fold between lit pieces of cloth. */
 const FOLD = 0.1;
 
-/** The pieces that lie against the clothes and end within reach. Others are patches of the wall. */
-function attachedPieces(lost: Mask, labels: Mask, far: Mask, span: number): Mask {
+/** The pieces that lie against the person and end within reach. Others are patches of the wall. */
+function attachedPieces(lost: Mask, person: Mask, far: Mask): Mask {
   const { ids } = findComponents(open(lost, 1));
   const piecesBeside = (mask: Mask, gap: number) => {
     const { data } = dilate(mask, gap);
     return new Set(ids.filter((id, i) => id > 0 && data[i] > 0));
   };
-  const attached = piecesBeside(maskOfLabels(labels, Material.Upper, Material.Lower), FOLD * span);
+  const attached = piecesBeside(person, 3);
   for (const id of piecesBeside(far, 2)) attached.delete(id);
   return maskWhere(lost, (i) => ids[i] > 0 && attached.has(ids[i]));
 }
@@ -49,13 +49,13 @@ export function reclaimLostCorners(
   const wall = toLab(fillUnknown(picture, far));
   const wallColours = paletteOf(bins, (i) => far.data[i] > 0);
   const lightness = boxBlur(colours.l, 1).data;
-  const shoulders = middle(pose.shoulder).y * width;
+  const waist = onTorso(pose, 0, 0.6).y * width;
 
   for (const material of [Material.Upper, Material.Lower]) {
     const clothColours = paletteOf(bins, (i) => labels.data[i] === material);
     const near = dilate(maskOfLabels(labels, material), 1.4 * REACH * span).data;
     const lost = maskWhere(labels, (i) => {
-      if (i < shoulders || !near[i] || person.data[i] || far.data[i]) return false;
+      if (i < waist || !near[i] || person.data[i] || far.data[i]) return false;
       const [asCloth, asWall] = [clothColours[bins[i]], wallColours[bins[i]]];
       if (lightness[i] > wall.l.data[i] + UNLIKE_SHADOW.lighter)
         return asCloth > Math.max(0.15, asWall);
@@ -66,7 +66,7 @@ export function reclaimLostCorners(
       );
     });
     if (!lost.data.includes(255)) continue;
-    const found = attachedPieces(lost, labels, far, span);
+    const found = attachedPieces(lost, person, far);
     if (!found.data.includes(255)) continue;
     const round = dilate(found, FOLD * span).data;
     const whole = close(

@@ -8,7 +8,7 @@ import { type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { inFrame, resize, sample } from '../../raster/resample.ts';
-import type { Field, Picture, Size } from '../../raster/types.ts';
+import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
 import type { Silhouette } from '../pose/find-pose.ts';
 import { inPhoto } from '../pose/view.ts';
 import { armBones, headAxes, legBones, movePose, onTorso, spanOf } from '../skeleton.ts';
@@ -143,7 +143,7 @@ export async function setScene(
   };
 }
 
-export const readAt = (field: Field, { x, y }: Point): number => sample(field, x, y);
+export const readAt = (field: Field | Mask, { x, y }: Point): number => sample(field, x, y);
 
 /** The logits of something that is not there. */
 export function absent(size: Size): Field {
