@@ -19,6 +19,8 @@ const DARK_FOLDS = 1.1;
 const PALE_SOFTENING = 0.42;
 /** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
 const RICH_SHADE = 0.9;
+/** Where shade of several kinds meets, it goes no deeper than this, or it would look like a hole. */
+const DEEPEST = -0.55;
 /** Highlights level off before they clip, at this much more than the room above the cloth's strongest channel. */
 const HEADROOM = 0.04;
 /** In hard light, bright cloth is true where it is lit, and this much darker overall for each unit of extra contrast. */
@@ -79,7 +81,7 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
       const change =
         shading > 0
           ? (shading * (HEADROOM + room)) / (HEADROOM + room + shading)
-          : shading * (1 - PALE_SOFTENING * paleness * paleness);
+          : Math.max(shading, DEEPEST) * (1 - PALE_SOFTENING * paleness * paleness);
       const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
       const richness = change > 0 ? 0 : (change * RICH_SHADE) / strongest;
       const offset = black + grain * scatter(x, y);

@@ -63,7 +63,7 @@ function slopeOf(stance: Stance, { inner, outer, position }: Row, column: number
   const facing = unit(point(outwards.x, outwards.y * smoothstep(0, CROTCH, position)));
   const shut = interpolate(INSEAM.at, INSEAM.slope, position) * smoothstep(INSEAM.width, 0, column);
   const upturn = upturnAt(stance, position) * Math.sqrt(1 - round * round);
-  return add(scale(facing, round), point(0, shut - upturn));
+  return add(scale(facing, round), point(0, shut * (1 - stance.seated) - upturn));
 }
 
 function vertexOf({ body, stance }: Wearer, row: Row, column: number, hem: number): Vertex {
