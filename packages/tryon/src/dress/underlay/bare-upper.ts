@@ -7,7 +7,7 @@ import { boxAround } from '../../raster/box.ts';
 import { coarseAt } from '../../raster/coarse.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { union } from '../../raster/sets.ts';
-import { frameAt } from '../figure/limb.ts';
+import { frameAt, isHanging } from '../figure/limb.ts';
 import { SIGN } from '../figure/probe.ts';
 import { onTrunk } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
@@ -110,12 +110,12 @@ export function upperBodyPainter(
       { region: ARM_REGION[arm.side], hem: wornSleeve[arm.side], marks: ARM.marks },
       scene.sideLight,
     ),
-    end: arm.peepsOut ? KNUCKLES : wornSleeve[arm.side] + OVERLAP,
+    end: arm.peepsOut && arm.isSeen ? KNUCKLES : wornSleeve[arm.side] + OVERLAP,
     trimmedTo: Math.max(arm.shown < Infinity && !arm.peepsOut ? 0 : 2, wornSleeve[arm.side] + 0.08),
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(
       wornSleeve[arm.side] + OVERLAP,
-      arm.shown < Infinity || arm.peepsOut ? KNUCKLES : 0,
+      isHanging(arm) && (arm.shown < Infinity || arm.peepsOut) ? KNUCKLES : 0,
     ),
   }));
   const extent = [

@@ -19,8 +19,8 @@ const WAIST = { inHem: 0.025, taper: 0.1 };
 /** The real edge shows where backdrop lies this many pixels beyond it, and is read over this many spans. */
 const CLEAR = 4;
 const STEADY = 0.07;
-/** Out of 255: backdrop inside the hips with this much of the tail round it is a misread edge. */
-const CRACK = 50;
+/** Backdrop `within` this many spans of the hips' outline is misread, if it has this much `tail` round it. */
+const CRACK = { within: 0.2, tail: 6 };
 /** Cloth darkens by `shade` within `width` spans of the hips' outline, as it turns away. */
 const ROUNDING = { shade: 0.16, width: 0.14 };
 
@@ -70,7 +70,8 @@ export function carryLowerUp(
     const share =
       region === Region.LowerCloth && fates.data[inPhoto] === Fate.Stays
         ? smoothstep(0, 50, near[i])
-        : tail.data[inPhoto] || (region === Region.Background && near[i] > CRACK)
+        : tail.data[inPhoto] ||
+            (region === Region.Background && near[i] > CRACK.tail && inside < CRACK.within * span)
           ? smoothstep(-1, 1, inside)
           : 0;
     if (share === 0) return;

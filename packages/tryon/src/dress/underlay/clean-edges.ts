@@ -1,6 +1,6 @@
 import { type Body, Region } from '../../body/types.ts';
 import { eachCovered } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
+import { union, without } from '../../raster/sets.ts';
 import type { Canvas } from './canvas.ts';
 import { blendPixel, isArm } from './pixels.ts';
 
@@ -19,11 +19,11 @@ export function cleanEdges({ picture, gone, hidden, backdrop }: Canvas, body: Bo
   const { width, data: regions } = body.regions;
   const [erased, open] = [gone.data, backdrop.data];
   const ways = [-1, 1, -width, width];
-  eachCovered(without(backdrop, hidden), (i) => {
+  eachCovered(without(union(gone, backdrop), hidden), (i) => {
     for (const step of ways) {
       const region = regions[i + step];
       if (open[i + step] !== 0 || erased[i + step]) continue;
-      if (!HARD_EDGED.includes(region)) continue;
+      if (open[i] ? !HARD_EDGED.includes(region) : !isArm(region)) continue;
       const inside = i + (FRINGE + 1) * step;
       if (isArm(region) && regions[inside] === region)
         for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);

@@ -9,17 +9,21 @@ import { eachCovered } from '../../raster/runs.ts';
 import { subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
-import { stepFrom, walk } from '../figure/probe.ts';
+import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
-import { isArm } from './pixels.ts';
+import { colourOf, isArm } from './pixels.ts';
 import { Fate } from './sort-worn.ts';
 
 /** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
 export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
   position > 0.12 - 0.4 * Math.max(across, -1.1);
 
+/** A forearm's shadow has at most this share of the skin's red, and in spans, lies this near the lower garment. */
+const SHADED = 0.72;
+const ON_LOWER = 0.06;
+const WRIST = 1.92;
 /** In spans: how far down the arm its sleeve is looked for. */
 const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
@@ -48,6 +52,16 @@ function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: Bar
   const arm = figure.arms[side];
   const placeOf = limbGauge(arm);
   const isHalfHidden = shown < Infinity && isHanging(arm);
+  // The shadow that a forearm casts on tan trousers passes for a part of it.
+  const isLowerCloth = (x: number, y: number) => {
+    const colour = colourOf(body.photo, y * cover.width + x);
+    const isBeside = [-1, 1].some(
+      (sign) =>
+        regionAt(body, point(x + sign * ON_LOWER * body.span, y + ON_LOWER * body.span)) ===
+        Region.LowerCloth,
+    );
+    return isBeside && colour[0] < SHADED * body.skinTone[0];
+  };
   const showsAt = new Map<number, boolean>();
   // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
   const showsBeside = (p: Point, position: number) => {
@@ -58,6 +72,7 @@ function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: Bar
   return (x: number, y: number) => {
     const place = placeOf(x, y);
     if (!isBelowArmhole(place)) return false;
+    if (place.depth < 1 && place.position < WRIST && isLowerCloth(x, y)) return false;
     if (!isHalfHidden || place.position > 2) return true;
     const slice = Math.round(place.position * body.span);
     if (!showsAt.has(slice)) showsAt.set(slice, showsBeside(point(x, y), place.position));

@@ -144,11 +144,14 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
   const { softness } = request.scene;
   const erase = backdropBrush(picture, request.body);
 
+  const overFilled = painter.front && dilate(painter.front, UNDER_EDGE);
   const beside = without(dilate(bared, 1.3 * SEAM * span), gone);
   eachCovered(union(dilate(bared, UNDER_EDGE), beside), (inPhoto, x, y) => {
     const region = regions.data[inPhoto];
     const isGone = gone.data[inPhoto] > 0;
     if (!isGone && !isSkinRegion(region) && region !== Region.Background) return;
+    // What has already been filled in lies in front of a limb that hangs behind it.
+    if (isGone && !backdrop.data[inPhoto] && !overFilled?.data[inPhoto]) return;
     const fade = region === Region.Background ? 1 : 0.3;
     const share = isGone ? 1 : smoothstep(1.3 * SEAM * span, fade * SEAM * span, awayAt(x, y));
     if (share === 0) return;
