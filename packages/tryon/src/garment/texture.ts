@@ -1,7 +1,9 @@
-import { feather } from '../raster/blur.ts';
+import { clamp } from '../geometry/scalar.ts';
+import { blur, feather } from '../raster/blur.ts';
 import { withAlpha } from '../raster/create.ts';
 import { fillUnknown } from '../raster/fill.ts';
 import { close, dilate, erode, open } from '../raster/morphology.ts';
+import { eachCovered } from '../raster/runs.ts';
 import { above, subset, union, without } from '../raster/sets.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import { paletteOf } from './palette.ts';
@@ -12,6 +14,10 @@ const MIXED_RIM = 2.5;
 const CROOK = 6;
 /** A colour is the garment's own from this share of it up. */
 const OWN_COLOUR = 0.01;
+/** In pixels: the edge's blur, the reach of its smoothing, and half the width of a strap or a slit. */
+const SOFTNESS = 0.9;
+const SMOOTHING = 3;
+const THIN = 5;
 
 /** The cloth of the panels with a soft edge. Its rim, any blemishes and all beyond take its colour. */
 export function makeTexture(picture: Picture, panels: Mask, blemishes?: Mask): Picture {
@@ -25,5 +31,20 @@ export function makeTexture(picture: Picture, panels: Mask, blemishes?: Mask): P
     (i) => shareOf(i) > OWN_COLOUR,
   );
   const pure = without(union(core, straps), blemishes ? union(crooks, blemishes) : crooks);
-  return withAlpha(fillUnknown(picture, pure), feather(cloth, 0.9));
+  return withAlpha(fillUnknown(picture, pure), softEdgeOf(cloth));
+}
+
+/** Cloth has a smooth outline, where its mask has steps and nicks. Straps are too thin to smooth. */
+function softEdgeOf(cloth: Mask): Mask {
+  const alpha = feather(cloth, SOFTNESS);
+  const thin = union(
+    without(cloth, dilate(open(cloth, THIN), 2)),
+    without(erode(close(cloth, THIN), 2), cloth),
+  );
+  const rim = without(without(dilate(cloth, THIN), erode(cloth, THIN)), dilate(thin, THIN));
+  const smooth = blur(cloth, SMOOTHING).data;
+  eachCovered(rim, (i) => {
+    alpha.data[i] = clamp(127.5 + ((smooth[i] - 127.5) * SMOOTHING) / SOFTNESS, 0, 255);
+  });
+  return alpha;
 }

@@ -97,6 +97,13 @@ describe('refining a coarse outline', () => {
     expect(errorOf(refineOnPlainGround(picture, withShadow, TEE), truth)).toBeLessThan(0.01);
   });
 
+  it('takes no shadow off a garment that is itself grey', async () => {
+    const edge = mirrored('M520 380 H545 V790 H520Z', '#aaa');
+    const { picture, truth } = await photograph(mirrored(TEE_HALF, '#a4a8b4') + edge, WHITE);
+
+    expect(holds(refineOnPlainGround(picture, truth, TEE), 535, 600)).toBe(true);
+  });
+
   it('opens a gap beside a sleeve that a soft shadow half fills', async () => {
     const half =
       'M383 215 Q440 215 455 150 L560 190 L650 760 L570 770 Q590 560 545 370 Q490 560 555 790 H383Z';

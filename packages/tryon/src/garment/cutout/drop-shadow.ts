@@ -13,16 +13,19 @@ const DARK = { depth: 5, share: 0.6 };
 const STRIP = { radius: 18, length: 150, thickShare: 0.2 };
 /** Specks in a print or a knit that look like shade are at most twice this wide. */
 const SPECK = 6;
-/** A garment with more than this share of such greys cannot be told from its shadow. */
-const OWN_GREYS = 0.12;
+/** A garment with more than this share of greys, or near greys, cannot be told from its shadow. */
+const OWN_GREYS = { share: 0.12, tint: 10, depth: 42 };
 
 /** The segmenter takes in a shadow: a long, thin strip of darker ground along the outline. */
 export function withoutDropShadow(shape: Mask, { lighter, tint, grain }: GroundContrast): Mask {
   const isShade = (i: number) =>
     lighter[i] < SHADE.lighter && lighter[i] > -SHADE.depth && tint[i] < SHADE.tint + 3 * grain[i];
   const core = erode(shape, 2 * STRIP.radius);
-  if (area(subset(core, (i) => isShade(i) && lighter[i] < -DARK.depth)) > OWN_GREYS * area(core))
-    return shape;
+  const greys = subset(
+    core,
+    (i) => tint[i] < OWN_GREYS.tint && lighter[i] < -DARK.depth && lighter[i] > -OWN_GREYS.depth,
+  );
+  if (area(open(greys, 1.5)) > OWN_GREYS.share * area(core)) return shape;
   const cloth = close(
     open(
       subset(shape, (i) => !isShade(i)),
