@@ -1,20 +1,24 @@
 import { Region, type Body } from '../body/types.ts';
 import { point } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
-import { smoothstep } from '../geometry/scalar.ts';
+import { mix, smoothstep } from '../geometry/scalar.ts';
 import { boxAround, type Box } from '../raster/box.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
-import { shade, SHADOWS, shadowOf, type Shadow, type ShadowKind } from './light/shadow.ts';
+import {
+  FAINTEST,
+  shade,
+  SHADOWS,
+  shadowOf,
+  type Shadow,
+  type ShadowKind,
+} from './light/shadow.ts';
 import { lightnessAt } from './light/surfaces.ts';
 import type { Underlay } from './types.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.02, full: 0.14 };
-
-/** A shadow lighter than this changes no pixel. */
-const FAINTEST = 0.004;
 
 /** What a shadow would fall on. The background is too far away to take any. */
 const Surface = { None: 0, Person: 1, Cloth: 2 };
@@ -78,8 +82,8 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
       if (dark > FAINTEST) shade(colour, 3 * i, dark);
       const shown = (alpha[i] * (255 - hidden[at]) + 0.5) | 0;
       for (let k = 0; k < 3; k++) {
-        pixels[4 * at + k] =
-          ((colour[3 * i + k] * shown + pixels[4 * at + k] * (255 - shown) + 127) / 255) | 0;
+        const cloth = colour[3 * i + k];
+        pixels[4 * at + k] = shown === 255 ? cloth : mix(pixels[4 * at + k], cloth, shown / 255);
       }
       if (shown > 127) surface[at] = Surface.Cloth;
     }
@@ -90,6 +94,24 @@ const cornersOf = ({ left, top, width, height }: Box) => [
   point(left, top),
   point(left + width, top + height),
 ];
+
+/** Within the box that the cloth can touch: the `Surface` of each pixel, and all that is in front of the trunk. */
+function survey(body: Body, underlay: Underlay, head: Mask, { left, top, width, height }: Box) {
+  const [regions, backdrop, arms] = [
+    body.regions.data,
+    underlay.backdrop.data,
+    underlay.inFront.data,
+  ];
+  const surface = new Uint8Array(head.data.length);
+  const both = new Uint8Array(head.data);
+  for (let y = top; y < top + height; y++) {
+    for (let i = y * head.width + left, end = i + width; i < end; i++) {
+      if (arms[i]) both[i] = Math.min(255, arms[i] + both[i]);
+      if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = Surface.Person;
+    }
+  }
+  return { surface, headAndArms: { ...head, data: both } };
+}
 
 /** Lays the cloth on the underlay from back to front, with contact shadows at each overlap. */
 export function composite(
@@ -104,18 +126,12 @@ export function composite(
     ? { ...hood, data: hood.data.map((cover, i) => Math.max(cover, bareHead.data[i])) }
     : bareHead;
   const pixels = new Uint8ClampedArray(underlay.picture.data);
-  const surface = new Uint8Array(head.data.length);
-  const headAndArms = { ...head, data: new Uint8Array(head.data) };
-  const [regions, backdrop, arms] = [body.regions, underlay.backdrop, underlay.inFront].map(
-    ({ data }) => data,
+  const { surface, headAndArms } = survey(
+    body,
+    underlay,
+    head,
+    boxAround(layers.flatMap(cornersOf), 0, head),
   );
-  const { left, top, width, height } = boxAround(layers.flatMap(cornersOf), 0, head);
-  for (let y = top; y < top + height; y++) {
-    for (let i = y * head.width + left, end = i + width; i < end; i++) {
-      if (arms[i]) headAndArms.data[i] = Math.min(255, arms[i] + head.data[i]);
-      if (regions[i] !== Region.Background && !backdrop[i]) surface[i] = Surface.Person;
-    }
-  }
   const underChin = shadowOf(head, SHADOWS.head, body.span, scene);
   const [overSleeves, overTrunk] = [head, headAndArms].map((cover) => ({
     cover,

@@ -74,8 +74,10 @@ const crossing = (upper: number[], lower: number[], y: number) =>
   upper[X] + ((lower[X] - upper[X]) * (y - upper[Y])) / (lower[Y] - upper[Y]);
 
 function drawTriangle(layer: Layer, brush: Brush, corners: number[][]): void {
-  corners.sort((one, other) => one[Y] - other[Y]);
-  const [top, middle, bottom] = corners;
+  let [top, middle, bottom] = corners;
+  if (top[Y] > middle[Y]) [top, middle] = [middle, top];
+  if (middle[Y] > bottom[Y]) [middle, bottom] = [bottom, middle];
+  if (top[Y] > middle[Y]) [top, middle] = [middle, top];
   loadBrush(brush, top, middle, bottom);
   const end = Math.min(Math.ceil(bottom[Y]), layer.top + layer.height);
   for (let y = Math.max(Math.ceil(top[Y]), layer.top) | 0; y < end; y++) {

@@ -127,8 +127,9 @@ export function paintRun(layer: Layer, brush: Brush, y: number, first: number, l
     const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;
 
-    alpha[at] += added * (1 - alpha[at]);
-    const fresh = added / alpha[at];
+    const total = alpha[at] + added * (1 - alpha[at]);
+    const fresh = added / total;
+    alpha[at] = total;
     colour[3 * at] += ((redBlue & 0xffff) * perTap - colour[3 * at]) * fresh;
     colour[3 * at + 1] += ((greenCover & 0xffff) * perTap - colour[3 * at + 1]) * fresh;
     colour[3 * at + 2] += ((redBlue >> 16) * perTap - colour[3 * at + 2]) * fresh;

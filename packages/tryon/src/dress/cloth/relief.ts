@@ -29,7 +29,7 @@ export interface Relief {
 }
 
 /** A crease reaches this many widths to each side. */
-const REACH = 2.6;
+const REACH = 2.3;
 const SAMPLES = 2048;
 /** A valley shallower than this is open to the light, and would look like a scratch if it were dark. */
 const SHUT = 0.45;

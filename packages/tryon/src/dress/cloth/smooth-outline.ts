@@ -13,7 +13,7 @@ const ROLLED_EDGE = 0.9;
 
 /** The pixels within the kernel's reach of the outline. */
 function findRim({ width, height, alpha }: Layer): number[] {
-  const rim = [];
+  const rim: number[] = [];
   const down = (RADIUS * width) | 0;
   for (let y = RADIUS; y < height - RADIUS; y++) {
     for (let i = y * width + RADIUS; i < (y + 1) * width - RADIUS; i++) {
@@ -55,16 +55,18 @@ export function smoothOutline(layer: Layer, softness: number): void {
   const { alpha, colour, slope, hollow, piece } = layer;
   const gain = Math.max(1, CRISPNESS / softness);
   const rim = findRim(layer);
-  const smoothed = rim.map((i) => {
+  const smoothed = new Float32Array(rim.length);
+  for (let n = 0; n < rim.length; n++) {
+    const i = rim[n];
     const cover = coverAround(layer, i);
     const isStrap = alpha[i - RADIUS] + alpha[i + RADIUS] < alpha[i] && cover > SPECK;
-    const opacity = isStrap ? alpha[i] : clamp(0.5 + gain * (cover - 0.5), 0, 1);
-    if (opacity === 0) return 0;
+    smoothed[n] = isStrap ? alpha[i] : clamp(0.5 + gain * (cover - 0.5), 0, 1);
+    if (smoothed[n] === 0) continue;
     if (!piece.isFlush) hollow[i] += ROLLED_EDGE * (1 - cover);
     const solid = solidNear(layer, i);
+    if (solid === i) continue;
     for (let k = 0; k < 3; k++) colour[3 * i + k] = colour[3 * solid + k];
     for (let k = 0; k < 2; k++) slope[2 * i + k] = slope[2 * solid + k];
-    return opacity;
-  });
+  }
   rim.forEach((i, n) => (alpha[i] = smoothed[n]));
 }

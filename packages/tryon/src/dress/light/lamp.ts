@@ -30,9 +30,11 @@ export const lampOf = ({ sideLight, falloff, contrast }: Scene, span: number) =>
 export function shadingAt(
   { slope, rise, hollow, top, width }: Layer,
   lamp: Lamp,
-  i: number,
+  column: number,
+  row: number,
   foldGain: number,
 ): number {
+  const i = row * width + column;
   const sideways = slope[2 * i];
   const downwards = slope[2 * i + 1];
   const turned = 1 - Math.sqrt(Math.max(0, 1 - sideways * sideways - downwards * downwards));
@@ -41,8 +43,6 @@ export function shadingAt(
     FORM_LIGHT.top * downwards -
     lamp.roundness * turned * (1 + SKY * Math.min(downwards, 0));
   // Cloth that runs out of the photo has no neighbours there.
-  const row = (i / width) | 0;
-  const column = i - row * width;
   const rightwards = column > 0 && column < width - 1 ? (rise[i - 1] - rise[i + 1]) / 2 : 0;
   const upwards =
     i >= width && i + width < rise.length ? (rise[i + width] - rise[i - width]) / 2 : 0;

@@ -2,6 +2,7 @@ import { scatter } from '../../geometry/noise.ts';
 import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
+import { pointOf } from '../../raster/resample.ts';
 import type { Mask } from '../../raster/types.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
 import { bloomOver } from './bloom.ts';
@@ -48,11 +49,12 @@ interface Lighting {
 function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
   const samples: number[] = [];
   for (const layer of layers) {
-    const { alpha, left, top, width } = layer;
+    const { alpha, left, top } = layer;
     for (let i = 0; i < alpha.length; i += STRIDE) {
       if (alpha[i] < 0.5) continue;
-      const borrowed = worn ? coarseAt(worn, left + (i % width), top + i / width) : 0;
-      samples.push(shadingAt(layer, lamp, i, 1) + borrowed);
+      const { x, y } = pointOf(layer, i);
+      const borrowed = worn ? coarseAt(worn, left + x, top + y) : 0;
+      samples.push(shadingAt(layer, lamp, x, y, 1) + borrowed);
     }
   }
   return median(samples) || 0;
@@ -74,7 +76,7 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
       const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) * (1 / 255);
       const room = 1 - strongest * (1 / 255);
       const shading =
-        shadingAt(layer, lamp, i, 1 + DARK_FOLDS * room * room) +
+        shadingAt(layer, lamp, x, y, 1 + DARK_FOLDS * room * room) +
         borrowed[x] -
         usual -
         sunken * (1 - room);
@@ -84,11 +86,13 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
           : Math.max(shading, DEEPEST) * (1 - PALE_SOFTENING * paleness * paleness);
       const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
       const richness = change > 0 ? 0 : (change * RICH_SHADE) / strongest;
-      const offset = black + grain * scatter(x, y);
+      const kept = EASING[strongest] * (1 - veil[x]);
+      const added = mix(sheen, DAZZLING, veil[x]);
+      const offset = black + grain * scatter(x, y) + 0.5;
       for (let k = 0; k < 3; k++) {
         const flat = colour[3 * i + k];
-        const lit = EASING[strongest] * flat * (1 + change + richness * (strongest - flat)) + sheen;
-        colour[3 * i + k] = mix(lit, DAZZLING, veil[x]) * gains[k] + offset;
+        const lit = kept * flat * (1 + change + richness * (strongest - flat)) + added;
+        colour[3 * i + k] = (lit * gains[k] + offset) | 0;
       }
     }
   }

@@ -16,6 +16,8 @@ export type ShadowKind = typeof SHADOWS.cloth;
 
 /** A shadow is so soft that this many samples of its caster each way do for a cell. */
 const SAMPLES = 2;
+/** A shadow lighter than this changes no pixel. */
+export const FAINTEST = 0.004;
 /** No shadow is darker than this. */
 const DEEPEST = 0.5;
 /** Light that has bounced off skin or cloth has its colour, so the weaker channels darken this much more. */
@@ -38,8 +40,12 @@ export function shadowOf(
     const blocked = data[i] / full;
     data[i] = Math.min(DEEPEST, blocked * (contrast * depth + core * blocked * blocked));
   }
-  return (left, y, row) =>
-    readRow(darkness, left + thrown * span * sideLight, y - drop * span, row);
+  const lastCell = data.findLastIndex((dark) => dark > FAINTEST);
+  const bottom = (lastCell / darkness.width + 2) * darkness.step + drop * span;
+  return (left, y, row) => {
+    if (y > bottom) row.fill(0);
+    else readRow(darkness, left + thrown * span * sideLight, y - drop * span, row);
+  };
 }
 
 /** Darkens the colour that starts at an index, in place. */
@@ -47,5 +53,6 @@ export function shade(colours: Uint8ClampedArray, at: number, dark: number): voi
   const weakest = (1 - dark) * Math.max(0, 1 - RICHNESS * dark);
   const perLevel =
     (1 - dark - weakest) / Math.max(colours[at], colours[at + 1], colours[at + 2], 1);
-  for (let k = at; k < at + 3; k++) colours[k] *= weakest + perLevel * colours[k];
+  for (let k = at; k < at + 3; k++)
+    colours[k] = (colours[k] * (weakest + perLevel * colours[k]) + 0.5) | 0;
 }
