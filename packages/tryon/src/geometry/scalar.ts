@@ -10,3 +10,9 @@ export function smoothstep(from: number, to: number, value: number): number {
 }
 
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
+
+/** A smooth hump, 1 high, that is about a third as high at `width` from its middle. */
+export function bump(offset: number, width: number): number {
+  const inside = 1 - (offset * offset) / (4 * width * width);
+  return inside > 0 ? inside * inside * inside * inside : 0;
+}

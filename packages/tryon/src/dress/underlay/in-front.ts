@@ -11,19 +11,15 @@ import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { type BareArm, bareArmsOf } from './bare-arm.ts';
-import { limbGauge, limbReach, type LimbPlace } from './bare-limb.ts';
+import { isBelowArmhole, limbGauge, limbReach } from './limb-gauge.ts';
 import { colourOf, isArm } from './pixels.ts';
-import { Fate } from './sort-worn.ts';
-
-/** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
-export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
-  position > 0.12 - 0.4 * Math.max(across, -1.1);
+import { WRIST } from './skin/anatomy.ts';
+import { type BareArm, bareArmsOf } from './skin/bare-arm.ts';
+import { Fate } from './worn/sort-worn.ts';
 
 /** A forearm's shadow has at most this share of the skin's red, and in spans, lies this near the lower garment. */
 const SHADED = 0.72;
 const ON_LOWER = 0.06;
-const WRIST = 1.92;
 /** In spans: how far down the arm its sleeve is looked for. */
 const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */

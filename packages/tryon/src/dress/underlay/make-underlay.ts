@@ -2,23 +2,23 @@ import { hangsFromShoulders } from '@ar-clothing/contract';
 import { newMask } from '../../raster/create.ts';
 import { above, union } from '../../raster/sets.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
-import { eraseToBackdrop } from './backdrop.ts';
-import { legPainter } from './bare-legs.ts';
-import { upperBodyPainter } from './bare-upper.ts';
-import { carryLowerUp } from './carry-up.ts';
-import { cleanEdges } from './clean-edges.ts';
-import { fillCracks } from './fill-cracks.ts';
-import { inFrontOf } from './in-front.ts';
 import type { Canvas } from './canvas.ts';
-import { laySkin } from './lay-skin.ts';
-import { measureHem } from './new-hem.ts';
+import { carryLowerUp } from './fill/carry-up.ts';
+import { cleanEdges } from './fill/clean-edges.ts';
+import { eraseToBackdrop } from './fill/erase.ts';
+import { fillCracks } from './fill/fill-cracks.ts';
+import { restoreStrands } from './fill/strands.ts';
+import { inFrontOf } from './in-front.ts';
 import { plainColoursOf } from './plain-colours.ts';
 import { planUnderlay } from './plan.ts';
-import { withScraps } from './scraps.ts';
-import { sortWorn } from './sort-worn.ts';
-import { restoreStrands } from './strands.ts';
-import { withTrueShoes } from './true-shoes.ts';
-import { hoodOf } from './worn-neck.ts';
+import { legPainter } from './skin/bare-legs.ts';
+import { upperBodyPainter } from './skin/bare-upper.ts';
+import { laySkin } from './skin/lay-skin.ts';
+import { measureHem } from './worn/new-hem.ts';
+import { withScraps } from './worn/scraps.ts';
+import { sortWorn } from './worn/sort-worn.ts';
+import { withTrueShoes } from './worn/true-shoes.ts';
+import { hoodOf } from './worn/worn-neck.ts';
 
 /** The photo as it would be beneath the new garment. */
 export function makeUnderlay(asked: UnderlayRequest): Underlay {

@@ -2,7 +2,7 @@ import type { Garment } from '../../garment/types.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { colourOf, medianRgb, mixRgb } from './pixels.ts';
-import { couldBeSkin } from './skin-tone.ts';
+import { couldBeSkin } from './skin/skin-tone.ts';
 
 /** The under-layer is the new cloth's own colour in this much light, so that it reads as its lining. */
 const LINING_LIGHT = 0.85;

@@ -8,16 +8,14 @@ import { bendOf } from '../figure/limb.ts';
 import { regionAt, SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { type BareArm, bareArmsOf } from './bare-arm.ts';
-import { neckOf } from './worn-neck.ts';
-import { keepsTail } from './worn-tail.ts';
+import { type BareArm, bareArmsOf } from './skin/bare-arm.ts';
+import { neckOf } from './worn/worn-neck.ts';
+import { keepsTail } from './worn/worn-tail.ts';
 
 /** A worn sleeve that ends before this leaves enough bare arm to paint the rest from. */
 const SHORT_SLEEVE = 1.2;
 /** A worn sleeve or trouser leg that ends past this leaves no bare limb to paint from. */
 const FULL_LENGTH = 1.6;
-/** With nothing to paint from, a longer stretch of limb than this looks like a mannequin's. */
-const LONGEST_GUESS = 0.7;
 /** In square spans: less of a worn collar than this reads as a scrap, and not as a layer. */
 const LEAST_COLLAR = 0.035;
 /** In square spans: a neckline that shows this much of a hood has room for it. */
@@ -41,8 +39,6 @@ export interface Plan {
   hoodIsOver: boolean;
   /** What the worn top shows below the new hem stays. */
   keepsTail: boolean;
-  /** The worn top is so long that it would hide new trousers or a skirt, and goes inside them. */
-  tucksTop: boolean;
   /** Bare legs replace the worn trousers or skirt below the new hem. */
   paintsLegs: boolean;
 }
@@ -58,9 +54,6 @@ function collarArea({ body, figure, cover }: UnderlayRequest): number {
   );
   return showing.length * step * step;
 }
-
-const isLongGuess = (wornEnd: number, newEnd: number) =>
-  wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
 
 /** A whole arm is painted only if it ends in a hand that shows, and does not cross the other arm. */
 function canPaint({ body, figure }: UnderlayRequest, { side, joints, isSeen }: BareArm): boolean {
@@ -82,29 +75,26 @@ const isStanding = ({ pose: { hip, knee, ankle }, photo }: Body) =>
     );
   });
 
-export function planUnderlay(request: UnderlayRequest): Plan {
-  const { body, figure, cut, fit } = request;
+function paintsLegs({ body, cut, fit }: UnderlayRequest): boolean {
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
-  const isCoveredUp = neckOf(body) === 'covered';
+  if (cut.kind === 'top' || neckOf(body) === 'covered' || !isStanding(body)) return false;
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
   const showsKnees = SIDES.every((side) => inFrame(body.photo, body.pose.knee[side]));
-  const paintsLegs =
-    cut.kind !== 'top' &&
-    !isCoveredUp &&
-    isStanding(body) &&
-    // A strip of painted thigh looks worse than a dress over trousers; shorts cannot go over them.
-    (cut.kind === 'trousers' || !isLongGuess(wornHem, fit.hem) || showsKnees) &&
-    fit.hem < Math.min(ANKLE, wornHem + 0.1);
+  // A strip of painted thigh looks worse than a dress over trousers; shorts cannot go over them.
+  const isOverTrousers = cut.kind !== 'trousers' && wornHem > FULL_LENGTH && !showsKnees;
+  return !isOverTrousers && fit.hem < Math.min(ANKLE, wornHem + 0.1);
+}
+
+export function planUnderlay(request: UnderlayRequest): Plan {
+  const { body, figure, cut, fit } = request;
   if (!hangsFromShoulders(cut.kind)) {
-    const tucksTop = Boolean(fit.tucksTop);
     return {
       keepsSleeves: true,
       paintedArms: [],
       keepsNeck: true,
       hoodIsOver: false,
       keepsTail: true,
-      tucksTop,
-      paintsLegs,
+      paintsLegs: paintsLegs(request),
     };
   }
 
@@ -126,7 +116,6 @@ export function planUnderlay(request: UnderlayRequest): Plan {
       (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
     hoodIsOver: neckOf(body) === 'hooded' && collarArea(request) < ROOM_FOR_HOOD,
     keepsTail: keepsTail(request, keepsSleeves),
-    tucksTop: false,
-    paintsLegs,
+    paintsLegs: paintsLegs(request),
   };
 }

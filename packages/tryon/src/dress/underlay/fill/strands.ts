@@ -1,15 +1,15 @@
-import { type Body, Region } from '../../body/types.ts';
-import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, crop, eachInBox } from '../../raster/box.ts';
-import { area, maskOfLabels, maskWhere } from '../../raster/create.ts';
-import { fillUnknown } from '../../raster/fill.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import type { UnderlayRequest } from '../types.ts';
-import type { Canvas } from './canvas.ts';
-import { blendPixel } from './pixels.ts';
-import type { Plan } from './plan.ts';
-import { neckOf } from './worn-neck.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { mix, smoothstep } from '../../../geometry/scalar.ts';
+import { boxBlur } from '../../../raster/blur.ts';
+import { boundsOf, crop, eachInBox } from '../../../raster/box.ts';
+import { area, maskOfLabels, maskWhere } from '../../../raster/create.ts';
+import { fillUnknown } from '../../../raster/fill.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import type { Canvas } from '../canvas.ts';
+import { blendPixel } from '../pixels.ts';
+import type { Plan } from '../plan.ts';
+import { neckOf } from '../worn/worn-neck.ts';
 
 /** Hair at least this dense, out of 255, shows its own colour. */
 const DENSE = 250;

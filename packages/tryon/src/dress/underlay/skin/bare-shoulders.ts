@@ -1,5 +1,5 @@
-import { headAxes, middle } from '../../body/skeleton.ts';
-import { type Body, Region } from '../../body/types.ts';
+import { headAxes, middle } from '../../../body/skeleton.ts';
+import { type Body, Region } from '../../../body/types.ts';
 import {
   between,
   cross,
@@ -8,34 +8,35 @@ import {
   point,
   type Side,
   subtract,
-} from '../../geometry/point.ts';
-import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
-import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { coarseAt } from '../../raster/coarse.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { SIGN } from '../figure/probe.ts';
-import { fromShoulders, sliceAt } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
-import { oncePerBody } from '../once-per-body.ts';
+} from '../../../geometry/point.ts';
+import { atIndex, nearestOn, resample, smoothLine } from '../../../geometry/polyline.ts';
+import { bump, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { coarseAt } from '../../../raster/coarse.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { SIGN } from '../../figure/probe.ts';
+import { fromShoulders, sliceAt } from '../../figure/trunk.ts';
+import type { Figure } from '../../figure/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { mixRgb } from '../pixels.ts';
 import type { Paint } from './painter.ts';
-import { mixRgb } from './pixels.ts';
-import { bump, tonesOf, shadeSkin } from './skin-tone.ts';
+import { tonesOf, shadeSkin } from './skin-tone.ts';
 import { softRegions } from './soft-regions.ts';
 
 /**
  * In spans below the shoulder joints: skin is painted down to here and no further. Whatever a
  * neckline opens below it shows a plain under-layer.
  */
-export const SKIN_LIMIT = 0.21;
+const SKIN_LIMIT = 0.21;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
 /** The neck's half width in spans, where a collar hides it. */
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
-
 /** A worn `sleeve` shorter than this is a strap: the shoulder gets `room`, in spans, to fill its real outline. */
 const STRAP = { sleeve: 0.15, room: 0.03 };
+/** As sines: the turns between which a body goes from facing the camera to side on. */
+const TURNED = { from: 0.4, fully: 0.7 };
 /** Skin darkens by these shares within `width` spans of its outline, as it turns away. */
 const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
@@ -66,7 +67,9 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
   // On the side that a body is turned to, the chest stands out past the shoulder.
   const furthest = (x: number, depth: number) => {
     const chest = (sign * sliceAt(figure.trunk, depth * body.span).reach[side]) / body.span;
-    return sign * (chest - x) > 0 ? mix(x, chest, smoothstep(0.4, 0.7, sign * figure.turn)) : x;
+    return sign * (chest - x) > 0
+      ? mix(x, chest, smoothstep(TURNED.from, TURNED.fully, sign * figure.turn))
+      : x;
   };
   const corners = [
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
@@ -105,6 +108,15 @@ function offsetFrom(line: Point[], p: Point): number {
   return away * Math.sign(cross(tangent, subtract(p, atIndex(line, index))));
 }
 
+/** In spans: how far a point lies below the lowest skin, which dips at the notch and at the armpits. */
+function belowSkinLimit(at: Point, notch: Point, turnTowards: number): number {
+  const dip = 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
+  // On the side that a body is turned to, the outline is the chest and not the armpit.
+  const armpit =
+    smoothstep(0.33, 0.47, Math.abs(at.x)) * smoothstep(TURNED.fully, TURNED.from, turnTowards);
+  return at.y - SKIN_LIMIT + dip - ARMPIT * armpit;
+}
+
 /** Paints the neck and shoulders, and the under-layer beneath them. Undefined is well off the body. */
 export function shoulderPainter(body: Body, figure: Figure, sideLight: number, plain: Rgb) {
   const { span } = body;
@@ -134,13 +146,7 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
       p.x + HEAD_SHADOW.aside * sideLight * span,
       p.y - HEAD_SHADOW.drop * span,
     );
-    const belowLimit =
-      at.y -
-      SKIN_LIMIT +
-      0.25 * Math.min((at.x - notch.x) ** 2, 0.1) -
-      ARMPIT *
-        smoothstep(0.7, 0.4, SIGN[side] * figure.turn) *
-        smoothstep(0.33, 0.47, Math.abs(at.x));
+    const belowLimit = belowSkinLimit(at, notch, SIGN[side] * figure.turn);
     const onNeck = smoothstep(notch.y, notch.y - 0.14, at.y);
     const turnsAway =
       smoothstep(ROUNDING.width, 0, depth) * mix(ROUNDING.shoulder, ROUNDING.neck, onNeck);

@@ -1,27 +1,26 @@
-import { middle } from '../../body/skeleton.ts';
-import { ARM_REGION, type Body, Region } from '../../body/types.ts';
-import { dot, point, scale, SIDES, turned, unit } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
-import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { boxAround } from '../../raster/box.ts';
-import { coarseAt } from '../../raster/coarse.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { union } from '../../raster/sets.ts';
-import { frameAt, isHanging } from '../figure/limb.ts';
-import { SIGN } from '../figure/probe.ts';
-import { onTrunk } from '../figure/trunk.ts';
-import type { Figure } from '../figure/types.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import type { UnderlayRequest } from '../types.ts';
+import { middle } from '../../../body/skeleton.ts';
+import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
+import { dot, point, scale, SIDES, turned, unit } from '../../../geometry/point.ts';
+import { atIndex } from '../../../geometry/polyline.ts';
+import { mix, smoothstep } from '../../../geometry/scalar.ts';
+import { boxAround } from '../../../raster/box.ts';
+import { coarseAt } from '../../../raster/coarse.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { union } from '../../../raster/sets.ts';
+import { frameAt, isHanging } from '../../figure/limb.ts';
+import { SIGN } from '../../figure/probe.ts';
+import { onTrunk } from '../../figure/trunk.ts';
+import type { Figure } from '../../figure/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import { isBelowArmhole, limbGauge, type LimbPlace, partOfLimb } from '../limb-gauge.ts';
+import { mixRgb } from '../pixels.ts';
+import { openingTest } from '../worn/neckline.ts';
 import { ARM } from './anatomy.ts';
 import type { BareArm } from './bare-arm.ts';
-import { limbGauge, type LimbPlace, partOfLimb } from './bare-limb.ts';
 import { shoulderPainter } from './bare-shoulders.ts';
-import { isBelowArmhole } from './in-front.ts';
-import type { Paint, Painter } from './painter.ts';
 import { limbColours } from './limb-colours.ts';
-import { openingTest } from './neckline.ts';
-import { mixRgb } from './pixels.ts';
+import type { Paint, Painter } from './painter.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
@@ -108,7 +107,7 @@ export function upperBodyPainter(
       body,
       arm,
       { region: ARM_REGION[arm.side], hem: wornSleeve[arm.side], marks: ARM.marks },
-      scene.sideLight,
+      scene,
     ),
     end: arm.peepsOut && arm.isSeen ? KNUCKLES : wornSleeve[arm.side] + OVERLAP,
     trimmedTo: Math.max(arm.shown < Infinity && !arm.peepsOut ? 0 : 2, wornSleeve[arm.side] + 0.08),

@@ -1,11 +1,11 @@
-import { Region } from '../../body/types.ts';
-import { piecesOf } from '../../raster/components.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { union, without } from '../../raster/sets.ts';
-import type { UnderlayRequest } from '../types.ts';
+import { Region } from '../../../body/types.ts';
+import { piecesOf } from '../../../raster/components.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { union, without } from '../../../raster/sets.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import type { Canvas } from '../canvas.ts';
+import { blendColour, colourOf, mixRgb, setPixel } from '../pixels.ts';
 import { backgroundOf } from './backdrop.ts';
-import type { Canvas } from './canvas.ts';
-import { blendColour, colourOf, mixRgb, setPixel } from './pixels.ts';
 
 /**
  * In square spans: erased cloth that leaves a smaller hole than this, with no backdrop beside it, is

@@ -1,21 +1,20 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { Region } from '../../body/types.ts';
-import { distance, forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
-import { boundsOf } from '../../raster/box.ts';
-import { newMask } from '../../raster/create.ts';
-import { indexAt } from '../../raster/resample.ts';
-import { runsOf } from '../../raster/runs.ts';
-import type { Mask } from '../../raster/types.ts';
-import { frameAt, isHanging } from '../figure/limb.ts';
-import { stepFrom } from '../figure/probe.ts';
-import { fromShoulders } from '../figure/trunk.ts';
-import type { UnderlayRequest } from '../types.ts';
-import { backgroundOf } from './backdrop.ts';
-import { limbGauge, limbReach, MOST_COVERED } from './bare-limb.ts';
-import { isBelowArmhole } from './in-front.ts';
+import { Region } from '../../../body/types.ts';
+import { distance, forBothSides, point, type Side, SIDES } from '../../../geometry/point.ts';
+import { boundsOf } from '../../../raster/box.ts';
+import { newMask } from '../../../raster/create.ts';
+import { indexAt } from '../../../raster/resample.ts';
+import { runsOf } from '../../../raster/runs.ts';
+import type { Mask } from '../../../raster/types.ts';
+import { frameAt, isHanging } from '../../figure/limb.ts';
+import { stepFrom } from '../../figure/probe.ts';
+import { fromShoulders } from '../../figure/trunk.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import { backgroundOf } from '../fill/backdrop.ts';
+import { isBelowArmhole, limbGauge, limbReach, MOST_COVERED } from '../limb-gauge.ts';
+import type { Plan } from '../plan.ts';
 import { openingTest } from './neckline.ts';
 import { FLARE, type NewHem } from './new-hem.ts';
-import type { Plan } from './plan.ts';
 import { hoodOf } from './worn-neck.ts';
 
 /** What becomes of a pixel of the photo. Read as coverage, a map of fates is what gets erased. */
@@ -105,7 +104,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
     return hem.below(x, y) > 0 && hem.isUnder(x, y) ? Fate.Stays : Fate.Goes;
   };
   const ofTopOverLower = (x: number, y: number, covered: number) => {
-    if (!plan.tucksTop) return Fate.Over;
+    if (!fit.tucksTop) return Fate.Over;
     if (sleeveTests.some((test) => test(x, y, covered > 127, false))) return Fate.Over;
     return y < waistband ? Fate.Stays : ofLower(x, y);
   };

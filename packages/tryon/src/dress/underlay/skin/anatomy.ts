@@ -1,3 +1,6 @@
+import { interpolate, steps } from '../../../geometry/series.ts';
+import type { Edge } from '../../figure/limb.ts';
+
 /**
  * A muscle, a bone or a hollow on the front of a limb. It lies `at` a position along the limb and
  * across it (-1 at the inner edge, 1 at the outer), and fades over `size` in the same two units.
@@ -16,7 +19,7 @@ export interface Mark {
 }
 
 /** An average bare limb: how far each edge lies from its bones, in spans, and the marks on it. */
-export interface Anatomy {
+interface Anatomy {
   at: number[];
   outer: number[];
   inner: number[];
@@ -72,3 +75,16 @@ export const LEG: Anatomy = {
     { at: [1.2, 0], size: [4, 9], flush: -0.5 },
   ],
 };
+
+/** Where the edges of a painted limb are given. */
+export const POSITIONS = steps(0, 2, 81);
+/** Where an arm and a leg are narrowest. */
+export const WRIST = 1.92;
+export const ANKLE = 1.88;
+
+/** In spans. */
+export const usualReach = (limb: Anatomy, edge: Edge, position: number): number =>
+  interpolate(limb.at, limb[edge], position);
+
+export const usualRadius = (limb: Anatomy, position: number): number =>
+  (usualReach(limb, 'outer', position) + usualReach(limb, 'inner', position)) / 2;

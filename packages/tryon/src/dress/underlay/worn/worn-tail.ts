@@ -1,12 +1,12 @@
-import { Region } from '../../body/types.ts';
-import { turned } from '../../geometry/point.ts';
-import { quantile, steps } from '../../geometry/series.ts';
-import { indexAt } from '../../raster/resample.ts';
-import { OUT_OF_FRAME, regionAt, stepFrom, walk } from '../figure/probe.ts';
-import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
-import type { UnderlayRequest } from '../types.ts';
-import { colourOf, hueGap, medianRgb, rgbGap } from './pixels.ts';
-import { couldBeSkin } from './skin-tone.ts';
+import { Region } from '../../../body/types.ts';
+import { turned } from '../../../geometry/point.ts';
+import { quantile, steps } from '../../../geometry/series.ts';
+import { indexAt } from '../../../raster/resample.ts';
+import { OUT_OF_FRAME, regionAt, stepFrom, walk } from '../../figure/probe.ts';
+import { depthOfLevel, onTrunk, sliceAt } from '../../figure/trunk.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import { colourOf, hueGap, medianRgb, rgbGap } from '../pixels.ts';
+import { couldBeSkin } from '../skin/skin-tone.ts';
 
 /** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
 const CARRIED = { waist: -0.45, crotch: 0.42 };

@@ -1,49 +1,46 @@
-import { type Body, Region } from '../../body/types.ts';
-import { between, type Pair, type Side, SIDES } from '../../geometry/point.ts';
-import { clamp, smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, median, smoothSeries, steps } from '../../geometry/series.ts';
-import { boxAround } from '../../raster/box.ts';
-import { coarseAt } from '../../raster/coarse.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import type { Edge } from '../figure/limb.ts';
-import { regionAt, stepFrom } from '../figure/probe.ts';
-import { sliceAt } from '../figure/trunk.ts';
-import type { Figure, Limb } from '../figure/types.ts';
-import { type Leg, measureLegs } from '../lower/legs.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import type { UnderlayRequest } from '../types.ts';
-import { LEG } from './anatomy.ts';
-import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from './bare-limb.ts';
-import type { Painter } from './painter.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { between, type Pair, type Side, SIDES } from '../../../geometry/point.ts';
+import { clamp, smoothstep } from '../../../geometry/scalar.ts';
+import { interpolate, median, smoothSeries, steps } from '../../../geometry/series.ts';
+import { boxAround } from '../../../raster/box.ts';
+import { coarseAt } from '../../../raster/coarse.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import type { Bones, Edge } from '../../figure/limb.ts';
+import { regionAt, stepFrom } from '../../figure/probe.ts';
+import { sliceAt } from '../../figure/trunk.ts';
+import type { Figure, Limb } from '../../figure/types.ts';
+import { type Leg, measureLegs } from '../../lower/legs.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import type { UnderlayRequest } from '../../types.ts';
+import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
+import { mixRgb } from '../pixels.ts';
+import { ANKLE, LEG, POSITIONS, usualRadius, usualReach } from './anatomy.ts';
 import { limbColours } from './limb-colours.ts';
-import { mixRgb } from './pixels.ts';
+import type { Painter } from './painter.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
-export const MID_THIGH = 0.5;
+const MID_THIGH = 0.5;
+/** Legs run from this much thinner to this much thicker than the average. */
 const GIRTH = { least: 0.72, most: 1.55 };
-/** In spans: the width of the hips that go with those legs. */
+/** In spans: the width of the hips that go with average legs. */
 const HIPS = 1.08;
 /** How dark the leg is just under the new hem, near the floor, and inside the shoe. */
 const SHADOW = { hem: 0.12, floor: 0.07, shoe: 0.6 };
-/** Where a leg is narrowest, and where the real ankle or the top of the shoe is looked for. */
-const NARROWEST = 1.88;
-const ANKLES = steps(1.85, 2.15, 11);
+/** Where the real ankle or the top of the shoe is looked for. */
+const SHOE_TOPS = steps(1.85, 2.15, 11);
 /** In spans: the least radius of an ankle. */
 const LEAST_ANKLE = 0.075;
 /** In spans: the furthest that a leg's edge is steered to meet the real one. */
 const MOST_STEERED = 0.14;
-const POSITIONS = steps(0, 2, 81);
+/** Knee and calf stand out less on a stout leg, so its outline gets more passes of smoothing. */
+const SMOOTHING = { girth: [1, 1.5], passes: [6, 70] };
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.4;
-
 /** In spans: how far the shade inside a shoe reaches up the ankle. */
 const SHOE_SHADE = 0.035;
 
 const shoeShadowOf = oncePerBody((body) => softRegions(body, [Region.Shoes], SHOE_SHADE));
-
-const modelAt = (span: number, edge: Edge, position: number) =>
-  span * interpolate(LEG.at, LEG[edge], position);
 
 /** How much thicker than the model the legs are: in keeping with the hips, and inside the trousers. */
 function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
@@ -51,9 +48,7 @@ function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
   const { reach } = sliceAt(trunk, trunk.depth.hip);
   const room = SIDES.flatMap((side) =>
     steps(0.5, 1.4, 10).map(
-      (at) =>
-        (worn[side](at).outer + worn[side](at).inner) /
-        (modelAt(span, 'outer', at) + modelAt(span, 'inner', at)),
+      (at) => (worn[side](at).outer + worn[side](at).inner) / (2 * span * usualRadius(LEG, at)),
     ),
   );
   const byHips = (reach.left + reach.right) / (HIPS * span);
@@ -70,7 +65,6 @@ function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
   );
 }
 
-type Bones = Pick<Limb, 'joints' | 'outward'>;
 type Sighting = Record<Edge | 'position', number>;
 
 function edgesOfSkin(body: Body, bones: Bones, position: number): Sighting | undefined {
@@ -82,13 +76,13 @@ function edgesOfSkin(body: Body, bones: Bones, position: number): Sighting | und
 function edgesOfAnkle(body: Body, bones: Bones, usual: number): Sighting | undefined {
   const least = LEAST_ANKLE * body.span;
   // The first sight of a shoe is only the tip of its tongue.
-  const shoe = ANKLES.map((position) => edgesOfSkin(body, bones, position)).find(
+  const shoe = SHOE_TOPS.map((position) => edgesOfSkin(body, bones, position)).find(
     (edges) => edges && edges.outer + edges.inner > 2 * least,
   );
   if (!shoe) return undefined;
   const radius = Math.min(usual, (shoe.outer + shoe.inner) / 2);
   const middle = clamp(0, radius - shoe.inner, shoe.outer - radius);
-  return { position: NARROWEST, outer: radius + middle, inner: radius - middle };
+  return { position: ANKLE, outer: radius + middle, inner: radius - middle };
 }
 
 /** The leg in the middle of the worn cloth, steered into the real skin where that shows. */
@@ -103,16 +97,17 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
   const seen =
     cuff < MOST_COVERED
       ? edgesOfSkin(body, bones, cuff + 0.05)
-      : edgesOfAnkle(body, bones, girth * modelAt(body.span, 'outer', NARROWEST));
+      : edgesOfAnkle(body, bones, girth * body.span * usualRadius(LEG, ANKLE));
+  const passes = Math.round(interpolate(SMOOTHING.girth, SMOOTHING.passes, girth));
   const edgeOf = (edge: Edge) => {
-    const model = (position: number) => girth * modelAt(body.span, edge, position);
-    if (!seen) return smoothSeries(POSITIONS.map(model), 6);
+    const model = (position: number) => girth * body.span * usualReach(LEG, edge, position);
+    if (!seen) return smoothSeries(POSITIONS.map(model), passes);
     const most = MOST_STEERED * body.span;
     const error = clamp(seen[edge] - model(seen.position), -most, most);
     const steered = (at: number) => error * smoothstep(seen.position - 0.65, seen.position, at);
     return smoothSeries(
       POSITIONS.map((at) => model(at) + steered(at)),
-      6,
+      passes,
     );
   };
   return { ...bones, outer: edgeOf('outer'), inner: edgeOf('inner') };
@@ -133,7 +128,7 @@ export function legPainter(
       body,
       limb,
       { region: Region.LegSkin, hem: body.wornHem[side], marks: LEG.marks },
-      scene.sideLight,
+      scene,
     );
     return { joints: limb.joints, placeOf: limbGauge(limb), colours };
   });

@@ -1,15 +1,15 @@
-import { headAxes } from '../../body/skeleton.ts';
-import { type Body, Region } from '../../body/types.ts';
-import { distance } from '../../geometry/point.ts';
-import { smoothstep } from '../../geometry/scalar.ts';
-import { steps } from '../../geometry/series.ts';
-import { boxAround, eachInBox } from '../../raster/box.ts';
-import { newMask } from '../../raster/create.ts';
-import { colourDistance, rgbToLab } from '../../raster/lab.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
-import type { Mask } from '../../raster/types.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, medianRgb } from './pixels.ts';
+import { headAxes } from '../../../body/skeleton.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { distance } from '../../../geometry/point.ts';
+import { smoothstep } from '../../../geometry/scalar.ts';
+import { steps } from '../../../geometry/series.ts';
+import { boxAround, eachInBox } from '../../../raster/box.ts';
+import { newMask } from '../../../raster/create.ts';
+import { colourDistance, rgbToLab } from '../../../raster/lab.ts';
+import { indexAt, inFrame } from '../../../raster/resample.ts';
+import type { Mask } from '../../../raster/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { colourOf, medianRgb } from '../pixels.ts';
 
 /** With fewer of the 400 samples below the chin on skin than this, the neck is covered. */
 const LEAST_NECK = 6;

@@ -1,16 +1,16 @@
-import { type Body, Region } from '../../body/types.ts';
-import { forBothSides, type Point, type Side } from '../../geometry/point.ts';
-import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, type Box, crop, eachInBox } from '../../raster/box.ts';
-import { subset, without } from '../../raster/sets.ts';
-import type { Mask } from '../../raster/types.ts';
-import { SIGN } from '../figure/probe.ts';
-import type { Canvas } from './canvas.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { forBothSides, type Point, type Side } from '../../../geometry/point.ts';
+import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { boxBlur } from '../../../raster/blur.ts';
+import { boundsOf, type Box, crop, eachInBox } from '../../../raster/box.ts';
+import { subset, without } from '../../../raster/sets.ts';
+import type { Mask } from '../../../raster/types.ts';
+import { SIGN } from '../../figure/probe.ts';
+import type { Canvas } from '../canvas.ts';
+import { blendColour, mixRgb } from '../pixels.ts';
+import type { NewHem } from '../worn/new-hem.ts';
+import { Fate } from '../worn/sort-worn.ts';
 import { lowerClothIn, SHADOW } from './lower-cloth.ts';
-import type { NewHem } from './new-hem.ts';
-import { blendColour, mixRgb } from './pixels.ts';
-import { Fate } from './sort-worn.ts';
 
 /** In spans: the lower garment is looked at this far round the tail. */
 const AROUND = 0.4;
@@ -21,6 +21,8 @@ const CLEAR = 4;
 const STEADY = 0.07;
 /** Backdrop `within` this many spans of the hips' outline is misread, if it has this much `tail` round it. */
 const CRACK = { within: 0.2, tail: 6 };
+/** A waistband's seam lies `below` the new hem's corners; that and its `width` are in spans. */
+const WAISTBAND = { below: 0.22, width: 0.009, shade: 0.3 };
 /** Cloth darkens by `shade` within `width` spans of the hips' outline, as it turns away. */
 const ROUNDING = { shade: 0.16, width: 0.14 };
 
@@ -57,12 +59,12 @@ export function carryLowerUp(
   const { regions, span } = body;
   const tail = subset(without(fates, hidden), (i) => fates.data[i] === Fate.Tail);
   const box = boundsOf(tail, AROUND * span);
-  const seam = boundsOf(tail, 2 * SHADOW * span);
+  const filled = boundsOf(tail, 2 * SHADOW * span);
   const clothAt = box && lowerClothIn(body, box);
-  if (!clothAt || !seam) return;
+  if (!clothAt || !filled) return;
   const { left, right } = forBothSides((side) => outlineOf(body, box, hem.corners[side], side));
-  const near = boxBlur(crop(tail, seam), 1.5 * SHADOW * span).data;
-  eachInBox(seam, picture, (i, inPhoto, x, y) => {
+  const near = boxBlur(crop(tail, filled), 1.5 * SHADOW * span).data;
+  eachInBox(filled, picture, (i, inPhoto, x, y) => {
     if (near[i] < 1 || hidden.data[inPhoto]) return;
     const region = regions.data[inPhoto];
     const inside = Math.min(x - left[y - box.top], right[y - box.top] - x);
@@ -76,7 +78,11 @@ export function carryLowerUp(
           : 0;
     if (share === 0) return;
     const shade = ROUNDING.shade * smoothstep(ROUNDING.width * span, 0, inside) * (near[i] / 255);
-    blendColour(picture, inPhoto, mixRgb(clothAt(x, y), [0, 0, 0], shade), share);
+    const seam =
+      WAISTBAND.shade *
+      bump(hem.below(x, y) / span - WAISTBAND.below, WAISTBAND.width) *
+      (near[i] / 255) ** 2;
+    blendColour(picture, inPhoto, mixRgb(clothAt(x, y), [0, 0, 0], shade + seam), share);
     if (share > 0.5) backdrop.data[inPhoto] = 0;
   });
 }

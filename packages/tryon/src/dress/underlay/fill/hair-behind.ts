@@ -1,7 +1,7 @@
-import { headAxes } from '../../body/skeleton.ts';
-import { type Body, Region } from '../../body/types.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, colourOfRegion, rgbGap } from './pixels.ts';
+import { headAxes } from '../../../body/skeleton.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { colourOf, colourOfRegion, rgbGap } from '../pixels.ts';
 
 /** In spans: hair that falls behind a shoulder carries on this far down, and further if it looks alike. */
 const REACH = { any: 0.1, alike: 0.3 };

@@ -1,7 +1,7 @@
-import type { Body } from '../../body/types.ts';
-import { blur } from '../../raster/blur.ts';
-import type { Coarse } from '../../raster/coarse.ts';
-import { fieldOf } from '../../raster/create.ts';
+import type { Body } from '../../../body/types.ts';
+import { blur } from '../../../raster/blur.ts';
+import type { Coarse } from '../../../raster/coarse.ts';
+import { fieldOf } from '../../../raster/create.ts';
 
 /** From 0 to 1: how much of the neighbourhood has one of the labels, blurred by `softness` spans. */
 export function softRegions({ regions, span }: Body, labels: number[], softness: number): Coarse {

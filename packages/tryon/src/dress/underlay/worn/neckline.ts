@@ -1,6 +1,6 @@
-import { point } from '../../geometry/point.ts';
-import { fromShoulders } from '../figure/trunk.ts';
-import type { UnderlayRequest } from '../types.ts';
+import { point } from '../../../geometry/point.ts';
+import { fromShoulders } from '../../figure/trunk.ts';
+import type { UnderlayRequest } from '../../types.ts';
 
 /** In spans: half the width of the widest neckline of a sleeved garment, seen from the front. */
 const WIDEST = 0.4;

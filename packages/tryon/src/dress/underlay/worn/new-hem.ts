@@ -1,9 +1,9 @@
-import { cross, dot, type Pair, type Point, point } from '../../geometry/point.ts';
-import { steps } from '../../geometry/series.ts';
-import { indexAt, inFrame } from '../../raster/resample.ts';
-import { stepFrom } from '../figure/probe.ts';
-import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
-import type { UnderlayRequest } from '../types.ts';
+import { cross, dot, type Pair, type Point, point } from '../../../geometry/point.ts';
+import { steps } from '../../../geometry/series.ts';
+import { indexAt, inFrame } from '../../../raster/resample.ts';
+import { stepFrom } from '../../figure/probe.ts';
+import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
+import type { UnderlayRequest } from '../../types.ts';
 
 /** Kept cloth widens by this much for each pixel below the hem or cuff that it comes out of. */
 export const FLARE = 0.4;

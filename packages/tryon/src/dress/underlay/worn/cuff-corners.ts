@@ -1,18 +1,17 @@
-import { ARM_REGION, type Body, Region } from '../../body/types.ts';
-import { distance, point, type Side } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
-import { boxAround, crop } from '../../raster/box.ts';
-import { maskOfLabels } from '../../raster/create.ts';
-import { dilate, open } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
+import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
+import { distance, point, type Side } from '../../../geometry/point.ts';
+import { atIndex } from '../../../geometry/polyline.ts';
+import { boxAround, crop } from '../../../raster/box.ts';
+import { maskOfLabels } from '../../../raster/create.ts';
+import { dilate, open } from '../../../raster/morphology.ts';
+import { eachCovered } from '../../../raster/runs.ts';
+import { without } from '../../../raster/sets.ts';
+import { SOFT_EDGE } from '../pixels.ts';
 
 /** In spans: a cuff lies `within` this distance of its middle, and its corners `stick` out this far unseen. */
 const CUFF = { within: 0.32, stick: 0.05 };
 /** In spans: what passes for arm at a cuff and is thinner than twice this is the cuff's inside. */
 const THINNEST = 0.018;
-/** In pixels: an arm's soft edge lies outside its label. */
-const SOFT_EDGE = 2;
 /** Past this position a cuff lies on the hand, whose fingers are thin too. */
 const ON_HAND = 1.7;
 

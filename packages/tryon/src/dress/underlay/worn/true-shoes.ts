@@ -1,10 +1,10 @@
-import { type Body, Region } from '../../body/types.ts';
-import { maskOfLabels } from '../../raster/create.ts';
-import { open } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { subset } from '../../raster/sets.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, colourOfRegion, rgbGap } from './pixels.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { maskOfLabels } from '../../../raster/create.ts';
+import { open } from '../../../raster/morphology.ts';
+import { eachCovered } from '../../../raster/runs.ts';
+import { subset } from '../../../raster/sets.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { colourOf, colourOfRegion, rgbGap } from '../pixels.ts';
 
 /** In spans: nothing this thin near the ankle is part of a shoe. */
 const THINNEST = 0.05;

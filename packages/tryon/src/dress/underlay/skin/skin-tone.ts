@@ -1,8 +1,8 @@
-import { type Body, Region } from '../../body/types.ts';
-import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import { colourOf, hueGap, medianRgb, mixRgb } from './pixels.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { colourOf, hueGap, medianRgb, mixRgb } from '../pixels.ts';
 
 /**
  * Light bounces inside skin, so that its shade is redder: for each share of green that is lost, red
@@ -50,12 +50,6 @@ const SKIN_LIKE = { hue: 0.6, red: 0.3 };
 export const couldBeSkin = (colour: Rgb, { skinTone }: Body): boolean =>
   hueGap(colour, skinTone) < SKIN_LIKE.hue * hueGap([128, 128, 128], skinTone) &&
   Math.abs(colour[0] / skinTone[0] - 1) < SKIN_LIKE.red;
-
-/** A smooth hump, 1 high, that is about a third as high at `width` from its middle. */
-export function bump(offset: number, width: number): number {
-  const inside = 1 - (offset * offset) / (4 * width * width);
-  return inside > 0 ? inside * inside * inside * inside : 0;
-}
 
 /** The skin's tone in the `open` light, on the `neck`, of which little may show, and on a hidden `limb`. */
 export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) => {

@@ -1,15 +1,14 @@
 import type { Body } from '../../body/types.ts';
 import { cross, distance, point, scale, unit } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { bump, clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
 import type { Mask, Size } from '../../raster/types.ts';
-import { bendOf, frameAt } from '../figure/limb.ts';
+import { bendOf, type Bones, frameAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
-import { bump } from './skin-tone.ts';
 
 /** No worn cuff hangs past this position. */
 const FURTHEST_CUFF = 2.6;
@@ -28,6 +27,10 @@ export interface LimbPlace {
   /** Pixels from the outline; negative outside. */
   depth: number;
 }
+
+/** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
+export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
+  position > 0.12 - 0.4 * Math.max(across, -1.1);
 
 /** A limb's two bones, as plain numbers: gauges are called for very many pixels. */
 const bonesOf = (limb: Limb) =>
@@ -122,7 +125,7 @@ export function partOfLimb(limb: Limb, frame: Size, test: (place: LimbPlace) => 
 /** The distances from the bone to both edges of the given regions, if the limb is there. */
 export function edgesAt(
   body: Body,
-  limb: Pick<Limb, 'joints' | 'outward'>,
+  limb: Bones,
   position: number,
   regions: number[],
   limit: number,

@@ -1,25 +1,29 @@
-import type { Body } from '../../body/types.ts';
-import { between, distance, dot, type Point, point } from '../../geometry/point.ts';
-import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { smoothSeries, steps, valueAt } from '../../geometry/series.ts';
-import { newField } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { indexAt, sample } from '../../raster/resample.ts';
-import type { Field } from '../../raster/types.ts';
-import { frameAt, radiusAt, reachAt } from '../figure/limb.ts';
-import { regionAt, stepFrom } from '../figure/probe.ts';
-import type { Limb } from '../figure/types.ts';
+import type { Body } from '../../../body/types.ts';
+import { between, distance, dot, type Point, point } from '../../../geometry/point.ts';
+import { bump, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
+import { newField } from '../../../raster/create.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { indexAt, sample } from '../../../raster/resample.ts';
+import type { Field } from '../../../raster/types.ts';
+import { frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
+import { regionAt, stepFrom } from '../../figure/probe.ts';
+import type { Limb } from '../../figure/types.ts';
+import type { Scene } from '../../light/scene.ts';
+import { type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
+import { colourOf, medianRgb, mixRgb } from '../pixels.ts';
 import type { Mark } from './anatomy.ts';
-import { type LimbPlace, MOST_COVERED } from './bare-limb.ts';
-import { colourOf, medianRgb, mixRgb } from './pixels.ts';
-import { bump, flushed, shadeSkin, tonesOf } from './skin-tone.ts';
+import { flushed, shadeSkin, tonesOf } from './skin-tone.ts';
 
 /** A limb is charted with one row for each position, and one column for each place across it. */
 const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
 /** The key light comes this far from the side at most, and from above, for each unit from the front. */
 const KEY = { side: 0.55, above: 0.45 };
-/** Skin that faces away from the key light still has this share of it; skin that faces it has a sheen. */
-const LIGHT = { fill: 0.52, sheen: 0.035, sheenPower: 8 };
+/**
+ * In soft light, skin that faces away from the key still has the share `fill` of it, and in the sun
+ * less, down to a limit. Skin that faces the key has a sheen.
+ */
+const LIGHT = { fill: 0.52, sheen: 0.035, sheenPower: 8, mostContrast: 1.45 };
 /** A round limb's median light, as a share of that on its front. */
 const USUAL_FACING = 0.96;
 /** A limb's outline is where it has turned this far from the camera, as a sine. */
@@ -57,8 +61,9 @@ function chartOf(marks: Mark[], property: 'height' | 'shade' | 'flush'): Field {
 }
 
 /** The light on a round limb with the marks on it; 1 on its usual skin. */
-function lightOn(limb: Limb, marks: Mark[], sideLight: number): Field {
+function lightOn(limb: Limb, marks: Mark[], { sideLight, contrast }: Scene): Field {
   const key = point(KEY.side * sideLight, -KEY.above);
+  const fill = 1 - (1 - LIGHT.fill) * Math.min(contrast, LIGHT.mostContrast);
   const keyLength = Math.hypot(key.x, key.y, 1);
   const [heights, light] = [chartOf(marks, 'height'), chartOf(marks, 'shade')];
   const [upper, lower] = [frameAt(limb, 0), frameAt(limb, 2)];
@@ -79,7 +84,7 @@ function lightOn(limb: Limb, marks: Mark[], sideLight: number): Field {
       const along = -rise(0, 1) / (2 * radiiPerRow);
       const facing =
         (out * keyOut + along * keyAlong + 1) / (Math.hypot(out, along, 1) * keyLength);
-      const lit = mix(LIGHT.fill, 1, (Math.max(0, facing) * keyLength) / USUAL_FACING);
+      const lit = mix(fill, 1, (Math.max(0, facing) * keyLength) / USUAL_FACING);
       light.data[i] = (lit + LIGHT.sheen * facing ** LIGHT.sheenPower) * (1 - light.data[i]);
     }
   }
@@ -106,9 +111,9 @@ export function limbColours(
   body: Body,
   limb: Limb,
   { region, hem, marks }: { region: number; hem: number; marks: Mark[] },
-  sideLight: number,
+  scene: Scene,
 ): (place: LimbPlace) => Rgb {
-  const [light, flush] = [lightOn(limb, marks, sideLight), chartOf(marks, 'flush')];
+  const [light, flush] = [lightOn(limb, marks, scene), chartOf(marks, 'flush')];
   const seen = bareSkinOf(body, limb, region, hem, light);
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 40;

@@ -1,15 +1,15 @@
-import { headAxes } from '../../body/skeleton.ts';
-import { type Body, Region } from '../../body/types.ts';
-import { distance, type Pair, type Point, point, SIDES } from '../../geometry/point.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, eachInBox } from '../../raster/box.ts';
-import { coarsen } from '../../raster/coarse.ts';
-import { maskOfLabels } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { oncePerBody } from '../once-per-body.ts';
+import { headAxes } from '../../../body/skeleton.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { distance, type Pair, type Point, point, SIDES } from '../../../geometry/point.ts';
+import { boxBlur } from '../../../raster/blur.ts';
+import { boundsOf, eachInBox } from '../../../raster/box.ts';
+import { coarsen } from '../../../raster/coarse.ts';
+import { maskOfLabels } from '../../../raster/create.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { LONG_HAIR } from '../fill/hair-behind.ts';
+import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from '../pixels.ts';
 import { cuffCornersOf } from './cuff-corners.ts';
-import { LONG_HAIR } from './hair-behind.ts';
-import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from './pixels.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
 const NEAR = 0.09;

@@ -1,7 +1,7 @@
-import { mix } from '../../geometry/scalar.ts';
-import type { Box } from '../../raster/box.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import type { Mask } from '../../raster/types.ts';
+import { mix } from '../../../geometry/scalar.ts';
+import type { Box } from '../../../raster/box.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import type { Mask } from '../../../raster/types.ts';
 
 /** What a part of the body looks like at one pixel. */
 export interface Paint {

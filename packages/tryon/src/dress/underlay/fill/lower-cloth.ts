@@ -1,15 +1,15 @@
-import { type Body, Region } from '../../body/types.ts';
-import { clamp } from '../../geometry/scalar.ts';
-import { median } from '../../geometry/series.ts';
-import { blur } from '../../raster/blur.ts';
-import type { Box } from '../../raster/box.ts';
-import { type Coarse, coarseAt } from '../../raster/coarse.ts';
-import { fieldOf, newMask, newPicture } from '../../raster/create.ts';
-import { fillUnknown } from '../../raster/fill.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import { pointOf } from '../../raster/resample.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
-import { colourOf, foldInto, medianRgb, rgbGap, setPixel } from './pixels.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { clamp } from '../../../geometry/scalar.ts';
+import { median } from '../../../geometry/series.ts';
+import { blur } from '../../../raster/blur.ts';
+import type { Box } from '../../../raster/box.ts';
+import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
+import { fieldOf, newMask, newPicture } from '../../../raster/create.ts';
+import { fillUnknown } from '../../../raster/fill.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { pointOf } from '../../../raster/resample.ts';
+import type { Mask, Picture } from '../../../raster/types.ts';
+import { colourOf, foldInto, medianRgb, rgbGap, setPixel } from '../pixels.ts';
 
 /** In spans: the strip below the worn top that lies in its shadow. */
 export const SHADOW = 0.04;

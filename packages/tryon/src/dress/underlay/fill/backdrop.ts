@@ -1,16 +1,10 @@
-import { type Body, Region } from '../../body/types.ts';
-import { smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { coarseAt, coarsen } from '../../raster/coarse.ts';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { dilate, erode } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
-import type { Picture } from '../../raster/types.ts';
-import { oncePerBody } from '../once-per-body.ts';
-import type { Canvas } from './canvas.ts';
+import { type Body, Region } from '../../../body/types.ts';
+import { maskOfLabels } from '../../../raster/create.ts';
+import { erode } from '../../../raster/morphology.ts';
+import type { Picture } from '../../../raster/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+import { blendColour, blendPixel, foldInto } from '../pixels.ts';
 import { hairBehindOf } from './hair-behind.ts';
-import { blendColour, blendPixel, foldInto, isArm } from './pixels.ts';
 
 /** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = { spans: 0.035, leastPixels: 8 };
@@ -28,21 +22,15 @@ const CLEAR_OF_RIM = 0.85;
 const STRIDE = 3;
 /** A speck is narrower than `width` pixels, and differs from plain backdrop by more than `levels`. */
 const SPECK = { width: 9, levels: 8 };
-/** How much of a renewed pixel is the renewed pixel above it. */
-const ROW_BLEND = 0.6;
-/** In pixels: the width of an arm's soft edge. */
-const SOFT_EDGE = 2;
-/** Out of 255: with this much erased round it, what lies beside an arm is its old cuff. */
-const AT_CUFF = 50;
 
-const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
+export const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
 export const backgroundOf = oncePerBody(({ regions }: Body) =>
   maskOfLabels(regions, Region.Background),
 );
 
 /** Backdrop that is clear of the person's rim. */
-const clearOf = oncePerBody((body: Body) =>
+export const clearOf = oncePerBody((body: Body) =>
   erode(backgroundOf(body), CLEAR_OF_RIM * rimOf(body.span)),
 );
 
@@ -113,30 +101,4 @@ export function backdropBrush(
     if (total === 0) return;
     blendColour(picture, index, [red / total, green / total, blue / total], share);
   };
-}
-
-/** Replaces what is gone, and the rim round it, with the backdrop, wherever that can show. In place. */
-export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): void {
-  const rim = rimOf(body.span);
-  const { width, data: regions } = body.regions;
-  const brush = backdropBrush(picture, body);
-  const step = Math.round(rim / 2);
-  const near = { ...boxBlur(coarsen(gone, step, 0, 2), 2), step };
-  // An arm's soft edge lies outside its label.
-  const around = [-1, 1, -width, width].map((step) => SOFT_EDGE * step);
-  const isBesideArm = (index: number) =>
-    around.some((step) => isArm(regions[index + step]) && !gone.data[index + step]);
-  const renewed = newMask(gone).data;
-  eachCovered(without(without(dilate(gone, rim), hidden), clearOf(body)), (i, x, y) => {
-    let share = 1;
-    if (regions[i] === Region.Background) {
-      const nearness = coarseAt(near, x, y);
-      if (nearness <= AT_CUFF && isBesideArm(i)) return;
-      share = smoothstep(3, 25, nearness);
-    } else if (!gone.data[i]) return;
-    brush(i, share);
-    // Each row is mirrored about its own edge, which combs the backdrop unless rows are blended.
-    renewed[i] = 1;
-    if (renewed[i - width]) blendPixel(picture, i, picture, i - width, ROW_BLEND * share);
-  });
 }

@@ -1,0 +1,97 @@
+import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
+import type { Side } from '../../../geometry/point.ts';
+import { clamp } from '../../../geometry/scalar.ts';
+import { median, steps } from '../../../geometry/series.ts';
+import { type Edge, frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
+import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
+import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
+import type { Figure, Limb } from '../../figure/types.ts';
+import { edgesAt } from '../limb-gauge.ts';
+import { ARM, usualRadius } from './anatomy.ts';
+
+/** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it. */
+const MEASURED = { length: 0.4, slant: 0.15 };
+/** Past a cuff that ends beyond this position there is only the hand, of which this much is measured. */
+const HAND = { from: 1.8, measured: 0.1 };
+/** In spans: how far from its bones an arm's edge is looked for. */
+const FURTHEST_EDGE = 0.32;
+/** In spans: how far an edge may stand out from its usual place along the measured stretch. */
+const MOST_SWELL = 0.025;
+/** In spans: the width of the clothed waist, at its `level`, that goes with an average arm. */
+const WAIST = { width: 1.04, level: -0.35 };
+/** An arm is from this much thinner to this much thicker than the average. */
+export const STOUTNESS = { least: 0.95, most: 1.8 };
+/** In spans: the thickness of a sleeve. */
+const SLEEVE = 0.008;
+
+/** Where one edge of an arm lies at a position, in pixels from its bones. */
+export interface Sighting {
+  position: number;
+  reach: number;
+}
+
+/** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
+export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
+  const cuff = body.wornSleeve[side];
+  const end = cuff + (cuff > HAND.from ? HAND.measured : MEASURED.length);
+  const all = steps(cuff + 0.025, end, 16).flatMap((position) => {
+    const found = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span)?.[
+      edge
+    ];
+    return found && found.stoppedBy !== OUT_OF_FRAME ? { position, ...found } : [];
+  });
+  const clear = all.filter(
+    ({ position, stoppedBy }) =>
+      stoppedBy !== Region.UpperCloth || position > cuff + MEASURED.slant,
+  );
+  // A hand that rests on the worn top has cloth all round it.
+  const free = clear.length === 0 && cuff > HAND.from ? all : clear;
+  // The inside of a wide cuff can pass for skin, and must not widen the arm.
+  const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
+  return free.map(({ position }, k) => ({
+    position,
+    reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),
+  }));
+}
+
+/** The outer edge of an arm that the worn top half hides, wherever it shows further down. */
+export const glimpses = (body: Body, arm: Limb, side: Side): Sighting[] =>
+  steps(0, 2, 81)
+    .filter((position) => position > body.wornSleeve[side] + MEASURED.length)
+    .flatMap((position) => {
+      const { centre, out } = frameAt(arm, position);
+      const reach = steps(0, FURTHEST_EDGE * body.span, 60).findLast(
+        (length) => regionAt(body, stepFrom(centre, out, length)) === ARM_REGION[side],
+      );
+      return reach === undefined ? [] : { position, reach };
+    });
+
+/** An arm that never comes out of its sleeve has gone behind the trunk where the worn top is narrowest. */
+export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sighting {
+  const cuff = body.wornSleeve[side];
+  const edges = steps(cuff + 0.05, cuff + MEASURED.length, 12).map((position) => {
+    const found = edgesAt(body, arm, position, [Region.UpperCloth], 0.5 * body.span);
+    return { position, reach: Math.min(most, found?.outer.reach ?? most) };
+  });
+  const least = Math.min(...edges.map(({ reach }) => reach));
+  return edges.find(({ reach }) => reach < least + MOST_SWELL * body.span) ?? edges[0];
+}
+
+/** Far from any bare skin, the arm lies in the middle of its sleeve and is as stout as the trunk. */
+export function insideSleeve(
+  { span }: Body,
+  { trunk }: Figure,
+  arm: Limb,
+  edge: Edge,
+  position: number,
+): Sighting {
+  const { reach } = sliceAt(trunk, depthOfLevel(trunk, WAIST.level));
+  const stoutness = clamp(
+    (reach.left + reach.right) / (WAIST.width * span),
+    STOUTNESS.least,
+    STOUTNESS.most,
+  );
+  const room = radiusAt(arm, position);
+  const radius = Math.min(room - SLEEVE * span, stoutness * span * usualRadius(ARM, position));
+  return { position, reach: reachAt(arm, edge, position) - room + radius };
+}

@@ -1,0 +1,103 @@
+import type { Body } from '../../../body/types.ts';
+import { distance, forBothSides, type Pair, type Side } from '../../../geometry/point.ts';
+import { atIndex } from '../../../geometry/polyline.ts';
+import { interpolate, smoothSeries } from '../../../geometry/series.ts';
+import { inFrame } from '../../../raster/resample.ts';
+import type { Edge } from '../../figure/limb.ts';
+import type { Arm, Figure } from '../../figure/types.ts';
+import { MOST_COVERED } from '../limb-gauge.ts';
+import { ARM, POSITIONS, usualRadius, usualReach, WRIST } from './anatomy.ts';
+import {
+  behindTop,
+  belowCuff,
+  glimpses,
+  insideSleeve,
+  type Sighting,
+  STOUTNESS,
+} from './arm-sightings.ts';
+
+/** In average widths: the widest wrist, and the least that shows of an arm that is not hidden. */
+const WIDTH = { wrist: 1.08, hidden: 0.67 };
+/** An arm that leaves the frame this soon after its cuff shows too little to be called hidden. */
+const CUT_OFF = 0.15;
+/** Below a cuff past this position, a narrow arm is a hand seen edge on, and not hidden. */
+const FOREARM = 1.5;
+/** In spans: how far the shoulder's skin lies inside its worn tip. */
+const CLOTH_THICKNESS = 0.012;
+/** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole. */
+const SMOOTHING = { sightings: 12, outline: 3 };
+
+export interface BareArm extends Arm {
+  side: Side;
+  /** Some of its skin shows past the worn cuff. */
+  isSeen: boolean;
+  /** In pixels from the outer edge: how much of its width shows beside the trunk. */
+  shown: number;
+}
+
+/** One edge of an average arm, bent to pass through the sightings, whose positions must rise. */
+function outlineThrough(sightings: Sighting[], edge: Edge, span: number): number[] {
+  const model = (position: number) => span * usualReach(ARM, edge, position);
+  const places = sightings.map(({ position }) => position);
+  const errors = sightings.map(({ position, reach }) => reach - model(position));
+  const offsets = smoothSeries(
+    POSITIONS.map((at) => interpolate(places, errors, at)),
+    SMOOTHING.sightings,
+  );
+  return smoothSeries(
+    POSITIONS.map((at, i) => model(at) + offsets[i]),
+    SMOOTHING.outline,
+  );
+}
+
+/** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
+function bareArm(body: Body, figure: Figure, side: Side): BareArm {
+  const { span } = body;
+  const arm = figure.arms[side];
+  const cuff = body.wornSleeve[side];
+  const radius = span * usualRadius(ARM, cuff);
+  const [outer, inner] = [belowCuff(body, arm, side, 'outer'), belowCuff(body, arm, side, 'inner')];
+  const atCuff = { outer: outer.at(0)?.reach ?? radius, inner: inner.at(0)?.reach ?? radius };
+  const width = atCuff.outer + atCuff.inner;
+  const widest = Math.max(width, (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0));
+
+  const isSeen = outer.length > 0;
+  const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
+  const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
+  const isHidden = isNarrow && cuff < FOREARM && !isCutOff;
+
+  const cap = distance(arm.joints[0], figure.shoulders[side].tip) - CLOTH_THICKNESS * span;
+  const capRadius = span * usualRadius(ARM, 0);
+  const atShoulder = { outer: cap, inner: Math.max(capRadius, 2 * capRadius - cap) };
+  // A hand is wider than the wrist that the cuff hides.
+  const handSwell = Math.max(0, width / 2 - WIDTH.wrist * radius);
+  const aboveCuff = (edge: Edge): Sighting[] => [
+    { position: 0, reach: atShoulder[edge] },
+    ...(cuff > MOST_COVERED ? [0.5, 1] : []).map((at) => insideSleeve(body, figure, arm, edge, at)),
+    ...(cuff > WRIST && !isNarrow
+      ? [{ position: WRIST - 0.05, reach: atCuff[edge] - handSwell }]
+      : []),
+  ];
+  const outerPastCuff = (): Sighting[] => {
+    if (isSeen) return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side)] : outer;
+    if (isCutOff) return [insideSleeve(body, figure, arm, 'outer', Math.min(cuff, 2))];
+    return [behindTop(body, arm, side, WIDTH.hidden * radius)];
+  };
+  const innerPastCuff = (): Sighting[] => {
+    if (isNarrow || inner.length === 0)
+      return [{ position: cuff + 0.05, reach: 2 * radius - atCuff.outer }];
+    const most = 2 * STOUTNESS.most * radius - atCuff.outer;
+    return inner.map(({ position, reach }) => ({ position, reach: Math.min(reach, most) }));
+  };
+  return {
+    ...arm,
+    outer: outlineThrough([...aboveCuff('outer'), ...outerPastCuff()], 'outer', span),
+    inner: outlineThrough([...aboveCuff('inner'), ...innerPastCuff()], 'inner', span),
+    side,
+    isSeen,
+    shown: isHidden && isSeen ? width : isHidden || arm.isFar ? 0 : Infinity,
+  };
+}
+
+export const bareArmsOf = (body: Body, figure: Figure): Pair<BareArm> =>
+  forBothSides((side) => bareArm(body, figure, side));
