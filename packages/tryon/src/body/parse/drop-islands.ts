@@ -1,16 +1,17 @@
 import { distance, SIDES } from '../../geometry/point.ts';
-import { nearestOn } from '../../geometry/polyline.ts';
-import { findComponents, keepComponents } from '../../raster/components.ts';
+import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, middle } from '../skeleton.ts';
 import { Material, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
-import type { Scene } from './scene.ts';
+import { nearBones, type Scene } from './scene.ts';
 
 /** Patches smaller than this, in square spans, take the material round them. */
 const LEAST_AREA = { any: 0.0007, unsupported: 0.03 };
+/** In square spans. */
+const LARGEST_BUCKLE = 0.01;
 /** A scrap is the top's when its colours make up this share of the top, on average. */
 const TOP_COLOUR_SHARE = 0.01;
 
@@ -70,8 +71,7 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   const topColours = paletteOf(bins, (i) => claims[Material.Upper].data[i] > 1);
   const isWatch = (i: number) =>
     SIDES.some((side) => distance(pose.wrist[side], pointOf(scene, i)) < 0.16 * span);
-  const trunk = [middle(pose.shoulder), middle(pose.hip)];
-  const isOnTrunk = (i: number) => nearestOn(trunk, pointOf(scene, i)).distance < 0.4 * span;
+  const isOnTrunk = nearBones(scene, [[middle(pose.shoulder), middle(pose.hip)]], 0.4);
   const isOddOnTrunk = (i: number) =>
     (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) && isOnTrunk(i);
   const hips = Math.min(middle(pose.hip).y, height - 3) * width;
@@ -93,4 +93,11 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   );
   dropPieces(labels, Material.Lower, span, (i) => i > hips && isClaimed(Material.Lower)(i));
   growIntoUndecided(labels);
+  // A button or a buckle belongs to the trousers.
+  const trousers = fillHoles(
+    maskOfLabels(labels, Material.Lower),
+    LARGEST_BUCKLE * span * span,
+  ).data;
+  for (let i = 0; i < data.length; i++)
+    if (trousers[i] && data[i] === Material.Upper) data[i] = Material.Lower;
 }

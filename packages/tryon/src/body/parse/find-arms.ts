@@ -13,7 +13,8 @@ import type { Field } from '../../raster/types.ts';
 import { armBones } from '../skeleton.ts';
 import { type BareStretch, findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findSleeve } from './find-top.ts';
-import { absent, type Scene } from './scene.ts';
+import { absent } from './logits.ts';
+import type { Scene } from './scene.ts';
 
 /** Past this place on the arm a sleeve needs a prompt of its own. */
 const LONG_SLEEVE = 1.1;

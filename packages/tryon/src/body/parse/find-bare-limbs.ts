@@ -6,7 +6,8 @@ import type { Field } from '../../raster/types.ts';
 import { onTorso } from '../skeleton.ts';
 import type { Joint } from '../types.ts';
 import { chestPoints } from './find-top.ts';
-import { absent, readAt, type Scene } from './scene.ts';
+import { absent } from './logits.ts';
+import { readAt, type Scene } from './scene.ts';
 
 /** Skin is sought this many spans to either side of a bone, which may be a little misplaced. */
 const SEARCH_REACH = { seen: 0.15, hidden: 0.27 };

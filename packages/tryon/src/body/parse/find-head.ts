@@ -7,8 +7,9 @@ import { distanceTo } from '../../raster/distance.ts';
 import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso } from '../skeleton.ts';
+import { absent } from './logits.ts';
 import { paletteOf } from './palette.ts';
-import { absent, readAt, type Scene } from './scene.ts';
+import { readAt, type Scene } from './scene.ts';
 
 /** The skin of the face, the neck and whatever the neckline shows. */
 export async function findFace(scene: Scene, skin: Field): Promise<Field> {

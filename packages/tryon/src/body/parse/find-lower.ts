@@ -9,8 +9,9 @@ import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
 import { chestPoints, clearOfForearms } from './find-top.ts';
+import { absent, LIMIT } from './logits.ts';
 import { type Palette, paletteOf } from './palette.ts';
-import { absent, readAt, type Scene } from './scene.ts';
+import { readAt, type Scene } from './scene.ts';
 
 /** A colour belongs to a garment when it makes up `main` of it, and occurs there from `trace`. */
 const SHARE = { main: 0.05, trace: 0.0005 };
@@ -18,8 +19,6 @@ const SHARE = { main: 0.05, trace: 0.0005 };
 const FOOT_OF_FRAME = 0.1;
 /** A point on the hips is prompted when its colour is this much commoner on the legs than on the top. */
 const LEG_ODDS = 2;
-
-const FIRM = 4;
 
 /** What is known when the lower garment is sought. */
 interface Search {
@@ -160,8 +159,8 @@ export async function findLower(
     ),
   });
   return {
-    top: fieldOf(scene, (i) => (tail.data[i] ? FIRM : top.data[i])),
-    lower: fieldOf(scene, (i) => (tail.data[i] ? -FIRM : lower.data[i])),
+    top: fieldOf(scene, (i) => (tail.data[i] ? LIMIT : top.data[i])),
+    lower: fieldOf(scene, (i) => (tail.data[i] ? -LIMIT : lower.data[i])),
   };
 }
 

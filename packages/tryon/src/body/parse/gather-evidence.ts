@@ -1,8 +1,7 @@
 import { forBothSides, SIDES } from '../../geometry/point.ts';
-import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { blur } from '../../raster/blur.ts';
 import { fieldOf } from '../../raster/create.ts';
-import { pointOf } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
 import { type Arms, findArms } from './find-arms.ts';
@@ -11,7 +10,7 @@ import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
 import { chestLevel, findTop, torsoPatch } from './find-top.ts';
-import type { Scene } from './scene.ts';
+import { nearBones, type Scene } from './scene.ts';
 import { faceColour, isTan, skinLikeness, unlikeCloth } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
@@ -67,8 +66,7 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
 
   const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
   const hands = SIDES.map((side) => [1, 2, 3.6].map((at) => atIndex(armBones(pose, side), at)));
-  const nearHand = (i: number) =>
-    hands.some((hand) => nearestOn(hand, pointOf(scene, i)).distance < 0.22 * span);
+  const nearHand = nearBones(scene, hands, 0.22);
   const legSkin = onLimbs(fieldOf(scene, (i) => (isArm(i) && nearHand(i) ? 0 : skin.data[i])));
   const legs = forBothSides((side) =>
     findBareStretches(scene, legSkin, legBones(pose, side), [0.1, 2]),

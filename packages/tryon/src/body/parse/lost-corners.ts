@@ -53,7 +53,7 @@ export function reclaimLostCorners(
 
   for (const material of [Material.Upper, Material.Lower]) {
     const clothColours = paletteOf(bins, (i) => labels.data[i] === material);
-    const near = dilate(maskOfLabels(labels, material), 1.4 * REACH * span).data;
+    const near = dilate(maskOfLabels(labels, material), 2 * REACH * span).data;
     const lost = maskWhere(labels, (i) => {
       if (i < waist || !near[i] || person.data[i] || far.data[i]) return false;
       const [asCloth, asWall] = [clothColours[bins[i]], wallColours[bins[i]]];

@@ -9,7 +9,7 @@ import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { Material } from './material.ts';
 import { partArms } from './part-arms.ts';
-import type { Scene } from './scene.ts';
+import { nearBones, type Scene } from './scene.ts';
 
 const REGION_OF_MATERIAL = {
   [Material.Background]: Region.Background,
@@ -26,8 +26,8 @@ const RADIUS = { torso: 0.33, head: 0.2, arm: 0.12, leg: 0.16 };
 const CLAIM_BONUS = 0.25;
 /** The same for the arm that lies over the other where they cross. */
 const FRONT_BONUS = 0.07;
-/** In spans: skin further than this from both arms is a midriff, whatever their prompts say. */
-const ARM_REACH = 0.35;
+/** In spans from an arm: nearer skin is no thigh, and further skin is a midriff, whatever the prompts say. */
+const ARM_REACH = { least: 0.15, most: 0.35 };
 /** The jaw, in head units: half an ellipse that hangs from the level of the cheekbones. */
 const JAW = { from: 0.3, depth: 1.48, halfWidth: 1.45 };
 
@@ -81,6 +81,10 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
       { region: Region.LegSkin, bones: legBones(pose, side), radius: RADIUS.leg, claim: bareLegs },
     ]),
   ];
+  const arms = SIDES.map((side) => armBones(pose, side));
+  const [isOnArm, isByArm] = [ARM_REACH.least, ARM_REACH.most].map((reach) =>
+    nearBones(scene, arms, reach),
+  );
   const isFace = faceTest(scene);
   const regions = newMask(scene);
   materials.data.forEach((material, i) => {
@@ -91,9 +95,9 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     const isArm =
       Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
       spine.down(at.x, at.y) > 0.25 &&
-      SIDES.some((side) => nearestOn(armBones(pose, side), at).distance < ARM_REACH * span);
+      isByArm(i);
     for (const { region, bones, radius, claim, isUnderArms } of parts) {
-      if (isUnderArms && isArm) continue;
+      if (isArm && (isUnderArms || (region === Region.LegSkin && isOnArm(i)))) continue;
       const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
       const nearest = nearestOn(bones, at);
       // Skin at the root of a limb that no prompt gave to it is a neighbour's.

@@ -1,0 +1,17 @@
+import { clamp } from '../../geometry/scalar.ts';
+import { newField } from '../../raster/create.ts';
+import type { Field, Size } from '../../raster/types.ts';
+
+/** Logits beyond this say no more. */
+export const LIMIT = 4;
+/** The claim of a material that cannot be there, which no colour outweighs. */
+export const RULED_OUT = -3 * LIMIT;
+
+export const limit = (logit: number): number => clamp(logit, -LIMIT, LIMIT);
+
+/** The logits of something that is not there. */
+export function absent(size: Size): Field {
+  const field = newField(size);
+  field.data.fill(-10);
+  return field;
+}

@@ -1,0 +1,73 @@
+import { SIDES } from '../../geometry/point.ts';
+import { atIndex } from '../../geometry/polyline.ts';
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { boxBlur } from '../../raster/blur.ts';
+import { fieldOf } from '../../raster/create.ts';
+import type { Field } from '../../raster/types.ts';
+import { armBones, headAxes, legBones, middle } from '../skeleton.ts';
+import type { Evidence } from './gather-evidence.ts';
+import { LIMIT, limit, RULED_OUT } from './logits.ts';
+import { nearBones, type Scene } from './scene.ts';
+import { faceColour } from './skin-likeness.ts';
+
+/** Skin darker than this L* has too little colour to be judged by it. */
+const SHADE_LIGHTNESS = 30;
+/** Skin's a* stays below this many times the face's, or below `least` on a pale face. */
+const REDDEST = { ofFace: 1.55, least: 33 };
+/** In spans from their bones: how far each part reaches, with room for a misplaced joint. */
+const REACH = { neck: 0.2, arm: 0.25, hips: 0.33 };
+/** In head units below the eyes. */
+const CHIN = 1.75;
+
+/** Where no prompt saw skin and none is to be expected, so that its colour there is cloth's. */
+function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence) {
+  const { pose, width } = scene;
+  const head = headAxes(pose);
+  const isOnNeck = nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck);
+  const isOnCollar = (i: number) => head.down(i % width, i / width) > CHIN && !isOnNeck(i);
+  const thighs = SIDES.map((side) => [0, 0.5].map((at) => atIndex(legBones(pose, side), at)));
+  const isByThigh = nearBones(scene, thighs, REACH.hips);
+  const hips = middle(pose.hip).y * width;
+  return (i: number, limbs: number) => {
+    const seen = Math.max(limbs, face.data[i]);
+    if (hasTanTop && limbs < -2 && (seen < -2 || isOnCollar(i))) return true;
+    return (seen < -1 && lower.data[i] > -1) || (seen < -3 && i > hips && isByThigh(i));
+  };
+}
+
+/** A prompt for skin readily takes in a collar, a cuff or a lock of hair, so colour has a veto. */
+export function skinClaim(scene: Scene, evidence: Evidence): Field {
+  const { pose, span, width } = scene;
+  const { face, shoes, bareLegs, bareArms } = evidence;
+  const { l, a, b } = scene.colours;
+  const head = headAxes(pose);
+  const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
+    (field) => boxBlur(field, 1).data,
+  );
+  const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceColour(scene)[1]);
+  const isCovered = coveredTest(scene, evidence);
+  const isByArm = nearBones(
+    scene,
+    SIDES.map((side) => armBones(pose, side)),
+    REACH.arm,
+  );
+  const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
+  return fieldOf(scene, (i) => {
+    const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
+    const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
+    if (isCovered(i, limbs)) return RULED_OUT;
+    const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
+    if (isTanCloth && face.data[i] < 0) {
+      if (limbs > 2) return 0;
+      return limbs > -2 || isByArm(i) ? -LIMIT : RULED_OUT;
+    }
+    if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
+    const claim = limit(Math.max(face.data[i], limbs));
+    if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
+    const isDeepShade = arms > 0 && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
+    // Brows, lips and a beard are part of the face whatever their colour.
+    const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? CHIN : 1);
+    if (isDeepShade || isFace) return claim;
+    return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.1, likeness[i])));
+  });
+}
