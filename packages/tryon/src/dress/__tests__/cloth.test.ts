@@ -118,6 +118,13 @@ describe('plain cloth', () => {
     expect(Math.max(...levels) - Math.min(...levels)).toBeGreaterThan(8);
   });
 
+  it('keeps a faint seam on white where the light falls', () => {
+    const [white, seam] = [248, 232].map((level) =>
+      median(worn(level, dummyBody())(point(215, 140), point(250, 140))),
+    );
+    expect(white - seam).toBeGreaterThan(12);
+  });
+
   it('stays cream when it is cream', () => {
     const garment = dummyGarment();
     garment.texture.data = garment.texture.data.map((v, i) => [252, 244, 218, v][i % 4]);

@@ -7,7 +7,7 @@ const ROUNDNESS = { least: 0.3, more: 0.09 };
 /** An outline that faces up is open to the sky or ceiling, and is spared this share of that. */
 const SKY = 0.6;
 /** How much side light and light from above change cloth that faces them. */
-const FORM_LIGHT = { side: 0.18, top: 0.24 };
+const FORM_LIGHT = { side: 0.18, top: 0.21 };
 /** The same for the flanks of a fold, which even light still shows from one side, and its valley's shade. */
 const FOLD_LIGHT = { even: 0.13, side: 0.2, top: 0.15, hollow: 0.19 };
 /** Light comes from above, and weakens by this much for each span towards the floor. */

@@ -13,21 +13,24 @@ import type { Scene } from './scene.ts';
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 149;
 /** Even black cloth shows its folds, by this many levels for each unit of shading. */
-const SHEEN = { lit: 90, shaded: 36 };
+const SHEEN = { lit: 60, shaded: 16 };
 /** Dark cloth bounces no light into its folds, so on black they are this much deeper. */
-const DARK_FOLDS = 1.1;
+const DARK_FOLDS = 1;
 /** Light bounces about in pale cloth, so white shows this much less shading; more looks like metal. */
 const PALE_SOFTENING = 0.42;
-/** Light that has bounced in a fold is of the cloth's colour, so the weaker channels darken this much more. */
-const RICH_SHADE = 0.9;
+/** Light that has bounced in a fold is of the cloth's colour, so in bright cloth the weaker channels darken this much more. */
+const RICH_SHADE = 1;
 /** Where shade of several kinds meets, it goes no deeper than this, or it would look like a hole. */
 const DEEPEST = -0.55;
-/** Highlights level off before they clip, at this much more than the room above the cloth's strongest channel. */
-const HEADROOM = 0.04;
-/** In hard light, bright cloth is true where it is lit, and this much darker overall for each unit of extra contrast. */
-const HARD_LIGHT = 0.2;
+/**
+ * Highlights level off before they clip: at `least`, plus any room beyond `pale` above the strongest
+ * channel. All pale levels share one limit, or a white collar's faint edge would be lit away.
+ */
+const HEADROOM = { least: 0.05, pale: 0.2 };
+/** Above this contrast, bright cloth is true where it is lit, and this much darker overall for each further unit. */
+const HARD_LIGHT = { from: 1.2, darker: 0.35 };
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
-const HIGHLIGHT = { from: 215, slope: 0.72 };
+const HIGHLIGHT = { from: 190, slope: 0.85 };
 
 /** The level of the light that spills from a bright background, before the photo's exposure dims it. */
 const DAZZLING = 300;
@@ -63,7 +66,7 @@ function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
 function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
   const { colour, alpha, left, top, width, height } = layer;
   const { black, grain } = scene;
-  const sunken = HARD_LIGHT * (scene.contrast - 1);
+  const sunken = HARD_LIGHT.darker * Math.max(0, scene.contrast - HARD_LIGHT.from);
   const gains = Float64Array.from(scene.white, (white) => (white - black) / 255);
   const borrowed = new Float32Array(width);
   const veil = new Float32Array(width);
@@ -80,12 +83,13 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
         borrowed[x] -
         usual -
         sunken * (1 - room);
+      const brightest = HEADROOM.least + Math.max(0, room - HEADROOM.pale);
       const change =
         shading > 0
-          ? (shading * (HEADROOM + room)) / (HEADROOM + room + shading)
+          ? (shading * brightest) / (brightest + shading)
           : Math.max(shading, DEEPEST) * (1 - PALE_SOFTENING * paleness * paleness);
       const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
-      const richness = change > 0 ? 0 : (change * RICH_SHADE) / strongest;
+      const richness = change > 0 ? 0 : (change * RICH_SHADE * (1 - room)) / strongest;
       const kept = EASING[strongest] * (1 - veil[x]);
       const added = mix(sheen, DAZZLING, veil[x]);
       const offset = black + grain * scatter(x, y) + 0.5;
