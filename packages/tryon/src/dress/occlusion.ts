@@ -86,7 +86,7 @@ export const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
 
 /**
  * Takes out of `inFront` any arm that should be inside a new sleeve, so that no sliver of it shows,
- * and any guessed arm that is behind the trunk. A hand on the other arm is put in.
+ * and any hand or guessed arm that is behind the trunk. A hand on the other arm is put in.
  */
 export function dropHiddenArms(
   { data: inFront }: Mask,
@@ -101,7 +101,9 @@ export function dropHiddenArms(
     if (inFront[i] === 0) continue;
     if (positions[i] > 0) {
       const side = data[i] === ARM_REGION.left ? 'left' : 'right';
-      if (positions[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
+      const { isBehind, showsHand } = figure.arms[side];
+      const isHandBehind = isBehind && !showsHand && positions[i] > 2 + PAST_CUFF;
+      if (isHandBehind || positions[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
       continue;
     }
     const p = point(i % width, Math.floor(i / width));

@@ -4,6 +4,7 @@ import { between, SIDES } from '../../geometry/point.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
+import { fitUpper } from '../upper/fit-upper.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';
 
 describe('long sleeves on folded arms', () => {
@@ -34,6 +35,9 @@ it('puts a sleeve behind the trunk where the bare wrist goes into the worn cloth
       body.regions.data[i] = Region.LowerCloth;
   });
   expect(measureFigure(body).arms.left.isBehind).toBe(true);
+  const garment = dummyGarment();
+  const { sleeveEnd } = fitUpper(body, measureFigure(body), garment, garment.shape);
+  expect(sleeveEnd.left).toBeGreaterThan(sleeveEnd.right + 0.3);
 });
 
 it('keeps a forearm that the worn sleeve covered in front of its own new short sleeve', () => {

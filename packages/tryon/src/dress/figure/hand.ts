@@ -1,4 +1,4 @@
-import { Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import { OTHER_SIDE, point, type Point, type Side } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { median, quantile, steps } from '../../geometry/series.ts';
@@ -6,6 +6,8 @@ import { regionAt } from './probe.ts';
 
 /** A hand that the pose model gives less visibility than this is hidden. */
 const LEAST_VISIBILITY = 0.45;
+/** In spans: how far from the pose's knuckles their skin may lie. */
+const NEAR_KNUCKLES = steps(-0.1, 0.1, 5);
 /** In spans: a hidden hand this near the other upper arm is under it. */
 const UNDER_ARM = 0.4;
 /** In spans from the guessed wrist: where the worn cuff is looked for. */
@@ -43,4 +45,15 @@ export function isTucked({ pose, span }: Body, side: Side): boolean {
   const hand = pose.knuckles[side];
   const { distance } = nearestOn([pose.shoulder[other], pose.elbow[other]], hand);
   return hand.visibility < LEAST_VISIBILITY && distance < UNDER_ARM * span;
+}
+
+/** Finds a hand that is bent away from the line of its forearm. */
+export function showsKnuckles(body: Body, side: Side): boolean {
+  const { x, y, visibility } = body.pose.knuckles[side];
+  const isSkin = (across: number, down: number) =>
+    regionAt(body, point(x + across * body.span, y + down * body.span)) === ARM_REGION[side];
+  return (
+    visibility >= LEAST_VISIBILITY &&
+    NEAR_KNUCKLES.some((across) => NEAR_KNUCKLES.some((down) => isSkin(across, down)))
+  );
 }

@@ -84,6 +84,8 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
     const beyond = stepFrom(centre, across, SIGN[side] * most);
     if (skin > 2 && most - least < PEEPING_ARM * span) {
       const isHand = locate(arms[side], beyond).position >= 2;
+      if (isHand && arms[side].isBehind && !arms[side].showsHand)
+        return { reach: most, room: Infinity };
       return isHand
         ? { reach: least + skin / 3, room: least + skin / 2 }
         : { reach: least, room: least + skin / 5 };

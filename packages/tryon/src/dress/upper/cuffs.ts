@@ -6,7 +6,7 @@ import { lengthOf } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { frameAt } from '../figure/limb.ts';
 import { fromShoulders } from '../figure/trunk.ts';
-import type { Arm, Figure } from '../figure/types.ts';
+import type { Figure } from '../figure/types.ts';
 import type { Hang } from './hang.ts';
 
 /** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
@@ -26,11 +26,8 @@ const SHOULDER_CAP = 0.15;
 const POCKET_STEEPNESS = 0.8;
 /** A sleeve runs on to here, so that the pocket's own edge cuts it off. */
 const IN_POCKET = 2.15;
-/** The sleeve of a folded arm runs on to here, beneath the other one. */
-const UNDER_ARM = 2.45;
-
-const isPocketed = (arm: Arm) =>
-  !arm.showsHand && !arm.isBehind && frameAt(arm, 2).along.y > POCKET_STEEPNESS;
+/** A sleeve runs on to here where it passes beneath the other arm or behind the trunk. */
+const OUT_OF_SIGHT = 2.4;
 
 /** Where each cuff falls along its arm. Both are lengthened to hide the worn ones, or neither is. */
 export function chooseCuffs(
@@ -53,11 +50,13 @@ export function chooseCuffs(
   const canCover = Math.max(covering.left, covering.right) <= furthest;
   return forBothSides((side) => {
     const cuff = canCover ? covering[side] : declared;
-    if (sleeve === 'long' && arms[side].endsInPocket) return IN_POCKET;
-    if (sleeve === 'long' && arms[side].isTucked) return UNDER_ARM;
-    if (sleeve !== 'long' || !isPocketed(arms[side])) return cuff;
+    const arm = arms[side];
+    if (sleeve !== 'long') return cuff;
+    if (arm.endsInPocket) return IN_POCKET;
+    if (arm.isTucked || (arm.isBehind && !arm.showsHand)) return OUT_OF_SIGHT;
+    if (arm.showsHand || frameAt(arm, 2).along.y <= POCKET_STEEPNESS) return cuff;
     // With no hand to end on, the sleeve runs on to the pocket below the hem.
-    const [, elbow, wrist] = arms[side].joints.map((joint) => fromShoulders(trunk, joint).depth);
+    const [, elbow, wrist] = arm.joints.map((joint) => fromShoulders(trunk, joint).depth);
     const atHem = 1 + (hang.hemDepth - elbow) / (wrist - elbow);
     return atHem < toCover ? Math.max(cuff, atHem) : cuff;
   });
