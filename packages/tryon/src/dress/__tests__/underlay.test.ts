@@ -111,22 +111,37 @@ describe('what shows beneath a new garment', () => {
   });
 
   it.each([0, 1.6])('is a whole bare forearm below a short sleeve, bent by %d', (bend) => {
-    const body = dummyBody({ wornSleeve: 1.95, raise: 0.8, bend });
+    const body = dummyBody({ wornSleeve: 1.6, raise: 0.8, bend });
     const picture = dress(body, dummyGarment({ sleeve: 'short' }));
     const forearm = steps(-0.12, 0.9, 30).map((share) => along(body, 'elbow', 'wrist', share));
     expect(forearm.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
-  it('is bare legs below a short dress', () => {
+  it('is the whole worn sleeve below a short one, where there is no bare arm to paint from', () => {
+    const body = dummyBody({ wornSleeve: 1.95 });
+    const picture = dress(body, dummyGarment({ sleeve: 'short' }));
+    const forearm = steps(0, 0.8, 8).map((share) => along(body, 'elbow', 'wrist', share));
+    expect(forearm.filter((at) => !isWornTop(colourAt(picture, at)))).toEqual([]);
+  });
+
+  it('is the whole worn trousers below a short dress', () => {
     const body = dummyBody();
     const picture = dress(body, shortDress());
     const shin = steps(0, 0.8, 8).map((share) => along(body, 'knee', 'ankle', share));
-    expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
+    expect(shin.map((at) => colourAt(picture, at))).toEqual(
+      shin.map((at) => colourAt(body.photo, at)),
+    );
   });
 
-  it('is the worn trousers below a short dress, where the frame cuts the thighs', () => {
-    const picture = dress(dummyBody({ height: 405 }), shortDress());
-    expect(colourAt(picture, point(212, 402))).toEqual(COLOURS.trousers);
+  it('is bare legs below a short dress, where the worn skirt was longer', () => {
+    const body = repainted(dummyBody(), (region, { x, y }) =>
+      region === Region.Background && Math.abs(x - 240) < 20 && y > 300 && y < 500
+        ? [Region.LowerCloth, COLOURS.trousers]
+        : undefined,
+    );
+    const picture = dress(body, shortDress());
+    const shin = steps(0, 0.8, 8).map((share) => along(body, 'knee', 'ankle', share));
+    expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
   it('is bare legs below shorts, with background between them', async () => {

@@ -1,6 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { type Body, Region } from '../../body/types.ts';
-import { distance, SIDES } from '../../geometry/point.ts';
+import { between, distance, SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
@@ -16,6 +16,10 @@ import { keepsTail } from './worn/worn-tail.ts';
 const SHORT_SLEEVE = 1.2;
 /** A worn sleeve or trouser leg that ends past this leaves no bare limb to paint from. */
 const FULL_LENGTH = 1.6;
+/** A worn sleeve that ends past this shows no forearm. */
+const TO_WRIST = 1.75;
+/** With nothing to paint from, a longer stretch of limb than this looks worse than a layer of cloth. */
+const LONGEST_GUESS = 0.7;
 /** In square spans: less of a worn collar than this reads as a scrap, and not as a layer. */
 const LEAST_COLLAR = 0.035;
 /** In square spans: a neckline that shows this much of a hood has room for it. */
@@ -24,6 +28,8 @@ const ROOM_FOR_HOOD = 0.09;
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
 const LEAST_THIGH = 0.8;
+/** In spans: trouser legs that are this far apart have a gap between them. */
+const SHINS_APART = 0.55;
 /** A hem below this level shows no leg. */
 const ANKLE = 1.8;
 
@@ -55,6 +61,17 @@ function collarArea({ body, figure, cover }: UnderlayRequest): number {
   return showing.length * step * step;
 }
 
+const isLongGuess = (wornEnd: number, newEnd: number) =>
+  wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
+
+/** Under a sleeved garment, long worn sleeves make a clean layer, which looks better than a whole painted arm. */
+const makesLayer = ({ body, cut, fit }: UnderlayRequest) =>
+  cut.sleeve !== 'none' &&
+  SIDES.every(
+    (side) =>
+      body.wornSleeve[side] > TO_WRIST && isLongGuess(body.wornSleeve[side], fit.sleeveEnd[side]),
+  );
+
 /** A whole arm is painted only if it ends in a hand that shows, and does not cross the other arm. */
 function canPaint({ body, figure }: UnderlayRequest, { side, joints, isSeen }: BareArm): boolean {
   const cuff = body.wornSleeve[side];
@@ -75,13 +92,26 @@ const isStanding = ({ pose: { hip, knee, ankle }, photo }: Body) =>
     );
   });
 
+/** Cloth fills the space between the shins, which are well apart. */
+const wearsLongSkirt = (body: Body) => {
+  const { knee, ankle } = body.pose;
+  return [0, 0.15, 0.3].every((down) => {
+    const [left, right] = SIDES.map((side) => between(knee[side], ankle[side], down));
+    const across = steps(0, 1, 20).map((share) => regionAt(body, between(left, right, share)));
+    return (
+      distance(left, right) > SHINS_APART * body.span &&
+      across.every((region) => region === Region.LowerCloth)
+    );
+  });
+};
+
 function paintsLegs({ body, cut, fit }: UnderlayRequest): boolean {
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
   if (cut.kind === 'top' || neckOf(body) === 'covered' || !isStanding(body)) return false;
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
-  const showsKnees = SIDES.every((side) => inFrame(body.photo, body.pose.knee[side]));
-  // A strip of painted thigh looks worse than a dress over trousers; shorts cannot go over them.
-  const isOverTrousers = cut.kind !== 'trousers' && wornHem > FULL_LENGTH && !showsKnees;
+  // A dress or a skirt can be worn over trousers. Shorts cannot, and nothing can over a longer skirt.
+  const isOverTrousers =
+    cut.kind !== 'trousers' && isLongGuess(wornHem, fit.hem) && !wearsLongSkirt(body);
   return !isOverTrousers && fit.hem < Math.min(ANKLE, wornHem + 0.1);
 }
 
@@ -102,7 +132,10 @@ export function planUnderlay(request: UnderlayRequest): Plan {
   const baresArms =
     cut.sleeve === 'none' || SIDES.some((side) => body.wornSleeve[side] > fit.sleeveEnd[side]);
   const keepsSleeves =
-    baresArms && (neckOf(body) !== 'bare' || !arms.every((arm) => canPaint(request, arm)));
+    baresArms &&
+    (neckOf(body) !== 'bare' ||
+      makesLayer(request) ||
+      !arms.every((arm) => canPaint(request, arm)));
   return {
     keepsSleeves,
     paintedArms: keepsSleeves

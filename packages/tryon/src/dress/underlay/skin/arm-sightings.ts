@@ -2,7 +2,7 @@ import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
 import type { Side } from '../../../geometry/point.ts';
 import { clamp } from '../../../geometry/scalar.ts';
 import { median, steps } from '../../../geometry/series.ts';
-import { type Edge, frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
+import { bendOf, type Edge, frameAt, isHanging, radiusAt, reachAt } from '../../figure/limb.ts';
 import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
 import type { Figure, Limb } from '../../figure/types.ts';
@@ -47,7 +47,12 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
   // A hand that rests on the worn top has cloth all round it.
   const free = clear.length === 0 && cuff > HAND.from ? all : clear;
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
-  const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
+  const reaches = free.map(({ reach }) => reach);
+  // Inside a bent elbow, a cut across the upper arm runs on into the forearm.
+  const isInCrook = cuff < 1 && !isHanging(arm) && bendOf(arm).inside === edge;
+  const most = isInCrook
+    ? Math.min(...reaches, ...all.map(({ reach }) => reach).slice(0, 4))
+    : median(reaches) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({
     position,
     reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),

@@ -19,7 +19,7 @@ import type { Figure } from '../../figure/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { mixRgb } from '../pixels.ts';
 import type { Paint } from './painter.ts';
-import { tonesOf, shadeSkin } from './skin-tone.ts';
+import { glossOf, shadeSkin, tonesOf } from './skin-tone.ts';
 import { softRegions } from './soft-regions.ts';
 
 /**
@@ -27,6 +27,8 @@ import { softRegions } from './soft-regions.ts';
  * neckline opens below it shows a plain under-layer.
  */
 const SKIN_LIMIT = 0.21;
+/** In spans: nor does it reach further than this below the notch between the collarbones. */
+const BELOW_NOTCH = 0.3;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
 /** The neck's half width in spans, where a collar hides it. */
@@ -37,6 +39,8 @@ const CLOTH_THICKNESS = 0.014;
 const STRAP = { sleeve: 0.15, room: 0.03 };
 /** As sines: the turns between which a body goes from facing the camera to side on. */
 const TURNED = { from: 0.4, fully: 0.7 };
+/** Relief shows this many times as strongly on dark skin, by its sheen. */
+const GLOSSY_RELIEF = 1.7;
 /** Skin darkens by these shares within `width` spans of its outline, as it turns away. */
 const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
@@ -97,7 +101,7 @@ function relief({ x, y }: Point, notch: Point): number {
     0.14 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
   const breastbone =
     0.18 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
-    0.07 * bump(out - 0.4, 0.07) * smoothstep(0, 0.2, below);
+    0.13 * bump(out - 0.36 - 0.25 * below, 0.06) * smoothstep(0, 0.25, below);
   return shoulderTop + breastbone + alongBone * collarbone + hollow + tendons;
 }
 
@@ -109,12 +113,13 @@ function offsetFrom(line: Point[], p: Point): number {
 }
 
 /** In spans: how far a point lies below the lowest skin, which dips at the notch and at the armpits. */
-function belowSkinLimit(at: Point, notch: Point, turnTowards: number): number {
+function belowSkinLimit(at: Point, notch: Point, turn: number): number {
+  const limit = Math.min(SKIN_LIMIT, notch.y + BELOW_NOTCH);
   const dip = 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
+  const armpit = smoothstep(0.33, 0.47, Math.abs(at.x));
   // On the side that a body is turned to, the outline is the chest and not the armpit.
-  const armpit =
-    smoothstep(0.33, 0.47, Math.abs(at.x)) * smoothstep(TURNED.fully, TURNED.from, turnTowards);
-  return at.y - SKIN_LIMIT + dip - ARMPIT * armpit;
+  const sideOn = smoothstep(TURNED.from, TURNED.fully, Math.sign(at.x) * turn);
+  return at.y - limit + dip - ARMPIT * armpit * (1 - sideOn);
 }
 
 /** Paints the neck and shoulders, and the under-layer beneath them. Undefined is well off the body. */
@@ -129,7 +134,7 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
   const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
   const tones = tonesOf(body);
   // The relief is modelled from the front.
-  const facing = 1 - 0.5 * figure.turn ** 2;
+  const facing = (1 - 0.5 * figure.turn ** 2) * mix(1, GLOSSY_RELIEF, glossOf(body.skinTone));
   const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
   const head = headShadowOf(body);
 
@@ -146,7 +151,7 @@ export function shoulderPainter(body: Body, figure: Figure, sideLight: number, p
       p.x + HEAD_SHADOW.aside * sideLight * span,
       p.y - HEAD_SHADOW.drop * span,
     );
-    const belowLimit = belowSkinLimit(at, notch, SIGN[side] * figure.turn);
+    const belowLimit = belowSkinLimit(at, notch, figure.turn);
     const onNeck = smoothstep(notch.y, notch.y - 0.14, at.y);
     const turnsAway =
       smoothstep(ROUNDING.width, 0, depth) * mix(ROUNDING.shoulder, ROUNDING.neck, onNeck);

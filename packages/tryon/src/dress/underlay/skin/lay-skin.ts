@@ -30,14 +30,14 @@ const UNDER_EDGE = 3;
  * spans. A pixel that is redder or greener by `mostTint` levels is a scrap of cloth, and a limb that
  * is darker by the share `deepestShade` lies in the old cloth's shadow.
  */
-const MATCH = { within: 0.11, carry: 0.22, mostTint: 40, deepestShade: 0.45 };
+const MATCH = { within: 0.11, carry: 0.32, mostTint: 40, deepestShade: 0.45 };
 /** Skin is mottled in patches of each `size` in spans, by this share of `light` and this much `flush`. */
 const MOTTLE = [
-  { size: 0.13, light: 0.025, flush: 0.45 },
-  { size: 0.035, light: 0.016, flush: 0.3 },
+  { size: 0.13, light: 0.03, flush: 0.45 },
+  { size: 0.035, light: 0.026, flush: 0.35 },
 ];
 /** The unevenness of single pixels in a crisp photo, as a share of their lightness. */
-const GRAIN = 0.024;
+const GRAIN = 0.035;
 /** In spans: skin is modelled, and compared with real skin, on cells of these sizes. */
 const CELL = { model: 0.013, match: 0.02 };
 

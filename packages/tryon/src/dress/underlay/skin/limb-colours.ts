@@ -13,7 +13,7 @@ import type { Scene } from '../../light/scene.ts';
 import { type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
 import { colourOf, medianRgb, mixRgb } from '../pixels.ts';
 import type { Mark } from './anatomy.ts';
-import { flushed, shadeSkin, tonesOf } from './skin-tone.ts';
+import { flushed, glossOf, shadeSkin, tonesOf } from './skin-tone.ts';
 
 /** A limb is charted with one row for each position, and one column for each place across it. */
 const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
@@ -21,9 +21,9 @@ const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
 const KEY = { side: 0.55, above: 0.45 };
 /**
  * In soft light, skin that faces away from the key still has the share `fill` of it, and in the sun
- * less, down to a limit. Skin that faces the key has a sheen.
+ * less, down to a limit. Skin that faces the key has a sheen, faint if it is pale and strong if dark.
  */
-const LIGHT = { fill: 0.52, sheen: 0.035, sheenPower: 8, mostContrast: 1.45 };
+const LIGHT = { fill: 0.52, sheen: [0.035, 0.2], sheenPower: 16, mostContrast: 1.45 };
 /** A round limb's median light, as a share of that on its front. */
 const USUAL_FACING = 0.96;
 /** A limb's outline is where it has turned this far from the camera, as a sine. */
@@ -61,9 +61,10 @@ function chartOf(marks: Mark[], property: 'height' | 'shade' | 'flush'): Field {
 }
 
 /** The light on a round limb with the marks on it; 1 on its usual skin. */
-function lightOn(limb: Limb, marks: Mark[], { sideLight, contrast }: Scene): Field {
+function lightOn(limb: Limb, marks: Mark[], { sideLight, contrast }: Scene, gloss: number): Field {
   const key = point(KEY.side * sideLight, -KEY.above);
   const fill = 1 - (1 - LIGHT.fill) * Math.min(contrast, LIGHT.mostContrast);
+  const sheen = mix(LIGHT.sheen[0], LIGHT.sheen[1], gloss);
   const keyLength = Math.hypot(key.x, key.y, 1);
   const [heights, light] = [chartOf(marks, 'height'), chartOf(marks, 'shade')];
   const [upper, lower] = [frameAt(limb, 0), frameAt(limb, 2)];
@@ -85,7 +86,7 @@ function lightOn(limb: Limb, marks: Mark[], { sideLight, contrast }: Scene): Fie
       const facing =
         (out * keyOut + along * keyAlong + 1) / (Math.hypot(out, along, 1) * keyLength);
       const lit = mix(fill, 1, (Math.max(0, facing) * keyLength) / USUAL_FACING);
-      light.data[i] = (lit + LIGHT.sheen * facing ** LIGHT.sheenPower) * (1 - light.data[i]);
+      light.data[i] = (lit + sheen * facing ** LIGHT.sheenPower) * (1 - light.data[i]);
     }
   }
   return light;
@@ -113,13 +114,16 @@ export function limbColours(
   { region, hem, marks }: { region: number; hem: number; marks: Mark[] },
   scene: Scene,
 ): (place: LimbPlace) => Rgb {
-  const [light, flush] = [lightOn(limb, marks, scene), chartOf(marks, 'flush')];
+  const [light, flush] = [
+    lightOn(limb, marks, scene, glossOf(body.skinTone)),
+    chartOf(marks, 'flush'),
+  ];
   const seen = bareSkinOf(body, limb, region, hem, light);
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
   const usual = tonesOf(body).limb;
   const tone = isSeen ? medianRgb(seen.flat()) : usual;
-  const far = mixRgb(tone, usual, 0.5);
+  const far = mixRgb(tone, usual, 0.3);
   const near = seen.map((colours) =>
     isSeen && colours.length > 3 ? mixRgb(tone, medianRgb(colours), COPIED.share) : tone,
   );

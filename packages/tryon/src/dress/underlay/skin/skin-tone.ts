@@ -1,5 +1,6 @@
-import { type Body, Region } from '../../../body/types.ts';
+import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { interpolate } from '../../../geometry/series.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { colourOf, hueGap, medianRgb, mixRgb } from '../pixels.ts';
@@ -11,16 +12,19 @@ import { colourOf, hueGap, medianRgb, mixRgb } from '../pixels.ts';
 const FALL_OFF = { level: [130, 225], red: [0.88, 0.58], blue: [1.06, 1.26] };
 /** Dark skin has more room to brighten than pale: this many times its headroom, within limits. */
 const GLOW = { perHeadroom: 1.8, least: 0.35, most: 1.5 };
-/** A highlight has the lamp's colour: it adds as much blue as green, and on dark and pale skin, this much red. */
-const GLARE_RED = [1.2, 0.7];
+/** For each level of green, a highlight adds this much blue, and on dark and on pale skin, this much red. */
+const GLARE_BLUE = 0.88;
+const GLARE_RED = [1.15, 0.7];
 /** A flush of 1 changes red, green and blue by these shares. */
 const FLUSH: Rgb = [0.005, -0.03, -0.022];
+/** The share that the arms have in the body's tone, by how many square spans of them show. */
+const BY_ARMS = { area: [0, 0.05, 0.3], share: [0.3, 0.6, 0.75] };
 /** The throat may lie in the chin's shadow, and counts as having at least this share of the face's light. */
 const DIMMEST_NECK = 0.85;
 
 /** The skin's colour in more or less light, 1 being that of `tone`. */
 export function shadeSkin(tone: Rgb, light: number): Rgb {
-  const pale = smoothstep(FALL_OFF.level[0], FALL_OFF.level[1], tone[0]);
+  const pale = 1 - glossOf(tone);
   const glow = clamp(GLOW.perHeadroom * (255 / tone[1] - 1), GLOW.least, GLOW.most);
   const change = (light - 1) * (light > 1 ? glow : 1);
   const glare = change * tone[1];
@@ -28,7 +32,7 @@ export function shadeSkin(tone: Rgb, light: number): Rgb {
     return [
       tone[0] + glare * mix(GLARE_RED[0], GLARE_RED[1], pale),
       tone[1] + glare,
-      tone[2] + glare,
+      tone[2] + glare * GLARE_BLUE,
     ];
   return [
     tone[0] * (1 + change * mix(FALL_OFF.red[0], FALL_OFF.red[1], pale)),
@@ -36,6 +40,10 @@ export function shadeSkin(tone: Rgb, light: number): Rgb {
     tone[2] * (1 + change * mix(FALL_OFF.blue[0], FALL_OFF.blue[1], pale)),
   ];
 }
+
+/** From 0 for pale skin, on which a sheen hardly shows, to 1 for dark. */
+export const glossOf = (tone: Rgb): number =>
+  smoothstep(FALL_OFF.level[1], FALL_OFF.level[0], tone[0]);
 
 /** Redder skin, or for a negative `flush`, paler and yellower. */
 export const flushed = (tone: Rgb, flush: number): Rgb => [
@@ -54,20 +62,22 @@ export const couldBeSkin = (colour: Rgb, { skinTone }: Body): boolean =>
 /** The skin's tone in the `open` light, on the `neck`, of which little may show, and on a hidden `limb`. */
 export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) => {
   const stride = 23;
-  const [neck, face] = [Region.TorsoSkin, Region.Face].map((region) => {
-    const colours: Rgb[] = [];
-    for (let i = 0; i < regions.data.length; i += stride) {
-      if (regions.data[i] === region) colours.push(colourOf(photo, i));
-    }
-    const lit = colours.sort((a, b) => b[1] - a[1]).slice(0, Math.ceil(0.7 * colours.length));
-    return {
-      tone: lit.length > 5 ? medianRgb(lit) : skinTone,
-      area: (stride * colours.length) / span ** 2,
-    };
-  });
-  const open = mixRgb(face.tone, skinTone, 0.4);
+  const [neck, face, arms] = [[Region.TorsoSkin], [Region.Face], Object.values(ARM_REGION)].map(
+    (labels: number[]) => {
+      const colours: Rgb[] = [];
+      for (let i = 0; i < regions.data.length; i += stride) {
+        if (labels.includes(regions.data[i])) colours.push(colourOf(photo, i));
+      }
+      const lit = colours.sort((a, b) => b[1] - a[1]).slice(0, Math.ceil(0.7 * colours.length));
+      return {
+        tone: lit.length > 5 ? medianRgb(lit) : skinTone,
+        area: (stride * colours.length) / span ** 2,
+      };
+    },
+  );
+  // Arms, or at least hands, are nearer the body's tone than a face, which is made up and better lit.
+  const open = mixRgb(face.tone, arms.tone, interpolate(BY_ARMS.area, BY_ARMS.share, arms.area));
   const lit = shadeSkin(neck.tone, Math.max(1, (DIMMEST_NECK * open[1]) / neck.tone[1]));
   const throat = mixRgb(open, lit, 0.7 * smoothstep(0.02, 0.12, neck.area));
-  // Face and hands are ruddier than the rest of the body.
-  return { open, neck: throat, limb: flushed(mixRgb(open, throat, 0.5), -0.15) };
+  return { open, neck: throat, limb: mixRgb(open, throat, 0.2) };
 });

@@ -13,7 +13,7 @@ const CARRIED = { waist: -0.45, crotch: 0.42 };
 /** In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. */
 const TAIL = { sliver: 0.06, layer: 0.2 };
 /** Less than this `share` of plain cloth is off its usual colour by this much `hue` or this many `levels`. */
-const PLAIN = { share: 0.1, hue: 0.18, levels: 130 };
+const PLAIN = { share: 0.05, hue: 0.18, levels: 70 };
 /** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
 const BELOW_TAIL = 0.08;
 
