@@ -4,9 +4,6 @@ import { median } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Picture } from '../../raster/types.ts';
 
-/** In pixels: an arm's soft edge lies this far outside its label. */
-export const SOFT_EDGE = 2;
-
 export const isArm = (region: number): boolean =>
   region === Region.LeftArm || region === Region.RightArm;
 

@@ -1,6 +1,6 @@
 import { type Body, Region } from '../../../body/types.ts';
 import { maskOfLabels } from '../../../raster/create.ts';
-import { erode } from '../../../raster/morphology.ts';
+import { dilate, erode } from '../../../raster/morphology.ts';
 import type { Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
@@ -18,6 +18,8 @@ const CHANGE = { samples: 3, doubles: 16 };
 const OUTWEIGHED = 2.5;
 /** Backdrop is trusted from this share of the rim outwards. */
 const CLEAR_OF_RIM = 0.85;
+/** A strip of backdrop whose half width is less than this share of the rim lies in the person's shade. */
+const NARROWEST = 0.6;
 /** In pixels: the search for clear backdrop takes strides this long. */
 const STRIDE = 3;
 /** A speck is narrower than `width` pixels, and differs from plain backdrop by more than `levels`. */
@@ -31,7 +33,10 @@ export const backgroundOf = oncePerBody(({ regions }: Body) =>
 
 /** Backdrop that is clear of the person's rim. */
 export const clearOf = oncePerBody((body: Body) =>
-  erode(backgroundOf(body), CLEAR_OF_RIM * rimOf(body.span)),
+  dilate(
+    erode(backgroundOf(body), rimOf(body.span) * (CLEAR_OF_RIM + NARROWEST)),
+    rimOf(body.span) * NARROWEST,
+  ),
 );
 
 /** A stray hair or a speck on plain backdrop would be mirrored too, so the `edge` pixel stands in for it. */

@@ -7,9 +7,11 @@ import { dilate } from '../../../raster/morphology.ts';
 import { eachCovered } from '../../../raster/runs.ts';
 import { without } from '../../../raster/sets.ts';
 import type { Canvas } from '../canvas.ts';
-import { blendPixel, isArm, SOFT_EDGE } from '../pixels.ts';
+import { blendPixel, isArm } from '../pixels.ts';
 import { backdropBrush, clearOf, rimOf } from './backdrop.ts';
 
+/** In pixels: an arm's soft edge lies this far outside its label. */
+const SOFT_EDGE = 2;
 /** How much of a renewed pixel is the renewed pixel above it. */
 const ROW_BLEND = 0.6;
 /** Out of 255: with this much erased round it, the rim starts to be renewed, is `fully`, and is a `cuff`. */

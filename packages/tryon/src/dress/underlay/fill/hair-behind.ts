@@ -18,6 +18,10 @@ export const hairBehindOf = oncePerBody((body: Body) => {
   const { width, data: regions } = body.regions;
   const usual = colourOfRegion(body, Region.Hair);
   const head = headAxes(body.pose);
+  const isInHair = (i: number) =>
+    regions[i - FRINGE] === Region.Hair &&
+    regions[i] === Region.Hair &&
+    regions[i + FRINGE] === Region.Hair;
   const sources = new Map<number, number>();
   for (
     let end = regions.indexOf(Region.Hair);
@@ -25,13 +29,11 @@ export const hairBehindOf = oncePerBody((body: Body) => {
     end = regions.indexOf(Region.Hair, end + 1)
   ) {
     const source = end - FRINGE * width;
-    if (regions[source] !== Region.Hair || head.down(end % width, end / width) < LONG_HAIR)
-      continue;
+    if (!isInHair(source) || head.down(end % width, end / width) < LONG_HAIR) continue;
     for (let n = 1; n < REACH.alike * span && regions[end + n * width] === Region.UpperCloth; n++) {
       const [i, mirrored] = [end + n * width, source - n * width];
       if (rgbGap(colourOf(photo, i), usual) < ALIKE) sources.set(i, i);
-      else if (n < REACH.any * span)
-        sources.set(i, regions[mirrored] === Region.Hair ? mirrored : source);
+      else if (n < REACH.any * span) sources.set(i, isInHair(mirrored) ? mirrored : source);
     }
   }
   return (index: number) => sources.get(index) ?? -1;

@@ -36,8 +36,8 @@ const MOTTLE = [
   { size: 0.13, light: 0.03, flush: 0.45 },
   { size: 0.035, light: 0.026, flush: 0.35 },
 ];
-/** The unevenness of single pixels in a crisp photo, as a share of their lightness. */
-const GRAIN = 0.035;
+/** In levels: the unevenness of single pixels in a crisp photo. */
+const GRAIN = 3.6;
 /** In spans: skin is modelled, and compared with real skin, on cells of these sizes. */
 const CELL = { model: 0.013, match: 0.02 };
 
@@ -165,11 +165,11 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     }
     if (alpha === 0) return;
 
-    const grain = 1 + (GRAIN / softness) * scatter(x, y);
+    const grain = (GRAIN / softness) * scatter(x, y);
     const { colour } = paint;
     // Real skin is never covered by the under-layer.
     const shown = isGone ? alpha : alpha * share * paint.sureness * (1 - paint.clothed);
-    blendColour(picture, inPhoto, [colour[0] * grain, colour[1] * grain, colour[2] * grain], shown);
+    blendColour(picture, inPhoto, [colour[0] + grain, colour[1] + grain, colour[2] + grain], shown);
     if (alpha > 0.5) backdrop.data[inPhoto] = 0;
     if (alpha > 0.5 && isGone && painter.front?.data[inPhoto]) paintedFront.data[inPhoto] = 255;
   });

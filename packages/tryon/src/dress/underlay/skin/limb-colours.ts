@@ -1,4 +1,4 @@
-import type { Body } from '../../../body/types.ts';
+import { type Body, Region } from '../../../body/types.ts';
 import { between, distance, dot, type Point, point } from '../../../geometry/point.ts';
 import { bump, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
@@ -121,7 +121,7 @@ export function limbColours(
   const seen = bareSkinOf(body, limb, region, hem, light);
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
-  const usual = tonesOf(body).limb;
+  const usual = tonesOf(body)[region === Region.LegSkin ? 'leg' : 'arm'];
   const tone = isSeen ? medianRgb(seen.flat()) : usual;
   const far = mixRgb(tone, usual, 0.3);
   const near = seen.map((colours) =>

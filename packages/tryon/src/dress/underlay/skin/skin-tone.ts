@@ -59,7 +59,7 @@ export const couldBeSkin = (colour: Rgb, { skinTone }: Body): boolean =>
   hueGap(colour, skinTone) < SKIN_LIKE.hue * hueGap([128, 128, 128], skinTone) &&
   Math.abs(colour[0] / skinTone[0] - 1) < SKIN_LIKE.red;
 
-/** The skin's tone in the `open` light, on the `neck`, of which little may show, and on a hidden `limb`. */
+/** The skin's tone in the `open` light, on the `neck`, of which little may show, on a hidden `arm`, and on a hidden `leg`, which gets less light than the hands. */
 export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) => {
   const stride = 23;
   const [neck, face, arms] = [[Region.TorsoSkin], [Region.Face], Object.values(ARM_REGION)].map(
@@ -79,5 +79,10 @@ export const tonesOf = oncePerBody(({ photo, regions, skinTone, span }: Body) =>
   const open = mixRgb(face.tone, arms.tone, interpolate(BY_ARMS.area, BY_ARMS.share, arms.area));
   const lit = shadeSkin(neck.tone, Math.max(1, (DIMMEST_NECK * open[1]) / neck.tone[1]));
   const throat = mixRgb(open, lit, 0.7 * smoothstep(0.02, 0.12, neck.area));
-  return { open, neck: throat, limb: mixRgb(open, throat, 0.2) };
+  return {
+    open,
+    neck: throat,
+    arm: mixRgb(open, throat, 0.2),
+    leg: face.tone[1] < open[1] ? mixRgb(face.tone, open, 0.3) : open,
+  };
 });
