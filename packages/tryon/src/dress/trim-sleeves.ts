@@ -9,6 +9,7 @@ import { indexIn, type Layer } from './cloth/draw-piece.ts';
 import { usualArmRadius } from './figure/build.ts';
 import { bendOf } from './figure/limb.ts';
 import { SIGN } from './figure/probe.ts';
+import { SIDE_ON } from './figure/turn.ts';
 import type { Arm, Figure } from './figure/types.ts';
 import { behindTrunk, EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
 import type { Fit } from './types.ts';
@@ -39,12 +40,13 @@ function edgesOf({ left, width, height, alpha }: Layer, side: Side): number[] {
 }
 
 /** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
-function hideBehindTrunk(sleeve: Layer, arm: Arm, trunk: Layer, { regions }: Body): void {
+function hideBehindTrunk(sleeve: Layer, trunk: Layer, { regions }: Body, figure: Figure): void {
   const side = sideOfSleeve(sleeve);
-  const edges = edgesOf(trunk, side);
+  const arm = figure.arms[side];
+  // Seen from the side, the far arm also lies behind the neckline, where there is no cloth.
+  const edges = Math.abs(figure.turn) > SIDE_ON ? edgesOf(trunk, side) : [];
   eachInBox(sleeve, regions, (i, inPhoto, x, y) => {
     if (sleeve.alpha[i] === 0) return;
-    // The body hides the arm where the neckline leaves it bare, too.
     const isWithin = SIGN[side] * (edges[y - trunk.top] - x) > 0;
     const isHidden = isWithin || regions.data[inPhoto] === Region.LowerCloth;
     const hidden = isHidden ? 1 : hiddenBy(trunk, x, y);
@@ -93,13 +95,14 @@ export function trimSleeves(
   sleeves: Layer[],
   trunk: Layer,
   body: Body,
-  { arms }: Figure,
+  figure: Figure,
   fit: Fit,
 ): void {
+  const { arms } = figure;
   sleeves.forEach((sleeve, order) => {
     const side = sideOfSleeve(sleeve);
     const arm = arms[side];
-    if (arm.isBehind || arm.isFar) hideBehindTrunk(sleeve, arm, trunk, body);
+    if (arm.isBehind || arm.isFar) hideBehindTrunk(sleeve, trunk, body, figure);
     const isDoubled = bendOf(arm).angle > DOUBLED_BACK && !arm.isBehind && !arm.isFar;
     if (isDoubled && fit.sleeveEnd[side] < 1 && body.wornSleeve[side] > 1)
       clearForearm(sleeve, arm, body);

@@ -1,6 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { between, forBothSides, type Point } from '../../geometry/point.ts';
-import { clamp, mix } from '../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
@@ -10,6 +10,8 @@ import type { Hang } from './hang.ts';
 
 /** In spans: cloth rests this far above the shoulder line. */
 export const THICKNESS = 0.012;
+/** In spans: bare skin lies this far below the outline of the cloth that was worn over it. */
+const BARE_DROP = 0.014;
 /** In spans: the most that the collar is moved sideways, and the top edge upwards. */
 const MOST_SHIFT = 0.17;
 const MOST_LIFT = 0.25;
@@ -67,16 +69,17 @@ export function settleTopEdge(
     const shift = clamp(wanted - collar, -MOST_SHIFT * span, MOST_SHIFT * span);
     // A strap moves as one; a wider shoulder keeps its tip in place.
     const endShift = !flat.hasSleeves && Math.abs(end - collar) < 2 * Math.abs(shift) ? shift : 0;
-    const knot = (from: Point, by: number, thickness = THICKNESS) => {
+    const bared = smoothstep(0, 0.06 * span, sign * (wanted - outline.neckCentre) - neckWidth);
+    const knot = (from: Point, by: number, thickness: number) => {
       const depth = hang.depthAt(from.y);
       const room = 0.7 * LIFT_REACH * (hang.depthAt(flat.armpitY[side]) - depth);
       const lift = outline.depthAt(acrossOf(from) + by) - thickness * span - depth;
       return { ...from, shift: by, lift: clamp(lift, -MOST_LIFT * span, room) };
     };
     return [
-      knot(shoulder[side], endShift, 0),
-      knot(flat.crest[side], (shift + endShift) / 2),
-      knot(neck[side], shift),
+      knot(shoulder[side], endShift, flat.hasSleeves ? 0 : -BARE_DROP),
+      knot(flat.crest[side], (shift + endShift) / 2, flat.hasSleeves ? THICKNESS : 0),
+      knot(neck[side], shift, mix(THICKNESS, -BARE_DROP / 2, bared)),
     ];
   });
   const row = [...knots.left, ...knots.right.toReversed()];

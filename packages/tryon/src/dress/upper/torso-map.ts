@@ -28,8 +28,8 @@ const MOST_FLARE = 0.4;
 const HIP_BONES = -0.25;
 /** In spans: a hem curves down this far at the front. */
 const HEM_SAG = 0.03;
-/** A strap sits at most this far from the neck to the shoulder's tip. */
-const FURTHEST_STRAP = 0.6;
+/** With no sleeve, cloth ends at most this far from the neck to the shoulder's tip. */
+const FURTHEST_ARMHOLE = { strap: 0.6, wide: 0.85 };
 /** By spans below the shoulder joints: how far the front of a chest faces up (negative) or down. */
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
 /** Where a sleeve lay against the body, the cloth is cut at the seam; the cut runs out to this many half widths. */
@@ -92,9 +92,8 @@ export function mapTorso(
     const { x, y: shoulderY } = shape.shoulder[side];
     // A strap or a sleeveless shoulder keeps its own place, as long as that is on the shoulder.
     const share = (SIGN[side] * (x - flat.centreAt(shoulderY))) / flat.halfWidthAt(side, shoulderY);
-    const furthest = flat.hasStraps
-      ? mix(SIGN[side] * outline[side].neck.across, tip, FURTHEST_STRAP)
-      : tip;
+    const neck = SIGN[side] * outline[side].neck.across;
+    const furthest = mix(neck, tip, FURTHEST_ARMHOLE[flat.hasStraps ? 'strap' : 'wide']);
     const top = flat.hasSleeves ? tip : Math.min(reach, furthest / Math.max(share, 0.1));
     // Seen from the side, the back is rounded, and no sleeve covers it.
     const t = interpolate([shoulderY, armpitY], [0, 1], y);
