@@ -12,6 +12,7 @@ import { fitLowerShape } from './shape/lower.ts';
 import { fitUpperShape } from './shape/upper.ts';
 import { makeTexture } from './texture.ts';
 import type { Garment } from './types.ts';
+import { deepenWhiteCollar } from './white-collar.ts';
 
 /** Reads a flat-lay of the declared cut, or refuses it with `garment_unusable`. */
 export async function readGarment(
@@ -36,7 +37,9 @@ export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut):
     cut,
   );
   checkProportions(shape, cut);
-  const blemishes =
-    shape.hangsFrom === 'shoulders' ? findBlemishes(flat, panels, shape.torso) : undefined;
-  return { cut, texture: makeTexture(flat.picture, panels, blemishes), panels, shape };
+  if (shape.hangsFrom === 'waist')
+    return { cut, texture: makeTexture(flat.picture, panels), panels, shape };
+  const texture = makeTexture(flat.picture, panels, findBlemishes(flat, panels, shape.torso));
+  deepenWhiteCollar(texture, shape.torso);
+  return { cut, texture, panels, shape };
 }

@@ -1,7 +1,8 @@
 import { blur } from './blur.ts';
 import { newField } from './create.ts';
 import { sample } from './resample.ts';
-import type { Field, Mask, Picture } from './types.ts';
+import { runsOf } from './runs.ts';
+import type { Field, Mask, Picture, Size } from './types.ts';
 
 /** A smooth field kept at a fraction of the resolution: each cell is `step` pixels square. */
 export interface Coarse extends Field {
@@ -58,4 +59,24 @@ export function readRow(field: Coarse, left: number, y: number, row: Float32Arra
     for (; t < 1 && x < row.length; t += 1 / step) row[x++] = from + (to - from) * t;
     from = to;
   }
+}
+
+/** The field at full size. */
+export function enlarge(field: Coarse, { width, height }: Size): Field {
+  const data = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) readRow(field, 0, y, data.subarray(y * width, (y + 1) * width));
+  return { width, height, data };
+}
+
+/** The mean of a field over the given pixels, within about `sigma` of each pixel. */
+export function meanNear(values: Field, among: Mask, sigma: number): Float32Array {
+  const kept = newField(values);
+  for (const { y, from, to } of runsOf(among)) {
+    const row = y * values.width;
+    kept.data.set(values.data.subarray(row + from, row + to), row + from);
+  }
+  const sum = coarseBlur(kept, sigma);
+  const weight = coarseBlur(among, sigma).data;
+  const data = sum.data.map((value, i) => (255 * value) / (weight[i] + 0.01));
+  return enlarge({ ...sum, data }, values).data;
 }

@@ -78,6 +78,12 @@ export function keepComponents(
 export const largestComponent = (mask: Mask): Mask =>
   keepComponents(mask, (part, largest) => part.area === largest);
 
+/** A piece's width or its height, whichever is more. */
+export function extentOf({ runs }: Component): number {
+  const left = runs.reduce((least, { from }) => Math.min(least, from), Infinity);
+  return runs.reduce((most, { y, to }) => Math.max(most, to - left, y + 1 - runs[0].y), 0);
+}
+
 /** The share of a piece that lies in the mask. */
 export function shareIn({ runs, area }: Component, { width, data }: Mask): number {
   let count = 0;

@@ -150,6 +150,35 @@ describe('tops and dresses', () => {
     expect(await colourOf('<circle cx="384" cy="250" r="10" fill="#fff"/>')).toBe(0xff);
   });
 
+  it('opens a notch in a round neck, where the wrong side of the back shows', async () => {
+    const tee = mirrored(
+      TEE_HALF.replace('M383 215 Q440 215 455 150', 'M383 156 L455 150'),
+      '#28a',
+    );
+    const inside = '<path d="M314 152 A70 65 0 0 0 454 152Z" fill="#111"/>';
+    const notch = '<path d="M349 205 H419 L384 275Z" fill="#bbb"/>';
+    const { panelAt } = await read(svg(tee + notch + inside), TEE);
+
+    expect([0, 40].map((aside) => panelAt(point(AXIS + aside, 245)))).toEqual([
+      Panel.None,
+      Panel.Body,
+    ]);
+  });
+
+  it("deepens a white collar's faint edge, and leaves the cloth white", async () => {
+    const edge =
+      '<path d="M320 170 V240 H448 V170" fill="none" stroke="#f6f6f6" stroke-width="3"/>';
+    const { colourAt } = await read(
+      svg(
+        mirrored(TEE_HALF.replace('Q440 215 455 150', 'L425 115 H435 L455 150'), '#fcfcfc') + edge,
+      ),
+      TEE,
+    );
+
+    expect(colourAt(point(340, 240))[0]).toBeLessThan(235);
+    expect(colourAt(point(340, 300))[0]).toBe(0xfc);
+  });
+
   it('gives a cap sleeve its whole cuff', async () => {
     const half = 'M383 215 Q440 215 455 150 L560 190 L670 320 Q620 385 545 392 V790 H383Z';
     const { shape } = await read(svg(mirrored(half, '#246')), TEE);

@@ -1,4 +1,10 @@
-import { type Component, keepComponents, overlaps, shareIn } from '../../raster/components.ts';
+import {
+  type Component,
+  extentOf,
+  keepComponents,
+  overlaps,
+  shareIn,
+} from '../../raster/components.ts';
 import { area, invert } from '../../raster/create.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { subset, without } from '../../raster/sets.ts';
@@ -38,12 +44,9 @@ export function withoutDropShadow(shape: Mask, { lighter, tint, grain }: GroundC
   const dark = subset(rest, (i) => lighter[i] < -DARK.depth);
   const outside = dilate(invert(shape), 1);
   const isShadow = (strip: Component) =>
-    lengthOf(strip) > STRIP.length &&
+    extentOf(strip) > STRIP.length &&
     overlaps(strip, outside) &&
     shareIn(strip, thick) < STRIP.thickShare &&
     shareIn(strip, dark) > DARK.share;
   return without(shape, keepComponents(rest, isShadow));
 }
-
-const lengthOf = ({ runs }: Component): number =>
-  runs.reduce((most, { y, from, to }) => Math.max(most, to - from, y - runs[0].y), 0);

@@ -1,13 +1,13 @@
 import { clamp } from '../../geometry/scalar.ts';
-import { type Coarse, coarseBlur, coarsen, readRow } from '../../raster/coarse.ts';
+import { coarsen, enlarge, meanNear } from '../../raster/coarse.ts';
 import { blur } from '../../raster/blur.ts';
-import { area, newField, newPicture } from '../../raster/create.ts';
+import { area, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
-import { medianOver, runsOf } from '../../raster/runs.ts';
+import { medianOver } from '../../raster/runs.ts';
 import { above, subset, without } from '../../raster/sets.ts';
-import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
+import type { Field, Mask, Picture } from '../../raster/types.ts';
 
 /** Shadows change lightness and keep hue, so lightness counts for less. */
 const LIGHTNESS_WEIGHT = 0.7;
@@ -88,19 +88,6 @@ function compare({ l, a, b }: LabPlanes, ground: LabPlanes, lit: Field) {
   return { lighter: l, tint: a, apart: b };
 }
 
-/** The mean of a field over the given pixels, within about `sigma` of each pixel. */
-export function meanNear(values: Field, among: Mask, sigma: number): Float32Array {
-  const kept = newField(values);
-  for (const { y, from, to } of runsOf(among)) {
-    const row = y * values.width;
-    kept.data.set(values.data.subarray(row + from, row + to), row + from);
-  }
-  const sum = coarseBlur(kept, sigma);
-  const weight = coarseBlur(among, sigma).data;
-  const data = sum.data.map((value, i) => (255 * value) / (weight[i] + 0.01));
-  return enlarge({ ...sum, data }, values).data;
-}
-
 function shrink(picture: Picture): Picture {
   const planes = [0, 1, 2].map((channel) => coarsen(picture, CELL, channel));
   const small = newPicture(planes[0]);
@@ -108,10 +95,4 @@ function shrink(picture: Picture): Picture {
     data.forEach((value, i) => (small.data[4 * i + channel] = value + 0.5)),
   );
   return small;
-}
-
-function enlarge(field: Coarse, { width, height }: Size): Field {
-  const data = new Float32Array(width * height);
-  for (let y = 0; y < height; y++) readRow(field, 0, y, data.subarray(y * width, (y + 1) * width));
-  return { width, height, data };
 }

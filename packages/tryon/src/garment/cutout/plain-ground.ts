@@ -1,6 +1,7 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
+import { meanNear } from '../../raster/coarse.ts';
 import { fillHoles, keepComponents, overlaps } from '../../raster/components.ts';
 import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
@@ -11,7 +12,7 @@ import { paletteOf } from '../palette.ts';
 import { withoutDropShadow } from './drop-shadow.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
 import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
-import { contrastWithGround, type GroundContrast, meanNear } from './ground.ts';
+import { contrastWithGround, type GroundContrast } from './ground.ts';
 import { withPaleTrim } from './pale-trim.ts';
 
 /** The segmenter's outline is good to about this many pixels. */

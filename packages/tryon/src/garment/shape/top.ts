@@ -11,6 +11,7 @@ import type { Half } from './half.ts';
 import { aboveNeckband } from './neckband.ts';
 import { findNeckline } from './neckline.ts';
 
+import { withNotch } from './notch.ts';
 import { findShoulders, type ShoulderPoints } from './shoulders.ts';
 
 // Lengths are in chests: the distance from the axis to the armpit.
@@ -49,8 +50,8 @@ export function readTop(
 
   const found = findNeckline(halves, shoulders, chest, edges);
   if (found.length === 1) return { seams, shoulders, neckFront: found[0], front: flat.mask };
-  const neckline = aboveNeckband(found, flat, chest);
-  const neckFront = neckline[neckline.length >> 1];
+  const neckline = withNotch(aboveNeckband(found, flat, chest), flat, chest);
+  const neckFront = neckline.reduce((a, b) => (b.y > a.y ? b : a));
   const front = below(flat.mask, neckline);
   // Cutting through a collar can leave horns on it.
   const blunt = open(front, 0.025 * chest);
