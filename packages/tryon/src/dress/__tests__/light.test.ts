@@ -87,6 +87,22 @@ describe('the scene', () => {
     expect(Math.max(...readScene(body).white)).toBeGreaterThan(230);
   });
 
+  it('dims cloth in a dim room, even with a lamp off to one side', () => {
+    const body = relit(
+      against(({ x }) => (x > 400 ? [250, 250, 250] : [80, 80, 80])),
+      () => 0.45,
+    );
+    expect(Math.max(...readScene(body).white)).toBeLessThan(150);
+  });
+
+  it('lifts black in a washed-out photo alone', () => {
+    expect(readScene(relit(dummyBody(), () => 0.5)).black).toBeLessThan(5);
+    const washed = repainted(dummyBody(), (p, isGround, colour) =>
+      colour.map((v) => 50 + 0.75 * v),
+    );
+    expect(readScene(washed).black).toBeGreaterThan(20);
+  });
+
   it('veils the side that is against a bright window, and nothing in a white studio', () => {
     const body = against(({ x }) => (x > 300 ? [255, 255, 255] : [90, 90, 90]));
     const bloomAt = (clothEdge, x) => {

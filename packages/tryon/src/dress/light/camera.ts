@@ -1,6 +1,6 @@
 import { Region, type Body } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
-import { levelsOf, type Sample } from './samples.ts';
+import type { Sample } from './samples.ts';
 import { lightnessAt } from './surfaces.ts';
 
 /** The marks that the camera leaves on everything in a photo. */
@@ -15,8 +15,8 @@ export interface Camera {
 
 /** How many pixels wide the sharper edges are in a crisp and in a soft photo, and the softness to match. */
 const EDGE = { leastStep: 14, widths: [2.2, 3.4], softness: [1, 2.4] };
-/** Black is lifted by this share of the photo's darkest level, up to a limit. */
-const HAZE = { follow: 0.25, most: 8 };
+/** The photo's darkest level when it is crisp, when it merely has nothing black, and when it is washed out; and black's lift. */
+const HAZE = { darkest: [0, 45, 65], lift: [0, 7, 28] };
 /** Grain is this many times the face's roughness from pixel to pixel, up to a limit. */
 const GRAIN = { follow: 1.2, most: 3 };
 
@@ -33,6 +33,13 @@ function softnessOf({ photo: { data }, regions }: Body): number {
   return interpolate(EDGE.widths, EDGE.softness, quantile(widths, 0.3) || 1);
 }
 
+/** Even a pale person in a pale room has pupils and nostrils, so most pixels are looked at. */
+function darkestOf({ photo: { data } }: Body): number {
+  let darkest = 255;
+  for (let i = 0; i < data.length / 4; i += 3) darkest = Math.min(darkest, lightnessAt(data, i));
+  return darkest;
+}
+
 export function readCamera(body: Body, samples: Sample[]): Camera {
   const { data } = body.photo;
   const roughness = samples
@@ -41,7 +48,7 @@ export function readCamera(body: Body, samples: Sample[]): Camera {
       Math.abs(lightness - (lightnessAt(data, index - 1) + lightnessAt(data, index + 1)) / 2),
     );
   return {
-    black: Math.min(HAZE.follow * quantile(levelsOf(samples), 0.003), HAZE.most),
+    black: interpolate(HAZE.darkest, HAZE.lift, darkestOf(body)),
     grain: Math.min(GRAIN.follow * median(roughness) || 0, GRAIN.most),
     softness: softnessOf(body),
   };

@@ -53,7 +53,7 @@ export function readScene(body: Body): Scene {
   return {
     ...readDirection(body),
     ...readCamera(body, samples),
-    white: whiteOf(body.photo, samples, glare),
+    white: whiteOf(body, samples, glare),
     contrast: contrastOf(samples),
     dazzle: glare > GLARE.least ? readDazzle(body, glare) : undefined,
   };

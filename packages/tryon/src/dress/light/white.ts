@@ -1,20 +1,23 @@
-import { clamp, mix } from '../../geometry/scalar.ts';
+import type { Body } from '../../body/types.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Picture } from '../../raster/types.ts';
 import { levelsOf, type Sample } from './samples.ts';
 import { FACE } from './surfaces.ts';
 
-/** Highlights at or above `bright` mean full exposure; below, cloth dims by `follow` of the shortfall. */
-const EXPOSURE = { bright: 228, follow: 0.62, least: 0.58 };
+/** The level of the highlights in a dim, a dull and a well-exposed photo, and how bright cloth is in each. */
+const EXPOSURE = { highlights: [80, 150, 228], gains: [0.44, 0.77, 1] };
+/** In spans from the nose: a window or a lamp further to the side says little of the light on the person. */
+const NEARBY = 0.9;
 /** White cloth is at least this much lighter than any skin, which tells where nothing in the photo is white. */
-const WHITE_OVER_SKIN = 1.18;
+const WHITE_OVER_SKIN = 1.16;
 /** Someone who stands against the light is this much in shade. */
-const AGAINST_LIGHT = 0.12;
+const AGAINST_LIGHT = 0.08;
 /** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
 const CAST = { follow: 0.3, most: 0.09 };
 /** When even the highlights are this warm, the light is a lamp, and the limit rises. */
-const LAMP = { highlights: [0.2, 0.5], most: 0.22 };
+const LAMP = { highlights: [0.2, 0.5], most: 0.3 };
 /** A leaf's green is at most this far below its red, even in the sun, and at least this far above its blue. */
 const LEAF = { belowRed: 10, aboveBlue: 25 };
 
@@ -26,14 +29,18 @@ function warmthAt({ data }: Picture, index: number): number {
 }
 
 /** The colour that white cloth would have in the photo: its exposure and its cast. */
-export function whiteOf(photo: Picture, samples: Sample[], glare: number): Rgb {
+export function whiteOf({ photo, pose, span }: Body, all: Sample[], glare: number): Rgb {
+  const middle = clamp(pose.nose.x, 0, photo.width);
+  const samples = all.filter(
+    ({ index }) => Math.abs((index % photo.width) - middle) < NEARBY * span,
+  );
   const levels = levelsOf(samples);
   const highlight = quantile(levels, 0.98);
   const whitest = Math.max(
     highlight,
     WHITE_OVER_SKIN * quantile(levelsOf(samples, FACE), 0.9) || 0,
   );
-  const exposure = clamp(mix(1, whitest / EXPOSURE.bright, EXPOSURE.follow), EXPOSURE.least, 1);
+  const exposure = interpolate(EXPOSURE.highlights, EXPOSURE.gains, whitest);
 
   const warmthAbove = (least: number) =>
     median(
