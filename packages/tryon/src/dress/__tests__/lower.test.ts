@@ -26,6 +26,11 @@ const flared = await drawn(
   'trousers',
   'ankle',
 );
+const bootCut = await drawn(
+  'M383 100 H480 L505 260 L475 600 L500 920 H405 L415 600 L390 290 H383Z',
+  'trousers',
+  'ankle',
+);
 const shorts = await drawn('M383 200 H560 L630 560 L410 610 L388 490 H383Z', 'trousers', 'thigh');
 const skirt = await drawn('M383 150 H480 L640 800 H383Z', 'skirt', 'calf');
 
@@ -55,6 +60,11 @@ describe('trousers', () => {
 
   it('keep their own flare', () => {
     expect(wear(flared).widthAt(510)).toBeGreaterThan(1.3 * wear(slim).widthAt(510));
+  });
+
+  it('still flare below knees that stretch them', () => {
+    const { widthAt } = wear(bootCut);
+    expect(widthAt(505)).toBeGreaterThan(1.15 * widthAt(410));
   });
 
   it('end on the thigh when they are shorts, with a level hem', () => {

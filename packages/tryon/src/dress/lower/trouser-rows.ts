@@ -16,6 +16,7 @@ import type { Edge } from '../figure/limb.ts';
 import { SIGN, stepFrom } from '../figure/probe.ts';
 import { depthOfLevel, levelOfDepth, onTrunk } from '../figure/trunk.ts';
 import { columnOf, type FlatLower } from './flat-lower.ts';
+import type { Ring } from './legs.ts';
 import { CROTCH } from './stance.ts';
 import type { Wearer } from './types.ts';
 
@@ -36,8 +37,13 @@ const NOTCH = 0.035;
 const MOST_TAPER = 0.13;
 /** How far down the leg each edge takes to ease out of the seat's line. */
 const JOIN = { inner: 0.45, outer: 0.9 };
-/** Larger sizes grow more at the hips than at the ankles: by this power of how far the hips' width over the legs' length is above the usual. */
-const GRADING = { usual: 0.46, power: 0.65 };
+/**
+ * Larger sizes grow more at the hips than at the ankles. Where the hips' width over the legs' length
+ * is above the `usual`, the cloth narrows by a `power` of that, fully `by` a position on the leg.
+ */
+const GRADING = { usual: 0.46, power: 0.65, by: 1.6 };
+/** A leg that widens this many times below the knee is a flare. */
+const FLARE = 1.1;
 
 /** One row of one half of the trousers: its two ends in the flat-lay, and in the photo. */
 export interface Row {
@@ -105,30 +111,56 @@ function flatLegRows(flat: FlatLower, tube: Tube, crotchY: number) {
   return rows.map(({ share }, i) => ({ share, inner: inner[i], outer: outer[i] }));
 }
 
+/** How far the cloth stands off each side of the leg, for rows of the given flat widths. */
+function slackOf(
+  { body, figure, seat, stance }: Wearer,
+  rings: Ring[],
+  positions: number[],
+  flatWidths: number[],
+): number[] {
+  const { hip, ankle } = figure.trunk.depth;
+  const build = (seat.snugAt('left', hip) + seat.snugAt('right', hip)) / (ankle - hip);
+  const ankleScale =
+    seat.scale / Math.max(1, mix(build / GRADING.usual, 1, stance.seated)) ** GRADING.power;
+  const legWidths = rings.map(({ outer, inner }) => outer + inner);
+  const widths = positions.map((position, i) => {
+    const own =
+      DRAPE * mix(seat.scale, ankleScale, smoothstep(CROTCH, GRADING.by, position)) * flatWidths[i];
+    // On a raised thigh, spare cloth hangs underneath.
+    const hidden = stance.seated * smoothstep(SHORTS, 0.9, position);
+    return Math.max(legWidths[i] + 2 * EASE * body.span, mix(own, legWidths[i], hidden));
+  });
+  // However much a knee stretches the cloth, a flare below it is as many times wider as in the flat-lay.
+  const knee = positions.findIndex((position) => position > 1);
+  const flared = widths.map((width, i) => {
+    const flare = knee >= 0 && i > knee ? flatWidths[i] / flatWidths[knee] : 0;
+    return flare > 1
+      ? mix(width, Math.max(width, flare * widths[knee]), smoothstep(1, FLARE, flare))
+      : width;
+  });
+  return smoothSeries(
+    flared.map((width, i) => (width - legWidths[i]) / 2),
+    12,
+  );
+}
+
 function legRows(
-  { body: { span }, figure: { trunk }, legs, seat, stance }: Wearer,
+  wearer: Wearer,
   flat: FlatLower,
   tube: Tube,
   side: Side,
   hem: number,
   crotch: Row,
 ): Row[] {
+  const { span } = wearer.body;
   const flats = flatLegRows(flat, tube, crotch.flat.inner.y);
   const positions = flats.map(({ share }) => mix(CROTCH, hem, share));
-  const rings = positions.map(legs[side]);
-  const { hip, ankle } = trunk.depth;
-  const build = (seat.snugAt('left', hip) + seat.snugAt('right', hip)) / (ankle - hip);
-  const ankleScale =
-    seat.scale / Math.max(1, mix(build / GRADING.usual, 1, stance.seated)) ** GRADING.power;
-  const slack = smoothSeries(
-    rings.map(({ outer, inner }, i) => {
-      const widthScale = mix(seat.scale, ankleScale, smoothstep(CROTCH, 1.6, positions[i]));
-      const own = DRAPE * widthScale * distance(flats[i].inner, flats[i].outer);
-      // On a raised thigh, spare cloth hangs underneath.
-      const hidden = stance.seated * smoothstep(1.2, 0.9, positions[i]);
-      return Math.max(EASE * span, ((1 - hidden) * (own - outer - inner)) / 2);
-    }),
-    12,
+  const rings = positions.map(wearer.legs[side]);
+  const slack = slackOf(
+    wearer,
+    rings,
+    positions,
+    flats.map(({ inner, outer }) => distance(inner, outer)),
   );
   // Wide legs meet in the middle and push each other outwards.
   const inners = rings.map(({ inner, apart }, i) =>
