@@ -22,7 +22,7 @@ const STEADY = 0.07;
 /** Backdrop `within` this many spans of the hips' outline is misread, if it has this much `tail` round it. */
 const CRACK = { within: 0.2, tail: 6 };
 /** A waistband's seam lies `below` the new hem's corners; that and its `width` are in spans. */
-const WAISTBAND = { below: 0.22, width: 0.009, shade: 0.3 };
+const WAISTBAND = { below: 0.22, width: 0.009, shade: 0.18 };
 /** Cloth darkens by `shade` within `width` spans of the hips' outline, as it turns away. */
 const ROUNDING = { shade: 0.16, width: 0.14 };
 

@@ -21,6 +21,8 @@ const MOST_SWELL = 0.025;
 const WAIST = { width: 1.04, level: -0.35 };
 /** An arm is from this much thinner to this much thicker than the average. */
 export const STOUTNESS = { least: 0.95, most: 1.8 };
+/** A cuff that ends before this position leaves some upper arm to be measured above the elbow's crook. */
+const CROOK = 0.8;
 /** In spans: the thickness of a sleeve. */
 const SLEEVE = 0.008;
 
@@ -49,7 +51,7 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
   const reaches = free.map(({ reach }) => reach);
   // Inside a bent elbow, a cut across the upper arm runs on into the forearm.
-  const isInCrook = cuff < 1 && !isHanging(arm) && bendOf(arm).inside === edge;
+  const isInCrook = cuff < CROOK && !isHanging(arm) && bendOf(arm).inside === edge;
   const most = isInCrook
     ? Math.min(...reaches, ...all.map(({ reach }) => reach).slice(0, 4))
     : median(reaches) + MOST_SWELL * body.span;

@@ -27,7 +27,7 @@ import { softRegions } from './soft-regions.ts';
  * neckline opens below it shows a plain under-layer.
  */
 const SKIN_LIMIT = 0.21;
-/** In spans: nor does it reach further than this below the notch between the collarbones. */
+/** In spans: on a body seen from the side, it reaches no further than this below the notch between the collarbones. */
 const BELOW_NOTCH = 0.3;
 /** In spans: the shoulder's skin reaches this much lower at the armpit. */
 const ARMPIT = 0.2;
@@ -114,7 +114,8 @@ function offsetFrom(line: Point[], p: Point): number {
 
 /** In spans: how far a point lies below the lowest skin, which dips at the notch and at the armpits. */
 function belowSkinLimit(at: Point, notch: Point, turn: number): number {
-  const limit = Math.min(SKIN_LIMIT, notch.y + BELOW_NOTCH);
+  const limit =
+    Math.abs(turn) < TURNED.fully ? SKIN_LIMIT : Math.min(SKIN_LIMIT, notch.y + BELOW_NOTCH);
   const dip = 0.25 * Math.min((at.x - notch.x) ** 2, 0.1);
   const armpit = smoothstep(0.33, 0.47, Math.abs(at.x));
   // On the side that a body is turned to, the outline is the chest and not the armpit.

@@ -125,11 +125,11 @@ export function upperBodyPainter(
       [0, Math.min(1, end), end].map((at) => atIndex(joints, at)),
     ),
   ];
-  const isOverTrunk = ({ shown, side, end, isBehind }: (typeof arms)[number], place: LimbPlace) =>
+  const isOverTrunk = ({ shown, side, isBehind }: (typeof arms)[number], place: LimbPlace) =>
     place.depth > 0 &&
     (place.across > 0 ? place.depth < shown : shown === Infinity) &&
     place.position > fit.sleeveEnd[side] - 0.15 &&
-    place.position < (isBehind ? Math.min(1, end) : end) &&
+    place.position < Math.min(wornSleeve[side] + OVERLAP, isBehind ? 1 : Infinity) &&
     isBelowArmhole(place);
 
   return {

@@ -10,10 +10,13 @@ import { couldBeSkin } from '../skin/skin-tone.ts';
 
 /** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
 const CARRIED = { waist: -0.45, crotch: 0.42 };
-/** In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. */
-const TAIL = { sliver: 0.06, layer: 0.2 };
-/** Less than this `share` of plain cloth is off its usual colour by this much `hue` or this many `levels`. */
-const PLAIN = { share: 0.05, hue: 0.18, levels: 70 };
+/**
+ * In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. Only
+ * plain cloth can replace a `long` one. One whose length varies by `uneven` is an open jacket's.
+ */
+const TAIL = { sliver: 0.06, layer: 0.2, long: 0.3, uneven: 0.18 };
+/** Less than this `share` of plain cloth is off its usual `hue`, or `levels` off the pixel `step` beside it. */
+const PLAIN = { share: 0.18, hue: 0.18, levels: 40, step: 3 };
 /** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
 const BELOW_TAIL = 0.08;
 
@@ -30,44 +33,43 @@ function tailBelow({ body, figure }: UnderlayRequest, level: number) {
       below: stepFrom(from, down, length + BELOW_TAIL * span),
     };
   });
+  const lengths = drops.map(({ length }) => length / span);
   return {
-    length:
-      quantile(
-        drops.map(({ length }) => length),
-        0.3,
-      ) / span,
+    length: quantile(lengths, 0.3),
+    isEven: Math.max(...lengths) - Math.min(...lengths) < TAIL.uneven,
     lowerColours: drops
       .filter(({ below }) => regionAt(body, below) === Region.LowerCloth)
       .map(({ below }) => colourOf(photo, indexAt(photo, below))),
   };
 }
 
-/** A print or a panel cannot be carried far without smearing. */
+/** A print, a stripe or a panel cannot be carried far without smearing. */
 function isPlainBelow({ body, figure, fit }: UnderlayRequest): boolean {
   const { trunk } = figure;
   const depths = steps(depthOfLevel(trunk, fit.hem), depthOfLevel(trunk, CARRIED.crotch), 30);
-  const colours = depths
+  const pixels = depths
     .flatMap((depth) =>
       steps(-0.7, 0.7, 30).map((across) => onTrunk(trunk, across * body.span, depth)),
     )
     .filter((p) => regionAt(body, p) === Region.LowerCloth)
-    .map((p) => colourOf(body.photo, indexAt(body.photo, p)));
-  const usual = medianRgb(colours);
-  const others = colours.filter(
-    (colour) => hueGap(colour, usual) > PLAIN.hue || rgbGap(colour, usual) > PLAIN.levels,
-  );
-  return others.length < PLAIN.share * colours.length;
+    .map((p) => indexAt(body.photo, p));
+  const usual = medianRgb(pixels.map((i) => colourOf(body.photo, i)));
+  const others = pixels.filter((i) => {
+    const [colour, beside] = [colourOf(body.photo, i), colourOf(body.photo, i + PLAIN.step)];
+    return hueGap(colour, usual) > PLAIN.hue || rgbGap(colour, beside) > PLAIN.levels;
+  });
+  return others.length < PLAIN.share * pixels.length;
 }
 
 /** Whether the worn top stays below the new hem, for want of a lower garment that can take its place. */
 export function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): boolean {
-  const { length, lowerColours } = tailBelow(request, request.fit.hem);
+  const { length, isEven, lowerColours } = tailBelow(request, request.fit.hem);
   if (length < TAIL.sliver) return false;
   if (lowerColours.length === 0 || request.fit.hem < CARRIED.waist) return true;
   if (length < TAIL.layer) return false;
   return (
-    keepsSleeves ||
-    !isPlainBelow(request) ||
+    (keepsSleeves && isEven) ||
+    (length > TAIL.long && !isPlainBelow(request)) ||
     // Plain tan cloth from hip to waist would look like a bare midriff.
     couldBeSkin(medianRgb(lowerColours), request.body) ||
     tailBelow(request, CARRIED.crotch).length > 0
