@@ -73,6 +73,30 @@ describe.each([
   });
 });
 
+it('tells the hands from sleeves of nearly their colour', async () => {
+  const { image, points } = await drawFigure({ wornSleeve: 'long', topColour: '#d9ab80' });
+  const { regions } = await readBody(models, image);
+  const regionAt = (at) => regions.data[indexAt(regions, at)];
+  for (const side of SIDES) {
+    expect([points.chest, points.forearm[side], points.hand[side]].map(regionAt)).toEqual([
+      Region.UpperCloth,
+      Region.UpperCloth,
+      ARM_REGION[side],
+    ]);
+  }
+});
+
+it('divides a suit of one cloth at the waist', async () => {
+  const { image, points } = await drawFigure({ topColour: '#555c66', trouserColour: '#555c66' });
+  const { regions } = await readBody(models, image);
+  const regionAt = (at) => regions.data[indexAt(regions, at)];
+  expect([points.chest, points.knee.left, points.knee.right].map(regionAt)).toEqual([
+    Region.UpperCloth,
+    Region.LowerCloth,
+    Region.LowerCloth,
+  ]);
+});
+
 it('chooses the larger of two people', async () => {
   const { image } = await drawFigure();
   const small = await sharp(image).resize(384).toBuffer();

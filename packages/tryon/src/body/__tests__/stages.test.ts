@@ -30,6 +30,13 @@ it.each([[[236, 196, 170]], [[190, 135, 100]], [[110, 68, 46]]])(
   },
 );
 
+it('knows pale skin that a cool light has turned almost grey', () => {
+  const { picture } = columns(2, (x) => [0, x ? [70, 90, 160] : [172, 170, 172]]);
+  const [arm, blue] = skinLikeness(toLab(picture), rgbToLab([192, 186, 186])).data;
+  expect(arm).toBeGreaterThan(0.5);
+  expect(blue).toBeLessThan(0.05);
+});
+
 it('moves a coarse edge to where the colour changes', () => {
   const [wall, top] = [
     [Region.Background, [230, 230, 230]],

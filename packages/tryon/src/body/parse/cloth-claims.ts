@@ -6,13 +6,15 @@ import type { Field } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { LIMIT, limit, RULED_OUT } from './logits.ts';
-import { paletteOf } from './palette.ts';
+import { overlap, type Palette, paletteOf } from './palette.ts';
 import { nearBones, readAt, type Scene } from './scene.ts';
 
 /** Down the spine: where a top most often ends, and the limits of both garments. */
 const LEVEL = { waist: 0.95, lowestTop: 1.6, highestWaistband: 0.4 };
 /** The most that height counts for the top above the waist, and for the lower garment below it. */
-const LEAN = { up: -1, down: 3, perSpine: 20 };
+const LEAN = { up: -1, down: 3, oneCloth: 7, perSpine: 20 };
+/** Garments that share this much of their colours are a dress or a suit, which only height divides. */
+const ONE_CLOTH = 0.45;
 /** In spans. */
 const HALF_SLEEVE = 0.13;
 /** A shoe whose skin likeness is above this cannot be told from a shin by colour. */
@@ -26,11 +28,13 @@ function waistLevel({ pose }: Scene, lower: Field): number {
 }
 
 /** The sleeves' logits, where the colour is not rather the lower garment's. */
-function sleeveClaim(scene: Scene, { top, lower, sleeves }: Evidence): Field {
+function sleeveClaim(
+  scene: Scene,
+  { sleeves }: Evidence,
+  topColours: Palette,
+  lowerColours: Palette,
+): Field {
   const { bins } = scene;
-  const [topColours, lowerColours] = [top, lower].map(({ data }) =>
-    paletteOf(bins, (i) => data[i] > 1),
-  );
   return fieldOf(scene, (i) =>
     lowerColours[bins[i]] > 0.01 + 4 * topColours[bins[i]]
       ? -LIMIT
@@ -41,10 +45,17 @@ function sleeveClaim(scene: Scene, { top, lower, sleeves }: Evidence): Field {
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */
 export function clothClaims(scene: Scene, evidence: Evidence, skin: Field, hair: Field) {
   const { width, height, pose, outline } = scene;
-  const { top, lower } = evidence;
+  const { top, lower, hasTanTop } = evidence;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const waist = waistLevel(scene, lower);
-  const sleeves = sleeveClaim(scene, evidence).data;
+  const [topColours, lowerColours] = [top, lower].map(({ data }) =>
+    paletteOf(scene.bins, (i) => data[i] > 1),
+  );
+  const [up, most] =
+    overlap(topColours, lowerColours) > ONE_CLOTH
+      ? [-LEAN.oneCloth, LEAN.oneCloth]
+      : [LEAN.up, LEAN.down];
+  const sleeves = sleeveClaim(scene, evidence, topColours, lowerColours).data;
   const seenArms = SIDES.filter((side) => pose.wrist[side].visibility > 0.5);
   const isOnArm = nearBones(
     scene,
@@ -63,9 +74,11 @@ export function clothClaims(scene: Scene, evidence: Evidence, skin: Field, hair:
       }
       const down = spine.down(x, y);
       const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
-      const above = isFree ? Math.max(top.data[i], sleeves[i]) : top.data[i];
+      // A tan top's prompt takes in the hands and the neck too.
+      const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
+      const above = isFree ? Math.max(own, sleeves[i]) : own;
       const isOpen = above * below > 0 || (down > waist && above > 0 && above < 2 && below > -2);
-      const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), LEAN.up, LEAN.down) : 0;
+      const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), up, most) : 0;
       const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
       claims.upper.data[i] =
         down > LEVEL.lowestTop || isOnHead ? RULED_OUT : limit(above) - Math.max(lean, 0);

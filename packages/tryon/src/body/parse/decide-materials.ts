@@ -16,6 +16,8 @@ import type { Scene } from './scene.ts';
 
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
 const BACKDROP = { bonus: 8, penalty: 1.5, spread: 2.2 };
+/** Score lost by backdrop of quite another colour than that, where the person's prompt reached. */
+const ON_PERSON = { penalty: 4, fit: 0.03 };
 /** The score of a colour is the log of its share in a palette, held between these. */
 const LEAST_SHARE = 0.0005;
 const MOST_SHARE = 0.15;
@@ -73,7 +75,7 @@ function scoreMaterial(
 }
 
 /** Opens the gaps beside arms and between legs, which every model tends to bridge. */
-function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
+function favourBackdrop(scene: Scene, sure: Mask, person: Field, score: Float32Array): void {
   const { picture, colours } = scene;
   const expected = toLab(fillUnknown(picture, erode(maskOfLabels(sure, Material.Background), 2)));
   const misfit = boxBlur(
@@ -85,8 +87,11 @@ function favourBackdrop(scene: Scene, sure: Mask, score: Float32Array): void {
     }),
     1,
   );
-  for (let i = 0; i < score.length; i++)
-    score[i] += BACKDROP.bonus * Math.exp(-misfit.data[i] / 2) - BACKDROP.penalty;
+  for (let i = 0; i < score.length; i++) {
+    const fit = Math.exp(-misfit.data[i] / 2);
+    score[i] += BACKDROP.bonus * fit - BACKDROP.penalty;
+    if (person.data[i] > 0 && fit < ON_PERSON.fit) score[i] -= ON_PERSON.penalty;
+  }
 }
 
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */
@@ -95,7 +100,7 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
 
   const sure = sureLabels(scene, claims);
   const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence).data);
-  favourBackdrop(scene, sure, scores[Material.Background]);
+  favourBackdrop(scene, sure, evidence.person, scores[Material.Background]);
   const labels = newMask(scene);
   for (let i = 0; i < labels.data.length; i++) {
     let best = 0;

@@ -1,10 +1,14 @@
 import {
+  add,
   forBothSides,
   OTHER_SIDE,
   type Pair,
   type Point,
+  point,
+  scale,
   type Side,
   SIDES,
+  subtract,
 } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { boxAround } from '../../raster/box.ts';
@@ -20,8 +24,8 @@ import type { Scene } from './scene.ts';
 const LONG_SLEEVE = 1.1;
 /** In spans from its bones, where an arm surely ends. */
 const REACH = 0.2;
-/** In spans: half the side of the box round a hand. */
-const HAND = 0.17;
+/** In spans: half the width of a hand. */
+const HAND = 0.13;
 /** Along the bones, where the fingers end. */
 const FINGERTIPS = 3.6;
 
@@ -31,14 +35,13 @@ export interface Arms {
   sleeves: Pair<Field>;
 }
 
-function toFingertips({ pose }: Scene, side: Side): Point[] {
-  const bones = armBones(pose, side);
-  return [...bones, atIndex(bones, FINGERTIPS)];
-}
+/** From the elbow, through the wrist, to the fingertips. */
+export const forearmAndHand = ({ pose }: Scene, side: Side): Point[] =>
+  [1, 2, FINGERTIPS].map((at) => atIndex(armBones(pose, side), at));
 
 /** An arm's bare stretches, less the other's hand lying on its sleeve. */
 function stretchesOn(scene: Scene, skin: Field, side: Side): BareStretch[] {
-  const hand = toFingertips(scene, OTHER_SIDE[side]).slice(2);
+  const hand = forearmAndHand(scene, OTHER_SIDE[side]).slice(1);
   const isOtherHand = (at: Point) => nearestOn(hand, at).distance < REACH * scene.span;
   return findBareStretches(scene, skin, armBones(scene.pose, side), [0, 3.2]).filter(
     ({ points }, k, all) => k === all.length - 1 || !points.every(isOtherHand),
@@ -47,11 +50,14 @@ function stretchesOn(scene: Scene, skin: Field, side: Side): BareStretch[] {
 
 /** Beside tan cloth a hand cannot be found by colour, and its prompt runs on unless it is boxed. */
 function segmentHand(scene: Scene, side: Side): Promise<Field> {
-  const [forearm, hand] = [1.6, 2.8].map((at) => atIndex(armBones(scene.pose, side), at));
+  const [forearm, hand, fingers] = [1.6, 2.8, 3.5].map((at) =>
+    atIndex(armBones(scene.pose, side), at),
+  );
+  const room = scale(point(1, 1), HAND * scene.span);
   return scene.segment({
     inside: [hand],
     outside: [forearm],
-    box: boxAround([hand], HAND * scene.span, scene),
+    box: boxAround([add(hand, room), subtract(hand, room), fingers], 0.04 * scene.span, scene),
   });
 }
 
@@ -60,7 +66,11 @@ export async function findArms(scene: Scene, skin: Field, hasTanTop: boolean): P
   const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
   const segmentArm = (side: Side) => {
     const { visibility, ...hand } = scene.pose.knuckles[side];
-    const isBoxed = hasTanTop && cuffs[side] > 1.5 && visibility > 0.5 && inFrame(scene, hand);
+    const isBoxed =
+      (hasTanTop || stretches[side].length === 0) &&
+      cuffs[side] > 1.5 &&
+      visibility > 0.5 &&
+      inFrame(scene, hand);
     return isBoxed ? segmentHand(scene, side) : segmentBare(scene, stretches[side]);
   };
   // Bare arms share a prompt. Two hands are too small and too far apart for one.

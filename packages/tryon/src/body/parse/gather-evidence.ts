@@ -1,10 +1,9 @@
 import { forBothSides, SIDES } from '../../geometry/point.ts';
-import { atIndex } from '../../geometry/polyline.ts';
 import { blur } from '../../raster/blur.ts';
 import { fieldOf } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
-import { armBones, legBones } from '../skeleton.ts';
-import { type Arms, findArms } from './find-arms.ts';
+import { legBones } from '../skeleton.ts';
+import { type Arms, findArms, forearmAndHand } from './find-arms.ts';
 import { findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
@@ -29,6 +28,9 @@ export interface Evidence extends Arms {
   /** The top has the colour of the skin, so that colour says little. */
   hasTanTop: boolean;
 }
+
+/** In spans: skin this near a hand, which the arms' prompt took, is not a bare thigh. */
+const HAND_ON_THIGH = 0.22;
 
 /** Prompts for one part after another, each answer helping to place the next prompt. */
 export async function gatherEvidence(scene: Scene): Promise<Evidence> {
@@ -65,8 +67,8 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
   const { bareArms, sleeves } = await findArms(scene, onLimbs(skin), hasTanTop);
 
   const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
-  const hands = SIDES.map((side) => [1, 2, 3.6].map((at) => atIndex(armBones(pose, side), at)));
-  const nearHand = nearBones(scene, hands, 0.22);
+  const hands = SIDES.map((side) => forearmAndHand(scene, side));
+  const nearHand = nearBones(scene, hands, HAND_ON_THIGH);
   const legSkin = onLimbs(fieldOf(scene, (i) => (isArm(i) && nearHand(i) ? 0 : skin.data[i])));
   const legs = forBothSides((side) =>
     findBareStretches(scene, legSkin, legBones(pose, side), [0.1, 2]),

@@ -6,6 +6,7 @@ import { open } from '../../raster/morphology.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
+import { RULED_OUT } from './logits.ts';
 import { paletteOf } from './palette.ts';
 import { resemblance } from './resemblance.ts';
 import type { Scene } from './scene.ts';
@@ -17,6 +18,10 @@ const MAIN_COLOUR = 0.15;
 
 /** In L*: strands stray this far from their neighbours, and skin less. */
 const STREAK = 1.6;
+/** In spans: how far the ends of locks hang past what the hair's prompt found. */
+const LOOSE_ENDS = 0.25;
+/** In square spans: with less hair than this below the ears, the hair is short. */
+const LEAST_LONG_HAIR = 0.004;
 
 /** Where the picture is rough over more than the width of an edge. */
 function streaked({ colours: { l } }: Scene): Mask {
@@ -53,9 +58,12 @@ export function settleLooseHair(
   const backdropColours = paletteOf(bins, (i) => claims.background.data[i] > FIRM);
   const looksLikeHair = resemblance(scene, isCrown, isTop).data;
   const isShort =
-    area(maskWhere(scene, (i) => hair.data[i] > 1 && downAt(i) > 1.2)) < 0.004 * span * span;
+    area(maskWhere(scene, (i) => hair.data[i] > 1 && downAt(i) > 1.2)) <
+    LEAST_LONG_HAIR * span * span;
   const streaks = streaked(scene).data;
   const toHair = distanceTo(maskWhere(scene, (i) => hair.data[i] > 0)).data;
+  const isLooseEnd = (i: number) =>
+    streaks[i] > 0 && toHair[i] < LOOSE_ENDS * span && claims.background.data[i] < 0;
   const box = boxAround(
     [-2.6, 2.6].flatMap((across) => [head.at(across, 0), head.at(across, 4.5)]),
     0,
@@ -73,27 +81,21 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
+    // A shaven scalp has the colours of the nape and of a shaded collar.
     if (isShort && down > 1 && (likeness.data[i] > 0.05 || top.data[i] > -2.5)) {
-      claims.hair.data[i] = -3 * FIRM;
+      claims.hair.data[i] = RULED_OUT;
       return;
     }
     // Fair hair has the colour of skin, and only the prompts tell them apart.
     if (face.data[i] < -2 && looksLikeHair[i] > 0.6 && claims.skin.data[i] < 0)
       claims.skin.data[i] -= 2 * FIRM;
     const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
-    const isAtCollar = across < 1.15 && down > 1.4 && down < 2.6;
-    if (
-      down > 1.6 &&
-      !isThroat &&
-      streaks[i] &&
-      toHair[i] < 0.25 * span &&
-      asHair > 0.01 + 2 * asTop &&
-      claims.background.data[i] < 0
-    ) {
+    if (down > 1.6 && !isThroat && isLooseEnd(i) && asHair > 0.01 + 2 * asTop) {
       claims.hair.data[i] = Math.max(claims.hair.data[i], 1);
       claims.skin.data[i] = Math.min(claims.skin.data[i], -FIRM);
       return;
     }
+    const isAtCollar = across < 1.15 && down > 1.4 && down < 2.6;
     const isTopLike = isAtCollar
       ? asTop + 0.01 > asHair || (looksLikeHair[i] < 0.6 && asTop > 0.003)
       : (down > 1.4 && asHair < 0.03 && asTop > 4 * asHair) ||

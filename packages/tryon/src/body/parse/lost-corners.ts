@@ -15,6 +15,8 @@ import type { Scene } from './scene.ts';
 const REACH = 0.25;
 /** A shadow is darker than its wall and of its hue. Lost cloth is lighter, in L*, or off in a* and b*. */
 const UNLIKE_SHADOW = { lighter: 2, hue: 8 };
+/** The least share of its garment that a lost colour makes up, and for a hue its odds against the wall. */
+const LEAST_SHARE = { lighter: 0.15, hue: 0.02, odds: 4 };
 /** In spans: the widest shaded fold between lit pieces of cloth. */
 const FOLD = 0.1;
 
@@ -31,17 +33,8 @@ function attachedPieces(lost: Mask, person: Mask, far: Mask): Mask {
 }
 
 /** Gives a garment the corners that passed for backdrop, such as one cut off by an arm. In place. */
-export function reclaimLostCorners(
-  {
-    bins,
-    span,
-    width,
-    picture,
-    colours,
-    pose,
-  }: Pick<Scene, 'bins' | 'span' | 'width' | 'picture' | 'colours' | 'pose'>,
-  labels: Mask,
-): void {
+export function reclaimLostCorners(scene: Scene, labels: Mask): void {
+  const { bins, span, width, picture, colours, pose } = scene;
   const person = invert(maskOfLabels(labels, Material.Background));
   const toPerson = distanceTo(person).data;
   const far = maskWhere(labels, (i) => toPerson[i] > REACH * span);
@@ -58,8 +51,8 @@ export function reclaimLostCorners(
       if (i < waist || !near[i] || person.data[i] || far.data[i]) return false;
       const [asCloth, asWall] = [clothColours[bins[i]], wallColours[bins[i]]];
       if (lightness[i] > wall.l.data[i] + UNLIKE_SHADOW.lighter)
-        return asCloth > Math.max(0.15, asWall);
-      if (asCloth < 0.02 + 4 * asWall) return false;
+        return asCloth > Math.max(LEAST_SHARE.lighter, asWall);
+      if (asCloth < LEAST_SHARE.hue + LEAST_SHARE.odds * asWall) return false;
       return (
         Math.hypot(colours.a.data[i] - wall.a.data[i], colours.b.data[i] - wall.b.data[i]) >
         UNLIKE_SHADOW.hue

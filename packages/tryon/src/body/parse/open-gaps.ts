@@ -7,6 +7,10 @@ const LEAST_CONTRAST = 110;
 /** A pixel is backdrop while it is within this share of the way from that to the skin's colour. */
 const NEAR_BACKDROP = 0.3;
 
+/** A colour with this share of the skin's warmth may be skin. */
+const SKIN_WARMTH = 0.6;
+
+const warmth = ([red, , blue]: Rgb) => red - blue;
 const isArm = (region: number) => region === Region.LeftArm || region === Region.RightArm;
 
 /** Lets the backdrop run on into the thin end of a gap beside an arm, which the grid misses. In place. */
@@ -21,6 +25,8 @@ export function openGapsBesideArms({ data }: Picture, regions: Mask, skinTone: R
     const backdrop: Rgb = [data[4 * seed], data[4 * seed + 1], data[4 * seed + 2]];
     // Only a pale backdrop: shade on an arm can be as dark as any other.
     if (contrast < LEAST_CONTRAST || backdrop[1] < skinTone[1]) return;
+    // A sunlit rim of the arm is paler than its middle, and just as warm.
+    if (warmth(backdrop) > SKIN_WARMTH * warmth(skinTone)) return;
     const reached = [seed];
     for (const from of reached) {
       for (const to of strides.map((stride) => from + stride)) {

@@ -43,3 +43,13 @@ export function paletteOf(bins: ColourBins, includes: (index: number) => boolean
   }
   return counts;
 }
+
+/** From 0 to 1: the share of their colours that two regions have in common. */
+export function overlap(one: Palette, other: Palette): number {
+  let [common, total] = [0, 0];
+  for (let bin = 0; bin < one.length; bin++) {
+    common += Math.min(one[bin], other[bin]);
+    total += one[bin];
+  }
+  return common / (total || 1);
+}

@@ -14,13 +14,19 @@ import { faceColour } from './skin-likeness.ts';
 const SHADE_LIGHTNESS = 30;
 /** Skin's a* stays below this many times the face's, or below `least` on a pale face. */
 const REDDEST = { ofFace: 1.55, least: 33 };
+/** Likewise its b* stays above the lower of these. */
+const BLUEST = { belowFace: 20, most: -5 };
 /** In spans from their bones: how far each part reaches, with room for a misplaced joint. */
 const REACH = { neck: 0.2, arm: 0.25, hips: 0.33 };
 /** In head units below the eyes. */
 const CHIN = 1.75;
 
 /** Where no prompt saw skin and none is to be expected, so that its colour there is cloth's. */
-function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence) {
+function coveredTest(
+  scene: Scene,
+  { face, lower, hasTanTop }: Evidence,
+  isByArm: (index: number) => boolean,
+) {
   const { pose, width } = scene;
   const head = headAxes(pose);
   const isOnNeck = nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck);
@@ -31,7 +37,9 @@ function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence) {
   return (i: number, limbs: number) => {
     const seen = Math.max(limbs, face.data[i]);
     if (hasTanTop && limbs < -2 && (seen < -2 || isOnCollar(i))) return true;
-    return (seen < -1 && lower.data[i] > -1) || (seen < -3 && i > hips && isByThigh(i));
+    return (
+      (seen < -1 && lower.data[i] > -1 && isByArm(i)) || (seen < -3 && i > hips && isByThigh(i))
+    );
   };
 }
 
@@ -44,13 +52,15 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
   const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
     (field) => boxBlur(field, 1).data,
   );
-  const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceColour(scene)[1]);
-  const isCovered = coveredTest(scene, evidence);
+  const [, faceA, faceB] = faceColour(scene);
+  const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceA);
+  const bluest = Math.min(BLUEST.most, faceB - BLUEST.belowFace);
   const isByArm = nearBones(
     scene,
     SIDES.map((side) => armBones(pose, side)),
     REACH.arm,
   );
+  const isCovered = coveredTest(scene, evidence, isByArm);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
   return fieldOf(scene, (i) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
@@ -58,10 +68,11 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
     if (isCovered(i, limbs)) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
     if (isTanCloth && face.data[i] < 0) {
+      if (limbs > 0 && evidence.hasTanTop) return limit(limbs);
       if (limbs > 2) return 0;
       return limbs > -2 || isByArm(i) ? -LIMIT : RULED_OUT;
     }
-    if (a.data[i] > reddest && face.data[i] < 0) return RULED_OUT;
+    if ((a.data[i] > reddest || b.data[i] < bluest) && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
     if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
     const isDeepShade = arms > 0 && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;

@@ -17,7 +17,7 @@ const SPREAD = { paler: 0.55, richer: 0.5, hue: 0.3 };
 /** Under a cool light pale skin is almost grey, and its hue is unsure by this much in a* and b*. */
 const GREY_SKIN = { slack: 4, chroma: [14, 5] } as const;
 
-export const medianColour = ({ l, a, b }: LabPlanes, pixels: number[]): Lab =>
+const medianColour = ({ l, a, b }: LabPlanes, pixels: number[]): Lab =>
   [l, a, b].map(({ data }) => median(pixels.map((i) => data[i]))) as Lab;
 
 /** The colour of the cheeks and nose; of the chin and neck where the frame cuts those off. */
@@ -74,8 +74,11 @@ export function unlikeCloth(
   });
 }
 
+/** Half of a tan garment has a skin likeness above this. */
+const TAN = 0.3;
+
 /** Whether a garment has, on the whole, the colour of its wearer's skin. */
 export function isTan(cloth: Field, likeness: Field): boolean {
   const values = likeness.data.filter((_, i) => cloth.data[i] > 1);
-  return median(values) > 0.3;
+  return median(values) > TAN;
 }
