@@ -74,7 +74,7 @@ export function dress(body: Body, garment: Garment): Picture {
   });
 
   if (hangsFromShoulders(cut.kind))
-    dropHiddenArms(underlay.inFront, body, figure, skinOf(body), fit);
+    dropHiddenArms(underlay.inFront, layers[0], body, figure, skinOf(body), fit);
   for (const sleeve of sleeves) keepSkinInFront(sleeve, body, skinOf(body), fit);
   lightCloth(layers, cover, sceneOf(body), body.span, WORN_LIGHT[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body), sceneOf(body));

@@ -13,11 +13,11 @@ import {
 import { atIndex, nearestOn } from '../geometry/polyline.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { feather } from '../raster/blur.ts';
-import { boundsOf, crop, paste } from '../raster/box.ts';
+import { boundsOf, crop, paste, type Box } from '../raster/box.ts';
 import { maskOfLabels, maskWhere, newField } from '../raster/create.ts';
 import { pointOf } from '../raster/resample.ts';
 import type { Field, Mask } from '../raster/types.ts';
-import { type Layer } from './cloth/draw-piece.ts';
+import type { Layer } from './cloth/draw-piece.ts';
 import { locate } from './figure/limb.ts';
 import { stepFrom } from './figure/probe.ts';
 import type { Arm, Figure } from './figure/types.ts';
@@ -29,6 +29,8 @@ export const EDGE_SOFTNESS = 0.9;
 const PAST_CUFF = 0.12;
 /** The other arm's skin is in front of a sleeve from this position on. */
 const FOREARM = 0.9;
+/** The palm begins here, however far off the pose's wrist is. */
+const PALM = 2.28;
 /** A hand reaches this far along the arm. */
 const FINGERTIPS = 2.7;
 /** In spans from the wrist: a hand is everything within `radius` of this stretch. */
@@ -84,35 +86,40 @@ export function skinPositions(body: Body, { arms }: Figure): Field {
 export const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
   mix(Number(isFar), Number(isBehind), smoothstep(0.75, 1, position));
 
+/** From 0 to 1: how much of a painted or still sleeved arm shows in front of the trunk at a point. */
+function guessedArmShown({ arms }: Figure, { sleeveEnd }: Fit, p: Point): number {
+  const left = nearestOn(arms.left.joints, p);
+  const right = nearestOn(arms.right.joints, p);
+  const side = left.distance < right.distance ? 'left' : 'right';
+  const { index } = side === 'left' ? left : right;
+  return index < sleeveEnd[side] - PAST_CUFF ? 0 : 1 - behindTrunk(arms[side], index);
+}
+
 /**
- * Takes out of `inFront` any arm that should be inside a new sleeve, so that no sliver of it shows,
- * and any hand or guessed arm that is behind the trunk. A hand on the other arm is put in.
+ * Takes out of `inFront`, over the trunk, any arm that should be inside a new sleeve, and any hand
+ * or guessed arm that is behind the trunk. A hand on the other arm is put in.
  */
 export function dropHiddenArms(
   { data: inFront }: Mask,
-  body: Body,
+  trunk: Box,
+  { regions }: Body,
   figure: Figure,
   { data: positions }: Field,
   fit: Fit,
 ): void {
-  const { width, data } = body.regions;
-  for (let i = 0; i < data.length; i++) {
-    if (positions[i] === ON_HAND) inFront[i] = 255;
-    if (inFront[i] === 0) continue;
-    if (positions[i] > 0) {
-      const side = data[i] === ARM_REGION.left ? 'left' : 'right';
-      const { isBehind, showsHand } = figure.arms[side];
-      const isHandBehind = isBehind && !showsHand && positions[i] > 2 + PAST_CUFF;
-      if (isHandBehind || positions[i] < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
-      continue;
+  for (let y = trunk.top; y < trunk.top + trunk.height; y++) {
+    for (let x = trunk.left, i = y * regions.width + x; x < trunk.left + trunk.width; x++, i++) {
+      const position = positions[i];
+      if (position === ON_HAND) inFront[i] = 255;
+      else if (inFront[i] === 0) continue;
+      else if (position === 0) inFront[i] *= guessedArmShown(figure, fit, point(x, y));
+      else {
+        const side = regions.data[i] === ARM_REGION.left ? 'left' : 'right';
+        const { isBehind, showsHand } = figure.arms[side];
+        const isHandBehind = isBehind && !showsHand && position > PALM;
+        if (isHandBehind || position < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
+      }
     }
-    const p = point(i % width, Math.floor(i / width));
-    const left = nearestOn(figure.arms.left.joints, p);
-    const right = nearestOn(figure.arms.right.joints, p);
-    const side = left.distance < right.distance ? 'left' : 'right';
-    const { index } = side === 'left' ? left : right;
-    const isSleeved = index < fit.sleeveEnd[side] - PAST_CUFF;
-    inFront[i] *= isSleeved ? 0 : 1 - behindTrunk(figure.arms[side], index);
   }
 }
 
