@@ -28,7 +28,7 @@ const DEEPEST = -0.55;
  */
 const HEADROOM = { least: 0.05, pale: 0.2 };
 /** Above this contrast, bright cloth is true where it is lit, and this much darker overall for each further unit. */
-const HARD_LIGHT = { from: 1.2, darker: 0.35 };
+const HARD_LIGHT = { from: 1.2, darker: 0.2 };
 /** Whites above this level are eased down, which leaves room for folds to show on them. */
 const HIGHLIGHT = { from: 190, slope: 0.85 };
 

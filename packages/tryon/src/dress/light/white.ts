@@ -14,8 +14,8 @@ const NEARBY = 0.9;
 const WHITE_OVER_SKIN = 1.16;
 /** Someone who stands against the light is this much in shade. */
 const AGAINST_LIGHT = 0.08;
-/** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. */
-const CAST = { follow: 0.3, most: 0.09 };
+/** Cloth takes this share of the colour cast of the photo's brighter half, up to a limit, so that its colour stays true. A blue sky overstates how cool the light is. */
+const CAST = { follow: 0.3, most: 0.09, coolest: -0.05 };
 /** When even the highlights are this warm, the light is a lamp, and the limit rises. */
 const LAMP = { highlights: [0.2, 0.5], most: 0.3 };
 /** A leaf's green is at most this far below its red, even in the sun, and at least this far above its blue. */
@@ -49,7 +49,7 @@ export function whiteOf({ photo, pose, span }: Body, all: Sample[], glare: numbe
         .map(({ index }) => warmthAt(photo, index)),
     );
   const warmest = interpolate(LAMP.highlights, [CAST.most, LAMP.most], warmthAbove(highlight));
-  const warmth = clamp(CAST.follow * warmthAbove(median(levels)), -CAST.most, warmest);
+  const warmth = clamp(CAST.follow * warmthAbove(median(levels)), CAST.coolest, warmest);
   const level = 255 * exposure * (1 - AGAINST_LIGHT * glare);
   const tinted = (towardsRed: number) => level * (1 + (towardsRed * warmth - Math.abs(warmth)) / 2);
   return [tinted(1), tinted(0), tinted(-1)];

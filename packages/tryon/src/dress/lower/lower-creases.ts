@@ -1,25 +1,23 @@
-import { between, cross, type Side, subtract, unit } from '../../geometry/point.ts';
+import { between, type Side } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
 import { layCreases, type Family, type Surface } from '../cloth/creases.ts';
 import type { Crease } from '../cloth/relief.ts';
-import { SIGN } from '../figure/probe.ts';
+import { bendOf } from '../figure/limb.ts';
 import { SHORTS, type Row } from './trouser-rows.ts';
 import type { Wearer } from './types.ts';
 
-/** The sine of the angle at a knee that counts as straight, and as fully bent. */
-const KNEE = { straight: 0.15, bent: 0.7 };
+/** In radians: a knee that counts as straight, and as fully bent. */
+const KNEE = { straight: 0.15, bent: 0.8 };
 /** A hem below these positions starts to rest on the shoe, and lies on it. */
 const ON_SHOE = { from: 1.8, to: 2.05 };
 
 /**
  * One half of a pair of trousers, from the inseam (-1) to the side seam (1), by position along the
- * leg. `bend` runs from -1 to 1, and is positive when the back of the knee is on the outer side.
+ * leg. The knee is `bent` from 0 to 1, and `crook` is the edge on the inside of the bend.
  */
-function trouserFamilies(hem: number, bend: number, seated: number): Family[] {
-  const bent = Math.max(Math.abs(bend), seated);
-  const crook = bend > 0 ? 1 : -1;
+function trouserFamilies(hem: number, bent: number, crook: number, seated: number): Family[] {
   const fanningFromFork: Family = {
     count: 3,
     first: [-0.8, 0.1, 0.4, -0.06],
@@ -90,14 +88,19 @@ export function trouserCreases(
     return between(atIndex(inners, index), atIndex(outers, index), (across + 1) / 2);
   };
   const [hip, knee, ankle] = [0, 1, 2].map((position) => legs[side](position).centre);
-  const sine = SIGN[side] * cross(unit(subtract(ankle, knee)), unit(subtract(knee, hip)));
-  const bend = Math.sign(sine) * smoothstep(KNEE.straight, KNEE.bent, Math.abs(sine));
-  return layCreases(trouserFamilies(hem, bend, stance.seated), surface, body.span, knee.x);
+  const { angle, inside } = bendOf({
+    joints: [hip, knee, ankle],
+    outward: side === 'left' ? 1 : -1,
+  });
+  const bent = Math.max(smoothstep(KNEE.straight, KNEE.bent, angle), stance.seated);
+  const crook = inside === 'outer' && angle > KNEE.straight ? 1 : -1;
+  return layCreases(trouserFamilies(hem, bent, crook, stance.seated), surface, body.span, knee.x);
 }
 
 /** The folds of a skirt, on a surface that runs from side to side, by position along the legs. */
 export function skirtCreases({ body, stance }: Wearer, surface: Surface, hem: number): Crease[] {
   const { seated } = stance;
+  // It hangs from the hips (0), or from the knees (1) of someone who sits.
   const heldAt = seated;
   const hanging: Family = {
     count: 6,
