@@ -1,4 +1,5 @@
-import { boundsOf } from '../raster/box.ts';
+import { add, point, subtract } from '../geometry/point.ts';
+import { boundsOf, boxAround, paste } from '../raster/box.ts';
 import {
   type Component,
   keepComponents,
@@ -6,11 +7,11 @@ import {
   overlaps,
   piecesOf,
 } from '../raster/components.ts';
-import { newMask } from '../raster/create.ts';
+import { invert, newMask } from '../raster/create.ts';
 import type { Rgb } from '../raster/lab.ts';
 import { close, dilate, erode, open } from '../raster/morphology.ts';
 import { above, intersection, subset, union, without } from '../raster/sets.ts';
-import type { Mask, Picture } from '../raster/types.ts';
+import type { Mask, Picture, Size } from '../raster/types.ts';
 import type { Flat } from './cutout/straighten.ts';
 import { paletteOf } from './palette.ts';
 import type { TorsoShape } from './types.ts';
@@ -37,14 +38,22 @@ export function findBlemishes({ picture, ground }: Flat, panels: Mask, torso: To
   return dilate(ground ? union(label, findKeyhole(picture, cloth, torso, ground)) : label, BLUR);
 }
 
-function zoneOf({ neckFront, seam }: TorsoShape, { across, down }: typeof LABEL | typeof KEYHOLE) {
+function zoneOf(
+  size: Size,
+  { neckFront, seam }: TorsoShape,
+  { across, down }: typeof LABEL | typeof KEYHOLE,
+) {
   const chest = seam.right[0].x - seam.left[0].x;
-  const has = (x: number, y: number, times = 1) =>
-    Math.abs(x - neckFront.x) < times * across * chest &&
-    Math.abs(y - neckFront.y) < times * down * chest;
+  const has = (x: number, y: number) =>
+    Math.abs(x - neckFront.x) < across * chest && Math.abs(y - neckFront.y) < down * chest;
   const holds = ({ runs }: Component) =>
     runs.every(({ y, from, to }) => has(from, y) && has(to, y));
-  return { chest, has, holds };
+  const mask = (times: number) => {
+    const reach = point(times * across * chest, times * down * chest);
+    const box = boxAround([subtract(neckFront, reach), add(neckFront, reach)], 0, size);
+    return paste(newMask(size), invert(newMask(box)), box);
+  };
+  return { chest, has, holds, mask };
 }
 
 /**
@@ -52,12 +61,9 @@ function zoneOf({ neckFront, seam }: TorsoShape, { across, down }: typeof LABEL 
  * opening near its middle. A contrasting neckband runs on out of the zone, so it stays.
  */
 function findLabel(picture: Picture, cloth: Mask, torso: TorsoShape): Mask {
-  const zone = zoneOf(torso, LABEL);
-  const shareOf = paletteOf(
-    picture,
-    subset(cloth, (_, x, y) => !zone.has(x, y)),
-  );
-  const foreign = subset(cloth, (i) => shareOf(i) < LABEL.rare);
+  const zone = zoneOf(cloth, torso, LABEL);
+  const shareOf = paletteOf(picture, without(cloth, zone.mask(1)));
+  const foreign = subset(intersection(cloth, zone.mask(2)), (i) => shareOf(i) < LABEL.rare);
   const rim = without(cloth, erode(cloth, 2 * BLUR));
   const isWide = ({ runs }: Component) =>
     runs.some(({ from, to }) => to - from > LABEL.width * zone.chest);
@@ -69,13 +75,11 @@ function findLabel(picture: Picture, cloth: Mask, torso: TorsoShape): Mask {
 
 /** A slit at the neckline, in the front or the back, that shows the ground. */
 function findKeyhole(picture: Picture, cloth: Mask, torso: TorsoShape, ground: Rgb): Mask {
-  const zone = zoneOf(torso, KEYHOLE);
+  const zone = zoneOf(cloth, torso, KEYHOLE);
   const { x, y } = torso.neckFront;
   const isGround = (i: number) =>
     ground.every((level, c) => Math.abs(picture.data[4 * i + c] - level) < SHADE);
-  const patches = piecesOf(
-    subset(cloth, (i, column, row) => zone.has(column, row, 2) && isGround(i)),
-  ).filter(({ runs }) =>
+  const patches = piecesOf(subset(intersection(cloth, zone.mask(2)), isGround)).filter(({ runs }) =>
     runs.some((run) => run.y < y + KEYHOLE.near * zone.chest && zone.has(run.from, run.y)),
   );
   // In a print or a knit of the ground's colour, no patch is alone.

@@ -1,4 +1,4 @@
-import { newField, newMask } from './create.ts';
+import { newField, newMask, planeOf } from './create.ts';
 import type { Field, Mask, Picture } from './types.ts';
 
 function blurRows({ width, height, data }: Field, radius: number, out: Float32Array): void {
@@ -8,11 +8,19 @@ function blurRows({ width, height, data }: Field, radius: number, out: Float32Ar
     const row = y * width;
     let sum = 0;
     for (let x = -radius; x <= radius; x++) sum += data[row + (x < 0 ? 0 : x > last ? last : x)];
-    for (let x = 0; x < width; x++) {
+    // Only the two ends of a row need their edge repeated.
+    let x = 0;
+    for (; x < Math.min(radius, width); x++) {
       out[row + x] = sum * share;
-      const entering = x + radius + 1;
-      sum +=
-        data[row + (entering > last ? last : entering)] - data[row + (x > radius ? x - radius : 0)];
+      sum += data[row + Math.min(x + radius + 1, last)] - data[row];
+    }
+    for (let i = row + x; x < last - radius; x++, i++) {
+      out[i] = sum * share;
+      sum += data[i + radius + 1] - data[i - radius];
+    }
+    for (; x < width; x++) {
+      out[row + x] = sum * share;
+      sum += data[row + last] - data[row + x - radius];
     }
   }
 }
@@ -70,10 +78,9 @@ export function feather(mask: Mask, sigma: number): Mask {
 /** A box blur of red, green and blue. */
 export function blurPicture(picture: Picture, radius: number): Picture {
   const blurred = { ...picture, data: new Uint8Array(picture.data) };
-  const plane = newMask(picture);
+
   for (let channel = 0; channel < 3; channel++) {
-    for (let i = 0; i < plane.data.length; i++) plane.data[i] = picture.data[4 * i + channel];
-    const { data } = boxBlur(plane, radius);
+    const { data } = boxBlur(planeOf(picture, channel), radius);
     for (let i = 0; i < data.length; i++) blurred.data[4 * i + channel] = data[i] + 0.5;
   }
   return blurred;

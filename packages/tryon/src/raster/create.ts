@@ -54,6 +54,14 @@ export function invert(mask: Mask): Mask {
   return inverse;
 }
 
+/** One of a picture's four channels. */
+export function planeOf(picture: Picture, channel: number): Mask {
+  const plane = newMask(picture);
+  const [from, { data }] = [picture.data, plane];
+  for (let i = 0; i < data.length; i++) data[i] = from[4 * i + channel];
+  return plane;
+}
+
 /** Writes the picture's alpha, in place, and returns the picture. */
 export function withAlpha(picture: Picture, { data }: Mask): Picture {
   for (let i = 0; i < data.length; i++) picture.data[4 * i + 3] = data[i];

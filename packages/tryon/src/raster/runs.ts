@@ -14,6 +14,21 @@ const TOP_BITS = 0x80808080 | 0;
 export const wordsOf = ({ data }: Mask): DataView =>
   new DataView(data.buffer, data.byteOffset, data.length);
 
+/** The first index from `start` whose top bit is not that of `bits`. */
+function skip(data: Uint8Array, words: DataView, start: number, end: number, bits: number): number {
+  let i = start;
+  for (; i + 16 <= end; i += 16) {
+    const changed =
+      (words.getInt32(i, true) ^ bits) |
+      (words.getInt32(i + 4, true) ^ bits) |
+      (words.getInt32(i + 8, true) ^ bits) |
+      (words.getInt32(i + 12, true) ^ bits);
+    if (changed & TOP_BITS) break;
+  }
+  while (i < end && !((data[i] ^ bits) & 128)) i++;
+  return i;
+}
+
 /**
  * The stretches of pixels that are at least half covered, or else of those that are not, in reading
  * order. Work done on runs costs as much as the outline is long, whatever the area.
@@ -21,21 +36,15 @@ export const wordsOf = ({ data }: Mask): DataView =>
 export function runsOf(mask: Mask, covered = true): Run[] {
   const { width, height, data } = mask;
   const words = wordsOf(mask);
-  const skip = (start: number, end: number, bits: number) => {
-    let i = start;
-    while (i + 4 <= end && (words.getInt32(i, true) & TOP_BITS) === bits) i += 4;
-    while (i < end && (data[i] & 128) === (bits & 128)) i++;
-    return i;
-  };
   const [wanted, other] = covered ? [TOP_BITS, 0] : [0, TOP_BITS];
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
     const row = y * width;
     const end = row + width;
-    for (let from = skip(row, end, other); from < end;) {
-      const to = skip(from, end, wanted);
+    for (let from = skip(data, words, row, end, other); from < end;) {
+      const to = skip(data, words, from, end, wanted);
       runs.push({ y, from: from - row, to: to - row });
-      from = skip(to, end, other);
+      from = skip(data, words, to, end, other);
     }
   }
   return runs;

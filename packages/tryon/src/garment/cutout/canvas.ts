@@ -1,7 +1,7 @@
 import { median } from '../../geometry/series.ts';
 import { openPicture, toPicture } from '../../picture/open.ts';
 import { paste } from '../../raster/box.ts';
-import { newMask, newPicture } from '../../raster/create.ts';
+import { area, invert, newMask, newPicture, planeOf, withAlpha } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { unusable } from '../refusal.ts';
@@ -42,24 +42,26 @@ export async function layOnCanvas(bytes: Uint8Array): Promise<Canvas> {
   const photo = newMask(square);
   const rim: number[] = [];
   const corners: number[] = [];
-  let clear = 0;
   for (let y = 0; y < source.height; y++) {
     const start = (top + y) * SIDE + left;
-
     photo.data.fill(255, start, start + source.width);
+    const isNearEnd = y < CORNER || y >= source.height - RIM;
     for (let x = 0; x < source.width; x++) {
-      if (picture.data[4 * (start + x) + 3] < 128) clear++;
+      if (x === RIM && !isNearEnd) x = Math.max(x, source.width - RIM);
       const inset = Math.min(x, source.width - 1 - x);
       if (Math.min(inset, y, source.height - 1 - y) < RIM) rim.push(start + x);
       if (y < CORNER && inset < CORNER) corners.push(start + x);
     }
   }
-  if (clear > CLEAR_SHARE * source.width * source.height) {
+  if (area(planeOf(source, 3)) < (1 - CLEAR_SHARE) * source.width * source.height) {
     return { picture, ground: picture, photo, rim, precut: true };
   }
   const ground = fillUnknown(picture, groundAmong(rim, corners, picture));
-  const laid = paste({ ...ground, data: ground.data.slice() }, source, frame);
-  for (let at = 3; at < laid.data.length; at += 4) laid.data[at] = 255;
+  const laid = withAlpha(
+    paste({ ...ground, data: ground.data.slice() }, source, frame),
+    invert(newMask(square)),
+  );
+
   return { picture: laid, ground, photo, rim, precut: false };
 }
 

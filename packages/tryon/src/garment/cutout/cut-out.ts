@@ -2,7 +2,7 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import type { Sam } from '../../models/sam.ts';
 import { type Box, boundsOf, crop, paste } from '../../raster/box.ts';
 import { fillHoles, keepComponents } from '../../raster/components.ts';
-import { maskWhere, newMask } from '../../raster/create.ts';
+import { newMask, planeOf } from '../../raster/create.ts';
 import { dilate, open } from '../../raster/morphology.ts';
 import { intersection, subset, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
@@ -23,7 +23,7 @@ const STRAPS_END = 0.4;
 /** The pixels of the canvas that are cloth. */
 export async function cutOut(sam: Sam, canvas: Canvas, cut: GarmentCut): Promise<Mask> {
   const { picture, photo } = canvas;
-  if (canvas.precut) return tidy(maskWhere(picture, (i) => picture.data[4 * i + 3] > 127));
+  if (canvas.precut) return tidy(planeOf(picture, 3));
   const { rough, onPlainGround } = await segmentGarment(sam, canvas, cut);
   const box = surroundingsOf(rough);
   const refine = onPlainGround ? refineOnPlainGround : refineOnPatternedGround;

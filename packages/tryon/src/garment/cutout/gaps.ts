@@ -12,7 +12,7 @@ import { close } from '../../raster/morphology.ts';
 import { intersection, subset, union, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { mayHaveStraps } from './faint-straps.ts';
-import type { GroundContrast } from './ground.ts';
+import { DEEPEST_SHADOW, type GroundContrast } from './ground.ts';
 
 // Colour distances from the ground, before its grain is allowed for.
 /** Most of a gap matches the ground this closely, and all of it this nearly. */
@@ -28,7 +28,7 @@ const LOWEST_GAP = 22;
 /** A gap that is closed below must be this tall, or it is taken for a print. */
 const LOWEST_CLOSED_GAP = 60;
 /** Shaded ground: its most tint and depth, its most share of the garment, and its half width. */
-const SHADE = { tint: 3, depth: 32, share: 0.04, legsShare: 0.15, radius: 18 };
+const SHADE = { tint: 3, depth: DEEPEST_SHADOW, share: 0.04, legsShare: 0.15, radius: 18 };
 
 /**
  * The ground that shows beside sleeves and between legs, which the segmenter paves over. White cloth

@@ -9,6 +9,9 @@ import { medianOver } from '../../raster/runs.ts';
 import { above, subset, without } from '../../raster/sets.ts';
 import type { Field, Mask, Picture } from '../../raster/types.ts';
 
+/** No shadow takes the ground further than this, or tints it by more than the second. */
+export const DEEPEST_SHADOW = 32;
+export const SHADOW_TINT = 9;
 /** Shadows change lightness and keep hue, so lightness counts for less. */
 const LIGHTNESS_WEIGHT = 0.7;
 /** Anything further than this from a first guess at the ground is left out of the second. */

@@ -1,10 +1,8 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { blur } from '../../raster/blur.ts';
-import { meanNear } from '../../raster/coarse.ts';
+
 import { fillHoles, keepComponents, overlaps } from '../../raster/components.ts';
-import { area, fieldOf, invert, maskWhere } from '../../raster/create.ts';
-import { distanceTo } from '../../raster/distance.ts';
+import { area, invert } from '../../raster/create.ts';
+
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { subset, union, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
@@ -12,20 +10,13 @@ import { paletteOf } from '../palette.ts';
 import { withoutDropShadow } from './drop-shadow.ts';
 import { findGaps, withoutShadedCrooks } from './gaps.ts';
 import { mayHaveStraps, withFaintStraps } from './faint-straps.ts';
-import { contrastWithGround, type GroundContrast } from './ground.ts';
+import { contrastWithGround, DEEPEST_SHADOW, type GroundContrast, SHADOW_TINT } from './ground.ts';
 import { withPaleTrim } from './pale-trim.ts';
+import { BITE, RIM, settleRim } from './rim.ts';
 
-/** The segmenter's outline is good to about this many pixels. */
-const RIM = 7;
-/** The radius of the bites that it takes out of pale cloth. */
-const BITE = 24;
 /** A tinted patch of fewer pixels than this comes from compression. */
 const SMALLEST_BITE = 160;
-/** Pixels within this colour distance of the ground, grain aside, may be ground. */
-const SAME_COLOUR = 2.5;
-/** No shadow takes the ground further than this, or tints it by more than the second. */
-const DEEPEST_SHADOW = 32;
-const SHADOW_TINT = 9;
+
 /** Cream on white has this much tint. It counts as cloth if this share of the garment is like it. */
 const PALE_TINT = 1.2;
 const COMMON = 0.08;
@@ -65,47 +56,6 @@ function withMissedCloth(shape: Mask, { apart, tint, grain }: GroundContrast): M
     shape,
     keepComponents(vivid, (part) => part.area < largest && overlaps(part, near)),
   );
-}
-
-function settleRim(whole: Mask, gaps: Mask, { apart, grain }: GroundContrast): Mask {
-  const shape = without(whole, gaps);
-  const outside = distanceTo(shape).data;
-  const inside = distanceTo(invert(shape)).data;
-  const core = erode(shape, 3);
-  const nearCore = dilate(core, 4).data;
-  const noiseAt = (i: number) => SAME_COLOUR + 3 * grain[i];
-  const contrast = meanNear({ ...shape, data: apart }, core, 6);
-  const pale = meanNear(
-    fieldOf(shape, (i) => Number(apart[i] < 2 * noiseAt(i))),
-    erode(shape, RIM),
-    14,
-  );
-  const vote = fieldOf(shape, (i) => {
-    const byShape = clamp((inside[i] - outside[i]) / RIM, -1, 1);
-    if (Math.abs(byShape) === 1) return byShape;
-    const isStrap = byShape > 0 && !nearCore[i] && apart[i] > DEEPEST_SHADOW;
-    if (isStrap) return 1;
-    const noise = noiseAt(i);
-    const trust = smoothstep(noise, 3 * noise, contrast[i]) * smoothstep(0.25, 0.08, pale[i]);
-    const halfway = Math.min(contrast[i] / 2, DEEPEST_SHADOW + noise);
-    // Pale parts of a print are cloth as long as the segmenter agrees.
-    const threshold = inside[i] > 3 ? Math.min(halfway, 2 * noise) : halfway;
-    return byShape + 2 * trust * clamp(apart[i] / (threshold + 0.01) - 1, -1, 1);
-  });
-  const smooth = blur(vote, 0.9).data;
-  // In pale cloth colour decides little, so the segmenter's ragged edge is mended and rounded off.
-  const opened = dilate(gaps, RIM).data;
-  const mended = close(shape, BITE).data;
-  const isBitten = (i: number) =>
-    mended[i] > 0 && pale[i] > 0.25 && apart[i] > noiseAt(i) / 2 && !opened[i];
-  const rounded = blur(
-    fieldOf(shape, (i) => (!shape.data[i] && isBitten(i) ? 0.6 : vote.data[i])),
-    3,
-  ).data;
-  return maskWhere(shape, (i) => {
-    const doubt = apart[i] > DEEPEST_SHADOW ? 0 : smoothstep(0.08, 0.25, pale[i]);
-    return mix(smooth[i], rounded[i], doubt) > 0;
-  });
 }
 
 /** The pale ground of a bold print has a tint, which neither the photo's ground nor a shadow has. */

@@ -1,5 +1,6 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import { point, type Point } from '../../geometry/point.ts';
+import { bestOf } from '../../geometry/series.ts';
 import type { Sam } from '../../models/sam.ts';
 import { type Box, boundsOf } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
@@ -34,8 +35,10 @@ export async function segmentGarment(
   const segment = await sam.embed(canvas.picture);
   const tries: Field[] = [];
   for (const box of boxes) tries.push(await segment({ box, inside: [] }));
-  const merits = tries.map((logits) => merit(logits, canvas));
-  const first = tries[merits.indexOf(Math.max(...merits))];
+  const first =
+    tries.length > 1
+      ? tries[bestOf(0, tries.length - 1, (k) => merit(tries[k], canvas))]
+      : tries[0];
   const found = mainShape(above(first, 0));
   if (area(found) === 0) throw unusable('empty');
   const box = onPlainGround ? boxes[0] : boundsOf(found, 6)!;

@@ -1,11 +1,11 @@
 import { steps } from '../../geometry/series.ts';
 import { fromPicture, toPicture } from '../../picture/open.ts';
 import { boundsOf, crop } from '../../raster/box.ts';
-import { maskWhere, withAlpha } from '../../raster/create.ts';
+import { planeOf, withAlpha } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import { dilate } from '../../raster/morphology.ts';
 import { medianOver } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
+import { above, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 
 /** The furthest a flat-lay may be turned, in degrees. */
@@ -31,10 +31,10 @@ export interface Flat {
 
 export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
   const mirrorAt = mirrorFinder(mask);
-  const bestOf = (tilts: number[]) =>
+  const bestAmong = (tilts: number[]) =>
     tilts.map(mirrorAt).reduce((a, b) => (b.symmetry > a.symmetry ? b : a));
-  const rough = bestOf(steps(-MOST_TILT, MOST_TILT, 13)).tilt;
-  const best = bestOf(steps(rough - 3, rough + 3, 7));
+  const rough = bestAmong(steps(-MOST_TILT, MOST_TILT, 13)).tilt;
+  const best = bestAmong(steps(rough - 3, rough + 3, 7));
   const tilt = best.symmetry > mirrorAt(0).symmetry + WORTH_TURNING ? best.tilt : 0;
 
   const part = boundsOf(mask, MARGIN)!;
@@ -43,7 +43,7 @@ export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {
   const upright = tilt
     ? await toPicture(fromPicture(cutout).rotate(-tilt, { background }))
     : cutout;
-  const cloth = maskWhere(upright, (i) => upright.data[4 * i + 3] > 127);
+  const cloth = above(planeOf(upright, 3), 127);
   const box = boundsOf(cloth, MARGIN)!;
   const cropped = crop(cloth, box);
   const { axis, symmetry } = mirrorFinder(cropped)(0);

@@ -1,6 +1,7 @@
 import { blur } from '../../raster/blur.ts';
-import { fieldOf, newField } from '../../raster/create.ts';
+import { newField, planeOf } from '../../raster/create.ts';
 import { erode } from '../../raster/morphology.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Field } from '../../raster/types.ts';
 import type { Flat } from '../cutout/straighten.ts';
 
@@ -25,21 +26,21 @@ export interface Edges {
 export function findEdges({ picture, mask }: Flat): Edges {
   const { width, height } = picture;
   const inner = erode(mask, 4);
+  const planes = [0, 1, 2].map((channel) => blur(planeOf(picture, channel), 1).data);
   const tensor = [newField(picture), newField(picture), newField(picture)];
+  const [acrossX, mixed, acrossY] = tensor.map(({ data }) => data);
   const grey = newField(picture);
-  for (let channel = 0; channel < 3; channel++) {
-    const { data } = blur(
-      fieldOf(picture, (i) => picture.data[4 * i + channel]),
-      1,
-    );
-    for (let i = width; i < data.length - width; i++) {
-      grey.data[i] += data[i] / 3;
-      if (!inner.data[i]) continue;
-      const dx = (data[i + 1] - data[i - 1]) / 2;
-      const dy = (data[i + width] - data[i - width]) / 2;
-      tensor[0].data[i] += (dx * dx) / 3;
-      tensor[1].data[i] += (dx * dy) / 3;
-      tensor[2].data[i] += (dy * dy) / 3;
+  const runs = runsOf(inner).filter(({ y }) => y > 0 && y < height - 1);
+  for (const data of planes) {
+    for (let i = 0; i < data.length; i++) grey.data[i] += data[i] / 3;
+    for (const { y, from, to } of runs) {
+      for (let i = y * width + from; i < y * width + to; i++) {
+        const dx = (data[i + 1] - data[i - 1]) / 2;
+        const dy = (data[i + width] - data[i - width]) / 2;
+        acrossX[i] += (dx * dx) / 3;
+        mixed[i] += (dx * dy) / 3;
+        acrossY[i] += (dy * dy) / 3;
+      }
     }
   }
   const [xx, xy, yy] = tensor.map((field) => blur(field, TOLERANCE).data);
