@@ -59,12 +59,15 @@ export const rgbToLab = (rgb: Rgb): Lab =>
 export const colourDistance = (one: Lab, other: Lab): number =>
   Math.sqrt((one[0] - other[0]) ** 2 + (one[1] - other[1]) ** 2 + (one[2] - other[2]) ** 2);
 
-/** Brightness from 0 to 255, as JPEG weighs it. */
+/** The brightness of a picture's pixel, from 0 to 255, as JPEG weighs it. */
+export const lumaAt = (data: Uint8Array | Uint8ClampedArray, i: number): number =>
+  0.299 * data[4 * i] + 0.587 * data[4 * i + 1] + 0.114 * data[4 * i + 2];
+
 export function lumaOf(picture: Picture): Field {
   const luma = newField(picture);
   const [from, to] = [picture.data, luma.data];
   for (let i = 0; i < to.length; i++) {
-    to[i] = 0.299 * from[4 * i] + 0.587 * from[4 * i + 1] + 0.114 * from[4 * i + 2];
+    to[i] = lumaAt(from, i);
   }
   return luma;
 }

@@ -1,5 +1,4 @@
 import { detectPerson } from '../../body/pose/detect-person.ts';
-
 import type { ImageModel } from '../../models/litert.ts';
 import { boundsOf, crop } from '../../raster/box.ts';
 import { area } from '../../raster/create.ts';

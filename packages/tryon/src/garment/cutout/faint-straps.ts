@@ -36,7 +36,11 @@ export function withFaintStraps(shape: Mask, standsOut: (index: number) => boole
     dilate(close(lines, BREAK), 1),
     (line) => line.runs[0].y < top - RISE && overlaps(line, shape),
   );
-  const missed = keepComponents(without(straps, dilate(shape, BREAK)), (part) => part.area > RISE);
+  // A thick strap has a clean edge already.
+  const missed = keepComponents(
+    without(straps, dilate(open(shape, BREAK), BREAK)),
+    (part) => part.area > RISE,
+  );
   return union(shape, intersection(straps, dilate(missed, BREAK + 1)));
 }
 

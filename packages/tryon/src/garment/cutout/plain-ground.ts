@@ -1,8 +1,6 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-
 import { fillHoles, keepComponents, overlaps } from '../../raster/components.ts';
 import { area, invert } from '../../raster/create.ts';
-
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { subset, union, without } from '../../raster/sets.ts';
 import type { Mask, Picture } from '../../raster/types.ts';

@@ -1,5 +1,4 @@
 import { add, type Point, scale, subtract, turned, unit } from '../../geometry/point.ts';
-
 import { median } from '../../geometry/series.ts';
 import { colourDistance, type Lab, rgbToLab } from '../../raster/lab.ts';
 import { indexAt } from '../../raster/resample.ts';

@@ -1,7 +1,6 @@
 import { forBothSides, type Pair, point, type Point, SIDES } from '../../geometry/point.ts';
 import { interpolate, steps } from '../../geometry/series.ts';
 import { keepComponents } from '../../raster/components.ts';
-
 import { open } from '../../raster/morphology.ts';
 import { subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
@@ -10,7 +9,6 @@ import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
 import { aboveNeckband } from './neckband.ts';
 import { findNeckline } from './neckline.ts';
-
 import { withNotch } from './notch.ts';
 import { findShoulders, type ShoulderPoints } from './shoulders.ts';
 
