@@ -10,6 +10,7 @@ import { reclaimLostCorners } from '../parse/lost-corners.ts';
 import { Material } from '../parse/material.ts';
 import { binColours } from '../parse/palette.ts';
 import { partArms } from '../parse/part-arms.ts';
+import { claimWaistband } from '../parse/waistband.ts';
 import { Region } from '../types.ts';
 
 const SIZE = { width: 200, height: 240 };
@@ -105,6 +106,22 @@ it("gives a top the border that hangs over the hips, whatever the trousers' prom
   expect([top, lower].map((part) => [at(part, 100, 180) > 0, at(part, 100, 230) > 0])).toEqual([
     [true, false],
     [false, true],
+  ]);
+});
+
+it('gives trousers their waistband and its button, and leaves the hem above', () => {
+  const white = [250, 250, 250];
+  const { scene, labels } = sceneOf([
+    [70, 50, 60, 84, white, Material.Upper],
+    [70, 134, 60, 7, NAVY, Material.Upper],
+    [98, 136, 4, 4, white, Material.Upper],
+    [70, 141, 60, 90, NAVY, Material.Lower],
+  ]);
+  claimWaistband(scene, labels, absent(SIZE));
+  expect([at(labels, 80, 132), at(labels, 80, 136), at(labels, 100, 138)]).toEqual([
+    Material.Upper,
+    Material.Lower,
+    Material.Lower,
   ]);
 });
 

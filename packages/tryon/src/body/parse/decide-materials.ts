@@ -13,6 +13,7 @@ import { reclaimLostCorners } from './lost-corners.ts';
 import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
+import { claimWaistband } from './waistband.ts';
 
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
 const BACKDROP = { bonus: 8, penalty: 1.5, spread: 2.2 };
@@ -109,5 +110,6 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   }
   dropIslands(scene, labels, claims, evidence.likeness);
   reclaimLostCorners(scene, labels);
+  claimWaistband(scene, labels, claims[Material.Upper]);
   return labels;
 }

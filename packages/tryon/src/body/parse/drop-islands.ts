@@ -1,5 +1,5 @@
 import { distance, SIDES } from '../../geometry/point.ts';
-import { fillHoles, findComponents, keepComponents } from '../../raster/components.ts';
+import { findComponents, keepComponents } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Field, Mask } from '../../raster/types.ts';
@@ -10,8 +10,6 @@ import { nearBones, type Scene } from './scene.ts';
 
 /** Patches smaller than this, in square spans, take the material round them. */
 const LEAST_AREA = { any: 0.0007, unsupported: 0.03 };
-/** In square spans. */
-const LARGEST_BUCKLE = 0.01;
 /** A scrap is the top's when its colours make up this share of the top, on average. */
 const TOP_COLOUR_SHARE = 0.01;
 
@@ -93,11 +91,4 @@ export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likenes
   );
   dropPieces(labels, Material.Lower, span, (i) => i > hips && isClaimed(Material.Lower)(i));
   growIntoUndecided(labels);
-  // A button or a buckle belongs to the trousers.
-  const trousers = fillHoles(
-    maskOfLabels(labels, Material.Lower),
-    LARGEST_BUCKLE * span * span,
-  ).data;
-  for (let i = 0; i < data.length; i++)
-    if (trousers[i] && data[i] === Material.Upper) data[i] = Material.Lower;
 }

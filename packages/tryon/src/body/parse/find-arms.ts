@@ -9,12 +9,13 @@ import {
   type Side,
   SIDES,
   subtract,
+  unit,
 } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { boxAround } from '../../raster/box.ts';
 import { inFrame } from '../../raster/resample.ts';
 import type { Field } from '../../raster/types.ts';
-import { armBones } from '../skeleton.ts';
+import { armBones, onTorso } from '../skeleton.ts';
 import { type BareStretch, findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findSleeve } from './find-top.ts';
 import { absent } from './logits.ts';
@@ -26,6 +27,8 @@ const LONG_SLEEVE = 1.1;
 const REACH = 0.2;
 /** In spans: half the width of a hand. */
 const HAND = 0.13;
+/** Knuckles less visible than this may be in a pocket, with only cloth round them. */
+const PLAINLY_SEEN = 0.92;
 /** Along the bones, where the fingers end. */
 const FINGERTIPS = 3.6;
 
@@ -53,11 +56,18 @@ function segmentHand(scene: Scene, side: Side): Promise<Field> {
   const [forearm, hand, fingers] = [1.6, 2.8, 3.5].map((at) =>
     atIndex(armBones(scene.pose, side), at),
   );
+  const isOpen = scene.pose.knuckles[side].visibility > PLAINLY_SEEN;
+  const inwards = unit(subtract(onTorso(scene.pose, 0, 0.8), hand));
+  const beside = add(hand, scale(inwards, HAND * scene.span));
   const room = scale(point(1, 1), HAND * scene.span);
   return scene.segment({
     inside: [hand],
-    outside: [forearm],
-    box: boxAround([add(hand, room), subtract(hand, room), fingers], 0.04 * scene.span, scene),
+    outside: isOpen ? [forearm] : [forearm, beside],
+    box: boxAround(
+      [add(hand, room), subtract(hand, room), isOpen ? fingers : hand],
+      0.04 * scene.span,
+      scene,
+    ),
   });
 }
 

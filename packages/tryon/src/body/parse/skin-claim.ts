@@ -68,7 +68,8 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
     if (isCovered(i, limbs)) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
     if (isTanCloth && face.data[i] < 0) {
-      if (limbs > 0 && evidence.hasTanTop) return limit(limbs);
+      // A tan top's prompt may have taken the hand, whose colour then counts as the top's.
+      if (limbs > 0 && evidence.hasTanTop && evidence.top.data[i] > 0) return limit(limbs);
       if (limbs > 2) return 0;
       return limbs > -2 || isByArm(i) ? -LIMIT : RULED_OUT;
     }
