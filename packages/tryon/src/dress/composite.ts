@@ -81,9 +81,13 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
       const dark = near[x] + far[x] - near[x] * far[x];
       if (dark > FAINTEST) shade(colour, 3 * i, dark);
       const shown = (alpha[i] * (255 - hidden[at]) + 0.5) | 0;
-      for (let k = 0; k < 3; k++) {
-        const cloth = colour[3 * i + k];
-        pixels[4 * at + k] = shown === 255 ? cloth : mix(pixels[4 * at + k], cloth, shown / 255);
+      if (shown === 255) {
+        pixels[4 * at] = colour[3 * i];
+        pixels[4 * at + 1] = colour[3 * i + 1];
+        pixels[4 * at + 2] = colour[3 * i + 2];
+      } else {
+        for (let k = 0; k < 3; k++)
+          pixels[4 * at + k] = mix(pixels[4 * at + k], colour[3 * i + k], shown / 255);
       }
       if (shown > 127) surface[at] = Surface.Cloth;
     }

@@ -23,7 +23,7 @@ export interface Layer extends Box, Relief {
 /** A pixel averages up to this many samples each way, so that fine stripes do not shimmer. */
 const MOST_TAPS = 4;
 /** One sample stands for at most this many texture pixels each way; more makes thin lines jagged. */
-const WIDEST_TAP = 1.3;
+const WIDEST_TAP = 1.45;
 /** An enlarged outline is sharpened at most this much; more shows the cut-out's pixel steps. */
 const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */

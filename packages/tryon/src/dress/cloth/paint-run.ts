@@ -121,12 +121,22 @@ export function paintRun(layer: Layer, brush: Brush, y: number, first: number, l
         greenCover += (texel >>> 8) & EVEN_BYTES;
       }
     }
-    const share = here === Panel.None ? Math.min(near, 1) : near / 3;
+    const share = here === Panel.None ? Math.min(near, 1) : near * (1 / 3);
     const opacity = Math.min(1, valueAt(Plane.Opacity, x, y));
-    const cloth = 0.5 + edgeGain * (((greenCover >> 16) * perTap) / 255 - 0.5);
+    const cloth = 0.5 + edgeGain * ((greenCover >> 16) * perTap * (1 / 255) - 0.5);
     const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;
 
+    if (added > 0.999) {
+      // Most pixels are opaque, and need nothing of what was there.
+      alpha[at] = 1;
+      colour[3 * at] = ((redBlue & 0xffff) * perTap + 0.5) | 0;
+      colour[3 * at + 1] = ((greenCover & 0xffff) * perTap + 0.5) | 0;
+      colour[3 * at + 2] = ((redBlue >> 16) * perTap + 0.5) | 0;
+      slope[2 * at] = slopeX;
+      slope[2 * at + 1] = slopeY;
+      continue;
+    }
     const total = alpha[at] + added * (1 - alpha[at]);
     const fresh = added / total;
     alpha[at] = total;

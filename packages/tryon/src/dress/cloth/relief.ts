@@ -70,25 +70,29 @@ function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
   const low = Math.min(...offset.map((by, run) => by - REACH * width[run]));
   const high = Math.max(...offset.map((by, run) => by + REACH * width[run]));
   const margin = Math.max(-low, high);
+  const perPixel = width.map((pixels) => (under * SAMPLES) / (2 * REACH * pixels));
+  const height = strength.map((share, run) => share * width[run]);
+  const depth = strength.map((share) => Math.min(1, share / SHUT) * share);
+  const { x: alongX, y: alongY } = along;
 
   const lastRow = Math.min(box.height, Math.max(from.y, to.y) + margin - box.top);
   for (let y = Math.max(0, Math.min(from.y, to.y) - margin - box.top) | 0; y < lastRow; y++) {
     const rowStart = point(box.left - from.x, box.top + y - from.y);
     const [runAtLeft, asideAtLeft] = [dot(along, rowStart), cross(along, rowStart)];
+    const row = y * box.width;
     const byLength = columnsBetween(runAtLeft, along.x, 0, length);
     const byWidth = columnsBetween(asideAtLeft, -along.y, low, high);
-    const last = Math.min(box.width - 1, byLength[1], byWidth[1]);
+    const last = Math.floor(clamp(Math.min(byLength[1], byWidth[1]), -1, box.width - 1)) | 0;
     for (
       let x = Math.ceil(clamp(Math.max(byLength[0], byWidth[0]), 0, box.width)) | 0;
       x <= last;
       x++
     ) {
-      const run = (runAtLeft + along.x * x + 0.5) | 0;
-      const aside = (under * (asideAtLeft - along.y * x - offset[run])) / width[run];
-      if (aside <= -REACH || aside >= REACH) continue;
-      const at = ((aside + REACH) * (SAMPLES / (2 * REACH))) | 0;
-      rise[y * box.width + x] += strength[run] * width[run] * SECTION[at];
-      hollow[y * box.width + x] += Math.min(1, strength[run] / SHUT) * strength[run] * HOLLOW[at];
+      const run = (runAtLeft + alongX * x + 0.5) | 0;
+      const at = (SAMPLES / 2 + (asideAtLeft - alongY * x - offset[run]) * perPixel[run]) | 0;
+      if (at <= 0 || at >= SAMPLES) continue;
+      rise[row + x] += height[run] * SECTION[at];
+      hollow[row + x] += depth[run] * HOLLOW[at];
     }
   }
 }

@@ -16,7 +16,7 @@ function findRim({ width, height, alpha }: Layer): number[] {
   const rim: number[] = [];
   const down = (RADIUS * width) | 0;
   for (let y = RADIUS; y < height - RADIUS; y++) {
-    for (let i = y * width + RADIUS; i < (y + 1) * width - RADIUS; i++) {
+    for (let i = y * width + RADIUS, end = i + width - 2 * RADIUS; i < end; i++) {
       const around =
         alpha[i] + alpha[i - RADIUS] + alpha[i + RADIUS] + alpha[i - down] + alpha[i + down];
       if (around > 0.3 && around < 4.9) rim.push(i);

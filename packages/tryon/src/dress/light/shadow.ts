@@ -16,8 +16,8 @@ export type ShadowKind = typeof SHADOWS.cloth;
 
 /** A shadow is so soft that this many samples of its caster each way do for a cell. */
 const SAMPLES = 2;
-/** A shadow lighter than this changes no pixel. */
-export const FAINTEST = 0.004;
+/** A shadow lighter than this cannot be seen. */
+export const FAINTEST = 0.007;
 /** No shadow is darker than this. */
 const DEEPEST = 0.5;
 /** Light that has bounced off skin or cloth has its colour, so the weaker channels darken this much more. */
