@@ -216,6 +216,7 @@ describe('the tail of a long worn top', () => {
 
   it.each([
     ['tan', () => TAN],
+    ['pinstriped', ({ x }) => (x % 8 < 2 ? [170, 170, 180] : COLOURS.trousers)],
     ['checked', ({ x, y }) => (((x >> 3) + (y >> 3)) % 2 ? [200, 30, 30] : COLOURS.trousers)],
   ])('stays whole over %s trousers', (_, trousersAt) => {
     expect(belowCropTop(inTunic(trousersAt)).every(isWornTop)).toBe(true);

@@ -6,11 +6,12 @@ import { boundsOf, crop, paste } from '../../raster/box.ts';
 import { dilate } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { eachCovered } from '../../raster/runs.ts';
-import { subset } from '../../raster/sets.ts';
+import { subset, union, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
+import { backgroundOf } from './fill/backdrop.ts';
 import { isBelowArmhole, limbGauge, limbReach } from './limb-gauge.ts';
 import { colourOf, isArm } from './pixels.ts';
 import { WRIST } from './skin/anatomy.ts';
@@ -94,7 +95,8 @@ export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask):
     const side = region === Region.LeftArm ? 'left' : 'right';
     return isArmOver[side](x, y) && !isSlit[side](x, y);
   };
-  const front = subset(dilate(cover, BESIDE_CLOTH * body.span), isOver);
+  const near = dilate(cover, BESIDE_CLOTH * body.span);
+  const front = subset(without(near, without(union(fates, backgroundOf(body)), painted)), isOver);
   const box = boundsOf(front, EDGE.softness);
   if (!box) return front;
   // The outermost pixels still have the colour of the old cloth behind them.

@@ -12,8 +12,8 @@ import { backdropBrush, clearOf, rimOf } from './backdrop.ts';
 
 /** In pixels: an arm's soft edge lies this far outside its label. */
 const SOFT_EDGE = 2;
-/** How much of a renewed pixel is the renewed pixel above it. */
-const ROW_BLEND = 0.6;
+/** How much of a renewed pixel is the renewed pixel above it. For speed, every other row only repeats that. */
+const ROW_BLEND = 0.35;
 /** Out of 255: with this much erased round it, the rim starts to be renewed, is `fully`, and is a `cuff`. */
 const NEARNESS = { least: 3, fully: 25, cuff: 50 };
 
@@ -35,9 +35,11 @@ export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): 
       if (nearness <= NEARNESS.cuff && isBesideArm(i)) return;
       share = smoothstep(NEARNESS.least, NEARNESS.fully, nearness);
     } else if (!gone.data[i]) return;
-    brush(i, share);
     // Each row is mirrored about its own edge, which combs the backdrop unless rows are blended.
+    const isRepeat = y % 2 === 1 && renewed[i - width];
+    if (!isRepeat) brush(i, share);
+    if (renewed[i - width])
+      blendPixel(picture, i, picture, i - width, (isRepeat ? 1 : ROW_BLEND) * share);
     renewed[i] = 1;
-    if (renewed[i - width]) blendPixel(picture, i, picture, i - width, ROW_BLEND * share);
   });
 }

@@ -1,6 +1,6 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { Region } from '../../../body/types.ts';
-import { distance, forBothSides, point, type Side, SIDES } from '../../../geometry/point.ts';
+import { distance, forBothSides, point, type Side } from '../../../geometry/point.ts';
 import { boundsOf } from '../../../raster/box.ts';
 import { newMask } from '../../../raster/create.ts';
 import { indexAt } from '../../../raster/resample.ts';
@@ -76,7 +76,10 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   const { regions, span } = body;
   const isUpper = hangsFromShoulders(cut.kind);
   const waistband = (boundsOf(cover)?.top ?? 0) + 0.15 * span;
-  const sleeveTests = plan.keepsSleeves ? SIDES.map((side) => keptSleeveTest(request, side)) : [];
+  const sleeves = forBothSides((side) => keptSleeveTest(request, side));
+  const isKeptSleeve = (x: number, y: number, isCovered: boolean, isAside: boolean) =>
+    plan.keepsSleeves &&
+    (sleeves.left(x, y, isCovered, isAside) || sleeves.right(x, y, isCovered, isAside));
   const isSliver = forBothSides((side) => sliverTest(request, side));
   const reachesShoes = cut.kind === 'trousers' && fit.hem > 1.85;
   const repaintsShins =
@@ -88,11 +91,10 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
 
   const ofTop = (x: number, y: number, covered: number) => {
     if (hood?.data[y * regions.width + x]) return Fate.Stays;
-    if (covered === 255 && !plan.keepsSleeves) return Fate.Goes;
+    if (covered === 255) return isKeptSleeve(x, y, true, false) ? Fate.Over : Fate.Goes;
     const below = hem.below(x, y);
     const isUnder = hem.isUnder(x, y);
-    if (sleeveTests.some((test) => test(x, y, covered > 127, below < 0 || !isUnder)))
-      return Fate.Over;
+    if (isKeptSleeve(x, y, covered > 127, below < 0 || !isUnder)) return Fate.Over;
     if (below >= 0) return !plan.keepsTail ? Fate.Tail : isUnder ? Fate.Stays : Fate.Goes;
     if (!plan.keepsNeck) return Fate.Goes;
     const depth = fromShoulders(figure.trunk, point(x, y)).depth / span;
@@ -105,7 +107,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   };
   const ofTopOverLower = (x: number, y: number, covered: number) => {
     if (!fit.tucksTop) return Fate.Over;
-    if (sleeveTests.some((test) => test(x, y, covered > 127, false))) return Fate.Over;
+    if (isKeptSleeve(x, y, covered > 127, false)) return Fate.Over;
     return y < waistband ? Fate.Stays : ofLower(x, y);
   };
   const fateOf = (region: number, x: number, y: number, covered: number) => {
