@@ -4,54 +4,10 @@ import { Region } from '../../body/types.ts';
 import { mirrored, read, svg } from '../../garment/__tests__/flat-lay.ts';
 import { between, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { newMask } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
-import { measureFigure } from '../figure/measure-figure.ts';
-import { regionAt } from '../figure/probe.ts';
-import { readScene } from '../light/scene.ts';
-import { makeUnderlay } from '../underlay/make-underlay.ts';
-import { rgbGap } from '../underlay/pixels.ts';
-import { onLattice } from '../underlay/skin/painter.ts';
-import { shadeSkin } from '../underlay/skin/skin-tone.ts';
-import { withScraps } from '../underlay/worn/scraps.ts';
-import { withTrueShoes } from '../underlay/worn/true-shoes.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, SPAN } from './dummy.ts';
-
-const isSkin = ([r, g, b]) => r > g + 15 && g > b + 8 && r > 110;
-const isWornTop = ([r, g, b]) => b > r + 50 && b > g + 30;
-const along = (body, from, to, share) => between(body.pose[from].left, body.pose[to].left, share);
-const vest = () => dummyGarment({ sleeve: 'none' });
-const shortDress = () =>
-  dummyGarment({ kind: 'dress', sleeve: 'none', length: 'thigh', hemY: 330 });
-
-function repainted(body, change) {
-  body.regions.data.forEach((region, i) => {
-    const [label, colour] = change(region, pointOf(body.regions, i)) ?? [];
-    if (!colour) return;
-    body.regions.data[i] = label;
-    body.photo.data.set(colour, 4 * i);
-  });
-  return body;
-}
-
-const NO_FIT = { pieces: [], sleeveEnd: { left: 0, right: 0 }, hem: 0 };
-
-/** The underlay for a sleeveless garment that covers nothing. */
-function underlayOf(body, kind, changes = {}) {
-  const garment = dummyGarment({ kind, sleeve: 'none' });
-  return makeUnderlay({
-    body,
-    garment,
-    cut: garment.cut,
-    figure: measureFigure(body),
-    scene: readScene(body),
-    fit: NO_FIT,
-    cover: newMask(body.photo),
-    sleeveCover: newMask(body.photo),
-    ...changes,
-  });
-}
+import { isSkin, isWornTop, along, vest, shortDress, repainted, underlayOf } from './beneath.ts';
 
 describe('what shows beneath a new garment', () => {
   it('is the neck under a deep neckline, but neither the chest nor the worn top', () => {
@@ -152,101 +108,6 @@ describe('what shows beneath a new garment', () => {
     const shin = steps(0, 0.9, 8).map((share) => along(body, 'knee', 'ankle', share));
     expect(shin.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
     expect(colourAt(picture, point(240, 500))).toEqual(COLOURS.ground);
-  });
-});
-
-describe('painted skin', () => {
-  const greenAt = (picture, p) => colourAt(picture, p)[1];
-
-  it.each([-1, 1])('is brighter on the side that the light comes from, %d', (sideLight) => {
-    const body = dummyBody({ wornSleeve: 1.95 });
-    const { picture } = underlayOf(body, 'top', { scene: { ...readScene(body), sideLight } });
-    const { x, y } = along(body, 'elbow', 'wrist', 0.3);
-    expect(greenAt(picture, point(x + 6 * sideLight, y))).toBeGreaterThan(
-      greenAt(picture, point(x - 6 * sideLight, y)) + 8,
-    );
-  });
-
-  it('turns redder in the shade, and not grey', () => {
-    const [red, green, blue] = shadeSkin(COLOURS.skin, 0.7).map(
-      (value, k) => value / COLOURS.skin[k],
-    );
-    expect(red).toBeGreaterThan(green + 0.05);
-    expect(blue).toBeLessThan(green);
-  });
-
-  it('has no hole round the outside of an elbow that is bent double', () => {
-    const body = dummyBody({ wornSleeve: 1.6, raise: 1.4, bend: 2.3 });
-    const { picture } = underlayOf(body, 'top');
-    const { x, y } = body.pose.elbow.left;
-    const round = steps(0, 2 * Math.PI, 24).map((turn) =>
-      point(x + 5 * Math.cos(turn), y + 5 * Math.sin(turn)),
-    );
-    expect(round.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
-  });
-
-  it('keeps a sharp edge when it is painted on a lattice', () => {
-    const paintAt = (x, y) => ({
-      colour: [0, x > 9 ? 200 : y, 0],
-      depth: x,
-      clothed: 0,
-      sureness: 1,
-    });
-    const quickly = onLattice(paintAt, { left: 0, top: 0, width: 20, height: 20 }, 4);
-    for (const x of steps(0, 19, 20)) expect(quickly(x, 7)).toEqual(paintAt(x, 7));
-  });
-});
-
-describe('the tail of a long worn top', () => {
-  const TAN = [200, 165, 135];
-  const inTunic = (trousersAt = () => COLOURS.trousers) =>
-    repainted(dummyBody(), (region, p) => {
-      if (region !== Region.LowerCloth) return undefined;
-      return p.y < 305 ? [Region.UpperCloth, COLOURS.top] : [region, trousersAt(p)];
-    });
-  const belowCropTop = (body) => {
-    const picture = dress(body, dummyGarment({ length: 'waist', hemY: 150 }));
-    return steps(215, 265, 6).map((x) => colourAt(picture, point(x, 292)));
-  };
-
-  it('gives way to plain trousers', () => {
-    for (const colour of belowCropTop(inTunic()))
-      expect(rgbGap(colour, COLOURS.trousers)).toBeLessThan(20);
-  });
-
-  it.each([
-    ['tan', () => TAN],
-    ['pinstriped', ({ x }) => (x % 8 < 2 ? [170, 170, 180] : COLOURS.trousers)],
-    ['checked', ({ x, y }) => (((x >> 3) + (y >> 3)) % 2 ? [200, 30, 30] : COLOURS.trousers)],
-  ])('stays whole over %s trousers', (_, trousersAt) => {
-    expect(belowCropTop(inTunic(trousersAt)).every(isWornTop)).toBe(true);
-  });
-});
-
-describe('misread pixels', () => {
-  it('count as the worn cuff where they are thin and stick out of it', () => {
-    const { x, y } = along(dummyBody(), 'shoulder', 'elbow', 0.5);
-    const corner = point(Math.round(x) - 18, Math.round(y) - 6);
-    const body = repainted(dummyBody(), (region, p) =>
-      region === Region.Background && p.y === corner.y && p.x >= corner.x && p.x < x
-        ? [Region.LeftArm, [30, 25, 25]]
-        : undefined,
-    );
-    expect(regionAt(withScraps(body), corner)).toBe(Region.UpperCloth);
-    expect(regionAt(withScraps(body), body.pose.elbow.left)).toBe(Region.LeftArm);
-  });
-
-  it.each([
-    ['a bunched hem', COLOURS.trousers, Region.LowerCloth],
-    ['a boot', [150, 40, 20], Region.Shoes],
-  ])('above the ankle are told apart: %s', (_, shaft, label) => {
-    const body = repainted(dummyBody(), (_region, { x, y }) =>
-      Math.abs(x - 212) < 14 && y > 505 && y < 559
-        ? [Region.Shoes, y < 525 ? shaft : [150, 40, 20]]
-        : undefined,
-    );
-    expect(regionAt(withTrueShoes(body), point(212, 515))).toBe(label);
-    expect(regionAt(withTrueShoes(body), point(212, 545))).toBe(Region.Shoes);
   });
 });
 

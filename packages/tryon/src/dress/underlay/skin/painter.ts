@@ -17,7 +17,7 @@ export interface Paint {
 }
 
 /** Undefined is well off the part. */
-export type PaintAt = (x: number, y: number) => Paint | undefined;
+type PaintAt = (x: number, y: number) => Paint | undefined;
 
 /** A model of a part of the body without its clothes. */
 export interface Painter {
