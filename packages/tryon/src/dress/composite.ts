@@ -3,6 +3,7 @@ import { point } from '../geometry/point.ts';
 import { nearestOn } from '../geometry/polyline.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { boxAround, type Box } from '../raster/box.ts';
+import { lumaAt } from '../raster/lab.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
@@ -14,7 +15,6 @@ import {
   type Shadow,
   type ShadowKind,
 } from './light/shadow.ts';
-import { lightnessAt } from './light/surfaces.ts';
 import type { Underlay } from './types.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
@@ -61,8 +61,7 @@ function castShadow(
         const { distance } = nearestOn(seam, point(left + x, top + y));
         dark *= smoothstep(SEAM_REACH.none, SEAM_REACH.full, distance / body.span);
       }
-      if (surface[at] === Surface.Cloth)
-        dark *= 1 + ON_DARK_CLOTH * (1 - lightnessAt(pixels, at) / 255);
+      if (surface[at] === Surface.Cloth) dark *= 1 + ON_DARK_CLOTH * (1 - lumaAt(pixels, at) / 255);
       shade(pixels, 4 * at, dark);
     }
   }

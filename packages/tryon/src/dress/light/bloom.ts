@@ -3,8 +3,8 @@ import { smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { coarsen, type Coarse } from '../../raster/coarse.ts';
 import { fieldOf } from '../../raster/create.ts';
+import { lumaAt } from '../../raster/lab.ts';
 import type { Mask } from '../../raster/types.ts';
-import { lightnessAt } from './surfaces.ts';
 
 /** The levels between which the background starts to dazzle, and does. */
 const DAZZLE = { from: 205, to: 250 };
@@ -18,7 +18,7 @@ const STRENGTH = 0.55;
 export function readDazzle({ photo, regions, span }: Body, glare: number): Coarse {
   const dazzle = fieldOf(photo, (i) =>
     regions.data[i] === Region.Background
-      ? glare * smoothstep(DAZZLE.from, DAZZLE.to, lightnessAt(photo.data, i))
+      ? glare * smoothstep(DAZZLE.from, DAZZLE.to, lumaAt(photo.data, i))
       : 0,
   );
   return coarsen(dazzle, Math.ceil((REACH * span) / CELLS));

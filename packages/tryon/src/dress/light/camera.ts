@@ -1,7 +1,7 @@
 import { Region, type Body } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
+import { lumaAt } from '../../raster/lab.ts';
 import type { Sample } from './samples.ts';
-import { lightnessAt } from './surfaces.ts';
 
 /** The marks that the camera leaves on everything in a photo. */
 export interface Camera {
@@ -23,7 +23,7 @@ const GRAIN = { follow: 1.2, most: 3 };
 /** A sharp edge makes most of its step in one pixel; a soft one needs several. */
 function softnessOf({ photo: { data }, regions }: Body): number {
   const stepAt = (i: number, reach: number) =>
-    Math.abs(lightnessAt(data, i + 1 + reach) - lightnessAt(data, i - reach));
+    Math.abs(lumaAt(data, i + 1 + reach) - lumaAt(data, i - reach));
   const widths: number[] = [];
   for (let i = 3; i < regions.data.length - 4; i += 7) {
     if (regions.data[i] === Region.Background) continue;
@@ -36,7 +36,7 @@ function softnessOf({ photo: { data }, regions }: Body): number {
 /** Even a pale person in a pale room has pupils and nostrils, so most pixels are looked at. */
 function darkestOf({ photo: { data } }: Body): number {
   let darkest = 255;
-  for (let i = 0; i < data.length / 4; i += 3) darkest = Math.min(darkest, lightnessAt(data, i));
+  for (let i = 0; i < data.length / 4; i += 3) darkest = Math.min(darkest, lumaAt(data, i));
   return darkest;
 }
 
@@ -45,7 +45,7 @@ export function readCamera(body: Body, samples: Sample[]): Camera {
   const roughness = samples
     .filter(({ region }) => region === Region.Face)
     .map(({ index, lightness }) =>
-      Math.abs(lightness - (lightnessAt(data, index - 1) + lightnessAt(data, index + 1)) / 2),
+      Math.abs(lightness - (lumaAt(data, index - 1) + lumaAt(data, index + 1)) / 2),
     );
   return {
     black: interpolate(HAZE.darkest, HAZE.lift, darkestOf(body)),

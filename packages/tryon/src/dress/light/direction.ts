@@ -1,7 +1,8 @@
 import { Region, type Body } from '../../body/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, steps } from '../../geometry/series.ts';
-import { BLACK_LEVEL, FACE, lightnessAt, SKIN, SURFACES } from './surfaces.ts';
+import { lumaAt } from '../../raster/lab.ts';
+import { BLACK_LEVEL, FACE, SKIN, SURFACES } from './surfaces.ts';
 
 /** How the photo's light falls across the body. */
 export interface Direction {
@@ -34,8 +35,7 @@ export function readDirection({ photo, regions: { width, height, data }, span }:
       if (end - start < NARROWEST * span || data[start] === Region.Background) continue;
       const from = (edge: number, other: number, part: number[]) =>
         part.reduce(
-          (sum, t) =>
-            sum + BLACK_LEVEL + lightnessAt(photo.data, Math.floor(edge + t * (other - edge))),
+          (sum, t) => sum + BLACK_LEVEL + lumaAt(photo.data, Math.floor(edge + t * (other - edge))),
           0,
         );
       const both = (part: number[]) => from(start, end, part) + from(end, start, part);

@@ -1,5 +1,5 @@
 import type { Body } from '../../body/types.ts';
-import { lightnessAt } from './surfaces.ts';
+import { lumaAt } from '../../raster/lab.ts';
 
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 79;
@@ -14,7 +14,7 @@ export interface Sample {
 export const samplesOf = ({ photo, regions: { data } }: Body): Sample[] =>
   Array.from({ length: Math.floor((data.length - 2) / STRIDE) }, (_, n) => {
     const index = 1 + n * STRIDE;
-    return { index, region: data[index], lightness: lightnessAt(photo.data, index) };
+    return { index, region: data[index], lightness: lumaAt(photo.data, index) };
   });
 
 /** The lightness of the samples in some regions, or in all. */
