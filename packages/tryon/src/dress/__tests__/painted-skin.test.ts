@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
+import { readScene } from '../light/scene.ts';
 import { onLattice } from '../underlay/skin/painter.ts';
 import { shadeSkin } from '../underlay/skin/skin-tone.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';

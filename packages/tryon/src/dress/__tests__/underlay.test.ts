@@ -7,7 +7,16 @@ import { steps } from '../../geometry/series.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, SPAN } from './dummy.ts';
-import { isSkin, isWornTop, along, vest, shortDress, repainted, underlayOf } from './beneath.ts';
+import {
+  isSkin,
+  isWornTop,
+  along,
+  vest,
+  shortDress,
+  NO_FIT,
+  repainted,
+  underlayOf,
+} from './beneath.ts';
 
 describe('what shows beneath a new garment', () => {
   it('is the neck under a deep neckline, but neither the chest nor the worn top', () => {
