@@ -1,5 +1,5 @@
 import { Region, type Body } from '../../body/types.ts';
-import { scale, SIDES, type Pair, type Point, type Side } from '../../geometry/point.ts';
+import { distance, scale, SIDES, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { median, smoothSeries } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
 import { mostReach, usualReach } from './build.ts';
@@ -13,6 +13,8 @@ import type { Arm, Row } from './types.ts';
 const BENEATH_ARM = 0.04;
 /** A bare arm that shows less than this many spans only peeps out from behind the trunk. */
 const PEEPING_ARM = 0.16;
+/** In spans: cloth leaves room for this much round a wrist, even where it hides the hand. */
+const WRIST = 0.15;
 /** On the far side the trunk hides the arm, so it is as wide as it looks, or this share of the model. */
 const FAR_SIDE = 0.8;
 /** Below the crotch the legs may part, so background no longer ends a slice. */
@@ -84,8 +86,9 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
     const beyond = stepFrom(centre, across, SIGN[side] * most);
     if (skin > 2 && most - least < PEEPING_ARM * span) {
       const isHand = locate(arms[side], beyond).position >= 2;
-      if (isHand && arms[side].isBehind && !arms[side].showsHand)
-        return { reach: most, room: Infinity };
+      const { isBehind, showsHand, joints } = arms[side];
+      const isPastWrist = isHand && distance(beyond, joints[2]) > WRIST * span;
+      if (isPastWrist && isBehind && !showsHand) return { reach: most, room: Infinity };
       return isHand
         ? { reach: least + skin / 3, room: least + skin / 2 }
         : { reach: least, room: least + skin / 5 };
