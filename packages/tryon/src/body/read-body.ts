@@ -3,6 +3,7 @@ import { matteHair, openGapsInHair } from './hair-matte.ts';
 import { openPhoto } from './open-photo.ts';
 import { decideMaterials } from './parse/decide-materials.ts';
 import { gatherEvidence } from './parse/gather-evidence.ts';
+import { keepBracelets } from './parse/keep-bracelets.ts';
 import { nameRegions } from './parse/name-regions.ts';
 import { openGapsBesideArms } from './parse/open-gaps.ts';
 import { setScene } from './parse/scene.ts';
@@ -25,6 +26,7 @@ export async function readBody(models: Models, photoBytes: Uint8Array): Promise<
   const regions = settleEdges(scene, coarse, photo);
   const skinTone = skinToneOf(photo, regions, span);
   openGapsBesideArms(photo, regions, skinTone);
+  keepBracelets(regions, pose, span);
   const hair = matteHair(photo, regions, span);
   openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
 

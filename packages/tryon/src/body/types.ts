@@ -41,6 +41,9 @@ export const Region = {
 
 export const ARM_REGION: Pair<number> = { left: Region.LeftArm, right: Region.RightArm };
 
+export const isArm = (region: number): boolean =>
+  region === Region.LeftArm || region === Region.RightArm;
+
 /** A photo, read once. Points are in the photo's pixels. */
 export interface Body {
   photo: Picture;

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { newMask, newPicture } from '../../raster/create.ts';
 import { rgbToLab, toLab } from '../../raster/lab.ts';
 import { matteHair } from '../hair-matte.ts';
+import { keepBracelets } from '../parse/keep-bracelets.ts';
 import { openGapsBesideArms } from '../parse/open-gaps.ts';
 import { settleEdges } from '../parse/settle-edges.ts';
 import { skinLikeness } from '../parse/skin-likeness.ts';
@@ -71,4 +72,15 @@ it('finds a loose strand of fair hair on a dark top', () => {
   const row = matteHair(picture, labels, 200).data.subarray(100 * 200);
   expect(Math.min(row[40], row[87])).toBeGreaterThan(200);
   expect(Math.max(row[84], row[150])).toBeLessThan(20);
+});
+
+it('takes a thin band across the wrist for a bracelet, and leaves a cuff', () => {
+  const isCloth = (x) => x < 40 || (x >= 52 && x < 55);
+  const { labels } = columns(100, (x) => [
+    isCloth(x) ? Region.UpperCloth : Region.LeftArm,
+    [0, 0, 0],
+  ]);
+  const wrist = { x: 50, y: 50 };
+  keepBracelets(labels, { wrist: { left: wrist, right: wrist } }, 100);
+  expect([labels.data[5038], labels.data[5053]]).toEqual([Region.UpperCloth, Region.LeftArm]);
 });

@@ -1,6 +1,6 @@
 import type { Rgb } from '../../raster/lab.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
-import { Region } from '../types.ts';
+import { Region, isArm } from '../types.ts';
 
 /** In sRGB steps: a backdrop nearer the skin's colour than this cannot be told from it. */
 const LEAST_CONTRAST = 110;
@@ -11,7 +11,6 @@ const NEAR_BACKDROP = 0.3;
 const SKIN_WARMTH = 0.6;
 
 const warmth = ([red, , blue]: Rgb) => red - blue;
-const isArm = (region: number) => region === Region.LeftArm || region === Region.RightArm;
 
 /** Lets the backdrop run on into the thin end of a gap beside an arm, which the grid misses. In place. */
 export function openGapsBesideArms({ data }: Picture, regions: Mask, skinTone: Rgb): void {

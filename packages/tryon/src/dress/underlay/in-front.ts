@@ -1,4 +1,4 @@
-import { ARM_REGION, Region } from '../../body/types.ts';
+import { ARM_REGION, Region, isArm } from '../../body/types.ts';
 import { forBothSides, type Point, point, type Side } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
@@ -13,7 +13,7 @@ import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
 import { backgroundOf } from './fill/backdrop.ts';
 import { isBelowArmhole, limbGauge, limbReach } from './limb-gauge.ts';
-import { colourOf, isArm } from './pixels.ts';
+import { colourOf } from './pixels.ts';
 import { WRIST } from './skin/anatomy.ts';
 import { type BareArm, bareArmsOf } from './skin/bare-arm.ts';
 import { Fate } from './worn/sort-worn.ts';

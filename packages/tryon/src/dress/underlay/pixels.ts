@@ -1,11 +1,8 @@
-import { type Body, Region } from '../../body/types.ts';
+import type { Body } from '../../body/types.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Picture } from '../../raster/types.ts';
-
-export const isArm = (region: number): boolean =>
-  region === Region.LeftArm || region === Region.RightArm;
 
 /** Moves a pixel's colour towards that of a pixel of another picture. */
 export function blendPixel(

@@ -1,8 +1,8 @@
-import { type Body, Region } from '../../../body/types.ts';
+import { type Body, Region, isArm } from '../../../body/types.ts';
 import { eachCovered } from '../../../raster/runs.ts';
 import { union, without } from '../../../raster/sets.ts';
 import type { Canvas } from '../canvas.ts';
-import { blendPixel, isArm } from '../pixels.ts';
+import { blendPixel } from '../pixels.ts';
 
 /** In pixels: this much of an arm's edge is tinted by the cloth that lay beside it. */
 const FRINGE = 2;

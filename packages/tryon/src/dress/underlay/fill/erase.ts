@@ -1,4 +1,4 @@
-import { type Body, Region } from '../../../body/types.ts';
+import { type Body, Region, isArm } from '../../../body/types.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import { boxBlur } from '../../../raster/blur.ts';
 import { coarseAt, coarsen } from '../../../raster/coarse.ts';
@@ -7,7 +7,7 @@ import { dilate } from '../../../raster/morphology.ts';
 import { eachCovered } from '../../../raster/runs.ts';
 import { without } from '../../../raster/sets.ts';
 import type { Canvas } from '../canvas.ts';
-import { blendPixel, isArm } from '../pixels.ts';
+import { blendPixel } from '../pixels.ts';
 import { backdropBrush, clearOf, rimOf } from './backdrop.ts';
 
 /** In pixels: an arm's soft edge lies this far outside its label. */

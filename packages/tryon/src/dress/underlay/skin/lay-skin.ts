@@ -1,4 +1,4 @@
-import { type Body, Region } from '../../../body/types.ts';
+import { type Body, Region, isArm } from '../../../body/types.ts';
 import { noise, scatter } from '../../../geometry/noise.ts';
 import { scale } from '../../../geometry/point.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
@@ -17,7 +17,7 @@ import type { Mask } from '../../../raster/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
 import { backdropBrush } from '../fill/backdrop.ts';
-import { blendColour, isArm, mixRgb, setPixel } from '../pixels.ts';
+import { blendColour, mixRgb, setPixel } from '../pixels.ts';
 import { onLattice, type Painter } from './painter.ts';
 import { flushed, shadeSkin } from './skin-tone.ts';
 

@@ -1,5 +1,5 @@
 import { headAxes } from '../../../body/skeleton.ts';
-import { type Body, Region } from '../../../body/types.ts';
+import { type Body, Region, isArm } from '../../../body/types.ts';
 import { distance, type Pair, type Point, point, SIDES } from '../../../geometry/point.ts';
 import { boxBlur } from '../../../raster/blur.ts';
 import { boundsOf, eachInBox } from '../../../raster/box.ts';
@@ -8,7 +8,7 @@ import { maskOfLabels } from '../../../raster/create.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { LONG_HAIR } from '../fill/hair-behind.ts';
-import { colourOf, colourOfRegion, hueGap, isArm, rgbGap } from '../pixels.ts';
+import { colourOf, colourOfRegion, hueGap, rgbGap } from '../pixels.ts';
 import { cuffCornersOf } from './cuff-corners.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
