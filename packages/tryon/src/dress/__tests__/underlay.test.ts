@@ -28,8 +28,13 @@ describe('what shows beneath a new garment', () => {
   });
 
   it("is a lining in the new cloth's own colour below the skin's limit", () => {
-    const picture = dress(dummyBody(), dummyGarment({ neckDepth: 90 }));
+    const picture = dress(dummyBody(), dummyGarment({ sleeve: 'none', neckDepth: 90 }));
     expect(isCloth(colourAt(picture, point(240, 168)))).toBe(true);
+  });
+
+  it('is the worn top in the open front of a cardigan', () => {
+    const picture = dress(dummyBody(), dummyGarment({ neckDepth: 90 }));
+    for (const y of [135, 168]) expect(isWornTop(colourAt(picture, point(240, y)))).toBe(true);
   });
 
   it.each([0.5, 1.95])('is a whole bare arm where a sleeve reached to %d', (wornSleeve) => {

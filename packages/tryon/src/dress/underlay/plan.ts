@@ -24,6 +24,8 @@ const LONGEST_GUESS = 0.7;
 const LEAST_COLLAR = 0.035;
 /** In square spans: a neckline that shows this much of a hood has room for it. */
 const ROOM_FOR_HOOD = 0.09;
+/** A neckline this many chest widths deep is a cardigan's or a jacket's. */
+const OPEN_FRONT = 0.62;
 /** In radians: a painted knee that is bent further than this does not look real. */
 const MOST_BEND = 0.95;
 /** A standing person's thigh looks at least this share as long as their shin. */
@@ -59,6 +61,13 @@ function collarArea({ body, figure, cover }: UnderlayRequest): number {
     }),
   );
   return showing.length * step * step;
+}
+
+/** Such a garment is worn over a top, so the worn one stays in its opening. */
+function hasOpenFront({ garment: { shape }, cut }: UnderlayRequest): boolean {
+  if (shape.hangsFrom !== 'shoulders' || cut.sleeve === 'none') return false;
+  const { neck, neckFront, seam } = shape.torso;
+  return neckFront.y - neck.left.y > OPEN_FRONT * distance(seam.left[0], seam.right[0]);
 }
 
 const isLongGuess = (wornEnd: number, newEnd: number) =>
@@ -146,6 +155,7 @@ export function planUnderlay(request: UnderlayRequest): Plan {
         ),
     keepsNeck:
       neckOf(body) !== 'bare' ||
+      hasOpenFront(request) ||
       (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
     hoodIsOver: neckOf(body) === 'hooded' && collarArea(request) < ROOM_FOR_HOOD,
     keepsTail: keepsTail(request, keepsSleeves),
