@@ -116,6 +116,14 @@ describe('refining a coarse outline', () => {
     expect(errorOf(found, truth)).toBeLessThan(0.02);
   });
 
+  it('opens a short slit that a sleeve closes at both ends', async () => {
+    const slit = '<rect x="500" y="450" width="7" height="50" fill="#fff"/>';
+    const { picture, truth } = await photograph(mirrored(LONG_HALF, '#623'), WHITE);
+    const withSlit = await decode(svg(WHITE + mirrored(LONG_HALF, '#623') + slit));
+    expect(holds(refineOnPlainGround(picture, truth, LONG_TOP), 503, 475)).toBe(true);
+    expect(holds(refineOnPlainGround(withSlit.picture, truth, LONG_TOP), 503, 475)).toBe(false);
+  });
+
   it('follows a strap that colour alone lost, and not a joint in the floor', async () => {
     const bodice = 'M383 380 L483 300 L545 400 V790 H383Z';
     const floor = `<rect width="768" height="1024" fill="#ccb"/><rect x="283" width="4" height="1024" fill="#776"/>`;

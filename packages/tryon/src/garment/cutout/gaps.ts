@@ -26,7 +26,7 @@ const SHADED_BANK = 32;
 /** Gaps run up and down; stripes and lettering of the ground's colour are lower than this. */
 const LOWEST_GAP = 22;
 /** A gap that is closed below must be this tall, or it is taken for a print. */
-const LOWEST_CLOSED_GAP = 60;
+const LOWEST_CLOSED_GAP = 40;
 /** Shaded ground: its most tint and depth, its most share of the garment, and its half width. */
 const SHADE = { tint: 3, depth: DEEPEST_SHADOW, share: 0.04, legsShare: 0.15, radius: 18 };
 
