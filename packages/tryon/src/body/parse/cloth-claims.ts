@@ -1,13 +1,15 @@
 import { SIDES } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { median, steps } from '../../geometry/series.ts';
-import { fieldOf, newField } from '../../raster/create.ts';
-import type { Field } from '../../raster/types.ts';
+import { steps } from '../../geometry/series.ts';
+import { eachCovered, medianOver } from '../../raster/runs.ts';
+import { above, subset } from '../../raster/sets.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
-import { LIMIT, limit, RULED_OUT } from './logits.ts';
-import { overlap, type Palette, paletteOf } from './palette.ts';
-import { nearBones, readAt, type Scene } from './scene.ts';
+import { absent, LIMIT, limit, RULED_OUT } from './logits.ts';
+import { nearBones } from './near-bones.ts';
+import { overlap, paletteOf } from './palette.ts';
+import { readAt, type Scene } from './scene.ts';
 
 /** Down the spine: where a top most often ends, and the limits of both garments. */
 const LEVEL = { waist: 0.95, lowestTop: 1.6, highestWaistband: 0.4 };
@@ -27,65 +29,53 @@ function waistLevel({ pose }: Scene, lower: Field): number {
   return Math.max(LEVEL.waist, steps(0.6, 1.45, 18).find(isLower) ?? 0);
 }
 
-/** The sleeves' logits, where the colour is not rather the lower garment's. */
-function sleeveClaim(
-  scene: Scene,
-  { sleeves }: Evidence,
-  topColours: Palette,
-  lowerColours: Palette,
-): Field {
-  const { bins } = scene;
-  return fieldOf(scene, (i) =>
-    lowerColours[bins[i]] > 0.01 + 4 * topColours[bins[i]]
-      ? -LIMIT
-      : Math.max(sleeves.left.data[i], sleeves.right.data[i]),
-  );
-}
-
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */
-export function clothClaims(scene: Scene, evidence: Evidence, skin: Field, hair: Field) {
-  const { width, height, pose, outline } = scene;
-  const { top, lower, hasTanTop } = evidence;
+export function clothClaims(
+  scene: Scene,
+  evidence: Evidence,
+  reach: Mask,
+  skin: Field,
+  hair: Field,
+) {
+  const { pose, outline, bins } = scene;
+  const { top, lower, sleeves, hasTanTop } = evidence;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
   const waist = waistLevel(scene, lower);
-  const [topColours, lowerColours] = [top, lower].map(({ data }) =>
-    paletteOf(scene.bins, (i) => data[i] > 1),
-  );
+  const [topColours, lowerColours] = [top, lower].map((part) => paletteOf(bins, above(part, 1)));
   const [up, most] =
     overlap(topColours, lowerColours) > ONE_CLOTH
       ? [-LEAN.oneCloth, LEAN.oneCloth]
       : [LEAN.up, LEAN.down];
-  const sleeves = sleeveClaim(scene, evidence, topColours, lowerColours).data;
   const seenArms = SIDES.filter((side) => pose.wrist[side].visibility > 0.5);
-  const isOnArm = nearBones(
+  const onArm = nearBones(
     scene,
     seenArms.map((side) => armBones(pose, side).slice(0, 3)),
     HALF_SLEEVE,
   );
-  const claims = { upper: newField(scene), lower: newField(scene) };
-  for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++) {
-      const below = lower.data[i];
-      // A sleeve may lie on the lap.
-      if (sleeves[i] > 0 && below > -LIMIT && skin.data[i] < 0 && isOnArm(i)) {
-        claims.upper.data[i] = LIMIT;
-        claims.lower.data[i] = -LIMIT;
-        continue;
-      }
-      const down = spine.down(x, y);
-      const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
-      // A tan top's prompt takes in the hands and the neck too.
-      const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
-      const above = isFree ? Math.max(own, sleeves[i]) : own;
-      const isOpen = above * below > 0 || (down > waist && above > 0 && above < 2 && below > -2);
-      const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), up, most) : 0;
-      const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
-      claims.upper.data[i] =
-        down > LEVEL.lowestTop || isOnHead ? RULED_OUT : limit(above) - Math.max(lean, 0);
-      claims.lower.data[i] =
-        down < LEVEL.highestWaistband ? RULED_OUT : limit(below) + Math.min(lean, 0);
+  const claims = { upper: absent(scene, RULED_OUT), lower: absent(scene, RULED_OUT) };
+  eachCovered(reach, (i, x, y) => {
+    const below = lower.data[i];
+    const isLowerColour = lowerColours[bins[i]] > 0.01 + 4 * topColours[bins[i]];
+    const sleeve = isLowerColour ? -LIMIT : Math.max(sleeves.left.data[i], sleeves.right.data[i]);
+    // A sleeve may lie on the lap.
+    if (sleeve > 0 && below > -LIMIT && skin.data[i] < 0 && onArm.data[i]) {
+      claims.upper.data[i] = LIMIT;
+      claims.lower.data[i] = -LIMIT;
+      return;
     }
-  }
+    const down = spine.down(x, y);
+    const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
+    // A tan top's prompt takes in the hands and the neck too.
+    const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
+    const over = isFree ? Math.max(own, sleeve) : own;
+    const isOpen = over * below > 0 || (down > waist && over > 0 && over < 2 && below > -2);
+    const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), up, most) : 0;
+    const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
+    claims.upper.data[i] =
+      down > LEVEL.lowestTop || isOnHead ? RULED_OUT : limit(over) - Math.max(lean, 0);
+    claims.lower.data[i] =
+      down < LEVEL.highestWaistband ? RULED_OUT : limit(below) + Math.min(lean, 0);
+  });
   return claims;
 }
 
@@ -94,8 +84,12 @@ export function shoeClaim({ pose, width }: Scene, { shoes, likeness }: Evidence)
   const shins =
     Math.min(...SIDES.map((side) => (pose.knee[side].y + pose.ankle[side].y) / 2)) * width;
   const ankles = Math.min(pose.ankle.left.y, pose.ankle.right.y) * width;
-  const areTan =
-    median(likeness.data.filter((_, i) => i > ankles && shoes.data[i] > 1)) > TAN_SHOES;
-  const isShin = (i: number) => !areTan && i < ankles && likeness.data[i] > 0.2;
-  return fieldOf(shoes, (i) => (i > shins && !isShin(i) ? limit(shoes.data[i]) : RULED_OUT));
+  const feet = subset(above(shoes, 1), (i) => i > ankles);
+  const areTan = medianOver(feet, (i) => likeness.data[i]) > TAN_SHOES;
+  const claim = absent(shoes, RULED_OUT);
+  for (let i = Math.max(0, Math.ceil(shins)); i < claim.data.length; i++) {
+    const isShin = !areTan && i < ankles && likeness.data[i] > 0.2;
+    if (!isShin) claim.data[i] = limit(shoes.data[i]);
+  }
+  return claim;
 }

@@ -1,14 +1,17 @@
 import { boxBlur } from '../../raster/blur.ts';
+import { boundsOf, type Box, crop } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { fieldOf, maskOfLabels, newMask } from '../../raster/create.ts';
+import { maskOfLabels, newField, newMask } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import { toLab } from '../../raster/lab.ts';
+import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
+import { eachCovered } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { claimsOf } from './claims.ts';
+import { claimsOf, reachOf } from './claims.ts';
 import { dropIslands } from './drop-islands.ts';
 import type { Evidence } from './gather-evidence.ts';
+import { absent } from './logits.ts';
 import { reclaimLostCorners } from './lost-corners.ts';
 import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
@@ -28,19 +31,29 @@ const DISTANCE_COST = 14;
 /** Sure patches smaller than this, in square spans, are noise. */
 const LEAST_PATCH = 0.004;
 
+/** In spans: no material is sought further than this from where it is sure. */
+const FURTHEST = 0.6;
+
 /** Pixels that one material alone claims. */
-function sureLabels(scene: Scene, claims: Field[]): Mask {
+function sureLabels(scene: Scene, claims: Field[], reach: Mask): Mask {
   const labels = newMask(scene);
-  for (let i = 0; i < labels.data.length; i++) {
-    let [sure, claimants] = [UNDECIDED, 0];
+  eachCovered(reach, (i) => {
+    let sure: number = UNDECIDED;
+    let claimants = 0;
     for (let k = 0; k < claims.length; k++) {
       if (claims[k].data[i] > 0) claimants++;
       if (claims[k].data[i] > 1.5) sure = k;
     }
     const isDoubtful = sure === Material.Background && scene.outline.data[i] > 0;
     labels.data[i] = claimants === 1 && !isDoubtful ? sure : UNDECIDED;
-  }
+  });
   return labels;
+}
+
+/** A material's score in a box, beyond which it has none. */
+interface Score {
+  box: Box;
+  values: Float32Array;
 }
 
 function scoreMaterial(
@@ -49,65 +62,90 @@ function scoreMaterial(
   claim: Field,
   sure: Mask,
   { skin, likeness }: Evidence,
-) {
-  const { bins, span } = scene;
-  if (!sure.data.includes(material)) return fieldOf(scene, () => -Infinity);
+  frame: Box,
+): Score | undefined {
+  const { bins, span, width } = scene;
   const patches = keepComponents(
     maskOfLabels(sure, material),
     ({ area }) => area > LEAST_PATCH * span * span,
   );
-  const palette = paletteOf(bins, (i) => patches.data[i] > 0);
-  const unseen = COLOUR_WEIGHT * Math.log(LEAST_SHARE);
-  for (let bin = 0; bin < palette.length; bin++)
-    palette[bin] = palette[bin]
-      ? COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(palette[bin], MOST_SHARE))
-      : unseen;
-  const away = distanceTo(patches).data;
   const isSkin = material === Material.Skin;
-
-  const score = fieldOf(scene, (i) => {
-    const colour = palette[bins[i]] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
-    // Backdrop, and what looks like skin, may show far from any that is sure.
-    const reach =
-      material === Material.Background || (isSkin && likeness.data[i] > 0.05) ? 0.15 : 1;
-    return claim.data[i] + colour - DISTANCE_COST * Math.min(away[i] / span, reach);
-  });
-  return boxBlur(score, 1);
+  const isBackdrop = material === Material.Background;
+  const box = isSkin || isBackdrop ? frame : boundsOf(patches, FURTHEST * span);
+  if (!box) return undefined;
+  const palette = paletteOf(bins, patches);
+  const colourScores = new Float32Array(palette.length);
+  const score = distanceTo(crop(patches, box));
+  const values = score.data;
+  for (let y = 0, at = 0; y < box.height; y++) {
+    for (let i = (box.top + y) * width + box.left, end = i + box.width; i < end; i++, at++) {
+      const bin = bins[i];
+      colourScores[bin] ||=
+        COLOUR_WEIGHT * Math.log(LEAST_SHARE + Math.min(palette[bin], MOST_SHARE));
+      const colour = colourScores[bin] + (isSkin ? 4 * skin.data[i] - 1.5 : 0);
+      // Backdrop, and what looks like skin, may show far from any that is sure.
+      const reach = isBackdrop || (isSkin && likeness.data[i] > 0.05) ? 0.15 : 1;
+      values[at] = claim.data[i] + colour - DISTANCE_COST * Math.min(values[at] / span, reach);
+    }
+  }
+  return { box, values: boxBlur(score, 1).data };
 }
 
 /** Opens the gaps beside arms and between legs, which every model tends to bridge. */
-function favourBackdrop(scene: Scene, sure: Mask, person: Field, score: Float32Array): void {
-  const { picture, colours } = scene;
-  const expected = toLab(fillUnknown(picture, erode(maskOfLabels(sure, Material.Background), 2)));
-  const misfit = boxBlur(
-    fieldOf(scene, (i) => {
-      const l = colours.l.data[i] - expected.l.data[i];
-      const a = colours.a.data[i] - expected.a.data[i];
-      const b = colours.b.data[i] - expected.b.data[i];
-      return Math.min((l * l + a * a + b * b) / BACKDROP.spread ** 2, 8);
-    }),
-    1,
-  );
-  for (let i = 0; i < score.length; i++) {
-    const fit = Math.exp(-misfit.data[i] / 2);
-    score[i] += BACKDROP.bonus * fit - BACKDROP.penalty;
-    if (person.data[i] > 0 && fit < ON_PERSON.fit) score[i] -= ON_PERSON.penalty;
+function favourBackdrop(
+  scene: Scene,
+  wall: LabPlanes,
+  person: Field,
+  { box, values }: Score,
+): void {
+  const { colours } = scene;
+  const misfits = newField(scene);
+  for (let i = 0; i < misfits.data.length; i++) {
+    const l = colours.l.data[i] - wall.l.data[i];
+    const a = colours.a.data[i] - wall.a.data[i];
+    const b = colours.b.data[i] - wall.b.data[i];
+    misfits.data[i] = Math.min((l * l + a * a + b * b) / BACKDROP.spread ** 2, 8);
   }
+  const misfit = boxBlur(crop(misfits, box), 1).data;
+  const someone = crop(person, box).data;
+  for (let i = 0; i < values.length; i++) {
+    const fit = misfit[i] > 7.9 ? 0.02 : Math.exp(-misfit[i] / 2);
+    values[i] += BACKDROP.bonus * fit - BACKDROP.penalty;
+    if (someone[i] > 0 && fit < ON_PERSON.fit) values[i] -= ON_PERSON.penalty;
+  }
+}
+
+function bestLabels(scores: (Score | undefined)[], reach: Mask): Mask {
+  const labels = newMask(reach);
+  const best = absent(reach, -Infinity).data;
+  scores.forEach((score, material) => {
+    if (!score) return;
+    const { box, values } = score;
+    for (let y = 0, at = 0; y < box.height; y++) {
+      for (
+        let i = (box.top + y) * reach.width + box.left, end = i + box.width;
+        i < end;
+        i++, at++
+      ) {
+        if (!reach.data[i] || values[at] <= best[i]) continue;
+        best[i] = values[at];
+        labels.data[i] = material;
+      }
+    }
+  });
+  return labels;
 }
 
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */
 export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
-  const claims = claimsOf(scene, evidence);
-
-  const sure = sureLabels(scene, claims);
-  const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence).data);
-  favourBackdrop(scene, sure, evidence.person, scores[Material.Background]);
-  const labels = newMask(scene);
-  for (let i = 0; i < labels.data.length; i++) {
-    let best = 0;
-    for (let k = 1; k < scores.length; k++) if (scores[k][i] > scores[best][i]) best = k;
-    labels.data[i] = best;
-  }
+  const reach = reachOf(scene, evidence);
+  const claims = claimsOf(scene, evidence, reach);
+  const sure = sureLabels(scene, claims, reach);
+  const frame = boundsOf(reach, 1)!;
+  const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence, frame));
+  const wall = toLab(fillUnknown(scene.picture, erode(maskOfLabels(sure, Material.Background), 2)));
+  favourBackdrop(scene, wall, evidence.person, scores[Material.Background]!);
+  const labels = bestLabels(scores, reach);
   dropIslands(scene, labels, claims, evidence.likeness);
   reclaimLostCorners(scene, labels);
   claimWaistband(scene, labels, claims[Material.Upper]);

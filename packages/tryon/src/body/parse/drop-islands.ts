@@ -1,12 +1,15 @@
 import { distance, SIDES } from '../../geometry/point.ts';
-import { findComponents, keepComponents } from '../../raster/components.ts';
+import { keepComponents, piecesOf } from '../../raster/components.ts';
 import { invert, maskOfLabels } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
+import { paintRuns, runsOf } from '../../raster/runs.ts';
+import { above } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, middle } from '../skeleton.ts';
 import { Material, UNDECIDED } from './material.ts';
+import { nearBones } from './near-bones.ts';
 import { paletteOf } from './palette.ts';
-import { nearBones, type Scene } from './scene.ts';
+import type { Scene } from './scene.ts';
 
 /** Patches smaller than this, in square spans, take the material round them. */
 const LEAST_AREA = { any: 0.0007, unsupported: 0.03 };
@@ -41,40 +44,39 @@ function dropPieces(
   span: number,
   supports: (index: number) => boolean,
 ): void {
-  const { data } = labels;
-  if (!data.includes(material)) return;
-  const { ids, parts } = findComponents(maskOfLabels(labels, material));
-  const support = new Int32Array(parts.length + 1);
-  for (let i = 0; i < data.length; i++) if (ids[i] && supports(i)) support[ids[i]]++;
-  const isDropped = new Uint8Array(parts.length + 1);
-  for (const { id, area: size } of parts) {
-    const least = support[id] > 0.15 * size ? LEAST_AREA.any : LEAST_AREA.unsupported;
+  for (const { runs, area: size } of piecesOf(maskOfLabels(labels, material))) {
+    const isLarge = size >= LEAST_AREA.unsupported * span * span;
     // The lower garment is in one piece with what is on the legs.
-    const isAdrift = material === Material.Lower && support[id] === 0;
-    if (size < least * span * span || isAdrift) isDropped[id] = 1;
+    if (isLarge && material !== Material.Lower) continue;
+    let support = 0;
+    for (const { y, from, to } of runs) {
+      for (let x = from; x < to; x++) if (supports(y * labels.width + x)) support++;
+    }
+    const isKept = isLarge
+      ? support > 0
+      : support > 0.15 * size && size >= LEAST_AREA.any * span * span;
+    if (!isKept) paintRuns(labels, runs, UNDECIDED);
   }
-  for (let i = 0; i < data.length; i++) if (isDropped[ids[i]]) data[i] = UNDECIDED;
 }
 
 /** Removes specks, prints that passed for skin or hair, and whatever is not joined to the person. */
 export function dropIslands(scene: Scene, labels: Mask, claims: Field[], likeness: Field): void {
   const { span, pose, bins, width, height } = scene;
-  const { data } = labels;
-  const person = keepComponents(
+  const strays = keepComponents(
     invert(maskOfLabels(labels, Material.Background)),
-    (part, largest) => part.area > 0.02 * largest,
+    (part, largest) => part.area <= 0.02 * largest,
   );
-  for (let i = 0; i < data.length; i++) if (!person.data[i]) data[i] = Material.Background;
+  paintRuns(labels, runsOf(strays), Material.Background);
 
-  const topColours = paletteOf(bins, (i) => claims[Material.Upper].data[i] > 1);
+  const topColours = paletteOf(bins, above(claims[Material.Upper], 1));
   const isWatch = (i: number) =>
     SIDES.some((side) => distance(pose.wrist[side], pointOf(scene, i)) < 0.16 * span);
-  const isOnTrunk = nearBones(scene, [[middle(pose.shoulder), middle(pose.hip)]], 0.4);
+  const trunk = nearBones(scene, [[middle(pose.shoulder), middle(pose.hip)]], 0.4);
   const isOddOnTrunk = (i: number) =>
-    (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) && isOnTrunk(i);
+    (likeness.data[i] < 0.05 || claims[Material.Skin].data[i] < -8) && trunk.data[i] > 0;
   const hips = Math.min(middle(pose.hip).y, height - 3) * width;
   const isClaimed = (material: number) => (i: number) => claims[material].data[i] > 0;
-  dropPieces(labels, Material.Background, span, (i) => scene.outline.data[i] < 0 || !isOnTrunk(i));
+  dropPieces(labels, Material.Background, span, (i) => scene.outline.data[i] < 0 || !trunk.data[i]);
   for (const material of [Material.Hair, Material.Skin, Material.Shoes])
     dropPieces(labels, material, span, isClaimed(material));
   // An arm often cuts off a scrap of the top, which no prompt then reaches.

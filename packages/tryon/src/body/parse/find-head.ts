@@ -1,13 +1,16 @@
 import { type Point, SIDES } from '../../geometry/point.ts';
-import { nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
+import { boundsOf, crop, paste } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
-import { fieldOf, maskWhere } from '../../raster/create.ts';
+import { invert, newField, newMask } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
-import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
-import type { Field } from '../../raster/types.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above, subset, without } from '../../raster/sets.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso } from '../skeleton.ts';
 import { absent } from './logits.ts';
+import { nearBones } from './near-bones.ts';
 import { paletteOf } from './palette.ts';
 import { readAt, type Scene } from './scene.ts';
 
@@ -20,11 +23,9 @@ export async function findFace(scene: Scene, skin: Field): Promise<Field> {
     outside: [head.at(0, -1.45), onTorso(scene.pose, 0, 0.4)],
   });
   // The prompt also answers, here and there, to fair hair and to hands.
-  const kept = keepComponents(
-    maskWhere(scene, (i) => face.data[i] > 0),
-    (part, largest) => part.area > 0.15 * largest,
-  );
-  return fieldOf(scene, (i) => (face.data[i] > 0 && !kept.data[i] ? -3 : face.data[i]));
+  const strays = keepComponents(above(face, 0), (part, largest) => part.area <= 0.15 * largest);
+  eachCovered(strays, (i) => (face.data[i] = -3));
+  return face;
 }
 
 /** Places round the face, in head units, in each of which one point of hair is sought. */
@@ -41,17 +42,25 @@ const OVER_SHOULDERS = [2, 3, 4].flatMap((down) => [
 ]);
 /** A point is prompted only this deep inside likely hair, in head units. */
 const LEAST_DEPTH = 0.12;
+/** In head units from the line through the face, where any hair ends. */
+const HAIR_REACH = 3;
 
-function deepestPoints(scene: Scene, places: typeof ROUND_FACE, isHair: (i: number) => boolean) {
+function deepestPoints(scene: Scene, places: typeof ROUND_FACE, hair: Mask): Point[] {
   const head = headAxes(scene.pose);
-  const depth = distanceTo(maskWhere(scene, (i) => !isHair(i)));
-  return places.flatMap(({ across, down }): Point[] =>
-    steps(down[0], down[1], 9)
-      .flatMap((y) => steps(across[0], across[1], 13).map((x) => head.at(x, y)))
-      .filter((at) => inFrame(scene, at) && readAt(depth, at) > LEAST_DEPTH * head.unit)
-      .sort((a, b) => readAt(depth, b) - readAt(depth, a))
-      .slice(0, 1),
-  );
+  const box = boundsOf(hair, 2);
+  if (!box) return [];
+  const depth = paste(newField(scene), distanceTo(invert(crop(hair, box))), box);
+  return places.flatMap(({ across, down }) => {
+    let deepest: Point[] = [];
+    let most = LEAST_DEPTH * head.unit;
+    for (const y of steps(down[0], down[1], 9)) {
+      for (const at of steps(across[0], across[1], 13).map((x) => head.at(x, y))) {
+        if (inFrame(scene, at) && readAt(depth, at) > most)
+          [deepest, most] = [[at], readAt(depth, at)];
+      }
+    }
+    return deepest;
+  });
 }
 
 /** Hair, or whatever covers it: a hat, a hood or a scarf stays on as hair does. */
@@ -61,22 +70,22 @@ export async function findHair(scene: Scene, person: Field, face: Field): Promis
   const arms = SIDES.map((side) => armBones(pose, side).slice(1));
   const isFree = (i: number) =>
     Math.max(person.data[i], scene.outline.data[i] - 2) > 0 && face.data[i] < 0;
-  const crown = maskWhere(scene, (i) => {
-    if (!isFree(i)) return false;
-    const { x, y } = pointOf(scene, i);
-    if (head.down(x, y) > 1.3 || Math.abs(head.across(x, y)) > 2.2) return false;
-    return arms.every((bones) => nearestOn(bones, { x, y }).distance > 0.12 * span);
-  });
-  const onHead = deepestPoints(scene, ROUND_FACE, (i) => crown.data[i] > 0);
+  const round = (from: number, to: number) =>
+    nearBones(scene, [[head.at(0, from), head.at(0, to)]], (HAIR_REACH * head.unit) / span);
+  const crown = subset(
+    without(round(-1, 1), nearBones(scene, arms, 0.12)),
+    (i, x, y) => isFree(i) && head.down(x, y) <= 1.3 && Math.abs(head.across(x, y)) <= 2.2,
+  );
+  const onHead = deepestPoints(scene, ROUND_FACE, crown);
   if (onHead.length === 0) return absent(scene);
 
-  const hairColours = paletteOf(bins, (i) => crown.data[i] > 0);
-  const chest = new Set(
-    steps(0.3, 0.6, 20).flatMap((down) =>
-      steps(-1, 1, 30).map((across) => indexAt(scene, onTorso(pose, across, down))),
-    ),
-  );
-  const clothColours = paletteOf(bins, (i) => chest.has(i));
+  const hairColours = paletteOf(bins, crown);
+  const chest = newMask(scene);
+  for (const down of steps(0.3, 0.6, 20)) {
+    for (const across of steps(-1, 1, 30))
+      chest.data[indexAt(scene, onTorso(pose, across, down))] = 255;
+  }
+  const clothColours = paletteOf(bins, chest);
   const isLong = (at: Point) =>
     onHead.some(
       ({ x, y }) => head.down(x, y) > 0.25 && head.across(x, y) * head.across(at.x, at.y) > 0,
@@ -84,7 +93,10 @@ export async function findHair(scene: Scene, person: Field, face: Field): Promis
   const hanging = deepestPoints(
     scene,
     OVER_SHOULDERS,
-    (i) => isFree(i) && hairColours[bins[i]] > 0.004 + 3 * clothColours[bins[i]],
+    subset(
+      round(2, 4),
+      (i) => isFree(i) && hairColours[bins[i]] > 0.004 + 3 * clothColours[bins[i]],
+    ),
   ).filter(isLong);
   return scene.segment({
     inside: [...onHead, ...hanging],

@@ -2,14 +2,17 @@ import { forBothSides, type Point, point, SIDES } from '../../geometry/point.ts'
 import { atIndex } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { boundsOf, type Box, boxAround } from '../../raster/box.ts';
-import { findComponents, largestComponent } from '../../raster/components.ts';
-import { area, fieldOf, maskWhere, newMask } from '../../raster/create.ts';
-import { close, dilate, open } from '../../raster/morphology.ts';
-import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
+import { keepComponents, largestComponent, overlaps } from '../../raster/components.ts';
+import { area, maskWhere, newMask } from '../../raster/create.ts';
+import { close, open } from '../../raster/morphology.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above, subset } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
 import { chestPoints, clearOfForearms } from './find-top.ts';
 import { absent, LIMIT } from './logits.ts';
+import { nearBones } from './near-bones.ts';
 import { type Palette, paletteOf } from './palette.ts';
 import { readAt, type Scene } from './scene.ts';
 
@@ -33,10 +36,14 @@ const shareAt = (scene: Scene, palette: Palette, at: Point) =>
   palette[scene.bins[indexAt(scene, at)]];
 
 function coloursRound(scene: Scene, points: Point[]): Palette {
-  const marked = newMask(scene);
-  for (const at of points) marked.data[indexAt(scene, at)] = 255;
-  const near = dilate(marked, 0.15 * scene.span).data;
-  return paletteOf(scene.bins, (i) => near[i] > 0);
+  return paletteOf(
+    scene.bins,
+    nearBones(
+      scene,
+      points.map((at) => [at]),
+      0.15,
+    ),
+  );
 }
 
 function onLegs({ scene, mayBeCloth }: Search, places: number[]): Point[] {
@@ -77,9 +84,12 @@ function findTail(search: Search, limbs: Field[]): Mask {
     (i) =>
       colours[bins[i]] > 0.02 + 4 * footColours[bins[i]] && limbs.every(({ data }) => data[i] < -1),
   );
-  const { ids } = findComponents(close(open(alike, 1), 0.04 * span));
-  const pieces = points.map((at) => ids[indexAt(scene, at)]);
-  return maskWhere(scene, (i) => ids[i] > 0 && pieces.includes(ids[i]));
+  const prompted = nearBones(
+    scene,
+    points.map((at) => [at]),
+    1 / span,
+  );
+  return keepComponents(close(open(alike, 1), 0.04 * span), (piece) => overlaps(piece, prompted));
 }
 
 /** Points just under the waistband, without which the answer fades before it gets there. */
@@ -107,11 +117,10 @@ function boxBelowTop(
   const { pose, span, outline } = scene;
   const spine = spineAxes(pose);
   const ankles = Math.max(pose.ankle.left.y, pose.ankle.right.y);
-  const rest = maskWhere(scene, (i) => {
-    if (outline.data[i] < 0 || !isLeft(i)) return false;
-    const { x, y } = pointOf(scene, i);
-    return spine.down(x, y) > 0.55 && y < ankles;
-  });
+  const rest = subset(
+    above(outline, 0),
+    (i, x, y) => y < ankles && spine.down(x, y) > 0.55 && isLeft(i),
+  );
   const box = boundsOf(largestComponent(open(rest, 0.05 * span)), 0.02 * span);
   if (!box) return undefined;
   const corners = [point(box.left, box.top), point(box.left + box.width, box.top + box.height)];
@@ -129,7 +138,7 @@ export async function findLower(
   const search: Search = {
     scene,
     top,
-    topColours: paletteOf(bins, (i) => top.data[i] > 1),
+    topColours: paletteOf(bins, above(top, 1)),
     mayBeCloth: (at) =>
       inFrame(scene, at) && readAt(skin, at) < 0.3 && limbs.every((limb) => readAt(limb, at) < -1),
   };
@@ -158,10 +167,12 @@ export async function findLower(
       inside,
     ),
   });
-  return {
-    top: fieldOf(scene, (i) => (tail.data[i] ? LIMIT : top.data[i])),
-    lower: fieldOf(scene, (i) => (tail.data[i] ? -LIMIT : lower.data[i])),
-  };
+  const withTail = { ...top, data: top.data.slice() };
+  eachCovered(tail, (i) => {
+    withTail.data[i] = LIMIT;
+    lower.data[i] = -LIMIT;
+  });
+  return { top: withTail, lower };
 }
 
 export async function findShoes(scene: Scene, person: Field): Promise<Field> {

@@ -1,7 +1,7 @@
 import { SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { boundsOf } from '../../raster/box.ts';
-import { maskWhere } from '../../raster/create.ts';
+import { above } from '../../raster/sets.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, onTorso } from '../skeleton.ts';
 import { readAt, type Scene } from './scene.ts';
@@ -17,9 +17,6 @@ export function findPerson(scene: Scene): Promise<Field> {
   return scene.segment({
     inside: points.filter((at) => readAt(outline, at) > 2),
 
-    box: boundsOf(
-      maskWhere(scene, (i) => outline.data[i] > 0),
-      0.03 * span,
-    ),
+    box: boundsOf(above(outline, 0), 0.03 * span),
   });
 }

@@ -2,16 +2,18 @@ import { type Point, point, type Side, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
-import { maskWhere } from '../../raster/create.ts';
 import { colourDistance, labAt } from '../../raster/lab.ts';
-import { indexAt, inFrame, pointOf } from '../../raster/resample.ts';
+import { indexAt, inFrame } from '../../raster/resample.ts';
+import { subset, union, without } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle, onTorso, spineAxes } from '../skeleton.ts';
+import { nearBones } from './near-bones.ts';
 import { readAt, type Scene } from './scene.ts';
 
 /** Forearms and hands lie within this many spans of their bones. */
 const FOREARM_REACH = 0.2;
 const UPPER_ARM_REACH = 0.16;
+const HALF_TORSO = 0.45;
 /** A point with less skin likeness than this is safe to prompt as cloth. */
 const NOT_SKIN = 0.15;
 /** In CIE76: two points this close in colour are taken for one cloth. */
@@ -22,22 +24,27 @@ export const clearOfForearms = ({ pose, span }: Scene, at: Point) =>
     (side) => nearestOn(armBones(pose, side).slice(1), at).distance > FOREARM_REACH * span,
   );
 
-/** On a turned body the near upper arm lies over the torso. */
-const clearOfUpperArms = ({ pose, span }: Scene, at: Point) =>
-  SIDES.every(
-    (side) => nearestOn(armBones(pose, side).slice(0, 2), at).distance > UPPER_ARM_REACH * span,
-  );
-
 /** The pixels of the torso between two levels, without the arms that cross it. */
 export function torsoPatch(scene: Scene, from: number, to: number): Mask {
   const spine = spineAxes(scene.pose);
-  const reach = (0.45 * scene.span) / spine.unit;
-  return maskWhere(scene, (i) => {
-    if (scene.outline.data[i] < 1) return false;
-    const at = pointOf(scene, i);
-    const down = spine.down(at.x, at.y);
-    const isOnTorso = down > from && down < to && Math.abs(spine.across(at.x, at.y)) < reach;
-    return isOnTorso && clearOfForearms(scene, at) && clearOfUpperArms(scene, at);
+  const arms = SIDES.map((side) => armBones(scene.pose, side));
+  const [forearms, upperArms] = [
+    nearBones(
+      scene,
+      arms.map((bones) => bones.slice(1)),
+      FOREARM_REACH,
+    ),
+    // On a turned body the near upper arm lies over the torso.
+    nearBones(
+      scene,
+      arms.map((bones) => bones.slice(0, 2)),
+      UPPER_ARM_REACH,
+    ),
+  ];
+  const column = nearBones(scene, [[spine.at(0, from), spine.at(0, to)]], HALF_TORSO);
+  return subset(without(column, union(forearms, upperArms)), (i, x, y) => {
+    const down = spine.down(x, y);
+    return scene.outline.data[i] >= 1 && down > from && down < to;
   });
 }
 

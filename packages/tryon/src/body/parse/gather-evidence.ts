@@ -9,7 +9,8 @@ import { findFace, findHair } from './find-head.ts';
 import { findLower, findShoes } from './find-lower.ts';
 import { findPerson } from './find-person.ts';
 import { chestLevel, findTop, torsoPatch } from './find-top.ts';
-import { nearBones, type Scene } from './scene.ts';
+import { nearBones } from './near-bones.ts';
+import type { Scene } from './scene.ts';
 import { faceColour, isTan, skinLikeness, unlikeCloth } from './skin-likeness.ts';
 
 /** What the segmenter says of each part, as logits. The parts may overlap and leave gaps. */
@@ -69,7 +70,7 @@ export async function gatherEvidence(scene: Scene): Promise<Evidence> {
   const isArm = (i: number) => bareArms.left.data[i] > -1 || bareArms.right.data[i] > -1;
   const hands = SIDES.map((side) => forearmAndHand(scene, side));
   const nearHand = nearBones(scene, hands, HAND_ON_THIGH);
-  const legSkin = onLimbs(fieldOf(scene, (i) => (isArm(i) && nearHand(i) ? 0 : skin.data[i])));
+  const legSkin = onLimbs(fieldOf(scene, (i) => (nearHand.data[i] && isArm(i) ? 0 : skin.data[i])));
   const legs = forBothSides((side) =>
     findBareStretches(scene, legSkin, legBones(pose, side), [0.1, 2]),
   );

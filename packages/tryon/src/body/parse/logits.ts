@@ -10,8 +10,8 @@ export const RULED_OUT = -3 * LIMIT;
 export const limit = (logit: number): number => clamp(logit, -LIMIT, LIMIT);
 
 /** The logits of something that is not there. */
-export function absent(size: Size): Field {
+export function absent(size: Size, logit = -10): Field {
   const field = newField(size);
-  field.data.fill(-10);
+  field.data.fill(logit);
   return field;
 }

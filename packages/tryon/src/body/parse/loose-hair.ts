@@ -1,8 +1,8 @@
 import { boxBlur } from '../../raster/blur.ts';
-import { boxAround, eachInBox } from '../../raster/box.ts';
-import { area, fieldOf, maskWhere } from '../../raster/create.ts';
-import { distanceTo } from '../../raster/distance.ts';
-import { open } from '../../raster/morphology.ts';
+import { boxAround, crop, eachInBox, paste } from '../../raster/box.ts';
+import { area, invert, newField, newMask } from '../../raster/create.ts';
+import { dilate, open } from '../../raster/morphology.ts';
+import { above, intersection, subset } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, spineAxes } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -24,16 +24,12 @@ const LOOSE_ENDS = 0.25;
 const LEAST_LONG_HAIR = 0.004;
 
 /** Where the picture is rough over more than the width of an edge. */
-function streaked({ colours: { l } }: Scene): Mask {
+function streaked(l: Field): Mask {
   const even = boxBlur(l, 1).data;
-  const roughness = boxBlur(
-    fieldOf(l, (i) => Math.min(Math.abs(l.data[i] - even[i]), 3 * STREAK)),
-    1,
-  ).data;
-  return open(
-    maskWhere(l, (i) => roughness[i] > STREAK),
-    2.5,
-  );
+  const roughness = newField(l);
+  for (let i = 0; i < even.length; i++)
+    roughness.data[i] = Math.min(Math.abs(l.data[i] - even[i]), 3 * STREAK);
+  return open(above(boxBlur(roughness, 1), STREAK), 2.5);
 }
 
 /** Gives the hair the locks beside the neck, and takes a collar or the throat from it. In place. */
@@ -55,28 +51,28 @@ export function settleLooseHair(
     bins,
     (i) => face.data[i] > 2 && acrossAt(i) < 0.6 && downAt(i) > 0.3,
   );
-  const backdropColours = paletteOf(bins, (i) => claims.background.data[i] > FIRM);
-  const looksLikeHair = resemblance(scene, isCrown, isTop).data;
-  const isShort =
-    area(maskWhere(scene, (i) => hair.data[i] > 1 && downAt(i) > 1.2)) <
-    LEAST_LONG_HAIR * span * span;
-  const streaks = streaked(scene).data;
-  const toHair = distanceTo(maskWhere(scene, (i) => hair.data[i] > 0)).data;
-  const isLooseEnd = (i: number) =>
-    streaks[i] > 0 && toHair[i] < LOOSE_ENDS * span && claims.background.data[i] < 0;
+  const backdropColours = paletteOf(bins, above(claims.background, FIRM));
   const box = boxAround(
     [-2.6, 2.6].flatMap((across) => [head.at(across, 0), head.at(across, 4.5)]),
     0,
     scene,
   );
+  const inBox = paste(newMask(scene), invert(newMask(box)), box);
+  const looksLikeHair = resemblance(scene, inBox, isCrown, isTop).data;
+  const isShort =
+    area(subset(above(hair, 1), (i) => downAt(i) > 1.2)) < LEAST_LONG_HAIR * span * span;
+  const looseEnds = intersection(
+    paste(newMask(scene), streaked(crop(scene.colours.l, box)), box),
+    dilate(above(hair, 0), LOOSE_ENDS * span),
+  ).data;
+  const isLooseEnd = (i: number) => looseEnds[i] > 0 && claims.background.data[i] < 0;
 
   eachInBox(box, scene, (_, i, x, y) => {
-    const [across, down] = [acrossAt(i), downAt(i)];
-    const [asHair, asTop, asSkin] = [
-      hairColours[bins[i]],
-      topColours[bins[i]],
-      skinColours[bins[i]],
-    ];
+    const across = Math.abs(head.across(x, y));
+    const down = head.down(x, y);
+    const asHair = hairColours[bins[i]];
+    const asTop = topColours[bins[i]];
+    const asSkin = skinColours[bins[i]];
     if (down > 0.5 && asHair < MAIN_COLOUR && backdropColours[bins[i]] > 0.03 + asHair) {
       claims.hair.data[i] -= 2 * FIRM;
       return;

@@ -1,10 +1,11 @@
 import { boxBlur } from '../../raster/blur.ts';
-import { findComponents } from '../../raster/components.ts';
-import { invert, maskOfLabels, maskWhere } from '../../raster/create.ts';
-import { distanceTo } from '../../raster/distance.ts';
+import { keepComponents, overlaps } from '../../raster/components.ts';
+import { invert, maskOfLabels } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { toLab } from '../../raster/lab.ts';
 import { close, dilate, open } from '../../raster/morphology.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { intersection, subset, union, without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { onTorso } from '../skeleton.ts';
 import { Material } from './material.ts';
@@ -22,33 +23,31 @@ const FOLD = 0.1;
 
 /** The pieces that lie against the person and end within reach. Others are patches of the wall. */
 function attachedPieces(lost: Mask, person: Mask, far: Mask): Mask {
-  const { ids } = findComponents(open(lost, 1));
-  const piecesBeside = (mask: Mask, gap: number) => {
-    const { data } = dilate(mask, gap);
-    return new Set(ids.filter((id, i) => id > 0 && data[i] > 0));
-  };
-  const attached = piecesBeside(person, 3);
-  for (const id of piecesBeside(far, 2)) attached.delete(id);
-  return maskWhere(lost, (i) => ids[i] > 0 && attached.has(ids[i]));
+  const [byPerson, byFar] = [dilate(person, 3), dilate(far, 2)];
+  return keepComponents(
+    open(lost, 1),
+    (piece) => overlaps(piece, byPerson) && !overlaps(piece, byFar),
+  );
 }
 
 /** Gives a garment the corners that passed for backdrop, such as one cut off by an arm. In place. */
 export function reclaimLostCorners(scene: Scene, labels: Mask): void {
   const { bins, span, width, picture, colours, pose } = scene;
   const person = invert(maskOfLabels(labels, Material.Background));
-  const toPerson = distanceTo(person).data;
-  const far = maskWhere(labels, (i) => toPerson[i] > REACH * span);
+  const near = dilate(person, REACH * span);
+  const far = invert(near);
   if (!far.data.includes(255)) return;
   const wall = toLab(fillUnknown(picture, far));
-  const wallColours = paletteOf(bins, (i) => far.data[i] > 0);
+  const wallColours = paletteOf(bins, far);
   const lightness = boxBlur(colours.l, 1).data;
   const waist = onTorso(pose, 0, 0.6).y * width;
+  const rim = without(near, person);
 
   for (const material of [Material.Upper, Material.Lower]) {
-    const clothColours = paletteOf(bins, (i) => labels.data[i] === material);
-    const near = dilate(maskOfLabels(labels, material), 2 * REACH * span).data;
-    const lost = maskWhere(labels, (i) => {
-      if (i < waist || !near[i] || person.data[i] || far.data[i]) return false;
+    const cloth = maskOfLabels(labels, material);
+    const clothColours = paletteOf(bins, cloth);
+    const lost = subset(intersection(rim, dilate(cloth, 2 * REACH * span)), (i) => {
+      if (i < waist || clothColours[bins[i]] < LEAST_SHARE.hue) return false;
       const [asCloth, asWall] = [clothColours[bins[i]], wallColours[bins[i]]];
       if (lightness[i] > wall.l.data[i] + UNLIKE_SHADOW.lighter)
         return asCloth > Math.max(LEAST_SHARE.lighter, asWall);
@@ -61,13 +60,10 @@ export function reclaimLostCorners(scene: Scene, labels: Mask): void {
     if (!lost.data.includes(255)) continue;
     const found = attachedPieces(lost, person, far);
     if (!found.data.includes(255)) continue;
-    const round = dilate(found, FOLD * span).data;
-    const whole = close(
-      maskWhere(labels, (i) => found.data[i] + person.data[i] > 0),
-      FOLD * span,
-    ).data;
-    for (let i = 0; i < whole.length; i++) {
-      if (whole[i] && round[i] && labels.data[i] === Material.Background) labels.data[i] = material;
-    }
+    const whole = intersection(
+      close(union(found, person), FOLD * span),
+      dilate(found, FOLD * span),
+    );
+    eachCovered(whole, (i) => (labels.data[i] ||= material));
   }
 }

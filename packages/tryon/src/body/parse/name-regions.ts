@@ -1,15 +1,16 @@
-import { type Point, SIDES } from '../../geometry/point.ts';
+import { type Point, point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
-import { newMask } from '../../raster/create.ts';
-import { pointOf } from '../../raster/resample.ts';
+import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { eachCovered } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, frontArm, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { Material } from './material.ts';
+import { nearBones } from './near-bones.ts';
 import { partArms } from './part-arms.ts';
-import { nearBones, type Scene } from './scene.ts';
+import type { Scene } from './scene.ts';
 
 const REGION_OF_MATERIAL = {
   [Material.Background]: Region.Background,
@@ -82,22 +83,22 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     ]),
   ];
   const arms = SIDES.map((side) => armBones(pose, side));
-  const [isOnArm, isByArm] = [ARM_REACH.least, ARM_REACH.most].map((reach) =>
+  const [onArm, byArm] = [ARM_REACH.least, ARM_REACH.most].map((reach) =>
     nearBones(scene, arms, reach),
   );
   const isFace = faceTest(scene);
   const regions = newMask(scene);
-  materials.data.forEach((material, i) => {
-    regions.data[i] = REGION_OF_MATERIAL[material];
-    if (material !== Material.Skin) return;
-    const at = pointOf(scene, i);
+  for (let i = 0; i < regions.data.length; i++)
+    regions.data[i] = REGION_OF_MATERIAL[materials.data[i]];
+  eachCovered(maskOfLabels(materials, Material.Skin), (i, x, y) => {
+    const at = point(x, y);
     let least = Infinity;
     const isArm =
       Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
       spine.down(at.x, at.y) > 0.25 &&
-      isByArm(i);
+      byArm.data[i] > 0;
     for (const { region, bones, radius, claim, isUnderArms } of parts) {
-      if (isArm && (isUnderArms || (region === Region.LegSkin && isOnArm(i)))) continue;
+      if (isArm && (isUnderArms || (region === Region.LegSkin && onArm.data[i]))) continue;
       const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
       const nearest = nearestOn(bones, at);
       // Skin at the root of a limb that no prompt gave to it is a neighbour's.

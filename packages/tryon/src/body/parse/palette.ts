@@ -1,5 +1,6 @@
 import { clamp } from '../../geometry/scalar.ts';
 import type { LabPlanes } from '../../raster/lab.ts';
+import type { Mask } from '../../raster/types.ts';
 
 const LEVELS = 28;
 const LIGHTNESS_STEP = 4;
@@ -25,23 +26,32 @@ export function binColours({ l, a, b }: LabPlanes): ColourBins {
   return bins;
 }
 
-export function paletteOf(bins: ColourBins, includes: (index: number) => boolean): Palette {
-  let counts = new Float32Array(LEVELS ** 3);
+/** A cell and its 26 neighbours, each with the share of a pixel's weight that it takes. */
+const AROUND = [-1, 0, 1].flatMap((l) =>
+  [-1, 0, 1].flatMap((a) =>
+    [-1, 0, 1].map((b) => ({
+      stride: (l * LEVELS + a) * LEVELS + b,
+      weight: 0.5 ** (l * l + a * a + b * b),
+    })),
+  ),
+);
+
+/** The palette of the pixels that pass a test, or that are set in a mask. */
+export function paletteOf(bins: ColourBins, region: Mask | ((index: number) => boolean)): Palette {
+  const palette = new Float32Array(LEVELS ** 3);
+  const seen: number[] = [];
   let total = 0;
   for (let i = 0; i < bins.length; i += SAMPLE_STEP) {
-    if (!includes(i)) continue;
-    counts[bins[i]]++;
+    if (!(typeof region === 'function' ? region(i) : region.data[i])) continue;
+    if (palette[bins[i]]++ === 0) seen.push(bins[i]);
     total++;
   }
-  for (const stride of [1, LEVELS, LEVELS * LEVELS]) {
-    const spread = new Float32Array(counts.length);
-    const share = stride === 1 ? 1 / (total || 1) : 1;
-    for (let bin = stride; bin < counts.length - stride; bin++) {
-      spread[bin] = (counts[bin] + (counts[bin - stride] + counts[bin + stride]) / 2) * share;
-    }
-    counts = spread;
+  const shares = seen.map((bin) => palette[bin] / total);
+  for (const bin of seen) palette[bin] = 0;
+  for (const { stride, weight } of AROUND) {
+    for (let k = 0; k < seen.length; k++) palette[seen[k] + stride] += weight * shares[k];
   }
-  return counts;
+  return palette;
 }
 
 /** From 0 to 1: the share of their colours that two regions have in common. */

@@ -2,9 +2,11 @@ import { add, type Point, scale, type Side, SIDES, subtract, unit } from '../../
 import { atIndex, nearestOn, resample } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { blur } from '../../raster/blur.ts';
-import { fieldOf, maskOfLabels } from '../../raster/create.ts';
+import { area, maskOfLabels, newField } from '../../raster/create.ts';
 import { dilate } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { intersection, union } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, frontArm } from '../skeleton.ts';
 import { ARM_REGION } from '../types.ts';
@@ -57,15 +59,16 @@ export function partArms(scene: Scene, regions: Mask): void {
   // With both hands tucked away, the forearms' bones are too unsure to start from.
   if (scene.pose.wrist[frontArm(scene.pose)].visibility < 0.5) return;
   const [left, right] = SIDES.map((side) => maskOfLabels(regions, ARM_REGION[side]));
-  if (!dilate(left, 1).data.some((near, i) => near && right.data[i])) return;
+  if (!area(intersection(dilate(left, 1), right))) return;
   const { l } = scene.colours;
   const around = blur(l, 0.03 * scene.span).data;
-  const toll = fieldOf(
-    l,
-    (i) => 1 + 10 * CREASE_COST * Math.max(0, 1 - l.data[i] / around[i]),
-  ).data;
+  const toll = newField(l).data;
+  const pixels: number[] = [];
+  eachCovered(union(left, right), (i) => {
+    toll[i] = 1 + 10 * CREASE_COST * Math.max(0, 1 - l.data[i] / around[i]);
+    pixels.push(i);
+  });
   const isArm = (i: number) => left.data[i] > 0 || right.data[i] > 0;
-  const pixels = [...regions.data.keys()].filter(isArm);
   const [toLeft, toRight] = SIDES.map((side) => {
     const seeds = seedsOf(scene, side).map((at) => indexAt(scene, at));
     return costsFrom(seeds.filter(isArm), pixels, toll, scene.width);

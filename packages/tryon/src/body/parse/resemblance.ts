@@ -1,8 +1,9 @@
-import { point } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
 import type { Features } from '../../models/sam.ts';
 import { newField } from '../../raster/create.ts';
-import { indexAt, resize } from '../../raster/resample.ts';
-import type { Field } from '../../raster/types.ts';
+import { sample } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import type { Scene } from './scene.ts';
 
 const CHANNELS = 256;
@@ -20,57 +21,61 @@ function cellsOf({ width, height, features }: Scene) {
   };
 }
 
+/** The mean features of the cells that pass the test. */
 function meanFeatures(scene: Scene, where: Where): Float32Array {
   const { step, width, height } = cellsOf(scene);
   const { data, columns } = scene.features;
   const cells: number[] = [];
   for (let y = 0; y < height; y++) {
+    const row = Math.min(Math.round((y + 0.5) * step), scene.height - 1) * scene.width;
     for (let x = 0; x < width; x++) {
-      if (where(indexAt(scene, point((x + 0.5) * step, (y + 0.5) * step))))
+      if (where(row + Math.min(Math.round((x + 0.5) * step), scene.width - 1)))
         cells.push(y * columns + x);
     }
   }
-  return Float32Array.from({ length: CHANNELS }, (_, channel) => {
+  const mean = new Float32Array(CHANNELS);
+  for (let channel = 0; channel < CHANNELS; channel++) {
+    const plane = channel * CELLS * columns;
     let sum = 0;
-    for (const cell of cells) sum += data[channel * CELLS * columns + cell];
-    return sum / (cells.length || 1);
-  });
+    for (let k = 0; k < cells.length; k++) sum += data[plane + cells[k]];
+    mean[channel] = sum / (cells.length || 1);
+  }
+  return mean;
 }
 
-/** Sets each cell to `start` plus the weighted sum of its features. */
-function project(
-  { data: features, columns }: Features,
-  weights: Float32Array,
-  start: number,
-  cells: Field,
-): void {
-  const { width, height, data } = cells;
+function weightedSum({ data, columns }: Features, weights: Float32Array, cell: number): number {
   const plane = CELLS * columns;
-  data.fill(start);
-  for (let channel = 0; channel < CHANNELS; channel += 4) {
-    const [a, b, c, d] = weights.subarray(channel);
-    for (let y = 0, cell = 0; y < height; y++) {
-      for (let x = 0, i = channel * plane + y * columns; x < width; x++, i++, cell++) {
-        data[cell] +=
-          a * features[i] +
-          b * features[i + plane] +
-          c * features[i + 2 * plane] +
-          d * features[i + 3 * plane];
-      }
-    }
-  }
+  let sum = 0;
+  for (let channel = 0; channel < CHANNELS; channel++)
+    sum += weights[channel] * data[channel * plane + cell];
+  return sum;
 }
 
 /**
- * Where each pixel lies between two samples by the segmenter's own features, which see texture and
+ * Where each pixel `among` these lies between two samples by the segmenter's own features, which see texture and
  * shape as well as colour: about 0 for what is like `unlike`, about 1 for what is like `like`.
  */
-export function resemblance(scene: Scene, like: Where, unlike: Where): Field {
+export function resemblance(scene: Scene, among: Mask, like: Where, unlike: Where): Field {
+  const { features } = scene;
   const [to, from] = [like, unlike].map((where) => meanFeatures(scene, where));
   const gap = to.reduce((sum, value, channel) => sum + (value - from[channel]) ** 2, 0) || 1;
   const weights = to.map((value, channel) => (value - from[channel]) / gap);
   const start = -weights.reduce((sum, weight, channel) => sum + weight * from[channel], 0);
-  const cells = newField(cellsOf(scene));
-  project(scene.features, weights, start, cells);
-  return resize(cells, scene);
+  const { step, ...size } = cellsOf(scene);
+  const cells = newField(size);
+  cells.data.fill(NaN);
+  const result = newField(scene);
+  eachCovered(among, (i, x, y) => {
+    const across = clamp((x + 0.5) / step - 0.5, 0, size.width - 1.001);
+    const down = clamp((y + 0.5) / step - 0.5, 0, size.height - 1.001);
+    for (let corner = 0; corner < 4; corner++) {
+      const column = (across | 0) + (corner & 1);
+      const row = (down | 0) + (corner >> 1);
+      const cell = row * size.width + column;
+      if (Number.isNaN(cells.data[cell]))
+        cells.data[cell] = start + weightedSum(features, weights, row * features.columns + column);
+    }
+    result.data[i] = sample(cells, across, down);
+  });
+  return result;
 }

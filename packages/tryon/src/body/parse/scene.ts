@@ -7,7 +7,7 @@ import { fromPicture, toPicture } from '../../picture/open.ts';
 import { type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { fieldOf, newField } from '../../raster/create.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
-import { inFrame, pointOf, resize, sample } from '../../raster/resample.ts';
+import { inFrame, resize, sample } from '../../raster/resample.ts';
 import type { Field, Mask, Picture, Size } from '../../raster/types.ts';
 import type { Silhouette } from '../pose/find-pose.ts';
 import { inPhoto } from '../pose/view.ts';
@@ -144,9 +144,3 @@ export async function setScene(
 }
 
 export const readAt = (field: Field | Mask, { x, y }: Point): number => sample(field, x, y);
-
-/** A test of whether a pixel lies within `reach` spans of any of the lines. */
-export const nearBones =
-  (scene: Pick<Scene, 'width' | 'height' | 'span'>, lines: Point[][], reach: number) =>
-  (index: number): boolean =>
-    lines.some((line) => nearestOn(line, pointOf(scene, index)).distance < reach * scene.span);

@@ -2,12 +2,13 @@ import { SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { fieldOf } from '../../raster/create.ts';
-import type { Field } from '../../raster/types.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
-import { LIMIT, limit, RULED_OUT } from './logits.ts';
-import { nearBones, type Scene } from './scene.ts';
+import { absent, LIMIT, limit, RULED_OUT } from './logits.ts';
+import { nearBones } from './near-bones.ts';
+import type { Scene } from './scene.ts';
 import { faceColour } from './skin-likeness.ts';
 
 /** Skin darker than this L* has too little colour to be judged by it. */
@@ -22,29 +23,26 @@ const REACH = { neck: 0.2, arm: 0.25, hips: 0.33 };
 const CHIN = 1.75;
 
 /** Where no prompt saw skin and none is to be expected, so that its colour there is cloth's. */
-function coveredTest(
-  scene: Scene,
-  { face, lower, hasTanTop }: Evidence,
-  isByArm: (index: number) => boolean,
-) {
+function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence, byArm: Mask) {
   const { pose, width } = scene;
   const head = headAxes(pose);
-  const isOnNeck = nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck);
-  const isOnCollar = (i: number) => head.down(i % width, i / width) > CHIN && !isOnNeck(i);
+  const onNeck = nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck);
+  const isOnCollar = (i: number) => head.down(i % width, i / width) > CHIN && !onNeck.data[i];
   const thighs = SIDES.map((side) => [0, 0.5].map((at) => atIndex(legBones(pose, side), at)));
-  const isByThigh = nearBones(scene, thighs, REACH.hips);
+  const byThigh = nearBones(scene, thighs, REACH.hips);
   const hips = middle(pose.hip).y * width;
   return (i: number, limbs: number) => {
     const seen = Math.max(limbs, face.data[i]);
     if (hasTanTop && limbs < -2 && (seen < -2 || isOnCollar(i))) return true;
     return (
-      (seen < -1 && lower.data[i] > -1 && isByArm(i)) || (seen < -3 && i > hips && isByThigh(i))
+      (seen < -1 && lower.data[i] > -1 && byArm.data[i] > 0) ||
+      (seen < -3 && i > hips && byThigh.data[i] > 0)
     );
   };
 }
 
 /** A prompt for skin readily takes in a collar, a cuff or a lock of hair, so colour has a veto. */
-export function skinClaim(scene: Scene, evidence: Evidence): Field {
+export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field {
   const { pose, span, width } = scene;
   const { face, shoes, bareLegs, bareArms } = evidence;
   const { l, a, b } = scene.colours;
@@ -55,14 +53,14 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
   const [, faceA, faceB] = faceColour(scene);
   const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceA);
   const bluest = Math.min(BLUEST.most, faceB - BLUEST.belowFace);
-  const isByArm = nearBones(
+  const byArm = nearBones(
     scene,
     SIDES.map((side) => armBones(pose, side)),
     REACH.arm,
   );
-  const isCovered = coveredTest(scene, evidence, isByArm);
+  const isCovered = coveredTest(scene, evidence, byArm);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
-  return fieldOf(scene, (i) => {
+  const claimAt = (i: number) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
     if (isCovered(i, limbs)) return RULED_OUT;
@@ -71,7 +69,7 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
       // A tan top's prompt may have taken the hand, whose colour then counts as the top's.
       if (limbs > 0 && evidence.hasTanTop && evidence.top.data[i] > 0) return limit(limbs);
       if (limbs > 2) return 0;
-      return limbs > -2 || isByArm(i) ? -LIMIT : RULED_OUT;
+      return limbs > -2 || byArm.data[i] ? -LIMIT : RULED_OUT;
     }
     if ((a.data[i] > reddest || b.data[i] < bluest) && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
@@ -81,5 +79,10 @@ export function skinClaim(scene: Scene, evidence: Evidence): Field {
     const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? CHIN : 1);
     if (isDeepShade || isFace) return claim;
     return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.1, likeness[i])));
+  };
+  const claims = absent(scene, RULED_OUT);
+  eachCovered(reach, (i) => {
+    claims.data[i] = claimAt(i);
   });
+  return claims;
 }

@@ -1,8 +1,10 @@
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { median, steps } from '../../geometry/series.ts';
-import { fieldOf } from '../../raster/create.ts';
+import { area, newField } from '../../raster/create.ts';
 import type { Lab, LabPlanes } from '../../raster/lab.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above, intersection } from '../../raster/sets.ts';
 import type { Field } from '../../raster/types.ts';
 import { headAxes } from '../skeleton.ts';
 import { paletteOf } from './palette.ts';
@@ -13,6 +15,9 @@ import type { Scene } from './scene.ts';
 const LIGHTNESS_OFFSET = 16;
 /** How far skin strays from the face, in the log of saturation and in radians of hue. */
 const SPREAD = { paler: 0.55, richer: 0.5, hue: 0.3 };
+
+/** A colour with less than this share of the skin's saturation is nothing like it. */
+const FAINTEST = 0.14;
 
 /** Under a cool light pale skin is almost grey, and its hue is unsure by this much in a* and b*. */
 const GREY_SKIN = { slack: 4, chroma: [14, 5] } as const;
@@ -40,16 +45,18 @@ export function skinLikeness({ l, a, b }: LabPlanes, [skinL, skinA, skinB]: Lab)
   const skinChroma = Math.hypot(skinA, skinB) + 1;
   const skinLight = skinL + LIGHTNESS_OFFSET;
   const slack = GREY_SKIN.slack * smoothstep(...GREY_SKIN.chroma, skinChroma);
-  return fieldOf(l, (i) => {
+  const likeness = newField(l);
+  for (let i = 0; i < likeness.data.length; i++) {
     const light = (l.data[i] + LIGHTNESS_OFFSET) / skinLight;
     const along = (a.data[i] * skinA + b.data[i] * skinB) / skinChroma + 1 + 2 * slack;
-    if (along <= 0) return 0;
+    const saturation = along / (skinChroma + 2 * slack) / Math.sqrt(light);
+    if (saturation < FAINTEST) continue;
     const hue = (b.data[i] * skinA - a.data[i] * skinB) / skinChroma / along / SPREAD.hue;
-    const saturation = Math.log(along / (skinChroma + 2 * slack) / Math.sqrt(light));
-    const stray = saturation / (saturation < 0 ? SPREAD.paler : SPREAD.richer);
+    const stray = Math.log(saturation) / (saturation < 1 ? SPREAD.paler : SPREAD.richer);
     const lit = smoothstep(0.3, 0.55, light) * smoothstep(2.1, 1.5, light);
-    return lit * Math.exp(-(hue * hue + stray * stray) / 2);
-  });
+    likeness.data[i] = lit * Math.exp(-(hue * hue + stray * stray) / 2);
+  }
+  return likeness;
 }
 
 /** A colour that makes up this share of a garment is as likely to be that garment as skin. */
@@ -63,15 +70,17 @@ export function unlikeCloth(
   isCloth: (index: number) => boolean,
 ): Field {
   const cloth = paletteOf(scene.bins, isCloth);
-  if (!cloth.some(Boolean)) return likeness;
-  const look = resemblance(scene, (i) => face.data[i] > 1, isCloth);
+  if (!scene.bins.some((bin) => cloth[bin])) return likeness;
+  const alike = above(likeness, 0.02);
+  const look = resemblance(scene, alike, (i) => face.data[i] > 1, isCloth);
+  const skin = newField(scene);
   // The look is coarse, so it only has a say on colours that the garment has too.
-  return fieldOf(scene, (i) => {
-    if (likeness.data[i] < 0.02) return 0;
+  eachCovered(alike, (i) => {
     const shared = cloth[scene.bins[i]] / EVEN_SHARE;
     const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
-    return (likeness.data[i] * byLook) / (1 + shared * shared);
+    skin.data[i] = (likeness.data[i] * byLook) / (1 + shared * shared);
   });
+  return skin;
 }
 
 /** Half of a tan garment has a skin likeness above this. */
@@ -79,6 +88,6 @@ const TAN = 0.3;
 
 /** Whether a garment has, on the whole, the colour of its wearer's skin. */
 export function isTan(cloth: Field, likeness: Field): boolean {
-  const values = likeness.data.filter((_, i) => cloth.data[i] > 1);
-  return median(values) > TAN;
+  const pixels = above(cloth, 1);
+  return 2 * area(intersection(pixels, above(likeness, TAN))) > area(pixels);
 }

@@ -1,6 +1,8 @@
 import { fillHoles, keepComponents } from '../../raster/components.ts';
-import { maskOfLabels, maskWhere } from '../../raster/create.ts';
+import { maskOfLabels } from '../../raster/create.ts';
 import { close, dilate } from '../../raster/morphology.ts';
+import { paintRuns, runsOf } from '../../raster/runs.ts';
+import { intersection, subset, union, without } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { Material } from './material.ts';
 import { paletteOf } from './palette.ts';
@@ -21,23 +23,21 @@ const SURELY_TOP = 1.5;
 
 /** Gives the trousers their waistband and its buttons, which neither prompt is sure of. In place. */
 export function claimWaistband({ bins, span }: Scene, labels: Mask, top: Field): void {
-  const { data } = labels;
-  const trousers = maskOfLabels(labels, Material.Lower);
-  const near = dilate(trousers, DEPTH * span).data;
-  const topColours = paletteOf(bins, (i) => data[i] === Material.Upper && !near[i]);
-  const lowerColours = paletteOf(bins, (i) => trousers.data[i] > 0);
-  const isBand = (i: number) =>
-    data[i] === Material.Upper &&
-    near[i] > 0 &&
-    top.data[i] < SURELY_TOP &&
-    lowerColours[bins[i]] > ODDS * topColours[bins[i]] &&
-    topColours[bins[i]] < RARE;
+  const [trousers, worn] = [Material.Lower, Material.Upper].map((k) => maskOfLabels(labels, k));
+  const near = dilate(trousers, DEPTH * span);
+  const topColours = paletteOf(bins, without(worn, near));
+  const lowerColours = paletteOf(bins, trousers);
+  const band = subset(
+    intersection(worn, near),
+    (i) =>
+      top.data[i] < SURELY_TOP &&
+      lowerColours[bins[i]] > ODDS * topColours[bins[i]] &&
+      topColours[bins[i]] < RARE,
+  );
   const joined = keepComponents(
-    maskWhere(labels, (i) => trousers.data[i] > 0 || isBand(i)),
+    union(trousers, band),
     (part, largest) => part.area > 0.1 * largest,
   );
-  const whole = fillHoles(close(joined, SEAM * span), LARGEST_BUCKLE * span * span).data;
-  for (let i = 0; i < data.length; i++) {
-    if (whole[i] && data[i] === Material.Upper) data[i] = Material.Lower;
-  }
+  const whole = fillHoles(close(joined, SEAM * span), LARGEST_BUCKLE * span * span);
+  paintRuns(labels, runsOf(intersection(whole, worn)), Material.Lower);
 }

@@ -1,9 +1,10 @@
-import { forBothSides, type Pair, type Point, SIDES } from '../../geometry/point.ts';
+import { forBothSides, type Pair, type Point, point, SIDES } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { quantile, steps } from '../../geometry/series.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { maskOfLabels } from '../../raster/create.ts';
-import { indexAt, pointOf } from '../../raster/resample.ts';
+import { indexAt } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones, legBones } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
@@ -28,9 +29,8 @@ function skinStart(
     maskOfLabels(regions, region),
     (part, largest) => part.area > 0.1 * largest,
   );
-  skin.data.forEach((isSkin, i) => {
-    if (!isSkin) return;
-    const at = pointOf(scene, i);
+  eachCovered(skin, (_, x, y) => {
+    const at = point(x, y);
     const { index, distance } = nearestOn(bones, at);
     if (distance < Math.min(0.3 * scene.span, nearestOn(rival, at).distance)) places.push(index);
   });
