@@ -16,3 +16,9 @@ export function bump(offset: number, width: number): number {
   const inside = 1 - (offset * offset) / (4 * width * width);
   return inside > 0 ? inside * inside * inside * inside : 0;
 }
+
+/** The larger of two values, with the corner between them rounded where they are within `reach`. */
+export function smoothMax(a: number, b: number, reach: number): number {
+  const overlap = reach - Math.abs(a - b);
+  return Math.max(a, b) + (overlap > 0 ? (overlap * overlap) / (4 * reach) : 0);
+}

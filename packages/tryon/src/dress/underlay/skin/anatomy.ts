@@ -31,22 +31,21 @@ export const ARM: Anatomy = {
   outer: [0.14, 0.162, 0.134, 0.127, 0.107, 0.112, 0.124, 0.104, 0.081, 0.069, 0.073],
   inner: [0.14, 0.14, 0.132, 0.13, 0.106, 0.115, 0.116, 0.106, 0.082, 0.068, 0.071],
   marks: [
-    // The deltoid, the dip below it, and the armpit.
-    { at: [0.14, 0.25], size: [0.2, 0.65], slant: 0.6, height: 0.3, flush: 0.2 },
-    { at: [0.42, 0.3], size: [0.12, 0.4], slant: 3, height: -0.1, shade: 0.03 },
-    { at: [0.4, -1], size: [0.22, 0.38], shade: 0.3 },
+    // The deltoid, and the dip below it.
+    { at: [0.14, 0.25], size: [0.22, 0.65], slant: 0.6, height: 0.1, flush: 0.2 },
+    { at: [0.42, 0.2], size: [0.1, 0.4], slant: 3, height: -0.03, shade: 0.025 },
     // The biceps, and the groove between it and the triceps.
-    { at: [0.66, -0.1], size: [0.2, 0.5], height: 0.16, flush: -0.4 },
-    { at: [0.72, 0.6], size: [0.2, 0.2], slant: -0.8, height: -0.06, shade: 0.03, flush: 0.4 },
+    { at: [0.66, -0.1], size: [0.22, 0.5], height: 0.05, flush: -0.4 },
+    { at: [0.76, 0.55], size: [0.2, 0.2], slant: -0.8, height: -0.025, shade: 0.03, flush: 0.4 },
     // The elbow's pit, crease and point.
-    { at: [0.98, -0.2], size: [0.08, 0.4], height: -0.12, shade: 0.05 },
-    { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.09 },
-    { at: [1.02, 0.9], size: [0.11, 0.4], shade: 0.07, flush: 0.9 },
+    { at: [0.98, -0.2], size: [0.08, 0.4], height: -0.07, shade: 0.06 },
+    { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.14 },
+    { at: [1.02, 0.9], size: [0.11, 0.4], shade: 0.12, flush: 1.2 },
     // The forearm's two bundles, the groove between them, and the wrist bone.
-    { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.2 },
-    { at: [1.28, -0.5], size: [0.2, 0.35], height: 0.1, flush: -0.5 },
-    { at: [1.6, 0.45], size: [0.25, 0.25], slant: -0.7, height: -0.06, shade: 0.05, flush: 0.3 },
-    { at: [1.96, 0.5], size: [0.045, 0.3], height: 0.1, flush: 0.4 },
+    { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.1 },
+    { at: [1.28, -0.5], size: [0.2, 0.35], height: 0.05, flush: -0.5 },
+    { at: [1.6, 0.45], size: [0.25, 0.25], slant: -0.7, height: -0.04, shade: 0.06, flush: 0.3 },
+    { at: [1.96, 0.5], size: [0.045, 0.3], height: 0.07, flush: 0.4 },
   ],
 };
 

@@ -1,16 +1,17 @@
-import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
-import type { Side } from '../../../geometry/point.ts';
+import { ARM_REGION, type Body, isArm, Region } from '../../../body/types.ts';
+import { distance, type Side } from '../../../geometry/point.ts';
+import { atIndex } from '../../../geometry/polyline.ts';
 import { clamp } from '../../../geometry/scalar.ts';
 import { median, steps } from '../../../geometry/series.ts';
-import { bendOf, type Edge, frameAt, isHanging, radiusAt, reachAt } from '../../figure/limb.ts';
+import { bendOf, type Edge, frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
 import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
 import type { Figure, Limb } from '../../figure/types.ts';
 import { edgesAt } from '../limb-gauge.ts';
 import { ARM, usualRadius } from './anatomy.ts';
 
-/** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it. */
-const MEASURED = { length: 0.4, slant: 0.15 };
+/** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it and bares one edge `early`. */
+const MEASURED = { length: 0.4, slant: 0.15, early: 0.03 };
 /** Past a cuff that ends beyond this position there is only the hand, of which this much is measured. */
 const HAND = { from: 1.8, measured: 0.1 };
 /** In spans: how far from its bones an arm's edge is looked for. */
@@ -18,13 +19,13 @@ const FURTHEST_EDGE = 0.32;
 /** In spans: how far an edge may stand out from its usual place along the measured stretch. */
 const MOST_SWELL = 0.025;
 /** In spans: the width of the clothed waist, at its `level`, that goes with an average arm. */
-const WAIST = { width: 1.04, level: -0.35 };
+const WAIST = { width: 1.08, level: -0.35 };
 /** An arm is from this much thinner to this much thicker than the average. */
-export const STOUTNESS = { least: 0.95, most: 1.8 };
-/** A cuff that ends before this position leaves some upper arm to be measured above the elbow's crook. */
-const CROOK = 0.8;
+export const STOUTNESS = { least: 0.9, most: 1.8 };
+/** In spans: an elbow's crook reaches this far along each bone, when it is bent square. */
+const CROOK = 0.15;
 /** In spans: the thickness of a sleeve. */
-const SLEEVE = 0.008;
+const SLEEVE = 0.014;
 
 /** Where one edge of an arm lies at a position, in pixels from its bones. */
 export interface Sighting {
@@ -32,32 +33,39 @@ export interface Sighting {
   reach: number;
 }
 
+/** Inside a bent elbow, a cut across one bone runs on into the other. */
+function isInCrook({ span }: Body, arm: Limb, edge: Edge, position: number): boolean {
+  const { angle, inside } = bendOf(arm);
+  const fromElbow = distance(arm.joints[1], atIndex(arm.joints, position));
+  return inside === edge && fromElbow < CROOK * span * Math.tan(Math.min(angle, 2.4) / 2);
+}
+
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
 export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
   const cuff = body.wornSleeve[side];
   const end = cuff + (cuff > HAND.from ? HAND.measured : MEASURED.length);
-  const all = steps(cuff + 0.025, end, 16).flatMap((position) => {
+  const all = steps(cuff - MEASURED.early, end, 20).flatMap((position) => {
     const found = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span)?.[
       edge
     ];
-    return found && found.stoppedBy !== OUT_OF_FRAME ? { position, ...found } : [];
+    if (!found || found.stoppedBy === OUT_OF_FRAME || isInCrook(body, arm, edge, position))
+      return [];
+    return { position, ...found };
   });
-  const clear = all.filter(
-    ({ position, stoppedBy }) =>
-      stoppedBy !== Region.UpperCloth || position > cuff + MEASURED.slant,
+  const clear = all.filter(({ position, stoppedBy = Region.Background }) =>
+    stoppedBy === Region.UpperCloth ? position > cuff + MEASURED.slant : !isArm(stoppedBy),
   );
   // A hand that rests on the worn top has cloth all round it.
-  const free = clear.length === 0 && cuff > HAND.from ? all : clear;
+  const free =
+    clear.length === 0 && cuff > HAND.from ? all.filter(({ position }) => position > cuff) : clear;
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
-  const reaches = free.map(({ reach }) => reach);
-  // Inside a bent elbow, a cut across the upper arm runs on into the forearm.
-  const isInCrook = cuff < CROOK && !isHanging(arm) && bendOf(arm).inside === edge;
-  const most = isInCrook
-    ? Math.min(...reaches, ...all.map(({ reach }) => reach).slice(0, 4))
-    : median(reaches) + MOST_SWELL * body.span;
+  const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({
     position,
-    reach: Math.min(most, median(free.slice(Math.max(0, k - 1), k + 4).map(({ reach }) => reach))),
+    reach: Math.min(
+      most,
+      median(free.slice(Math.max(0, k - 2), Math.max(5, k + 3)).map(({ reach }) => reach)),
+    ),
   }));
 }
 

@@ -15,6 +15,7 @@ import {
   type Sighting,
   STOUTNESS,
 } from './arm-sightings.ts';
+import { withTrueElbow } from './true-elbow.ts';
 
 /** In average widths: the widest wrist, and the least that shows of an arm that is not hidden. */
 const WIDTH = { wrist: 1.08, hidden: 0.67 };
@@ -53,7 +54,7 @@ function outlineThrough(sightings: Sighting[], edge: Edge, span: number): number
 /** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
 function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const { span } = body;
-  const arm = figure.arms[side];
+  const arm = withTrueElbow(body, figure.arms[side], side);
   const cuff = body.wornSleeve[side];
   const radius = span * usualRadius(ARM, cuff);
   const [outer, inner] = [belowCuff(body, arm, side, 'outer'), belowCuff(body, arm, side, 'inner')];
@@ -61,7 +62,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const width = atCuff.outer + atCuff.inner;
   const widest = Math.max(width, (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0));
 
-  const isSeen = outer.length > 0;
+  const isSeen = outer.length + inner.length > 0;
   const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
   const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
   const isHidden = isNarrow && cuff < FOREARM && !isCutOff;
@@ -79,7 +80,9 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
       : []),
   ];
   const outerPastCuff = (): Sighting[] => {
-    if (isSeen) return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side)] : outer;
+    if (outer.length > 0)
+      return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side)] : outer;
+    if (isSeen) return [{ position: cuff + 0.05, reach: radius }];
     if (isCutOff) return [insideSleeve(body, figure, arm, 'outer', Math.min(cuff, 2))];
     return [behindTop(body, arm, side, WIDTH.hidden * radius)];
   };

@@ -2,24 +2,25 @@ import { headAxes, middle } from '../../../body/skeleton.ts';
 import { type Body, Region } from '../../../body/types.ts';
 import {
   between,
-  cross,
+  dot,
   forBothSides,
   type Point,
   point,
+  scale,
   type Side,
   subtract,
+  turned,
+  unit,
 } from '../../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../../geometry/polyline.ts';
-import { bump, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { coarseAt } from '../../../raster/coarse.ts';
-import type { Rgb } from '../../../raster/lab.ts';
 import { SIGN } from '../../figure/probe.ts';
 import { fromShoulders, sliceAt } from '../../figure/trunk.ts';
 import type { Figure } from '../../figure/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
-import { mixRgb } from '../pixels.ts';
-import type { Paint } from './painter.ts';
-import { glossOf, shadeSkin, tonesOf } from './skin-tone.ts';
+import { complexionOf } from './complexion.ts';
+import type { Form } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /**
@@ -35,16 +36,20 @@ const ARMPIT = 0.2;
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
+/** The trunk lies this far inside the clothed flank for each span down, so that no under-layer sticks out of an armhole. */
+const INSIDE_CLOTH = 0.12;
 /** A worn `sleeve` shorter than this is a strap: the shoulder gets `room`, in spans, to fill its real outline. */
 const STRAP = { sleeve: 0.15, room: 0.03 };
 /** As sines: the turns between which a body goes from facing the camera to side on. */
 const TURNED = { from: 0.4, fully: 0.7 };
-/** Relief shows this many times as strongly on dark skin, by its sheen. */
-const GLOSSY_RELIEF = 1.7;
-/** Skin darkens by these shares within `width` spans of its outline, as it turns away. */
-const ROUNDING = { width: 0.1, neck: 0.24, shoulder: 0.1 };
+/** In spans: the top of the shoulder rounds over within this distance of its outline. */
+const ROUNDING = 0.13;
+/** As sines: how far the chest faces upwards, and outwards for each span from the breastbone. */
+const CHEST = { up: 0.12, out: 0.9 };
+/** In spans: bones show in full on a trunk up to the `lean` width, and hardly at all on a `stout` one. */
+const BONES = { lean: 0.92, stout: 1.15, least: 0.4 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
-const HEAD_SHADOW = { depth: 0.42, softness: 0.05, drop: 0.05, aside: 0.05 };
+const HEAD_SHADOW = { depth: 0.62, softness: 0.05, drop: 0.05, aside: 0.05 };
 
 const headShadowOf = oncePerBody((body) =>
   softRegions(body, [Region.Face, Region.Hair], HEAD_SHADOW.softness),
@@ -68,48 +73,40 @@ function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
   const joint = local(body.pose.shoulder[side]);
   const drop = body.wornSleeve[side] < STRAP.sleeve ? -STRAP.room : CLOTH_THICKNESS;
   const lowered = (p: Point) => point(p.x, p.y + drop);
+  const flank = (depth: number) => sliceAt(figure.trunk, depth * body.span).reach[side] / body.span;
   // On the side that a body is turned to, the chest stands out past the shoulder.
-  const furthest = (x: number, depth: number) => {
-    const chest = (sign * sliceAt(figure.trunk, depth * body.span).reach[side]) / body.span;
-    return sign * (chest - x) > 0
-      ? mix(x, chest, smoothstep(TURNED.from, TURNED.fully, sign * figure.turn))
-      : x;
-  };
+  const pastJoint = Math.max(0, flank(0.05) - sign * joint.x - 0.06);
+  const chest = pastJoint * smoothstep(TURNED.from, TURNED.fully, sign * figure.turn);
   const corners = [
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
     lowered(between(neck, tip, 0.08)),
     lowered(lowered(between(neck, tip, 0.8))),
-    point(furthest(joint.x + sign * 0.06, 0.05), joint.y + 0.05),
-    point(furthest(joint.x - sign * 0.02, 0.6), joint.y + 0.75),
+    point(joint.x + sign * (0.06 + chest), joint.y + 0.05),
+    ...[0.4, 0.8].map((depth) => point(sign * (flank(depth) - INSIDE_CLOTH * depth), depth)),
   ];
   return smoothLine(resample(corners, 26), 1);
 }
 
-/** Light on the collarbones and the hollows round them, as a change from 1. */
-function relief({ x, y }: Point, notch: Point): number {
-  const [out, below] = [Math.abs(x - notch.x), y - notch.y];
-  const fromBone = below + 0.13 * out - 0.012 * Math.sin(out * 15);
-  const alongBone = smoothstep(0.02, 0.07, out) * smoothstep(0.44, 0.2, out);
+/** In spans: how far the collarbones, the hollows round them and the neck's tendons stand out. */
+function bonesAt(aside: number, below: number): number {
+  const out = Math.abs(aside);
+  if (Math.abs(below) > 0.2 || out > 0.45) return 0;
+  const fromBone = below + 0.16 * out - 0.012 * Math.sin(out * 15);
   const collarbone =
-    0.11 * bump(fromBone, 0.02) -
-    0.1 * bump(fromBone + 0.045, 0.03) * smoothstep(0.06, 0.14, out) -
-    0.05 * bump(fromBone - 0.045, 0.03);
-  const hollow = -0.07 * bump(out, 0.03) * bump(below + 0.015, 0.035);
-  const tendons = 0.07 * smoothstep(0, -0.04, below) * bump(out - 0.04 + 0.4 * below, 0.03);
-  const shoulderTop =
-    0.14 * bump(out - 0.36, 0.14) * bump(fromBone + 0.075 - 0.35 * (out - 0.3), 0.04);
-  const breastbone =
-    0.18 * bump(out, 0.2) * bump(below - 0.13, 0.1) -
-    0.13 * bump(out - 0.36 - 0.25 * below, 0.06) * smoothstep(0, 0.25, below);
-  return shoulderTop + breastbone + alongBone * collarbone + hollow + tendons;
+    bump(fromBone, 0.024) * smoothstep(0.015, 0.06, out) * smoothstep(0.4, 0.1, out);
+  const hollow = bump(fromBone + 0.04, 0.03) * bump(out - 0.17, 0.08);
+  const notch = bump(out, 0.03) * bump(below + 0.02, 0.035);
+  const tendon = bump(below + 0.07, 0.06) * bump(out - 0.035 + 0.4 * below, 0.022);
+  return 0.0065 * collarbone - 0.01 * hollow - 0.01 * notch + 0.005 * tendon;
 }
 
-/** The distance from a line that runs downwards, positive on its left. */
-function offsetFrom(line: Point[], p: Point): number {
-  const { index, distance: away } = nearestOn(line, p);
-  const tangent = subtract(atIndex(line, index + 0.3), atIndex(line, index - 0.3));
-  return away * Math.sign(cross(tangent, subtract(p, atIndex(line, index))));
+/** How far inside the outline a point lies, and the way out. */
+function placeIn(outline: Point[], side: Side, p: Point): { depth: number; out: Point } {
+  const { index, distance } = nearestOn(outline, p);
+  const tangent = unit(subtract(atIndex(outline, index + 1), atIndex(outline, index - 1)));
+  const out = scale(turned(tangent), -SIGN[side]);
+  return { depth: distance * Math.sign(dot(out, subtract(atIndex(outline, index), p))), out };
 }
 
 /** In spans: how far a point lies below the lowest skin, which dips at the notch and at the armpits. */
@@ -123,46 +120,60 @@ function belowSkinLimit(at: Point, notch: Point, turn: number): number {
   return at.y - limit + dip - ARMPIT * armpit * (1 - sideOn);
 }
 
-/** Paints the neck and shoulders, and the under-layer beneath them. Undefined is well off the body. */
-export function shoulderPainter(body: Body, figure: Figure, sideLight: number, plain: Rgb) {
+/** The neck, a shoulder, or the under-layer beneath them, at one pixel. */
+export interface Torso {
+  form: Form;
+  /** Pixels from the outline; negative outside. */
+  depth: number;
+  /** In pixels: how far below the lowest skin. */
+  belowSkin: number;
+}
+
+/** Gives a function that models the neck and shoulders. Undefined is well off the body. */
+export function torsoModel(body: Body, figure: Figure, sideLight: number) {
   const { span } = body;
+  const { trunk, shoulders, turn } = figure;
   const outlines = forBothSides((side) => outlineOf(body, figure, side));
-  const neck = inSpans(
-    body,
-    figure,
-    between(figure.shoulders.left.neck, figure.shoulders.right.neck),
-  );
-  const notch = point(0.6 * neck.x + 0.2 * figure.turn, neck.y + 0.17);
-  const tones = tonesOf(body);
-  // The relief is modelled from the front.
-  const facing = (1 - 0.5 * figure.turn ** 2) * mix(1, GLOSSY_RELIEF, glossOf(body.skinTone));
-  const chin = inSpans(body, figure, headAxes(body.pose).at(0, 1.6));
+  const neck = inSpans(body, figure, between(shoulders.left.neck, shoulders.right.neck));
+  const notch = point(0.6 * neck.x + 0.2 * turn, neck.y + 0.17);
+  const { open } = complexionOf(body);
+  const { reach } = sliceAt(trunk, 0.9 * span);
+  const stout = smoothstep(BONES.lean, BONES.stout, (reach.left + reach.right) / span);
+  // The bones are modelled from the front.
+  const bony = (1 - turn ** 2) * mix(1, BONES.least, stout);
   const head = headShadowOf(body);
 
-  return (p: Point): Paint | undefined => {
+  return (p: Point): Torso | undefined => {
     const at = inSpans(body, figure, p);
     if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
     const side = at.x < neck.x ? 'left' : 'right';
-    const depth = SIGN[side] * offsetFrom(outlines[side], at);
-    if (depth < -0.15) return undefined;
+    const { depth, out } = placeIn(outlines[side], side, at);
+    if (depth < -0.12) return undefined;
 
-    const belowChin = at.y - chin.y + 1.5 * (at.x - chin.x) ** 2;
+    const [aside, below] = [at.x - notch.x, at.y - notch.y];
+    const onNeck = smoothstep(0, -0.14, below) * smoothstep(0.28, 0.16, Math.abs(at.x - neck.x));
+    const rounded = 0.9 * (1 - clamp(depth / ROUNDING, 0, 1)) ** 1.5;
+    const height = bonesAt(aside, below);
+    const fall = (x: number, y: number) =>
+      (bony * (height - bonesAt(aside + x, below + y))) / (x + y);
+    const facing = {
+      x: mix(CHEST.out * aside + 0.5 * turn, (0.6 * (at.x - neck.x)) / NECK_HALF_WIDTH, onNeck),
+      y: mix(-CHEST.up, 0.1, onNeck),
+    };
     const underHead = coarseAt(
       head,
       p.x + HEAD_SHADOW.aside * sideLight * span,
       p.y - HEAD_SHADOW.drop * span,
     );
-    const belowLimit = belowSkinLimit(at, notch, figure.turn);
-    const onNeck = smoothstep(notch.y, notch.y - 0.14, at.y);
-    const turnsAway =
-      smoothstep(ROUNDING.width, 0, depth) * mix(ROUNDING.shoulder, ROUNDING.neck, onNeck);
-    const light =
-      (1 + facing * relief(at, notch) + 0.2 * sideLight * (at.x - notch.x) * (1 + onNeck)) *
-      (1 - turnsAway - HEAD_SHADOW.depth * underHead - 0.1 * bump(belowLimit, 0.012));
-    const tone = mixRgb(tones.neck, tones.open, 0.7 * smoothstep(0.05, 0.3, belowChin));
-    const binding = 1 - 0.09 * bump(belowLimit - 0.022, 0.005);
-    const clothed = smoothstep(-1.5, 0, belowLimit * span);
-    const colour = mixRgb(shadeSkin(tone, light), mixRgb([0, 0, 0], plain, binding), clothed);
-    return { colour, depth: depth * span, clothed, trims: undefined, sureness: 1 };
+    return {
+      form: {
+        x: mix(facing.x + fall(0.004, 0), out.x, rounded),
+        y: mix(facing.y + fall(0, 0.004), out.y, rounded),
+        light: 0.88 * open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
+        flush: 0,
+      },
+      depth: depth * span,
+      belowSkin: belowSkinLimit(at, notch, turn) * span,
+    };
   };
 }

@@ -2,35 +2,52 @@ import { middle } from '../../../body/skeleton.ts';
 import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
 import { dot, point, scale, SIDES, turned, unit } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
-import { mix, smoothstep } from '../../../geometry/scalar.ts';
+import { bump, mix, smoothMax, smoothstep } from '../../../geometry/scalar.ts';
+import { smoothSeries, valueAt } from '../../../geometry/series.ts';
 import { boxAround } from '../../../raster/box.ts';
 import { coarseAt } from '../../../raster/coarse.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { union } from '../../../raster/sets.ts';
-import { frameAt, isHanging } from '../../figure/limb.ts';
-import { SIGN } from '../../figure/probe.ts';
-import { onTrunk } from '../../figure/trunk.ts';
+import { frameAt, isHanging, reachAt } from '../../figure/limb.ts';
+import { SIGN, stepFrom } from '../../figure/probe.ts';
+import { fromShoulders, onTrunk, sliceAt } from '../../figure/trunk.ts';
 import type { Figure } from '../../figure/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import { isBelowArmhole, limbGauge, type LimbPlace, partOfLimb } from '../limb-gauge.ts';
 import { mixRgb } from '../pixels.ts';
 import { openingTest } from '../worn/neckline.ts';
-import { ARM } from './anatomy.ts';
+import { ARM, POSITIONS } from './anatomy.ts';
 import type { BareArm } from './bare-arm.ts';
-import { shoulderPainter } from './bare-shoulders.ts';
-import { limbColours } from './limb-colours.ts';
-import type { Paint, Painter } from './painter.ts';
+import { type Torso, torsoModel } from './bare-shoulders.ts';
+import { complexionOf } from './complexion.ts';
+import { limbForms } from './limb-colours.ts';
+import type { Painter } from './painter.ts';
+import { type Form, mixForms, skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
-const SHOULDER = { drop: 0.022, rounding: 0.16 };
+const SHOULDER = { drop: 0.016, rounding: 0.12 };
 /** The position of the knuckles. */
 const KNUCKLES = 2.5;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
+/** In spans: how widely the corner between their outlines is filled. */
+const FILLET = 0.04;
+
+/** The armpit's crease deepens between these positions, and takes this share of the light from the chest beside it. */
+const CREASE = { from: 0.14, to: 0.34, shade: 0.4 };
+/**
+ * Within about `reach` spans of the trunk, an arm's inner edge loses the share `depth` of its light;
+ * more if the arm is on the lit side, where that edge faces away from the light.
+ */
+const TRUNK_SHADE = { reach: 0.2, depth: 0.45, onLitArm: 0.15 };
+/** In spans below the skin: a line of stitches darkens the under-layer by this share. */
+const STITCHES = { at: 0.022, width: 0.005, shade: 0.09 };
+
+const clothedAt = ({ belowSkin }: Torso) => smoothstep(-1.5, 0, belowSkin);
 
 /** In spans: the person's outline is smoothed this much. */
 const OUTLINE_SOFTNESS = 0.025;
@@ -45,32 +62,44 @@ const outlineGaugeOf = oncePerBody((body: Body) => {
 
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
 function joinArm(
-  torso: Paint | undefined,
-  place: LimbPlace,
-  colour: Rgb,
+  torso: Torso | undefined,
+  { position, depth }: LimbPlace,
+  form: Form,
   span: number,
   isInFront: boolean,
-): Paint {
-  const { position, depth } = place;
-  if (!torso) return { colour, depth, clothed: 0, trims: undefined, sureness: 1 };
-  const softly = smoothstep(
-    -JOIN * span,
-    JOIN * span,
-    depth - torso.depth + position * 0.25 * span,
-  );
+): Torso {
+  if (!torso) return { form, depth, belowSkin: -span };
+  const softly = smoothstep(-JOIN * span, JOIN * span, depth - torso.depth + position * 0.2 * span);
   // An arm that is behind the trunk shows only at its edge.
   const overTorso = isInFront ? depth : Math.min(depth, 0.1 * span - torso.depth);
   const sharply = Math.max(smoothstep(-1, 1, overTorso), smoothstep(1, -1, torso.depth));
-  const share = mix(softly, sharply, Math.max(torso.clothed, smoothstep(0.1, 0.3, position)));
+  const parted = Math.max(clothedAt(torso), smoothstep(CREASE.from, CREASE.to, position));
+  const share = mix(softly, sharply, parted);
+  const joined = mixForms(torso.form, form, share);
+  joined.light *= 1 - CREASE.shade * parted * (1 - share) * smoothstep(-0.08 * span, 0, overTorso);
   // The two outlines meet in a curve, not a notch.
-  const fillet = Math.max(0, 0.04 * span - Math.abs(depth - torso.depth)) / 4;
+  const fillet = FILLET * span * smoothstep(0.3, 0.05, position);
   return {
-    colour: mixRgb(torso.colour, colour, share),
-    depth: Math.max(depth, torso.depth) + fillet * smoothstep(0.2, 0, position),
-    clothed: torso.clothed * (1 - share),
-    trims: undefined,
-    sureness: 1,
+    form: joined,
+    depth: smoothMax(depth, torso.depth, fillet),
+    belowSkin: share > 0.5 && parted > 0.5 ? -span : torso.belowSkin,
   };
+}
+
+/** Gives a function that tells what share of the light reaches a place on an arm past the trunk. */
+function pastTrunk({ span }: Body, { trunk }: Figure, arm: BareArm, sideLight: number) {
+  const sign = SIGN[arm.side];
+  const depth = TRUNK_SHADE.depth + TRUNK_SHADE.onLitArm * sign * sideLight;
+  const shades = POSITIONS.map((position) => {
+    const { centre, out } = frameAt(arm, position);
+    const edge = fromShoulders(trunk, stepFrom(centre, out, -reachAt(arm, 'inner', position)));
+    const gap = (sign * edge.across - sliceAt(trunk, edge.depth).reach[arm.side]) / span;
+    const facesTrunk = Math.max(0, sign * out.x);
+    return depth * facesTrunk * bump(gap, TRUNK_SHADE.reach) * smoothstep(0.1, 0.45, position);
+  });
+  const smooth = smoothSeries(shades, 8);
+  return ({ position, across }: LimbPlace) =>
+    1 - valueAt(smooth, (position / 2) * (smooth.length - 1)) * smoothstep(0.3, -1.2, across) ** 2;
 }
 
 /** Gives a function that rounds a hanging arm off under the slope of its shoulder. */
@@ -83,8 +112,7 @@ function shoulderRounder({ span }: Body, { shoulders }: Figure, arm: BareArm) {
   return (place: LimbPlace, x: number, y: number): LimbPlace => {
     if (!hangs || place.position > 0.5) return place;
     const below = (x - neck.x) * down.x + (y - neck.y) * down.y;
-    const overlap = Math.max(0, reach - Math.abs(below - place.depth));
-    return { ...place, depth: Math.min(below, place.depth) - (0.12 * overlap * overlap) / reach };
+    return { ...place, depth: -smoothMax(-below, -place.depth, reach) };
   };
 }
 
@@ -97,16 +125,22 @@ export function upperBodyPainter(
   const { body, figure, scene, fit, cut } = request;
   const { span, photo, pose, wornSleeve } = body;
   const isOpen = openingTest(request);
-  const shoulders = shoulderPainter(body, figure, scene.sideLight, underLayer);
+  const torsoAt = torsoModel(body, figure, scene.sideLight);
+  const [lamp, { colourIn }] = [skinLamp(body, scene), complexionOf(body)];
   const insideOutline = outlineGaugeOf(body);
   const arms = bareArms.map((arm) => ({
     ...arm,
     placeOf: limbGauge(arm),
     rounded: shoulderRounder(body, figure, arm),
-    colours: limbColours(
+    formAt: limbForms(
       body,
       arm,
-      { region: ARM_REGION[arm.side], hem: wornSleeve[arm.side], marks: ARM.marks },
+      {
+        region: ARM_REGION[arm.side],
+        hem: wornSleeve[arm.side],
+        marks: ARM.marks,
+        reached: pastTrunk(body, figure, arm, scene.sideLight),
+      },
       scene,
     ),
     end: arm.peepsOut && arm.isSeen ? KNUCKLES : wornSleeve[arm.side] + OVERLAP,
@@ -140,19 +174,32 @@ export function upperBodyPainter(
         : undefined,
     paintAt(x, y) {
       // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
-      let paint = isOpen(x, y) ? shoulders(point(x, y)) : undefined;
-      for (const { placeOf, rounded, colours, end, guessedEnd, trimmedTo, shown, side } of arms) {
+      let part = isOpen(x, y) ? torsoAt(point(x, y)) : undefined;
+      let trims: number | undefined;
+      let limb: number | undefined;
+      let sureness = 1;
+      for (const { placeOf, rounded, formAt, end, guessedEnd, trimmedTo, shown, side } of arms) {
         const place = rounded(placeOf(x, y), x, y);
         const isSleeved = cut.sleeve !== 'none' && place.position < fit.sleeveEnd[side] - 0.3;
         if (isSleeved || place.position > guessedEnd || place.depth < -0.12 * span) continue;
-        paint = joinArm(paint, place, colours(place), span, shown === Infinity);
-        if (place.position > 0.2 && place.position < trimmedTo) paint.trims = ARM_REGION[side];
-        paint.sureness = smoothstep(end, end - OVERLAP / 2, place.position);
+        part = joinArm(part, place, formAt(place), span, shown === Infinity);
+        trims = place.position > 0.2 && place.position < trimmedTo ? ARM_REGION[side] : undefined;
+        limb = ARM_REGION[side];
+        sureness = smoothstep(end, end - OVERLAP / 2, place.position);
       }
-      // Neck and shoulders never stand out past the clothed outline.
-      if (paint && paint.trims === undefined)
-        paint.depth = Math.min(paint.depth, insideOutline(x, y));
-      return paint;
+      if (!part) return undefined;
+      const clothed = clothedAt(part);
+      const stitched = STITCHES.shade * bump(part.belowSkin / span - STITCHES.at, STITCHES.width);
+      const skin = colourIn(lamp(part.form), part.form.flush);
+      return {
+        colour: clothed ? mixRgb(skin, mixRgb(underLayer, [0, 0, 0], stitched), clothed) : skin,
+        // Neck and shoulders never stand out past the clothed outline.
+        depth: trims === undefined ? Math.min(part.depth, insideOutline(x, y)) : part.depth,
+        clothed,
+        trims,
+        limb,
+        sureness,
+      };
     },
   };
 }

@@ -1,47 +1,36 @@
 import { type Body, Region } from '../../../body/types.ts';
-import { between, distance, dot, type Point, point } from '../../../geometry/point.ts';
-import { bump, mix, smoothstep } from '../../../geometry/scalar.ts';
-import { smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
-import { newField } from '../../../raster/create.ts';
+import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { median, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
+import { fieldOf, newField } from '../../../raster/create.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { indexAt, sample } from '../../../raster/resample.ts';
 import type { Field } from '../../../raster/types.ts';
-import { frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
+import { bendOf, frameAt, reachAt } from '../../figure/limb.ts';
 import { regionAt, stepFrom } from '../../figure/probe.ts';
 import type { Limb } from '../../figure/types.ts';
 import type { Scene } from '../../light/scene.ts';
 import { type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
-import { colourOf, medianRgb, mixRgb } from '../pixels.ts';
+import { colourOf } from '../pixels.ts';
 import type { Mark } from './anatomy.ts';
-import { flushed, glossOf, shadeSkin, tonesOf } from './skin-tone.ts';
+import { complexionOf, lightOf } from './complexion.ts';
+import { type Form, skinLamp } from './skin-lamp.ts';
 
 /** A limb is charted with one row for each position, and one column for each place across it. */
 const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
-/** The key light comes this far from the side at most, and from above, for each unit from the front. */
-const KEY = { side: 0.55, above: 0.45 };
-/**
- * In soft light, skin that faces away from the key still has the share `fill` of it, and in the sun
- * less, down to a limit. Skin that faces the key has a sheen, faint if it is pale and strong if dark.
- */
-const LIGHT = { fill: 0.52, sheen: [0.035, 0.2], sheenPower: 16, mostContrast: 1.45 };
-/** A round limb's median light, as a share of that on its front. */
-const USUAL_FACING = 0.96;
+/** A bone is about this many of its limb's radii long. */
+const BONE = 6.5;
 /** A limb's outline is where it has turned this far from the camera, as a sine. */
-const RIM = 0.94;
+const RIM = 0.96;
 /** Where the bare part of a limb is sampled: across it, and past the worn cuff or hem. */
-const ACROSS = steps(-0.92, 0.92, 11);
-const PAST_HEM = steps(0.1, 0.45, 14);
-/** How much of the bare part's own shading is copied. It would streak, so it `fades` `over` a stretch. */
-const COPIED = { share: 0.9, fades: 0.7, over: 0.5 };
+const ACROSS = steps(-0.9, 0.9, 11);
+const PAST_HEM = steps(0.12, 0.45, 12);
+/** How the bare part's light departs from the model's is copied, up to a ratio of `most`. It `fades` `over` a stretch, and wholly round a bend. */
+const COPIED = { most: 1.7, fades: 0.4, over: 0.5 };
+/** The share that a limb's own skin has in its light far from that skin, where a stretch shows and where only a hand does. */
+const OWN_LIGHT = { stretch: 0.7, hand: 0.5 };
 
 const positionOf = (row: number) => mix(CHART.from, CHART.to, row / (CHART.height - 1));
 const acrossOf = (column: number) => (2 * column) / (CHART.width - 1) - 1;
-const chartAt = (chart: Field, position: number, across: number) =>
-  sample(
-    chart,
-    ((across + 1) / 2) * (CHART.width - 1),
-    ((position - CHART.from) / (CHART.to - CHART.from)) * (CHART.height - 1),
-  );
 
 /** One property of the marks, summed over the limb. */
 function chartOf(marks: Mark[], property: 'height' | 'shade' | 'flush'): Field {
@@ -60,40 +49,64 @@ function chartOf(marks: Mark[], property: 'height' | 'shade' | 'flush'): Field {
   return chart;
 }
 
-/** The light on a round limb with the marks on it; 1 on its usual skin. */
-function lightOn(limb: Limb, marks: Mark[], { sideLight, contrast }: Scene, gloss: number): Field {
-  const key = point(KEY.side * sideLight, -KEY.above);
-  const fill = 1 - (1 - LIGHT.fill) * Math.min(contrast, LIGHT.mostContrast);
-  const sheen = mix(LIGHT.sheen[0], LIGHT.sheen[1], gloss);
-  const keyLength = Math.hypot(key.x, key.y, 1);
-  const [heights, light] = [chartOf(marks, 'height'), chartOf(marks, 'shade')];
-  const [upper, lower] = [frameAt(limb, 0), frameAt(limb, 2)];
-  const boneLength = distance(limb.joints[0], limb.joints[1]) || 1;
-  const step = positionOf(1) - positionOf(0);
-  for (let row = 0, i = 0; row < CHART.height; row++) {
-    const position = positionOf(row);
-    const turn = (from: Point, to: Point) => between(from, to, smoothstep(0.8, 1.2, position));
-    const [keyAlong, keyOut] = [turn(upper.along, lower.along), turn(upper.out, lower.out)].map(
-      (direction) => dot(direction, key),
-    );
-    const radiiPerRow = (step * boneLength) / radiusAt(limb, position);
-    for (let column = 0; column < CHART.width; column++, i++) {
-      const across = RIM * acrossOf(column);
-      const rise = (x: number, y: number) =>
-        sample(heights, column + x, row + y) - sample(heights, column - x, row - y);
-      const out = across / Math.sqrt(1 - across * across) - (rise(1, 0) * (CHART.width - 1)) / 4;
-      const along = -rise(0, 1) / (2 * radiiPerRow);
-      const facing =
-        (out * keyOut + along * keyAlong + 1) / (Math.hypot(out, along, 1) * keyLength);
-      const lit = mix(fill, 1, (Math.max(0, facing) * keyLength) / USUAL_FACING);
-      light.data[i] = (lit + sheen * facing ** LIGHT.sheenPower) * (1 - light.data[i]);
-    }
-  }
-  return light;
+/** How far the marks turn the skin outwards and down the limb, and their shade and flush. */
+function chartsOf(marks: Mark[]) {
+  const heights = chartOf(marks, 'height').data;
+  const fall = (stride: number, radii: number) =>
+    fieldOf(CHART, (i) => (heights[i - stride] - heights[i + stride]) / (2 * radii) || 0);
+  return {
+    out: fall(1, acrossOf(1) - acrossOf(0)),
+    along: fall(CHART.width, BONE * (positionOf(1) - positionOf(0))),
+    shade: chartOf(marks, 'shade'),
+    flush: chartOf(marks, 'flush'),
+  };
 }
 
-/** The real skin past the worn cuff or hem at each place `ACROSS`, as it would be in a light of 1. */
-function bareSkinOf(body: Body, limb: Limb, region: number, hem: number, light: Field): Rgb[][] {
+const charted = new WeakMap<Mark[], ReturnType<typeof chartsOf>>();
+
+export interface LimbSkin {
+  region: number;
+  /** Where the worn cuff or hem ends. */
+  hem: number;
+  marks: Mark[];
+  /** The share of the light that reaches a place past the rest of the body. */
+  reached?: (place: LimbPlace) => number;
+}
+
+/** A round limb with the marks on it, in a light of 1. */
+function modelOf(limb: Limb, { marks, reached }: LimbSkin): (place: LimbPlace) => Form {
+  const charts = charted.get(marks) ?? chartsOf(marks);
+  charted.set(marks, charts);
+  const [upper, lower] = [frameAt(limb, 0), frameAt(limb, 2)];
+  return (place) => {
+    const { position } = place;
+    const across = clamp(place.across, -1, 1);
+    const column = ((across + 1) / 2) * (CHART.width - 1);
+    const row = ((position - CHART.from) / (CHART.to - CHART.from)) * (CHART.height - 1);
+    // Above its first joint the limb is a ball.
+    const up = Math.max(0, -position * BONE);
+    const flat = Math.max(0, 1 - across * across - up * up);
+    const out = RIM * across + flat * sample(charts.out, column, row);
+    const along = flat * sample(charts.along, column, row) - RIM * up;
+    const turn = smoothstep(0.8, 1.2, position);
+    return {
+      x:
+        out * mix(upper.out.x, lower.out.x, turn) + along * mix(upper.along.x, lower.along.x, turn),
+      y:
+        out * mix(upper.out.y, lower.out.y, turn) + along * mix(upper.along.y, lower.along.y, turn),
+      light: (1 - sample(charts.shade, column, row)) * (reached?.(place) ?? 1),
+      flush: sample(charts.flush, column, row),
+    };
+  };
+}
+
+/** The real skin's light over the model's, past the worn cuff or hem, at each place `ACROSS`. */
+function lightsPastHem(
+  body: Body,
+  limb: Limb,
+  { region, hem }: LimbSkin,
+  modelled: (place: LimbPlace) => number,
+): number[][] {
   return ACROSS.map((across) =>
     PAST_HEM.flatMap((past) => {
       const position = hem + past;
@@ -101,45 +114,57 @@ function bareSkinOf(body: Body, limb: Limb, region: number, hem: number, light: 
       const [inner, outer] = [reachAt(limb, 'inner', position), reachAt(limb, 'outer', position)];
       const p = stepFrom(centre, out, mix(-inner, outer, (across + 1) / 2));
       if (regionAt(body, p) !== region) return [];
-      const colour = colourOf(body.photo, indexAt(body.photo, p));
-      return [shadeSkin(colour, 1 / chartAt(light, position, across))];
+      const real = lightOf(colourOf(body.photo, indexAt(body.photo, p)));
+      return real / modelled({ position, across, depth: 0 });
     }),
   );
 }
 
-/** The colours of a painted limb, which take after its bare part past `hem` where enough of that shows. */
+/** The skin of a painted limb, which takes after its bare part past `hem` where enough of that shows. */
+export function limbForms(
+  body: Body,
+  limb: Limb,
+  skin: LimbSkin,
+  scene: Scene,
+): (place: LimbPlace) => Form {
+  const { region, hem } = skin;
+  const [model, lamp] = [modelOf(limb, skin), skinLamp(body, scene)];
+  const seen = lightsPastHem(body, limb, skin, (place) => lamp(model(place)));
+  // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
+  const isSeen = hem < MOST_COVERED && seen.flat().length > 36;
+  const { open, arm, leg } = complexionOf(body);
+  const isLeg = region === Region.LegSkin;
+  const hand = isLeg ? leg : (arm[region === Region.LeftArm ? 'left' : 'right'] ?? open);
+  const near = isSeen ? median(seen.flat()) : hand;
+  const far = mix(isLeg ? leg : open, near, isSeen ? OWN_LIGHT.stretch : OWN_LIGHT.hand);
+  const profile = smoothSeries(
+    seen.map((lights) =>
+      isSeen && lights.length > 3 ? clamp(median(lights) / near, 1 / COPIED.most, COPIED.most) : 1,
+    ),
+    2,
+  );
+  const bent = hem > 0.85 ? smoothstep(0.5, 1.4, bendOf(limb).angle) : 0;
+  return (place) => {
+    const { position, across } = place;
+    const away = smoothstep(hem, hem - COPIED.over, position);
+    const index = ((across / ACROSS[ACROSS.length - 1] + 1) / 2) * (ACROSS.length - 1);
+    const faded = Math.max(COPIED.fades * away, bent * smoothstep(1.1, 0.85, position));
+    const form = model(place);
+    form.light *= mix(near, far, away) * mix(valueAt(profile, index), 1, faded);
+    return form;
+  };
+}
+
 export function limbColours(
   body: Body,
   limb: Limb,
-  { region, hem, marks }: { region: number; hem: number; marks: Mark[] },
+  skin: LimbSkin,
   scene: Scene,
 ): (place: LimbPlace) => Rgb {
-  const [light, flush] = [
-    lightOn(limb, marks, scene, glossOf(body.skinTone)),
-    chartOf(marks, 'flush'),
-  ];
-  const seen = bareSkinOf(body, limb, region, hem, light);
-  // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
-  const isSeen = hem < MOST_COVERED && seen.flat().length > 40;
-  const usual = tonesOf(body)[region === Region.LegSkin ? 'leg' : 'arm'];
-  const tone = isSeen ? medianRgb(seen.flat()) : usual;
-  const far = mixRgb(tone, usual, 0.3);
-  const near = seen.map((colours) =>
-    isSeen && colours.length > 3 ? mixRgb(tone, medianRgb(colours), COPIED.share) : tone,
-  );
-  const [red, green, blue] = [0, 1, 2].map((k) =>
-    smoothSeries(
-      near.map((colour) => colour[k]),
-      1,
-    ),
-  );
-  return ({ position, across }) => {
-    const index = ((across / ACROSS[ACROSS.length - 1] + 1) / 2) * (ACROSS.length - 1);
-    const copied: Rgb = [valueAt(red, index), valueAt(green, index), valueAt(blue, index)];
-    const own = mixRgb(copied, far, COPIED.fades * smoothstep(hem, hem - COPIED.over, position));
-    return shadeSkin(
-      flushed(own, chartAt(flush, position, across)),
-      chartAt(light, position, across),
-    );
+  const [formAt, lamp] = [limbForms(body, limb, skin, scene), skinLamp(body, scene)];
+  const { colourIn } = complexionOf(body);
+  return (place) => {
+    const form = formAt(place);
+    return colourIn(lamp(form), form.flush);
   };
 }

@@ -12,12 +12,14 @@ export interface Paint {
   clothed: number;
   /** The region whose real outline gives way to the painted one near a cuff or hem. */
   trims: number | undefined;
+  /** The one limb whose real skin it may cover, so that a hand resting on it is spared. Otherwise `trims`. */
+  limb?: number;
   /** From 1 down to 0, where the model is too unsure to cover anything but bare backdrop. */
   sureness: number;
 }
 
 /** Undefined is well off the part. */
-type PaintAt = (x: number, y: number) => Paint | undefined;
+export type PaintAt = (x: number, y: number) => Paint | undefined;
 
 /** A model of a part of the body without its clothes. */
 export interface Painter {
@@ -28,48 +30,62 @@ export interface Painter {
 }
 
 /** In levels of green: corners of a cell that differ by more than this have an edge between them. */
-const SMOOTH = 14;
+const SMOOTH = 22;
 
-const isAlike = (one: Paint, other: Paint | undefined): other is Paint =>
+const isAlike = (one: Paint, other: Paint | undefined) =>
   other !== undefined &&
   one.clothed === other.clothed &&
-  one.trims === other.trims &&
   Math.abs(one.colour[1] - other.colour[1]) < SMOOTH;
 
-/** Paints only the corners of cells `step` pixels wide, and blends between them wherever that is smooth. */
+const blend = (a: number, b: number, c: number, d: number, across: number, down: number) =>
+  mix(mix(a, b, across), mix(c, d, across), down);
+
+/**
+ * Paints only the corners of cells `step` pixels wide, and blends between them wherever that is smooth. The paint that
+ * it gives is overwritten by the next call.
+ */
 export function onLattice(paintAt: PaintAt, box: Box, step: number): PaintAt {
   const columns = Math.ceil(box.width / step) + 1;
   const known = new Uint8Array(columns * (Math.ceil(box.height / step) + 1));
-  const corners = new Array<Paint | undefined>(known.length);
+  const corners = new Array<Paint | undefined>(known.length).fill(undefined);
   const cornerAt = (column: number, row: number) => {
     const i = row * columns + column;
     if (!known[i]) corners[i] = paintAt(box.left + column * step, box.top + row * step);
     known[i] = 1;
     return corners[i];
   };
-  const blend = (a: number, b: number, c: number, d: number, across: number, down: number) =>
-    mix(mix(a, b, across), mix(c, d, across), down);
+  const blended: Paint = {
+    colour: [0.5, 0.5, 0.5],
+    depth: 0.5,
+    clothed: 0,
+    trims: undefined,
+    limb: undefined,
+    sureness: 0.5,
+  };
+  let [lastColumn, lastRow, isSmooth] = [-1, -1, false];
+  let a: Paint | undefined, b: Paint | undefined, c: Paint | undefined, d: Paint | undefined;
   return (x, y) => {
     const column = ((x - box.left) / step) | 0;
     const row = ((y - box.top) / step) | 0;
-    const a = cornerAt(column, row);
-    const b = cornerAt(column + 1, row);
-    const c = cornerAt(column, row + 1);
-    const d = cornerAt(column + 1, row + 1);
-    if (!a && !b && !c && !d) return undefined;
-    if (!a || !isAlike(a, b) || !isAlike(a, c) || !isAlike(a, d)) return paintAt(x, y);
+    if (column !== lastColumn || row !== lastRow) {
+      lastColumn = column;
+      lastRow = row;
+      a = cornerAt(column, row);
+      b = cornerAt(column + 1, row);
+      c = cornerAt(column, row + 1);
+      d = cornerAt(column + 1, row + 1);
+      isSmooth = a !== undefined && isAlike(a, b) && isAlike(a, c) && isAlike(a, d);
+    }
+    if (!isSmooth || !a || !b || !c || !d) return (a ?? b ?? c ?? d) && paintAt(x, y);
     const across = (x - box.left) / step - column;
     const down = (y - box.top) / step - row;
-    return {
-      colour: [
-        blend(a.colour[0], b.colour[0], c.colour[0], d.colour[0], across, down),
-        blend(a.colour[1], b.colour[1], c.colour[1], d.colour[1], across, down),
-        blend(a.colour[2], b.colour[2], c.colour[2], d.colour[2], across, down),
-      ],
-      depth: blend(a.depth, b.depth, c.depth, d.depth, across, down),
-      clothed: a.clothed,
-      trims: a.trims,
-      sureness: blend(a.sureness, b.sureness, c.sureness, d.sureness, across, down),
-    };
+    for (let k = 0; k < 3; k++)
+      blended.colour[k] = blend(a.colour[k], b.colour[k], c.colour[k], d.colour[k], across, down);
+    blended.depth = blend(a.depth, b.depth, c.depth, d.depth, across, down);
+    blended.sureness = blend(a.sureness, b.sureness, c.sureness, d.sureness, across, down);
+    blended.clothed = a.clothed;
+    blended.trims = a.trims;
+    blended.limb = a.limb;
+    return blended;
   };
 }

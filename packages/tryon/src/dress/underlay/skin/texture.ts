@@ -1,0 +1,67 @@
+import { type Body, isArm, Region } from '../../../body/types.ts';
+import { scatter } from '../../../geometry/noise.ts';
+import { clamp } from '../../../geometry/scalar.ts';
+import { median } from '../../../geometry/series.ts';
+import { blur } from '../../../raster/blur.ts';
+import { fieldOf } from '../../../raster/create.ts';
+import { lumaAt } from '../../../raster/lab.ts';
+import { oncePerBody } from '../../once-per-body.ts';
+
+/** The texture repeats after this many pixels, which is a power of two. */
+const TILE = 128;
+/**
+ * Skin is uneven at each `size` in pixels. Its unevenness is measured as the levels by which a pixel
+ * departs from those `reach` pixels to either side, and counts up to `most`: more is hair or bones.
+ */
+const BANDS = [
+  { size: 0.6, reach: 1, most: 1.1, gain: 1.5 },
+  { size: 1.4, reach: 3, most: 1.5, gain: 0.7 },
+  { size: 4, reach: 8, most: 1.8, gain: 0.4 },
+];
+/** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
+const STRIDE = 53;
+
+/** Noise with blobs of about this size and a deviation of 1, which tiles without a seam. */
+function noiseOf(size: number, seed: number): Float32Array {
+  const margin = Math.ceil(3 * size);
+  const width = TILE + 2 * margin;
+  const white = fieldOf({ width, height: width }, (i) =>
+    scatter(((i % width) % TILE) + seed * TILE, Math.floor(i / width) % TILE),
+  );
+  const soft = blur(white, size).data;
+  const { data } = fieldOf({ width: TILE, height: TILE }, (i) => {
+    const at = (Math.floor(i / TILE) + margin) * width + (i % TILE) + margin;
+    return size < 1 ? soft[at] + 0.3 * white.data[at] : soft[at];
+  });
+  const deviation = Math.sqrt(data.reduce((sum, value) => sum + value * value, 0) / data.length);
+  return data.map((value) => value / deviation);
+}
+
+let noises: Float32Array[] | undefined;
+
+/** In levels: how far bare skin usually departs from its surroundings, along the way that it changes least. */
+function unevenness({ photo, regions: { width, data } }: Body, reach: number): number {
+  const gaps: number[][] = [[], []];
+  for (let i = 0; i < data.length; i += STRIDE) {
+    const region = data[i];
+    if (!isArm(region) && region !== Region.TorsoSkin) continue;
+    [reach, reach * width].forEach((step, way) => {
+      if (data[i - step] !== region || data[i + step] !== region) return;
+      const around = (lumaAt(photo.data, i - step) + lumaAt(photo.data, i + step)) / 2;
+      gaps[way].push(Math.abs(lumaAt(photo.data, i) - around));
+    });
+  }
+  return Math.min(...gaps.map(median)) || 0;
+}
+
+/** Gives a function that tells by how many levels a pixel of painted skin is lighter than its neighbours. */
+export const textureOf = oncePerBody((body: Body) => {
+  noises ??= BANDS.map(({ size }, seed) => noiseOf(size, seed));
+  const tile = new Float32Array(TILE * TILE);
+  noises.forEach((noise, band) => {
+    const { reach, most, gain } = BANDS[band];
+    const amount = gain * clamp(unevenness(body, reach), 0, most);
+    for (let i = 0; i < tile.length; i++) tile[i] += amount * noise[i];
+  });
+  return (x: number, y: number) => tile[(y & (TILE - 1)) * TILE + (x & (TILE - 1))];
+});
