@@ -1,7 +1,11 @@
-import { decoderOfAnyWidth, encoderOfAnyWidth } from './any-width.ts';
+import { freeDecoderWidth, freeEncoderWidth } from './any-width.ts';
+import { editGraph } from './edit-graph.ts';
+import { splitWideBlocks } from './lean-encoder.ts';
 import { type ImageModel, loadImageModel } from './litert.ts';
 import { loadOnnxModel } from './onnx.ts';
+import { keepPicturePart, keepPromptPart } from './quick-decoder.ts';
 import { createSam, type Sam } from './sam.ts';
+import { THREADS } from './threads.ts';
 import { isReplaced, readWeights, WEIGHTS, type WeightsFile } from './weights.ts';
 
 export interface Models {
@@ -16,39 +20,46 @@ export interface Models {
 }
 
 type Run<Input, Output> = (input: Input) => Promise<Output>;
+type Timer = <Input, Output>(run: Run<Input, Output>) => Run<Input, Output>;
+
+async function loadSam(timed: Timer, weightsDir?: string): Promise<Sam> {
+  const load = async (weights: Uint8Array) => timed(await loadOnnxModel(weights));
+  const encoder = await readWeights(WEIGHTS.samEncoder, weightsDir);
+  const decoder = await readWeights(WEIGHTS.samDecoder, weightsDir);
+  // The edits know the packaged graphs only.
+  if (
+    (await isReplaced(WEIGHTS.samEncoder, weightsDir)) ||
+    (await isReplaced(WEIGHTS.samDecoder, weightsDir))
+  ) {
+    return createSam({
+      encoder: await load(encoder),
+      decoder: await load(decoder),
+      takesAnyWidth: false,
+    });
+  }
+  return createSam({
+    encoder: await load(editGraph(encoder, freeEncoderWidth, splitWideBlocks)),
+    prepare: await load(editGraph(decoder, freeDecoderWidth, keepPicturePart)),
+    decoder: await load(editGraph(decoder, freeDecoderWidth, keepPromptPart)),
+    takesAnyWidth: true,
+  });
+}
 
 export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): Promise<Models> {
   let elapsed = 0;
-
-  async function timed<Input, Output>(
-    load: (weights: Uint8Array) => Promise<Run<Input, Output>>,
-    file: WeightsFile,
-  ): Promise<Run<Input, Output>> {
-    const run = await load(await readWeights(file, weightsDir));
-    return (input) => {
-      const start = performance.now();
-      return run(input).finally(() => (elapsed += performance.now() - start));
-    };
-  }
-
-  // The edits know the packaged graphs only.
-  const takesAnyWidth = !(
-    (await isReplaced(WEIGHTS.samEncoder, weightsDir)) ||
-    (await isReplaced(WEIGHTS.samDecoder, weightsDir))
-  );
-  const loadEdited = (edit: typeof encoderOfAnyWidth) => (weights: Uint8Array) =>
-    loadOnnxModel(takesAnyWidth ? edit(weights) : weights);
+  const timed: Timer = (run) => (input) => {
+    const start = performance.now();
+    return run(input).finally(() => (elapsed += performance.now() - start));
+  };
+  const load = async (file: WeightsFile, threads?: number) =>
+    timed(await loadImageModel(await readWeights(file, weightsDir), threads));
 
   return {
-    poseDetector: await timed(loadImageModel, WEIGHTS.poseDetector),
-    roughLandmarks: await timed(loadImageModel, WEIGHTS.roughLandmarks),
-    poseLandmarks: await timed(loadImageModel, WEIGHTS.poseLandmarks),
-    personMask: await timed(loadImageModel, WEIGHTS.personMask),
-    sam: createSam(
-      await timed(loadEdited(encoderOfAnyWidth), WEIGHTS.samEncoder),
-      await timed(loadEdited(decoderOfAnyWidth), WEIGHTS.samDecoder),
-      takesAnyWidth,
-    ),
+    poseDetector: await load(WEIGHTS.poseDetector),
+    roughLandmarks: await load(WEIGHTS.roughLandmarks),
+    poseLandmarks: await load(WEIGHTS.poseLandmarks, THREADS),
+    personMask: await load(WEIGHTS.personMask),
+    sam: await loadSam(timed, weightsDir),
     elapsedMs: () => elapsed,
   };
 }

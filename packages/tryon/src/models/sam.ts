@@ -2,7 +2,7 @@ import type { Point } from '../geometry/point.ts';
 import { fromPicture, toPicture } from '../picture/open.ts';
 import type { Box } from '../raster/box.ts';
 import type { Field, Picture, Size } from '../raster/types.ts';
-import type { OnnxInput, OnnxModel } from './onnx.ts';
+import type { OnnxModel, OnnxTensor, OnnxTensors } from './onnx.ts';
 
 const INPUT_SIDE = 1024;
 /** The embedding has one cell for each square of this many pixels. */
@@ -41,7 +41,7 @@ export interface Sam {
 }
 
 /** Colour planes, with the picture at the top left. Alpha is ignored. */
-async function encoderInput(picture: Picture, zoom: number, side: number): Promise<OnnxInput> {
+async function encoderInput(picture: Picture, zoom: number, side: number): Promise<OnnxTensor> {
   const [width, height] = [picture.width, picture.height].map((side) =>
     Math.max(1, Math.round(side * zoom)),
   );
@@ -75,18 +75,29 @@ function labelledPoints({ inside, outside = [], box }: Prompt) {
   ];
 }
 
-export const createSam = (encoder: OnnxModel, decoder: OnnxModel, takesAnyWidth: boolean): Sam => ({
+export interface SamGraphs {
+  encoder: OnnxModel;
+  /** The part of the decoder that no prompt affects, if it has been split off. */
+  prepare?: OnnxModel;
+  decoder: OnnxModel;
+  takesAnyWidth: boolean;
+}
+
+const firstOf = (outputs: OnnxTensors) => Object.values(outputs)[0];
+
+export const createSam = ({ encoder, prepare, decoder, takesAnyWidth }: SamGraphs): Sam => ({
   async embed(picture, { isPadded } = { isPadded: true }) {
     const zoom = INPUT_SIDE / Math.max(picture.width, picture.height);
     const filled = isPadded || !takesAnyWidth ? INPUT_SIDE : Math.round(picture.width * zoom);
     const columns = Math.ceil(filled / CELL_SIDE);
-    const embedding = await encoder({
-      input: await encoderInput(picture, zoom, columns * CELL_SIDE),
-    });
+    const input = await encoderInput(picture, zoom, columns * CELL_SIDE);
+    const embedding = firstOf(await encoder({ input }));
+    const embedded = { image_embeddings: embedding };
+    const prepared = (await prepare?.(embedded)) ?? embedded;
     const segment = async (prompt: Prompt, { width, height }: Size = picture) => {
       const points = labelledPoints(prompt);
-      const data = await decoder({
-        image_embeddings: { data: embedding, dims: [1, 256, 64, columns] },
+      const outputs = await decoder({
+        ...prepared,
         point_coords: {
           data: Float32Array.from(points.flatMap(({ x, y }) => [x * zoom, y * zoom])),
           dims: [1, points.length, 2],
@@ -99,8 +110,8 @@ export const createSam = (encoder: OnnxModel, decoder: OnnxModel, takesAnyWidth:
         has_mask_input: { data: Float32Array.of(0), dims: [1] },
         orig_im_size: { data: Float32Array.of(height, width), dims: [2] },
       });
-      return { width, height, data };
+      return { width, height, data: firstOf(outputs).data };
     };
-    return Object.assign(segment, { features: { data: embedding, columns } });
+    return Object.assign(segment, { features: { data: embedding.data, columns } });
   },
 });
