@@ -1,0 +1,36 @@
+import type { Picture } from '../../raster/types.ts';
+import { matteHair, openGapsInHair } from '../hair-matte.ts';
+import { headAxes, spanOf } from '../skeleton.ts';
+import { skinToneOf } from '../skin-tone.ts';
+import type { Body, Pose } from '../types.ts';
+import { decideMaterials } from './decide-materials.ts';
+import type { Evidence } from './gather-evidence.ts';
+import { keepBracelets } from './keep-bracelets.ts';
+import { nameRegions } from './name-regions.ts';
+import { openGapsBesideArms } from './open-gaps.ts';
+import type { Scene } from './scene.ts';
+import { settleEdges } from './settle-edges.ts';
+import { wornHems, wornSleeves } from './worn-clothes.ts';
+
+/** Turns what the segmenter said into a label for each pixel of the photo. */
+export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Evidence): Body {
+  const span = spanOf(pose);
+  const coarse = nameRegions(scene, decideMaterials(scene, evidence), evidence);
+  const regions = settleEdges(scene, coarse, photo);
+  const skinTone = skinToneOf(photo, regions, span);
+  openGapsBesideArms(photo, regions, skinTone);
+  keepBracelets(regions, pose, span);
+  const hair = matteHair(photo, regions, span);
+  openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
+
+  return {
+    photo,
+    pose,
+    span,
+    regions,
+    hair,
+    skinTone,
+    wornSleeve: wornSleeves(scene, coarse),
+    wornHem: wornHems(scene, coarse),
+  };
+}
