@@ -103,6 +103,36 @@ describe('refusals', () => {
     );
   });
 
+  const SHIFT = 'M383 140 L430 100 L470 110 Q470 220 500 240 L490 400 L640 920 H383Z';
+  const SWEATER = 'M383 215 Q440 215 455 150 L560 200 Q625 240 640 860 H570 L550 790 H383Z';
+  const TANK = 'M383 240 Q460 240 470 150 L540 165 L545 790 H383Z';
+  it.each([
+    ['a sleeveless dress', 'dress none knee', SHIFT],
+    ['a camisole', 'top none hip', CAMISOLE],
+    ['a top with spread sleeves', 'top long hip', LONG_HALF],
+    ['a top with close sleeves', 'top long hip', SWEATER],
+  ])('accepts %s upright, and refuses it upside down', async (_, declared, half) => {
+    const [kind, sleeve, length] = declared.split(' ');
+    const turned = (degrees) =>
+      read(svg(`<g transform="rotate(${degrees} 384 512)">${mirrored(half, '#246')}</g>`), {
+        kind,
+        sleeve,
+        length,
+      });
+
+    await expect(turned(0)).resolves.toBeDefined();
+    await expect(turned(180)).rejects.toMatchObject(refusal(/upright/));
+  });
+
+  it.each([
+    ['a vest', 'long', TANK],
+    ['a sweater', 'none', SWEATER],
+  ])('refuses %s whose sleeve is declared as %s', async (_, sleeve, half) => {
+    await expect(read(svg(mirrored(half, '#246')), { ...TEE, sleeve })).rejects.toMatchObject(
+      refusal(/sleeve length/),
+    );
+  });
+
   it('refuses a file that is no picture', async () => {
     await expect(readGarment(models, Buffer.from('text'), TEE)).rejects.toMatchObject(
       refusal(/JPEG or PNG/),

@@ -4,7 +4,7 @@ import { lengthOf } from '../../geometry/polyline.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import { unusable } from '../refusal.ts';
 import type { LowerShape, UpperShape } from '../types.ts';
-import { readSilhouette, type Silhouette } from './silhouette.ts';
+import { readSilhouette, type Silhouette, upsideDown } from './silhouette.ts';
 
 // Each limit leaves room beyond what real garments of the cut measure, so only plain mistakes are refused.
 /** A top edge flatter than the first is a waistband or a bandeau, and one beyond the second is neither. */
@@ -19,6 +19,18 @@ const STEP = { cap: 0.05, cuff: 0.17, beyondDoubt: 0.27 };
 const SLEEVE_GAP = 0.5;
 /** Shoulders covered less than this hang from straps. */
 const STRAPS = 0.25;
+/** An edge that falls less than the first is no shoulder line, and one that falls more than the second is. */
+const SLOPE = { hem: 0.1, shoulder: 0.17 };
+/** A gap this deep in the top edge lies beside a sleeve that points up. */
+const SLEEVE_UP = 0.15;
+/** The step out at a short sleeve's cuff, seen upside down. A skirt can flare more than a top. */
+const CUFF_UP = { top: 0.2, dress: 0.35 };
+/** No sleeveless dress is this many times wider at the top than at the hem. */
+const TOP_HEAVY = 1.5;
+/** Cuffs hang this far below the hem; an outline that ends within the second share of it shows none. */
+const OVERHANG = { cuffs: 0.05, level: 0.03 };
+/** Long sleeves widen the outline by at least this, and cover this share of the shoulders. */
+const LONG_SLEEVES = { widening: 1.1, cover: 0.75 };
 /** The least reach of a cuff that stands out from the body. */
 const CUFF_REACH = { none: 0, short: 0, three_quarter: 0.75, long: 1 };
 
@@ -44,7 +56,35 @@ const WIDEST_JOINED_LEGS = 0.66;
 export function checkKind(flat: Flat, cut: GarmentCut): void {
   const seen = readSilhouette(flat);
   if (!isOfKind(seen, cut)) throw unusable('shapeless');
-  if (hangsFromShoulders(cut.kind) && !hasSleeve(seen, cut)) throw unusable('sleeves');
+  if (!hangsFromShoulders(cut.kind)) return;
+  if (isUpsideDown(seen, readSilhouette(upsideDown(flat)), cut)) throw unusable('upsideDown');
+  if (!hasSleeve(seen, cut)) throw unusable('sleeves');
+}
+
+/** Whether the lower end, which `turned` describes, has the shoulders that the upper end lacks. */
+function isUpsideDown(
+  seen: Silhouette,
+  turned: Silhouette,
+  { kind, sleeve, length }: GarmentCut,
+): boolean {
+  const isTop = kind === 'top';
+  if (seen.stepOut > STEP.beyondDoubt && (isTop || seen.topRelief < RELIEF.level)) return true;
+  if (seen.stepIn > STEP.cuff) return false;
+  if (sleeve === 'none') {
+    const hangsByStraps =
+      turned.shoulderCover < 1.5 * STRAPS && seen.legGap > LEG_GAP.beyondDoubt / 2;
+    const isTopHeavy = !isTop && seen.upperWidth > TOP_HEAVY * turned.upperWidth;
+    return (
+      seen.shoulderSlope < SLOPE.shoulder &&
+      seen.topRelief < 1.5 * RELIEF.shoulders &&
+      (hangsByStraps || isTopHeavy)
+    );
+  }
+  if (seen.topGap > SLEEVE_UP) return true;
+  if (seen.stepOut > CUFF_UP[isTop ? 'top' : 'dress']) return seen.shoulderSlope < SLOPE.shoulder;
+  // Cuffs that end above the hem slope like shoulders, so only sleeves that reach it can tell.
+  const reachesHem = isTop && sleeve === 'long' && length !== 'thigh';
+  return reachesHem && seen.shoulderSlope < SLOPE.hem && turned.shoulderSlope > SLOPE.shoulder;
 }
 
 function isOfKind(seen: Silhouette, { kind }: GarmentCut): boolean {
@@ -53,10 +93,8 @@ function isOfKind(seen: Silhouette, { kind }: GarmentCut): boolean {
     const isLevel = seen.topRelief < RELIEF.level;
     const hasWaistband =
       isLevel && seen.stepIn < STEP.cuff && seen.sleeveGap === 0 && seen.hipFlare > HIPS;
-    const isUpsideDown = seen.stepOut > STEP.beyondDoubt && (kind === 'top' || isLevel);
-    return (
-      !hasWaistband && !isUpsideDown && !(isLevel ? hasLegs : seen.legGap > 2 * LEG_GAP.beyondDoubt)
-    );
+
+    return !hasWaistband && !(isLevel ? hasLegs : seen.legGap > 2 * LEG_GAP.beyondDoubt);
   }
   if (seen.stepIn > STEP.beyondDoubt || seen.topRelief > RELIEF.shoulders) return false;
   return kind === 'skirt'
@@ -67,11 +105,15 @@ function isOfKind(seen: Silhouette, { kind }: GarmentCut): boolean {
 function hasSleeve(seen: Silhouette, { sleeve }: GarmentCut): boolean {
   if (seen.sleeveGap > SLEEVE_GAP) return sleeve !== 'none';
   if (seen.stepIn > STEP.cuff) return sleeve !== 'none' && seen.cuffReach > CUFF_REACH[sleeve];
-  // A long sleeve can lie against the body and leave no mark on the outline.
-  return (
-    sleeve === 'none' ||
-    (seen.shoulderCover > STRAPS && (sleeve !== 'short' || seen.stepIn > STEP.cap))
-  );
+  // A long sleeve can lie against the body and leave little mark on the outline.
+  if (sleeve === 'none') {
+    const hasShoulders =
+      seen.shoulderSlope > SLOPE.shoulder && seen.shoulderCover > LONG_SLEEVES.cover;
+    return !(hasShoulders && seen.overhang > OVERHANG.cuffs);
+  }
+  if (seen.shoulderCover < STRAPS) return false;
+  if (sleeve === 'short') return seen.stepIn > STEP.cap;
+  return seen.widening > LONG_SLEEVES.widening || Math.abs(seen.overhang) > OVERHANG.level;
 }
 
 /** Refuses proportions that no garment of the declared cut has. */

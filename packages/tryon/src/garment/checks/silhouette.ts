@@ -1,7 +1,7 @@
 import { bestOf, steps } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
-import type { Flat } from '../cutout/straighten.ts';
-import { type Half, halvesOf } from '../shape/half.ts';
+
+import { type Half, halvesOf, type Outline } from '../shape/half.ts';
 
 /** What an outline shows by itself, whatever was declared. Each is the lesser of its two sides. */
 export interface Silhouette {
@@ -22,12 +22,28 @@ export interface Silhouette {
   sleeveGap: number;
   /** The share of the width that is cloth, a little below the top. Straps fill little of it. */
   shoulderCover: number;
+  /** How far the top edge falls from the neck outwards, over the half width. A hem hardly falls. */
+  shoulderSlope: number;
+  /** The half width of the upper part, over the height. */
+  upperWidth: number;
+  /** The greatest width down to below the waist, over that at the shoulders. Hanging sleeves add to it. */
+  widening: number;
+  /** The share of the height by which the outermost cloth hangs below the middle of the hem. */
+  overhang: number;
+  /** The share of the height by which a gap falls from the top, between the middle and a sleeve. */
+  topGap: number;
 }
+
+/** The same garment turned half round. */
+export const upsideDown = ({ mask, axis }: Outline): Outline => ({
+  mask: { ...mask, data: mask.data.toReversed() },
+  axis: mask.width - 1 - axis,
+});
 
 /** A step happens within this share of the height. */
 const SOON = 0.06;
 
-export function readSilhouette(flat: Flat): Silhouette {
+export function readSilhouette(flat: Outline): Silhouette {
   const { top, height } = boundsOf(flat.mask)!;
   const rowAt = (share: number) => Math.round(top + share * height);
   const rows = (from: number, to: number) => steps(from, to, 60).map(rowAt);
@@ -42,7 +58,22 @@ export function readSilhouette(flat: Flat): Silhouette {
     const cuff = bestOf(rowAt(0.12), rowAt(0.75), stepIn);
     const body = outer[cuff + soon];
     const chest = half.widest[rowAt(0.35)];
+    const upper = half.widest[rowAt(0.3)];
+    const full = Math.max(...outer);
+    const highest = (from: number, to?: number) => Math.min(...half.top.slice(from, to));
+    const lowest = (from: number, to?: number) => Math.max(...bottom.slice(from, to));
+    const middle = highest(0, 1 + 0.1 * full);
     return {
+      shoulderSlope: (half.top[Math.floor(0.8 * upper)] - highest(0, 1 + 0.55 * upper)) / upper,
+      upperWidth: upper / height,
+      widening: half.widest[rowAt(0.6)] / outer[Math.round(first + 0.45 * upper)],
+      overhang: (lowest(0.8 * full) - lowest(0, 1 + 0.4 * full)) / height,
+      topGap:
+        Math.max(
+          ...steps(0.4 * full, 0.85 * full, 40)
+            .map(Math.round)
+            .map((x) => half.top[x] - Math.max(middle, highest(x))),
+        ) / height,
       topRelief: (Math.max(...edge) - Math.min(...edge)) / (2 * band),
       hipFlare: (outer[Math.round(first + 1.2 * band)] ?? 0) / band,
       legGap:

@@ -20,7 +20,9 @@ export interface Half {
   place(p: Point): Point;
 }
 
-export function halvesOf({ mask, axis }: Flat): Pair<Half> {
+export type Outline = Pick<Flat, 'mask' | 'axis'>;
+
+export function halvesOf({ mask, axis }: Outline): Pair<Half> {
   const { height } = mask;
   const width = Math.max(axis + 1, mask.width - axis);
   const cloth = runsOf(mask);
