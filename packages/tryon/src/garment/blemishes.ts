@@ -1,4 +1,4 @@
-import { add, point, subtract } from '../geometry/point.ts';
+import { add, point, type Point, subtract } from '../geometry/point.ts';
 import { boundsOf, boxAround, paste } from '../raster/box.ts';
 import {
   type Component,
@@ -8,19 +8,23 @@ import {
   piecesOf,
 } from '../raster/components.ts';
 import { invert, newMask } from '../raster/create.ts';
-import type { Rgb } from '../raster/lab.ts';
+import { lumaAt, type Rgb } from '../raster/lab.ts';
 import { close, dilate, erode, open } from '../raster/morphology.ts';
-import { above, intersection, subset, union, without } from '../raster/sets.ts';
+import { medianOver } from '../raster/runs.ts';
+import { intersection, subset, union, without } from '../raster/sets.ts';
 import type { Mask, Picture, Size } from '../raster/types.ts';
 import type { Flat } from './cutout/straighten.ts';
 import { paletteOf } from './palette.ts';
+import { patchOver } from './patch.ts';
 import type { TorsoShape } from './types.ts';
 
 // Lengths are shares of the chest's whole width, from the neckline's lowest point.
 /** A label lies within these, is at least this wide, and has a colour this rare in the garment. */
 const LABEL = { across: 0.22, down: 0.1, width: 0.05, rare: 0.001 };
-/** A keyhole lies within these, starts this near, and covers at most this much. */
-const KEYHOLE = { across: 0.12, down: 0.3, near: 0.12, area: 0.005 };
+/** A keyhole lies within these, starts this near, covers at most this much, and has shade this far round it. */
+const KEYHOLE = { across: 0.12, down: 0.3, near: 0.12, area: 0.005, shade: 0.07 };
+/** The inside of a garment has at most this share of the outside's brightness. */
+const DEEP_SHADE = 0.65;
 /** It is this many times longer than wide, which no button is. */
 const SLENDER = 2;
 /** It holds this share of all that has the ground's colour there. */
@@ -30,20 +34,29 @@ const SHADE = 30;
 /** In pixels: a blemish blurs this far into the cloth. */
 const BLUR = 4;
 
-/** What shows near the neck of a flat-lay and not when the garment is worn. */
-export function findBlemishes({ picture, ground }: Flat, panels: Mask, torso: TorsoShape): Mask {
-  const cloth = above(panels, 0);
-  const label = findLabel(picture, cloth, torso);
+/** A neckline's lowest point, and the chest's whole width. */
+interface Neck {
+  neckFront: Point;
+  chest: number;
+}
 
-  return dilate(ground ? union(label, findKeyhole(picture, cloth, torso, ground)) : label, BLUR);
+/** The picture without what shows near the neck of a flat-lay and not when the garment is worn. */
+export function withoutBlemishes(
+  { picture, ground }: Flat,
+  cloth: Mask,
+  { neckFront, seam }: TorsoShape,
+): Picture {
+  const neck = { neckFront, chest: seam.right[0].x - seam.left[0].x };
+  const label = findLabel(picture, cloth, neck);
+  const blemishes = ground ? union(label, findKeyhole(picture, cloth, neck, ground)) : label;
+  return patchOver(picture, dilate(blemishes, BLUR), cloth);
 }
 
 function zoneOf(
   size: Size,
-  { neckFront, seam }: TorsoShape,
+  { neckFront, chest }: Neck,
   { across, down }: typeof LABEL | typeof KEYHOLE,
 ) {
-  const chest = seam.right[0].x - seam.left[0].x;
   const has = (x: number, y: number) =>
     Math.abs(x - neckFront.x) < across * chest && Math.abs(y - neckFront.y) < down * chest;
   const holds = ({ runs }: Component) =>
@@ -60,8 +73,8 @@ function zoneOf(
  * What is left of a label after the neckline is cut: a patch of foreign colour that touches the
  * opening near its middle. A contrasting neckband runs on out of the zone, so it stays.
  */
-function findLabel(picture: Picture, cloth: Mask, torso: TorsoShape): Mask {
-  const zone = zoneOf(cloth, torso, LABEL);
+export function findLabel(picture: Picture, cloth: Mask, neck: Neck): Mask {
+  const zone = zoneOf(cloth, neck, LABEL);
   const shareOf = paletteOf(picture, without(cloth, zone.mask(1)));
   const foreign = subset(intersection(cloth, zone.mask(2)), (i) => shareOf(i) < LABEL.rare);
   const rim = without(cloth, erode(cloth, 2 * BLUR));
@@ -73,10 +86,10 @@ function findLabel(picture: Picture, cloth: Mask, torso: TorsoShape): Mask {
   );
 }
 
-/** A slit at the neckline, in the front or the back, that shows the ground. */
-function findKeyhole(picture: Picture, cloth: Mask, torso: TorsoShape, ground: Rgb): Mask {
-  const zone = zoneOf(cloth, torso, KEYHOLE);
-  const { x, y } = torso.neckFront;
+/** A slit at the neckline, in the front or the back, that shows the ground, and the deep shade round it. */
+function findKeyhole(picture: Picture, cloth: Mask, neck: Neck, ground: Rgb): Mask {
+  const zone = zoneOf(cloth, neck, KEYHOLE);
+  const { x, y } = neck.neckFront;
   const isGround = (i: number) =>
     ground.every((level, c) => Math.abs(picture.data[4 * i + c] - level) < SHADE);
   const patches = piecesOf(subset(intersection(cloth, zone.mask(2)), isGround)).filter(({ runs }) =>
@@ -91,5 +104,13 @@ function findKeyhole(picture: Picture, cloth: Mask, torso: TorsoShape, ground: R
   const { left, width, height } = boundsOf(keyhole)!;
   const isCentral = Math.abs(left + width / 2 - x) < (KEYHOLE.across / 3) * zone.chest;
 
-  return isCentral && Math.max(width / height, height / width) > SLENDER ? keyhole : newMask(cloth);
+  if (!isCentral || Math.max(width / height, height / width) <= SLENDER) return newMask(cloth);
+
+  const usual = medianOver(cloth, (i) => lumaAt(picture.data, i));
+  const near = intersection(cloth, dilate(keyhole, KEYHOLE.shade * zone.chest));
+  const shade = open(
+    subset(near, (i) => lumaAt(picture.data, i) < DEEP_SHADE * usual),
+    1,
+  );
+  return close(union(keyhole, shade), BLUR);
 }

@@ -1,4 +1,6 @@
-import { runsOf } from '../raster/runs.ts';
+import type { Rgb } from '../raster/lab.ts';
+import { medianOver, runsOf } from '../raster/runs.ts';
+import { subset } from '../raster/sets.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 
 /** Colours are counted in a cube with this many cells along each side, and one spare all round. */
@@ -26,4 +28,15 @@ export function paletteOf({ width, data }: Picture, sampled: Mask): (index: numb
   }
   const shares = counts.map((count) => count / (total || 1));
   return (i) => shares[cellOf(data, 4 * i)];
+}
+
+/** The usual colour of the half of the cloth that is least like the ground, and so least mixed with it. */
+export function threadOf({ data }: Picture, cloth: Mask, [red, green, blue]: Rgb): Rgb {
+  const apart = (i: number) =>
+    Math.abs(data[4 * i] - red) +
+    Math.abs(data[4 * i + 1] - green) +
+    Math.abs(data[4 * i + 2] - blue);
+  const usual = medianOver(cloth, apart);
+  const threads = subset(cloth, (i) => apart(i) >= usual);
+  return [0, 1, 2].map((c) => medianOver(threads, (i) => data[4 * i + c])) as Rgb;
 }

@@ -1,6 +1,6 @@
 import { clamp } from '../geometry/scalar.ts';
 import { blur, feather } from '../raster/blur.ts';
-import { withAlpha } from '../raster/create.ts';
+import { newMask, withAlpha } from '../raster/create.ts';
 import { fillUnknown } from '../raster/fill.ts';
 import { close, dilate, erode, open } from '../raster/morphology.ts';
 import { eachCovered } from '../raster/runs.ts';
@@ -19,8 +19,8 @@ const SOFTNESS = 0.9;
 const SMOOTHING = 3;
 const THIN = 5;
 
-/** The cloth of the panels with a soft edge. Its rim, any blemishes and all beyond take its colour. */
-export function makeTexture(picture: Picture, panels: Mask, blemishes?: Mask): Picture {
+/** The cloth of the panels with a soft edge. Its rim and all beyond take its colour. */
+export function makeTexture(picture: Picture, panels: Mask, cords = newMask(panels)): Picture {
   const cloth = above(panels, 0);
   const crooks = dilate(open(without(close(cloth, CROOK), cloth), 1), CROOK);
   const core = erode(open(cloth, 2 * MIXED_RIM), MIXED_RIM);
@@ -30,7 +30,7 @@ export function makeTexture(picture: Picture, panels: Mask, blemishes?: Mask): P
     without(erode(cloth, 1), dilate(core, 2 * MIXED_RIM)),
     (i) => shareOf(i) > OWN_COLOUR,
   );
-  const pure = without(union(core, straps), blemishes ? union(crooks, blemishes) : crooks);
+  const pure = union(without(union(core, straps), crooks), cords);
   return withAlpha(fillUnknown(picture, pure), softEdgeOf(cloth));
 }
 

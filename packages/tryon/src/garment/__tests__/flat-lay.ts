@@ -9,6 +9,7 @@ import { indexAt, inFrame } from '../../raster/resample.ts';
 import { readCutOut } from '../read-garment.ts';
 
 export const TEE = { kind: 'top', sleeve: 'short', length: 'hip' };
+export const VEST = { ...TEE, sleeve: 'none' };
 export const LONG_TOP = { ...TEE, sleeve: 'long' };
 /** The column that `mirrored` shapes are symmetric about. */
 export const AXIS = 384;
@@ -31,8 +32,8 @@ export async function decode(image) {
 }
 
 /** Reads an upright, transparent image. `place` takes its points into the garment's texture. */
-export async function read(image, cut) {
-  const { picture, mask } = await decode(image);
+export async function read(image, cut, photo = image) {
+  const [{ mask }, { picture }] = [await decode(image), await decode(photo)];
   const garment = await readCutOut(picture, mask, cut);
   const [before, after] = [boundsOf(mask), boundsOf(garment.panels)];
   const shift = point(
@@ -47,6 +48,10 @@ export async function read(image, cut) {
   ];
   return { garment, shape: garment.shape, place, panelAt, colourAt };
 }
+
+/** Reads the shape `cloth` as it lies on a white ground, with `detail` drawn over both. */
+export const readOnWhite = (cloth, detail, cut) =>
+  read(svg(cloth), cut, svg(`<rect width="768" height="1024" fill="#fff"/>${cloth}${detail}`));
 
 export async function readDrawn(design) {
   const { image, cut, points } = await drawGarment({ colour: '#b5483a', ...design });

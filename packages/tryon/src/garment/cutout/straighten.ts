@@ -27,6 +27,8 @@ export interface Flat {
   symmetry: number;
   /** The usual colour of what it lay on, unless that was clear. */
   ground?: Rgb;
+  /** Thin straps that were drawn anew, in their true colour. */
+  cords?: Mask;
 }
 
 export async function straighten(picture: Picture, mask: Mask): Promise<Flat> {

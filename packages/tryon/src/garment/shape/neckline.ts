@@ -30,7 +30,7 @@ const OPEN_NECK = 0.33;
 const OUTLINE_SCORE = 0.42;
 /** When nothing scores this much, a plain round neck of this depth is cut. */
 const LEAST_SCORE = 0.2;
-const PLAIN_DEPTH = 0.36;
+const PLAIN_DEPTH = { neck: 0.36, collar: 0.22 };
 /** The least height of the inside back, where it shows. */
 const LOWEST_BACK = 0.1;
 /** A neckband has two edges, up to this far apart. The upper one wins on this share of the score. */
@@ -39,6 +39,8 @@ const UPPER_EDGE_SHARE = 0.73;
 /** The back's own neckband is at most this wide. A label hangs within the second length below it. */
 const BACK_BAND = 0.135;
 const LABEL_DROP = 0.2;
+/** A neckline that passes under the whole of a label is at least this blunt, and one or two such gaps beneath it. */
+const UNDER_LABEL = { blunt: 3, gap: 0.03 };
 /** In 8-bit levels: the least contrast of a label's lettering. */
 const LABEL_CONTRAST = 80;
 /** Curves that score within this share of each other are told apart by what lies between them. */
@@ -50,26 +52,34 @@ const SLENDEREST = 2.2;
 
 /**
  * The front edge of the neck opening, from left to right, in the texture's pixels. Where no inside
- * back shows, it is the lowest point alone.
+ * back shows, it is the lowest point alone. `label` is the last row of a label on an open neck.
  */
 export function findNeckline(
   halves: Pair<Half>,
   { left, right }: Pair<ShoulderPoints>,
   chest: number,
   edges: Edges,
+  label?: number,
 ): Point[] {
   const crest = (left.crest.y + right.crest.y) / 2;
   const base = (left.neck.y + right.neck.y) / 2;
   const back = clamp(halves.left.top[0], crest, base + DEEPEST * chest);
   const hasCollar = base - crest > 0.1 * chest;
   const isOpen = back - crest > OPEN_NECK * chest;
-  const shallowest = back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
+  const shallowest = label
+    ? label + UNDER_LABEL.gap * chest
+    : back + (isOpen ? 0.04 : LOWEST_BACK) * chest;
   const endFits = (x: number, { crest: { x: widest } }: ShoulderPoints) =>
     x > 0.1 * chest && x > widest - 0.25 * chest && x < widest + (hasCollar ? 0.09 : 0.16) * chest;
   const scoreOf = (curve: Curve) => {
     if (!endFits(curve.left, left) || !endFits(curve.right, right) || curve.low < shallowest)
       return -Infinity;
     if (Math.min(curve.blunt, curve.steep) < 0.95 || curve.blunt * curve.steep > 12)
+      return -Infinity;
+    if (
+      label &&
+      (curve.blunt < UNDER_LABEL.blunt || curve.low > shallowest + UNDER_LABEL.gap * chest)
+    )
       return -Infinity;
     if (!isOpen && curve.low - crest > SLENDEREST * (curve.left + curve.right)) return -Infinity;
     const extra = (curve.low - base) / chest - (hasCollar ? 0 : USUAL_DEPTH);
@@ -122,12 +132,17 @@ export function findNeckline(
     }
   }
   const strongest = highest(found);
+  if (label && strongest.score > -Infinity) return draw(strongest.curve, halves);
   if (isOpen && strongest.score < OUTLINE_SCORE) return [halves.left.place(point(0, back))];
   const best = isOpen
     ? strongest
     : pastTheBack(strongest, candidates, hasCollar ? -Infinity : back);
+
   if (best && best.score >= LEAST_SCORE) return draw(upperEdgeOf(best, candidates).curve, halves);
-  const low = Math.max(back + 0.03 * chest, crest + PLAIN_DEPTH * chest);
+  const low = Math.max(
+    back + 0.03 * chest,
+    crest + PLAIN_DEPTH[hasCollar ? 'collar' : 'neck'] * chest,
+  );
   return draw(
     { left: 0.9 * left.crest.x, right: 0.9 * right.crest.x, low, lean: 0, ...ROUND },
     halves,

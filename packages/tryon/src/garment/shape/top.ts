@@ -1,9 +1,11 @@
 import { forBothSides, type Pair, point, type Point, SIDES } from '../../geometry/point.ts';
 import { interpolate, steps } from '../../geometry/series.ts';
+import { boundsOf } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { open } from '../../raster/morphology.ts';
 import { subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
+import { findLabel } from '../blemishes.ts';
 import type { Flat } from '../cutout/straighten.ts';
 import type { Edges } from './edges.ts';
 import type { Half } from './half.ts';
@@ -46,7 +48,12 @@ export function readTop(
   if (isHood(shoulders.left) && isHood(shoulders.right))
     return { seams, ...withHoodDown(flat, halves, shoulders, chest) };
 
-  const found = findNeckline(halves, shoulders, chest, edges);
+  let found = findNeckline(halves, shoulders, chest, edges);
+  // A label is sewn to the back, so an outline with one beneath it is not the front's.
+  const label =
+    found.length === 1 &&
+    boundsOf(findLabel(flat.picture, flat.mask, { neckFront: found[0], chest: 2 * chest }));
+  if (label) found = findNeckline(halves, shoulders, chest, edges, label.top + label.height);
   if (found.length === 1) return { seams, shoulders, neckFront: found[0], front: flat.mask };
   const neckline = withNotch(aboveNeckband(found, flat, chest), flat, chest);
   const neckFront = neckline.reduce((a, b) => (b.y > a.y ? b : a));

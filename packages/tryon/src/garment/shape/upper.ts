@@ -12,13 +12,13 @@ import { findEdges } from './edges.ts';
 import { halvesOf } from './half.ts';
 import { traceSideSeams } from './side-seams.ts';
 import { findSleeve } from './sleeve.ts';
-import { withStrapsTakenUp } from './straps.ts';
+
 import { readTop } from './top.ts';
 
 /** Fits a top or a dress of the declared cut, and leaves the inside of its neck out of the panels. */
-export function fitUpperShape(laid: Flat, cut: GarmentCut): Pattern {
+export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern {
   const hasSleeves = cut.sleeve !== 'none';
-  const flat = hasSleeves ? laid : withStrapsTakenUp(laid);
+
   const halves = halvesOf(flat);
   const edges = findEdges(flat);
   const { seams, shoulders, neckFront, front } = readTop(
