@@ -1,19 +1,18 @@
-import { ARM_REGION, Region, isArm } from '../../body/types.ts';
-import { forBothSides, type Point, point, type Side } from '../../geometry/point.ts';
+import { ARM_REGION, Region } from '../../body/types.ts';
+import { forBothSides, type Point, point, type Side, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
-import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, crop, paste } from '../../raster/box.ts';
-import { dilate } from '../../raster/morphology.ts';
+import { newMask } from '../../raster/create.ts';
+import { erode } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { subset, union, without } from '../../raster/sets.ts';
+import { eachCovered, runsOf } from '../../raster/runs.ts';
+import { without } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { backgroundOf } from './fill/backdrop.ts';
 import { isBelowArmhole, limbGauge, limbReach } from './limb-gauge.ts';
 import { colourOf } from './pixels.ts';
+import { paintSparsely, regionRunsOf } from './region-runs.ts';
 import { WRIST } from './skin/anatomy.ts';
 import { type BareArm, bareArmsOf } from './skin/bare-arm.ts';
 import { Fate } from './worn/sort-worn.ts';
@@ -24,9 +23,7 @@ const ON_LOWER = 0.06;
 /** In spans: how far down the arm its sleeve is looked for. */
 const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
-const EDGE = { softness: 2, from: 115, to: 235 };
-/** In spans: only what lies this near the new cloth can hide it or cast a shadow on it. */
-const BESIDE_CLOTH = 0.1;
+const EDGE = { reach: 2, from: 115, to: 235 };
 
 /** Tells whether skin has its sleeve further down the arm, and so is a slit that the sleeve missed. */
 function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
@@ -77,31 +74,36 @@ function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: Bar
   };
 }
 
+/** Softens a mask's edge inwards: its outermost pixels have the colour of the old cloth behind. */
+function drawnIn(mask: Mask): Mask {
+  const { width, data } = mask;
+  const soft = erode(mask, EDGE.reach);
+  eachCovered(without(mask, soft), (i) => {
+    let sum = 0;
+    for (let row = i - EDGE.reach * width; row <= i + EDGE.reach * width; row += width)
+      for (let at = row - EDGE.reach; at <= row + EDGE.reach; at++) sum += data[at] ?? 255;
+    soft.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, sum / (2 * EDGE.reach + 1) ** 2);
+  });
+  return soft;
+}
+
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
 export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask): Mask {
   const { body, figure, cover } = request;
-  const { regions } = body;
   const arms = bareArmsOf(body, figure);
-  const isArmOver = forBothSides((side) => overTest(request, arms[side]));
   const isSlit = forBothSides((side) => slitTest(request, side));
-  const isOver = (i: number, x: number, y: number) => {
-    const region = regions.data[i];
-    if (region === Region.UpperCloth)
-      // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
-      return painted.data[i]
-        ? !isSlit.left(x, y) && !isSlit.right(x, y)
-        : fates.data[i] === Fate.Over;
-    if (!isArm(region) || fates.data[i] !== Fate.Stays) return false;
-    const side = region === Region.LeftArm ? 'left' : 'right';
-    return isArmOver[side](x, y) && !isSlit[side](x, y);
-  };
-  const near = dilate(cover, BESIDE_CLOTH * body.span);
-  const front = subset(without(near, without(union(fates, backgroundOf(body)), painted)), isOver);
-  const box = boundsOf(front, EDGE.softness);
-  if (!box) return front;
-  // The outermost pixels still have the colour of the old cloth behind them.
-  const things = crop(front, box);
-  const soft = boxBlur(things, EDGE.softness).data;
-  eachCovered(things, (i) => (things.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, soft[i])));
-  return paste(front, things, box);
+  const runs = regionRunsOf(body);
+  const front = newMask(cover);
+  paintSparsely(front, runs[Region.UpperCloth], fates, (i) => (fates.data[i] === Fate.Over ? 255 : 0));
+  // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
+  paintSparsely(front, runsOf(painted), cover, (_, x, y) =>
+    isSlit.left(x, y) || isSlit.right(x, y) ? 0 : 255,
+  );
+  for (const side of SIDES) {
+    const isOver = overTest(request, arms[side]);
+    paintSparsely(front, runs[ARM_REGION[side]], fates, (i, x, y) =>
+      fates.data[i] === Fate.Stays && isOver(x, y) && !isSlit[side](x, y) ? 255 : 0,
+    );
+  }
+  return drawnIn(front);
 }

@@ -1,9 +1,9 @@
 import { type Body, Region } from '../../../body/types.ts';
-import { maskOfLabels } from '../../../raster/create.ts';
 import { dilate, erode } from '../../../raster/morphology.ts';
-import type { Picture } from '../../../raster/types.ts';
+import type { Mask, Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
+import { maskOfRegion } from '../region-runs.ts';
 import { hairBehindOf } from './hair-behind.ts';
 
 /** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
@@ -27,9 +27,7 @@ const SPECK = { width: 9, levels: 8 };
 
 export const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
-export const backgroundOf = oncePerBody(({ regions }: Body) =>
-  maskOfLabels(regions, Region.Background),
-);
+export const backgroundOf = oncePerBody((body: Body) => maskOfRegion(body, Region.Background));
 
 /** Backdrop that is clear of the person's rim. */
 export const clearOf = oncePerBody((body: Body) =>
@@ -58,6 +56,38 @@ function changeAlong({ data }: Picture, edge: number, length: number, stride: nu
   return change / (2 * CHANGE.samples * CHANGE.doubles);
 }
 
+/** Where clear backdrop begins, at one end of a stretch of a row or a column that the person hides. */
+interface Shore {
+  /** Its place along the line, which is off the frame if there is no backdrop that way. */
+  at: number;
+  index: number;
+  /** What to add to an index to go further out, and how many times that can be done. */
+  stride: number;
+  room: number;
+  cost: number;
+}
+
+/** Gives a function that finds the shores on both sides of a pixel; it remembers the last of each line. */
+function shoreFinder({ photo, span }: Body, clear: Mask, stride: number, length: number, cost: number) {
+  const shoreFrom = (start: number, from: number, way: number): Shore => {
+    const isClear = (at: number) => at < 0 || at >= length || clear.data[start + at * stride] > 0;
+    let at = from + way;
+    while (!isClear(at)) at += way * STRIDE;
+    while (at - way !== from && isClear(at - way)) at -= way;
+    const [index, room] = [start + at * stride, way < 0 ? at : length - 1 - at];
+    const reach = Math.min(room, Math.ceil(MIRRORED * span));
+    const change = room < 0 ? Infinity : changeAlong(photo, index, reach, way * stride);
+    return { at, index, stride: way * stride, room, cost: cost * (1 + change) };
+  };
+  const known = new Array<[Shore, Shore] | undefined>(clear.data.length / length);
+  return (line: number, at: number, index: number) => {
+    const shores = known[line];
+    if (shores && shores[0].at < at && at < shores[1].at) return shores;
+    const start = index - at * stride;
+    return (known[line] = [shoreFrom(start, at, -1), shoreFrom(start, at, 1)]);
+  };
+}
+
 /**
  * Gives a function that moves a pixel towards what is likely behind the person: the backdrop
  * beside them, mirrored inwards so that its grain and its level lines carry on.
@@ -71,39 +101,40 @@ export function backdropBrush(
   const clear = clearOf(body);
   const turn = Math.ceil(MIRRORED * span);
   const hairAbove = hairBehindOf(body);
+  const inRow = shoreFinder(body, clear, 1, width, 1);
+  const inColumn = shoreFinder(body, clear, width, height, UPRIGHT_COST);
   return (index, share) => {
     if (clear.data[index]) return;
     const hair = hairAbove(index);
     if (hair >= 0) return blendPixel(picture, index, photo, hair, share);
+    const y = (index / width) | 0;
+    const x = index - y * width;
+    const row = inRow(y, x, index);
+    const column = inColumn(x, y, index);
+    const nearest = Math.min(
+      (x - row[0].at) * row[0].cost,
+      (row[1].at - x) * row[1].cost,
+      (y - column[0].at) * column[0].cost,
+      (column[1].at - y) * column[1].cost,
+    );
+    if (nearest === Infinity) return;
     let total = 0;
     let red = 0;
     let green = 0;
     let blue = 0;
-    const x = index % width;
-    const y = (index - x) / width;
-    let furthest = Infinity;
     for (let way = 0; way < 4; way++) {
-      const stride = (way & 1 ? 1 : -1) * (way < 2 ? 1 : width);
-      const cost = way < 2 ? 1 : UPRIGHT_COST;
-      const room = way === 0 ? x : way === 1 ? width - 1 - x : way === 2 ? y : height - 1 - y;
-      const limit = Math.min(room, furthest / cost);
-      let gap = 1;
-      while (gap <= limit && !clear.data[index + gap * stride]) gap += STRIDE;
-      if (gap > limit) continue;
-      while (clear.data[index + (gap - 1) * stride]) gap--;
-      const edge = index + gap * stride;
-      const mirrored = edge + Math.min(room - gap, foldInto(gap, turn)) * stride;
+      const { at, index: edge, stride, room, cost } = way < 2 ? row[way] : column[way - 2];
+      const gap = Math.abs((way < 2 ? x : y) - at);
+      const nearness = nearest / (gap * cost);
+      if (nearness * OUTWEIGHED < 1) continue;
+      const mirrored = edge + Math.min(room, foldInto(gap, turn)) * stride;
       const from = 4 * (clear.data[mirrored] ? withoutSpeck(photo, mirrored, edge, stride) : edge);
-      const away = gap * cost * (1 + changeAlong(photo, edge, Math.min(room - gap, turn), stride));
-      const nearness = 1 / (away * away);
-      furthest = Math.min(furthest, OUTWEIGHED * away);
-      const weight = nearness * nearness;
+      const weight = nearness * nearness * nearness * nearness;
       total += weight;
       red += weight * data[from];
       green += weight * data[from + 1];
       blue += weight * data[from + 2];
     }
-    if (total === 0) return;
     blendColour(picture, index, [red / total, green / total, blue / total], share);
   };
 }

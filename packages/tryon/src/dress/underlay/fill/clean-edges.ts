@@ -1,5 +1,5 @@
 import { type Body, Region, isArm } from '../../../body/types.ts';
-import { eachCovered } from '../../../raster/runs.ts';
+import { runsOf } from '../../../raster/runs.ts';
 import { union, without } from '../../../raster/sets.ts';
 import type { Canvas } from '../canvas.ts';
 import { blendPixel } from '../pixels.ts';
@@ -18,16 +18,22 @@ const HARD_EDGED: number[] = [
 export function cleanEdges({ picture, gone, hidden, backdrop }: Canvas, body: Body): void {
   const { width, data: regions } = body.regions;
   const [erased, open] = [gone.data, backdrop.data];
-  const ways = [-1, 1, -width, width];
-  eachCovered(without(union(gone, backdrop), hidden), (i) => {
-    for (const step of ways) {
-      const region = regions[i + step];
-      if (open[i + step] !== 0 || erased[i + step]) continue;
-      if (open[i] ? !HARD_EDGED.includes(region) : !isArm(region)) continue;
-      const inside = i + (FRINGE + 1) * step;
-      if (isArm(region) && regions[inside] === region)
-        for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);
-      blendPixel(picture, i + step, picture, i, 0.4);
+  const soften = (i: number, step: number) => {
+    const region = regions[i + step];
+    if (open[i] ? !HARD_EDGED.includes(region) : !isArm(region)) return;
+    const inside = i + (FRINGE + 1) * step;
+    if (isArm(region) && regions[inside] === region)
+      for (let n = 1; n <= FRINGE; n++) blendPixel(picture, i + n * step, picture, inside, 1);
+    blendPixel(picture, i + step, picture, i, 0.4);
+  };
+  const stays = (i: number) => open[i] === 0 && erased[i] === 0;
+  for (const { y, from, to } of runsOf(without(union(gone, backdrop), hidden))) {
+    const [first, last] = [y * width + from, y * width + to - 1];
+    if (stays(first - 1)) soften(first, -1);
+    if (stays(last + 1)) soften(last, 1);
+    for (let i = first; i <= last; i++) {
+      if (stays(i - width)) soften(i, -width);
+      if (stays(i + width)) soften(i, width);
     }
-  });
+  }
 }

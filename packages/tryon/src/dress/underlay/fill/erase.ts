@@ -24,9 +24,12 @@ export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): 
   const brush = backdropBrush(picture, body);
   const step = Math.round(rim / 2);
   const near = { ...boxBlur(coarsen(gone, step, 0, 2), 2), step };
-  const around = [-1, 1, -width, width].map((step) => SOFT_EDGE * step);
-  const isBesideArm = (index: number) =>
-    around.some((step) => isArm(regions[index + step]) && !gone.data[index + step]);
+  const isKeptArm = (i: number) => isArm(regions[i]) && !gone.data[i];
+  const isBesideArm = (i: number) =>
+    isKeptArm(i - SOFT_EDGE) ||
+    isKeptArm(i + SOFT_EDGE) ||
+    isKeptArm(i - SOFT_EDGE * width) ||
+    isKeptArm(i + SOFT_EDGE * width);
   const renewed = newMask(gone).data;
   eachCovered(without(without(dilate(gone, rim), hidden), clearOf(body)), (i, x, y) => {
     let share = 1;
@@ -34,6 +37,7 @@ export function eraseToBackdrop({ picture, gone, hidden }: Canvas, body: Body): 
       const nearness = coarseAt(near, x, y);
       if (nearness <= NEARNESS.cuff && isBesideArm(i)) return;
       share = smoothstep(NEARNESS.least, NEARNESS.fully, nearness);
+      if (share === 0) return;
     } else if (!gone.data[i]) return;
     // Each row is mirrored about its own edge, which combs the backdrop unless rows are blended.
     const isRepeat = y % 2 === 1 && renewed[i - width];

@@ -1,14 +1,13 @@
 import { headAxes } from '../../../body/skeleton.ts';
-import { type Body, Region, isArm } from '../../../body/types.ts';
+import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
 import { distance, type Pair, type Point, point, SIDES } from '../../../geometry/point.ts';
 import { boxBlur } from '../../../raster/blur.ts';
-import { boundsOf, eachInBox } from '../../../raster/box.ts';
 import { coarsen } from '../../../raster/coarse.ts';
-import { maskOfLabels } from '../../../raster/create.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { LONG_HAIR } from '../fill/hair-behind.ts';
 import { colourOf, colourOfRegion, hueGap, rgbGap } from '../pixels.ts';
+import { maskOfRegion, regionRunsOf } from '../region-runs.ts';
 import { cuffCornersOf } from './cuff-corners.ts';
 
 /** In spans: scraps are looked for this near the worn top. */
@@ -51,7 +50,8 @@ function tiesOf(body: Body, topColour: Rgb): number[] {
     const colour = colourOf(body.photo, i);
     if (hueGap(colour, topColour) < TIE.likeness * contrast) found.add(i);
   };
-  for (let i = width; i < data.length; i++) if (data[i - width] === Region.UpperCloth) visit(i);
+  for (const { y, from, to } of regionRunsOf(body)[Region.UpperCloth])
+    for (let x = from; x < to; x++) visit((y + 1) * width + x);
   for (const i of found) {
     if (found.size > TIE.mostArea * body.span ** 2) return [];
     [i - 1, i + 1, i + width].forEach(visit);
@@ -85,9 +85,9 @@ function scrapTest({ photo, pose, span, skinTone }: Body, topColour: Rgb) {
 /** The body, with the bits of its worn top that passed for anything else labelled as that top. */
 export const withScraps = oncePerBody((body: Body): Body => {
   const { regions, hair, span } = body;
-  const top = maskOfLabels(regions, Region.UpperCloth);
-  const box = boundsOf(top, NEAR * span);
-  if (!box) return body;
+  const runs = regionRunsOf(body);
+  if (runs[Region.UpperCloth].length === 0) return body;
+  const top = maskOfRegion(body, Region.UpperCloth);
   const near = boxBlur(coarsen(top, CELL, 0, 1), (NEAR * span) / CELL);
   const topColour = colourOfRegion(body, Region.UpperCloth);
   const isScrap = scrapTest(body, topColour);
@@ -108,22 +108,28 @@ export const withScraps = oncePerBody((body: Body): Body => {
     if (regions.data[neck + length * step] !== Region.UpperCloth) return;
     while (--length > 0) labels[neck + length * step] = Region.UpperCloth;
   };
-  eachInBox(box, regions, (_, i, x, y) => {
-    const region = regions.data[i];
-    if (region === Region.UpperCloth || region === Region.Background) return;
-    const nearness = near.data[((y / CELL) | 0) * near.width + ((x / CELL) | 0)];
-    if (
-      region === Region.Hair &&
-      hair.data[i] < THIN_HAIR &&
-      nearness > NEARNESS.hair &&
-      head.down(x, y) > LONG_HAIR
-    )
+  const eachIn = (region: number, visit: (i: number, x: number, y: number, nearness: number) => void) => {
+    for (const { y, from, to } of runs[region]) {
+      const cells = ((y / CELL) | 0) * near.width;
+      for (let x = from; x < to; x++)
+        visit(y * regions.width + x, x, y, near.data[cells + ((x / CELL) | 0)]);
+    }
+  };
+  eachIn(Region.Hair, (i, x, y, nearness) => {
+    if (hair.data[i] < THIN_HAIR && nearness > NEARNESS.hair && head.down(x, y) > LONG_HAIR)
       labels[i] = Region.UpperCloth;
-    const isNeck = region === Region.TorsoSkin && nearness > NEARNESS.neck;
-    if (isNeck) [-1, 1].forEach((step) => closeNotch(i, step));
-    if ((isNeck || isArm(region)) && isScrap(i, point(x, y), !isNeck, nearness > NEARNESS.neck))
-      relabel(i);
   });
+  eachIn(Region.TorsoSkin, (i, x, y, nearness) => {
+    if (nearness <= NEARNESS.neck) return;
+    closeNotch(i, -1);
+    closeNotch(i, 1);
+    if (isScrap(i, point(x, y), false, true)) relabel(i);
+  });
+  for (const side of SIDES) {
+    eachIn(ARM_REGION[side], (i, x, y, nearness) => {
+      if (nearness > 1 && isScrap(i, point(x, y), true, nearness > NEARNESS.neck)) relabel(i);
+    });
+  }
   tiesOf(body, topColour).forEach(relabel);
   const sorted = { ...body, regions: { ...regions, data: labels } };
   for (const i of SIDES.flatMap((side) => cuffCornersOf(sorted, side)))

@@ -1,18 +1,17 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { Region } from '../../../body/types.ts';
-import { distance, forBothSides, point, type Side } from '../../../geometry/point.ts';
+import { ARM_REGION, Region } from '../../../body/types.ts';
+import { distance, forBothSides, point, type Side, SIDES } from '../../../geometry/point.ts';
 import { boundsOf } from '../../../raster/box.ts';
 import { newMask } from '../../../raster/create.ts';
 import { indexAt } from '../../../raster/resample.ts';
-import { runsOf } from '../../../raster/runs.ts';
 import type { Mask } from '../../../raster/types.ts';
 import { frameAt, isHanging } from '../../figure/limb.ts';
 import { stepFrom } from '../../figure/probe.ts';
 import { fromShoulders } from '../../figure/trunk.ts';
 import type { UnderlayRequest } from '../../types.ts';
-import { backgroundOf } from '../fill/backdrop.ts';
 import { isBelowArmhole, limbGauge, limbReach, MOST_COVERED } from '../limb-gauge.ts';
 import type { Plan } from '../plan.ts';
+import { paintSparsely, regionRunsOf } from '../region-runs.ts';
 import { openingTest } from './neckline.ts';
 import { FLARE, type NewHem } from './new-hem.ts';
 import { hoodOf } from './worn-neck.ts';
@@ -57,7 +56,6 @@ function keptSleeveTest({ body, figure, fit }: UnderlayRequest, side: Side) {
 function sliverTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Side) {
   const placeOf = limbGauge(figure.arms[side]);
   return (x: number, y: number) => {
-    if (fit.sleeveEnd[side] === 0) return false;
     const { position } = placeOf(x, y);
     if (position > Math.min(fit.sleeveEnd[side], 1.9) - 0.1) return false;
     const { out } = frameAt(figure.arms[side], position);
@@ -80,7 +78,6 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   const isKeptSleeve = (x: number, y: number, isCovered: boolean, isAside: boolean) =>
     plan.keepsSleeves &&
     (sleeves.left(x, y, isCovered, isAside) || sleeves.right(x, y, isCovered, isAside));
-  const isSliver = forBothSides((side) => sliverTest(request, side));
   const reachesShoes = cut.kind === 'trousers' && fit.hem > 1.85;
   const repaintsShins =
     plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
@@ -110,28 +107,21 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
     if (isKeptSleeve(x, y, covered > 127, false)) return Fate.Over;
     return y < waistband ? Fate.Stays : ofLower(x, y);
   };
-  const fateOf = (region: number, x: number, y: number, covered: number) => {
-    switch (region) {
-      case Region.UpperCloth:
-        return isUpper ? ofTop(x, y, covered) : ofTopOverLower(x, y, covered);
-      case Region.LowerCloth:
-        return cut.kind === 'top' ? Fate.Stays : ofLower(x, y);
-      case Region.LeftArm:
-      case Region.RightArm:
-        return covered < 255 && isSliver[region === Region.LeftArm ? 'left' : 'right'](x, y)
-          ? Fate.Goes
-          : Fate.Stays;
-      case Region.LegSkin:
-        return (repaintsShins || reachesShoes) && y < ankles ? Fate.Goes : Fate.Stays;
-      default:
-        return Fate.Stays;
-    }
-  };
 
   const fates = newMask(regions);
-  for (const { y, from, to } of runsOf(backgroundOf(body), false)) {
-    for (let x = from, i = y * regions.width + from; x < to; x++, i++)
-      fates.data[i] = fateOf(regions.data[i], x, y, cover.data[i]);
+  const sort = (region: number, fateAt: (x: number, y: number, covered: number) => number) =>
+    paintSparsely(fates, regionRunsOf(body)[region], cover, (i, x, y) =>
+      fateAt(x, y, cover.data[i]),
+    );
+  sort(Region.UpperCloth, isUpper ? ofTop : ofTopOverLower);
+  if (cut.kind !== 'top') sort(Region.LowerCloth, ofLower);
+  if (repaintsShins || reachesShoes)
+    sort(Region.LegSkin, (_, y) => (y < ankles ? Fate.Goes : Fate.Stays));
+  for (const side of SIDES.filter((each) => fit.sleeveEnd[each] > 0)) {
+    const isSliver = sliverTest(request, side);
+    sort(ARM_REGION[side], (x, y, covered) =>
+      covered < 255 && isSliver(x, y) ? Fate.Goes : Fate.Stays,
+    );
   }
   return fates;
 }
