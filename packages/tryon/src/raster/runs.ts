@@ -34,20 +34,26 @@ function skip(data: Uint8Array, words: DataView, start: number, end: number, bit
  * order. Work done on runs costs as much as the outline is long, whatever the area.
  */
 export function runsOf(mask: Mask, covered = true): Run[] {
-  const { width, height, data } = mask;
+  const rows = Array.from({ length: mask.height }, (_, y) => ({ y, from: 0, to: mask.width }));
+  return runsWithin(rows, mask, covered);
+}
+
+/** The parts of the runs that the mask covers at least half, or else those that it does not. */
+export function runsWithin(runs: readonly Run[], mask: Mask, covered = true): Run[] {
+  const { width, data } = mask;
   const words = wordsOf(mask);
   const [wanted, other] = covered ? [TOP_BITS, 0] : [0, TOP_BITS];
-  const runs: Run[] = [];
-  for (let y = 0; y < height; y++) {
-    const row = y * width;
-    const end = row + width;
-    for (let from = skip(data, words, row, end, other); from < end;) {
+  const parts: Run[] = [];
+  for (const run of runs) {
+    const row = run.y * width;
+    const end = row + run.to;
+    for (let from = skip(data, words, row + run.from, end, other); from < end;) {
       const to = skip(data, words, from, end, wanted);
-      runs.push({ y, from: from - row, to: to - row });
+      parts.push({ y: run.y, from: from - row, to: to - row });
       from = skip(data, words, to, end, other);
     }
   }
-  return runs;
+  return parts;
 }
 
 /** Writes a value along the runs, in place, and returns the mask. */

@@ -1,3 +1,4 @@
+import type { Run } from '../../raster/runs.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 
 /** The underlay while it is being made. */
@@ -5,6 +6,8 @@ export interface Canvas {
   picture: Picture;
   /** What has been erased. */
   gone: Mask;
+  /** The runs of `gone` that can show. */
+  bared: Run[];
   /** Where nothing shows through the new cloth. */
   hidden: Mask;
   /** What is erased and not yet painted over. */

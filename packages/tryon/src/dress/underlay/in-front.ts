@@ -4,8 +4,7 @@ import { smoothstep } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
 import { erode } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
-import { eachCovered, runsOf } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
+import { runsOf, runsWithin } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frameAt, isHanging } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
@@ -78,12 +77,14 @@ function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: Bar
 function drawnIn(mask: Mask): Mask {
   const { width, data } = mask;
   const soft = erode(mask, EDGE.reach);
-  eachCovered(without(mask, soft), (i) => {
-    let sum = 0;
-    for (let row = i - EDGE.reach * width; row <= i + EDGE.reach * width; row += width)
-      for (let at = row - EDGE.reach; at <= row + EDGE.reach; at++) sum += data[at] ?? 255;
-    soft.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, sum / (2 * EDGE.reach + 1) ** 2);
-  });
+  for (const { y, from, to } of runsWithin(runsOf(mask), soft, false)) {
+    for (let i = y * width + from; i < y * width + to; i++) {
+      let sum = 0;
+      for (let row = i - EDGE.reach * width; row <= i + EDGE.reach * width; row += width)
+        for (let at = row - EDGE.reach; at <= row + EDGE.reach; at++) sum += data[at] ?? 255;
+      soft.data[i] = 255 * smoothstep(EDGE.from, EDGE.to, sum / (2 * EDGE.reach + 1) ** 2);
+    }
+  }
   return soft;
 }
 
@@ -94,7 +95,9 @@ export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask):
   const isSlit = forBothSides((side) => slitTest(request, side));
   const runs = regionRunsOf(body);
   const front = newMask(cover);
-  paintSparsely(front, runs[Region.UpperCloth], fates, (i) => (fates.data[i] === Fate.Over ? 255 : 0));
+  paintSparsely(front, runs[Region.UpperCloth], fates, (i) =>
+    fates.data[i] === Fate.Over ? 255 : 0,
+  );
   // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
   paintSparsely(front, runsOf(painted), cover, (_, x, y) =>
     isSlit.left(x, y) || isSlit.right(x, y) ? 0 : 255,

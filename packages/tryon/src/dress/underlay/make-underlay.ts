@@ -1,6 +1,7 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { newMask } from '../../raster/create.ts';
-import { above, union } from '../../raster/sets.ts';
+import { paintRuns, runsOf, runsWithin } from '../../raster/runs.ts';
+import { above } from '../../raster/sets.ts';
 import type { Underlay, UnderlayRequest } from '../types.ts';
 import type { Canvas } from './canvas.ts';
 import { carryLowerUp } from './fill/carry-up.ts';
@@ -29,11 +30,14 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const request = { ...asked, body };
   const hem = measureHem(request);
   const fates = sortWorn(request, plan, hem);
-  const gone = union(fates);
+  const erased = runsOf(fates);
+  const gone = paintRuns(newMask(fates), erased);
+  const hidden = above(request.cover, 254);
   const canvas: Canvas = {
     picture: { ...body.photo, data: new Uint8Array(body.photo.data) },
     gone,
-    hidden: above(request.cover, 254),
+    bared: runsWithin(erased, hidden, false),
+    hidden,
     backdrop: { ...gone, data: new Uint8Array(gone.data) },
     paintedFront: newMask(gone),
   };

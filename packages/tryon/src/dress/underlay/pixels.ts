@@ -12,9 +12,10 @@ export function blendPixel(
   from: number,
   share: number,
 ): void {
-  for (let k = 0; k < 3; k++) {
-    target.data[4 * to + k] = mix(target.data[4 * to + k], source.data[4 * from + k], share) + 0.5;
-  }
+  const into = target.data;
+  const out = source.data;
+  for (let k = 0; k < 3; k++)
+    into[4 * to + k] = mix(into[4 * to + k], out[4 * from + k], share) + 0.5;
 }
 
 /** Moves a pixel's colour towards another. */

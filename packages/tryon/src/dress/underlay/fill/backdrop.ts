@@ -68,7 +68,13 @@ interface Shore {
 }
 
 /** Gives a function that finds the shores on both sides of a pixel; it remembers the last of each line. */
-function shoreFinder({ photo, span }: Body, clear: Mask, stride: number, length: number, cost: number) {
+function shoreFinder(
+  { photo, span }: Body,
+  clear: Mask,
+  stride: number,
+  length: number,
+  cost: number,
+) {
   const shoreFrom = (start: number, from: number, way: number): Shore => {
     const isClear = (at: number) => at < 0 || at >= length || clear.data[start + at * stride] > 0;
     let at = from + way;
@@ -110,20 +116,25 @@ export function backdropBrush(
     const y = (index / width) | 0;
     const x = index - y * width;
     const row = inRow(y, x, index);
-    const column = inColumn(x, y, index);
-    const nearest = Math.min(
-      (x - row[0].at) * row[0].cost,
-      (row[1].at - x) * row[1].cost,
-      (y - column[0].at) * column[0].cost,
-      (column[1].at - y) * column[1].cost,
-    );
+    const sideways = Math.min((x - row[0].at) * row[0].cost, (row[1].at - x) * row[1].cost);
+    // Columns are slow to search, so one look each way first tells whether they can have a say.
+    const reach = Math.ceil(Math.min(height, (OUTWEIGHED * sideways) / UPRIGHT_COST)) * width;
+    const isUpright =
+      index < reach ||
+      index + reach >= clear.data.length ||
+      clear.data[index - reach] > 0 ||
+      clear.data[index + reach] > 0;
+    const column = isUpright ? inColumn(x, y, index) : undefined;
+    const nearest = column
+      ? Math.min(sideways, (y - column[0].at) * column[0].cost, (column[1].at - y) * column[1].cost)
+      : sideways;
     if (nearest === Infinity) return;
     let total = 0;
     let red = 0;
     let green = 0;
     let blue = 0;
-    for (let way = 0; way < 4; way++) {
-      const { at, index: edge, stride, room, cost } = way < 2 ? row[way] : column[way - 2];
+    for (let way = 0; way < (column ? 4 : 2); way++) {
+      const { at, index: edge, stride, room, cost } = (column && way > 1 ? column : row)[way & 1];
       const gap = Math.abs((way < 2 ? x : y) - at);
       const nearness = nearest / (gap * cost);
       if (nearness * OUTWEIGHED < 1) continue;

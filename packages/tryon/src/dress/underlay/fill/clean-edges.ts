@@ -1,6 +1,5 @@
 import { type Body, Region, isArm } from '../../../body/types.ts';
-import { runsOf } from '../../../raster/runs.ts';
-import { union, without } from '../../../raster/sets.ts';
+import { runsOf, runsWithin } from '../../../raster/runs.ts';
 import type { Canvas } from '../canvas.ts';
 import { blendPixel } from '../pixels.ts';
 
@@ -15,7 +14,7 @@ const HARD_EDGED: number[] = [
 ];
 
 /** Softens what stays where it now meets the backdrop, and takes the old cloth's tint off arms. */
-export function cleanEdges({ picture, gone, hidden, backdrop }: Canvas, body: Body): void {
+export function cleanEdges({ picture, gone, bared, backdrop }: Canvas, body: Body): void {
   const { width, data: regions } = body.regions;
   const [erased, open] = [gone.data, backdrop.data];
   const soften = (i: number, step: number) => {
@@ -27,7 +26,7 @@ export function cleanEdges({ picture, gone, hidden, backdrop }: Canvas, body: Bo
     blendPixel(picture, i + step, picture, i, 0.4);
   };
   const stays = (i: number) => open[i] === 0 && erased[i] === 0;
-  for (const { y, from, to } of runsOf(without(union(gone, backdrop), hidden))) {
+  for (const { y, from, to } of [...bared, ...runsWithin(runsOf(backdrop), gone, false)]) {
     const [first, last] = [y * width + from, y * width + to - 1];
     if (stays(first - 1)) soften(first, -1);
     if (stays(last + 1)) soften(last, 1);

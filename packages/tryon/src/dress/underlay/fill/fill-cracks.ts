@@ -1,11 +1,12 @@
 import { Region } from '../../../body/types.ts';
 import { piecesOf } from '../../../raster/components.ts';
+import { newMask } from '../../../raster/create.ts';
 import type { Rgb } from '../../../raster/lab.ts';
-import { union, without } from '../../../raster/sets.ts';
+import { paintRuns, runsOf, runsWithin } from '../../../raster/runs.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
 import { blendColour, colourOf, mixRgb, setPixel } from '../pixels.ts';
-import { backgroundOf } from './backdrop.ts';
+import { regionRunsOf } from '../region-runs.ts';
 
 /**
  * In square spans: erased cloth that leaves a smaller hole than this, with no backdrop beside it, is
@@ -24,7 +25,10 @@ export function fillCracks(
   cloth: Rgb,
 ): void {
   const { photo, regions, span } = body;
-  const seeThrough = without(union(backdrop, backgroundOf(body)), hidden);
+  const seeThrough = paintRuns(
+    newMask(backdrop),
+    runsWithin([...runsOf(backdrop), ...regionRunsOf(body)[Region.Background]], hidden, false),
+  );
   const shade = mixRgb([0, 0, 0], cloth, CRACK_LIGHT);
   for (const { runs, area, touchesFrame } of piecesOf(seeThrough)) {
     if (touchesFrame || area > LARGEST_CRACK.trunk * span ** 2) continue;

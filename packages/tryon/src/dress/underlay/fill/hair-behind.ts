@@ -39,5 +39,6 @@ export const hairBehindOf = oncePerBody((body: Body) => {
       if (regions[i + width] === Region.UpperCloth) continueFrom(i);
   }
   const last = ((hair.at(-1)?.y ?? 0) + REACH.alike * span + 1) * width;
-  return (index: number) => (index < last && regions[index] === Region.UpperCloth ? (sources.get(index) ?? -1) : -1);
+  return (index: number) =>
+    index < last && regions[index] === Region.UpperCloth ? (sources.get(index) ?? -1) : -1;
 });

@@ -108,7 +108,10 @@ export const withScraps = oncePerBody((body: Body): Body => {
     if (regions.data[neck + length * step] !== Region.UpperCloth) return;
     while (--length > 0) labels[neck + length * step] = Region.UpperCloth;
   };
-  const eachIn = (region: number, visit: (i: number, x: number, y: number, nearness: number) => void) => {
+  const eachIn = (
+    region: number,
+    visit: (i: number, x: number, y: number, nearness: number) => void,
+  ) => {
     for (const { y, from, to } of runs[region]) {
       const cells = ((y / CELL) | 0) * near.width;
       for (let x = from; x < to; x++)
