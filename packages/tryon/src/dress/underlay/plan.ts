@@ -114,13 +114,14 @@ const wearsLongSkirt = (body: Body) => {
   });
 };
 
-function paintsLegs({ body, cut, fit }: UnderlayRequest): boolean {
+function paintsLegs({ body, cut, fit }: UnderlayRequest, keepsSleeves = false): boolean {
   // Whoever covers their neck altogether is not shown with more skin than they chose to show.
   if (cut.kind === 'top' || neckOf(body) === 'covered' || !isStanding(body)) return false;
   const wornHem = Math.max(body.wornHem.left, body.wornHem.right);
   // A dress or a skirt can be worn over trousers. Shorts cannot, and nothing can over a longer skirt.
-  const isOverTrousers =
-    cut.kind !== 'trousers' && isLongGuess(wornHem, fit.hem) && !wearsLongSkirt(body);
+  // Where the worn sleeves stay the trousers do too, so that the whole outfit reads as a layer.
+  const isLayered = isLongGuess(wornHem, fit.hem) || (keepsSleeves && wornHem > FULL_LENGTH);
+  const isOverTrousers = cut.kind !== 'trousers' && isLayered && !wearsLongSkirt(body);
   return !isOverTrousers && fit.hem < Math.min(ANKLE, wornHem + 0.1);
 }
 
@@ -159,6 +160,6 @@ export function planUnderlay(request: UnderlayRequest): Plan {
       (keepsSleeves && (cut.sleeve === 'none' || collarArea(request) > LEAST_COLLAR)),
     hoodIsOver: neckOf(body) === 'hooded' && collarArea(request) < ROOM_FOR_HOOD,
     keepsTail: keepsTail(request, keepsSleeves),
-    paintsLegs: paintsLegs(request),
+    paintsLegs: paintsLegs(request, keepsSleeves),
   };
 }
