@@ -3,10 +3,11 @@ import type { Body } from '../../body/types.ts';
 import type { Tube } from '../../garment/types.ts';
 import { distance, forBothSides, SIDES, type Pair } from '../../geometry/point.ts';
 import { lengthOf } from '../../geometry/polyline.ts';
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { frameAt } from '../figure/limb.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
+import type { FlatTorso } from './flat-torso.ts';
 import type { Hang } from './hang.ts';
 
 /** The positions between which each declared cuff may fall, and how far it may go to hide an old one. */
@@ -22,6 +23,8 @@ const CUFF_OVERLAP = 0.07;
 const MOST_STRETCH = 1.35;
 /** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
 const SHOULDER_CAP = 0.15;
+/** Between these lengths, in chest widths, a cap becomes a true short sleeve, which reaches `least`. */
+const SHORT_SLEEVE = { cap: 0.38, full: 0.48, least: 0.55 };
 /** A forearm whose hand is in a pocket points at least this steeply down. */
 const POCKET_STEEPNESS = 0.8;
 /** A sleeve runs on to here, so that the pocket's own edge cuts it off. */
@@ -35,6 +38,7 @@ export function chooseCuffs(
   figure: Figure,
   sleeve: Sleeve,
   tubes: Pair<Tube>,
+  flat: FlatTorso,
   hang: Hang,
 ): Pair<number> {
   const { arms, trunk } = figure;
@@ -43,7 +47,10 @@ export function chooseCuffs(
     ...SIDES.map((side) => distance(arms[side].joints[0], arms[side].joints[1])),
   );
   const flatLength = (lengthOf(tubes.left.outer) + lengthOf(tubes.right.outer)) / 2;
-  const declared = clamp((flatLength * hang.scale) / upperArm - SHOULDER_CAP, from, to);
+  // A roomy cut is scaled down to the body, and its sleeves must not shrink to caps with it.
+  const fullness = smoothstep(SHORT_SLEEVE.cap, SHORT_SLEEVE.full, flatLength / flat.chestWidth);
+  const least = Math.max(from, mix(CUFFS.short.from, SHORT_SLEEVE.least, fullness));
+  const declared = clamp((flatLength * hang.scale) / upperArm - SHOULDER_CAP, least, to);
 
   const covering = forBothSides((side) => Math.max(declared, body.wornSleeve[side] + CUFF_OVERLAP));
   const furthest = Math.min(toCover, MOST_STRETCH * (declared + SHOULDER_CAP) - SHOULDER_CAP);

@@ -39,7 +39,7 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   if (!sleeves) return { pieces: [bodyPiece], sleeveEnd: { left: 0, right: 0 }, hem };
 
   const { elbow, wrist } = body.pose;
-  const sleeveEnd = chooseCuffs(body, figure, cut.sleeve, sleeves, hang);
+  const sleeveEnd = chooseCuffs(body, figure, cut.sleeve, sleeves, flat, hang);
   const sleeve = (side: Side): Piece => ({
     panel: SLEEVE_PANEL[side],
     isSleeve: true,

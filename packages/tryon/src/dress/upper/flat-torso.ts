@@ -13,6 +13,8 @@ export interface FlatTorso {
   shape: TorsoShape;
   bounds: Box;
   neckY: number;
+  /** From armpit to armpit. */
+  chestWidth: number;
   hasSleeves: boolean;
   hasStraps: boolean;
   /** From 0 for a fitted cut to 1 for an oversized one. Only a long sleeve gives a measure for it. */
@@ -115,6 +117,7 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     shape,
     bounds,
     neckY: neck.y,
+    chestWidth: chest,
     hasSleeves,
     hasStraps,
     looseness,

@@ -16,6 +16,8 @@ import type { SleeveRequest } from './sleeve.ts';
 
 /** In spans: how far a sleeve takes to leave its seam and settle on the arm. */
 const ROOT_LENGTH = 0.3;
+/** Under a raised arm it takes this many times as long as the armhole is low, and hangs as a web. */
+const WEB_LENGTH = 3;
 /** How much of a quarter circle the sleeve follows as it leaves the shoulder's tip. */
 const SHOULDER_ROUND = 0.28;
 /** In spans: the length of the curve over the shoulder. */
@@ -44,6 +46,9 @@ export function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: P
     edge === 'inner' ? ROOT_WIDTH * reachAt(arm, edge, start) + dot(offset, upper.out) : 0;
   const root = stepFrom(offset, upper.out, -Math.max(0, hidden));
 
+  const hanging = edge === 'inner' ? -dot(root, upper.out) - reachAt(arm, edge, start) : 0;
+  const rootLength = Math.max(ROOT_LENGTH * span, WEB_LENGTH * hanging);
+
   function at(position: number, width: number): Point {
     const bone = position > 1 ? 1 : 0;
     const room = bone ? Math.min(1, end - 1) : 1 - start;
@@ -58,7 +63,7 @@ export function edgeOnArm({ arm, span, end }: SleeveRequest, edge: Edge, seam: P
       sign * turn * (1 - turn) * bend.angle,
     );
     const out = unit(add(between(upper.out, fore.out, turn), tip));
-    const settling = Math.min((ROOT_LENGTH * span) / bones[0], Math.min(end, 1) - start + 0.05);
+    const settling = Math.min(rootLength / bones[0], Math.min(end, 1) - start + 0.05);
     const left = bone ? 0 : (1 - clamp((position - start) / settling, 0, 1)) ** 2;
     const held = edge === 'outer' ? mix(left, 1 - Math.sqrt(1 - left), SHOULDER_ROUND) : left;
     return add(
