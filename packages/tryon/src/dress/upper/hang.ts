@@ -30,7 +30,7 @@ const SKIRT_STRETCH = { least: 0.55, most: 1.9 };
  * A neckline that would fall more than `depth` spans below the shoulder joints is raised, by
  * shortening the cloth above it to no less than `least` of its length. Straps adjust further.
  */
-const NECKLINE = { depth: 0.14, least: 0.75, leastForStraps: 0.55 };
+const NECKLINE = { depth: 0.14, least: 0.66, leastForStraps: 0.55 };
 const ROWS = 96;
 
 export function hangOn(body: Body, figure: Figure, flat: FlatTorso, cut: GarmentCut): Hang {

@@ -22,6 +22,8 @@ const HEM_OVERLAP = 0.04;
 /** To hide an old hem, a garment is stretched this many times, or failing that, by this many spans. */
 const MOST_STRETCH = 1.4;
 const ALWAYS_DROPS = 0.3;
+/** A hip-length top that is cut long goes on down to this level, if it needs no more stretch than this. */
+const CUT_LONG = { toCover: 0.64, stretch: 1.25 };
 /** Hips between these widths in spans let a hem fall up to `drop` lower, or the top would look squat. */
 const FULL_HIPS = { from: 1.25, to: 1.6, drop: 0.25 };
 /** The level that a top rides up to, unless the worn one ends lower. */
@@ -89,9 +91,12 @@ export function chooseHem(
   if (kind === 'dress')
     worn.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
   const declared = clamp(natural, highest, lowest);
-  const furthest = Math.min(
-    depthOfLevel(trunk, toCover),
-    Math.max(MOST_STRETCH * natural, declared + ALWAYS_DROPS * body.span),
+  const stretched = Math.max(MOST_STRETCH * natural, declared + ALWAYS_DROPS * body.span);
+  const furthest = Math.max(
+    Math.min(depthOfLevel(trunk, toCover), stretched),
+    length === 'hip'
+      ? Math.min(depthOfLevel(trunk, CUT_LONG.toCover), CUT_LONG.stretch * natural)
+      : 0,
   );
   // A hem stops short of a pocket, so that the sleeve is seen to go into it.
   const overlap = (hasHandInPocket(figure) ? -1 : 1) * HEM_OVERLAP * body.span;
