@@ -11,13 +11,13 @@ import {
   type Side,
 } from '../geometry/point.ts';
 import { atIndex, nearestOn } from '../geometry/polyline.ts';
-import { mix, smoothstep } from '../geometry/scalar.ts';
 import { feather } from '../raster/blur.ts';
 import { boundsOf, crop, paste, type Box } from '../raster/box.ts';
 import { maskOfLabels, maskWhere, newField } from '../raster/create.ts';
 import { pointOf } from '../raster/resample.ts';
 import type { Field, Mask } from '../raster/types.ts';
 import type { Layer } from './cloth/draw-piece.ts';
+import { behindTrunk, isSkinBehind } from './figure/behind.ts';
 import { locate } from './figure/limb.ts';
 import { stepFrom } from './figure/probe.ts';
 import type { Arm, Figure } from './figure/types.ts';
@@ -29,8 +29,6 @@ export const EDGE_SOFTNESS = 0.9;
 const PAST_CUFF = 0.12;
 /** The other arm's skin is in front of a sleeve from this position on. */
 const FOREARM = 0.9;
-/** The palm begins here, however far off the pose's wrist is. */
-const PALM = 2.28;
 /** A hand reaches this far along the arm. */
 const FINGERTIPS = 2.7;
 /** In spans from the wrist: a hand is everything within `radius` of this stretch. */
@@ -82,10 +80,6 @@ export function skinPositions(body: Body, { arms }: Figure): Field {
   return positions;
 }
 
-/** From 0 to 1: how far the arm is behind the trunk at a position along it. */
-export const behindTrunk = ({ isFar, isBehind }: Arm, position: number) =>
-  mix(Number(isFar), Number(isBehind), smoothstep(0.75, 1, position));
-
 /** From 0 to 1: how much of a painted or still sleeved arm shows in front of the trunk at a point. */
 function guessedArmShown({ arms }: Figure, { sleeveEnd }: Fit, p: Point): number {
   const left = nearestOn(arms.left.joints, p);
@@ -115,9 +109,8 @@ export function dropHiddenArms(
       else if (position === 0) inFront[i] *= guessedArmShown(figure, fit, point(x, y));
       else {
         const side = regions.data[i] === ARM_REGION.left ? 'left' : 'right';
-        const { isBehind, showsHand } = figure.arms[side];
-        const isHandBehind = isBehind && !showsHand && position > PALM;
-        if (isHandBehind || position < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
+        const isHidden = isSkinBehind(figure.arms[side], position);
+        if (isHidden || position < fit.sleeveEnd[side] - PAST_CUFF) inFront[i] = 0;
       }
     }
   }

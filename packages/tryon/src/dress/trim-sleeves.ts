@@ -5,17 +5,23 @@ import { smoothstep } from '../geometry/scalar.ts';
 import { blur, feather } from '../raster/blur.ts';
 import { crop, eachInBox } from '../raster/box.ts';
 import { maskOfLabels } from '../raster/create.ts';
+import { coverOf } from './cloth/cover.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
+import { behindTrunk } from './figure/behind.ts';
 import { usualArmRadius } from './figure/build.ts';
 import { bendOf } from './figure/limb.ts';
 import { SIGN } from './figure/probe.ts';
 import { SIDE_ON } from './figure/turn.ts';
 import type { Arm, Figure } from './figure/types.ts';
-import { behindTrunk, EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
+import { EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
 import type { Fit } from './types.ts';
 
 /** A sleeve darkens by `depth` at a pocket's edge, over about `softness` spans. */
 const POCKET_SHADE = { depth: 0.6, softness: 0.05 };
+/** A sleeve behind the trunk lies in its shade, as a `hollow` this deep, for about `reach` spans. */
+const TRUNK_SHADE = { depth: 1.2, reach: 0.04 };
+/** A far sleeve is sewn on over the shoulder, and passes behind the chest between these positions. */
+const FAR_SEAM = { from: -0.3, to: 0.2 };
 /** In radians: a forearm that is bent further than this comes back over its upper arm. */
 const DOUBLED_BACK = 2;
 /** Every forearm is at least this share as thick as an average one. */
@@ -40,17 +46,24 @@ function edgesOf({ left, width, height, alpha }: Layer, side: Side): number[] {
 }
 
 /** Takes out of a sleeve the part of the arm that is behind the trunk or the worn trousers. */
-function hideBehindTrunk(sleeve: Layer, trunk: Layer, { regions }: Body, figure: Figure): void {
+function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure): void {
+  const { regions, span } = body;
   const side = sideOfSleeve(sleeve);
   const arm = figure.arms[side];
   // Seen from the side, the far arm also lies behind the neckline, where there is no cloth.
   const edges = Math.abs(figure.turn) > SIDE_ON ? edgesOf(trunk, side) : [];
+  const nearTrunk = blur(coverOf([trunk], sleeve), TRUNK_SHADE.reach * span).data;
   eachInBox(sleeve, regions, (i, inPhoto, x, y) => {
     if (sleeve.alpha[i] === 0) return;
     const isWithin = SIGN[side] * (edges[y - trunk.top] - x) > 0;
     const isHidden = isWithin || regions.data[inPhoto] === Region.LowerCloth;
     const hidden = isHidden ? 1 : hiddenBy(trunk, x, y);
-    if (hidden > 0) sleeve.alpha[i] *= 1 - hidden * behindTrunk(arm, positionOn(arm, x, y));
+    if (hidden === 0 && nearTrunk[i] === 0) return;
+    const position = positionOn(arm, x, y);
+    const behind = behindTrunk(arm, position);
+    sleeve.alpha[i] *= 1 - hidden * behind;
+    const belowSeam = smoothstep(FAR_SEAM.from, FAR_SEAM.to, position);
+    sleeve.hollow[i] += TRUNK_SHADE.depth * behind * belowSeam * Math.min(1, nearTrunk[i] / 128);
   });
 }
 

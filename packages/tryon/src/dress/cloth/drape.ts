@@ -1,4 +1,4 @@
-import { clamp } from '../../geometry/scalar.ts';
+import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { smoothSeries } from '../../geometry/series.ts';
 
 /** In spans: the gap between body and cloth. */
@@ -9,6 +9,10 @@ export const LOOSE_CUT = 0.035;
 const DRAPE = 0.83;
 /** Loose cloth narrows downwards by at most this many pixels for each pixel of drop. */
 const MOST_TAPER = 0.26;
+/** Cloth that is cut to widen by this much for each pixel of drop does not narrow at all. */
+const FLARED = 0.1;
+/** Cloth that an arm presses in stands out again by this many pixels for each pixel above or below. */
+const SPRING = 0.3;
 /** The middle of a row may be this much denser or sparser than its average. */
 const CENTRE_DENSITY = { least: 0.78, most: 1.3 };
 
@@ -25,7 +29,9 @@ export interface HangingRow {
 export function drapeSide(rows: HangingRow[]): number[] {
   const reaches: number[] = [];
   rows.forEach(({ depth, snug, flat }, i) => {
-    const hung = i ? reaches[i - 1] - MOST_TAPER * (depth - rows[i - 1].depth) : 0;
+    const drop = i ? depth - rows[i - 1].depth : 0;
+    const flare = drop > 0 ? smoothstep(0, FLARED, (flat - rows[i - 1].flat) / drop) : 0;
+    const hung = i ? reaches[i - 1] - MOST_TAPER * (1 - flare) * drop : 0;
     reaches.push(Math.max(snug, DRAPE * flat, hung));
   });
   // Smoothing must not pull the cloth inside a hip or a knee.
@@ -33,6 +39,18 @@ export function drapeSide(rows: HangingRow[]): number[] {
     smoothSeries(reaches, 6).map((reach, i) => Math.max(reach, rows[i].snug)),
     1,
   );
+}
+
+/** The cloth's side as an arm presses it in to a row's `room`. Rows near by follow, as far as the `body`. */
+export function pressIn(
+  reaches: number[],
+  rows: { depth: number; body: number; room: number }[],
+): number[] {
+  const pressed = rows.map(({ depth, body, room }, i) => {
+    const eased = rows.map((row) => row.room + SPRING * Math.abs(row.depth - depth));
+    return Math.min(reaches[i], room, Math.max(body, Math.min(...eased)));
+  });
+  return smoothSeries(pressed, 2);
 }
 
 /**

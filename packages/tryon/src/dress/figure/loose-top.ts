@@ -1,8 +1,8 @@
-import { Region, type Body } from '../../body/types.ts';
+import { isArm, Region, type Body } from '../../body/types.ts';
 import type { Point, Side } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { mix } from '../../geometry/scalar.ts';
-import { median } from '../../geometry/series.ts';
+import { median, quantile } from '../../geometry/series.ts';
 import { usualArmRadius, usualReach } from './build.ts';
 import { hiddenRadii } from './peeping.ts';
 import { regionAt, SIGN, stepFrom } from './probe.ts';
@@ -50,10 +50,16 @@ export function trimLooseTop(
     .slice(0, HIPS.rows);
   if (hips.length === 0) return widths;
   const snug = Math.max(median(hips.map((i) => widths[i].reach)), LOOSE.from * body.span);
-  const build = median(hips.map((i) => widths[i].reach / usualReach(rows[i].level, 0)));
+  // The narrowest rows are the waistband; those below it widen with the stance.
+  const build = quantile(
+    hips.map((i) => widths[i].reach / usualReach(rows[i].level, 0)),
+    0.1,
+  );
 
   return widths.map((width, i) => {
     if (edges[i] !== Region.UpperCloth) return width;
+    // Cloth that lay against a bare arm still does; a thin gap there would only show the cut.
+    if (!arm.peepsOut && isArm(regionAt(body, onRow(i, 1)))) return width;
     const trimmed = Math.min(width.reach, mix(snug, width.reach, LOOSE.kept));
     const hidden = armBehind(body, arm, side, onRow(i, 1));
     const bared = Math.max(width.reach - hidden, build * usualReach(rows[i].level, 0));

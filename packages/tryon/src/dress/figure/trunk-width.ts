@@ -1,7 +1,8 @@
-import { Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import { distance, scale, SIDES, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { median, smoothSeries } from '../../geometry/series.ts';
 import { inFrame } from '../../raster/resample.ts';
+import { isSkinBehind } from './behind.ts';
 import { mostReach, usualReach } from './build.ts';
 import { locate } from './limb.ts';
 import { trimLooseTop, type Width } from './loose-top.ts';
@@ -66,6 +67,16 @@ function boundsAlong(
   return { least: seen, most: level < LEVEL.crotch || seen === 0 ? limit : seen, skin: 0 };
 }
 
+/** Widens the rows just above the lower garment, or smoothing would leave a belt sticking out. */
+function clearWaistband(body: Body, side: Side, rows: Row[], reaches: number[]): number[] {
+  const waistband = rows.map(({ centre, across, level }, i) => {
+    const edge = stepFrom(centre, across, SIGN[side] * (reaches[i] - 2));
+    const isAtWaist = level > LEVEL.waist && level < LEVEL.crotch;
+    return isAtWaist && regionAt(body, edge) === Region.LowerCloth ? reaches[i] : 0;
+  });
+  return reaches.map((reach, i) => Math.max(reach, ...waistband.slice(i + 1, i + 3)));
+}
+
 /** For each row on one side: how far the trunk reaches, and how far cloth may. */
 export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: number) {
   const { span } = body;
@@ -91,8 +102,13 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       if (isPastWrist && isBehind && !showsHand) return { reach: most, room: Infinity };
       return isHand
         ? { reach: least + skin / 3, room: least + skin / 2 }
-        : { reach: least, room: least + skin / 5 };
+        : { reach: least, room: least + (isBehind ? 0 : skin / 5) };
     }
+    // An arm that passes behind the trunk leaves its edge in view, and holds the cloth to it.
+    const edge = stepFrom(centre, across, SIGN[side] * (least + beneath));
+    const isOnArm = regionAt(body, edge) === ARM_REGION[side];
+    if (isOnArm && isSkinBehind(arms[side], locate(arms[side], edge).position))
+      return { reach: least, room: least };
     const guess = arms[side].isFar
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));
@@ -110,9 +126,10 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
   // Above the ribs, any extra width is a sleeve.
   const ribs = rows.findIndex(({ level }) => level > LEVEL.ribs);
   const chest = Math.max(reaches[ribs] + beneath / 3, modelAt(-1));
+  const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
   return {
     reach: smoothSeries(
-      reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach)),
+      arms[side].peepsOut ? bounded : clearWaistband(body, side, rows, bounded),
       3,
     ),
     room: steady(trimmed.map(({ room }) => room)),

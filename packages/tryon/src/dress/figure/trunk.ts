@@ -50,7 +50,11 @@ export function sliceAt({ slices, spacing }: Trunk, depth: number): Slice {
     centre: between(above.centre, below.centre, t),
     across: between(above.across, below.across, held),
     reach: forBothSides((side) => mix(above.reach[side], below.reach[side], held)),
-    room: (held < 0.5 ? above : below).room,
+    room: forBothSides((side) =>
+      above.room[side] + below.room[side] < Infinity
+        ? mix(above.room[side], below.room[side], held)
+        : Infinity,
+    ),
   };
 }
 

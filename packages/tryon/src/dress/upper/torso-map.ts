@@ -2,8 +2,8 @@ import type { GarmentCut } from '@ar-clothing/contract';
 import type { Body } from '../../body/types.ts';
 import { forBothSides, point, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, smoothSeries, steps, valueAt } from '../../geometry/series.ts';
-import { drapeSide, EASE, LOOSE_CUT, wrapRow, type HangingRow } from '../cloth/drape.ts';
+import { interpolate, steps, valueAt } from '../../geometry/series.ts';
+import { drapeSide, EASE, LOOSE_CUT, pressIn, wrapRow, type HangingRow } from '../cloth/drape.ts';
 import type { Vertex } from '../cloth/mesh.ts';
 import { SIGN } from '../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../figure/trunk.ts';
@@ -76,12 +76,16 @@ export function mapTorso(
       flat: hang.scale * flat.halfWidthAt(side, y),
     }));
     if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
-    const roomAt = (depth: number) =>
-      depth < trunk.depth.hip || cut.kind === 'top' ? sliceAt(trunk, depth).room[side] : Infinity;
-    const cramped = drapeSide(rows).map((reach, i) => Math.min(reach, roomAt(rows[i].depth)));
-    return smoothSeries(cramped, 4).map((reach, i) =>
-      Math.max(reach, rows[i].snug - (EASE / 2 + LOOSE_CUT * flat.looseness) * span),
-    );
+    const bounds = rows.map(({ depth }) => {
+      const { room, reach } = sliceAt(trunk, depth);
+      const isPressed = depth < trunk.depth.hip || cut.kind === 'top';
+      return {
+        depth,
+        body: reach[side] + (EASE / 2) * span,
+        room: isPressed ? room[side] : Infinity,
+      };
+    });
+    return pressIn(drapeSide(rows), bounds);
   });
 
   function sideAt(side: Side, y: number): number {

@@ -1,0 +1,17 @@
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import type { Arm } from './types.ts';
+
+/** The palm begins here, however far off the pose's wrist is. */
+const PALM = 2.28;
+
+/** From 0 to 1: how far the arm is behind the trunk at a position along it. */
+export function behindTrunk({ isFar, isBehind, peepsOut }: Arm, position: number): number {
+  const isUpperBehind = isFar || (isBehind && peepsOut);
+  return mix(Number(isUpperBehind), Number(isBehind), smoothstep(0.75, 1, position));
+}
+
+/** Whether bare skin that the photo shows at this position goes behind the new cloth's edge. */
+export function isSkinBehind({ isBehind, showsHand, peepsOut }: Arm, position: number): boolean {
+  if (!isBehind) return false;
+  return position > PALM ? !showsHand : peepsOut || (!showsHand && position > 1);
+}
