@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { readScene } from '../light/scene.ts';
-import { complexionOf } from '../underlay/skin/complexion.ts';
+import { colourIn, complexionOf } from '../underlay/skin/complexion.ts';
 import { onLattice } from '../underlay/skin/painter.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';
 import { isSkin, along, underlayOf } from './beneath.ts';
@@ -20,8 +20,8 @@ describe('painted skin', () => {
   });
 
   it('turns redder in the shade, and not grey', () => {
-    const { colourIn, open } = complexionOf(dummyBody());
-    const [red, green, blue] = colourIn(0.55 * open).map((value, k) => value / COLOURS.skin[k]);
+    const complexion = complexionOf(dummyBody());
+    const [red, green, blue] = colourIn(complexion, 0.55 * complexion.open).map((value, k) => value / COLOURS.skin[k]);
     expect(red).toBeGreaterThan(green + 0.05);
     expect(blue).toBeLessThan(green);
   });

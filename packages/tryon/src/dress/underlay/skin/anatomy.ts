@@ -28,12 +28,14 @@ interface Anatomy {
 
 export const ARM: Anatomy = {
   at: [0, 0.22, 0.48, 0.7, 0.93, 1.04, 1.2, 1.45, 1.7, 1.92, 2],
-  outer: [0.14, 0.162, 0.134, 0.127, 0.107, 0.112, 0.124, 0.104, 0.081, 0.069, 0.073],
+  outer: [0.14, 0.155, 0.134, 0.127, 0.107, 0.112, 0.124, 0.104, 0.081, 0.069, 0.073],
   inner: [0.14, 0.14, 0.132, 0.13, 0.106, 0.115, 0.116, 0.106, 0.082, 0.068, 0.071],
   marks: [
     // The deltoid, and the dip below it.
     { at: [0.14, 0.25], size: [0.22, 0.65], slant: 0.6, height: 0.1, flush: 0.2 },
     { at: [0.42, 0.2], size: [0.1, 0.4], slant: 3, height: -0.03, shade: 0.025 },
+    // The shoulder is nearest to the light.
+    { at: [0.05, 0.2], size: [0.22, 0.9], shade: -0.1 },
     // The biceps, and the groove between it and the triceps.
     { at: [0.66, -0.1], size: [0.22, 0.5], height: 0.05, flush: -0.4 },
     { at: [0.76, 0.55], size: [0.2, 0.2], slant: -0.8, height: -0.025, shade: 0.03, flush: 0.4 },

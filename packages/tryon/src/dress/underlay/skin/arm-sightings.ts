@@ -22,8 +22,8 @@ const MOST_SWELL = 0.025;
 const WAIST = { width: 1.08, level: -0.35 };
 /** An arm is from this much thinner to this much thicker than the average. */
 export const STOUTNESS = { least: 0.9, most: 1.8 };
-/** In spans: an elbow's crook reaches this far along each bone, when it is bent square. */
-const CROOK = 0.15;
+/** An elbow's crook reaches this many `spans` along each bone when it is bent square. An edge there lies at most `lopsided` times as far out as the other. */
+const CROOK = { spans: 0.15, lopsided: 1.3 };
 /** In spans: the thickness of a sleeve. */
 const SLEEVE = 0.014;
 
@@ -37,7 +37,7 @@ export interface Sighting {
 function isInCrook({ span }: Body, arm: Limb, edge: Edge, position: number): boolean {
   const { angle, inside } = bendOf(arm);
   const fromElbow = distance(arm.joints[1], atIndex(arm.joints, position));
-  return inside === edge && fromElbow < CROOK * span * Math.tan(Math.min(angle, 2.4) / 2);
+  return inside === edge && fromElbow < CROOK.spans * span * Math.tan(Math.min(angle, 2.4) / 2);
 }
 
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
@@ -45,12 +45,10 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
   const cuff = body.wornSleeve[side];
   const end = cuff + (cuff > HAND.from ? HAND.measured : MEASURED.length);
   const all = steps(cuff - MEASURED.early, end, 20).flatMap((position) => {
-    const found = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span)?.[
-      edge
-    ];
-    if (!found || found.stoppedBy === OUT_OF_FRAME || isInCrook(body, arm, edge, position))
-      return [];
-    return { position, ...found };
+    const edges = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
+    if (!edges || edges[edge].stoppedBy === OUT_OF_FRAME) return [];
+    const isTooFar = edges[edge].reach > CROOK.lopsided * Math.min(edges.outer.reach, edges.inner.reach);
+    return isTooFar && isInCrook(body, arm, edge, position) ? [] : { position, ...edges[edge] };
   });
   const clear = all.filter(({ position, stoppedBy = Region.Background }) =>
     stoppedBy === Region.UpperCloth ? position > cuff + MEASURED.slant : !isArm(stoppedBy),
@@ -92,21 +90,15 @@ export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sigh
   return edges.find(({ reach }) => reach < least + MOST_SWELL * body.span) ?? edges[0];
 }
 
-/** Far from any bare skin, the arm lies in the middle of its sleeve and is as stout as the trunk. */
-export function insideSleeve(
-  { span }: Body,
-  { trunk }: Figure,
-  arm: Limb,
-  edge: Edge,
-  position: number,
-): Sighting {
+/** How much thicker than the average the waist is. */
+export function girthOfWaist({ span }: Body, { trunk }: Figure): number {
   const { reach } = sliceAt(trunk, depthOfLevel(trunk, WAIST.level));
-  const stoutness = clamp(
-    (reach.left + reach.right) / (WAIST.width * span),
-    STOUTNESS.least,
-    STOUTNESS.most,
-  );
+  return clamp((reach.left + reach.right) / (WAIST.width * span), STOUTNESS.least, STOUTNESS.most);
+}
+
+/** Far from any bare skin, the arm lies in the middle of its sleeve. */
+export function insideSleeve({ span }: Body, arm: Limb, girth: number, edge: Edge, position: number): Sighting {
   const room = radiusAt(arm, position);
-  const radius = Math.min(room - SLEEVE * span, stoutness * span * usualRadius(ARM, position));
+  const radius = Math.min(room - SLEEVE * span, girth * span * usualRadius(ARM, position));
   return { position, reach: reachAt(arm, edge, position) - room + radius };
 }

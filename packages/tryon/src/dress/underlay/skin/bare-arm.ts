@@ -1,6 +1,7 @@
 import type { Body } from '../../../body/types.ts';
 import { distance, forBothSides, type Pair, type Side } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
+import { clamp } from '../../../geometry/scalar.ts';
 import { interpolate, smoothSeries } from '../../../geometry/series.ts';
 import { inFrame } from '../../../raster/resample.ts';
 import type { Edge } from '../../figure/limb.ts';
@@ -10,6 +11,7 @@ import { ARM, POSITIONS, usualRadius, usualReach, WRIST } from './anatomy.ts';
 import {
   behindTop,
   belowCuff,
+  girthOfWaist,
   glimpses,
   insideSleeve,
   type Sighting,
@@ -25,8 +27,8 @@ const CUT_OFF = 0.15;
 const FOREARM = 1.5;
 /** In spans: how far the shoulder's skin lies inside its worn tip. */
 const CLOTH_THICKNESS = 0.012;
-/** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole. */
-const SMOOTHING = { sightings: 12, outline: 3 };
+/** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole, where muscles stand out less as the `girth` grows. */
+const SMOOTHING = { sightings: 12, girth: [1, 1.2], outline: [5, 30] };
 
 export interface BareArm extends Arm {
   side: Side;
@@ -34,11 +36,13 @@ export interface BareArm extends Arm {
   isSeen: boolean;
   /** In pixels from the outer edge: how much of its width shows beside the trunk. */
   shown: number;
+  /** How much thicker than the average it is. */
+  girth: number;
 }
 
 /** One edge of an average arm, bent to pass through the sightings, whose positions must rise. */
-function outlineThrough(sightings: Sighting[], edge: Edge, span: number): number[] {
-  const model = (position: number) => span * usualReach(ARM, edge, position);
+function outlineThrough(sightings: Sighting[], edge: Edge, span: number, girth: number): number[] {
+  const model = (position: number) => girth * span * usualReach(ARM, edge, position);
   const places = sightings.map(({ position }) => position);
   const errors = sightings.map(({ position, reach }) => reach - model(position));
   const offsets = smoothSeries(
@@ -47,7 +51,7 @@ function outlineThrough(sightings: Sighting[], edge: Edge, span: number): number
   );
   return smoothSeries(
     POSITIONS.map((at, i) => model(at) + offsets[i]),
-    SMOOTHING.outline,
+    Math.round(interpolate(SMOOTHING.girth, SMOOTHING.outline, girth)),
   );
 }
 
@@ -67,14 +71,16 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
   const isHidden = isNarrow && cuff < FOREARM && !isCutOff;
 
+  const isMeasured = !isNarrow && cuff < FOREARM;
+  const girth = isMeasured ? clamp(width / (2 * radius), STOUTNESS.least, STOUTNESS.most) : girthOfWaist(body, figure);
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - CLOTH_THICKNESS * span;
-  const capRadius = span * usualRadius(ARM, 0);
+  const capRadius = girth * span * usualRadius(ARM, 0);
   const atShoulder = { outer: cap, inner: Math.max(capRadius, 2 * capRadius - cap) };
   // A hand is wider than the wrist that the cuff hides.
   const handSwell = Math.max(0, width / 2 - WIDTH.wrist * radius);
   const aboveCuff = (edge: Edge): Sighting[] => [
     { position: 0, reach: atShoulder[edge] },
-    ...(cuff > MOST_COVERED ? [0.5, 1] : []).map((at) => insideSleeve(body, figure, arm, edge, at)),
+    ...(cuff > MOST_COVERED ? [0.5, 1] : []).map((at) => insideSleeve(body, arm, girth, edge, at)),
     ...(cuff > WRIST && !isNarrow
       ? [{ position: WRIST - 0.05, reach: atCuff[edge] - handSwell }]
       : []),
@@ -83,7 +89,7 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
     if (outer.length > 0)
       return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side)] : outer;
     if (isSeen) return [{ position: cuff + 0.05, reach: radius }];
-    if (isCutOff) return [insideSleeve(body, figure, arm, 'outer', Math.min(cuff, 2))];
+    if (isCutOff) return [insideSleeve(body, arm, girth, 'outer', Math.min(cuff, 2))];
     return [behindTop(body, arm, side, WIDTH.hidden * radius)];
   };
   const innerPastCuff = (): Sighting[] => {
@@ -94,13 +100,20 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   };
   return {
     ...arm,
-    outer: outlineThrough([...aboveCuff('outer'), ...outerPastCuff()], 'outer', span),
-    inner: outlineThrough([...aboveCuff('inner'), ...innerPastCuff()], 'inner', span),
+    outer: outlineThrough([...aboveCuff('outer'), ...outerPastCuff()], 'outer', span, girth),
+    inner: outlineThrough([...aboveCuff('inner'), ...innerPastCuff()], 'inner', span, girth),
     side,
     isSeen,
+    girth,
     shown: isHidden && isSeen ? width : isHidden || arm.isFar ? 0 : Infinity,
   };
 }
 
-export const bareArmsOf = (body: Body, figure: Figure): Pair<BareArm> =>
-  forBothSides((side) => bareArm(body, figure, side));
+const known = new WeakMap<Body, Pair<BareArm>>();
+
+/** The figure must be the body's own. */
+export function bareArmsOf(body: Body, figure: Figure): Pair<BareArm> {
+  const arms = known.get(body) ?? forBothSides((side) => bareArm(body, figure, side));
+  known.set(body, arms);
+  return arms;
+}

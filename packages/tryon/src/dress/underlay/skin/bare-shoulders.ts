@@ -13,7 +13,8 @@ import {
   unit,
 } from '../../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../../geometry/polyline.ts';
-import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { bump, clamp, mix, smoothMax, smoothstep } from '../../../geometry/scalar.ts';
+import { interpolate } from '../../../geometry/series.ts';
 import { coarseAt } from '../../../raster/coarse.ts';
 import { SIGN } from '../../figure/probe.ts';
 import { fromShoulders, sliceAt } from '../../figure/trunk.ts';
@@ -36,8 +37,10 @@ const ARMPIT = 0.2;
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.014;
-/** The trunk lies this far inside the clothed flank for each span down, so that no under-layer sticks out of an armhole. */
-const INSIDE_CLOTH = 0.12;
+/** In spans: at each `depth` the trunk lies this far `inside` the clothed flank, so that no under-layer sticks out of an armhole. */
+const FLANK = { depths: [0.05, 0.4, 0.55, 0.8], inside: [0.02, 0.025, 0.06, 0.14] };
+/** In spans above the shoulder joints: a neck that seems to start any higher has a raised collar. */
+const HIGHEST_NECK = 0.26;
 /** A worn `sleeve` shorter than this is a strap: the shoulder gets `room`, in spans, to fill its real outline. */
 const STRAP = { sleeve: 0.15, room: 0.03 };
 /** As sines: the turns between which a body goes from facing the camera to side on. */
@@ -46,8 +49,8 @@ const TURNED = { from: 0.4, fully: 0.7 };
 const ROUNDING = 0.13;
 /** As sines: how far the chest faces upwards, and outwards for each span from the breastbone. */
 const CHEST = { up: 0.12, out: 0.9 };
-/** In spans: bones show in full on a trunk up to the `lean` width, and hardly at all on a `stout` one. */
-const BONES = { lean: 0.92, stout: 1.15, least: 0.4 };
+/** Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a `stout` one. */
+const BONES = { lean: 1, stout: 1.2, least: 0.45 };
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
 const HEAD_SHADOW = { depth: 0.62, softness: 0.05, drop: 0.05, aside: 0.05 };
 
@@ -61,31 +64,40 @@ function inSpans({ span }: Body, { trunk }: Figure, p: Point): Point {
   return point(across / span, depth / span);
 }
 
-/** The outline from under one ear, down the neck and along the shoulder to the armpit. */
-function outlineOf(body: Body, figure: Figure, side: Side): Point[] {
-  const local = (p: Point) => inSpans(body, figure, p);
-  const [neck, tip] = [local(figure.shoulders[side].neck), local(figure.shoulders[side].tip)];
+/** Where the neck meets a shoulder, beneath any collar. Seen from the side, the back rises higher. */
+function baseOfNeck(body: Body, figure: Figure, side: Side): Point {
+  const { x, y } = inSpans(body, figure, figure.shoulders[side].neck);
+  return point(x, Math.max(y, -HIGHEST_NECK * (1 + figure.turn ** 2)));
+}
+
+/** The outline from under one ear, down the neck, and along the shoulder to well past its tip. */
+function outlineOf(body: Body, figure: Figure, side: Side, base: Point): Point[] {
+  const [neck, tip] = [baseOfNeck(body, figure, side), inSpans(body, figure, figure.shoulders[side].tip)];
   const head = headAxes(body.pose);
   const ears = middle(body.pose.ear);
-  const nape = local(head.at(0.7 * head.across(ears.x, ears.y), 0.9));
-  const base = local(between(figure.shoulders.left.neck, figure.shoulders.right.neck));
+  const nape = inSpans(body, figure, head.at(0.7 * head.across(ears.x, ears.y), 0.9));
   const sign = SIGN[side];
-  const joint = local(body.pose.shoulder[side]);
   const drop = body.wornSleeve[side] < STRAP.sleeve ? -STRAP.room : CLOTH_THICKNESS;
-  const lowered = (p: Point) => point(p.x, p.y + drop);
-  const flank = (depth: number) => sliceAt(figure.trunk, depth * body.span).reach[side] / body.span;
-  // On the side that a body is turned to, the chest stands out past the shoulder.
-  const pastJoint = Math.max(0, flank(0.05) - sign * joint.x - 0.06);
-  const chest = pastJoint * smoothstep(TURNED.from, TURNED.fully, sign * figure.turn);
+  const lowered = (p: Point, times: number) => point(p.x, p.y + times * drop);
   const corners = [
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
-    lowered(between(neck, tip, 0.08)),
-    lowered(lowered(between(neck, tip, 0.8))),
-    point(joint.x + sign * (0.06 + chest), joint.y + 0.05),
-    ...[0.4, 0.8].map((depth) => point(sign * (flank(depth) - INSIDE_CLOTH * depth), depth)),
+    lowered(between(neck, tip, 0.08), 1),
+    lowered(between(neck, tip, 0.6), 1.3),
+    lowered(between(neck, tip, 1.4), 2),
   ];
-  return smoothLine(resample(corners, 26), 1);
+  return smoothLine(resample(corners, 16), 1);
+}
+
+/** In spans from the centre line: the side of the trunk at each of the flank's depths. */
+function flankOf(body: Body, figure: Figure, side: Side): number[] {
+  const flank = FLANK.depths.map(
+    (depth, i) => sliceAt(figure.trunk, depth * body.span).reach[side] / body.span - FLANK.inside[i],
+  );
+  const shoulder = SIGN[side] * inSpans(body, figure, body.pose.shoulder[side]).x + 0.06;
+  // On the side that a body is turned to, the chest stands out past the shoulder.
+  const sideOn = smoothstep(TURNED.from, TURNED.fully, SIGN[side] * figure.turn);
+  return flank.with(0, shoulder + sideOn * Math.max(0, flank[0] - shoulder));
 }
 
 /** In spans: how far the collarbones, the hollows round them and the neck's tendons stand out. */
@@ -130,15 +142,15 @@ export interface Torso {
 }
 
 /** Gives a function that models the neck and shoulders. Undefined is well off the body. */
-export function torsoModel(body: Body, figure: Figure, sideLight: number) {
+export function torsoModel(body: Body, figure: Figure, sideLight: number, girth: number) {
   const { span } = body;
-  const { trunk, shoulders, turn } = figure;
-  const outlines = forBothSides((side) => outlineOf(body, figure, side));
-  const neck = inSpans(body, figure, between(shoulders.left.neck, shoulders.right.neck));
+  const { turn } = figure;
+  const neck = between(baseOfNeck(body, figure, 'left'), baseOfNeck(body, figure, 'right'));
+  const outlines = forBothSides((side) => outlineOf(body, figure, side, neck));
+  const flanks = forBothSides((side) => flankOf(body, figure, side));
   const notch = point(0.6 * neck.x + 0.2 * turn, neck.y + 0.17);
   const { open } = complexionOf(body);
-  const { reach } = sliceAt(trunk, 0.9 * span);
-  const stout = smoothstep(BONES.lean, BONES.stout, (reach.left + reach.right) / span);
+  const stout = smoothstep(BONES.lean, BONES.stout, girth);
   // The bones are modelled from the front.
   const bony = (1 - turn ** 2) * mix(1, BONES.least, stout);
   const head = headShadowOf(body);
@@ -147,12 +159,14 @@ export function torsoModel(body: Body, figure: Figure, sideLight: number) {
     const at = inSpans(body, figure, p);
     if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
     const side = at.x < neck.x ? 'left' : 'right';
-    const { depth, out } = placeIn(outlines[side], side, at);
+    const { depth: belowTop, out } = placeIn(outlines[side], side, at);
+    const inFlank = interpolate(FLANK.depths, flanks[side], at.y) - SIGN[side] * at.x;
+    const depth = -smoothMax(-belowTop, -inFlank, ROUNDING);
     if (depth < -0.12) return undefined;
 
     const [aside, below] = [at.x - notch.x, at.y - notch.y];
     const onNeck = smoothstep(0, -0.14, below) * smoothstep(0.28, 0.16, Math.abs(at.x - neck.x));
-    const rounded = 0.9 * (1 - clamp(depth / ROUNDING, 0, 1)) ** 1.5;
+    const rounded = 0.9 * (1 - clamp(belowTop / ROUNDING, 0, 1)) ** 1.5;
     const height = bonesAt(aside, below);
     const fall = (x: number, y: number) =>
       (bony * (height - bonesAt(aside + x, below + y))) / (x + y);
@@ -169,7 +183,7 @@ export function torsoModel(body: Body, figure: Figure, sideLight: number) {
       form: {
         x: mix(facing.x + fall(0.004, 0), out.x, rounded),
         y: mix(facing.y + fall(0, 0.004), out.y, rounded),
-        light: 0.88 * open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
+        light: 0.93 * open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
         flush: 0,
       },
       depth: depth * span,

@@ -18,12 +18,11 @@ import { isBelowArmhole, limbGauge, type LimbPlace, partOfLimb } from '../limb-g
 import { mixRgb } from '../pixels.ts';
 import { openingTest } from '../worn/neckline.ts';
 import { ARM, POSITIONS } from './anatomy.ts';
-import type { BareArm } from './bare-arm.ts';
+import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { type Torso, torsoModel } from './bare-shoulders.ts';
-import { complexionOf } from './complexion.ts';
 import { limbForms } from './limb-colours.ts';
 import type { Painter } from './painter.ts';
-import { type Form, mixForms, skinLamp } from './skin-lamp.ts';
+import { colourOn, type Form, mixForms, skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
@@ -35,7 +34,7 @@ const KNUCKLES = 2.5;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
 const JOIN = 0.09;
 /** In spans: how widely the corner between their outlines is filled. */
-const FILLET = 0.04;
+const FILLET = 0.05;
 
 /** The armpit's crease deepens between these positions, and takes this share of the light from the chest beside it. */
 const CREASE = { from: 0.14, to: 0.34, shade: 0.4 };
@@ -78,7 +77,7 @@ function joinArm(
   const joined = mixForms(torso.form, form, share);
   joined.light *= 1 - CREASE.shade * parted * (1 - share) * smoothstep(-0.08 * span, 0, overTorso);
   // The two outlines meet in a curve, not a notch.
-  const fillet = FILLET * span * smoothstep(0.3, 0.05, position);
+  const fillet = FILLET * span * (1 - clothedAt(torso));
   return {
     form: joined,
     depth: smoothMax(depth, torso.depth, fillet),
@@ -125,8 +124,9 @@ export function upperBodyPainter(
   const { body, figure, scene, fit, cut } = request;
   const { span, photo, pose, wornSleeve } = body;
   const isOpen = openingTest(request);
-  const torsoAt = torsoModel(body, figure, scene.sideLight);
-  const [lamp, { colourIn }] = [skinLamp(body, scene), complexionOf(body)];
+  const { left, right } = bareArmsOf(body, figure);
+  const torsoAt = torsoModel(body, figure, scene.sideLight, Math.max(left.girth, right.girth));
+  const lamp = skinLamp(body, scene);
   const insideOutline = outlineGaugeOf(body);
   const arms = bareArms.map((arm) => ({
     ...arm,
@@ -190,7 +190,7 @@ export function upperBodyPainter(
       if (!part) return undefined;
       const clothed = clothedAt(part);
       const stitched = STITCHES.shade * bump(part.belowSkin / span - STITCHES.at, STITCHES.width);
-      const skin = colourIn(lamp(part.form), part.form.flush);
+      const skin = colourOn(lamp, part.form);
       return {
         colour: clothed ? mixRgb(skin, mixRgb(underLayer, [0, 0, 0], stitched), clothed) : skin,
         // Neck and shoulders never stand out past the clothed outline.

@@ -111,7 +111,6 @@ const indexOf = (light: number) => Math.sqrt(light / TABLE.mostLight) * (TABLE.s
 /** What a person's skin looks like in this photo, learnt from as much of it as shows. */
 export const complexionOf = oncePerBody((body: Body) => {
   const samples = samplesOf(body);
-  const [red, green, blue] = tableOf(samples, body.skinTone);
   const lightOn = (...regions: number[]) =>
     lightAt(
       samples.filter(({ region }) => regions.includes(region)),
@@ -129,10 +128,14 @@ export const complexionOf = oncePerBody((body: Body) => {
     leg: Math.min(open, lightOn(Region.Face) ?? open),
     /** From 0 for pale skin, on which a sheen hardly shows, to 1 for dark. */
     gloss: smoothstep(TONES.pale, TONES.dark, body.skinTone[0]),
-    /** The skin's colour where it gives back this much light; redder by `flush`. */
-    colourIn(light: number, flush = 0): Rgb {
-      const index = indexOf(light);
-      return flushed([valueAt(red, index), valueAt(green, index), valueAt(blue, index)], flush);
-    },
+    table: tableOf(samples, body.skinTone),
   };
 });
+
+export type Complexion = ReturnType<typeof complexionOf>;
+
+/** The skin's colour where it gives back this much light; redder by `flush`. */
+export function colourIn({ table }: Complexion, light: number, flush = 0): Rgb {
+  const index = indexOf(light);
+  return flushed([valueAt(table[0], index), valueAt(table[1], index), valueAt(table[2], index)], flush);
+}

@@ -18,6 +18,8 @@ import { textureOf } from './texture.ts';
 
 /** In pixels: skin is painted this far under the new cloth's edge. */
 const UNDER_EDGE = 3;
+/** In spans: backdrop this near a painted limb still has the real limb's edge in it. */
+const FRINGE = 0.03;
 /** In spans: skin is modelled on cells of this size. */
 const CELL = 0.013;
 
@@ -67,15 +69,17 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     const paint = paintAt(x, y);
     if (!paint || (paint.sureness === 0 && !backdrop.data[inPhoto])) return;
     const alpha = smoothstep(-scene.softness, scene.softness, paint.depth);
-    if (alpha === 0 && (isGone || paint.trims !== region)) return;
+    // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
+    const isFringe = region === Region.Background && paint.trims !== undefined && paint.depth > -FRINGE * span;
+    const isTrimmed = alpha < 1 && !isGone && (isFringe || paint.trims === region);
+    if (alpha === 0 && !isTrimmed) return;
     if (!isGone && region !== Region.Background && !covers(paint, region)) return;
     const seam = seamOn(region) * span;
     const whole = region === Region.Background ? 0.7 : SEAM.whole;
     const share = isGone ? 1 : smoothstep(seam, whole * seam, awayAt(x, y));
     if (share === 0) return;
-    // A cuff's dark inside often passes for skin, and sticks out beside the painted limb.
-    if (alpha < 1 && !isGone && paint.trims === region) {
-      erase(inPhoto, Math.min(1, 2 * share) * (1 - alpha));
+    if (isTrimmed) {
+      erase(inPhoto, Math.min(1, 2 * share) * paint.sureness * (1 - alpha));
       backdrop.data[inPhoto] = 255;
     }
     if (alpha === 0) return;

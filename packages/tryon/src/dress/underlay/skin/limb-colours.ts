@@ -13,7 +13,7 @@ import { type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
 import { colourOf } from '../pixels.ts';
 import type { Mark } from './anatomy.ts';
 import { complexionOf, lightOf } from './complexion.ts';
-import { type Form, skinLamp } from './skin-lamp.ts';
+import { colourOn, type Form, lightOn, skinLamp } from './skin-lamp.ts';
 
 /** A limb is charted with one row for each position, and one column for each place across it. */
 const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
@@ -129,7 +129,7 @@ export function limbForms(
 ): (place: LimbPlace) => Form {
   const { region, hem } = skin;
   const [model, lamp] = [modelOf(limb, skin), skinLamp(body, scene)];
-  const seen = lightsPastHem(body, limb, skin, (place) => lamp(model(place)));
+  const seen = lightsPastHem(body, limb, skin, (place) => lightOn(lamp, model(place)));
   // Hands, and shins in the shade of a skirt, say little about the rest of the limb.
   const isSeen = hem < MOST_COVERED && seen.flat().length > 36;
   const { open, arm, leg } = complexionOf(body);
@@ -162,9 +162,5 @@ export function limbColours(
   scene: Scene,
 ): (place: LimbPlace) => Rgb {
   const [formAt, lamp] = [limbForms(body, limb, skin, scene), skinLamp(body, scene)];
-  const { colourIn } = complexionOf(body);
-  return (place) => {
-    const form = formAt(place);
-    return colourIn(lamp(form), form.flush);
-  };
+  return (place) => colourOn(lamp, formAt(place));
 }

@@ -1,8 +1,9 @@
 import type { Body } from '../../../body/types.ts';
 import { mix } from '../../../geometry/scalar.ts';
 import { interpolate } from '../../../geometry/series.ts';
+import type { Rgb } from '../../../raster/lab.ts';
 import type { Scene } from '../../light/scene.ts';
-import { complexionOf } from './complexion.ts';
+import { colourIn, type Complexion, complexionOf } from './complexion.ts';
 
 /** A patch of skin before it is lit. */
 export interface Form {
@@ -20,6 +21,8 @@ const KEY = { side: 0.5, above: 0.45 };
 const FILL = { falloff: [0, 1, 2], share: [0.6, 0.5, 0.4] };
 /** Skin that faces the key has a sheen, faint if it is pale and strong if dark. */
 const SHEEN = { pale: 0.2, dark: 0.45 };
+/** What dark skin mirrors is grey, of this `level` to its green: so much where it faces the key, and at its rim. */
+const VEIL = { level: 1.4, facing: 0.15, grazing: 0.1 };
 /** How squarely the usual skin of a limb faces the key, as a cosine. */
 const USUAL_FACING = 0.8;
 
@@ -30,15 +33,42 @@ export const mixForms = (a: Form, b: Form, t: number): Form => ({
   flush: mix(a.flush, b.flush, t),
 });
 
-/** Gives a function that tells how much light a patch of skin gives back in this scene. */
-export function skinLamp(body: Body, { sideLight, falloff }: Scene): (form: Form) => number {
-  const length = Math.hypot(KEY.side * sideLight, KEY.above, 1);
-  const [keyX, keyY] = [(KEY.side * sideLight) / length, -KEY.above / length];
-  const fill = interpolate(FILL.falloff, FILL.share, falloff);
-  const sheen = mix(SHEEN.pale, SHEEN.dark, complexionOf(body).gloss);
-  return ({ x, y, light }) => {
-    const z = Math.sqrt(Math.max(0, 1 - x * x - y * y));
-    const facing = Math.max(0, x * keyX + y * keyY + z / length);
-    return light * (mix(fill, 1, (facing / USUAL_FACING) ** 2) + sheen * facing ** 20);
+/** The scene's light, as skin answers to it. */
+export interface SkinLamp {
+  /** A unit vector towards the key light. */
+  key: { x: number; y: number; z: number };
+  fill: number;
+  sheen: number;
+  complexion: Complexion;
+}
+
+export function skinLamp(body: Body, { sideLight, falloff }: Scene): SkinLamp {
+  const z = 1 / Math.hypot(KEY.side * sideLight, KEY.above, 1);
+  const complexion = complexionOf(body);
+  return {
+    key: { x: KEY.side * sideLight * z, y: -KEY.above * z, z },
+    fill: interpolate(FILL.falloff, FILL.share, falloff),
+    sheen: mix(SHEEN.pale, SHEEN.dark, complexion.gloss),
+    complexion,
   };
+}
+
+const facingOf = ({ key }: SkinLamp, { x, y }: Form) =>
+  Math.max(0, x * key.x + y * key.y + key.z * Math.sqrt(Math.max(0, 1 - x * x - y * y)));
+
+/** How much light a patch of skin gives back. */
+export function lightOn(lamp: SkinLamp, form: Form): number {
+  const facing = facingOf(lamp, form);
+  const squared = facing * facing;
+  return form.light * (mix(lamp.fill, 1, squared / USUAL_FACING ** 2) + lamp.sheen * squared ** 10);
+}
+
+export function colourOn(lamp: SkinLamp, form: Form): Rgb {
+  const colour = colourIn(lamp.complexion, lightOn(lamp, form), form.flush);
+  const grazing = Math.min(1, form.x * form.x + form.y * form.y);
+  const veil =
+    lamp.complexion.gloss * (VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing ** 3);
+  const grey = VEIL.level * colour[1];
+  for (let k = 0; k < 3; k++) colour[k] = mix(colour[k], grey, veil);
+  return colour;
 }

@@ -7,8 +7,8 @@ import { walk } from '../../figure/probe.ts';
 import type { Arm } from '../../figure/types.ts';
 import { edgesAt } from '../limb-gauge.ts';
 
-/** In spans: a cut that is narrower crosses a half-hidden arm, and one that is wider, both bones. */
-const WIDTH = { least: 0.15, most: 0.42 };
+/** In spans: a narrower cut that ends on cloth crosses a half-hidden arm, and a wider one both bones. */
+const WIDTH = { least: 0.19, most: 0.42 };
 /** In spans: the furthest that an elbow is moved. */
 const MOST_MOVED = 0.2;
 /** How firmly the elbow keeps its place, where one sighting's pull is 1. */
@@ -28,7 +28,8 @@ function middleOf(body: Body, arm: Bones, side: Side, from: number, to: number) 
     const edges = edgesAt(body, arm, position, [ARM_REGION[side]], 0.4 * body.span);
     if (!edges) return [];
     const width = edges.outer.reach + edges.inner.reach;
-    if (width < WIDTH.least * body.span || width > WIDTH.most * body.span) return [];
+    const isClear = [edges.outer, edges.inner].every(({ stoppedBy }) => stoppedBy === Region.Background);
+    if (width < (isClear ? 0 : WIDTH.least) * body.span || width > WIDTH.most * body.span) return [];
     const lever = 1 - Math.abs(position - 1);
     return { width, by: (edges.outer.reach - edges.inner.reach) / 2 / lever };
   });
