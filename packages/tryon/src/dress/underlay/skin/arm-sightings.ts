@@ -21,7 +21,7 @@ const MOST_SWELL = 0.025;
 /** In spans: the width of the clothed waist, at its `level`, that goes with an average arm. */
 const WAIST = { width: 1.08, level: -0.35 };
 /** An arm is from this much thinner to this much thicker than the average. */
-export const STOUTNESS = { least: 0.9, most: 1.8 };
+export const STOUTNESS = { least: 0.9, most: 1.6 };
 /** An elbow's crook reaches this many `spans` along each bone when it is bent square. An edge there lies at most `lopsided` times as far out as the other. */
 const CROOK = { spans: 0.15, lopsided: 1.3 };
 /** In spans: the thickness of a sleeve. */
@@ -46,16 +46,18 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
   const end = cuff + (cuff > HAND.from ? HAND.measured : MEASURED.length);
   const all = steps(cuff - MEASURED.early, end, 20).flatMap((position) => {
     const edges = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
-    if (!edges || edges[edge].stoppedBy === OUT_OF_FRAME) return [];
-    const isTooFar = edges[edge].reach > CROOK.lopsided * Math.min(edges.outer.reach, edges.inner.reach);
+    if (!edges || (edges[edge].stoppedBy ?? OUT_OF_FRAME) === OUT_OF_FRAME) return [];
+    const { reach, stoppedBy } = edges[edge === 'outer' ? 'inner' : 'outer'];
+    const other = stoppedBy === Region.Background ? reach : CROOK.spans * body.span;
+    const isTooFar = edges[edge].reach > CROOK.lopsided * other;
     return isTooFar && isInCrook(body, arm, edge, position) ? [] : { position, ...edges[edge] };
   });
   const clear = all.filter(({ position, stoppedBy = Region.Background }) =>
     stoppedBy === Region.UpperCloth ? position > cuff + MEASURED.slant : !isArm(stoppedBy),
   );
-  // A hand that rests on the worn top has cloth all round it.
+  // A hand that rests on the worn top has cloth all round it, and a hand may hide an arm just below its cuff.
   const free =
-    clear.length === 0 && cuff > HAND.from ? all.filter(({ position }) => position > cuff) : clear;
+    clear.length > 0 ? clear : all.filter(({ position, stoppedBy }) => position > cuff && stoppedBy === Region.UpperCloth);
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
   const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({

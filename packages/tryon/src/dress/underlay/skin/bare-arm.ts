@@ -55,24 +55,38 @@ function outlineThrough(sightings: Sighting[], edge: Edge, span: number, girth: 
   );
 }
 
-/** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
-function bareArm(body: Body, figure: Figure, side: Side): BareArm {
-  const { span } = body;
+/** What shows of an arm past its worn cuff. */
+function sightArm(body: Body, figure: Figure, side: Side) {
   const arm = withTrueElbow(body, figure.arms[side], side);
   const cuff = body.wornSleeve[side];
-  const radius = span * usualRadius(ARM, cuff);
+  const radius = body.span * usualRadius(ARM, cuff);
   const [outer, inner] = [belowCuff(body, arm, side, 'outer'), belowCuff(body, arm, side, 'inner')];
   const atCuff = { outer: outer.at(0)?.reach ?? radius, inner: inner.at(0)?.reach ?? radius };
   const width = atCuff.outer + atCuff.inner;
   const widest = Math.max(width, (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0));
-
   const isSeen = outer.length + inner.length > 0;
-  const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
   const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
+  return { side, arm, cuff, radius, outer, inner, atCuff, width, isSeen, isNarrow };
+}
+
+type SightedArm = ReturnType<typeof sightArm>;
+
+/** Both arms are as stout as those that show, or else as the waist. */
+function girthOf(body: Body, figure: Figure, arms: SightedArm[]): number {
+  const girths = arms
+    .filter(({ isNarrow, cuff }) => !isNarrow && cuff < FOREARM)
+    .map(({ width, radius }) => clamp(width / (2 * radius), STOUTNESS.least, STOUTNESS.most));
+  if (girths.length === 0) return girthOfWaist(body, figure);
+  return (Math.min(...girths) + Math.max(...girths)) / 2;
+}
+
+/** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
+function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number): BareArm {
+  const { span } = body;
+  const { side, arm, cuff, radius, outer, inner, atCuff, width, isSeen, isNarrow } = sighted;
+  const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
   const isHidden = isNarrow && cuff < FOREARM && !isCutOff;
 
-  const isMeasured = !isNarrow && cuff < FOREARM;
-  const girth = isMeasured ? clamp(width / (2 * radius), STOUTNESS.least, STOUTNESS.most) : girthOfWaist(body, figure);
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - CLOTH_THICKNESS * span;
   const capRadius = girth * span * usualRadius(ARM, 0);
   const atShoulder = { outer: cap, inner: Math.max(capRadius, 2 * capRadius - cap) };
@@ -109,11 +123,17 @@ function bareArm(body: Body, figure: Figure, side: Side): BareArm {
   };
 }
 
+function measureBareArms(body: Body, figure: Figure): Pair<BareArm> {
+  const sighted = forBothSides((side) => sightArm(body, figure, side));
+  const girth = girthOf(body, figure, Object.values(sighted));
+  return forBothSides((side) => bareArm(body, figure, sighted[side], girth));
+}
+
 const known = new WeakMap<Body, Pair<BareArm>>();
 
 /** The figure must be the body's own. */
 export function bareArmsOf(body: Body, figure: Figure): Pair<BareArm> {
-  const arms = known.get(body) ?? forBothSides((side) => bareArm(body, figure, side));
+  const arms = known.get(body) ?? measureBareArms(body, figure);
   known.set(body, arms);
   return arms;
 }

@@ -36,7 +36,7 @@ const ARMPIT = 0.2;
 /** The neck's half width in spans, where a collar hides it. */
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
-const CLOTH_THICKNESS = 0.014;
+const CLOTH_THICKNESS = 0.01;
 /** In spans: at each `depth` the trunk lies this far `inside` the clothed flank, so that no under-layer sticks out of an armhole. */
 const FLANK = { depths: [0.05, 0.4, 0.55, 0.8], inside: [0.02, 0.025, 0.06, 0.14] };
 /** In spans above the shoulder joints: a neck that seems to start any higher has a raised collar. */
@@ -72,7 +72,9 @@ function baseOfNeck(body: Body, figure: Figure, side: Side): Point {
 
 /** The outline from under one ear, down the neck, and along the shoulder to well past its tip. */
 function outlineOf(body: Body, figure: Figure, side: Side, base: Point): Point[] {
-  const [neck, tip] = [baseOfNeck(body, figure, side), inSpans(body, figure, figure.shoulders[side].tip)];
+  const [clothed, tip] = [figure.shoulders[side].neck, figure.shoulders[side].tip].map((p) => inSpans(body, figure, p));
+  // Straps lie on the clothed line, so a collar is taken off only beside the neck.
+  const neck = point(clothed.x, Math.min(baseOfNeck(body, figure, side).y, mix(clothed.y, tip.y, 0.3)));
   const head = headAxes(body.pose);
   const ears = middle(body.pose.ear);
   const nape = inSpans(body, figure, head.at(0.7 * head.across(ears.x, ears.y), 0.9));
@@ -83,8 +85,8 @@ function outlineOf(body: Body, figure: Figure, side: Side, base: Point): Point[]
     point(nape.x + sign * NECK_HALF_WIDTH, Math.min(nape.y, neck.y - 0.15) - 0.1),
     point(mix(nape.x, base.x, 0.8) + sign * NECK_HALF_WIDTH, neck.y - 0.03),
     lowered(between(neck, tip, 0.08), 1),
-    lowered(between(neck, tip, 0.6), 1.3),
-    lowered(between(neck, tip, 1.4), 2),
+    lowered(between(clothed, tip, 0.55), 1),
+    lowered(between(clothed, tip, 1.4), 2),
   ];
   return smoothLine(resample(corners, 16), 1);
 }
@@ -161,7 +163,7 @@ export function torsoModel(body: Body, figure: Figure, sideLight: number, girth:
     const side = at.x < neck.x ? 'left' : 'right';
     const { depth: belowTop, out } = placeIn(outlines[side], side, at);
     const inFlank = interpolate(FLANK.depths, flanks[side], at.y) - SIGN[side] * at.x;
-    const depth = -smoothMax(-belowTop, -inFlank, ROUNDING);
+    const depth = -smoothMax(-belowTop, -inFlank, 1.3 * ROUNDING);
     if (depth < -0.12) return undefined;
 
     const [aside, below] = [at.x - notch.x, at.y - notch.y];
@@ -183,7 +185,7 @@ export function torsoModel(body: Body, figure: Figure, sideLight: number, girth:
       form: {
         x: mix(facing.x + fall(0.004, 0), out.x, rounded),
         y: mix(facing.y + fall(0, 0.004), out.y, rounded),
-        light: 0.93 * open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
+        light: open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
         flush: 0,
       },
       depth: depth * span,

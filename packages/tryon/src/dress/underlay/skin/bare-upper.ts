@@ -22,13 +22,13 @@ import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { type Torso, torsoModel } from './bare-shoulders.ts';
 import { limbForms } from './limb-colours.ts';
 import type { Painter } from './painter.ts';
-import { colourOn, type Form, mixForms, skinLamp } from './skin-lamp.ts';
+import { colourOn, type Form, lightOn, mixForms, skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
 const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
-const SHOULDER = { drop: 0.016, rounding: 0.12 };
+const SHOULDER = { drop: 0.01, rounding: 0.17 };
 /** The position of the knuckles. */
 const KNUCKLES = 2.5;
 /** In spans: how softly the arm's colour runs into the shoulder's. */
@@ -124,8 +124,7 @@ export function upperBodyPainter(
   const { body, figure, scene, fit, cut } = request;
   const { span, photo, pose, wornSleeve } = body;
   const isOpen = openingTest(request);
-  const { left, right } = bareArmsOf(body, figure);
-  const torsoAt = torsoModel(body, figure, scene.sideLight, Math.max(left.girth, right.girth));
+  const torsoAt = torsoModel(body, figure, scene.sideLight, bareArmsOf(body, figure).left.girth);
   const lamp = skinLamp(body, scene);
   const insideOutline = outlineGaugeOf(body);
   const arms = bareArms.map((arm) => ({
@@ -190,9 +189,10 @@ export function upperBodyPainter(
       if (!part) return undefined;
       const clothed = clothedAt(part);
       const stitched = STITCHES.shade * bump(part.belowSkin / span - STITCHES.at, STITCHES.width);
+      const lit = Math.min(1, Math.sqrt(lightOn(lamp, part.form) / lamp.complexion.open));
       const skin = colourOn(lamp, part.form);
       return {
-        colour: clothed ? mixRgb(skin, mixRgb(underLayer, [0, 0, 0], stitched), clothed) : skin,
+        colour: clothed ? mixRgb(skin, mixRgb([0, 0, 0], underLayer, lit - stitched), clothed) : skin,
         // Neck and shoulders never stand out past the clothed outline.
         depth: trims === undefined ? Math.min(part.depth, insideOutline(x, y)) : part.depth,
         clothed,

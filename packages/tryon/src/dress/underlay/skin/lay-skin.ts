@@ -90,6 +90,6 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     const shown = isGone ? alpha : alpha * share * paint.sureness * (1 - paint.clothed);
     blendColour(picture, inPhoto, grainy, shown);
     if (alpha > 0.5) backdrop.data[inPhoto] = 0;
-    if (alpha > 0.5 && isGone && painter.front?.data[inPhoto]) paintedFront.data[inPhoto] = 255;
+    if (alpha > 0.5 && painter.front?.data[inPhoto]) paintedFront.data[inPhoto] = 255;
   });
 }

@@ -13,7 +13,7 @@ import type { Paint, PaintAt } from './painter.ts';
  */
 export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
 /** In spans: painted skin is compared with real skin on cells of this size, and follows it about as far as `carry`. */
-const MATCH = { cell: 0.022, carry: 0.25 };
+const MATCH = { cell: 0.022, carry: 0.18 };
 /** Real skin is trusted from this share of its seam outwards. */
 const TRUSTED = 0.65;
 /** In levels: a pixel that is this much redder or greener than the paint is a scrap of cloth. */

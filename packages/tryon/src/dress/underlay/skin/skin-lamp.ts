@@ -22,7 +22,7 @@ const FILL = { falloff: [0, 1, 2], share: [0.6, 0.5, 0.4] };
 /** Skin that faces the key has a sheen, faint if it is pale and strong if dark. */
 const SHEEN = { pale: 0.2, dark: 0.45 };
 /** What dark skin mirrors is grey, of this `level` to its green: so much where it faces the key, and at its rim. */
-const VEIL = { level: 1.4, facing: 0.15, grazing: 0.1 };
+const VEIL = { level: 1.4, facing: 0.12, grazing: 0.1 };
 /** How squarely the usual skin of a limb faces the key, as a cosine. */
 const USUAL_FACING = 0.8;
 

@@ -3,7 +3,7 @@ import { add, dot, type Point, point, type Side, subtract, unit } from '../../..
 import { clamp } from '../../../geometry/scalar.ts';
 import { median, steps } from '../../../geometry/series.ts';
 import { bendOf, type Bones, frameAt } from '../../figure/limb.ts';
-import { walk } from '../../figure/probe.ts';
+import { regionAt, walk } from '../../figure/probe.ts';
 import type { Arm } from '../../figure/types.ts';
 import { edgesAt } from '../limb-gauge.ts';
 
@@ -14,7 +14,7 @@ const MOST_MOVED = 0.2;
 /** How firmly the elbow keeps its place, where one sighting's pull is 1. */
 const INERTIA = 0.05;
 /** In radians: an elbow that is bent further than this has a point, which lies this many radii from its middle. */
-const POINT = { bend: 1, radii: 1.15 };
+const POINT = { bend: 0.7, radii: 1.15 };
 
 /** The elbow should move `by` so many pixels in one direction. */
 interface Pull {
@@ -30,7 +30,8 @@ function middleOf(body: Body, arm: Bones, side: Side, from: number, to: number) 
     const width = edges.outer.reach + edges.inner.reach;
     const isClear = [edges.outer, edges.inner].every(({ stoppedBy }) => stoppedBy === Region.Background);
     if (width < (isClear ? 0 : WIDTH.least) * body.span || width > WIDTH.most * body.span) return [];
-    const lever = 1 - Math.abs(position - 1);
+    // The shoulder is surely placed, and the wrist may be as far off as the elbow.
+    const lever = Math.min(position, 1);
     return { width, by: (edges.outer.reach - edges.inner.reach) / 2 / lever };
   });
   if (cuts.length < 3) return [];
@@ -64,11 +65,12 @@ export function withTrueElbow(body: Body, arm: Arm, side: Side): Arm {
   const most = MOST_MOVED * body.span;
   const middles = [
     ...middleOf(body, arm, side, Math.max(0.5, cuff + 0.06), 0.92),
-    ...middleOf(body, arm, side, Math.max(1.12, cuff + 0.06), 1.5),
+    ...middleOf(body, arm, side, Math.max(1.12, cuff + 0.06), 1.45),
   ];
   if (middles.length === 0) return arm;
   const [shoulder, guessed, wrist] = arm.joints;
   const centred = add(guessed, moveFor(middles, most));
-  const pulls = [...middles, ...pointOfElbow(body, arm, side, centred, middles[0].radius)];
+  const inside = regionAt(body, centred) === ARM_REGION[side] ? centred : guessed;
+  const pulls = [...middles, ...pointOfElbow(body, arm, side, inside, middles[0].radius)];
   return { ...arm, joints: [shoulder, add(guessed, moveFor(pulls, most)), wrist] };
 }
