@@ -3,7 +3,7 @@ import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { readScene } from '../light/scene.ts';
 import { colourIn, complexionOf } from '../underlay/skin/complexion.ts';
-import { onLattice } from '../underlay/skin/painter.ts';
+import { newLattice, paintOn } from '../underlay/skin/lattice.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';
 import { isSkin, along, underlayOf } from './beneath.ts';
 
@@ -21,7 +21,9 @@ describe('painted skin', () => {
 
   it('turns redder in the shade, and not grey', () => {
     const complexion = complexionOf(dummyBody());
-    const [red, green, blue] = colourIn(complexion, 0.55 * complexion.open).map((value, k) => value / COLOURS.skin[k]);
+    const [red, green, blue] = colourIn(complexion, 0.55 * complexion.open).map(
+      (value, k) => value / COLOURS.skin[k],
+    );
     expect(red).toBeGreaterThan(green + 0.05);
     expect(blue).toBeLessThan(green);
   });
@@ -43,7 +45,7 @@ describe('painted skin', () => {
       clothed: 0,
       sureness: 1,
     });
-    const quickly = onLattice(paintAt, { left: 0, top: 0, width: 20, height: 20 }, 4);
-    for (const x of steps(0, 19, 20)) expect(quickly(x, 7)).toEqual(paintAt(x, 7));
+    const lattice = newLattice(paintAt, { left: 0, top: 0, width: 20, height: 20 }, 4);
+    for (const x of steps(0, 19, 20)) expect(paintOn(lattice, x, 7)).toEqual(paintAt(x, 7));
   });
 });

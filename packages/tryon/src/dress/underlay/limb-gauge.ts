@@ -15,7 +15,7 @@ const FURTHEST_CUFF = 2.6;
 /** In pixels: no part of a limb that matters is narrower than this. */
 const LEAP = 8;
 /** A joint that is bent double stands out by this share of its radius. */
-const JOINT_POINT = 0.14;
+const JOINT_POINT = 0.1;
 /** Cloth that ends further down a limb than this leaves too little of it to copy. */
 export const MOST_COVERED = 1.4;
 
@@ -54,40 +54,57 @@ function squaredDistance(bone: Bone, length: number, x: number, y: number): numb
   return beyond * beyond + aside * aside;
 }
 
+function gaugeOf(limb: Limb) {
+  const [upper, lower] = bonesOf(limb);
+  const { angle, inside } = bendOf(limb);
+  return {
+    upper,
+    lower,
+    outer: limb.outer,
+    inner: limb.inner,
+    outsideOfBend: inside === 'inner' ? 1 : -1,
+    tip: unit(point(upper.alongX - lower.alongX, upper.alongY - lower.alongY)),
+    opening: Math.sin(angle / 2),
+  };
+}
+
+type Gauge = ReturnType<typeof gaugeOf>;
+
+/** The place that lies `offset` pixels outwards from the bones at a position. */
+function placeBeside({ upper, outer, inner }: Gauge, position: number, offset: number): LimbPlace {
+  const row = (position * (outer.length - 1)) / 2;
+  const reach = valueAt(outer, row);
+  const radius = (reach + valueAt(inner, row)) / 2;
+  const sideways = offset - reach + radius;
+  const above = Math.min(position, 0) * upper.length;
+  return {
+    position,
+    across: sideways / radius,
+    depth: radius - Math.sqrt(sideways * sideways + above * above),
+  };
+}
+
+/** The limb is round at its first two joints, and runs straight on past the last. */
+function placeOn(gauge: Gauge, x: number, y: number): LimbPlace {
+  const { upper, lower, tip, opening } = gauge;
+  const alongUpper = runOn(upper, x, y) / upper.length;
+  const alongLower = runOn(lower, x, y) / lower.length;
+  const onUpper = alongUpper < 1 && placeBeside(gauge, alongUpper, asideOf(upper, x, y));
+  const onLower = alongLower > 0 && placeBeside(gauge, 1 + alongLower, asideOf(lower, x, y));
+  if (onUpper && (!onLower || onUpper.depth >= onLower.depth)) return onUpper;
+  if (onLower) return onLower;
+  // The outside of a bent joint is not a ball: the bone makes a point.
+  const fromJoint = point(x - lower.x, y - lower.y);
+  const away = Math.sqrt(fromJoint.x ** 2 + fromJoint.y ** 2);
+  const offTip = Math.abs(cross(tip, fromJoint)) / (away || 1);
+  const pointed = JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening;
+  return placeBeside(gauge, 1, gauge.outsideOfBend * away * (1 - pointed));
+}
+
 /** Gives a function that tells where a pixel lies on a limb. */
 export function limbGauge(limb: Limb): (x: number, y: number) => LimbPlace {
-  const [upper, lower] = bonesOf(limb);
-  const outsideOfBend = bendOf(limb).inside === 'inner' ? 1 : -1;
-  const rowsPerBone = (limb.outer.length - 1) / 2;
-  const tip = unit(point(upper.alongX - lower.alongX, upper.alongY - lower.alongY));
-  const opening = Math.sin(bendOf(limb).angle / 2);
-  // The outside of a bent joint is not a ball: the bone makes a point.
-  const roundJoint = (x: number, y: number, away: number) => {
-    const offTip = Math.abs(cross(tip, point(x - lower.x, y - lower.y))) / (away || 1);
-    return away * (1 - JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening);
-  };
-  return (x, y) => {
-    const toUpper = squaredDistance(upper, upper.length, x, y);
-    const toLower = squaredDistance(lower, lower.length, x, y);
-    // The limb is round at its first two joints, and runs straight on past the last.
-    const position =
-      toUpper <= toLower
-        ? Math.min(runOn(upper, x, y) / upper.length, 1)
-        : Math.max(runOn(lower, x, y) / lower.length, 0) + 1;
-    const offset =
-      position === 1
-        ? outsideOfBend * roundJoint(x, y, Math.sqrt(toUpper))
-        : asideOf(position < 1 ? upper : lower, x, y);
-    const outer = valueAt(limb.outer, position * rowsPerBone);
-    const radius = (outer + valueAt(limb.inner, position * rowsPerBone)) / 2;
-    const sideways = offset - outer + radius;
-    const above = Math.min(position, 0) * upper.length;
-    return {
-      position,
-      across: sideways / radius,
-      depth: radius - Math.sqrt(sideways * sideways + above * above),
-    };
-  };
+  const gauge = gaugeOf(limb);
+  return (x, y) => placeOn(gauge, x, y);
 }
 
 /** Gives a quick test that is true for every pixel on a limb or its cuff, and few others. */
@@ -99,10 +116,15 @@ export function limbReach(limb: Limb): (x: number, y: number) => boolean {
     squaredDistance(lower, (FURTHEST_CUFF - 1) * lower.length, x, y) < reach;
 }
 
-/** The pixels of a limb whose place passes a test, which is run at every pixel only along the edge. */
-export function partOfLimb(limb: Limb, frame: Size, test: (place: LimbPlace) => boolean): Mask {
+/** The pixels of a limb, up to the position `end`, whose place passes a test, which is run at every pixel only along the edge. */
+export function partOfLimb(
+  limb: Limb,
+  frame: Size,
+  test: (place: LimbPlace) => boolean,
+  end: number,
+): Mask {
   const placeOf = limbGauge(limb);
-  const ends = [...limb.joints, atIndex(limb.joints, FURTHEST_CUFF)];
+  const ends = [0, Math.min(1, end), end].map((position) => atIndex(limb.joints, position));
   const { left, top, width, height } = boxAround(
     ends,
     Math.max(...limb.outer, ...limb.inner),

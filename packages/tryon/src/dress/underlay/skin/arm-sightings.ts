@@ -7,11 +7,11 @@ import { bendOf, type Edge, frameAt, radiusAt, reachAt } from '../../figure/limb
 import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
 import type { Figure, Limb } from '../../figure/types.ts';
-import { edgesAt } from '../limb-gauge.ts';
+import { edgesAt, MOST_COVERED } from '../limb-gauge.ts';
 import { ARM, usualRadius } from './anatomy.ts';
 
 /** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it and bares one edge `early`. */
-const MEASURED = { length: 0.4, slant: 0.15, early: 0.03 };
+const MEASURED = { length: 0.4, slant: 0.15, early: 0.2 };
 /** Past a cuff that ends beyond this position there is only the hand, of which this much is measured. */
 const HAND = { from: 1.8, measured: 0.1 };
 /** In spans: how far from its bones an arm's edge is looked for. */
@@ -44,7 +44,8 @@ function isInCrook({ span }: Body, arm: Limb, edge: Edge, position: number): boo
 export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
   const cuff = body.wornSleeve[side];
   const end = cuff + (cuff > HAND.from ? HAND.measured : MEASURED.length);
-  const all = steps(cuff - MEASURED.early, end, 20).flatMap((position) => {
+  const start = cuff > MOST_COVERED ? cuff : Math.max(0.05, cuff - MEASURED.early);
+  const all = steps(start, end, 24).flatMap((position) => {
     const edges = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
     if (!edges || (edges[edge].stoppedBy ?? OUT_OF_FRAME) === OUT_OF_FRAME) return [];
     const { reach, stoppedBy } = edges[edge === 'outer' ? 'inner' : 'outer'];
@@ -53,11 +54,15 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
     return isTooFar && isInCrook(body, arm, edge, position) ? [] : { position, ...edges[edge] };
   });
   const clear = all.filter(({ position, stoppedBy = Region.Background }) =>
-    stoppedBy === Region.UpperCloth ? position > cuff + MEASURED.slant : !isArm(stoppedBy),
+    stoppedBy === Region.UpperCloth
+      ? position > cuff + MEASURED.slant
+      : stoppedBy === Region.Background || (position > cuff && !isArm(stoppedBy)),
   );
   // A hand that rests on the worn top has cloth all round it, and a hand may hide an arm just below its cuff.
   const free =
-    clear.length > 0 ? clear : all.filter(({ position, stoppedBy }) => position > cuff && stoppedBy === Region.UpperCloth);
+    clear.length > 0
+      ? clear
+      : all.filter(({ position, stoppedBy }) => position > cuff && stoppedBy === Region.UpperCloth);
   // The inside of a wide cuff can pass for skin, and must not widen the arm.
   const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
   return free.map(({ position }, k) => ({
@@ -92,6 +97,17 @@ export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sigh
   return edges.find(({ reach }) => reach < least + MOST_SWELL * body.span) ?? edges[0];
 }
 
+/** How much thicker than the average the bare arm is, at each cut across it that is clear of the crook. */
+export function girthsPastCuff(body: Body, arm: Limb, side: Side): number[] {
+  return steps(0.4, 1.6, 25).flatMap((position) => {
+    if (position < body.wornSleeve[side] + MEASURED.slant / 2) return [];
+    if (isInCrook(body, arm, bendOf(arm).inside, position)) return [];
+    const edges = edgesAt(body, arm, position, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
+    if (!edges) return [];
+    return (edges.outer.reach + edges.inner.reach) / (2 * body.span * usualRadius(ARM, position));
+  });
+}
+
 /** How much thicker than the average the waist is. */
 export function girthOfWaist({ span }: Body, { trunk }: Figure): number {
   const { reach } = sliceAt(trunk, depthOfLevel(trunk, WAIST.level));
@@ -99,7 +115,13 @@ export function girthOfWaist({ span }: Body, { trunk }: Figure): number {
 }
 
 /** Far from any bare skin, the arm lies in the middle of its sleeve. */
-export function insideSleeve({ span }: Body, arm: Limb, girth: number, edge: Edge, position: number): Sighting {
+export function insideSleeve(
+  { span }: Body,
+  arm: Limb,
+  girth: number,
+  edge: Edge,
+  position: number,
+): Sighting {
   const room = radiusAt(arm, position);
   const radius = Math.min(room - SLEEVE * span, girth * span * usualRadius(ARM, position));
   return { position, reach: reachAt(arm, edge, position) - room + radius };

@@ -2,7 +2,7 @@ import type { Body } from '../../../body/types.ts';
 import { distance, forBothSides, type Pair, type Side } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
 import { clamp } from '../../../geometry/scalar.ts';
-import { interpolate, smoothSeries } from '../../../geometry/series.ts';
+import { interpolate, quantile, smoothSeries } from '../../../geometry/series.ts';
 import { inFrame } from '../../../raster/resample.ts';
 import type { Edge } from '../../figure/limb.ts';
 import type { Arm, Figure } from '../../figure/types.ts';
@@ -12,6 +12,7 @@ import {
   behindTop,
   belowCuff,
   girthOfWaist,
+  girthsPastCuff,
   glimpses,
   insideSleeve,
   type Sighting,
@@ -25,6 +26,8 @@ const WIDTH = { wrist: 1.08, hidden: 0.67 };
 const CUT_OFF = 0.15;
 /** Below a cuff past this position, a narrow arm is a hand seen edge on, and not hidden. */
 const FOREARM = 1.5;
+/** The girth is taken from this many `cuts` past each cuff. No part of an arm swells past it by more than `swell` times. */
+const GIRTH = { cuts: 8, swell: 1.1 };
 /** In spans: how far the shoulder's skin lies inside its worn tip. */
 const CLOTH_THICKNESS = 0.012;
 /** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole, where muscles stand out less as the `girth` grows. */
@@ -73,11 +76,11 @@ type SightedArm = ReturnType<typeof sightArm>;
 
 /** Both arms are as stout as those that show, or else as the waist. */
 function girthOf(body: Body, figure: Figure, arms: SightedArm[]): number {
-  const girths = arms
-    .filter(({ isNarrow, cuff }) => !isNarrow && cuff < FOREARM)
-    .map(({ width, radius }) => clamp(width / (2 * radius), STOUTNESS.least, STOUTNESS.most));
-  if (girths.length === 0) return girthOfWaist(body, figure);
-  return (Math.min(...girths) + Math.max(...girths)) / 2;
+  const girths = arms.flatMap(({ isNarrow, arm, side }) =>
+    isNarrow ? [] : girthsPastCuff(body, arm, side).slice(0, GIRTH.cuts),
+  );
+  if (girths.length < GIRTH.cuts / 2) return girthOfWaist(body, figure);
+  return clamp(quantile(girths, 0.6), STOUTNESS.least, STOUTNESS.most);
 }
 
 /** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
@@ -109,7 +112,8 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
   const innerPastCuff = (): Sighting[] => {
     if (isNarrow || inner.length === 0)
       return [{ position: cuff + 0.05, reach: 2 * radius - atCuff.outer }];
-    const most = 2 * STOUTNESS.most * radius - atCuff.outer;
+    const most =
+      2 * (cuff < FOREARM ? GIRTH.swell * girth : STOUTNESS.most) * radius - atCuff.outer;
     return inner.map(({ position, reach }) => ({ position, reach: Math.min(reach, most) }));
   };
   return {

@@ -49,10 +49,15 @@ const TURNED = { from: 0.4, fully: 0.7 };
 const ROUNDING = 0.13;
 /** As sines: how far the chest faces upwards, and outwards for each span from the breastbone. */
 const CHEST = { up: 0.12, out: 0.9 };
-/** Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a `stout` one. */
-const BONES = { lean: 1, stout: 1.2, least: 0.45 };
+/**
+ * Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a
+ * `stout` one. Their slope is taken over a `step` in spans, and a `hollow` loses this much light for each span of its depth.
+ */
+const BONES = { lean: 1, stout: 1.2, least: 0.45, step: 0.004, hollow: 14 };
+/** Face and neck are often in shadow, so the arms have this much more say in the chest's light. */
+const BY_ARMS = 0.5;
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
-const HEAD_SHADOW = { depth: 0.62, softness: 0.05, drop: 0.05, aside: 0.05 };
+const HEAD_SHADOW = { depth: 0.52, softness: 0.05, drop: 0.05, aside: 0.05 };
 
 const headShadowOf = oncePerBody((body) =>
   softRegions(body, [Region.Face, Region.Hair], HEAD_SHADOW.softness),
@@ -72,9 +77,14 @@ function baseOfNeck(body: Body, figure: Figure, side: Side): Point {
 
 /** The outline from under one ear, down the neck, and along the shoulder to well past its tip. */
 function outlineOf(body: Body, figure: Figure, side: Side, base: Point): Point[] {
-  const [clothed, tip] = [figure.shoulders[side].neck, figure.shoulders[side].tip].map((p) => inSpans(body, figure, p));
+  const [clothed, tip] = [figure.shoulders[side].neck, figure.shoulders[side].tip].map((p) =>
+    inSpans(body, figure, p),
+  );
   // Straps lie on the clothed line, so a collar is taken off only beside the neck.
-  const neck = point(clothed.x, Math.min(baseOfNeck(body, figure, side).y, mix(clothed.y, tip.y, 0.3)));
+  const neck = point(
+    clothed.x,
+    Math.min(baseOfNeck(body, figure, side).y, mix(clothed.y, tip.y, 0.3)),
+  );
   const head = headAxes(body.pose);
   const ears = middle(body.pose.ear);
   const nape = inSpans(body, figure, head.at(0.7 * head.across(ears.x, ears.y), 0.9));
@@ -94,7 +104,8 @@ function outlineOf(body: Body, figure: Figure, side: Side, base: Point): Point[]
 /** In spans from the centre line: the side of the trunk at each of the flank's depths. */
 function flankOf(body: Body, figure: Figure, side: Side): number[] {
   const flank = FLANK.depths.map(
-    (depth, i) => sliceAt(figure.trunk, depth * body.span).reach[side] / body.span - FLANK.inside[i],
+    (depth, i) =>
+      sliceAt(figure.trunk, depth * body.span).reach[side] / body.span - FLANK.inside[i],
   );
   const shoulder = SIGN[side] * inSpans(body, figure, body.pose.shoulder[side]).x + 0.06;
   // On the side that a body is turned to, the chest stands out past the shoulder.
@@ -143,53 +154,62 @@ export interface Torso {
   belowSkin: number;
 }
 
-/** Gives a function that models the neck and shoulders. Undefined is well off the body. */
-export function torsoModel(body: Body, figure: Figure, sideLight: number, girth: number) {
-  const { span } = body;
+/** 1 on the under-layer and 0 on skin. */
+export const clothedAt = ({ belowSkin }: Torso): number => smoothstep(-1.5, 0, belowSkin);
+
+/** The neck and shoulders of a body whose arms have this `girth`. Read it with `torsoAt`. */
+export function modelTorso(body: Body, figure: Figure, sideLight: number, girth: number) {
   const { turn } = figure;
   const neck = between(baseOfNeck(body, figure, 'left'), baseOfNeck(body, figure, 'right'));
-  const outlines = forBothSides((side) => outlineOf(body, figure, side, neck));
-  const flanks = forBothSides((side) => flankOf(body, figure, side));
-  const notch = point(0.6 * neck.x + 0.2 * turn, neck.y + 0.17);
-  const { open } = complexionOf(body);
-  const stout = smoothstep(BONES.lean, BONES.stout, girth);
-  // The bones are modelled from the front.
-  const bony = (1 - turn ** 2) * mix(1, BONES.least, stout);
-  const head = headShadowOf(body);
+  const { open, arm } = complexionOf(body);
+  return {
+    body,
+    figure,
+    neck,
+    notch: point(0.6 * neck.x + 0.2 * turn, neck.y + 0.17),
+    outlines: forBothSides((side) => outlineOf(body, figure, side, neck)),
+    flanks: forBothSides((side) => flankOf(body, figure, side)),
+    // The bones are modelled from the front.
+    bony: (1 - turn ** 2) * mix(1, BONES.least, smoothstep(BONES.lean, BONES.stout, girth)),
+    light: mix(open, ((arm.left ?? open) + (arm.right ?? open)) / 2, BY_ARMS),
+    head: headShadowOf(body),
+    headThrown: point(HEAD_SHADOW.aside * sideLight * body.span, -HEAD_SHADOW.drop * body.span),
+  };
+}
 
-  return (p: Point): Torso | undefined => {
-    const at = inSpans(body, figure, p);
-    if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
-    const side = at.x < neck.x ? 'left' : 'right';
-    const { depth: belowTop, out } = placeIn(outlines[side], side, at);
-    const inFlank = interpolate(FLANK.depths, flanks[side], at.y) - SIGN[side] * at.x;
-    const depth = -smoothMax(-belowTop, -inFlank, 1.3 * ROUNDING);
-    if (depth < -0.12) return undefined;
+export type TorsoModel = ReturnType<typeof modelTorso>;
 
-    const [aside, below] = [at.x - notch.x, at.y - notch.y];
-    const onNeck = smoothstep(0, -0.14, below) * smoothstep(0.28, 0.16, Math.abs(at.x - neck.x));
-    const rounded = 0.9 * (1 - clamp(belowTop / ROUNDING, 0, 1)) ** 1.5;
-    const height = bonesAt(aside, below);
-    const fall = (x: number, y: number) =>
-      (bony * (height - bonesAt(aside + x, below + y))) / (x + y);
-    const facing = {
-      x: mix(CHEST.out * aside + 0.5 * turn, (0.6 * (at.x - neck.x)) / NECK_HALF_WIDTH, onNeck),
-      y: mix(-CHEST.up, 0.1, onNeck),
-    };
-    const underHead = coarseAt(
-      head,
-      p.x + HEAD_SHADOW.aside * sideLight * span,
-      p.y - HEAD_SHADOW.drop * span,
-    );
-    return {
-      form: {
-        x: mix(facing.x + fall(0.004, 0), out.x, rounded),
-        y: mix(facing.y + fall(0, 0.004), out.y, rounded),
-        light: open * (1 - HEAD_SHADOW.depth * underHead) * (1 + 14 * bony * height),
-        flush: 0,
-      },
-      depth: depth * span,
-      belowSkin: belowSkinLimit(at, notch, turn) * span,
-    };
+/** Undefined is well off the body. */
+export function torsoAt(model: TorsoModel, x: number, y: number): Torso | undefined {
+  const { body, figure, neck, notch, bony, headThrown } = model;
+  const at = inSpans(body, figure, point(x, y));
+  if (at.y > 0.75 || Math.abs(at.x) > 0.85) return undefined;
+  const side = at.x < neck.x ? 'left' : 'right';
+  const { depth: belowTop, out } = placeIn(model.outlines[side], side, at);
+  const inFlank = interpolate(FLANK.depths, model.flanks[side], at.y) - SIGN[side] * at.x;
+  const depth = -smoothMax(-belowTop, -inFlank, 1.3 * ROUNDING);
+  if (depth < -0.12) return undefined;
+
+  const aside = at.x - notch.x;
+  const below = at.y - notch.y;
+  const onNeck = smoothstep(0, -0.14, below) * smoothstep(0.28, 0.16, Math.abs(at.x - neck.x));
+  const rounded = 0.9 * (1 - clamp(belowTop / ROUNDING, 0, 1)) ** 1.5;
+  const height = bonesAt(aside, below);
+  const facingX =
+    mix(CHEST.out * aside + 0.5 * figure.turn, (0.6 * (at.x - neck.x)) / NECK_HALF_WIDTH, onNeck) +
+    (bony * (height - bonesAt(aside + BONES.step, below))) / BONES.step;
+  const facingY =
+    mix(-CHEST.up, 0.1, onNeck) +
+    (bony * (height - bonesAt(aside, below + BONES.step))) / BONES.step;
+  const underHead = coarseAt(model.head, x + headThrown.x, y + headThrown.y);
+  return {
+    form: {
+      x: mix(facingX, out.x, rounded),
+      y: mix(facingY, out.y, rounded),
+      light: model.light * (1 - HEAD_SHADOW.depth * underHead) * (1 + BONES.hollow * bony * height),
+      flush: 0,
+    },
+    depth: depth * body.span,
+    belowSkin: belowSkinLimit(at, notch, figure.turn) * body.span,
   };
 }

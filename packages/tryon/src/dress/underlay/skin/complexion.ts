@@ -137,5 +137,8 @@ export type Complexion = ReturnType<typeof complexionOf>;
 /** The skin's colour where it gives back this much light; redder by `flush`. */
 export function colourIn({ table }: Complexion, light: number, flush = 0): Rgb {
   const index = indexOf(light);
-  return flushed([valueAt(table[0], index), valueAt(table[1], index), valueAt(table[2], index)], flush);
+  return flushed(
+    [valueAt(table[0], index), valueAt(table[1], index), valueAt(table[2], index)],
+    flush,
+  );
 }

@@ -1,20 +1,27 @@
-import { Region, isArm } from '../../../body/types.ts';
-import { smoothstep } from '../../../geometry/scalar.ts';
-import { boundsOf, type Box, crop } from '../../../raster/box.ts';
-import { coarseAt, coarsen } from '../../../raster/coarse.ts';
-import { distanceTo } from '../../../raster/distance.ts';
-import type { Rgb } from '../../../raster/lab.ts';
+import { type Body, isArm, Region } from '../../../body/types.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { boundsOf } from '../../../raster/box.ts';
+import { newMask } from '../../../raster/create.ts';
 import { dilate } from '../../../raster/morphology.ts';
-import { eachCovered } from '../../../raster/runs.ts';
-import { above, subset, union, without } from '../../../raster/sets.ts';
+import { type Run, runsOf } from '../../../raster/runs.ts';
+import { union, without } from '../../../raster/sets.ts';
 import type { Mask } from '../../../raster/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
 import { backdropBrush } from '../fill/backdrop.ts';
-import { blendColour } from '../pixels.ts';
-import { onLattice, type Painter } from './painter.ts';
-import { covers, isSkin, matchedToSkin, SEAM, seamOn } from './seam.ts';
-import { textureOf } from './texture.ts';
+import { type Lattice, newLattice, paintOn } from './lattice.ts';
+import type { Paint, Painter } from './painter.ts';
+import {
+  type Away,
+  awayAt,
+  covers,
+  isSkin,
+  matchedToSkin,
+  measureAway,
+  SEAM,
+  seamOn,
+} from './seam.ts';
+import { grainAt, textureOf } from './texture.ts';
 
 /** In pixels: skin is painted this far under the new cloth's edge. */
 const UNDER_EDGE = 3;
@@ -27,69 +34,117 @@ const CELL = 0.013;
 function baredPart(
   { gone, hidden }: Canvas,
   { body, sleeveCover }: UnderlayRequest,
-  painter: Painter,
+  { box, front }: Painter,
 ) {
-  const covered = painter.front ? without(hidden, painter.front) : hidden;
-  const { left, top, width, height } = painter.box;
-  return subset(without(gone, covered), (i, x, y) => {
-    const isInBox = x >= left && y >= top && x < left + width && y < top + height;
-    return isInBox && sleeveCover.data[i] < 255 && !isArm(body.regions.data[i]);
-  });
+  const bared = newMask(gone);
+  for (const { y, from, to } of runsOf(without(gone, front ? without(hidden, front) : hidden))) {
+    if (y < box.top || y >= box.top + box.height) continue;
+    const end = y * gone.width + Math.min(to, box.left + box.width);
+    for (let i = y * gone.width + Math.max(from, box.left); i < end; i++)
+      if (sleeveCover.data[i] < 255 && !isArm(body.regions.data[i])) bared.data[i] = 255;
+  }
+  return bared;
 }
 
-/** Gives a function that tells roughly how many pixels a point of the box is from the mask. */
-function distanceGauge(mask: Mask, box: Box, step: number) {
-  const cells = { ...distanceTo(above(coarsen(crop(mask, box), step, 0, 2), 0)), step };
-  return (x: number, y: number) => step * coarseAt(cells, x - box.left, y - box.top);
+/** All that laying one pixel needs. */
+interface Work {
+  canvas: Canvas;
+  body: Body;
+  softness: number;
+  lattice: Lattice;
+  away: Away;
+  texture: Float32Array;
+  front: Mask | undefined;
+  /** `front`, and a little more. */
+  overFilled: Mask | undefined;
+  erase: (index: number, share: number) => void;
+}
+
+function lay(
+  { canvas, texture }: Work,
+  i: number,
+  x: number,
+  y: number,
+  { colour }: Paint,
+  share: number,
+) {
+  const { data } = canvas.picture;
+  const grain = grainAt(texture, x, y);
+  for (let k = 0; k < 3; k++)
+    data[4 * i + k] = mix(data[4 * i + k], clamp(colour[k] + grain, 0, 255), share) + 0.5;
+}
+
+function claim({ canvas, front }: Work, i: number) {
+  canvas.backdrop.data[i] = 0;
+  if (front?.data[i]) canvas.paintedFront.data[i] = 255;
+}
+
+function layOnErased(work: Work, i: number, x: number, y: number): void {
+  const isOpen = work.canvas.backdrop.data[i] > 0;
+  // What has already been filled in lies in front of a limb that hangs behind it.
+  if (!isOpen && !work.overFilled?.data[i]) return;
+  const paint = paintOn(work.lattice, x, y);
+  if (!paint || paint.depth <= -work.softness || (paint.sureness === 0 && !isOpen)) return;
+  const alpha = smoothstep(-work.softness, work.softness, paint.depth);
+  lay(work, i, x, y, paint, alpha);
+  if (alpha > 0.5) claim(work, i);
+}
+
+/** Paints over the real skin beside erased cloth, and makes its outline follow the painted one. */
+function layOnSeam(work: Work, i: number, x: number, y: number): void {
+  const { regions, span } = work.body;
+  const region = regions.data[i];
+  const isBackdrop = region === Region.Background;
+  if (!isBackdrop && !isSkin(region)) return;
+  const seam = seamOn(region) * span;
+  const share = smoothstep(
+    seam,
+    (isBackdrop ? SEAM.outline : SEAM.whole) * seam,
+    awayAt(work.away, x, y),
+  );
+  const paint = share > 0 && paintOn(work.lattice, x, y);
+  if (!paint || paint.sureness === 0 || !covers(paint, region)) return;
+  const alpha = smoothstep(-work.softness, work.softness, paint.depth);
+  // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
+  const sticksOut = isBackdrop
+    ? (paint.limb ?? paint.trims) !== undefined && paint.depth > -FRINGE * span
+    : paint.trims === region;
+  if (alpha < 1 && sticksOut) {
+    work.erase(i, Math.min(1, 2 * share) * paint.sureness * (1 - alpha));
+    work.canvas.backdrop.data[i] = 255;
+  }
+  // Real skin is never covered by the under-layer.
+  if (alpha > 0) lay(work, i, x, y, paint, alpha * share * paint.sureness * (1 - paint.clothed));
+  if (alpha > 0.5 && (!isBackdrop || share > 0.5)) claim(work, i);
+}
+
+function layRun(work: Work, { y, from, to }: Run): void {
+  const { width, data: gone } = work.canvas.gone;
+  for (let x = from, i = y * width + from; x < to; x++, i++) {
+    if (gone[i]) layOnErased(work, i, x, y);
+    else layOnSeam(work, i, x, y);
+  }
 }
 
 /** Paints a part of the body where its old cloth is gone, fading into the real skin beside it. */
 export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Painter): void {
-  const { picture, gone, backdrop, paintedFront } = canvas;
   const { body, scene } = request;
-  const { regions, span } = body;
   const bared = baredPart(canvas, request, painter);
-  const box = boundsOf(bared, (SEAM.limb + 3 * CELL) * span);
+  const box = boundsOf(bared, (SEAM.limb + 3 * CELL) * body.span);
   if (!box) return;
-  const step = Math.ceil(CELL * span);
-  const awayAt = distanceGauge(bared, box, step);
-  const paintAt = onLattice(matchedToSkin(painter.paintAt, body, gone, box, awayAt), box, step);
-  const texture = textureOf(body);
-  const erase = backdropBrush(picture, body);
-  const grainy: Rgb = [0, 0, 0];
-
-  const overFilled = painter.front && dilate(painter.front, UNDER_EDGE);
-  const beside = without(dilate(bared, SEAM.limb * span), gone);
-  eachCovered(union(dilate(bared, UNDER_EDGE), beside), (inPhoto, x, y) => {
-    const region = regions.data[inPhoto];
-    const isGone = gone.data[inPhoto] > 0;
-    if (!isGone && !isSkin(region) && region !== Region.Background) return;
-    // What has already been filled in lies in front of a limb that hangs behind it.
-    if (isGone && !backdrop.data[inPhoto] && !overFilled?.data[inPhoto]) return;
-    const paint = paintAt(x, y);
-    if (!paint || (paint.sureness === 0 && !backdrop.data[inPhoto])) return;
-    const alpha = smoothstep(-scene.softness, scene.softness, paint.depth);
-    // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
-    const isFringe = region === Region.Background && paint.trims !== undefined && paint.depth > -FRINGE * span;
-    const isTrimmed = alpha < 1 && !isGone && (isFringe || paint.trims === region);
-    if (alpha === 0 && !isTrimmed) return;
-    if (!isGone && region !== Region.Background && !covers(paint, region)) return;
-    const seam = seamOn(region) * span;
-    const whole = region === Region.Background ? 0.7 : SEAM.whole;
-    const share = isGone ? 1 : smoothstep(seam, whole * seam, awayAt(x, y));
-    if (share === 0) return;
-    if (isTrimmed) {
-      erase(inPhoto, Math.min(1, 2 * share) * paint.sureness * (1 - alpha));
-      backdrop.data[inPhoto] = 255;
-    }
-    if (alpha === 0) return;
-
-    const grain = texture(x, y);
-    for (let k = 0; k < 3; k++) grainy[k] = paint.colour[k] + grain;
-    // Real skin is never covered by the under-layer.
-    const shown = isGone ? alpha : alpha * share * paint.sureness * (1 - paint.clothed);
-    blendColour(picture, inPhoto, grainy, shown);
-    if (alpha > 0.5) backdrop.data[inPhoto] = 0;
-    if (alpha > 0.5 && painter.front?.data[inPhoto]) paintedFront.data[inPhoto] = 255;
-  });
+  const step = Math.ceil(CELL * body.span);
+  const away = measureAway(bared, box, step);
+  const work: Work = {
+    canvas,
+    body,
+    softness: scene.softness,
+    lattice: newLattice(matchedToSkin(painter.paintAt, body, canvas.gone, away), box, step),
+    away,
+    texture: textureOf(body),
+    front: painter.front,
+    overFilled: painter.front && dilate(painter.front, UNDER_EDGE),
+    erase: backdropBrush(canvas.picture, body),
+  };
+  const beside = without(dilate(bared, SEAM.limb * body.span), canvas.gone);
+  for (const run of runsOf(union(dilate(bared, UNDER_EDGE), beside))) layRun(work, run);
 }

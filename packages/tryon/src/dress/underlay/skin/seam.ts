@@ -1,17 +1,20 @@
 import { type Body, isArm, Region } from '../../../body/types.ts';
 import { clamp } from '../../../geometry/scalar.ts';
-import type { Box } from '../../../raster/box.ts';
+import { type Box, crop } from '../../../raster/box.ts';
+import { type Coarse, coarseAt, coarsen } from '../../../raster/coarse.ts';
 import { newField, newMask } from '../../../raster/create.ts';
+import { distanceTo } from '../../../raster/distance.ts';
 import { stretchMembrane } from '../../../raster/membrane.ts';
 import { sample } from '../../../raster/resample.ts';
-import type { Mask } from '../../../raster/types.ts';
+import { above } from '../../../raster/sets.ts';
+import type { Field, Mask } from '../../../raster/types.ts';
 import type { Paint, PaintAt } from './painter.ts';
 
 /**
  * In spans: real skin this near old cloth lies in its shadow, on the `neck` and on a `limb`. It is
- * painted over, wholly within the share `whole` of that distance.
+ * painted over, wholly within the share `whole` of that distance, and its outline within the share `outline`.
  */
-export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
+export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25, outline: 0.7 };
 /** In spans: painted skin is compared with real skin on cells of this size, and follows it about as far as `carry`. */
 const MATCH = { cell: 0.022, carry: 0.18 };
 /** Real skin is trusted from this share of its seam outwards. */
@@ -33,49 +36,68 @@ export const seamOn = (region: number): number =>
 export const covers = ({ limb, trims }: Paint, region: number): boolean =>
   !isArm(region) || region === (limb ?? trims);
 
+/** How many cells each cell of a box lies from the bared skin. */
+export interface Away {
+  box: Box;
+  cells: Coarse;
+}
+
+export const measureAway = (bared: Mask, box: Box, step: number): Away => ({
+  box,
+  cells: { ...distanceTo(above(coarsen(crop(bared, box), step, 0, 2), 0)), step },
+});
+
+/** In pixels, roughly. */
+export const awayAt = ({ box, cells }: Away, x: number, y: number): number =>
+  cells.step * coarseAt(cells, x - box.left, y - box.top);
+
+/** By what share each channel of the paint must grow to meet the real skin at a pixel, if that can be trusted. */
+function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: number, y: number) {
+  const i = y * photo.width + x;
+  const real = [0, 0, 0];
+  const around = [0, -1, 1, -photo.width, photo.width];
+  for (const way of around) {
+    const next = i + CLEAR * way;
+    if (regions.data[next] !== regions.data[i] || gone.data[next]) return undefined;
+    for (let k = 0; k < 3; k++) real[k] += photo.data[4 * next + k] / around.length;
+  }
+  const paint = paintAt(x, y);
+  if (!paint || paint.sureness < 0.5 || paint.depth < CLEAR || paint.clothed > 0) return undefined;
+  const errors = paint.colour.map((level, k) => real[k] - level);
+  if (!covers(paint, regions.data[i]) || Math.abs(errors[0] - errors[1]) > MOST_TINT)
+    return undefined;
+  const gains = errors.map((error, k) => error / (paint.colour[k] + 1));
+  const followed = gains[1] ? clamp(gains[1], GAIN.least, GAIN.most) / gains[1] : 1;
+  return gains.map((gain) => followed * gain);
+}
+
+function withGains(paint: Paint | undefined, gains: Field[], column: number, row: number) {
+  for (let k = 0; paint && k < 3; k++)
+    paint.colour[k] *= 1 + (1 - paint.clothed) * sample(gains[k], column, row);
+  return paint;
+}
+
 /** The paint, lightened and tinted as smoothly as can be so that it meets the real skin all round. */
-export function matchedToSkin(
-  paintAt: PaintAt,
-  { photo, regions, span }: Body,
-  gone: Mask,
-  box: Box,
-  awayAt: (x: number, y: number) => number,
-): PaintAt {
+export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Away): PaintAt {
+  const { regions, span } = body;
+  const { left, top, width, height } = away.box;
   const step = Math.ceil(MATCH.cell * span);
-  const cells = { width: Math.ceil(box.width / step), height: Math.ceil(box.height / step) };
+  const cells = { width: Math.ceil(width / step), height: Math.ceil(height / step) };
   const gains = [0, 1, 2].map(() => newField(cells));
   const [pinned, free] = [newMask(cells), newMask(cells)];
-  const around = [0, -1, 1, -photo.width, photo.width].map((way) => CLEAR * way);
-  const realAt = (i: number, k: number) =>
-    around.reduce((sum, way) => sum + photo.data[4 * (i + way) + k], 0) / around.length;
-
-  for (let cell = 0; cell < free.data.length; cell++) {
-    const x = box.left + step * (cell % cells.width);
-    const y = box.top + step * Math.floor(cell / cells.width);
-    const i = y * photo.width + x;
-    const region = regions.data[i];
-    const [away, seam] = [awayAt(x, y), seamOn(region) * span];
-    if (away > seam + step) continue;
-    free.data[cell] = 255;
-    if (away < TRUSTED * seam || !isSkin(region)) continue;
-    if (around.some((way) => regions.data[i + way] !== region || gone.data[i + way])) continue;
-    const paint = paintAt(x, y);
-    if (!paint || paint.sureness < 0.5 || paint.depth < CLEAR || paint.clothed > 0) continue;
-    const errors = paint.colour.map((level, k) => realAt(i, k) - level);
-    if (!covers(paint, region) || Math.abs(errors[0] - errors[1]) > MOST_TINT) continue;
-    const gain = errors[1] / paint.colour[1];
-    const followed = gain ? clamp(gain, GAIN.least, GAIN.most) / gain : 1;
-    gains.forEach(({ data }, k) => (data[cell] = (followed * errors[k]) / (paint.colour[k] + 1)));
-    pinned.data[cell] = 255;
+  for (let y = top, cell = 0; y < top + height; y += step) {
+    for (let x = left; x < left + width; x += step, cell++) {
+      const region = regions.data[y * regions.width + x];
+      const seam = seamOn(region) * span;
+      const apart = awayAt(away, x, y);
+      if (apart > seam + step) continue;
+      free.data[cell] = 255;
+      const gain = apart > TRUSTED * seam && isSkin(region) && gainAt(paintAt, body, gone, x, y);
+      if (!gain) continue;
+      for (let k = 0; k < 3; k++) gains[k].data[cell] = gain[k];
+      pinned.data[cell] = 255;
+    }
   }
   stretchMembrane(gains, pinned, free, (MATCH.carry * span) / step);
-
-  return (x, y) => {
-    const paint = paintAt(x, y);
-    if (!paint) return undefined;
-    const [column, row] = [(x - box.left) / step, (y - box.top) / step];
-    for (let k = 0; k < 3; k++)
-      paint.colour[k] *= 1 + (1 - paint.clothed) * sample(gains[k], column, row);
-    return paint;
-  };
+  return (x, y) => withGains(paintAt(x, y), gains, (x - left) / step, (y - top) / step);
 }

@@ -67,7 +67,8 @@ export function colourOn(lamp: SkinLamp, form: Form): Rgb {
   const colour = colourIn(lamp.complexion, lightOn(lamp, form), form.flush);
   const grazing = Math.min(1, form.x * form.x + form.y * form.y);
   const veil =
-    lamp.complexion.gloss * (VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing ** 3);
+    lamp.complexion.gloss *
+    (VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing ** 3);
   const grey = VEIL.level * colour[1];
   for (let k = 0; k < 3; k++) colour[k] = mix(colour[k], grey, veil);
   return colour;

@@ -1,6 +1,5 @@
 import { type Body, isArm, Region } from '../../../body/types.ts';
 import { scatter } from '../../../geometry/noise.ts';
-import { clamp } from '../../../geometry/scalar.ts';
 import { median } from '../../../geometry/series.ts';
 import { blur } from '../../../raster/blur.ts';
 import { fieldOf } from '../../../raster/create.ts';
@@ -19,7 +18,7 @@ const BANDS = [
   { size: 4, reach: 8, most: 1.8, gain: 0.4 },
 ];
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
-const STRIDE = 53;
+const STRIDE = 97;
 
 /** Noise with blobs of about this size and a deviation of 1, which tiles without a seam. */
 function noiseOf(size: number, seed: number): Float32Array {
@@ -39,29 +38,40 @@ function noiseOf(size: number, seed: number): Float32Array {
 
 let noises: Float32Array[] | undefined;
 
-/** In levels: how far bare skin usually departs from its surroundings, along the way that it changes least. */
-function unevenness({ photo, regions: { width, data } }: Body, reach: number): number {
-  const gaps: number[][] = [[], []];
-  for (let i = 0; i < data.length; i += STRIDE) {
-    const region = data[i];
-    if (!isArm(region) && region !== Region.TorsoSkin) continue;
-    [reach, reach * width].forEach((step, way) => {
-      if (data[i - step] !== region || data[i + step] !== region) return;
-      const around = (lumaAt(photo.data, i - step) + lumaAt(photo.data, i + step)) / 2;
-      gaps[way].push(Math.abs(lumaAt(photo.data, i) - around));
-    });
-  }
-  return Math.min(...gaps.map(median)) || 0;
+/** Pixels of bare arm and neck, spread evenly. */
+function samplesOf({ regions: { data } }: Body): number[] {
+  const samples: number[] = [];
+  for (let i = 0; i < data.length; i += STRIDE)
+    if (isArm(data[i]) || data[i] === Region.TorsoSkin) samples.push(i);
+  return samples;
 }
 
-/** Gives a function that tells by how many levels a pixel of painted skin is lighter than its neighbours. */
+/** In levels: how far bare skin usually departs from the skin `step` pixels of the photo to either side. */
+function unevenness({ photo, regions: { data } }: Body, samples: number[], step: number): number {
+  const gaps: number[] = [];
+  for (const i of samples) {
+    if (data[i - step] !== data[i] || data[i + step] !== data[i]) continue;
+    const around = (lumaAt(photo.data, i - step) + lumaAt(photo.data, i + step)) / 2;
+    gaps.push(Math.abs(lumaAt(photo.data, i) - around));
+  }
+  return median(gaps) || 0;
+}
+
+/** A tile of the person's skin texture. Read it with `grainAt`. */
 export const textureOf = oncePerBody((body: Body) => {
   noises ??= BANDS.map(({ size }, seed) => noiseOf(size, seed));
+  const samples = samplesOf(body);
   const tile = new Float32Array(TILE * TILE);
   noises.forEach((noise, band) => {
     const { reach, most, gain } = BANDS[band];
-    const amount = gain * clamp(unevenness(body, reach), 0, most);
+    // Across a limb, its roundness would pass for texture.
+    const ways = [1, body.photo.width].map((way) => unevenness(body, samples, way * reach));
+    const amount = gain * Math.min(most, ...ways);
     for (let i = 0; i < tile.length; i++) tile[i] += amount * noise[i];
   });
-  return (x: number, y: number) => tile[(y & (TILE - 1)) * TILE + (x & (TILE - 1))];
+  return tile;
 });
+
+/** By how many levels a pixel of painted skin is lighter than its neighbours. */
+export const grainAt = (texture: Float32Array, x: number, y: number): number =>
+  texture[(y & (TILE - 1)) * TILE + (x & (TILE - 1))];

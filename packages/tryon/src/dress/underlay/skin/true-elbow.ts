@@ -28,8 +28,11 @@ function middleOf(body: Body, arm: Bones, side: Side, from: number, to: number) 
     const edges = edgesAt(body, arm, position, [ARM_REGION[side]], 0.4 * body.span);
     if (!edges) return [];
     const width = edges.outer.reach + edges.inner.reach;
-    const isClear = [edges.outer, edges.inner].every(({ stoppedBy }) => stoppedBy === Region.Background);
-    if (width < (isClear ? 0 : WIDTH.least) * body.span || width > WIDTH.most * body.span) return [];
+    const isClear = [edges.outer, edges.inner].every(
+      ({ stoppedBy }) => stoppedBy === Region.Background,
+    );
+    if (width < (isClear ? 0 : WIDTH.least) * body.span || width > WIDTH.most * body.span)
+      return [];
     // The shoulder is surely placed, and the wrist may be as far off as the elbow.
     const lever = Math.min(position, 1);
     return { width, by: (edges.outer.reach - edges.inner.reach) / 2 / lever };
