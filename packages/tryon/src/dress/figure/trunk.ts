@@ -41,14 +41,21 @@ export function levelOfDepth({ depth }: Pick<Trunk, 'depth'>, at: number): numbe
 }
 
 /** Above the shoulders and below the ankles, the centre line carries straight on. */
-export function sliceAt({ slices, spacing }: Trunk, depth: number): Slice {
+function lineAt({ slices, spacing }: Trunk, depth: number) {
   const first = clamp(Math.floor(depth / spacing), 0, slices.length - 2);
-  const [above, below] = [slices[first], slices[first + 1]];
+  const above = slices[first];
+  const below = slices[first + 1];
   const t = depth / spacing - first;
   const held = clamp(t, 0, 1);
+  const centre = between(above.centre, below.centre, t);
+  return { centre, across: between(above.across, below.across, held), above, below, held };
+}
+
+export function sliceAt(trunk: Trunk, depth: number): Slice {
+  const { centre, across, above, below, held } = lineAt(trunk, depth);
   return {
-    centre: between(above.centre, below.centre, t),
-    across: between(above.across, below.across, held),
+    centre,
+    across,
     reach: forBothSides((side) => mix(above.reach[side], below.reach[side], held)),
     room: forBothSides((side) =>
       above.room[side] + below.room[side] < Infinity
@@ -60,8 +67,8 @@ export function sliceAt({ slices, spacing }: Trunk, depth: number): Slice {
 
 /** The photo point that lies `across` pixels to the right of the centre line, at a depth. */
 export function onTrunk(trunk: Trunk, across: number, depth: number): Point {
-  const slice = sliceAt(trunk, depth);
-  return stepFrom(slice.centre, slice.across, across);
+  const line = lineAt(trunk, depth);
+  return stepFrom(line.centre, line.across, across);
 }
 
 /** The reverse of `onTrunk`, for points round the shoulders. */

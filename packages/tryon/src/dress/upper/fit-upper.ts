@@ -1,6 +1,6 @@
 import type { Body } from '../../body/types.ts';
 import { Panel, type Garment, type UpperShape } from '../../garment/types.ts';
-import { point, SIDES, type Side } from '../../geometry/point.ts';
+import { SIDES, type Side } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { sleeveCreases, trunkCreases } from '../cloth/upper-creases.ts';
 import { levelOfDepth } from '../figure/trunk.ts';
@@ -24,8 +24,9 @@ export function fitUpper(body: Body, figure: Figure, garment: Garment, shape: Up
   const hang = hangOn(body, figure, flat, cut);
   const torso = mapTorso(body, figure, flat, hang, cut);
   const { left, top, width, height } = flat.bounds;
-  const mesh = steps(top - 2, top + height + 2, GRID.rows).map((y) =>
-    steps(left - 2, left + width + 2, GRID.columns).map((x) => torso(point(x, y))),
+  const mesh = torso.grid(
+    steps(left - 2, left + width + 2, GRID.columns),
+    steps(top - 2, top + height + 2, GRID.rows),
   );
   const creases = trunkCreases(body, figure, hang.hemDepth);
   const bodyPiece: Piece = {

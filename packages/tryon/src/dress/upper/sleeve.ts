@@ -48,7 +48,7 @@ type Place = Pick<Vertex, 'from' | 'to'> & { position: number };
 /** Matching points of one edge, in the flat-lay and on the arm, from the seam to the cuff. */
 function layEdge(request: SleeveRequest, flat: Tube, edge: Edge): Place[] {
   const { arm, end, torso } = request;
-  const { start, at } = edgeOnArm(request, edge, torso(flat[edge][0]).to);
+  const { start, at } = edgeOnArm(request, edge, torso.at(flat[edge][0]).to);
   // Both edges reach the elbow equally far from the cuff.
   const forearm = (Math.max(0, end - 1) / (end + 0.1)) * lengthOf(flat.outer);
   const atElbow = 1 - Math.min(forearm / lengthOf(flat[edge]), 0.85);
@@ -89,7 +89,7 @@ export function fitSleeve(request: SleeveRequest): Mesh {
   };
   const [outer, inner] = [layEdge(request, flat, 'outer'), layEdge(request, flat, 'inner')];
   const last = outer.length - 1;
-  const seam = COLUMNS.map((column) => torso(between(flat.outer[0], flat.inner[0], column)));
+  const seam = COLUMNS.map((column) => torso.at(between(flat.outer[0], flat.inner[0], column)));
   const { along, out } = frameAt(arm, 0);
   const forwards = unit(scale(add(along, out), -1));
   const arch = HEAD_ARCH * request.sideOn * request.span;

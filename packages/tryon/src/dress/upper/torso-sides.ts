@@ -1,0 +1,83 @@
+import type { GarmentCut } from '@ar-clothing/contract';
+import type { Side } from '../../geometry/point.ts';
+import { mix } from '../../geometry/scalar.ts';
+import { interpolate, steps, valueAt } from '../../geometry/series.ts';
+import { drapeSide, EASE, LOOSE_CUT, pressIn, type HangingRow } from '../cloth/drape.ts';
+import { SIGN } from '../figure/probe.ts';
+import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
+import { SIDE_ON } from '../figure/turn.ts';
+import type { Figure } from '../figure/types.ts';
+import type { FlatTorso } from './flat-torso.ts';
+import type { Hang } from './hang.ts';
+import type { ShoulderOutline } from './top-edge.ts';
+
+/** A top widens by at most this many pixels for each pixel of drop. */
+const MOST_FLARE = 0.4;
+const HIP_BONES = -0.25;
+/** With no sleeve, cloth ends at most this far from the neck to the shoulder's tip. */
+const FURTHEST_ARMHOLE = { strap: 0.6, wide: 0.85 };
+const ROWS = 48;
+
+export interface SideRequest {
+  span: number;
+  figure: Figure;
+  outline: ShoulderOutline;
+  flat: FlatTorso;
+  hang: Hang;
+  cut: GarmentCut;
+}
+
+/** Cloth runs straight down to the hips, and below them does not follow spread thighs. In place. */
+function limitFlare(rows: HangingRow[], hipDepth: number): void {
+  const allowed = (i: number) => MOST_FLARE * (rows[i].depth - rows[i - 1].depth);
+  for (let i = 1; i < rows.length; i++) {
+    if (rows[i].depth > hipDepth)
+      rows[i].snug = Math.min(rows[i].snug, rows[i - 1].snug + allowed(i));
+  }
+  for (let i = rows.length - 1; i > 0; i--) {
+    rows[i - 1].snug = Math.max(rows[i - 1].snug, rows[i].snug - allowed(i));
+  }
+}
+
+/** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
+function belowArmpit({ span, figure: { trunk }, flat, hang, cut }: SideRequest, side: Side) {
+  const rows = steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => {
+    const depth = hang.depthAt(y);
+    const { reach, room } = sliceAt(trunk, depth);
+    return {
+      depth,
+      body: reach[side] + (EASE / 2) * span,
+      snug: reach[side] + (EASE + LOOSE_CUT * flat.looseness) * span,
+      flat: hang.scale * flat.halfWidthAt(side, y),
+      room: depth < trunk.depth.hip || cut.kind === 'top' ? room[side] : Infinity,
+    };
+  });
+  if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
+  return pressIn(drapeSide(rows), rows);
+}
+
+/** How far from the spine the cloth ends on the shoulder, given how far it hangs at the armpit. */
+function onShoulder({ outline, flat }: SideRequest, side: Side, atArmpit: number): number {
+  const tip = SIGN[side] * outline[side].tip.across;
+  if (flat.hasSleeves) return tip;
+  // A strap or a sleeveless shoulder keeps its own place, as long as that is on the shoulder.
+  const { x, y } = flat.shape.shoulder[side];
+  const share = (SIGN[side] * (x - flat.centreAt(y))) / flat.halfWidthAt(side, y);
+  const neck = SIGN[side] * outline[side].neck.across;
+  const furthest = mix(neck, tip, FURTHEST_ARMHOLE[flat.hasStraps ? 'strap' : 'wide']);
+  return Math.min(atArmpit, furthest / Math.max(share, 0.1));
+}
+
+/** Gives a function that tells how far from the spine one side of a row of the flat-lay lands. */
+export function hangSide(request: SideRequest, side: Side): (y: number) => number {
+  const { flat, figure } = request;
+  const reaches = belowArmpit(request, side);
+  const top = onShoulder(request, side, reaches[0]);
+  const armpitY = flat.armpitY[side];
+  return (y) => {
+    if (y >= armpitY) return valueAt(reaches, ((y - armpitY) / (flat.hemY - armpitY)) * (ROWS - 1));
+    // Seen from the side, the back is rounded, and no sleeve covers it.
+    const t = interpolate([flat.shape.shoulder[side].y, armpitY], [0, 1], y);
+    return mix(top, reaches[0], Math.abs(figure.turn) > SIDE_ON ? 1 - (1 - t) ** 4 : t);
+  };
+}
