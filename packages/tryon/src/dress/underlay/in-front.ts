@@ -41,9 +41,10 @@ function slitTest({ body, figure, fit, sleeveCover }: UnderlayRequest, side: Sid
 }
 
 /** Tells whether a pixel of bare arm lies over the new cloth, as far as the arm's own place goes. */
-function overTest({ body, figure, cover }: UnderlayRequest, { side, shown }: BareArm) {
+function overTest({ body, figure, cover }: UnderlayRequest, bare: BareArm) {
+  const { side, shown } = bare;
   const arm = figure.arms[side];
-  const placeOf = limbGauge(arm);
+  const placeOf = limbGauge(bare);
   const isHalfHidden = shown < Infinity && isHanging(arm);
   // The shadow that a forearm casts on tan trousers passes for a part of it.
   const isLowerCloth = (x: number, y: number) => {
@@ -98,15 +99,15 @@ export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask):
   paintSparsely(front, runs[Region.UpperCloth], fates, (i) =>
     fates.data[i] === Fate.Over ? 255 : 0,
   );
-  // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
-  paintSparsely(front, runsOf(painted), cover, (_, x, y) =>
-    isSlit.left(x, y) || isSlit.right(x, y) ? 0 : 255,
-  );
   for (const side of SIDES) {
     const isOver = overTest(request, arms[side]);
     paintSparsely(front, runs[ARM_REGION[side]], fates, (i, x, y) =>
       fates.data[i] === Fate.Stays && isOver(x, y) && !isSlit[side](x, y) ? 255 : 0,
     );
   }
+  // A forearm may cross the other arm's sleeve, so only real skin answers to its own sleeve alone.
+  paintSparsely(front, runsOf(painted), cover, (_, x, y) =>
+    isSlit.left(x, y) || isSlit.right(x, y) ? 0 : 255,
+  );
   return drawnIn(front);
 }

@@ -43,7 +43,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
   };
 
   eraseToBackdrop(canvas, body);
-  if (!plan.keepsTail) carryLowerUp(canvas, body, fates, hem);
+  if (!plan.keepsTail) carryLowerUp(canvas, request, fates, hem);
   const { cloth, underLayer } = plainColoursOf(request);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {

@@ -35,6 +35,18 @@ export const colourOf = ({ data }: Picture, index: number): Rgb => [
   data[4 * index + 2],
 ];
 
+/** The colour between pixels, blended bilinearly. */
+export function sampleColour({ width, height, data }: Picture, x: number, y: number): Rgb {
+  const across = clamp(x, 0, width - 1.001);
+  const down = clamp(y, 0, height - 1.001);
+  const colour: Rgb = [0, 0, 0];
+  for (let k = 0, i = 4 * ((down | 0) * width + (across | 0)); k < 3; k++, i++) {
+    const upper = mix(data[i], data[i + 4], across % 1);
+    colour[k] = mix(upper, mix(data[i + 4 * width], data[i + 4 * width + 4], across % 1), down % 1);
+  }
+  return colour;
+}
+
 export const medianRgb = (colours: Rgb[]): Rgb =>
   [0, 1, 2].map((k) => median(colours.map((colour) => colour[k]))) as Rgb;
 

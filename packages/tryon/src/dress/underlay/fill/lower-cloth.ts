@@ -1,22 +1,22 @@
 import { type Body, Region } from '../../../body/types.ts';
-import { clamp } from '../../../geometry/scalar.ts';
-import { median } from '../../../geometry/series.ts';
-import { blur } from '../../../raster/blur.ts';
+import { noise } from '../../../geometry/noise.ts';
+import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { bridge, median, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
+import { blur, boxBlur } from '../../../raster/blur.ts';
 import type { Box } from '../../../raster/box.ts';
 import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
 import { fieldOf, newMask, newPicture } from '../../../raster/create.ts';
 import { fillUnknown } from '../../../raster/fill.ts';
 import type { Rgb } from '../../../raster/lab.ts';
-import { pointOf } from '../../../raster/resample.ts';
-import type { Mask, Picture } from '../../../raster/types.ts';
-import { colourOf, foldInto, medianRgb, rgbGap, setPixel } from '../pixels.ts';
+import { pointOf, sample } from '../../../raster/resample.ts';
+import type { Field } from '../../../raster/types.ts';
+import { colourOf, mixRgb, sampleColour, setPixel } from '../pixels.ts';
+import type { Hips } from './hips.ts';
 
-/** In spans: the strip below the worn top that lies in its shadow. */
-export const SHADOW = 0.04;
+/** In spans: the strip below the worn top that lies in its shadow, which is deeper under a `loose` tail. */
+export const SHADOW = { close: 0.04, loose: 0.12 };
 /** In spans: the cells that the cloth's broad colour is worked out on, and how far it is smoothed. */
 const BROAD = { cell: 0.02, softness: 0.04 };
-/** Cloth has panels of other colours if a `share` of it is this many `levels` off its usual one. */
-const PANELS = { share: 0.2, levels: 100, softness: 0.015 };
 /** In spans: the weave is copied from a band this deep, which starts below the waistband if it can. */
 const BAND = { depth: 0.22, least: 0.05, waistband: 0.12 };
 /** Copied detail stays within this many times the weave's usual contrast, which drops buttons and rivets. */
@@ -24,43 +24,39 @@ const MOST_DETAIL = 5;
 /** In pixels: the cloth's edge is tinted by what lies beside it. */
 const FRINGE = 3;
 
-const isClean = ({ regions: { width, data }, span }: Body, i: number) =>
+/** Cloth darkens by `shade` within `width` spans of the hips' outline, as it turns away. */
+const ROUNDING = { shade: 0.1, width: 0.14 };
+/** Made-up cloth has a `seam` down its middle, a crease at each `groin`, and `folds`: shares of light, and widths in spans. */
+const SEAM = { shade: 0.11, width: 0.008 };
+const GROIN = { shade: 0.1, width: 0.03, slope: 0.75, reach: 0.4, above: 0.14 };
+const FOLDS = { shade: 0.035, width: 0.07, length: 0.3 };
+
+/** In spans: the real cloth is reflected upwards this far, so that its folds run on. */
+const REFLECTED = 0.3;
+/** The top of the real cloth is found in this many columns. */
+const COLUMNS = 48;
+
+const isClean = ({ regions: { width, data }, span }: Body, i: number, shadow: number) =>
   data[i] === Region.LowerCloth &&
   data[i - FRINGE] === Region.LowerCloth &&
   data[i + FRINGE] === Region.LowerCloth &&
-  data[i - Math.ceil(SHADOW * span) * width] === Region.LowerCloth &&
+  data[i - Math.ceil(shadow * span) * width] === Region.LowerCloth &&
   (data[i + FRINGE * width] ?? Region.LowerCloth) === Region.LowerCloth;
 
-/** Panels run up the leg, so if there are any, each column carries its own colour upwards. In place. */
-function carryPanelsUp(colours: Picture, { data: known }: Mask): boolean {
-  const seen = [...known.keys()].filter((i) => known[i]).map((i) => colourOf(colours, i));
-  const usual = medianRgb(seen);
-  const others = seen.filter((colour) => rgbGap(colour, usual) > PANELS.levels);
-  if (others.length <= PANELS.share * seen.length) return false;
-  for (let cell = known.length - 1; cell >= colours.width; cell--) {
-    const above = cell - colours.width;
-    if (!known[cell] || known[above]) continue;
-    setPixel(colours, above, colourOf(colours, cell), 1);
-    known[above] = 255;
-  }
-  return true;
-}
-
 /** The lower garment's colour without its weave, spread over the whole box; one field a channel. */
-function broadColourOf(body: Body, box: Box): Coarse[] {
+function broadColourOf(body: Body, box: Box, shadow: number): Coarse[] {
   const step = Math.max(2, Math.round(BROAD.cell * body.span));
   const cells = { width: Math.ceil(box.width / step), height: Math.ceil(box.height / step) };
   const [colours, known] = [newPicture(cells), newMask(cells)];
   for (let cell = 0; cell < known.data.length; cell++) {
     const { x, y } = pointOf(cells, cell);
     const i = (box.top + y * step) * body.photo.width + box.left + x * step;
-    if (!isClean(body, i)) continue;
+    if (!isClean(body, i, shadow)) continue;
     setPixel(colours, cell, colourOf(body.photo, i), 1);
     known.data[cell] = 255;
   }
-  const isPanelled = carryPanelsUp(colours, known);
   const { data } = fillUnknown(colours, known);
-  const sigma = ((isPanelled ? PANELS.softness : BROAD.softness) * body.span) / step;
+  const sigma = (BROAD.softness * body.span) / step;
   return [0, 1, 2].map((k) => ({
     ...blur(
       fieldOf(cells, (i) => data[4 * i + k]),
@@ -75,21 +71,36 @@ function bandIn(body: Body, box: Box, x: number) {
   const { span, photo } = body;
   const bottom = box.top + box.height;
   let top = box.top;
-  while (top < bottom && !isClean(body, top * photo.width + x)) top++;
+  while (top < bottom && !isClean(body, top * photo.width + x, SHADOW.close)) top++;
   let end = top;
-  const furthest = Math.min(bottom, top + (BAND.waistband + BAND.depth) * span);
-  while (end < furthest && isClean(body, end * photo.width + x)) end++;
+  const furthest = Math.min(bottom, top + Math.ceil((BAND.waistband + BAND.depth) * span));
+  while (end < furthest && isClean(body, end * photo.width + x, SHADOW.close)) end++;
   const skipped = Math.floor(clamp(end - top - 2 * BAND.least * span, 0, BAND.waistband * span));
   return end - top > BAND.least * span ? { x, top: top + skipped, depth: end - top - skipped } : [];
 }
 
-/** Gives the colour that the lower garment would have anywhere in a box, if any of it shows there. */
-export function lowerClothIn(body: Body, box: Box): ((x: number, y: number) => Rgb) | undefined {
+/** The light on made-up cloth, `aside` of the middle and `up` from the crotch, in spans. */
+function reliefAt(aside: number, up: number, inside: number): number {
+  const out = Math.abs(aside);
+  const offCrease = up - GROIN.above - GROIN.slope * out;
+  const crease =
+    bump(offCrease, GROIN.width) - 0.4 * bump(offCrease + 2 * GROIN.width, GROIN.width);
+  return (
+    1 -
+    ROUNDING.shade * smoothstep(ROUNDING.width, 0, inside) -
+    SEAM.shade *
+      (bump(aside, SEAM.width) + 0.5 * bump(aside, 8 * SEAM.width) * smoothstep(0.4, 0.1, up)) -
+    GROIN.shade * crease * smoothstep(GROIN.reach, 0, out) +
+    FOLDS.shade * noise((aside - 0.4 * up * aside) / FOLDS.width, up / FOLDS.length)
+  );
+}
+
+/** Gives the colour and the weave of the lower garment anywhere in a box, if any of it shows there. */
+function plainClothIn(body: Body, box: Box, broad: Coarse[]) {
   const { width, data } = body.photo;
   const columns = Array.from({ length: box.width }, (_, n) => box.left + n);
   const bands = columns.flatMap((x) => bandIn(body, box, x));
   if (bands.length === 0) return undefined;
-  const broad = broadColourOf(body, box);
   const detailAt = (x: number, y: number) => {
     const green = 4 * (y * width + x) + 1;
     return data[green] - (data[green - 4 * FRINGE] + data[green] + data[green + 4 * FRINGE]) / 3;
@@ -98,12 +109,93 @@ export function lowerClothIn(body: Body, box: Box): ((x: number, y: number) => R
   // A column that shows none of the cloth borrows from the far side of the nearest one that does.
   const nearest = (x: number) => bands.find((band) => band.x >= x) ?? bands[bands.length - 1];
   const sources = columns.map((x) => nearest(2 * nearest(x).x - x));
-  const repeat = Math.ceil(BAND.depth * body.span);
-  return (x, y) => {
-    const band = sources[x - box.left];
-    const row = band.top + (foldInto(y, repeat) % band.depth);
+  return (x: number, y: number): Rgb => {
+    const band = sources[clamp(Math.round(x) - box.left, 0, box.width - 1)];
+    const row = band.top + ((Math.round(y) + band.depth * box.height - band.top) % band.depth);
     const detail = clamp(detailAt(band.x, row), -most, most);
     const at = (k: number) => coarseAt(broad[k], x - box.left, y - box.top) + detail;
     return [at(0), at(1), at(2)];
+  };
+}
+
+/** Out of 255: how far each pixel of a box is inside clean cloth. */
+function trustIn(body: Body, box: Box, shadow: number) {
+  const clean = newMask(box);
+  for (let y = 0, i = 0; y < box.height; y++) {
+    const row = (box.top + y) * body.photo.width + box.left;
+    for (let x = 0; x < box.width; x++, i++)
+      if (isClean(body, row + x, shadow)) clean.data[i] = 255;
+  }
+  return boxBlur(clean, 0.5 * SHADOW.close * body.span);
+}
+
+/** The first row of trusted cloth in each of `COLUMNS` across the box. */
+function topsOf({ width, height, data }: Field, box: Box): number[] {
+  const tops = steps(0, width - 1, COLUMNS).map((x) => {
+    let y = 0;
+    while (y < height && data[y * width + Math.round(x)] < 200) y++;
+    return y < height ? box.top + y : undefined;
+  });
+  const known = bridge(tops, box.top);
+  return smoothSeries(
+    known.map((_, n) => median(known.slice(Math.max(0, n - 3), n + 4))),
+    3,
+  );
+}
+
+/**
+ * Gives the colour that the lower garment would have anywhere in a box, if any of it shows there:
+ * its own where that shows, or else the other hip's mirrored, or else made up.
+ */
+export function lowerClothIn(body: Body, box: Box, hips: Hips, crotch: number, shadow: number) {
+  const { photo, span } = body;
+  const broad = broadColourOf(body, box, shadow);
+  const plainAt = plainClothIn(body, box, broad);
+  if (!plainAt) return undefined;
+  const trust = trustIn(body, box, shadow);
+  const trustAt = (x: number, y: number) =>
+    smoothstep(128, 250, sample(trust, x - box.left, y - box.top));
+  const tops = topsOf(trust, box);
+  // Only the detail is borrowed; the broad light stays that of the place where it goes.
+  const borrow = (
+    colour: Rgb,
+    x: number,
+    y: number,
+    fromX: number,
+    fromY: number,
+    most: number,
+  ) => {
+    const share = most && most * trustAt(fromX, fromY);
+    if (share === 0) return;
+    const other = sampleColour(photo, fromX, fromY);
+    for (let k = 0; k < 3; k++) {
+      const light =
+        coarseAt(broad[k], x - box.left, y - box.top) -
+        coarseAt(broad[k], fromX - box.left, fromY - box.top);
+      colour[k] = mix(colour[k], other[k] + light, share);
+    }
+  };
+  const hiddenAt = (x: number, y: number): Rgb => {
+    const left = valueAt(hips.left.smooth, y - box.top);
+    const right = valueAt(hips.right.smooth, y - box.top);
+    const opposite = left + right - x;
+    const light = reliefAt(
+      (x - opposite) / 2 / span,
+      (crotch - y) / span,
+      Math.min(x - left, right - x) / span,
+    );
+    const above = Math.abs(valueAt(tops, ((x - box.left) / (box.width - 1)) * (COLUMNS - 1)) - y);
+    const madeUp = smoothstep(0, REFLECTED * span, above);
+    const colour = mixRgb([0, 0, 0], plainAt(x, y), mix(1, light, Math.sqrt(madeUp)));
+    borrow(colour, x, y, x, y + 2 * above, 1 - madeUp);
+    borrow(colour, x, y, opposite, y, 1);
+    return colour;
+  };
+  return (x: number, y: number): Rgb => {
+    const own = trustAt(x, y);
+    if (own === 0) return hiddenAt(x, y);
+    return own === 1
+      ? sampleColour(photo, x, y)
+      : mixRgb(hiddenAt(x, y), sampleColour(photo, x, y), own);
   };
 }

@@ -5,16 +5,19 @@ import { indexAt } from '../../../raster/resample.ts';
 import { OUT_OF_FRAME, regionAt, stepFrom, walk } from '../../figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from '../../figure/trunk.ts';
 import type { UnderlayRequest } from '../../types.ts';
+import { MOST_PULL } from '../fill/pull-up.ts';
 import { colourOf, hueGap, medianRgb, rgbGap } from '../pixels.ts';
 import { couldBeSkin } from '../skin/skin-tone.ts';
 
-/** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `crotch`. */
-const CARRIED = { waist: -0.45, crotch: 0.42 };
+/** The level below which the lower garment is not pulled up. */
+export const CROTCH = 0.42;
+/** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `thigh`. */
+const CARRIED = { waist: -0.45, thigh: 0.62 };
 /**
- * In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. Only
- * plain cloth can replace a `long` one. One whose length varies by `uneven` is an open jacket's.
+ * In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. One
+ * whose length varies by `uneven` is an open jacket's.
  */
-const TAIL = { sliver: 0.06, layer: 0.2, long: 0.3, uneven: 0.18 };
+const TAIL = { sliver: 0.06, layer: 0.2, uneven: 0.18 };
 /** Less than this `share` of plain cloth is off its usual `hue`, or `levels` off the pixel `step` beside it. */
 const PLAIN = { share: 0.18, hue: 0.18, levels: 40, step: 3 };
 /** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
@@ -36,6 +39,7 @@ function tailBelow({ body, figure }: UnderlayRequest, level: number) {
   const lengths = drops.map(({ length }) => length / span);
   return {
     length: quantile(lengths, 0.3),
+    longest: Math.max(...lengths),
     isEven: Math.max(...lengths) - Math.min(...lengths) < TAIL.uneven,
     lowerColours: drops
       .filter(({ below }) => regionAt(body, below) === Region.LowerCloth)
@@ -46,7 +50,7 @@ function tailBelow({ body, figure }: UnderlayRequest, level: number) {
 /** A print, a stripe or a panel cannot be carried far without smearing. */
 function isPlainBelow({ body, figure, fit }: UnderlayRequest): boolean {
   const { trunk } = figure;
-  const depths = steps(depthOfLevel(trunk, fit.hem), depthOfLevel(trunk, CARRIED.crotch), 30);
+  const depths = steps(depthOfLevel(trunk, fit.hem), depthOfLevel(trunk, CARRIED.thigh + 0.1), 30);
   const pixels = depths
     .flatMap((depth) =>
       steps(-0.7, 0.7, 30).map((across) => onTrunk(trunk, across * body.span, depth)),
@@ -63,15 +67,19 @@ function isPlainBelow({ body, figure, fit }: UnderlayRequest): boolean {
 
 /** Whether the worn top stays below the new hem, for want of a lower garment that can take its place. */
 export function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): boolean {
-  const { length, isEven, lowerColours } = tailBelow(request, request.fit.hem);
+  const { length, longest, isEven, lowerColours } = tailBelow(request, request.fit.hem);
   if (length < TAIL.sliver) return false;
   if (lowerColours.length === 0 || request.fit.hem < CARRIED.waist) return true;
   if (length < TAIL.layer) return false;
+  if (keepsSleeves && isEven) return true;
+  const { body, figure, fit } = request;
+  const room =
+    (depthOfLevel(figure.trunk, CROTCH) - depthOfLevel(figure.trunk, fit.hem)) / body.span;
+  if (longest < MOST_PULL * (room - longest)) return false;
   return (
-    (keepsSleeves && isEven) ||
-    (length > TAIL.long && !isPlainBelow(request)) ||
+    !isPlainBelow(request) ||
     // Plain tan cloth from hip to waist would look like a bare midriff.
-    couldBeSkin(medianRgb(lowerColours), request.body) ||
-    tailBelow(request, CARRIED.crotch).length > 0
+    couldBeSkin(medianRgb(lowerColours), body) ||
+    tailBelow(request, CARRIED.thigh).length > 0
   );
 }

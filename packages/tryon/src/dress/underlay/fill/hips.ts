@@ -1,0 +1,69 @@
+import { type Body, Region } from '../../../body/types.ts';
+import { forBothSides, type Pair, type Point, type Side } from '../../../geometry/point.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { median } from '../../../geometry/series.ts';
+import type { Box } from '../../../raster/box.ts';
+import { SIGN } from '../../figure/probe.ts';
+import type { NewHem } from '../worn/new-hem.ts';
+
+/** The waist lies `inHem` spans inside the new hem, and the hips `taper` by at least this slope up to it. */
+const WAIST = { inHem: 0.025, taper: 0.1 };
+/** The real edge shows where backdrop lies this many pixels beyond it, and is read over this many spans. */
+const CLEAR = 4;
+const STEADY = 0.07;
+/** In spans: the furthest that the hips are bent to meet that edge. */
+const MOST_STEP = 0.1;
+
+/** Where one side of the hips is in each row of a box. */
+interface HipLine {
+  /** A curve from the waist to where the real edge shows. */
+  smooth: number[];
+  /** That curve, or the real edge where it lies further out. */
+  outline: number[];
+}
+
+export type Hips = Pair<HipLine>;
+
+function hipLineOf({ regions, span }: Body, box: Box, corner: Point, side: Side): HipLine {
+  const sign = SIGN[side];
+  const waist = clamp(Math.round(corner.y) - box.top, 0, box.height - 1);
+  const edges = Array.from({ length: box.height }, (_, n) => {
+    const start = (box.top + n) * regions.width;
+    const row = regions.data.subarray(start, start + regions.width);
+    const x = sign < 0 ? row.indexOf(Region.LowerCloth) : row.lastIndexOf(Region.LowerCloth);
+    const beyond = n > waist && x >= 0 ? row[x + sign * CLEAR] : Region.UpperCloth;
+    const isFree = beyond === Region.Background;
+    return { reach: x < 0 ? -Infinity : sign * x, isFree, isWhole: beyond !== Region.UpperCloth };
+  });
+  const firstFree = edges.findIndex(({ isFree }) => isFree);
+  const end = firstFree < 0 ? box.height : firstFree + Math.ceil(STEADY * span);
+  // A fold, or a bit of the top that passed for the lower garment, is no part of the hip.
+  const window = Math.ceil(0.5 * STEADY * span);
+  const reaches = edges.map((_, n) =>
+    median(edges.slice(Math.max(0, n - window), n + window).map(({ reach }) => reach)),
+  );
+  const hips = Math.max(...reaches.slice(0, end));
+  const widest = Math.max(waist + 1, reaches.indexOf(hips));
+  const atWaist = Math.min(
+    sign * corner.x - WAIST.inHem * span,
+    hips - WAIST.taper * (widest - waist),
+  );
+  const roundness = (row: number) => {
+    const down = clamp((row - waist) / (widest - waist), 0, 1);
+    return down * (1.3 - 0.3 * down);
+  };
+  const rounded = edges.map((_, row) => mix(atWaist, hips, roundness(row)));
+  // The curve is bent to meet the real edge without a step.
+  const meets = Math.min(box.height - 1, window + edges.findIndex(({ isWhole }) => isWhole));
+  const least = firstFree >= 0 && firstFree <= meets ? -MOST_STEP * span : 0;
+  const step = clamp(reaches[meets] - rounded[meets], least, MOST_STEP * span);
+  const curve = rounded.map((reach, row) => reach + step * smoothstep(waist, meets, row));
+  return {
+    smooth: curve.map((reach) => sign * reach),
+    outline: reaches.map((reach, row) => sign * Math.max(reach, curve[row])),
+  };
+}
+
+/** The hips as they would be with the lower garment reaching up to the new hem. */
+export const hipsOf = (body: Body, box: Box, hem: NewHem): Hips =>
+  forBothSides((side) => hipLineOf(body, box, hem.corners[side], side));
