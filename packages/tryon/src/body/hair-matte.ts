@@ -1,101 +1,187 @@
+import { add, point, subtract } from '../geometry/point.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { quantile } from '../geometry/series.ts';
 import { blurPicture, feather } from '../raster/blur.ts';
-import { boundsOf, crop, paste } from '../raster/box.ts';
+import { boundsOf, boxAround, crop, paste } from '../raster/box.ts';
 import { keepComponents } from '../raster/components.ts';
-import { maskOfLabels, maskWhere, newMask } from '../raster/create.ts';
+import { area, maskOfLabels, newField, newMask, newPicture } from '../raster/create.ts';
 import { distanceTo } from '../raster/distance.ts';
 import { fillUnknown } from '../raster/fill.ts';
+import { toLab } from '../raster/lab.ts';
 import { dilate } from '../raster/morphology.ts';
-import type { Mask, Picture } from '../raster/types.ts';
-import { Region } from './types.ts';
+import { eachCovered, paintRuns, runsOf } from '../raster/runs.ts';
+import { above, intersection, subset } from '../raster/sets.ts';
+import type { Field, Mask, Picture, Size } from '../raster/types.ts';
+import { frayEnds } from './fray-ends.ts';
+import { binColours, paletteOf } from './parse/palette.ts';
+import { movePose } from './skeleton.ts';
+import { type Pose, Region } from './types.ts';
 
 /** In spans: how far strands stray over the top, and how deep the top shows between locks. */
 const STRAY = 0.12;
 const SEE_THROUGH = 0.16;
+/** In spans: hair and cloth this far from each other show their own colours. */
+const CLEAR = 0.03;
+/** In spans: how deep a print can reach into what was taken for hair. */
+const PRINT_DEPTH = 0.12;
 /** In square spans: the smallest lock that stands alone. */
-const LEAST_LOCK = 0.002;
+const LEAST_LOCK = 0.006;
 /** In sRGB steps: hair is matted by colour only where it differs this much from the cloth. */
 const CONTRAST = { from: 35, to: 70 };
+/** In pixels: the side of the cells on which even colours are worked out. */
+const CELL = 4;
 
-/** How much of each pixel is hair, judged between the colours of the hair and the cloth near it. */
-function matteOverCloth(photo: Picture, regions: Mask, span: number): Mask {
-  const [hair, cloth] = [Region.Hair, Region.UpperCloth].map((region) =>
-    maskOfLabels(regions, region),
-  );
-  const matte = feather(hair, 1);
-  const [toHair, toCloth] = [hair, cloth].map((mask) => distanceTo(mask).data);
-  const clear = maskWhere(photo, (i) => cloth.data[i] > 0 && toHair[i] > 0.03 * span);
-  const dense = maskWhere(photo, (i) => hair.data[i] > 0 && toCloth[i] > 0.03 * span);
-  const [evenFront, evenBack] = [dense, clear].map(
-    (known) => blurPicture(fillUnknown(photo, known), 0.03 * span).data,
-  );
+/** Where hair meets the top. */
+interface Meeting {
+  photo: Picture;
+  span: number;
+  hair: Mask;
+  cloth: Mask;
+  toHair: Field;
+  toCloth: Field;
+}
 
-  // A print has colours of its own, which must not pass for strands.
-  const strays: number[] = [];
-  for (let i = 0; i < clear.data.length; i += 7) {
-    if (clear.data[i]) strays.push(Math.abs(photo.data[4 * i + 1] - evenBack[4 * i + 1]));
-  }
-  const unevenness = quantile(strays, 0.85) || 0;
-
-  for (let i = 0; i < matte.data.length; i++) {
-    const depth = hair.data[i]
-      ? toCloth[i] / SEE_THROUGH
-      : cloth.data[i]
-        ? toHair[i] / STRAY
-        : span;
-    if (depth >= span) continue;
-    let [along, gap, offset] = [0, 0, 0];
-    for (let k = 4 * i; k < 4 * i + 3; k++) {
-      along += (photo.data[k] - evenBack[k]) * (evenFront[k] - evenBack[k]);
-      gap += (evenFront[k] - evenBack[k]) ** 2;
-      offset += (photo.data[k] - evenBack[k]) ** 2;
+/** The even colour of the known pixels round each cell. */
+function evenColours(photo: Picture, known: Mask, span: number): Picture {
+  const size = { width: Math.ceil(photo.width / CELL), height: Math.ceil(photo.height / CELL) };
+  const [cells, isKnown] = [newPicture(size), newMask(size)];
+  for (let y = 0, cell = 0; y < size.height; y++) {
+    for (let x = 0; x < size.width; x++, cell++) {
+      const i = CELL * (y * photo.width + x);
+      isKnown.data[cell] = known.data[i];
+      for (let k = 0; k < 3; k++) cells.data[4 * cell + k] = photo.data[4 * i + k];
     }
-    const share = along / (gap || 1);
-    const isHairHue = smoothstep(0.75, 0.92, along / Math.sqrt(gap * offset + 1));
-    // Away from dark hair, a dark line is more often a crease or a seam than a strand.
-    const mayBeShadow = evenFront[4 * i + 1] < evenBack[4 * i + 1] && depth > 0.25 * span;
-    const byColour = hair.data[i]
-      ? smoothstep(mix(0.12, 0, depth / span), mix(0.8, 0.3, depth / span), share)
-      : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
-    const trust =
-      smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness) *
-      smoothstep(1, 0.65, depth / span);
-    matte.data[i] = mix(matte.data[i], 255 * byColour, trust);
   }
+  return blurPicture(fillUnknown(cells, isKnown), Math.max(1, (CLEAR * span) / CELL));
+}
+
+const cellAt = ({ width }: Size, x: number, y: number) =>
+  4 * (((y / CELL) | 0) * width + ((x / CELL) | 0));
+
+/** In sRGB steps: how far the top strays from its even colour. A print must not pass for strands. */
+function unevennessOf(photo: Picture, clear: Mask, even: Picture): number {
+  const strays: number[] = [];
+  for (const { y, from, to } of runsOf(clear)) {
+    for (let x = from + (y % 7); x < to; x += 7)
+      strays.push(
+        Math.abs(photo.data[4 * (y * photo.width + x) + 1] - even.data[cellAt(even, x, y) + 1]),
+      );
+  }
+  return quantile(strays, 0.85) || 0;
+}
+
+/**
+ * Judges how much of each pixel is hair, between the colours of the hair and the cloth near it. In
+ * place. Returns how far the colours there could tell, from 0 to 1.
+ */
+function matteByColour(meeting: Meeting, matte: Mask, dense: Mask, clear: Mask): Field {
+  const { photo, span, hair, cloth, toHair, toCloth } = meeting;
+  const [front, back] = [dense, clear].map((known) => evenColours(photo, known, span));
+  const unevenness = unevennessOf(photo, clear, back);
+  const told = newField(photo);
+  for (let y = 0, i = 0; y < photo.height; y++) {
+    for (let x = 0; x < photo.width; x++, i++) {
+      if (!hair.data[i] && !cloth.data[i]) continue;
+      const depth = (hair.data[i] ? toCloth.data[i] / SEE_THROUGH : toHair.data[i] / STRAY) / span;
+      if (depth >= 1) continue;
+      const cell = cellAt(back, x, y);
+      let along = 0;
+      let gap = 0;
+      let offset = 0;
+      for (let k = 0; k < 3; k++) {
+        const seen = photo.data[4 * i + k] - back.data[cell + k];
+        const whole = front.data[cell + k] - back.data[cell + k];
+        along += seen * whole;
+        gap += whole * whole;
+        offset += seen * seen;
+      }
+      const share = along / (gap || 1);
+      const isHairHue = smoothstep(0.75, 0.92, along / Math.sqrt(gap * offset + 1));
+      // Away from dark hair, a dark line is more often a crease or a seam than a strand.
+      const mayBeShadow = front.data[cell + 1] < back.data[cell + 1] && depth > 0.25;
+      const byColour = hair.data[i]
+        ? smoothstep(mix(0.12, 0, depth), mix(0.8, 0.3, depth), share)
+        : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
+      told.data[i] = smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness);
+      matte.data[i] = mix(matte.data[i], 255 * byColour, told.data[i] * smoothstep(1, 0.65, depth));
+    }
+  }
+  return told;
+}
+
+/** Takes from the rim of the hair what has a colour of the top's print or lace. In place. */
+function dropPrint(
+  { photo, span, hair, toCloth }: Meeting,
+  matte: Mask,
+  clear: Mask,
+  told: Field,
+): void {
+  const depth = PRINT_DEPTH * span;
+  const rim = subset(hair, (i) => toCloth.data[i] < depth && told.data[i] < 0.9);
+  if (area(rim) === 0) return;
+  const bins = binColours(toLab(photo));
+  const hairColours = paletteOf(bins, intersection(hair, above(toCloth, depth / 2)));
+  const clothColours = paletteOf(bins, clear);
+  const print = feather(
+    subset(rim, (i) => clothColours[bins[i]] > 0.002 + 2 * hairColours[bins[i]]),
+    1,
+  );
+  eachCovered(dilate(rim, 2), (i) => {
+    matte.data[i] *=
+      1 - smoothstep(30, 160, print.data[i]) * smoothstep(1, 0.6, toCloth.data[i] / depth);
+  });
+}
+
+function matteOverCloth(photo: Picture, regions: Mask, pose: Pose, span: number): Mask {
+  const [hair, cloth] = [Region.Hair, Region.UpperCloth].map((k) => maskOfLabels(regions, k));
+  const [toHair, toCloth] = [hair, cloth].map(distanceTo);
+  const meeting = { photo, span, hair, cloth, toHair, toCloth };
+  const clear = intersection(cloth, above(toHair, CLEAR * span));
+  const dense = intersection(hair, above(toCloth, CLEAR * span));
+  const smooth = feather(hair, 1);
+  const told = matteByColour(meeting, smooth, dense, clear);
+  dropPrint(meeting, smooth, clear, told);
+  const matte = frayEnds(photo, regions, smooth, told, pose, span);
+
   // Strands hang from the hair. What does not is a glint or a gap in the cloth.
   const joined = keepComponents(
-    maskWhere(matte, (i) => matte.data[i] > 25 || hair.data[i] > 0),
-    (part) => part.area > LEAST_LOCK * span * span,
-  ).data;
-  for (let i = 0; i < joined.length; i++) if (!joined[i] && toHair[i] > 2) matte.data[i] = 0;
-  return matte;
+    above(matte, 25),
+    (part) => part.touchesFrame || part.area > LEAST_LOCK * span * span,
+  );
+  return paintRuns(matte, runsOf(dilate(joined, 1.5), false), 0);
 }
 
 /** Soft coverage of hair, with the loose strands that lie on the worn top. */
-export function matteHair(photo: Picture, regions: Mask, span: number): Mask {
-  const hair = maskOfLabels(regions, Region.Hair);
-  const matte = newMask(photo);
-  const box = boundsOf(hair, 4);
+export function matteHair(photo: Picture, regions: Mask, pose: Pose, span: number): Mask {
+  const matte = maskOfLabels(regions, Region.Hair);
+  const box = boundsOf(matte, 4);
   if (!box) return matte;
-  paste(matte, feather(crop(hair, box), 1), box);
+  const hair = crop(matte, box);
+  const contact = intersection(
+    maskOfLabels(crop(regions, box), Region.UpperCloth),
+    dilate(hair, 3),
+  );
+  paste(matte, feather(hair, 1), box);
 
-  const cloth = crop(maskOfLabels(regions, Region.UpperCloth), box);
-  const nearHair = dilate(crop(hair, box), 3);
-  const contact = maskWhere(box, (i) => cloth.data[i] > 0 && nearHair.data[i] > 0);
-  const area = boundsOf(paste(newMask(photo), contact, box), 1.3 * STRAY * span);
-  return area
-    ? paste(matte, matteOverCloth(crop(photo, area), crop(regions, area), span), area)
-    : matte;
+  const touch = boundsOf(contact);
+  if (!touch) return matte;
+  const corner = point(box.left + touch.left, box.top + touch.top);
+  const near = boxAround(
+    [corner, add(corner, point(touch.width, touch.height))],
+    1.3 * STRAY * span,
+    photo,
+  );
+  const inBox = movePose(pose, (at) => subtract(at, point(near.left, near.top)));
+  return paste(matte, matteOverCloth(crop(photo, near), crop(regions, near), inBox, span), near);
 }
 
 /** Out of 255: hair thinner than this is the top, showing between locks. */
 const THIN = 90;
 
 /** Gives those pixels back to the top, from the row `from` down. In place. */
-export function openGapsInHair(regions: Mask, matte: Mask, from: number): void {
-  for (let i = Math.max(0, Math.ceil(from)) * regions.width; i < regions.data.length; i++) {
-    if (regions.data[i] === Region.Hair && matte.data[i] < THIN)
-      regions.data[i] = Region.UpperCloth;
+export function openGapsInHair({ width, data }: Mask, matte: Mask, from: number): void {
+  const start = Math.max(0, Math.ceil(from)) * width;
+  for (let i = data.indexOf(Region.Hair, start); i >= 0; i = data.indexOf(Region.Hair, i + 1)) {
+    if (matte.data[i] < THIN) data[i] = Region.UpperCloth;
   }
 }

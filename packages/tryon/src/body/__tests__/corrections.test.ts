@@ -1,61 +1,15 @@
 import { expect, it } from 'vitest';
-import { eachInBox } from '../../raster/box.ts';
-import { fieldOf, newMask, newPicture } from '../../raster/create.ts';
-import { toLab } from '../../raster/lab.ts';
-import { indexAt } from '../../raster/resample.ts';
+import { fieldOf } from '../../raster/create.ts';
 import { shoeClaim } from '../parse/cloth-claims.ts';
 import { findLower } from '../parse/find-lower.ts';
 import { absent } from '../parse/logits.ts';
 import { reclaimLostCorners } from '../parse/lost-corners.ts';
 import { Material } from '../parse/material.ts';
-import { binColours } from '../parse/palette.ts';
 import { partArms } from '../parse/part-arms.ts';
+import { findSkinLobes, runClothToEdge } from '../parse/skin-lobes.ts';
 import { claimWaistband } from '../parse/waistband.ts';
 import { Region } from '../types.ts';
-
-const SIZE = { width: 200, height: 240 };
-const [WALL, SKIN, NAVY] = [
-  [220, 220, 220],
-  [200, 150, 115],
-  [30, 40, 90],
-];
-
-const joint = ([x, y, visibility = 1]) => ({ x, y, z: 0, visibility });
-const pair = (left, right = [SIZE.width - left[0], left[1]]) => ({
-  left: joint(left),
-  right: joint(right),
-});
-const STANDING = {
-  shoulder: pair([70, 50]),
-  elbow: pair([55, 100]),
-  wrist: pair([50, 140]),
-  knuckles: pair([50, 150]),
-  hip: pair([83, 140]),
-  knee: pair([83, 260]),
-  ankle: pair([83, 340]),
-  toe: pair([83, 360]),
-};
-
-/** A scene of rectangles on a wall, each as left, top, width, height, colour and label. */
-function sceneOf(blocks, joints = {}) {
-  const [picture, labels] = [newPicture(SIZE), newMask(SIZE)];
-  for (const [left, top, width, height, colour, label] of [[0, 0, 200, 240, WALL, 0], ...blocks]) {
-    eachInBox({ left, top, width, height }, SIZE, (_, i) => {
-      picture.data.set([...colour, 255], 4 * i);
-      labels.data[i] = label;
-    });
-  }
-  const colours = toLab(picture);
-  const outline = fieldOf(SIZE, (i) => (labels.data[i] ? 4 : -4));
-  const pose = { ...STANDING, ...joints };
-  return {
-    labels,
-    scene: { ...SIZE, picture, colours, bins: binColours(colours), outline, pose, span: 60 },
-  };
-}
-
-const at = ({ data }, x, y) => data[indexAt(SIZE, { x, y })];
-const logitsOf = (labels, label) => fieldOf(SIZE, (i) => (labels.data[i] === label ? 6 : -6));
+import { at, logitsOf, NAVY, pair, sceneOf, SIZE, SKIN } from './blocks.ts';
 
 it.each([
   { patch: 'a white corner', colour: [250, 250, 250], expected: Material.Upper },
@@ -136,4 +90,31 @@ it('stops a boot at the bare shin above it', () => {
   const likeness = fieldOf(SIZE, (i) => Number(labels.data[i] === Material.Skin));
   const claim = shoeClaim(scene, { shoes: scene.outline, likeness });
   expect([at(claim, 83, 192) > 0, at(claim, 83, 207) > 0]).toEqual([false, true]);
+});
+
+it('takes a tan lobe off a clearly outlined arm, and leaves a midriff that the prompts missed', () => {
+  const { scene, labels } = sceneOf([
+    [45, 60, 12, 80, SKIN, Material.Skin],
+    [57, 70, 4, 12, SKIN, Material.Skin],
+    [57, 100, 60, 12, SKIN, Material.Skin],
+  ]);
+  const arm = logitsOf(sceneOf([[45, 60, 12, 80, SKIN, 1]]).labels, 1);
+  const none = absent(SIZE);
+  const lobes = findSkinLobes(scene, labels, {
+    bareArms: { left: arm, right: none },
+    bareLegs: none,
+    face: none,
+  });
+  expect([at(lobes, 59, 75), at(lobes, 50, 75), at(lobes, 59, 105)]).toEqual([255, 0, 0]);
+});
+
+it('gives a tan jacket the corner that was taken with the hand', () => {
+  const tan = [235, 195, 140];
+  const { scene, labels } = sceneOf([
+    [40, 100, 50, 60, tan, Region.UpperCloth],
+    [50, 120, 20, 20, [160, 110, 80], Region.LeftArm],
+    [70, 130, 5, 10, tan, Region.LeftArm],
+  ]);
+  runClothToEdge(scene, labels);
+  expect([at(labels, 71, 135), at(labels, 69, 135)]).toEqual([Region.UpperCloth, Region.LeftArm]);
 });

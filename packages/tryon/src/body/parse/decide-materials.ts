@@ -16,6 +16,7 @@ import { reclaimLostCorners } from './lost-corners.ts';
 import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
+import { findSkinLobes } from './skin-lobes.ts';
 import { claimWaistband } from './waistband.ts';
 
 /** Score for having just the colour that the backdrop should have there, and its spread in CIE76. */
@@ -115,8 +116,8 @@ function favourBackdrop(
   }
 }
 
-function bestLabels(scores: (Score | undefined)[], reach: Mask): Mask {
-  const labels = newMask(reach);
+/** Gives the pixels within `reach` their best material. In place. */
+function labelBest(labels: Mask, scores: (Score | undefined)[], reach: Mask): void {
   const best = absent(reach, -Infinity).data;
   scores.forEach((score, material) => {
     if (!score) return;
@@ -133,7 +134,6 @@ function bestLabels(scores: (Score | undefined)[], reach: Mask): Mask {
       }
     }
   });
-  return labels;
 }
 
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */
@@ -145,7 +145,9 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   const scores = MATERIALS.map((k) => scoreMaterial(scene, k, claims[k], sure, evidence, frame));
   const wall = toLab(fillUnknown(scene.picture, erode(maskOfLabels(sure, Material.Background), 2)));
   favourBackdrop(scene, wall, evidence.person, scores[Material.Background]!);
-  const labels = bestLabels(scores, reach);
+  const labels = newMask(scene);
+  labelBest(labels, scores, reach);
+  labelBest(labels, scores.with(Material.Skin, undefined), findSkinLobes(scene, labels, evidence));
   dropIslands(scene, labels, claims, evidence.likeness);
   reclaimLostCorners(scene, labels);
   claimWaistband(scene, labels, claims[Material.Upper]);

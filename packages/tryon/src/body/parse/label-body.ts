@@ -6,6 +6,7 @@ import type { Body, Pose } from '../types.ts';
 import { decideMaterials } from './decide-materials.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { keepBracelets } from './keep-bracelets.ts';
+import { anyOf } from './logits.ts';
 import { nameRegions } from './name-regions.ts';
 import { openGapsBesideArms } from './open-gaps.ts';
 import type { Scene } from './scene.ts';
@@ -16,11 +17,12 @@ import { wornHems, wornSleeves } from './worn-clothes.ts';
 export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Evidence): Body {
   const span = spanOf(pose);
   const coarse = nameRegions(scene, decideMaterials(scene, evidence), evidence);
-  const regions = settleEdges(scene, coarse, photo);
+  const arms = anyOf(evidence.bareArms.left, evidence.bareArms.right);
+  const regions = settleEdges(scene, coarse, arms, photo);
   const skinTone = skinToneOf(photo, regions, span);
-  openGapsBesideArms(photo, regions, skinTone);
+  openGapsBesideArms(photo, regions, skinTone, span);
   keepBracelets(regions, pose, span);
-  const hair = matteHair(photo, regions, span);
+  const hair = matteHair(photo, regions, pose, span);
   openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
 
   return {

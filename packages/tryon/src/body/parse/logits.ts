@@ -15,3 +15,12 @@ export function absent(size: Size, logit = -10): Field {
   field.data.fill(logit);
   return field;
 }
+
+/** The logits of being any of the parts. */
+export function anyOf(first: Field, ...others: Field[]): Field {
+  const data = first.data.slice();
+  for (const other of others) {
+    for (let i = 0; i < data.length; i++) if (other.data[i] > data[i]) data[i] = other.data[i];
+  }
+  return { ...first, data };
+}

@@ -11,6 +11,7 @@ import { Material } from './material.ts';
 import { nearBones } from './near-bones.ts';
 import { partArms } from './part-arms.ts';
 import type { Scene } from './scene.ts';
+import { runClothToEdge } from './skin-lobes.ts';
 
 const REGION_OF_MATERIAL = {
   [Material.Background]: Region.Background,
@@ -117,5 +118,6 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     if (regions.data[i] === Region.TorsoSkin && isFace(at)) regions.data[i] = Region.Face;
   });
   partArms(scene, regions);
+  if (evidence.hasTanTop) runClothToEdge(scene, regions);
   return regions;
 }

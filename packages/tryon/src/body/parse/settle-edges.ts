@@ -1,8 +1,8 @@
 import { clamp } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
-import { Region } from '../types.ts';
+import { sample } from '../../raster/resample.ts';
+import type { Field, Mask, Picture } from '../../raster/types.ts';
+import { isArm, Region } from '../types.ts';
 import type { Scene } from './scene.ts';
 
 /** In grid cells: how far an edge may move, and how far round it colours are sampled. */
@@ -17,10 +17,32 @@ const MOST_PULL = 4.8;
 /** A pixel that keeps its label by less than this may still be outvoted by its neighbours. */
 const CLOSE_CALL = 4;
 
-/** One side of an edge: its label, and its mean colour and variance close by. */
+/**
+ * An arm's prompt has a crisp edge where its logits `swing` this far each way, and then holds too:
+ * weakly for the arm, since a rim of old cloth on it shows more than a pixel taken off it.
+ */
+const PROMPT = { swing: 2.5, for: 0.7, against: 5 };
+
+/** What is known of the edges. Labels, rivals and the arms' logits are on the grid. */
+interface Edges {
+  scene: Pick<Scene, 'box' | 'picture'>;
+  labels: Mask;
+  rivals: Uint8Array;
+  arms: Field;
+  photo: Picture;
+  /** The first photo pixel of each column and row of cells, and the end of the last. */
+  columns: number[];
+  rows: number[];
+  settled: Mask;
+  /** Pixels that were a close call, each followed by its other label. */
+  contested: number[];
+}
+
+/** One side of an edge: its mean colour and variance close by. */
 interface Shore {
-  label: number;
-  colour: Rgb;
+  red: number;
+  green: number;
+  blue: number;
   variance: number;
 }
 
@@ -45,19 +67,27 @@ function rivalsOf({ width, height, data }: Mask): Uint8Array {
 }
 
 function shoreAt(
-  { picture }: Scene,
-  labels: Mask,
-  rivals: Uint8Array,
-  cell: number,
+  { scene: { picture }, labels, rivals }: Edges,
+  column: number,
+  row: number,
   label: number,
 ): Shore {
   const { width, height, data } = labels;
-  const [column, row] = [cell % width, Math.floor(cell / width)];
-  let [total, red, green, blue, squares] = [0, 0, 0, 0, 0];
+  let total = 0;
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  let squares = 0;
   for (let y = row - SAMPLE_REACH; y <= row + SAMPLE_REACH; y += 2) {
-    for (let x = column - SAMPLE_REACH; x <= column + SAMPLE_REACH; x += 2) {
+    if (y < 0 || y >= height) continue;
+    // Every other cell of every other row, staggered.
+    for (
+      let x = column - SAMPLE_REACH + (2 - ((y - row) & 2));
+      x <= column + SAMPLE_REACH;
+      x += 4
+    ) {
       const i = y * width + x;
-      if (x < 0 || y < 0 || x >= width || y >= height || data[i] !== label) continue;
+      if (x < 0 || x >= width || data[i] !== label) continue;
       // Cells on the edge itself may be mislabelled, and count only where there are no others.
       const weight = rivals[i] === label ? 1 : 0.01;
       const r = picture.data[4 * i];
@@ -71,16 +101,28 @@ function shoreAt(
     }
   }
   const share = 1 / (total || 1);
-  const colour: Rgb = [red * share, green * share, blue * share];
-  const spread = squares * share - colour[0] ** 2 - colour[1] ** 2 - colour[2] ** 2;
-  return { label, colour, variance: total ? spread + LEAST_VARIANCE : Infinity };
+  const spread = squares * share - (red * red + green * green + blue * blue) * share * share;
+  const variance = total ? spread + LEAST_VARIANCE : Infinity;
+  return { red: red * share, green: green * share, blue: blue * share, variance };
 }
 
-function misfit({ data }: Picture, pixel: number, { colour }: Shore): number {
-  const r = data[4 * pixel] - colour[0];
-  const g = data[4 * pixel + 1] - colour[1];
-  const b = data[4 * pixel + 2] - colour[2];
+function misfit({ data }: Picture, pixel: number, { red, green, blue }: Shore): number {
+  const r = data[4 * pixel] - red;
+  const g = data[4 * pixel + 1] - green;
+  const b = data[4 * pixel + 2] - blue;
   return r * r + g * g + b * b;
+}
+
+function isCrisp({ width, height, data }: Field, column: number, row: number): boolean {
+  let low = 0;
+  let high = 0;
+  for (let y = Math.max(0, row - 3); y <= Math.min(height - 1, row + 3); y += 3) {
+    for (let x = Math.max(0, column - 3); x <= Math.min(width - 1, column + 3); x += 3) {
+      low = Math.min(low, data[y * width + x]);
+      high = Math.max(high, data[y * width + x]);
+    }
+  }
+  return Math.min(high, -low) > PROMPT.swing;
 }
 
 /** How far the cells round one favour `own` over `rival`, from -1 to 1, and how that changes across it. */
@@ -91,7 +133,10 @@ function coarseVote(
   own: number,
   rival: number,
 ) {
-  let [middle, across, down, total] = [0, 0, 0, 0];
+  let middle = 0;
+  let across = 0;
+  let down = 0;
+  let total = 0;
   for (let y = -2; y <= 2; y++) {
     for (let x = -2; x <= 2; x++) {
       const label = data[clamp(row + y, 0, height - 1) * width + clamp(column + x, 0, width - 1)];
@@ -133,47 +178,85 @@ const cellStarts = (cells: number, pixels: number) =>
 /** Face and hair both stay as they are, so the line between them does not matter. */
 const isOnHead = (label: number) => label === Region.Face || label === Region.Hair;
 
-/** Enlarges labels from the grid to the photo, moving each edge to where the colour changes. */
-export function settleEdges(scene: Scene, labels: Mask, photo: Picture): Mask {
-  const { box, width, height } = scene;
-  const rivals = rivalsOf(labels);
-  const [columns, rows] = [cellStarts(width, box.width), cellStarts(height, box.height)];
-  const settled = newMask(photo);
-  const contested: number[] = [];
+const isSkin = (label: number) =>
+  isArm(label) || label === Region.Face || label === Region.TorsoSkin || label === Region.LegSkin;
 
-  const settleCell = (cell: number, column: number, row: number) => {
-    const own = shoreAt(scene, labels, rivals, cell, labels.data[cell]);
-    const rival = shoreAt(scene, labels, rivals, cell, rivals[cell]);
-    const gain = COLOUR_PULL / (own.variance + rival.variance);
-    const vote = coarseVote(labels, column, row, own.label, rival.label);
-    for (let y = rows[row]; y < rows[row + 1]; y++) {
-      const down = ((y + 0.5) * height) / box.height - 0.5 - row;
-      for (let x = columns[column]; x < columns[column + 1]; x++) {
-        const across = ((x + 0.5) * width) / box.width - 0.5 - column;
-        const pixel = (box.top + y) * photo.width + box.left + x;
-        const pull = gain * (misfit(photo, pixel, rival) - misfit(photo, pixel, own));
-        const hold = EDGE_HOLD * (vote.middle + vote.across * across + vote.down * down);
-        const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
-        settled.data[pixel] = isLost ? rival.label : own.label;
-        if (Math.abs(hold + pull) < CLOSE_CALL || isLost)
-          contested.push(pixel, isLost ? own.label : rival.label);
-      }
-    }
-  };
-
-  for (let row = 0, cell = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, cell++) {
-      const label = labels.data[cell];
-      if (rivals[cell] !== label && !(isOnHead(label) && isOnHead(rivals[cell])))
-        settleCell(cell, column, row);
-      else if (label !== Region.Background) {
-        for (let y = rows[row]; y < rows[row + 1]; y++) {
-          const start = (box.top + y) * photo.width + box.left;
-          for (let x = columns[column]; x < columns[column + 1]; x++)
-            settled.data[start + x] = label;
-        }
-      }
+function settleCell(edges: Edges, column: number, row: number, own: number, rival: number): void {
+  const {
+    scene: { box },
+    labels,
+    arms,
+    photo,
+    columns,
+    rows,
+    settled,
+    contested,
+  } = edges;
+  const near = shoreAt(edges, column, row, own);
+  const far = shoreAt(edges, column, row, rival);
+  const gain = COLOUR_PULL / (near.variance + far.variance);
+  const vote = coarseVote(labels, column, row, own, rival);
+  const armSide = isArm(own) && !isSkin(rival) ? 1 : isArm(rival) && !isSkin(own) ? -1 : 0;
+  const isPrompted = armSide !== 0 && isCrisp(arms, column, row);
+  for (let y = rows[row]; y < rows[row + 1]; y++) {
+    const down = ((y + 0.5) * labels.height) / box.height - 0.5 - row;
+    for (let x = columns[column]; x < columns[column + 1]; x++) {
+      const across = ((x + 0.5) * labels.width) / box.width - 0.5 - column;
+      const pixel = (box.top + y) * photo.width + box.left + x;
+      const pull = gain * (misfit(photo, pixel, far) - misfit(photo, pixel, near));
+      let hold = EDGE_HOLD * (vote.middle + vote.across * across + vote.down * down);
+      if (isPrompted)
+        hold +=
+          armSide * clamp(sample(arms, column + across, row + down), -PROMPT.against, PROMPT.for);
+      const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
+      if (isLost) settled.data[pixel] = rival;
+      if (Math.abs(hold + pull) < CLOSE_CALL || isLost) contested.push(pixel, isLost ? own : rival);
     }
   }
-  return smoothed(settled, contested);
+}
+
+/** Gives each pixel of the photo the label of its cell. */
+function enlarge({ scene: { box }, labels, columns, rows, settled }: Edges): void {
+  const line = new Uint8Array(box.width);
+  for (let row = 0; row < labels.height; row++) {
+    for (let column = 0, x = 0; column < labels.width; column++) {
+      for (; x < columns[column + 1]; x++) line[x] = labels.data[row * labels.width + column];
+    }
+    for (let y = rows[row]; y < rows[row + 1]; y++)
+      settled.data.set(line, (box.top + y) * settled.width + box.left);
+  }
+}
+
+/** Enlarges labels from the grid to the photo, moving each edge to where the colour changes. `arms` holds the logits of bare arms. */
+export function settleEdges(
+  scene: Edges['scene'],
+  labels: Mask,
+  arms: Field,
+  photo: Picture,
+): Mask {
+  const { width, height, data } = labels;
+  const rivals = rivalsOf(labels);
+  const [columns, rows] = [
+    cellStarts(width, scene.box.width),
+    cellStarts(height, scene.box.height),
+  ];
+  const edges = {
+    scene,
+    labels,
+    rivals,
+    arms,
+    photo,
+    columns,
+    rows,
+    settled: newMask(photo),
+    contested: [],
+  };
+  enlarge(edges);
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, cell++) {
+      if (rivals[cell] !== data[cell] && !(isOnHead(data[cell]) && isOnHead(rivals[cell])))
+        settleCell(edges, column, row, data[cell], rivals[cell]);
+    }
+  }
+  return smoothed(edges.settled, edges.contested);
 }
