@@ -1,6 +1,7 @@
 // Installs and builds whatever is missing or out of date. Progress goes to stderr.
 import { createHash } from 'node:crypto';
 import {
+  chmodSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -64,6 +65,11 @@ const buildDemoPictures = () =>
     'packages/tryon/src/drawn',
   ]);
 
+const PROGRAMS = {
+  'ar-clothing': 'apps/server/src/cli/main.ts',
+  'engine-child': 'packages/tryon/src/process/engine-child.ts',
+};
+
 export const buildServer = () =>
   step(
     {
@@ -78,22 +84,22 @@ export const buildServer = () =>
       output: 'apps/server/dist',
     },
     async (outdir) => {
-      const { build } = await import('esbuild');
+      // esbuild would turn each top-level `const` into `var`, which slows the engine's pixel loops.
+      const { build } = await import('rolldown');
       const manifest = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+      const installed = Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies });
       rmSync(outdir, { recursive: true, force: true });
-      await build({
-        absWorkingDir: ROOT,
-        entryPoints: {
-          'ar-clothing': 'apps/server/src/cli/main.ts',
-          'engine-child': 'packages/tryon/src/process/engine-child.ts',
-        },
-        external: Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies }),
-        bundle: true,
-        platform: 'node',
-        format: 'esm',
-        target: 'node20',
-        outdir,
-      });
+      for (const [name, input] of Object.entries(PROGRAMS)) {
+        await build({
+          cwd: ROOT,
+          input,
+          external: (id) => installed.some((each) => `${id}/`.startsWith(`${each}/`)),
+          platform: 'node',
+          transform: { target: 'node20' },
+          output: { file: join(outdir, `${name}.js`) },
+        });
+      }
+      chmodSync(join(ROOT, manifest.bin['ar-clothing']), 0o755);
     },
   );
 
