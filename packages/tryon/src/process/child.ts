@@ -8,6 +8,19 @@ import type { Call, CallName, Calls, Reply } from './protocol.ts';
 /** Enough for the API to answer first, and too little to starve a render on a busy machine. */
 const NICENESS = 3;
 
+/**
+ * Settings for Linux's usual allocator, which others ignore. A render makes and drops hundreds of
+ * rasters, and by default each thread's heap would keep its own worst case for good.
+ */
+const ALLOCATOR = [
+  'arena_max=1',
+  // Rasters are recycled within the heap. Only what is larger than this goes back to the system.
+  `mmap_threshold=${8 * 2 ** 20}`,
+  `trim_threshold=${128 * 2 ** 20}`,
+  // Large pages make fresh memory, and the models' passes over it, quicker.
+  'hugetlb=1',
+].map((setting) => `glibc.malloc.${setting}`);
+
 /** One run of the engine's process, seen from its parent. It takes one call at a time. */
 export interface Child {
   isAlive(): boolean;
@@ -20,6 +33,7 @@ export function forkChild({ weightsDir }: EngineOptions): Child {
     new URL('./engine-child.js', import.meta.url),
     weightsDir ? [weightsDir] : [],
     {
+      env: { GLIBC_TUNABLES: ALLOCATOR.join(':'), ...process.env },
       serialization: 'advanced',
       // The model runtimes print notices, which must stay out of the parent's own output.
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

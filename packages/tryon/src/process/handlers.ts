@@ -16,7 +16,7 @@ export type Handlers = {
   [Name in CallName]: (input: Calls[Name]['input']) => Promise<Calls[Name]['output']>;
 };
 
-/** A body with its derived fields takes about 15 MB, and a garment about 4 MB. */
+/** A body with its derived fields takes about 13 MB, and a garment up to 4 MB. */
 const REMEMBERED = { bodies: 6, garments: 8 };
 /** Full colour resolution keeps thin coloured lettering sharp. */
 const JPEG = { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false };
