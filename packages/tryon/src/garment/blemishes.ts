@@ -1,4 +1,5 @@
-import { add, point, type Point, subtract } from '../geometry/point.ts';
+import { add, type Pair, point, type Point, SIDES, subtract } from '../geometry/point.ts';
+import { resample } from '../geometry/polyline.ts';
 import { boundsOf, boxAround, paste } from '../raster/box.ts';
 import {
   type Component,
@@ -6,17 +7,19 @@ import {
   maskOfPieces,
   overlaps,
   piecesOf,
+  shareIn,
 } from '../raster/components.ts';
 import { invert, newMask } from '../raster/create.ts';
 import { lumaAt, type Rgb } from '../raster/lab.ts';
 import { close, dilate, erode, open } from '../raster/morphology.ts';
+import { indexAt } from '../raster/resample.ts';
 import { medianOver } from '../raster/runs.ts';
 import { intersection, subset, union, without } from '../raster/sets.ts';
 import type { Mask, Picture, Size } from '../raster/types.ts';
 import type { Flat } from './cutout/straighten.ts';
 import { paletteOf } from './palette.ts';
 import { patchOver } from './patch.ts';
-import type { TorsoShape } from './types.ts';
+import type { Tube, UpperShape } from './types.ts';
 
 // Lengths are shares of the chest's whole width, from the neckline's lowest point.
 /** A label lies within these, is at least this wide, and has a colour this rare in the garment. */
@@ -29,6 +32,8 @@ const DEEP_SHADE = 0.65;
 const SLENDER = 2;
 /** It holds this share of all that has the ground's colour there. */
 const ALONE = 0.55;
+/** A chink lies this near a sleeve's inner edge, which is traced by so many points, and is at least this high. */
+const CHINK = { reach: 0.06, points: 100, height: 0.04 };
 /** In 8-bit levels: ground seen through it is shaded by at most this. */
 const SHADE = 30;
 /** In pixels: a blemish blurs this far into the cloth. */
@@ -40,16 +45,52 @@ interface Neck {
   chest: number;
 }
 
-/** The picture without what shows near the neck of a flat-lay and not when the garment is worn. */
+/** The picture without what shows in a flat-lay and not when the garment is worn. */
 export function withoutBlemishes(
   { picture, ground }: Flat,
   cloth: Mask,
-  { neckFront, seam }: TorsoShape,
+  { torso, sleeves }: UpperShape,
 ): Picture {
+  const { neckFront, seam } = torso;
   const neck = { neckFront, chest: seam.right[0].x - seam.left[0].x };
-  const label = findLabel(picture, cloth, neck);
-  const blemishes = ground ? union(label, findKeyhole(picture, cloth, neck, ground)) : label;
-  return patchOver(picture, dilate(blemishes, BLUR), cloth);
+  const found = [findLabel(picture, cloth, neck)];
+  if (ground) found.push(findKeyhole(picture, cloth, neck, ground));
+  if (ground && sleeves) found.push(findChinks(picture, cloth, sleeves, neck.chest, ground));
+  return patchOver(picture, dilate(union(...found), BLUR), cloth);
+}
+
+const looksLike =
+  (ground: Rgb, { data }: Picture, within: number) =>
+  (i: number) =>
+    ground.every((level, c) => Math.abs(data[4 * i + c] - level) < within);
+
+/** Ground that shows between a sleeve and the body, in a chink too small to have been cut out. */
+function findChinks(
+  picture: Picture,
+  cloth: Mask,
+  sleeves: Pair<Tube>,
+  chest: number,
+  ground: Rgb,
+): Mask {
+  const edges = newMask(cloth);
+  for (const side of SIDES)
+    for (const p of resample(sleeves[side].inner, CHINK.points))
+      edges.data[indexAt(edges, p)] = 255;
+  const beside = dilate(edges, CHINK.reach * chest);
+  const pale = subset(
+    intersection(erode(cloth, 2), dilate(beside, BLUR)),
+    looksLike(ground, picture, 2 * SHADE),
+  );
+  // A stripe or a pale cloth runs on, away from the sleeve's edge.
+  return keepComponents(pale, (part) => {
+    const height = part.runs[part.runs.length - 1].y - part.runs[0].y + 1;
+    return (
+      shareIn(part, beside) === 1 &&
+      part.area > height &&
+      height > CHINK.height * chest &&
+      height ** 2 > SLENDER * part.area
+    );
+  });
 }
 
 function zoneOf(
@@ -90,8 +131,7 @@ export function findLabel(picture: Picture, cloth: Mask, neck: Neck): Mask {
 function findKeyhole(picture: Picture, cloth: Mask, neck: Neck, ground: Rgb): Mask {
   const zone = zoneOf(cloth, neck, KEYHOLE);
   const { x, y } = neck.neckFront;
-  const isGround = (i: number) =>
-    ground.every((level, c) => Math.abs(picture.data[4 * i + c] - level) < SHADE);
+  const isGround = looksLike(ground, picture, SHADE);
   const patches = piecesOf(subset(intersection(cloth, zone.mask(2)), isGround)).filter(({ runs }) =>
     runs.some((run) => run.y < y + KEYHOLE.near * zone.chest && zone.has(run.from, run.y)),
   );

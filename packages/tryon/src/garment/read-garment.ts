@@ -47,7 +47,7 @@ export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut):
   if (shape.hangsFrom === 'waist')
     return { cut, texture: makeTexture(lined, panels), panels, shape };
   const texture = makeTexture(
-    withoutBlemishes({ ...flat, picture: lined }, cloth, shape.torso),
+    withoutBlemishes({ ...flat, picture: lined }, cloth, shape),
     panels,
     flat.cords,
   );

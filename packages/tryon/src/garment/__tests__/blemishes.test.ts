@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { point } from '../../geometry/point.ts';
-import { AXIS, mirrored, readOnWhite, TEE, TEE_HALF } from './flat-lay.ts';
+import { AXIS, LONG_TOP, mirrored, readOnWhite, TEE, TEE_HALF } from './flat-lay.ts';
 
 const BLUE_TEE = mirrored(TEE_HALF, '#4466aa');
 const KEYHOLE = '<ellipse cx="384" cy="255" rx="5" ry="28" fill="#fff"/>';
@@ -29,4 +29,12 @@ it('carries a print across a keyhole', async () => {
   ]);
 
   expect([on, off]).toEqual([0xaa, 0x44]);
+});
+
+it('covers a chink of ground between a sleeve and the body', async () => {
+  const half = 'M383 215 Q440 215 455 150 L560 190 Q620 230 625 500 V800 H555 L545 770 V790 H383Z';
+  const chink = '<ellipse cx="547" cy="520" rx="4" ry="30" fill="#fff"/>';
+  const { colourAt } = await readOnWhite(mirrored(half, '#4466aa'), chink, LONG_TOP);
+
+  expect(colourAt(point(547, 520))).toEqual([0x44, 0x66, 0xaa]);
 });
