@@ -90,3 +90,15 @@ it('goes in at the wrist of a hand that rests on the back of the hip', () => {
   expect(isCloth(colourAt(picture, point(240 - 43, y)))).toBe(true);
   expect(isCloth(colourAt(picture, point(240 - 52, y + 14)))).toBe(false);
 });
+
+it('brings a cropped top down to the waistband that an open jacket shows', () => {
+  const body = repainted(dummyBody({ raise: 0.9 }), (region, { x, y }) => {
+    if (y < 262 || y > 330 || region === Region.Background || Math.abs(x - 240) > 46) return [];
+    return Math.abs(x - 240) < 16
+      ? [Region.LowerCloth, COLOURS.trousers]
+      : [Region.UpperCloth, COLOURS.top];
+  });
+  const picture = dress(body, dummyGarment({ length: 'waist', hemY: 170 }));
+  expect(isCloth(colourAt(picture, point(240, 260)))).toBe(true);
+  expect(isCloth(colourAt(picture, point(240, 280)))).toBe(false);
+});

@@ -35,8 +35,8 @@ const SLEEVE_RADII = 1.3;
 /** Thighs count as spread at this many times the width of the hips. */
 const SPREAD_THIGHS = 1.3;
 
-/** The depth at which the worn top ends. */
-function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
+/** The depths at which the worn top ends: where it is shortest, as in an open jacket's front, and longest. */
+function wornTopDepths(body: Body, { trunk, arms }: Figure): number[] {
   const isSleeve = (p: Point) =>
     SIDES.some((side) => {
       const { position, radii } = locate(arms[side], p);
@@ -56,7 +56,7 @@ function wornTopDepth(body: Body, { trunk, arms }: Figure): number {
         return regionAt(body, p) === Region.UpperCloth && !isSleeve(p);
       }) ?? 0,
   );
-  return quantile(bottoms, 0.9);
+  return [quantile(bottoms, 0.2), quantile(bottoms, 0.9)];
 }
 
 const hasHandInPocket = ({ arms }: Figure) => SIDES.some((side) => arms[side].endsInPocket);
@@ -87,7 +87,7 @@ export function chooseHem(
   const drop = length === 'hip' ? FULL_HIPS.drop * fullness : 0;
   const [highest, lowest] = [depthOfLevel(trunk, from), depthOfLevel(trunk, to + drop)];
   const isHitched = length === 'hip' && ridesUp(figure, highest, lowest);
-  const worn = [wornTopDepth(body, figure)];
+  const worn = wornTopDepths(body, figure);
   if (kind === 'dress')
     worn.push(depthOfLevel(trunk, Math.max(body.wornHem.left, body.wornHem.right)));
   const declared = clamp(natural, highest, lowest);
