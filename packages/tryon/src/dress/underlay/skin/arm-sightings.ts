@@ -8,7 +8,7 @@ import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
 import type { Figure, Limb } from '../../figure/types.ts';
 import { edgesAt, MOST_COVERED } from '../limb-gauge.ts';
-import { ARM, usualRadius } from './anatomy.ts';
+import { ARM, POSITIONS, usualRadius } from './anatomy.ts';
 
 /** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it and bares one edge `early`. */
 const MEASURED = { length: 0.4, slant: 0.15, early: 0.2 };
@@ -18,12 +18,17 @@ const HAND = { from: 1.8, measured: 0.1 };
 const FURTHEST_EDGE = 0.32;
 /** In spans: how far an edge may stand out from its usual place along the measured stretch. */
 const MOST_SWELL = 0.025;
-/** In spans: the width of the clothed waist, at its `level`, that goes with an average arm. */
-const WAIST = { width: 1.08, level: -0.35 };
+/** In spans: the widths of the clothed waist and thighs, at their levels, that go with an average arm. */
+const TRUNK = [
+  { width: 1.08, level: -0.35 },
+  { width: 1.02, level: 0.3 },
+];
 /** An arm is from this much thinner to this much thicker than the average. */
 export const STOUTNESS = { least: 0.9, most: 1.6 };
 /** An elbow's crook reaches this many `spans` along each bone when it is bent square. An edge there lies at most `lopsided` times as far out as the other. */
 const CROOK = { spans: 0.15, lopsided: 1.3 };
+/** In spans: an arm that is out of sight lies at least this far inside the outline. */
+const BEHIND_OUTLINE = 0.008;
 /** In spans: the thickness of a sleeve. */
 const SLEEVE = 0.014;
 
@@ -74,17 +79,22 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
   }));
 }
 
-/** The outer edge of an arm that the worn top half hides, wherever it shows further down. */
-export const glimpses = (body: Body, arm: Limb, side: Side): Sighting[] =>
-  steps(0, 2, 81)
-    .filter((position) => position > body.wornSleeve[side] + MEASURED.length)
-    .flatMap((position) => {
-      const { centre, out } = frameAt(arm, position);
-      const reach = steps(0, FURTHEST_EDGE * body.span, 60).findLast(
-        (length) => regionAt(body, stepFrom(centre, out, length)) === ARM_REGION[side],
-      );
-      return reach === undefined ? [] : { position, reach };
-    });
+/**
+ * The outer edge of an arm that the worn top half hides, wherever it shows further down. Where it
+ * does not, it lies inside the person's outline.
+ */
+export const glimpses = (body: Body, arm: Limb, side: Side, most: number): Sighting[] =>
+  POSITIONS.filter((position) => position > body.wornSleeve[side] + MEASURED.length).flatMap((position) => {
+    const { centre, out } = frameAt(arm, position);
+    const reaches = steps(-FURTHEST_EDGE * body.span, FURTHEST_EDGE * body.span, 100);
+    const found = reaches.map((reach) => regionAt(body, stepFrom(centre, out, reach)));
+    const [skin, outline] = [
+      reaches[found.lastIndexOf(ARM_REGION[side])],
+      reaches[found.findLastIndex((region) => region !== Region.Background)] - BEHIND_OUTLINE * body.span,
+    ];
+    if (skin !== undefined) return { position, reach: skin };
+    return outline < most ? { position, reach: outline } : [];
+  });
 
 /** An arm that never comes out of its sleeve has gone behind the trunk where the worn top is narrowest. */
 export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sighting {
@@ -108,10 +118,13 @@ export function girthsPastCuff(body: Body, arm: Limb, side: Side): number[] {
   });
 }
 
-/** How much thicker than the average the waist is. */
-export function girthOfWaist({ span }: Body, { trunk }: Figure): number {
-  const { reach } = sliceAt(trunk, depthOfLevel(trunk, WAIST.level));
-  return clamp((reach.left + reach.right) / (WAIST.width * span), STOUTNESS.least, STOUTNESS.most);
+/** How much thicker than the average the trunk is, where its clothes are least bulky. */
+export function girthOfTrunk({ span }: Body, { trunk }: Figure): number {
+  const girths = TRUNK.map(({ width, level }) => {
+    const { reach } = sliceAt(trunk, depthOfLevel(trunk, level));
+    return (reach.left + reach.right) / (width * span);
+  });
+  return clamp(Math.min(...girths), STOUTNESS.least, STOUTNESS.most);
 }
 
 /** Far from any bare skin, the arm lies in the middle of its sleeve. */

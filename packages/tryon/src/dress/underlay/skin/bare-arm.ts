@@ -11,7 +11,7 @@ import { ARM, POSITIONS, usualRadius, usualReach, WRIST } from './anatomy.ts';
 import {
   behindTop,
   belowCuff,
-  girthOfWaist,
+  girthOfTrunk,
   girthsPastCuff,
   glimpses,
   insideSleeve,
@@ -74,12 +74,12 @@ function sightArm(body: Body, figure: Figure, side: Side) {
 
 type SightedArm = ReturnType<typeof sightArm>;
 
-/** Both arms are as stout as those that show, or else as the waist. */
+/** Both arms are as stout as those that show, or else as the trunk. */
 function girthOf(body: Body, figure: Figure, arms: SightedArm[]): number {
   const girths = arms.flatMap(({ isNarrow, arm, side }) =>
     isNarrow ? [] : girthsPastCuff(body, arm, side).slice(0, GIRTH.cuts),
   );
-  if (girths.length < GIRTH.cuts / 2) return girthOfWaist(body, figure);
+  if (girths.length < GIRTH.cuts / 2) return girthOfTrunk(body, figure);
   return clamp(quantile(girths, 0.6), STOUTNESS.least, STOUTNESS.most);
 }
 
@@ -104,7 +104,7 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
   ];
   const outerPastCuff = (): Sighting[] => {
     if (outer.length > 0)
-      return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side)] : outer;
+      return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side, atCuff.outer)] : outer;
     if (isSeen) return [{ position: cuff + 0.05, reach: radius }];
     if (isCutOff) return [insideSleeve(body, arm, girth, 'outer', Math.min(cuff, 2))];
     return [behindTop(body, arm, side, WIDTH.hidden * radius)];

@@ -3,6 +3,7 @@ import { type Body, Region } from '../../../body/types.ts';
 import { SIDES } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
 import { bump, smoothstep } from '../../../geometry/scalar.ts';
+import { blur } from '../../../raster/blur.ts';
 import { boxAround } from '../../../raster/box.ts';
 import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
 import type { Rgb } from '../../../raster/lab.ts';
@@ -30,6 +31,8 @@ import { softRegions } from './soft-regions.ts';
 
 /** In spans below the skin: a line of stitches darkens the under-layer by this share. */
 const STITCHES = { at: 0.022, width: 0.005, shade: 0.09 };
+/** Against a window or the sky, skin within `width` spans of its outline catches up to this much more light, from so many `cells` round. */
+const RIM_LIGHT = { width: 0.06, gain: 6, cells: 3 };
 /** In spans: the person's outline is smoothed this much. */
 const OUTLINE_SOFTNESS = 0.025;
 
@@ -44,6 +47,7 @@ interface UpperBody {
   lamp: SkinLamp;
   underLayer: Rgb;
   softBackdrop: Coarse;
+  dazzle: Coarse | undefined;
   isOpen: (x: number, y: number) => boolean;
 }
 
@@ -77,6 +81,8 @@ function paintUpperBody(upper: UpperBody, x: number, y: number): Paint | undefin
     sureness = smoothstep(painted.end, painted.end - OVERLAP / 2, position);
   }
   if (!part) return undefined;
+  const rim = smoothstep(RIM_LIGHT.width * upper.span, 0, part.depth);
+  if (upper.dazzle && rim > 0) part.form.light *= 1 + RIM_LIGHT.gain * rim * rim * coarseAt(upper.dazzle, x, y);
   return {
     colour: colourOf(upper, part),
     // Neck and shoulders never stand out past the clothed outline.
@@ -104,6 +110,7 @@ export function upperBodyPainter(
     lamp: skinLamp(body, scene),
     underLayer,
     softBackdrop: softBackdropOf(body),
+    dazzle: scene.dazzle && { ...scene.dazzle, ...blur(scene.dazzle, RIM_LIGHT.cells) },
     isOpen: openingTest(request),
   };
   const extent = [

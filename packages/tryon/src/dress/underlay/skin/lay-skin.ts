@@ -8,7 +8,7 @@ import { union, without } from '../../../raster/sets.ts';
 import type { Mask } from '../../../raster/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
-import { backdropBrush } from '../fill/backdrop.ts';
+import { backdropBrush, rimOf } from '../fill/backdrop.ts';
 import { type Lattice, newLattice, paintOn } from './lattice.ts';
 import type { Paint, Painter } from './painter.ts';
 import {
@@ -25,8 +25,6 @@ import { grainAt, textureOf } from './texture.ts';
 
 /** In pixels: skin is painted this far under the new cloth's edge. */
 const UNDER_EDGE = 3;
-/** In spans: backdrop this near a painted limb still has the real limb's edge in it. */
-const FRINGE = 0.03;
 /** In spans: skin is modelled on cells of this size. */
 const CELL = 0.013;
 
@@ -97,20 +95,16 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const isBackdrop = region === Region.Background;
   if (!isBackdrop && !isSkin(region)) return;
   const seam = seamOn(region) * span;
-  const share = smoothstep(
-    seam,
-    (isBackdrop ? SEAM.outline : SEAM.whole) * seam,
-    awayAt(work.away, x, y),
-  );
+  const share = smoothstep(seam, SEAM.whole * seam, awayAt(work.away, x, y));
   const paint = share > 0 && paintOn(work.lattice, x, y);
   if (!paint || paint.sureness === 0 || !covers(paint, region)) return;
   const alpha = smoothstep(-work.softness, work.softness, paint.depth);
   // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
   const sticksOut = isBackdrop
-    ? (paint.limb ?? paint.trims) !== undefined && paint.depth > -FRINGE * span
+    ? (paint.limb ?? paint.trims) !== undefined && paint.depth > -rimOf(span)
     : paint.trims === region;
   if (alpha < 1 && sticksOut) {
-    work.erase(i, Math.min(1, 2 * share) * paint.sureness * (1 - alpha));
+    work.erase(i, share * paint.sureness * (1 - alpha));
     work.canvas.backdrop.data[i] = 255;
   }
   // Real skin is never covered by the under-layer.

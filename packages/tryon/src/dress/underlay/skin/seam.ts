@@ -12,9 +12,9 @@ import type { Paint, PaintAt } from './painter.ts';
 
 /**
  * In spans: real skin this near old cloth lies in its shadow, on the `neck` and on a `limb`. It is
- * painted over, wholly within the share `whole` of that distance, and its outline within the share `outline`.
+ * painted over, wholly within the share `whole` of that distance.
  */
-export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25, outline: 0.7 };
+export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
 /** In spans: painted skin is compared with real skin on cells of this size, and follows it about as far as `carry`. */
 const MATCH = { cell: 0.022, carry: 0.18 };
 /** Real skin is trusted from this share of its seam outwards. */
@@ -23,6 +23,8 @@ const TRUSTED = 0.65;
 const MOST_TINT = 40;
 /** As shares of the paint: real skin that is darker than this lies in a shadow that the paint does not follow. */
 const GAIN = { least: -0.35, most: 0.8 };
+/** In spans: the painted outline moves this far at `most` to meet the real one, and follows it about as far as `carry`. */
+const OUTLINE = { most: 0.07, carry: 0.12 };
 /** In pixels: real skin is clear of its edge by this much, and is averaged over as much. */
 const CLEAR = 2;
 
@@ -71,20 +73,39 @@ function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: numbe
   return gains.map((gain) => followed * gain);
 }
 
-function withGains(paint: Paint | undefined, gains: Field[], column: number, row: number) {
-  for (let k = 0; paint && k < 3; k++)
+/** In pixels: how far the paint must swell to meet the real limb's outline, if that crosses the cell which starts at a pixel. */
+function swellAt(paintAt: PaintAt, { regions, span }: Body, x: number, y: number, step: number) {
+  const { width, data } = regions;
+  for (let n = 0; n < 2 * step; n++) {
+    const [right, down] = n < step ? [1, 0] : [0, 1];
+    const [edgeX, edgeY] = [x + right * (n % step), y + down * (n % step)];
+    const i = edgeY * width + edgeX;
+    const next = i + right + down * width;
+    const limb = data[i] === Region.Background ? data[next] : data[next] === Region.Background && data[i];
+    if (!limb || !isSkin(limb)) continue;
+    const paint = paintAt(edgeX, edgeY);
+    if (paint?.trims !== limb || paint.sureness === 0) return undefined;
+    return Math.abs(paint.depth) < OUTLINE.most * span ? (data[i] === limb ? 0.5 : -0.5) - paint.depth : undefined;
+  }
+  return undefined;
+}
+
+function corrected(paint: Paint | undefined, gains: Field[], swells: Field, column: number, row: number) {
+  if (!paint) return undefined;
+  for (let k = 0; k < 3; k++)
     paint.colour[k] *= 1 + (1 - paint.clothed) * sample(gains[k], column, row);
+  paint.depth += sample(swells, column, row);
   return paint;
 }
 
-/** The paint, lightened and tinted as smoothly as can be so that it meets the real skin all round. */
+/** The paint, lightened, tinted and swollen as smoothly as can be so that it meets the real skin all round. */
 export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Away): PaintAt {
   const { regions, span } = body;
   const { left, top, width, height } = away.box;
   const step = Math.ceil(MATCH.cell * span);
   const cells = { width: Math.ceil(width / step), height: Math.ceil(height / step) };
-  const gains = [0, 1, 2].map(() => newField(cells));
-  const [pinned, free] = [newMask(cells), newMask(cells)];
+  const [swells, ...gains] = [0, 1, 2, 3].map(() => newField(cells));
+  const [free, onSkin, onOutline] = [0, 1, 2].map(() => newMask(cells));
   for (let y = top, cell = 0; y < top + height; y += step) {
     for (let x = left; x < left + width; x += step, cell++) {
       const region = regions.data[y * regions.width + x];
@@ -92,12 +113,16 @@ export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Aw
       const apart = awayAt(away, x, y);
       if (apart > seam + step) continue;
       free.data[cell] = 255;
-      const gain = apart > TRUSTED * seam && isSkin(region) && gainAt(paintAt, body, gone, x, y);
+      if (apart < TRUSTED * seam) continue;
+      const swell = swellAt(paintAt, body, x, y, step);
+      if (swell !== undefined) [swells.data[cell], onOutline.data[cell]] = [swell, 255];
+      const gain = isSkin(region) && gainAt(paintAt, body, gone, x, y);
       if (!gain) continue;
       for (let k = 0; k < 3; k++) gains[k].data[cell] = gain[k];
-      pinned.data[cell] = 255;
+      onSkin.data[cell] = 255;
     }
   }
-  stretchMembrane(gains, pinned, free, (MATCH.carry * span) / step);
-  return (x, y) => withGains(paintAt(x, y), gains, (x - left) / step, (y - top) / step);
+  stretchMembrane(gains, onSkin, free, (MATCH.carry * span) / step);
+  stretchMembrane([swells], onOutline, free, (OUTLINE.carry * span) / step);
+  return (x, y) => corrected(paintAt(x, y), gains, swells, (x - left) / step, (y - top) / step);
 }

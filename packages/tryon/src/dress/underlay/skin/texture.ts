@@ -14,8 +14,8 @@ const TILE = 128;
  */
 const BANDS = [
   { size: 0.6, reach: 1, most: 1.1, gain: 1.5 },
-  { size: 1.4, reach: 3, most: 1.5, gain: 0.7 },
-  { size: 4, reach: 8, most: 1.8, gain: 0.4 },
+  { size: 1.4, reach: 3, most: 1.5, gain: 0.6 },
+  { size: 4, reach: 8, most: 1.8, gain: 0.3 },
 ];
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 97;

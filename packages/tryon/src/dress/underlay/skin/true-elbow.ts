@@ -42,6 +42,16 @@ function middleOf(body: Body, arm: Bones, side: Side, from: number, to: number) 
   return [{ way: frameAt(arm, from).out, by, radius: width / 2 }];
 }
 
+/** Where a cuff hides most of the upper arm's width, the edge on the outside of the bend may still show. */
+function backOfArm(body: Body, arm: Bones, side: Side, radius: number): Pull[] {
+  const [edge, sign] = bendOf(arm).inside === 'inner' ? (['outer', 1] as const) : (['inner', -1] as const);
+  const reaches = steps(0.75, 1, 8).flatMap((position) => {
+    const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.4 * body.span)?.[edge];
+    return found?.stoppedBy === Region.Background ? found.reach : [];
+  });
+  return reaches.length < 2 ? [] : [{ way: frameAt(arm, 0).out, by: sign * (median(reaches) - radius) }];
+}
+
 function pointOfElbow(body: Body, arm: Bones, side: Side, elbow: Point, radius: number): Pull[] {
   if (bendOf(arm).angle < POINT.bend) return [];
   const way = unit(subtract(frameAt(arm, 0).along, frameAt(arm, 2).along));
@@ -66,14 +76,14 @@ function moveFor(pulls: Pull[], most: number): Point {
 export function withTrueElbow(body: Body, arm: Arm, side: Side): Arm {
   const cuff = body.wornSleeve[side];
   const most = MOST_MOVED * body.span;
-  const middles = [
-    ...middleOf(body, arm, side, Math.max(0.5, cuff + 0.06), 0.92),
-    ...middleOf(body, arm, side, Math.max(1.12, cuff + 0.06), 1.45),
-  ];
-  if (middles.length === 0) return arm;
+  const upper = middleOf(body, arm, side, Math.max(0.5, cuff + 0.06), 0.92);
+  const seen = [...upper, ...middleOf(body, arm, side, Math.max(1.12, cuff + 0.06), 1.45)];
+  if (seen.length === 0) return arm;
+  const { radius } = seen[0];
+  const middles = upper.length > 0 ? seen : [...seen, ...backOfArm(body, arm, side, radius)];
   const [shoulder, guessed, wrist] = arm.joints;
   const centred = add(guessed, moveFor(middles, most));
   const inside = regionAt(body, centred) === ARM_REGION[side] ? centred : guessed;
-  const pulls = [...middles, ...pointOfElbow(body, arm, side, inside, middles[0].radius)];
+  const pulls = [...middles, ...pointOfElbow(body, arm, side, inside, radius)];
   return { ...arm, joints: [shoulder, add(guessed, moveFor(pulls, most)), wrist] };
 }
