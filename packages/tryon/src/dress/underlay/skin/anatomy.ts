@@ -19,7 +19,7 @@ export interface Mark {
 }
 
 /** An average bare limb: how far each edge lies from its bones, in spans, and the marks on it. */
-interface Anatomy {
+export interface Anatomy {
   at: number[];
   outer: number[];
   inner: number[];
@@ -51,37 +51,10 @@ export const ARM: Anatomy = {
   ],
 };
 
-export const LEG: Anatomy = {
-  at: [0, 0.5, 0.85, 1, 1.1, 1.28, 1.42, 1.65, 1.88, 2],
-  outer: [0.29, 0.235, 0.175, 0.16, 0.158, 0.18, 0.165, 0.118, 0.09, 0.1],
-  inner: [0.26, 0.225, 0.182, 0.17, 0.143, 0.16, 0.165, 0.105, 0.085, 0.1],
-  marks: [
-    // The thigh's two muscles above the knee.
-    { at: [0.6, 0.3], size: [0.22, 0.5], height: 0.12 },
-    { at: [0.82, -0.45], size: [0.1, 0.4], height: 0.16, flush: -0.3 },
-    // The kneecap, the hollows beside it, and the fold below.
-    { at: [0.99, 0.05], size: [0.05, 0.4], height: 0.13, shade: 0.04, flush: 0.8 },
-    { at: [0.96, 0.62], size: [0.08, 0.2], height: -0.08, shade: 0.07 },
-    { at: [1.02, -0.5], size: [0.06, 0.22], slant: 3, height: -0.08, shade: 0.09 },
-    { at: [1.08, 0.05], size: [0.025, 0.5], shade: 0.07, flush: 0.4 },
-    // The shin bone, the calf beside it, and the ankle bones.
-    { at: [1.45, 0.05], size: [0.32, 0.25], slant: -0.3, height: 0.1, flush: -0.3 },
-    { at: [1.36, -0.65], size: [0.14, 0.3], height: 0.12 },
-    { at: [1.52, -0.45], size: [0.17, 0.22], slant: -1.4, height: -0.07, shade: 0.08 },
-    { at: [2, -0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
-    { at: [2.03, 0.7], size: [0.04, 0.3], height: 0.15, flush: 0.4 },
-    // Less light reaches the inside of the leg.
-    { at: [0.9, -1], size: [0.8, 0.55], shade: 0.13 },
-    // Legs are less ruddy than the face that gives them their tone.
-    { at: [1.2, 0], size: [4, 9], flush: -0.5 },
-  ],
-};
-
 /** Where the edges of a painted limb are given. */
 export const POSITIONS = steps(0, 2, 81);
-/** Where an arm and a leg are narrowest. */
+/** Where an arm is narrowest. */
 export const WRIST = 1.92;
-export const ANKLE = 1.88;
 
 /** In spans. */
 export const usualReach = (limb: Anatomy, edge: Edge, position: number): number =>

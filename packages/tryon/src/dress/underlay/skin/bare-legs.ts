@@ -1,6 +1,6 @@
 import { type Body, Region } from '../../../body/types.ts';
 import { between, type Pair, type Side, SIDES } from '../../../geometry/point.ts';
-import { clamp, smoothstep } from '../../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate, median, smoothSeries, steps } from '../../../geometry/series.ts';
 import { boxAround } from '../../../raster/box.ts';
 import { coarseAt } from '../../../raster/coarse.ts';
@@ -14,7 +14,9 @@ import { oncePerBody } from '../../once-per-body.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import { edgesAt, limbGauge, type LimbPlace, MOST_COVERED } from '../limb-gauge.ts';
 import { mixRgb } from '../pixels.ts';
-import { ANKLE, LEG, POSITIONS, usualRadius, usualReach } from './anatomy.ts';
+import { POSITIONS, usualRadius, usualReach } from './anatomy.ts';
+import { ANKLE, LEG } from './leg-anatomy.ts';
+import { legLights } from './leg-light.ts';
 import { limbColours } from './limb-colours.ts';
 import type { Painter } from './painter.ts';
 import { softRegions } from './soft-regions.ts';
@@ -25,8 +27,12 @@ const MID_THIGH = 0.5;
 const GIRTH = { least: 0.72, most: 1.55 };
 /** In spans: the width of the hips that go with average legs. */
 const HIPS = 1.08;
-/** How dark the leg is just under the new hem, near the floor, and inside the shoe. */
-const SHADOW = { hem: 0.12, floor: 0.07, shoe: 0.6 };
+/** How dark the leg is inside the shoe. */
+const IN_SHOE = 0.6;
+/** Legs see less sun than the face and hands that give them their hue: they keep this share of any saturation above `most`. */
+const SATURATION = { most: 0.3, kept: 0.55 };
+/** They are this `share` of the way to the usual hue, whose `green` lies so far from its blue to its red. */
+const HUE = { green: 0.42, share: 0.6 };
 /** Where the real ankle or the top of the shoe is looked for. */
 const SHOE_TOPS = steps(1.85, 2.15, 11);
 /** In spans: the least radius of an ankle. */
@@ -34,7 +40,7 @@ const LEAST_ANKLE = 0.075;
 /** In spans: the furthest that a leg's edge is steered to meet the real one. */
 const MOST_STEERED = 0.14;
 /** Knee and calf stand out less on a stout leg, so its outline gets more passes of smoothing. */
-const SMOOTHING = { girth: [1, 1.5], passes: [6, 70] };
+const SMOOTHING = { girth: [1, 1.5], passes: [3, 70] };
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.4;
 /** In spans: how far the shade inside a shoe reaches up the ankle. */
@@ -113,6 +119,15 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
   return { ...bones, outer: edgeOf('outer'), inner: edgeOf('inner') };
 }
 
+/** Skin's colour as it is on legs, from that of the face and hands. */
+function onLeg([red, green, blue]: Rgb): Rgb {
+  const chroma = Math.max(1, red - blue);
+  const turned: Rgb = [red, mix(green, blue + HUE.green * chroma, HUE.share), blue];
+  const grey = 0.5 * (red + green);
+  const lost = (1 - SATURATION.kept) * Math.max(0, 1 - (SATURATION.most * red) / chroma);
+  return mixRgb(turned, [grey, grey, grey], lost);
+}
+
 /** The legs as they would be without the worn trousers or skirt. */
 export function legPainter(
   { body, figure, scene, fit }: UnderlayRequest,
@@ -121,22 +136,24 @@ export function legPainter(
   const { photo, span, pose } = body;
   const worn = measureLegs(body, figure);
   const girth = girthOf(body, figure, worn);
+  const lights = legLights(body, worn, fit.hem);
   const nearFirst = SIDES.toSorted((a, b) => pose.knee[a].z - pose.knee[b].z);
   const legs = nearFirst.map((side) => {
     const limb = bareLeg(body, side, worn[side], girth);
     const colours = limbColours(
       body,
       limb,
-      { region: Region.LegSkin, hem: body.wornHem[side], marks: LEG.marks },
+      { region: Region.LegSkin, hem: body.wornHem[side], marks: LEG.marks, reached: lights[side] },
       scene,
     );
-    return { joints: limb.joints, placeOf: limbGauge(limb), colours };
+    return {
+      joints: limb.joints,
+      placeOf: limbGauge(limb),
+      colours:
+        body.wornHem[side] < MOST_COVERED ? colours : (place: LimbPlace) => onLeg(colours(place)),
+    };
   });
   const shoes = shoeShadowOf(body);
-  const shadowOn = ({ position }: LimbPlace, x: number, y: number) =>
-    SHADOW.floor * smoothstep(0.6, 2.1, position) +
-    SHADOW.hem * smoothstep(fit.hem + 0.22, fit.hem, position) +
-    SHADOW.shoe * coarseAt(shoes, x, y);
   return {
     box: boxAround(
       legs.flatMap(({ joints }) => joints),
@@ -150,7 +167,7 @@ export function legPainter(
       if (place.depth < -0.12 * span || place.position > 2 + INTO_SHOE) return undefined;
       const isBare = place.position > MID_THIGH;
       const colour = isBare
-        ? mixRgb(legs[isNear ? 0 : 1].colours(place), [0, 0, 0], shadowOn(place, x, y))
+        ? mixRgb(legs[isNear ? 0 : 1].colours(place), [0, 0, 0], IN_SHOE * coarseAt(shoes, x, y))
         : mixRgb(underLayer, [0, 0, 0], 0.25 * place.across ** 2);
       const trims = place.position < 1.9 ? Region.LegSkin : undefined;
       return {

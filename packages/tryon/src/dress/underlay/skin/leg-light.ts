@@ -1,0 +1,80 @@
+import { type Body, Region } from '../../../body/types.ts';
+import { noise } from '../../../geometry/noise.ts';
+import { forBothSides, type Pair, SIDES } from '../../../geometry/point.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
+import { median, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
+import { lumaAt } from '../../../raster/lab.ts';
+import { indexAt } from '../../../raster/resample.ts';
+import { regionAt, SIGN, stepFrom } from '../../figure/probe.ts';
+import type { Leg } from '../../lower/legs.ts';
+import type { LimbPlace } from '../limb-gauge.ts';
+import { complexionOf } from './complexion.ts';
+
+/** Where the worn cloth's light is read: along the leg, and across it. */
+const ALONG = { from: 0.4, to: 1.9, count: 25 };
+const ACROSS = steps(-0.9, 0.9, 9);
+/** The worn cloth's light counts to this `power`, up to a ratio of `most`. Black cloth shows little of it. */
+const WORN = { power: 1.1, most: 1.4, black: 25 };
+/** The share of the light that is lost just under the new hem, and the stretch over which it returns. */
+const UNDER_HEM = { shade: 0.5, from: 0.02, to: 0.2 };
+/** Legs are lightened to make up for the shade of their `marks`, and at most this much more `byHands` that are brighter than the face. */
+const LIFT = { marks: 1.06, byHands: 1.3 };
+/** The share of the light that is lost near the floor. */
+const FLOOR = 0.1;
+/** Skin is uneven by a share of `light`, in patches of each size `along` the leg and `across` it. */
+const PATCHES = [
+  { along: 0.13, across: 0.6, light: 0.07 },
+  { along: 0.045, across: 0.22, light: 0.06 },
+];
+
+/** The worn cloth's level at each place along a leg and across it; NaN where there is none. */
+const levelsOn = (body: Body, leg: Leg): number[][] =>
+  steps(ALONG.from, ALONG.to, ALONG.count).map((position) => {
+    const { centre, out, outer, inner } = leg(position);
+    return ACROSS.map((across) => {
+      const p = stepFrom(centre, out, mix(-inner, outer, (across + 1) / 2));
+      const isCloth = regionAt(body, p) === Region.LowerCloth;
+      return isCloth ? WORN.black + lumaAt(body.photo.data, indexAt(body.photo, p)) : NaN;
+    });
+  });
+
+const usualOf = (levels: number[]) => median(levels.filter(Number.isFinite));
+const gainOf = (ratio: number) => clamp((ratio || 1) ** WORN.power, 1 / WORN.most, WORN.most);
+
+/** For each leg, the share of the usual light that reaches a place: as on the worn cloth, less the new hem's shadow. */
+export function legLights(
+  body: Body,
+  worn: Pair<Leg>,
+  hem: number,
+): Pair<(place: LimbPlace) => number> {
+  const levels = forBothSides((side) => levelsOn(body, worn[side]));
+  const usual = usualOf(SIDES.flatMap((side) => levels[side].flat()));
+  const { leg, arm } = complexionOf(body);
+  const hands = Math.max(arm.left ?? leg, arm.right ?? leg);
+  const lift = LIFT.marks * clamp(Math.sqrt(hands / leg), 1, LIFT.byHands);
+  return forBothSides((side) => {
+    const rows = levels[side].map(usualOf);
+    const down = smoothSeries(
+      rows.map((level) => lift * gainOf(level / usual)),
+      12,
+    );
+    const round = smoothSeries(
+      ACROSS.map((_, n) => gainOf(usualOf(levels[side].map((row, k) => row[n] / rows[k])))),
+      1,
+    );
+    return ({ position, across }) => {
+      let light =
+        valueAt(down, ((position - ALONG.from) / (ALONG.to - ALONG.from)) * (ALONG.count - 1)) *
+        valueAt(round, ((across + 1) / 2) * (ACROSS.length - 1));
+      for (const patch of PATCHES)
+        light *=
+          1 + patch.light * noise(position / patch.along, (across + 3 * SIGN[side]) / patch.across);
+      const pastHem = position - hem + 0.03 * across * across;
+      return (
+        light *
+        (1 - FLOOR * smoothstep(0.6, 2.1, position)) *
+        (1 - UNDER_HEM.shade * smoothstep(UNDER_HEM.to, UNDER_HEM.from, pastHem))
+      );
+    };
+  });
+}
