@@ -5,13 +5,15 @@ import { mix, smoothstep } from '../geometry/scalar.ts';
 import { boxAround, type Box } from '../raster/box.ts';
 import { lumaAt } from '../raster/lab.ts';
 import type { Mask, Picture } from '../raster/types.ts';
-import type { Layer } from './cloth/draw-piece.ts';
+import { clothInRow, type Layer } from './cloth/draw-piece.ts';
 import type { Scene } from './light/scene.ts';
 import {
   FAINTEST,
+  readShadow,
   shade,
   SHADOWS,
   shadowOf,
+  shadowOfMask,
   type Shadow,
   type ShadowKind,
 } from './light/shadow.ts';
@@ -47,13 +49,13 @@ function castShadow(
   kind: ShadowKind,
 ): void {
   const { width, height, left, top, alpha, piece } = layer;
-  const shadow = shadowOf({ width, height, data: alpha }, kind, body.span, scene);
+  const shadow = shadowOf({ width, height, data: alpha }, layer, kind, body.span, scene);
   const [root] = piece.mesh;
   const seam = [root[1].to, root[root.length - 3].to];
   const { data: hidden, width: stride } = front.cover;
   const row = new Float32Array(width);
   for (let y = 0, i = 0; y < height; y++) {
-    shadow(0, y, row);
+    readShadow(shadow, layer, { y, from: 0, to: width }, row);
     for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
       if (row[x] < FAINTEST || alpha[i] > 0.99 || !surface[at]) continue;
       let dark = row[x] * (1 - hidden[at] / 255);
@@ -72,10 +74,13 @@ function lay({ pixels, surface }: Canvas, layer: Layer, { cover, shadows }: Fron
   const { width, height, left, top, alpha, colour } = layer;
   const { data: hidden, width: stride } = cover;
   const [near, far] = shadows.map(() => new Float32Array(width));
-  for (let y = 0, i = 0; y < height; y++) {
-    shadows[0](left, top + y, near);
-    shadows[1](left, top + y, far);
-    for (let x = 0, at = (top + y) * stride + left; x < width; x++, i++, at++) {
+  for (let y = 0; y < height; y++) {
+    const run = clothInRow(layer, y);
+    readShadow(shadows[0], layer, run, near);
+    readShadow(shadows[1], layer, run, far);
+    for (let x = run.from; x < run.to; x++) {
+      const i = y * width + x;
+      const at = (top + y) * stride + left + x;
       if (alpha[i] === 0 || hidden[at] === 255) continue;
       const dark = near[x] + far[x] - near[x] * far[x];
       if (dark > FAINTEST) shade(colour, 3 * i, dark);
@@ -135,10 +140,10 @@ export function composite(
     head,
     boxAround(layers.flatMap(cornersOf), 0, head),
   );
-  const underChin = shadowOf(head, SHADOWS.head, body.span, scene);
+  const underChin = shadowOfMask(head, SHADOWS.head, body.span, scene);
   const [overSleeves, overTrunk] = [head, headAndArms].map((cover) => ({
     cover,
-    shadows: [shadowOf(cover, SHADOWS.body, body.span, scene), underChin],
+    shadows: [shadowOfMask(cover, SHADOWS.body, body.span, scene), underChin],
   }));
   const canvas = { body, scene, pixels, surface };
   for (const layer of layers) {

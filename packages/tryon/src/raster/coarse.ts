@@ -1,3 +1,4 @@
+import { clamp, mix } from '../geometry/scalar.ts';
 import { blur } from './blur.ts';
 import { newField } from './create.ts';
 import { sample } from './resample.ts';
@@ -46,18 +47,33 @@ export function coarseBlur(source: Field | Mask, sigma: number, samples?: number
 export const coarseAt = (field: Coarse, x: number, y: number): number =>
   sample(field, (x + 0.5) / field.step - 0.5, (y + 0.5) / field.step - 0.5);
 
-/** Fills `row` with the values from a pixel rightwards; far quicker than `coarseAt` for each. */
-export function readRow(field: Coarse, left: number, y: number, row: Float32Array): void {
-  const { step } = field;
-  const down = (y + 0.5) / step - 0.5;
-  const across = (left + 0.5) / step - 0.5;
-  let cell = Math.floor(across);
+/**
+ * Fills `row`, or a part of it, with the values from a pixel rightwards; far quicker than `coarseAt`
+ * for each.
+ */
+export function readRow(
+  { width, height, data, step }: Coarse,
+  left: number,
+  y: number,
+  row: Float32Array,
+  from = 0,
+  to = row.length,
+): void {
+  const stride = 1 / step;
+  const down = clamp((y + 0.5) * stride - 0.5, 0, height - 1);
+  const upper = (down | 0) * width;
+  const lower = (Math.ceil(down) * width) | 0;
+  const share = down - (down | 0);
+  const across = (left + from + 0.5) * stride - 0.5;
+  let cell = Math.floor(across) | 0;
   let t = across - cell;
-  let from = sample(field, cell, down);
-  for (let x = 0; x < row.length; t--) {
-    const to = sample(field, ++cell, down);
-    for (; t < 1 && x < row.length; t += 1 / step) row[x++] = from + (to - from) * t;
-    from = to;
+  let column = clamp(cell, 0, width - 1) | 0;
+  let before = mix(data[upper + column], data[lower + column], share);
+  for (let x = from; x < to; t--) {
+    column = clamp(++cell, 0, width - 1) | 0;
+    const after = mix(data[upper + column], data[lower + column], share);
+    for (; t < 1 && x < to; t += stride) row[x++] = before + (after - before) * t;
+    before = after;
   }
 }
 

@@ -2,6 +2,7 @@ import type { Body } from '../../body/types.ts';
 import type { Garment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { boxAround, type Box } from '../../raster/box.ts';
+import type { Run } from '../../raster/runs.ts';
 import type { Picture } from '../../raster/types.ts';
 import type { Piece } from '../types.ts';
 import { areaOf, trianglesOf, type Triangle, type Vertex } from './mesh.ts';
@@ -37,6 +38,16 @@ export function indexIn({ left, top, width, height }: Box, x: number, y: number)
   return isInside ? (y - top) * width + x - left : -1;
 }
 
+/** A layer's row from its first cloth to its last, which may be an empty run. */
+export function clothInRow({ alpha, width }: Layer, y: number): Run {
+  const row = y * width;
+  let to = width;
+  while (to > 0 && alpha[row + to - 1] === 0) to--;
+  let from = 0;
+  while (from < to && alpha[row + from] === 0) from++;
+  return { y, from, to };
+}
+
 /** A vertex's values in the order of `Plane`, followed by its place in the photo. */
 const valuesOf = ({ from, slope, opacity, solid = 0, to }: Vertex) => [
   from.x,
@@ -50,6 +61,23 @@ const valuesOf = ({ from, slope, opacity, solid = 0, to }: Vertex) => [
 ];
 const [X, Y] = [6, 7];
 
+const tapsFor = (step: number, softness: number) =>
+  clamp(Math.ceil((softness * step) / WIDEST_TAP), Math.round(softness), MOST_TAPS) | 0;
+
+/** Spreads the brush's samples evenly over `softness` pixels each way. */
+function spreadTaps(brush: Brush, across: number, down: number): void {
+  const { planes, taps, softness } = brush;
+  brush.tapCount = across * down;
+  for (let row = 0, tap = 0; row < down; row++) {
+    const dy = 256 * softness * ((row + 0.5) / down - 0.5);
+    for (let column = 0; column < across; column++) {
+      const dx = 256 * softness * ((column + 0.5) / across - 0.5);
+      taps[tap++] = Math.round(dx * planes[Plane.U] + dy * planes[Plane.U + 1]);
+      taps[tap++] = Math.round(dx * planes[Plane.V] + dy * planes[Plane.V + 1]);
+    }
+  }
+}
+
 function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
   const { planes, softness } = brush;
   const area = (b[X] - a[X]) * (c[Y] - a[Y]) - (b[Y] - a[Y]) * (c[X] - a[X]);
@@ -60,10 +88,7 @@ function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
   }
   const acrossStep = Math.sqrt(planes[Plane.U] ** 2 + planes[Plane.V] ** 2);
   const downStep = Math.sqrt(planes[Plane.U + 1] ** 2 + planes[Plane.V + 1] ** 2);
-  const tapsFor = (step: number) =>
-    clamp(Math.ceil((softness * step) / WIDEST_TAP), Math.round(softness), MOST_TAPS) | 0;
-  brush.tapsX = tapsFor(acrossStep);
-  brush.tapsY = tapsFor(downStep);
+  spreadTaps(brush, tapsFor(acrossStep, softness), tapsFor(downStep, softness));
   brush.edgeGain = clamp(1 / (softness * Math.min(acrossStep, downStep)), 1, MOST_EDGE_GAIN);
   brush.overlapStep =
     clamp(Math.round((SEAM_OVERLAP * Math.min(acrossStep, downStep)) / 3), 1, 9) | 0;
@@ -135,8 +160,8 @@ export function drawPiece(
     texels: texelsOf(garment.texture),
     panels: garment.panels,
     planes: new Float64Array(3 * X),
-    tapsX: 1,
-    tapsY: 1,
+    tapCount: 1,
+    taps: new Int32Array(2 * MOST_TAPS ** 2),
     softness,
     edgeGain: 1,
     overlapStep: 1,

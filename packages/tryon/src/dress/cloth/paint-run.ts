@@ -19,9 +19,10 @@ export interface Brush {
   texels: Int32Array;
   panels: Mask;
   planes: Float64Array;
-  /** Each pixel averages this many samples across and down, spread over `softness` pixels. */
-  tapsX: number;
-  tapsY: number;
+  /** Each pixel averages this many samples. Their offsets, u then v, are in 256ths of a texture pixel. */
+  tapCount: number;
+  taps: Int32Array;
+  /** How many photo pixels they are spread over. */
   softness: number;
   /** Keeps the outline crisp where the texture is enlarged. */
   edgeGain: number;
@@ -74,30 +75,33 @@ function mixPixels(one: number, other: number, share: number): number {
   return (((even + ROUNDING) >>> 8) & EVEN_BYTES) | ((odd + ROUNDING) & ~EVEN_BYTES);
 }
 
+const valueAt = (planes: Float64Array, plane: number, x: number, y: number) =>
+  planes[plane] * x + planes[plane + 1] * y + planes[plane + 2];
+
 /** Paints one row of a triangle. This is the engine's hottest loop, so it calls and allocates little. */
 export function paintRun(layer: Layer, brush: Brush, y: number, first: number, last: number): void {
   const { colour, alpha, slope, rise } = layer;
-  const { texels, panels, planes, tapsX, tapsY, softness, edgeGain, overlapStep } = brush;
+  const { texels, panels, planes, taps, tapCount, edgeGain, overlapStep } = brush;
   const { width, height, data: labels } = panels;
   const { panel } = layer.piece;
   const rowStart = (y - layer.top) * layer.width - layer.left;
-  const perTap = 1 / (tapsX * tapsY);
-  const tapWidth = softness / tapsX;
-  const tapHeight = softness / tapsY;
-  const valueAt = (plane: number, x: number, row: number) =>
-    planes[plane] * x + planes[plane + 1] * row + planes[plane + 2];
+  const perTap = 1 / tapCount;
+  // A sample also reads the pixels to its right and below.
+  const lastU = ((width - 1) << 8) - 1;
+  const lastV = ((height - 1) << 8) - 1;
 
   for (let x = first; x <= last; x++) {
     const at = rowStart + x;
-    const slopeX = valueAt(Plane.SlopeX, x, y);
-    const slopeY = valueAt(Plane.SlopeY, x, y);
-    const outwards = rise[at] * (rise[at] > 0 ? FOLD_SHIFT.outwards : FOLD_SHIFT.inwards);
+    const slopeX = valueAt(planes, Plane.SlopeX, x, y);
+    const slopeY = valueAt(planes, Plane.SlopeY, x, y);
+    const fold = rise[at];
+    const outwards = fold * (fold > 0 ? FOLD_SHIFT.outwards : FOLD_SHIFT.inwards);
     const flatX = x - outwards * slopeX;
-    const flatY = y - outwards * slopeY - rise[at] * FOLD_SHIFT.down;
-    const u = valueAt(Plane.U, flatX, flatY);
-    const v = valueAt(Plane.V, flatX, flatY);
+    const flatY = y - outwards * slopeY - fold * FOLD_SHIFT.down;
+    const u = valueAt(planes, Plane.U, flatX, flatY);
+    const v = valueAt(planes, Plane.V, flatX, flatY);
     if (u < -0.5 || v < -0.5 || u >= width - 0.5 || v >= height - 0.5) continue;
-    const solid = clamp(SOLID_EDGE * (valueAt(Plane.Solid, x, y) - 0.5), 0, 1);
+    const solid = clamp(SOLID_EDGE * (valueAt(planes, Plane.Solid, x, y) - 0.5), 0, 1);
     const column = (u + 0.5) | 0;
     const row = (v + 0.5) | 0;
     const here = labels[row * width + column];
@@ -107,22 +111,20 @@ export function paintRun(layer: Layer, brush: Brush, y: number, first: number, l
     // Two channels are summed in each number.
     let redBlue = 0;
     let greenCover = 0;
-    for (let j = 0, dy = (tapHeight - softness) / 2; j < tapsY; j++, dy += tapHeight) {
-      for (let i = 0, dx = (tapWidth - softness) / 2; i < tapsX; i++, dx += tapWidth) {
-        const tu =
-          (256 * clamp(u + dx * planes[Plane.U] + dy * planes[Plane.U + 1], 0, width - 1.01)) | 0;
-        const tv =
-          (256 * clamp(v + dx * planes[Plane.V] + dy * planes[Plane.V + 1], 0, height - 1.01)) | 0;
-        const corner = (tv >> 8) * width + (tu >> 8);
-        const above = mixPixels(texels[corner], texels[corner + 1], tu & 255);
-        const below = mixPixels(texels[corner + width], texels[corner + width + 1], tu & 255);
-        const texel = mixPixels(above, below, tv & 255);
-        redBlue += texel & EVEN_BYTES;
-        greenCover += (texel >>> 8) & EVEN_BYTES;
-      }
+    const fineU = (256 * u) | 0;
+    const fineV = (256 * v) | 0;
+    for (let tap = 0; tap < 2 * tapCount; tap += 2) {
+      const tu = Math.min(Math.max((fineU + taps[tap]) | 0, 0), lastU);
+      const tv = Math.min(Math.max((fineV + taps[tap + 1]) | 0, 0), lastV);
+      const corner = (Math.imul(tv >> 8, width) + (tu >> 8)) | 0;
+      const above = mixPixels(texels[corner], texels[corner + 1], tu & 255);
+      const below = mixPixels(texels[corner + width], texels[corner + width + 1], tu & 255);
+      const texel = mixPixels(above, below, tv & 255);
+      redBlue = (redBlue + (texel & EVEN_BYTES)) | 0;
+      greenCover = (greenCover + ((texel >>> 8) & EVEN_BYTES)) | 0;
     }
     const share = here === Panel.None ? Math.min(near, 1) : near * (1 / 3);
-    const opacity = Math.min(1, valueAt(Plane.Opacity, x, y));
+    const opacity = Math.min(1, valueAt(planes, Plane.Opacity, x, y));
     const cloth = 0.5 + edgeGain * ((greenCover >> 16) * perTap * (1 / 255) - 0.5);
     const added = opacity * Math.max(solid, Math.min(1, cloth) * share);
     if (added < 1e-3) continue;

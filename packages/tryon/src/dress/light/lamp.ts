@@ -1,4 +1,5 @@
 import { mix } from '../../geometry/scalar.ts';
+import type { Run } from '../../raster/runs.ts';
 import type { Layer } from '../cloth/draw-piece.ts';
 import type { Scene } from './scene.ts';
 
@@ -15,7 +16,7 @@ const FADE = 0.03;
 /** Cloth is matt: a ridge gains this share of the light that a valley loses. More looks like satin. */
 const MATT = 0.65;
 
-/** The scene's light, as the weights that `shadingAt` needs. */
+/** The scene's light, as the weights that `shadeRun` needs. */
 export type Lamp = ReturnType<typeof lampOf>;
 
 export const lampOf = ({ sideLight, falloff, contrast }: Scene, span: number) => ({
@@ -26,28 +27,38 @@ export const lampOf = ({ sideLight, falloff, contrast }: Scene, span: number) =>
   roundness: ROUNDNESS.least + ROUNDNESS.more * falloff,
 });
 
-/** How much lighter or darker a layer's pixel is for the body's roundness and the cloth's folds. */
-export function shadingAt(
-  { slope, rise, hollow, top, width }: Layer,
-  lamp: Lamp,
-  column: number,
-  row: number,
-  foldGain: number,
-): number {
-  const i = row * width + column;
-  const sideways = slope[2 * i];
-  const downwards = slope[2 * i + 1];
-  const turned = 1 - Math.sqrt(Math.max(0, 1 - sideways * sideways - downwards * downwards));
-  const form =
-    lamp.side * sideways -
-    FORM_LIGHT.top * downwards -
-    lamp.roundness * turned * (1 + SKY * Math.min(downwards, 0));
+/** How much lighter or darker each pixel of a row is, for the body's roundness and for the cloth's folds. */
+export interface Shading {
+  form: Float32Array;
+  folds: Float32Array;
+}
+
+export const newShading = ({ width }: Layer): Shading => ({
+  form: new Float32Array(width),
+  folds: new Float32Array(width),
+});
+
+/** Writes the shading of a part of a layer's row. */
+export function shadeRun(
+  { slope, rise, hollow, top, width, height }: Layer,
+  { contrast, fade, side, raking, roundness }: Lamp,
+  { y, from, to }: Run,
+  { form, folds }: Shading,
+): void {
+  const faded = fade * (top + y);
   // Cloth that runs out of the photo has no neighbours there.
-  const rightwards = column > 0 && column < width - 1 ? (rise[i - 1] - rise[i + 1]) / 2 : 0;
-  const upwards =
-    i >= width && i + width < rise.length ? (rise[i + width] - rise[i - width]) / 2 : 0;
-  const fold = lamp.raking * rightwards + FOLD_LIGHT.top * upwards - FOLD_LIGHT.hollow * hollow[i];
-  return (
-    lamp.contrast * (form + foldGain * (fold > 0 ? MATT * fold : fold) - lamp.fade * (top + row))
-  );
+  const down = y > 0 && y < height - 1 ? width : 0;
+  for (let x = from, i = y * width + from; x < to; x++, i++) {
+    const sideways = slope[2 * i];
+    const downwards = slope[2 * i + 1];
+    const facing = 1 - sideways * sideways - downwards * downwards;
+    const turned = facing > 0 ? 1 - Math.sqrt(facing) : 1;
+    const shut = downwards < 0 ? 1 + SKY * downwards : 1;
+    form[x] =
+      contrast * (side * sideways - FORM_LIGHT.top * downwards - roundness * turned * shut - faded);
+    const rightwards = x > 0 && x < width - 1 ? (rise[i - 1] - rise[i + 1]) / 2 : 0;
+    const upwards = (rise[i + down] - rise[i - down]) / 2;
+    const fold = raking * rightwards + FOLD_LIGHT.top * upwards - FOLD_LIGHT.hollow * hollow[i];
+    folds[x] = contrast * (fold > 0 ? MATT * fold : fold);
+  }
 }

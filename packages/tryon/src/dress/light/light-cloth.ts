@@ -3,10 +3,11 @@ import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
 import { pointOf } from '../../raster/resample.ts';
+import type { Run } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
-import type { Layer } from '../cloth/draw-piece.ts';
+import { clothInRow, type Layer } from '../cloth/draw-piece.ts';
 import { bloomOver } from './bloom.ts';
-import { lampOf, shadingAt, type Lamp } from './lamp.ts';
+import { lampOf, newShading, shadeRun, type Lamp, type Shading } from './lamp.ts';
 import { liftShadows } from './lift-shadows.ts';
 import type { Scene } from './scene.ts';
 
@@ -53,52 +54,84 @@ function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
   const samples: number[] = [];
   for (const layer of layers) {
     const { alpha, left, top } = layer;
+    const shading = newShading(layer);
     for (let i = 0; i < alpha.length; i += STRIDE) {
       if (alpha[i] < 0.5) continue;
       const { x, y } = pointOf(layer, i);
       const borrowed = worn ? coarseAt(worn, left + x, top + y) : 0;
-      samples.push(shadingAt(layer, lamp, x, y, 1) + borrowed);
+      shadeRun(layer, lamp, { y, from: x, to: x + 1 }, shading);
+      samples.push(shading.form[x] + shading.folds[x] + borrowed);
     }
   }
   return median(samples) || 0;
 }
 
-function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
-  const { colour, alpha, left, top, width, height } = layer;
-  const { black, grain } = scene;
-  const sunken = HARD_LIGHT.darker * Math.max(0, scene.contrast - HARD_LIGHT.from);
-  const gains = Float64Array.from(scene.white, (white) => (white - black) / 255);
-  const borrowed = new Float32Array(width);
-  const veil = new Float32Array(width);
-  for (let y = 0, i = 0; y < height; y++) {
-    if (worn) readRow(worn, left, top + y, borrowed);
-    if (bloom) readRow(bloom, left, top + y, veil);
-    for (let x = 0; x < width; x++, i++) {
-      if (alpha[i] === 0) continue;
-      const strongest = Math.max(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2], 1);
-      const paleness = Math.min(colour[3 * i], colour[3 * i + 1], colour[3 * i + 2]) * (1 / 255);
-      const room = 1 - strongest * (1 / 255);
-      const shading =
-        shadingAt(layer, lamp, x, y, 1 + DARK_FOLDS * room * room) +
-        borrowed[x] -
-        usual -
-        sunken * (1 - room);
-      const brightest = HEADROOM.least + Math.max(0, room - HEADROOM.pale);
-      const change =
-        shading > 0
-          ? (shading * brightest) / (brightest + shading)
-          : Math.max(shading, DEEPEST) * (1 - PALE_SOFTENING * paleness * paleness);
-      const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
-      const richness = change > 0 ? 0 : (change * RICH_SHADE * (1 - room)) / strongest;
-      const kept = EASING[strongest] * (1 - veil[x]);
-      const added = mix(sheen, DAZZLING, veil[x]);
-      const offset = black + grain * scatter(x, y) + 0.5;
-      for (let k = 0; k < 3; k++) {
-        const flat = colour[3 * i + k];
-        const lit = kept * flat * (1 + change + richness * (strongest - flat)) + added;
-        colour[3 * i + k] = (lit * gains[k] + offset) | 0;
-      }
+/** The light on one row of a layer. */
+interface RowLight extends Shading {
+  borrowed: Float32Array;
+  veil: Float32Array;
+}
+
+function lightRun(
+  { colour, alpha, width }: Layer,
+  { black, grain, white, contrast }: Scene,
+  { y, from, to }: Run,
+  { form, folds, borrowed, veil }: RowLight,
+  usual: number,
+): void {
+  const sunken = HARD_LIGHT.darker * Math.max(0, contrast - HARD_LIGHT.from);
+  const redGain = (white[0] - black) / 255;
+  const greenGain = (white[1] - black) / 255;
+  const blueGain = (white[2] - black) / 255;
+  for (let x = from, i = y * width + from; x < to; x++, i++) {
+    if (alpha[i] === 0) continue;
+    const red = colour[3 * i];
+    const green = colour[3 * i + 1];
+    const blue = colour[3 * i + 2];
+    const strongest = Math.max(red, green, blue, 1);
+    const room = 1 - strongest * (1 / 255);
+    const shading =
+      form[x] +
+      folds[x] * (1 + DARK_FOLDS * room * room) +
+      borrowed[x] -
+      usual -
+      sunken * (1 - room);
+    let change: number;
+    let richness = 0;
+    if (shading > 0) {
+      const brightest = HEADROOM.least + (room > HEADROOM.pale ? room - HEADROOM.pale : 0);
+      change = (shading * brightest) / (brightest + shading);
+    } else {
+      const paleness = Math.min(red, green, blue) * (1 / 255);
+      change = (shading > DEEPEST ? shading : DEEPEST) * (1 - PALE_SOFTENING * paleness * paleness);
+      richness = change * (RICH_SHADE / 255);
     }
+    const sheen = change * (change > 0 ? SHEEN.lit : SHEEN.shaded) * room;
+    const kept = EASING[strongest] * (1 - veil[x]);
+    const added = mix(sheen, DAZZLING, veil[x]);
+    const offset = black + grain * scatter(x, y) + 0.5;
+    // What is kept of a channel, less its own level's share of the richness.
+    const gain = kept * (1 + change + richness * strongest);
+    const loss = kept * richness;
+    colour[3 * i] = ((red * (gain - loss * red) + added) * redGain + offset) | 0;
+    colour[3 * i + 1] = ((green * (gain - loss * green) + added) * greenGain + offset) | 0;
+    colour[3 * i + 2] = ((blue * (gain - loss * blue) + added) * blueGain + offset) | 0;
+  }
+}
+
+function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
+  const { left, top, width, height } = layer;
+  const row = {
+    ...newShading(layer),
+    borrowed: new Float32Array(width),
+    veil: new Float32Array(width),
+  };
+  for (let y = 0; y < height; y++) {
+    const run = clothInRow(layer, y);
+    if (worn) readRow(worn, left, top + y, row.borrowed, run.from, run.to);
+    if (bloom) readRow(bloom, left, top + y, row.veil, run.from, run.to);
+    shadeRun(layer, lamp, run, row);
+    lightRun(layer, scene, run, row, usual);
   }
 }
 

@@ -1,4 +1,6 @@
-import { coarseBlur, readRow } from '../../raster/coarse.ts';
+import { boundsOf, type Box, crop } from '../../raster/box.ts';
+import { type Coarse, coarseBlur, readRow } from '../../raster/coarse.ts';
+import type { Run } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import type { Scene } from './scene.ts';
 
@@ -16,6 +18,8 @@ export type ShadowKind = typeof SHADOWS.cloth;
 
 /** A shadow is so soft that this many samples of its caster each way do for a cell. */
 const SAMPLES = 2;
+/** It has faded to nothing at this many times its softness. */
+const REACH = 4;
 /** A shadow lighter than this cannot be seen. */
 export const FAINTEST = 0.007;
 /** No shadow is darker than this. */
@@ -23,12 +27,17 @@ const DEEPEST = 0.5;
 /** Light that has bounced off skin or cloth has its colour, so the weaker channels darken this much more. */
 const RICHNESS = 1.1;
 
-/** Fills `row` with the shadow's darkness, from 0 to 1, from a pixel rightwards. */
-export type Shadow = (left: number, y: number, row: Float32Array) => void;
+/** A shadow's darkness, from 0 to 1, and the photo's pixel at which that starts. */
+export interface Shadow {
+  darkness: Coarse;
+  left: number;
+  top: number;
+}
 
-/** The caster's coverage runs from 0 to 1 in a field, and to 255 in a mask. */
+/** The caster's coverage runs from 0 to 1 in a field, and to 255 in a mask. It lies at `box`. */
 export function shadowOf(
   caster: Field | Mask,
+  box: Box,
   { depth, core, softness, drop, thrown }: ShadowKind,
   span: number,
   { sideLight, contrast }: Scene,
@@ -40,12 +49,28 @@ export function shadowOf(
     const blocked = data[i] / full;
     data[i] = Math.min(DEEPEST, blocked * (contrast * depth + core * blocked * blocked));
   }
-  const lastCell = data.findLastIndex((dark) => dark > FAINTEST);
-  const bottom = (lastCell / darkness.width + 2) * darkness.step + drop * span;
-  return (left, y, row) => {
-    if (y > bottom) row.fill(0);
-    else readRow(darkness, left + thrown * span * sideLight, y - drop * span, row);
+  return { darkness, left: box.left - thrown * span * sideLight, top: box.top + drop * span };
+}
+
+/** The shadow of what a mask of the whole photo covers. */
+export function shadowOfMask(mask: Mask, kind: ShadowKind, span: number, scene: Scene): Shadow {
+  const box = boundsOf(mask, REACH * kind.softness * span) ?? {
+    left: 0,
+    top: 0,
+    width: 1,
+    height: 1,
   };
+  return shadowOf(crop(mask, box), box, kind, span, scene);
+}
+
+/** Fills `row`, along a run of a layer's box, with the shadow's darkness. */
+export function readShadow(
+  shadow: Shadow,
+  box: Box,
+  { y, from, to }: Run,
+  row: Float32Array,
+): void {
+  readRow(shadow.darkness, box.left - shadow.left, box.top + y - shadow.top, row, from, to);
 }
 
 /** Darkens the colour that starts at an index, in place. */
