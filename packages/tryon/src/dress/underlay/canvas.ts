@@ -12,6 +12,8 @@ export interface Canvas {
   hidden: Mask;
   /** What is erased and not yet painted over. */
   backdrop: Mask;
+  /** Real skin that is mostly painted over, outline and all. */
+  repainted: Mask;
   /** Painted limbs that lie in front of the new cloth. */
   paintedFront: Mask;
 }

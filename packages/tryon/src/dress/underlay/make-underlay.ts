@@ -39,6 +39,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
     bared: runsWithin(erased, hidden, false),
     hidden,
     backdrop: { ...gone, data: new Uint8Array(gone.data) },
+    repainted: newMask(gone),
     paintedFront: newMask(gone),
   };
 

@@ -58,7 +58,10 @@ function edgeColourAt(
 }
 
 /** Smooths the edge of what stays where it meets a filling, and takes the old cloth's tint off it. */
-export function cleanEdges({ picture, gone, bared, hidden, backdrop }: Canvas, body: Body): void {
+export function cleanEdges(
+  { picture, gone, bared, hidden, backdrop, repainted }: Canvas,
+  body: Body,
+): void {
   const { width, data: regions } = body.regions;
   const runs = [...bared, ...runsWithin(runsOf(backdrop), gone, false)];
   const parts = paintRuns(newMask(gone), runs, Part.Filled).data;
@@ -66,6 +69,7 @@ export function cleanEdges({ picture, gone, bared, hidden, backdrop }: Canvas, b
   const meet = (i: number, step: number) => {
     const region = regions[i + step];
     if (parts[i + step] === Part.Filled || gone.data[i + step] || hidden.data[i + step]) return;
+    if (repainted.data[i + step]) return;
     if (!isArm(region) && !(backdrop.data[i] && HARD_EDGED.includes(region))) return;
     edge.add(i);
     for (

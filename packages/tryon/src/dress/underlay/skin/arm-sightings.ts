@@ -3,7 +3,7 @@ import { distance, type Side } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
 import { clamp } from '../../../geometry/scalar.ts';
 import { median, steps } from '../../../geometry/series.ts';
-import { bendOf, type Edge, frameAt, radiusAt, reachAt } from '../../figure/limb.ts';
+import { bendOf, type Edge, frameAt, isHanging, radiusAt, reachAt } from '../../figure/limb.ts';
 import { OUT_OF_FRAME, regionAt, stepFrom } from '../../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
 import type { Figure, Limb } from '../../figure/types.ts';
@@ -45,6 +45,16 @@ function isInCrook({ span }: Body, arm: Limb, edge: Edge, position: number): boo
   return inside === edge && fromElbow < CROOK.spans * span * Math.tan(Math.min(angle, 2.4) / 2);
 }
 
+/** The inside of a wide cuff can pass for skin, and must not widen the arm. */
+function steadied(sightings: Sighting[], span: number): Sighting[] {
+  const reaches = sightings.map(({ reach }) => reach);
+  const most = median(reaches) + MOST_SWELL * span;
+  return sightings.map(({ position }, k) => ({
+    position,
+    reach: Math.min(most, median(reaches.slice(Math.max(0, k - 2), Math.max(7, k + 3)))),
+  }));
+}
+
 /** One edge of the bare arm below the cuff, where that edge is not the sleeve's own slanting end. */
 export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighting[] {
   const cuff = body.wornSleeve[side];
@@ -58,25 +68,27 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
     const isTooFar = edges[edge].reach > CROOK.lopsided * other;
     return isTooFar && isInCrook(body, arm, edge, position) ? [] : { position, ...edges[edge] };
   });
-  const clear = all.filter(({ position, stoppedBy = Region.Background }) =>
-    stoppedBy === Region.UpperCloth
-      ? position > cuff + MEASURED.slant
-      : stoppedBy === Region.Background || (position > cuff && !isArm(stoppedBy)),
-  );
+  const clear = all.filter(({ position, reach, stoppedBy = Region.Background }) => {
+    if (stoppedBy === Region.Background) return true;
+    if (stoppedBy !== Region.UpperCloth) return position > cuff && !isArm(stoppedBy);
+    // A cuff's slanting end can only make the arm look narrower.
+    return (
+      position > cuff + MEASURED.slant ||
+      (cuff < MOST_COVERED && reach > body.span * usualRadius(ARM, position))
+    );
+  });
   // A hand that rests on the worn top has cloth all round it, and a hand may hide an arm just below its cuff.
   const free =
     clear.length > 0
       ? clear
       : all.filter(({ position, stoppedBy }) => position > cuff && stoppedBy === Region.UpperCloth);
-  // The inside of a wide cuff can pass for skin, and must not widen the arm.
-  const most = median(free.map(({ reach }) => reach)) + MOST_SWELL * body.span;
-  return free.map(({ position }, k) => ({
-    position,
-    reach: Math.min(
-      most,
-      median(free.slice(Math.max(0, k - 2), Math.max(5, k + 3)).map(({ reach }) => reach)),
+  if (isHanging(arm)) return steadied(free, body.span);
+  return [true, false].flatMap((isUpper) =>
+    steadied(
+      free.filter(({ position }) => position <= 1 === isUpper),
+      body.span,
     ),
-  }));
+  );
 }
 
 /**
@@ -84,17 +96,20 @@ export function belowCuff(body: Body, arm: Limb, side: Side, edge: Edge): Sighti
  * does not, it lies inside the person's outline.
  */
 export const glimpses = (body: Body, arm: Limb, side: Side, most: number): Sighting[] =>
-  POSITIONS.filter((position) => position > body.wornSleeve[side] + MEASURED.length).flatMap((position) => {
-    const { centre, out } = frameAt(arm, position);
-    const reaches = steps(-FURTHEST_EDGE * body.span, FURTHEST_EDGE * body.span, 100);
-    const found = reaches.map((reach) => regionAt(body, stepFrom(centre, out, reach)));
-    const [skin, outline] = [
-      reaches[found.lastIndexOf(ARM_REGION[side])],
-      reaches[found.findLastIndex((region) => region !== Region.Background)] - BEHIND_OUTLINE * body.span,
-    ];
-    if (skin !== undefined) return { position, reach: skin };
-    return outline < most ? { position, reach: outline } : [];
-  });
+  POSITIONS.filter((position) => position > body.wornSleeve[side] + MEASURED.length).flatMap(
+    (position) => {
+      const { centre, out } = frameAt(arm, position);
+      const reaches = steps(-FURTHEST_EDGE * body.span, FURTHEST_EDGE * body.span, 100);
+      const found = reaches.map((reach) => regionAt(body, stepFrom(centre, out, reach)));
+      const [skin, outline] = [
+        reaches[found.lastIndexOf(ARM_REGION[side])],
+        reaches[found.findLastIndex((region) => region !== Region.Background)] -
+          BEHIND_OUTLINE * body.span,
+      ];
+      if (skin !== undefined) return { position, reach: skin };
+      return outline < most ? { position, reach: outline } : [];
+    },
+  );
 
 /** An arm that never comes out of its sleeve has gone behind the trunk where the worn top is narrowest. */
 export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sighting {

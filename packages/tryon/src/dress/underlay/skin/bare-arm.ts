@@ -27,7 +27,7 @@ const CUT_OFF = 0.15;
 /** Below a cuff past this position, a narrow arm is a hand seen edge on, and not hidden. */
 const FOREARM = 1.5;
 /** The girth is taken from this many `cuts` past each cuff. No part of an arm swells past it by more than `swell` times. */
-const GIRTH = { cuts: 8, swell: 1.1 };
+const GIRTH = { cuts: 8, swell: 1.2 };
 /** In spans: how far the shoulder's skin lies inside its worn tip. */
 const CLOTH_THICKNESS = 0.012;
 /** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole, where muscles stand out less as the `girth` grows. */
@@ -104,14 +104,16 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
   ];
   const outerPastCuff = (): Sighting[] => {
     if (outer.length > 0)
-      return isHidden || arm.peepsOut ? [...outer, ...glimpses(body, arm, side, atCuff.outer)] : outer;
+      return isHidden || arm.peepsOut
+        ? [...outer, ...glimpses(body, arm, side, atCuff.outer)]
+        : outer;
     if (isSeen) return [{ position: cuff + 0.05, reach: radius }];
     if (isCutOff) return [insideSleeve(body, arm, girth, 'outer', Math.min(cuff, 2))];
     return [behindTop(body, arm, side, WIDTH.hidden * radius)];
   };
   const innerPastCuff = (): Sighting[] => {
     if (isNarrow || inner.length === 0)
-      return [{ position: cuff + 0.05, reach: 2 * radius - atCuff.outer }];
+      return [{ position: cuff + 0.05, reach: 2 * girth * radius - atCuff.outer }];
     const most =
       2 * (cuff < FOREARM ? GIRTH.swell * girth : STOUTNESS.most) * radius - atCuff.outer;
     return inner.map(({ position, reach }) => ({ position, reach: Math.min(reach, most) }));

@@ -94,22 +94,27 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const region = regions.data[i];
   const isBackdrop = region === Region.Background;
   if (!isBackdrop && !isSkin(region)) return;
-  const seam = seamOn(region) * span;
+  const seam = seamOn(work.body, region);
   const share = smoothstep(seam, SEAM.whole * seam, awayAt(work.away, x, y));
   const paint = share > 0 && paintOn(work.lattice, x, y);
   if (!paint || paint.sureness === 0 || !covers(paint, region)) return;
   const alpha = smoothstep(-work.softness, work.softness, paint.depth);
+  // A half-changed outline would be a ghost, so it changes sooner than the colour.
+  const firmly = Math.min(1, 3 * share);
   // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
   const sticksOut = isBackdrop
     ? (paint.limb ?? paint.trims) !== undefined && paint.depth > -rimOf(span)
     : paint.trims === region;
-  if (alpha < 1 && sticksOut) {
-    work.erase(i, share * paint.sureness * (1 - alpha));
+  const isRedrawn = alpha < 1 && sticksOut;
+  if (isRedrawn) {
+    work.erase(i, (isBackdrop ? share : firmly) * paint.sureness);
     work.canvas.backdrop.data[i] = 255;
   }
   // Real skin is never covered by the under-layer.
-  if (alpha > 0) lay(work, i, x, y, paint, alpha * share * paint.sureness * (1 - paint.clothed));
-  if (alpha > 0.5 && (!isBackdrop || share > 0.5)) claim(work, i);
+  const shown = (isBackdrop || isRedrawn ? firmly : share) * paint.sureness * (1 - paint.clothed);
+  if (alpha > 0) lay(work, i, x, y, paint, alpha * shown);
+  if (alpha > 0.5 && (!isBackdrop || firmly > 0.5)) claim(work, i);
+  if (isRedrawn || alpha * shown > 0.1) work.canvas.repainted.data[i] = 255;
 }
 
 function layRun(work: Work, { y, from, to }: Run): void {

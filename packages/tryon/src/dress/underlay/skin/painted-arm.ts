@@ -60,6 +60,8 @@ function slopeOver({ span }: Body, { shoulders }: Figure, arm: BareArm) {
 export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, arm: BareArm) {
   const { side, shown, peepsOut } = arm;
   const [region, cuff] = [ARM_REGION[side], body.wornSleeve[side]];
+  // An arm that hangs behind the hip is under the new cloth from top to bottom.
+  const overTrunk = !arm.isBehind ? Infinity : isHanging(figure.arms[side]) ? 0 : 1;
   const reached = pastTrunk(body, figure, arm, scene.sideLight);
   return {
     arm,
@@ -77,7 +79,7 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
     trimmedTo: Math.max(shown < Infinity && !peepsOut ? 0 : 2, cuff + 0.08),
     inFront: {
       from: fit.sleeveEnd[side] - 0.15,
-      to: Math.min(cuff + OVERLAP, arm.isBehind ? 1 : Infinity),
+      to: Math.min(cuff + OVERLAP, overTrunk),
     },
   };
 }

@@ -17,6 +17,8 @@ import type { Paint, PaintAt } from './painter.ts';
 export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
 /** In spans: painted skin is compared with real skin on cells of this size, and follows it about as far as `carry`. */
 const MATCH = { cell: 0.022, carry: 0.18 };
+/** A worn sleeve that ends before this position is a strap. */
+const STRAP = 0.25;
 /** Real skin is trusted from this share of its seam outwards. */
 const TRUSTED = 0.65;
 /** In levels: a pixel that is this much redder or greener than the paint is a scrap of cloth. */
@@ -31,8 +33,13 @@ const CLEAR = 2;
 export const isSkin = (region: number): boolean =>
   region === Region.TorsoSkin || isArm(region) || region === Region.LegSkin;
 
-export const seamOn = (region: number): number =>
-  region === Region.TorsoSkin ? SEAM.neck : SEAM.limb;
+/** In pixels. A strap lies flat as a neckband does, and casts no more shadow. */
+export function seamOn({ wornSleeve, span }: Body, region: number): number {
+  const isFlat =
+    region === Region.TorsoSkin ||
+    (region !== Region.LegSkin && Math.max(wornSleeve.left, wornSleeve.right) < STRAP);
+  return span * (isFlat ? SEAM.neck : SEAM.limb);
+}
 
 /** Whether real skin of a region is the part of the body that is painted, and not a hand resting on it. */
 export const covers = ({ limb, trims }: Paint, region: number): boolean =>
@@ -81,16 +88,25 @@ function swellAt(paintAt: PaintAt, { regions, span }: Body, x: number, y: number
     const [edgeX, edgeY] = [x + right * (n % step), y + down * (n % step)];
     const i = edgeY * width + edgeX;
     const next = i + right + down * width;
-    const limb = data[i] === Region.Background ? data[next] : data[next] === Region.Background && data[i];
+    const limb =
+      data[i] === Region.Background ? data[next] : data[next] === Region.Background && data[i];
     if (!limb || !isSkin(limb)) continue;
     const paint = paintAt(edgeX, edgeY);
     if (paint?.trims !== limb || paint.sureness === 0) return undefined;
-    return Math.abs(paint.depth) < OUTLINE.most * span ? (data[i] === limb ? 0.5 : -0.5) - paint.depth : undefined;
+    return Math.abs(paint.depth) < OUTLINE.most * span
+      ? (data[i] === limb ? 0.5 : -0.5) - paint.depth
+      : undefined;
   }
   return undefined;
 }
 
-function corrected(paint: Paint | undefined, gains: Field[], swells: Field, column: number, row: number) {
+function corrected(
+  paint: Paint | undefined,
+  gains: Field[],
+  swells: Field,
+  column: number,
+  row: number,
+) {
   if (!paint) return undefined;
   for (let k = 0; k < 3; k++)
     paint.colour[k] *= 1 + (1 - paint.clothed) * sample(gains[k], column, row);
@@ -109,7 +125,7 @@ export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Aw
   for (let y = top, cell = 0; y < top + height; y += step) {
     for (let x = left; x < left + width; x += step, cell++) {
       const region = regions.data[y * regions.width + x];
-      const seam = seamOn(region) * span;
+      const seam = seamOn(body, region);
       const apart = awayAt(away, x, y);
       if (apart > seam + step) continue;
       free.data[cell] = 255;

@@ -44,12 +44,17 @@ function middleOf(body: Body, arm: Bones, side: Side, from: number, to: number) 
 
 /** Where a cuff hides most of the upper arm's width, the edge on the outside of the bend may still show. */
 function backOfArm(body: Body, arm: Bones, side: Side, radius: number): Pull[] {
-  const [edge, sign] = bendOf(arm).inside === 'inner' ? (['outer', 1] as const) : (['inner', -1] as const);
+  const [edge, sign] =
+    bendOf(arm).inside === 'inner' ? (['outer', 1] as const) : (['inner', -1] as const);
   const reaches = steps(0.75, 1, 8).flatMap((position) => {
     const found = edgesAt(body, arm, position, [ARM_REGION[side]], 0.4 * body.span)?.[edge];
-    return found?.stoppedBy === Region.Background ? found.reach : [];
+    return found && (found.stoppedBy === Region.Background || found.reach > radius)
+      ? found.reach
+      : [];
   });
-  return reaches.length < 2 ? [] : [{ way: frameAt(arm, 0).out, by: sign * (median(reaches) - radius) }];
+  return reaches.length < 2
+    ? []
+    : [{ way: frameAt(arm, 0).out, by: sign * (median(reaches) - radius) }];
 }
 
 function pointOfElbow(body: Body, arm: Bones, side: Side, elbow: Point, radius: number): Pull[] {
