@@ -5,6 +5,7 @@ import { smoothstep } from '../geometry/scalar.ts';
 import { blur, feather } from '../raster/blur.ts';
 import { crop, eachInBox } from '../raster/box.ts';
 import { maskOfLabels } from '../raster/create.ts';
+import type { Mask } from '../raster/types.ts';
 import { coverOf } from './cloth/cover.ts';
 import { indexIn, type Layer } from './cloth/draw-piece.ts';
 import { behindTrunk } from './figure/behind.ts';
@@ -16,8 +17,8 @@ import type { Arm, Figure } from './figure/types.ts';
 import { EDGE_SOFTNESS, sideOfSleeve } from './occlusion.ts';
 import type { Fit } from './types.ts';
 
-/** A sleeve darkens by `depth` at a pocket's edge, over about `softness` spans. */
-const POCKET_SHADE = { depth: 0.6, softness: 0.05 };
+/** A sleeve darkens by `depth` where it goes into a pocket or under an arm, over about `softness` spans. */
+const ENTRY_SHADE = { depth: 0.55, softness: 0.05 };
 /** A sleeve behind the trunk lies in its shade, as a `hollow` this deep, for about `reach` spans. */
 const TRUNK_SHADE = { depth: 1.2, reach: 0.04 };
 /** A far sleeve is sewn on over the shoulder, and passes behind the chest between these positions. */
@@ -67,26 +68,38 @@ function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure
   });
 }
 
-/** Ends a sleeve at the edge of the trouser pocket that the worn one ends in, and in its shade. */
-function endInPocket(sleeve: Layer, arm: Arm, { regions, span }: Body): void {
-  const trousers = feather(maskOfLabels(crop(regions, sleeve), Region.LowerCloth), EDGE_SOFTNESS);
-  const nearness = blur(trousers, POCKET_SHADE.softness * span).data;
-  eachInBox(sleeve, regions, (i, _, x, y) => {
-    if (sleeve.alpha[i] === 0) return;
-    const atCuff = smoothstep(1.8, 1.9, positionOn(arm, x, y));
-    sleeve.alpha[i] *= 1 - (atCuff * trousers.data[i]) / 255;
-    const light = 1 - POCKET_SHADE.depth * atCuff * Math.min(1, nearness[i] / 128);
+/** Takes out of a sleeve what goes under `cover`, and shades the cloth that leads up to it. */
+function passUnder(
+  sleeve: Layer,
+  cover: Mask,
+  span: number,
+  shareAt: (x: number, y: number) => number,
+): void {
+  const nearness = blur(cover, ENTRY_SHADE.softness * span).data;
+  eachInBox(sleeve, cover, (i, _, x, y) => {
+    if (sleeve.alpha[i] === 0 || nearness[i] === 0) return;
+    const share = shareAt(x, y);
+    sleeve.alpha[i] *= 1 - (share * cover.data[i]) / 255;
+    const light = 1 - ENTRY_SHADE.depth * share * Math.min(1, nearness[i] / 128);
     for (let k = 3 * i; k < 3 * i + 3; k++) sleeve.colour[k] *= light;
   });
 }
 
+/** Ends a sleeve at the edge of the trouser pocket that the worn one ends in. */
+function endInPocket(sleeve: Layer, arm: Arm, { regions, span }: Body): void {
+  const trousers = feather(maskOfLabels(crop(regions, sleeve), Region.LowerCloth), EDGE_SOFTNESS);
+  passUnder(sleeve, trousers, span, (x, y) => smoothstep(1.8, 1.9, positionOn(arm, x, y)));
+}
+
 /** Passes the end of a folded arm's sleeve beneath the other sleeve's upper arm and elbow. */
-function tuckUnder(sleeve: Layer, arm: Arm, other: Layer, otherArm: Arm, { regions }: Body): void {
-  eachInBox(sleeve, regions, (i, _, x, y) => {
-    if (sleeve.alpha[i] === 0 || positionOn(arm, x, y) < 1.6) return;
-    sleeve.alpha[i] *=
-      1 - hiddenBy(other, x, y) * smoothstep(1.3, 1.15, positionOn(otherArm, x, y));
+function tuckUnder(sleeve: Layer, arm: Arm, other: Layer, otherArm: Arm, { span }: Body): void {
+  const upperArm = coverOf([other], sleeve);
+  eachInBox(sleeve, upperArm, (i, _, x, y) => {
+    if (upperArm.data[i])
+      upperArm.data[i] =
+        255 * hiddenBy(other, x, y) * smoothstep(1.3, 1.15, positionOn(otherArm, x, y));
   });
+  passUnder(sleeve, upperArm, span, (x, y) => smoothstep(1.45, 1.6, positionOn(arm, x, y)));
 }
 
 /** Takes out of a short sleeve its own raised forearm, which the worn sleeve hides in the photo. */
