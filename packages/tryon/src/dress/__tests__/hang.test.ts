@@ -5,6 +5,7 @@ import { nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { drapeSide, pressIn } from '../cloth/drape.ts';
 import { dress } from '../dress.ts';
+import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { fitUpper } from '../upper/fit-upper.ts';
 import { isSkin, repainted } from './beneath.ts';
@@ -101,4 +102,28 @@ it('brings a cropped top down to the waistband that an open jacket shows', () =>
   const picture = dress(body, dummyGarment({ length: 'waist', hemY: 170 }));
   expect(isCloth(colourAt(picture, point(240, 260)))).toBe(true);
   expect(isCloth(colourAt(picture, point(240, 280)))).toBe(false);
+});
+
+it('hides an elbow-length worn sleeve only under one that is cut as long', () => {
+  const cuffOf = (length) => {
+    const garment = dummyGarment({ sleeve: 'short' });
+    for (const tube of Object.values(garment.shape.sleeves))
+      for (const edge of [tube.outer, tube.inner]) edge[2].x += Math.sign(edge[2].x - 300) * length;
+    return fitOn(dummyBody({ wornSleeve: 0.95 }), garment).sleeveEnd.left;
+  };
+  expect(cuffOf(70)).toBe(1);
+  expect(cuffOf(0)).toBeLessThan(0.76);
+});
+
+it('does not take a baggy short sleeve for a thick arm', () => {
+  const build = { raise: 1.2, wornSleeve: 0.9 };
+  const plain = dummyBody(build);
+  const bone = [plain.pose.shoulder.left, plain.pose.elbow.left];
+  const baggy = repainted(dummyBody(build), (region, p) => {
+    const { index, distance } = nearestOn(bone, p);
+    const isSleeve = region === Region.Background && index > 0.2 && index < 0.9 && distance < 28;
+    return isSleeve ? [Region.UpperCloth, COLOURS.top] : [];
+  });
+  const [usual, loose] = [plain, baggy].map((body) => radiusAt(measureFigure(body).arms.left, 0.5));
+  expect(loose / usual).toBeLessThan(1.2);
 });

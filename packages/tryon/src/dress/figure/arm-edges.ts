@@ -8,6 +8,7 @@ import type { Bones, Edge } from './limb.ts';
 import type { Limb } from './types.ts';
 
 const POSITIONS = steps(0, 2, 25);
+const MID_FOREARM = POSITIONS.indexOf(1.5);
 /** Arms run from this much thinner to this much thicker than the model. */
 const GIRTH = { least: 0.8, most: 1.55 };
 /** A worn sleeve is about this much wider than the arm in it. */
@@ -21,6 +22,8 @@ const MOST_BULGE = { at: [0.1, 0.4, 0.8, 1], radii: [1.3, 1.15, 1.15, 1.3] };
 const MOST_MUSCLE = 1.45;
 /** In radii: how much further out than the bare arm below it the shoulder's muscle may stand. */
 const DELTOID = 0.1;
+/** Bare skin up to this position tells how thick the arm is in the sleeve above it. */
+const BELOW_CUFF = 1.35;
 /** A bare arm whose other edge is hidden may lie this many radii off its bone. */
 const UNSEEN_OFF_CENTRE = 0.5;
 /** Up to this position the outline is the shoulder's, and says nothing of the arm's thickness. */
@@ -35,6 +38,8 @@ function girthOf(body: Body, crossings: Crossing[][], likely: number): number {
   const ratios = crossings.flatMap((arm) =>
     arm.flatMap(({ outer, inner, isBare }, i) => {
       if (outer === undefined || POSITIONS[i] < SHOULDER_CAP) return [];
+      // A short sleeve hangs free of the arm, and one edge of a bare arm may lie far off its bone.
+      if (isBare ? inner === undefined : arm[MID_FOREARM].isBare) return [];
       const radius = (outer + (inner ?? outer)) / 2 / (isBare ? 1 : SLEEVE_BULK);
       return [radius / modelRadius(body, POSITIONS[i])];
     }),
@@ -48,7 +53,7 @@ function edgesOf(body: Body, crossings: Crossing[], girth: number, sideOn: numbe
   );
   // Under a short sleeve, the arm is little thicker than where it comes out.
   const belowCuff = crossings.flatMap(({ outer, isBare }, i) =>
-    isBare && outer !== undefined && POSITIONS[i] < 1.1 ? [outer / radii[i]] : [],
+    isBare && outer !== undefined && POSITIONS[i] < BELOW_CUFF ? [outer / radii[i]] : [],
   );
   const inSleeve = belowCuff.length > 1 ? Math.max(median(belowCuff) + DELTOID, 0.9) : Infinity;
   const inRadii = (edge: Edge, other: Edge) =>

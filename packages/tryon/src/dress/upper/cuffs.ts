@@ -21,6 +21,8 @@ const CUFFS: Record<Sleeve, { from: number; to: number; toCover: number }> = {
 const CUFF_OVERLAP = 0.07;
 /** To hide an old sleeve, a new one is stretched to at most this many times its length. */
 const MOST_STRETCH = 1.35;
+/** A short sleeve that is cut long enough hides a worn one down to here. */
+const TO_ELBOW = 1.1;
 /** A sleeve's outer edge starts about this far along the arm before the shoulder joint. */
 const SHOULDER_CAP = 0.15;
 /** Between these lengths, in chest widths, a cap becomes a true short sleeve, which reaches `least`. */
@@ -50,15 +52,18 @@ export function chooseCuffs(
   // A roomy cut is scaled down to the body, and its sleeves must not shrink to caps with it.
   const fullness = smoothstep(SHORT_SLEEVE.cap, SHORT_SLEEVE.full, flatLength / flat.chestWidth);
   const least = Math.max(from, mix(CUFFS.short.from, SHORT_SLEEVE.least, fullness));
-  const declared = clamp((flatLength * hang.scale) / upperArm - SHOULDER_CAP, least, to);
+  const natural = (flatLength * hang.scale) / upperArm - SHOULDER_CAP;
+  const declared = clamp(natural, least, to);
 
   const covering = forBothSides((side) => Math.max(declared, body.wornSleeve[side] + CUFF_OVERLAP));
-  const furthest = Math.min(toCover, MOST_STRETCH * (declared + SHOULDER_CAP) - SHOULDER_CAP);
+  const stretched = Math.min(toCover, MOST_STRETCH * (declared + SHOULDER_CAP) - SHOULDER_CAP);
+  const furthest = Math.max(stretched, Math.min(natural, TO_ELBOW));
   const canCover = Math.max(covering.left, covering.right) <= furthest;
   return forBothSides((side) => {
     const cuff = canCover ? covering[side] : declared;
     const arm = arms[side];
-    if (sleeve !== 'long') return cuff;
+    // A short sleeve that went round the elbow would crumple.
+    if (sleeve !== 'long') return sleeve === 'short' ? Math.min(cuff, 1) : cuff;
     if (arm.endsInPocket) return IN_POCKET;
     if (arm.isTucked || (arm.isBehind && !arm.showsHand)) return OUT_OF_SIGHT;
     if (arm.showsHand || frameAt(arm, 2).along.y <= POCKET_STEEPNESS) return cuff;
