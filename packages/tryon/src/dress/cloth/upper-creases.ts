@@ -14,6 +14,8 @@ import type { Crease } from './relief.ts';
 const ARMPIT = 0.5;
 /** In spans: one side of the trunk is this much shorter than the other as its cloth starts to gather, and when it has. */
 const LEAN = { from: 0.005, to: 0.05 };
+/** Gathers run out past the side and ruffle its outline, unless an arm presses the cloth flat there. */
+const GATHERS_FROM = { free: 1.25, pressed: 0.98 };
 /** In radians: an elbow that counts as straight, and as fully bent. */
 const ELBOW = { straight: 0.3, bent: 1.3 };
 /** The crook lies no further from the elbow than the arm's radius over this. */
@@ -22,8 +24,9 @@ const SHARPEST_CROOK = 0.55;
 /**
  * One half of a top or dress, from the spine (0) to the side (1), in spans below the shoulders.
  * `raised` is how far its arm is lifted, and `gathered` how far the body leans to it, from 0 to 1.
+ * Gathers start at `edge`.
  */
-function trunkFamilies(waist: number, hem: number, raised: number, gathered: number): Family[] {
+function trunkFamilies(waist: number, hem: number, raised: number, gathered: number, edge: number): Family[] {
   const pull = 0.6 * raised;
   const pinchedAtArmpit: Family = {
     count: 2,
@@ -51,8 +54,8 @@ function trunkFamilies(waist: number, hem: number, raised: number, gathered: num
   };
   const gatheredAboveHip: Family = {
     count: 3,
-    first: [1.25, waist - 0.75, 0.3, waist - 0.3],
-    last: [1.25, waist - 0.25, 0, waist - 0.05],
+    first: [edge, waist - 0.75, 0.3, waist - 0.3],
+    last: [edge, waist - 0.25, 0, waist - 0.05],
     widths: [0.02, 0.055],
     steepness: 0.55 * gathered,
     sag: 0.07,
@@ -102,6 +105,7 @@ export function trunkCreases(
       hemDepth / span,
       smoothstep(0.85, 0, frameAt(arms[side], 0).along.y),
       smoothstep(LEAN.from, LEAN.to, (longest - lengths[side]) / span),
+      GATHERS_FROM[arms[side].isBehind ? 'pressed' : 'free'],
     );
     return layCreases(families, surface, span, pose.shoulder[side].x + hemDepth);
   });

@@ -21,6 +21,12 @@ const FAR_SIDE = 0.8;
 /** Below the crotch the legs may part, so background no longer ends a slice. */
 const LEVEL = { ribs: -0.52, waist: -0.45, crotch: 0.1 };
 
+/** Each row takes the median of this many above and below. A wrist presses on only two. */
+const STEADYING = { reach: 2, room: 1 };
+
+const steady = (values: number[], rows: number) =>
+  values.map((_, i) => median(values.slice(Math.max(0, i - rows), i + rows + 1)));
+
 interface WornSleeve {
   arm: Arm;
   end: number;
@@ -120,18 +126,16 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
   const continued = trimmed.map(({ reach }, i) =>
     i < lastSeen || lastSeen < 1 ? reach : Math.max(reach, measured[lastSeen - 1].reach),
   );
-  const steady = (values: number[]) =>
-    values.map((_, i) => median(values.slice(Math.max(0, i - 2), i + 3)));
-  const reaches = steady(continued);
+  const reaches = steady(continued, STEADYING.reach);
   // Above the ribs, any extra width is a sleeve.
   const ribs = rows.findIndex(({ level }) => level > LEVEL.ribs);
   const chest = Math.max(reaches[ribs] + beneath / 3, modelAt(-1));
   const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
   return {
     reach: smoothSeries(
-      arms[side].peepsOut ? bounded : clearWaistband(body, side, rows, bounded),
+      arms[side].peepsOut || arms[side].isBehind ? bounded : clearWaistband(body, side, rows, bounded),
       3,
     ),
-    room: steady(trimmed.map(({ room }) => room)),
+    room: steady(trimmed.map(({ room }) => room), STEADYING.room),
   };
 }

@@ -60,7 +60,7 @@ export function sliceAt(trunk: Trunk, depth: number): Slice {
     room: forBothSides((side) =>
       above.room[side] + below.room[side] < Infinity
         ? mix(above.room[side], below.room[side], held)
-        : Infinity,
+        : (held < 0.5 ? above : below).room[side],
     ),
   };
 }
