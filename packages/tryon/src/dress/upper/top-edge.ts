@@ -1,5 +1,5 @@
 import type { Body } from '../../body/types.ts';
-import { between, forBothSides, type Point } from '../../geometry/point.ts';
+import { between, forBothSides, type Point, type Side } from '../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
 import { SIGN } from '../figure/probe.ts';
@@ -24,11 +24,20 @@ const WIDEST_NECK = 0.6;
 /** A standing collar leans with the neck, by at most this many pixels across for each one up. */
 const MOST_LEAN = 0.45;
 
-/** The body's shoulder lines, as distances across and down the trunk. */
-export function shoulderOutline({ pose }: Body, { trunk, shoulders }: Figure) {
+/** The shoulder lines that a garment rests on, as distances across and down the trunk. */
+export function shoulderOutline(
+  { pose, wornSleeve }: Body,
+  { trunk, shoulders }: Figure,
+  { hasStraps }: FlatTorso,
+) {
+  // The shoulder that is painted under a strap has none of a worn sleeve's crown.
+  const crestOf = (side: Side) => {
+    const { neck, crest, tip } = shoulders[side];
+    return hasStraps && wornSleeve[side] > 0 ? between(neck, tip) : crest;
+  };
   const lines = forBothSides((side) => ({
     neck: fromShoulders(trunk, shoulders[side].neck),
-    crest: fromShoulders(trunk, shoulders[side].crest),
+    crest: fromShoulders(trunk, crestOf(side)),
     tip: fromShoulders(trunk, shoulders[side].tip),
   }));
   const { left, right } = lines;

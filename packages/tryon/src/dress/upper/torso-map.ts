@@ -34,6 +34,8 @@ const HEM_SAG = 0.03;
 const PROFILE = { drop: [-0.25, 0.1, 0.45, 0.75, 1.05], slope: [-0.6, -0.35, 0, 0.28, 0] };
 /** Where a sleeve lay against the body, the cloth is cut at the seam; the cut runs out to this many half widths. */
 const UNCUT_WIDTH = 1.08;
+/** In cloth thicknesses above the shoulder line: where a sleeveless shoulder has gone behind it. */
+const LOOP_ENDS = { strap: 0.4, wide: 4 };
 /** An opacity that outweighs a cut in the next row. */
 const OPAQUE = 20;
 
@@ -46,7 +48,7 @@ export function mapTorso(
 ): TorsoMap {
   const { span } = body;
   const { trunk } = figure;
-  const outline = shoulderOutline(body, figure);
+  const outline = shoulderOutline(body, figure, flat);
   const { reach: chest } = sliceAt(trunk, CHEST_DEPTH * span);
   const sideOn = sideOnness(figure.turn);
   const front = mix(CHEST_FORWARD * (1 + 2 * sideOn) * span * figure.turn, outline.neckCentre, 0.3);
@@ -108,7 +110,7 @@ export function mapTorso(
       from,
       to: onTrunk(trunk, across, depth),
       slope: point(sideways, upright * Math.sqrt(1 - sideways * sideways)),
-      opacity: isLoop ? 2 - above / 2 : opacity,
+      opacity: isLoop ? (LOOP_ENDS[flat.hasStraps ? 'strap' : 'wide'] - above) / 2 : opacity,
     };
   }
 
