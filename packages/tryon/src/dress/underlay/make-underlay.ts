@@ -8,6 +8,7 @@ import { carryLowerUp } from './fill/carry-up.ts';
 import { cleanEdges } from './fill/clean-edges.ts';
 import { eraseToBackdrop } from './fill/erase.ts';
 import { fillCracks } from './fill/fill-cracks.ts';
+import { liftSleeves } from './fill/lift-sleeves.ts';
 import { restoreStrands } from './fill/strands.ts';
 import { inFrontOf } from './in-front.ts';
 import { plainColoursOf } from './plain-colours.ts';
@@ -45,6 +46,7 @@ export function makeUnderlay(asked: UnderlayRequest): Underlay {
 
   eraseToBackdrop(canvas, body);
   if (!plan.keepsTail) carryLowerUp(canvas, request, fates, hem);
+  if (isUpper && plan.keepsSleeves) liftSleeves(canvas, body, fates);
   const { cloth, underLayer } = plainColoursOf(request);
   if (plan.paintsLegs) laySkin(canvas, request, legPainter(request, underLayer));
   if (!plan.keepsNeck) {

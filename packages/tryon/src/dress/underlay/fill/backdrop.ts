@@ -1,10 +1,12 @@
 import { type Body, Region } from '../../../body/types.ts';
 import { dilate, erode } from '../../../raster/morphology.ts';
+import { paintRuns } from '../../../raster/runs.ts';
 import type { Mask, Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
 import { maskOfRegion } from '../region-runs.ts';
 import { hairBehindOf } from './hair-behind.ts';
+import { straysOf } from './strays.ts';
 
 /** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
 const RIM = { spans: 0.035, leastPixels: 8 };
@@ -27,12 +29,13 @@ const SPECK = { width: 9, levels: 8 };
 
 export const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
-export const backgroundOf = oncePerBody((body: Body) => maskOfRegion(body, Region.Background));
-
 /** Backdrop that is clear of the person's rim. */
 export const clearOf = oncePerBody((body: Body) =>
   dilate(
-    erode(backgroundOf(body), rimOf(body.span) * (CLEAR_OF_RIM + NARROWEST)),
+    erode(
+      paintRuns(maskOfRegion(body, Region.Background), straysOf(body), 0),
+      rimOf(body.span) * (CLEAR_OF_RIM + NARROWEST),
+    ),
     rimOf(body.span) * NARROWEST,
   ),
 );

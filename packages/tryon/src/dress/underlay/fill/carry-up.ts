@@ -13,14 +13,15 @@ import { blendColour } from '../pixels.ts';
 import type { NewHem } from '../worn/new-hem.ts';
 import { Fate } from '../worn/sort-worn.ts';
 import { CROTCH } from '../worn/worn-tail.ts';
+import { backdropBrush } from './backdrop.ts';
 import { hipsOf } from './hips.ts';
 import { lowerClothIn, SHADOW } from './lower-cloth.ts';
 import { pullsOf } from './pull-up.ts';
 
 /** In spans: the lower garment is looked at this far round the tail. */
 const AROUND = 0.4;
-/** Backdrop `within` this many spans of the hips' outline is misread, if it has this much `tail` round it. */
-const CRACK = { within: 0.2, tail: 6 };
+/** Backdrop `within` this many spans of the hips' outline, or well `aboveCrotch`, is misread, if it has this much `tail` round it. */
+const CRACK = { within: 0.2, aboveCrotch: 0.3, tail: 6 };
 /** In square spans: a smaller tail is patched, and the lower garment stays where it is. */
 const LEAST_PULLED = 0.02;
 
@@ -57,20 +58,28 @@ export function carryLowerUp(
   const tail = paintRuns(newMask(regions), runs);
   const near = boxBlur(crop(tail, filled), 1.5 * shadow * span).data;
   const { left, right } = hips;
+  const erase = backdropBrush(picture, body);
   for (let y = filled.top, i = 0; y < filled.top + filled.height; y++) {
     const row = y - box.top;
     for (let x = filled.left, at = y * width + x; x < filled.left + filled.width; x++, i++, at++) {
       const inside = Math.min(x - left.outline[row], right.outline[row] - x);
-      if (inside < -1 || hidden.data[at]) continue;
+      if (hidden.data[at]) continue;
+      const region = regions.data[at];
+      if (inside < -1) {
+        // A corner of the tail that passed for the lower garment.
+        if (inside < -2 && region === Region.LowerCloth && near[i] > CRACK.tail) erase(at, 1);
+        continue;
+      }
       const pull = pulls?.[x - box.left];
       const by = pull && y < pull.end ? pull.by * eased((y - pull.hem) / (pull.end - pull.hem)) : 0;
-      const region = regions.data[at];
       // The tail's shadow goes with it, and so does any gap that its edge left.
       const share =
         region === Region.LowerCloth && fates.data[at] === Fate.Stays
           ? Math.max(smoothstep(0, 50, near[i]), smoothstep(0, 2, by) * smoothstep(0, 3, inside))
           : tail.data[at] ||
-              (region === Region.Background && near[i] > CRACK.tail && inside < CRACK.within * span)
+              (region === Region.Background &&
+                near[i] > CRACK.tail &&
+                (inside < CRACK.within * span || y < crotch - CRACK.aboveCrotch * span))
             ? smoothstep(-1, 1, inside)
             : 0;
       if (share === 0) continue;

@@ -70,7 +70,12 @@ export function cleanEdges(
     const region = regions[i + step];
     if (parts[i + step] === Part.Filled || gone.data[i + step] || hidden.data[i + step]) return;
     if (repainted.data[i + step]) return;
-    if (!isArm(region) && !(backdrop.data[i] && HARD_EDGED.includes(region))) return;
+    if (
+      !isArm(region) &&
+      region !== Region.Hair &&
+      !(backdrop.data[i] && HARD_EDGED.includes(region))
+    )
+      return;
     edge.add(i);
     for (
       let n = 1, at = i + step;

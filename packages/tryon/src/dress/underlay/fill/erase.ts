@@ -33,11 +33,12 @@ export function eraseToBackdrop({ picture, gone, bared, hidden }: Canvas, body: 
     isKeptArm(i + SOFT_EDGE) ||
     isKeptArm(i - SOFT_EDGE * width) ||
     isKeptArm(i + SOFT_EDGE * width);
-  const runs = [...runsWithin(rimRunsOf(body), hidden, false), ...bared].sort((a, b) => a.y - b.y);
+  const rims = runsWithin(runsWithin(rimRunsOf(body), hidden, false), gone, false);
+  const runs = [...rims, ...bared].sort((a, b) => a.y - b.y);
   const renewedIn = new Int32Array(width).fill(-2);
   const nearness = new Float32Array(width);
   for (const { y, from, to } of runs) {
-    const isRim = regions[y * width + from] === Region.Background;
+    const isRim = !gone.data[y * width + from];
     if (isRim) readRow(near, from, y, nearness.subarray(from, to));
     for (let x = from, i = y * width + from; x < to; x++, i++) {
       const share = isRim ? smoothstep(NEARNESS.least, NEARNESS.fully, nearness[x]) : 1;

@@ -1,3 +1,4 @@
+import { middle } from '../../../body/skeleton.ts';
 import { type Body, Region } from '../../../body/types.ts';
 import { forBothSides, type Pair, type Point, type Side } from '../../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
@@ -11,6 +12,10 @@ const WAIST = { inHem: 0.025, taper: 0.1 };
 /** The real edge shows where backdrop lies this many pixels beyond it, and is read over this many spans. */
 const CLEAR = 4;
 const STEADY = 0.07;
+/** In spans: a hip lies at least this far from the middle of the hem. */
+const OFF_MIDDLE = 0.12;
+/** In spans: a bump on that edge is no longer than this. */
+const BUMP = 0.14;
 /** In spans: the furthest that the hips are bent to meet that edge. */
 const MOST_STEP = 0.1;
 
@@ -24,25 +29,37 @@ interface HipLine {
 
 export type Hips = Pair<HipLine>;
 
-function hipLineOf({ regions, span }: Body, box: Box, corner: Point, side: Side): HipLine {
+function hipLineOf(
+  { regions, span }: Body,
+  box: Box,
+  corners: Pair<Point>,
+  side: Side,
+): HipLine | undefined {
+  const corner = corners[side];
   const sign = SIGN[side];
   const waist = clamp(Math.round(corner.y) - box.top, 0, box.height - 1);
   const edges = Array.from({ length: box.height }, (_, n) => {
     const start = (box.top + n) * regions.width;
     const row = regions.data.subarray(start, start + regions.width);
     const x = sign < 0 ? row.indexOf(Region.LowerCloth) : row.lastIndexOf(Region.LowerCloth);
-    const beyond = n > waist && x >= 0 ? row[x + sign * CLEAR] : Region.UpperCloth;
+    // Where a tail hides the whole of this hip, the edge that shows is the inside of the other leg.
+    const isOwn = x >= 0 && sign * (x - middle(corners).x) > OFF_MIDDLE * span;
+    const beyond = n > waist && isOwn ? row[x + sign * CLEAR] : Region.UpperCloth;
     const isFree = beyond === Region.Background;
-    return { reach: x < 0 ? -Infinity : sign * x, isFree, isWhole: beyond !== Region.UpperCloth };
+    return { reach: isOwn ? sign * x : -Infinity, isFree, isWhole: beyond !== Region.UpperCloth };
   });
   const firstFree = edges.findIndex(({ isFree }) => isFree);
   const end = firstFree < 0 ? box.height : firstFree + Math.ceil(STEADY * span);
   // A fold, or a bit of the top that passed for the lower garment, is no part of the hip.
-  const window = Math.ceil(0.5 * STEADY * span);
-  const reaches = edges.map((_, n) =>
-    median(edges.slice(Math.max(0, n - window), n + window).map(({ reach }) => reach)),
+  const window = Math.ceil(BUMP * span);
+  const reaches = edges.map(({ reach }, n) =>
+    Math.min(
+      reach,
+      median(edges.slice(Math.max(0, n - window), n + window).map(({ reach }) => reach)),
+    ),
   );
   const hips = Math.max(...reaches.slice(0, end));
+  if (hips === -Infinity) return undefined;
   const widest = Math.max(waist + 1, reaches.indexOf(hips));
   const atWaist = Math.min(
     sign * corner.x - WAIST.inHem * span,
@@ -54,7 +71,7 @@ function hipLineOf({ regions, span }: Body, box: Box, corner: Point, side: Side)
   };
   const rounded = edges.map((_, row) => mix(atWaist, hips, roundness(row)));
   // The curve is bent to meet the real edge without a step.
-  const meets = Math.min(box.height - 1, window + edges.findIndex(({ isWhole }) => isWhole));
+  const meets = Math.min(box.height - 1, CLEAR + edges.findIndex(({ isWhole }) => isWhole));
   const least = firstFree >= 0 && firstFree <= meets ? -MOST_STEP * span : 0;
   const step = clamp(reaches[meets] - rounded[meets], least, MOST_STEP * span);
   const curve = rounded.map((reach, row) => reach + step * smoothstep(waist, meets, row));
@@ -64,6 +81,11 @@ function hipLineOf({ regions, span }: Body, box: Box, corner: Point, side: Side)
   };
 }
 
-/** The hips as they would be with the lower garment reaching up to the new hem. */
-export const hipsOf = (body: Body, box: Box, hem: NewHem): Hips =>
-  forBothSides((side) => hipLineOf(body, box, hem.corners[side], side));
+/** The hips as they would be with the lower garment reaching up to the new hem. One that never shows hangs straight from it. */
+export const hipsOf = (body: Body, box: Box, { corners }: NewHem): Hips =>
+  forBothSides((side) => {
+    const straight = new Array<number>(box.height).fill(
+      corners[side].x - SIGN[side] * WAIST.inHem * body.span,
+    );
+    return hipLineOf(body, box, corners, side) ?? { smooth: straight, outline: straight };
+  });

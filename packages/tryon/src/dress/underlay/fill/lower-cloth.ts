@@ -33,6 +33,8 @@ const FOLDS = { shade: 0.035, width: 0.07, length: 0.3 };
 
 /** In spans: the real cloth is reflected upwards this far, so that its folds run on. */
 const REFLECTED = 0.3;
+/** In levels: borrowed cloth is relit by at most this much. More would be a print, and not the light. */
+const MOST_RELIT = 22;
 /** The top of the real cloth is found in this many columns. */
 const COLUMNS = 48;
 
@@ -172,7 +174,7 @@ export function lowerClothIn(body: Body, box: Box, hips: Hips, crotch: number, s
       const light =
         coarseAt(broad[k], x - box.left, y - box.top) -
         coarseAt(broad[k], fromX - box.left, fromY - box.top);
-      colour[k] = mix(colour[k], other[k] + light, share);
+      colour[k] = mix(colour[k], other[k] + clamp(light, -MOST_RELIT, MOST_RELIT), share);
     }
   };
   const hiddenAt = (x: number, y: number): Rgb => {

@@ -16,7 +16,7 @@ const ACROSS = steps(-0.9, 0.9, 9);
 /** The worn cloth's light counts to this `power`, up to a ratio of `most`. Black cloth shows little of it. */
 const WORN = { power: 1.1, most: 1.4, black: 25 };
 /** The share of the light that is lost just under the new hem, and the stretch over which it returns. */
-const UNDER_HEM = { shade: 0.5, from: 0.02, to: 0.2 };
+const UNDER_HEM = { shade: 0.56, from: 0.02, to: 0.2 };
 /** Legs are lightened to make up for the shade of their `marks`, and at most this much more `byHands` that are brighter than the face. */
 const LIFT = { marks: 1.06, byHands: 1.3 };
 /** The share of the light that is lost near the floor. */

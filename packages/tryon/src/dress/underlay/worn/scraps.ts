@@ -3,7 +3,9 @@ import { ARM_REGION, type Body, Region } from '../../../body/types.ts';
 import { distance, type Pair, type Point, point, SIDES } from '../../../geometry/point.ts';
 import { boxBlur } from '../../../raster/blur.ts';
 import { coarsen } from '../../../raster/coarse.ts';
+import { piecesOf } from '../../../raster/components.ts';
 import type { Rgb } from '../../../raster/lab.ts';
+import { paintRuns } from '../../../raster/runs.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { LONG_HAIR } from '../fill/hair-behind.ts';
 import { colourOf, colourOfRegion, hueGap, rgbGap } from '../pixels.ts';
@@ -18,6 +20,8 @@ const NEARNESS = { neck: 8, hair: 60 };
 const CELL = 4;
 /** Hair that is thinner than this, out of 255, shows the top between its strands. */
 const THIN_HAIR = 215;
+/** In square spans: the most hair that can lie apart from the rest as a mere wisp. */
+const WISP = 0.01;
 /** Skin stays this near its usual hue, as a log ratio; a scrap is `nearerTop` times nearer the top's. */
 const HUE = { skin: 0.42, nearerTop: 1.2 };
 /** In spans: the widest collar that can pass for backdrop. */
@@ -122,6 +126,11 @@ export const withScraps = oncePerBody((body: Body): Body => {
     if (hair.data[i] < THIN_HAIR && nearness > NEARNESS.hair && head.down(x, y) > LONG_HAIR)
       labels[i] = Region.UpperCloth;
   });
+  // A wisp that peeps out from behind the worn top would be left floating.
+  for (const { area, runs: wisp } of piecesOf(maskOfRegion(body, Region.Hair))) {
+    if (area < WISP * span ** 2 && head.down(wisp[0].from, wisp[0].y) > LONG_HAIR)
+      paintRuns({ ...regions, data: labels }, wisp, Region.UpperCloth);
+  }
   eachIn(Region.TorsoSkin, (i, x, y, nearness) => {
     if (nearness <= NEARNESS.neck) return;
     closeNotch(i, -1);

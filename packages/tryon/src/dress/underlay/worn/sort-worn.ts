@@ -4,11 +4,13 @@ import { distance, forBothSides, point, type Side, SIDES } from '../../../geomet
 import { boundsOf } from '../../../raster/box.ts';
 import { newMask } from '../../../raster/create.ts';
 import { indexAt } from '../../../raster/resample.ts';
+import { paintRuns } from '../../../raster/runs.ts';
 import type { Mask } from '../../../raster/types.ts';
 import { frameAt, isHanging } from '../../figure/limb.ts';
 import { stepFrom } from '../../figure/probe.ts';
 import { fromShoulders } from '../../figure/trunk.ts';
 import type { UnderlayRequest } from '../../types.ts';
+import { straysOf } from '../fill/strays.ts';
 import { isBelowArmhole, limbGauge, limbReach, MOST_COVERED } from '../limb-gauge.ts';
 import type { Plan } from '../plan.ts';
 import { paintSparsely, regionRunsOf } from '../region-runs.ts';
@@ -123,5 +125,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
       covered < 255 && isSliver(x, y) ? Fate.Goes : Fate.Stays,
     );
   }
+  for (const stray of straysOf(body))
+    if (fates.data[stray.anchor] >= Fate.Tail) paintRuns(fates, [stray], fates.data[stray.anchor]);
   return fates;
 }
