@@ -40,26 +40,31 @@ export interface Sam {
   embed(picture: Picture, options?: { isPadded: boolean }): Promise<Segment>;
 }
 
+/** For each channel, what the model takes for each of its levels. */
+const [REDS, GREENS, BLUES] = MEAN.map((mean, channel) =>
+  Float32Array.from({ length: 256 }, (_, level) => (level - mean) * (1 / SPREAD[channel])),
+);
+
 /** Colour planes, with the picture at the top left. Alpha is ignored. */
-async function encoderInput(picture: Picture, zoom: number, side: number): Promise<OnnxTensor> {
-  const [width, height] = [picture.width, picture.height].map((side) =>
-    Math.max(1, Math.round(side * zoom)),
-  );
-  const { data } =
-    zoom === 1
-      ? picture
-      : await toPicture(fromPicture(picture).resize(width, height, { fit: 'fill' }));
-  const input = new Float32Array(3 * INPUT_SIDE * side);
-  for (let channel = 0; channel < 3; channel++) {
-    const [mean, gain] = [MEAN[channel], 1 / SPREAD[channel]];
-    for (let y = 0; y < height; y++) {
-      const row = (channel * INPUT_SIDE + y) * side;
-      for (let x = 0; x < width; x++) {
-        input[row + x] = (data[(y * width + x) * 4 + channel] - mean) * gain;
-      }
+function encoderInput({ width, height, data }: Picture, side: number): OnnxTensor {
+  const plane = INPUT_SIDE * side;
+  const input = new Float32Array(3 * plane);
+  for (let y = 0, from = 0; y < height; y++) {
+    for (let to = y * side, end = to + width; to < end; to++, from += 4) {
+      input[to] = REDS[data[from]];
+      input[to + plane] = GREENS[data[from + 1]];
+      input[to + 2 * plane] = BLUES[data[from + 2]];
     }
   }
   return { data: input, dims: [1, 3, INPUT_SIDE, side] };
+}
+
+async function zoomed(picture: Picture, zoom: number): Promise<Picture> {
+  if (zoom === 1) return picture;
+  const [width, height] = [picture.width, picture.height].map((side) =>
+    Math.max(1, Math.round(side * zoom)),
+  );
+  return toPicture(fromPicture(picture).resize(width, height, { fit: 'fill' }));
 }
 
 function labelledPoints({ inside, outside = [], box }: Prompt) {
@@ -90,7 +95,7 @@ export const createSam = ({ encoder, prepare, decoder, takesAnyWidth }: SamGraph
     const zoom = INPUT_SIDE / Math.max(picture.width, picture.height);
     const filled = isPadded || !takesAnyWidth ? INPUT_SIDE : Math.round(picture.width * zoom);
     const columns = Math.ceil(filled / CELL_SIDE);
-    const input = await encoderInput(picture, zoom, columns * CELL_SIDE);
+    const input = encoderInput(await zoomed(picture, zoom), columns * CELL_SIDE);
     const embedding = firstOf(await encoder({ input }));
     const embedded = { image_embeddings: embedding };
     const prepared = (await prepare?.(embedded)) ?? embedded;

@@ -8,6 +8,7 @@ import { readGarment } from '../garment/read-garment.ts';
 import { cutoutOf, restoreGarment, storeGarment } from '../garment/stored.ts';
 import type { Garment } from '../garment/types.ts';
 import { loadModels } from '../models/load-models.ts';
+import { THREADS } from '../models/threads.ts';
 import { fromPicture } from '../picture/open.ts';
 import type { EngineOptions } from './engine.ts';
 import type { CallName, Calls } from './protocol.ts';
@@ -35,6 +36,8 @@ async function recall<T extends object>(
 export function createHandlers(options: EngineOptions): Handlers {
   // libvips would otherwise keep copies of photos that have been forgotten.
   sharp.cache(false);
+  // On Linux it keeps to one thread by default, for fear of the many heaps that this process rules out.
+  sharp.concurrency(THREADS);
   const loading = loadModels(options);
   // Each call that needs the models reports a failure to load them.
   loading.catch(() => undefined);

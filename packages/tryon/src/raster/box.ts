@@ -1,6 +1,6 @@
-import type { Point } from '../geometry/point.ts';
+import { type Point, point } from '../geometry/point.ts';
 import { clamp } from '../geometry/scalar.ts';
-import { wordsOf } from './runs.ts';
+import { skip, wordsOf } from './runs.ts';
 import type { Field, Mask, Picture, Size } from './types.ts';
 
 export interface Box extends Size {
@@ -18,29 +18,27 @@ export function boxAround(points: Point[], margin: number, frame: Size): Box {
   return { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
+const ALL_BITS = -1;
+
 /** The box round a mask's non-zero pixels, if it has any. */
 export function boundsOf(mask: Mask, margin = 0): Box | undefined {
   const { width, height, data } = mask;
   const words = wordsOf(mask);
-  const [low, high] = [
-    { x: width, y: -1 },
-    { x: -1, y: -1 },
-  ];
+  let [left, right, top, bottom] = [width, 0, -1, -1];
   for (let y = 0; y < height; y++) {
     const row = y * width;
-    let first = 0;
-    let last = width - 1;
-    while (first + 4 <= width && !words.getInt32(row + first, true)) first += 4;
-    while (first < width && !data[row + first]) first++;
-    if (first === width) continue;
-    while (last > 3 && !words.getInt32(row + last - 3, true)) last -= 4;
-    while (!data[row + last]) last--;
-    if (low.y < 0) low.y = y;
-    high.y = y;
-    low.x = Math.min(low.x, first);
-    high.x = Math.max(high.x, last);
+    const end = row + width;
+    const first = skip(data, words, row, end, 0, ALL_BITS);
+    if (first === end) continue;
+    if (top < 0) top = y;
+    bottom = y;
+    left = Math.min(left, first - row);
+    // Only what lies beyond the box so far can widen it.
+    if (skip(data, words, row + right + 1, end, 0, ALL_BITS) === end) continue;
+    right = width - 1;
+    while (!data[row + right]) right--;
   }
-  return high.y < 0 ? undefined : boxAround([low, high], margin, mask);
+  return top < 0 ? undefined : boxAround([point(left, top), point(right, bottom)], margin, mask);
 }
 
 type Raster = Picture | Mask | Field;

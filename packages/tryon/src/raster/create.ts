@@ -34,25 +34,38 @@ export function fieldOf(size: Size, value: (index: number) => number): Field {
   return field;
 }
 
+/** What the table gives for each pixel. Masks are mostly even, so four pixels are taken at once. */
+export function lookUp(source: Mask, table: Uint8Array): Mask {
+  const mask = newMask(source);
+  const { length } = mask.data;
+  const [from, to] = [wordsOf(source), wordsOf(mask)];
+  let [last, result] = [0, Math.imul(table[0], 0x01010101)];
+  for (let i = 0; i + 4 <= length; i += 4) {
+    const four = from.getInt32(i, true);
+    if (four !== last) {
+      last = four;
+      result =
+        table[four & 255] |
+        (table[(four >> 8) & 255] << 8) |
+        (table[(four >> 16) & 255] << 16) |
+        (table[four >>> 24] << 24);
+    }
+    to.setInt32(i, result, true);
+  }
+  for (let i = length & ~3; i < length; i++) mask.data[i] = table[source.data[i]];
+  return mask;
+}
+
 /** 255 where the label is one of those given. */
 export function maskOfLabels(labels: Mask, ...wanted: number[]): Mask {
   const table = new Uint8Array(256);
   for (const label of wanted) table[label] = 255;
-  const mask = newMask(labels);
-  const [from, { data }] = [labels.data, mask];
-  for (let i = 0; i < data.length; i++) data[i] = table[from[i]];
-  return mask;
+  return lookUp(labels, table);
 }
 
-export function invert(mask: Mask): Mask {
-  const inverse = newMask(mask);
-  const { data } = inverse;
-  const [from, to] = [wordsOf(mask), wordsOf(inverse)];
-  let i = 0;
-  for (; i + 4 <= data.length; i += 4) to.setInt32(i, ~from.getInt32(i, true), true);
-  for (; i < data.length; i++) data[i] = 255 - mask.data[i];
-  return inverse;
-}
+const INVERSE = Uint8Array.from({ length: 256 }, (_, level) => 255 - level);
+
+export const invert = (mask: Mask): Mask => lookUp(mask, INVERSE);
 
 /** One of a picture's four channels. */
 export function planeOf(picture: Picture, channel: number): Mask {

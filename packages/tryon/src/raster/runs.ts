@@ -14,8 +14,15 @@ const TOP_BITS = 0x80808080 | 0;
 export const wordsOf = ({ data }: Mask): DataView =>
   new DataView(data.buffer, data.byteOffset, data.length);
 
-/** The first index from `start` whose top bit is not that of `bits`. */
-function skip(data: Uint8Array, words: DataView, start: number, end: number, bits: number): number {
+/** The first index from `start` at which a pixel differs from `bits` in any of the bits `tested`. */
+export function skip(
+  data: Uint8Array,
+  words: DataView,
+  start: number,
+  end: number,
+  bits: number,
+  tested: number,
+): number {
   let i = start;
   for (; i + 16 <= end; i += 16) {
     const changed =
@@ -23,9 +30,10 @@ function skip(data: Uint8Array, words: DataView, start: number, end: number, bit
       (words.getInt32(i + 4, true) ^ bits) |
       (words.getInt32(i + 8, true) ^ bits) |
       (words.getInt32(i + 12, true) ^ bits);
-    if (changed & TOP_BITS) break;
+    if (changed & tested) break;
   }
-  while (i < end && !((data[i] ^ bits) & 128)) i++;
+  while (i + 4 <= end && !((words.getInt32(i, true) ^ bits) & tested)) i += 4;
+  while (i < end && !((data[i] ^ bits) & tested & 255)) i++;
   return i;
 }
 
@@ -34,7 +42,8 @@ function skip(data: Uint8Array, words: DataView, start: number, end: number, bit
  * order. Work done on runs costs as much as the outline is long, whatever the area.
  */
 export function runsOf(mask: Mask, covered = true): Run[] {
-  const rows = Array.from({ length: mask.height }, (_, y) => ({ y, from: 0, to: mask.width }));
+  const rows: Run[] = [];
+  for (let y = 0; y < mask.height; y++) rows.push({ y, from: 0, to: mask.width });
   return runsWithin(rows, mask, covered);
 }
 
@@ -47,10 +56,10 @@ export function runsWithin(runs: readonly Run[], mask: Mask, covered = true): Ru
   for (const run of runs) {
     const row = run.y * width;
     const end = row + run.to;
-    for (let from = skip(data, words, row + run.from, end, other); from < end;) {
-      const to = skip(data, words, from, end, wanted);
+    for (let from = skip(data, words, row + run.from, end, other, TOP_BITS); from < end;) {
+      const to = skip(data, words, from, end, wanted, TOP_BITS);
       parts.push({ y: run.y, from: from - row, to: to - row });
-      from = skip(data, words, to, end, other);
+      from = skip(data, words, to, end, other, TOP_BITS);
     }
   }
   return parts;

@@ -1,15 +1,16 @@
 // Masks as sets of pixels: those that are at least half covered. Every result is 0 or 255.
-import { newMask } from './create.ts';
-import { eachCovered, paintRuns, runsOf } from './runs.ts';
+import { lookUp, newMask } from './create.ts';
+import { eachCovered, paintRuns, runsOf, runsWithin } from './runs.ts';
 import type { Field, Mask } from './types.ts';
 
 export const union = (...masks: Mask[]): Mask =>
   masks.reduce((all, mask) => paintRuns(all, runsOf(mask)), newMask(masks[0]));
 
-export const without = (mask: Mask, taken: Mask): Mask => paintRuns(union(mask), runsOf(taken), 0);
+export const without = (mask: Mask, taken: Mask): Mask =>
+  paintRuns(newMask(mask), runsWithin(runsOf(mask), taken, false));
 
 export const intersection = (mask: Mask, other: Mask): Mask =>
-  paintRuns(union(mask), runsOf(other, false), 0);
+  paintRuns(newMask(mask), runsWithin(runsOf(mask), other));
 
 /** The mask's pixels that pass the test. No others are tested. */
 export function subset(mask: Mask, test: (index: number, x: number, y: number) => boolean): Mask {
@@ -23,8 +24,13 @@ export function subset(mask: Mask, test: (index: number, x: number, y: number) =
 
 /** The pixels whose value is more than `level`. */
 export function above(source: Field | Mask, level: number): Mask {
+  const { width, height, data: values } = source;
+  if (values instanceof Uint8Array) {
+    const table = new Uint8Array(256).fill(255, Math.max(0, Math.floor(level) + 1));
+    return lookUp({ width, height, data: values }, table);
+  }
   const mask = newMask(source);
-  const [values, { data }] = [source.data, mask];
+  const { data } = mask;
   for (let i = 0; i < data.length; i++) if (values[i] > level) data[i] = 255;
   return mask;
 }

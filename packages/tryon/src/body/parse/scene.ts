@@ -74,6 +74,13 @@ function silhouetteOnGrid({ view, logits }: Silhouette, box: Box, size: Size): F
   return field;
 }
 
+async function maskAnyone({ personMask }: Models, picture: Picture): Promise<Float32Array> {
+  const square = fromPicture(picture).resize(MASK_SIDE, MASK_SIDE, { fit: 'fill' });
+  const input = new Float32Array(await square.removeAlpha().raw().toBuffer());
+  for (let i = 0; i < input.length; i++) input[i] /= 255;
+  return (await personMask(input))[0];
+}
+
 /** The pose's outline knows which person is meant; the mask model's is surer of pale cloth. */
 function joinOutlines(posed: Field, mask: Float32Array, pose: Pose): Field {
   const anyone = resize({ width: MASK_SIDE, height: MASK_SIDE, data: mask }, posed).data;
@@ -102,16 +109,12 @@ export async function setScene(
   const [width, height] = [box.width, box.height].map((side) => Math.ceil(side * zoom - 0.01));
   const size = { width, height };
   const person = crop(photo, box);
-  const [small, maskInput] = await Promise.all([
+  // All three begin by resizing, which runs on other threads.
+  const [small, mask, segment] = await Promise.all([
     toPicture(fromPicture(person).resize(width, height, { fit: 'fill' })),
-    fromPicture(person)
-      .resize(MASK_SIDE, MASK_SIDE, { fit: 'fill' })
-      .removeAlpha()
-      .raw()
-      .toBuffer(),
+    maskAnyone(models, person),
+    models.sam.embed(person, { isPadded: false }),
   ]);
-  const [mask] = await models.personMask(new Float32Array(maskInput).map((value) => value / 255));
-  const segment = await models.sam.embed(person, { isPadded: false });
   const colours = toLab(small);
   const onGrid = movePose(pose, ({ x, y }) => point((x - box.left) * zoom, (y - box.top) * zoom));
   const inCrop = (points: Point[]) =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { distance, point } from '../../geometry/point.ts';
 import { blur } from '../blur.ts';
-import { boundsOf, crop, paste } from '../box.ts';
+import { boundsOf, boxAround, crop, paste } from '../box.ts';
 import { fillHoles, findComponents } from '../components.ts';
 import { area, invert, maskWhere, newField, newMask, newPicture } from '../create.ts';
 import { distanceTo } from '../distance.ts';
@@ -51,6 +51,20 @@ it('combines masks as sets', () =>
     expect(intersection(mask, stripes)).toEqual(where((one, other) => one && other));
     expect(subset(mask, isStriped)).toEqual(intersection(mask, stripes));
   }));
+
+it('thresholds, inverts and bounds a soft mask as it would pixel by pixel', () => {
+  const size = { width: 37, height: 3 };
+  const spots = fc.array(fc.tuple(fc.nat(110), fc.integer({ min: 1, max: 255 })), { minLength: 1 });
+  const check = (levels, level) => {
+    const mask = newMask(size);
+    for (const [i, value] of levels) mask.data[i] = value;
+    expect(above(mask, level)).toEqual(maskWhere(size, (i) => mask.data[i] > level));
+    expect(invert(mask).data).toEqual(mask.data.map((value) => 255 - value));
+    const points = levels.map(([i]) => pointOf(size, i));
+    expect(boundsOf(mask)).toEqual(boxAround(points, 0, size));
+  };
+  fc.assert(fc.property(spots, fc.double({ min: -2, max: 256, noNaN: true }), check), { seed: 7 });
+});
 
 it('gives two pixels that meet along a side the same component', () =>
   forAnyMask((mask) => {
