@@ -97,7 +97,7 @@ function placeOn(gauge: Gauge, x: number, y: number): LimbPlace {
   const fromJoint = point(x - lower.x, y - lower.y);
   const away = Math.sqrt(fromJoint.x ** 2 + fromJoint.y ** 2);
   const offTip = Math.abs(cross(tip, fromJoint)) / (away || 1);
-  const pointed = JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening;
+  const pointed = JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening ** 3;
   return placeBeside(gauge, 1, gauge.outsideOfBend * away * (1 - pointed));
 }
 

@@ -40,14 +40,16 @@ export const ARM: Anatomy = {
     { at: [0.66, -0.1], size: [0.22, 0.5], height: 0.05, flush: -0.4 },
     { at: [0.76, 0.55], size: [0.2, 0.2], slant: -0.8, height: -0.025, shade: 0.03, flush: 0.4 },
     // The elbow's pit, crease and point.
-    { at: [0.98, -0.2], size: [0.08, 0.4], height: -0.07, shade: 0.06 },
-    { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.14 },
-    { at: [1.02, 0.9], size: [0.11, 0.4], shade: 0.12, flush: 1.2 },
+    { at: [0.97, -0.15], size: [0.08, 0.4], height: -0.1, shade: 0.1, flush: -0.6 },
+    { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.18 },
+    { at: [1.02, 0.9], size: [0.11, 0.45], shade: 0.17, flush: 1.2 },
     // The forearm's two bundles, the groove between them, and the wrist bone.
-    { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.1 },
-    { at: [1.28, -0.5], size: [0.2, 0.35], height: 0.05, flush: -0.5 },
-    { at: [1.6, 0.45], size: [0.25, 0.25], slant: -0.7, height: -0.04, shade: 0.06, flush: 0.3 },
+    { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.14 },
+    { at: [1.28, -0.5], size: [0.22, 0.4], height: 0.07, shade: -0.06, flush: -1 },
+    { at: [1.6, 0.45], size: [0.25, 0.25], slant: -0.7, height: -0.05, shade: 0.1, flush: 0.3 },
     { at: [1.96, 0.5], size: [0.045, 0.3], height: 0.07, flush: 0.4 },
+    // The back of the forearm has seen more sun.
+    { at: [1.5, 0.7], size: [0.4, 0.7], shade: 0.1 },
   ],
 };
 

@@ -20,8 +20,8 @@ const FURTHEST_EDGE = 0.32;
 const MOST_SWELL = 0.025;
 /** In spans: the widths of the clothed waist and thighs, at their levels, that go with an average arm. */
 const TRUNK = [
-  { width: 1.08, level: -0.35 },
-  { width: 1.02, level: 0.3 },
+  { width: 1.12, level: -0.35 },
+  { width: 1.08, level: 0.3 },
 ];
 /** An arm is from this much thinner to this much thicker than the average. */
 export const STOUTNESS = { least: 0.9, most: 1.6 };
@@ -121,6 +121,15 @@ export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sigh
   const least = Math.min(...edges.map(({ reach }) => reach));
   return edges.find(({ reach }) => reach < least + MOST_SWELL * body.span) ?? edges[0];
 }
+
+/** In pixels: how much of the arm's width shows just past its cuff. */
+export const widthPastCuff = (body: Body, arm: Limb, side: Side): number =>
+  median(
+    steps(MEASURED.slant / 3, MEASURED.slant, 5).map((past) => {
+      const edges = edgesAt(body, arm, body.wornSleeve[side] + past, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
+      return edges ? edges.outer.reach + edges.inner.reach : 0;
+    }),
+  );
 
 /** How much thicker than the average the bare arm is, at each cut across it that is clear of the crook. */
 export function girthsPastCuff(body: Body, arm: Limb, side: Side): number[] {

@@ -17,6 +17,7 @@ import {
   insideSleeve,
   type Sighting,
   STOUTNESS,
+  widthPastCuff,
 } from './arm-sightings.ts';
 import { withTrueElbow } from './true-elbow.ts';
 
@@ -125,7 +126,7 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
     side,
     isSeen,
     girth,
-    shown: isHidden && isSeen ? width : isHidden || arm.isFar ? 0 : Infinity,
+    shown: isHidden && isSeen ? widthPastCuff(body, arm, side) : isHidden || arm.isFar ? 0 : Infinity,
   };
 }
 

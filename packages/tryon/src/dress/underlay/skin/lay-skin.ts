@@ -25,6 +25,8 @@ import { grainAt, textureOf } from './texture.ts';
 
 /** In pixels: skin is painted this far under the new cloth's edge. */
 const UNDER_EDGE = 3;
+/** In spans: a speck is narrower than this. */
+const STRAY = 0.03;
 /** In spans: skin is modelled on cells of this size. */
 const CELL = 0.013;
 
@@ -88,6 +90,24 @@ function layOnErased(work: Work, i: number, x: number, y: number): void {
   if (alpha > 0.5) claim(work, i);
 }
 
+/** Whether a pixel of skin has hardly any of its kind round it, and so is a bit of the old cloth's edge. */
+function isStray({ body: { regions, span }, canvas: { gone } }: Work, i: number): boolean {
+  const reach = Math.ceil(STRAY * span);
+  let company = 0;
+  for (let down = -reach; down <= reach; down += reach) {
+    for (let at = i + down * gone.width - reach, n = 0; n < 3; n++, at += reach)
+      if (regions.data[at] === regions.data[i] && !gone.data[at]) company++;
+  }
+  return company < 3;
+}
+
+/** A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the painted limb. */
+function sticksOut(work: Work, i: number, { trims, limb = trims, depth }: Paint): boolean {
+  const region = work.body.regions.data[i];
+  if (region === Region.Background) return limb !== undefined && depth > -rimOf(work.body.span);
+  return region === trims || isStray(work, i);
+}
+
 /** Paints over the real skin beside erased cloth, and makes its outline follow the painted one. */
 function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const { regions, span } = work.body;
@@ -101,11 +121,7 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const alpha = smoothstep(-work.softness, work.softness, paint.depth);
   // A half-changed outline would be a ghost, so it changes sooner than the colour.
   const firmly = Math.min(1, 3 * share);
-  // A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the limb.
-  const sticksOut = isBackdrop
-    ? (paint.limb ?? paint.trims) !== undefined && paint.depth > -rimOf(span)
-    : paint.trims === region;
-  const isRedrawn = alpha < 1 && sticksOut;
+  const isRedrawn = alpha < 1 && sticksOut(work, i, paint);
   if (isRedrawn) {
     work.erase(i, (isBackdrop ? share : firmly) * paint.sureness);
     work.canvas.backdrop.data[i] = 255;

@@ -18,6 +18,8 @@ import { type Form, mixForms } from './skin-lamp.ts';
 export const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.01, rounding: 0.17 };
+/** An upper arm that points less steeply down is raised, and the garment's shoulder lies on it up to the position `clear`. */
+const RAISED = { steepness: 0.5, clear: 0.2 };
 /** The position of the knuckles. */
 const KNUCKLES = 2.5;
 /** In spans: how softly the arm's colour runs into the shoulder's, and how widely the corner between their outlines is filled. */
@@ -78,7 +80,7 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
     ),
     trimmedTo: Math.max(shown < Infinity && !peepsOut ? 0 : 2, cuff + 0.08),
     inFront: {
-      from: fit.sleeveEnd[side] - 0.15,
+      from: Math.max(fit.sleeveEnd[side] - 0.15, frameAt(arm, 0).along.y < RAISED.steepness ? RAISED.clear : -1),
       to: Math.min(cuff + OVERLAP, overTrunk),
     },
   };

@@ -21,8 +21,11 @@ const KEY = { side: 0.5, above: 0.45 };
 const FILL = { falloff: [0, 1, 2], share: [0.6, 0.5, 0.4] };
 /** Skin that faces the key has a sheen, faint if it is pale and strong if dark. */
 const SHEEN = { pale: 0.2, dark: 0.45 };
-/** What dark skin mirrors is grey, of this `level` to its green: so much where it faces the key, and at its rim. */
-const VEIL = { level: 1.4, facing: 0.12, grazing: 0.1 };
+/**
+ * What skin mirrors is grey, of this `level` to its green if it is pale and if it is dark. All skin
+ * mirrors so much at its rim, and dark skin so much where it faces the key.
+ */
+const VEIL = { level: [1.1, 1.4], facing: 0.12, grazing: 0.14 };
 /** How squarely the usual skin of a limb faces the key, as a cosine. */
 const USUAL_FACING = 0.8;
 
@@ -66,10 +69,8 @@ export function lightOn(lamp: SkinLamp, form: Form): number {
 export function colourOn(lamp: SkinLamp, form: Form): Rgb {
   const colour = colourIn(lamp.complexion, lightOn(lamp, form), form.flush);
   const grazing = Math.min(1, form.x * form.x + form.y * form.y);
-  const veil =
-    lamp.complexion.gloss *
-    (VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing ** 3);
-  const grey = VEIL.level * colour[1];
+  const veil = lamp.complexion.gloss * VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing * grazing;
+  const grey = mix(VEIL.level[0], VEIL.level[1], lamp.complexion.gloss) * colour[1];
   for (let k = 0; k < 3; k++) colour[k] = mix(colour[k], grey, veil);
   return colour;
 }
