@@ -48,7 +48,7 @@ const TURNED = { from: 0.4, fully: 0.7 };
 /** In spans: the top of the shoulder rounds over within this distance of its outline. */
 const ROUNDING = 0.13;
 /** As sines: how far the chest faces upwards, and outwards for each span from the breastbone. */
-const CHEST = { up: 0.12, out: 0.9 };
+const CHEST = { up: 0.2, out: 0.9 };
 /**
  * Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a
  * `stout` one. Their slope is taken over a `step` in spans, and a `hollow` loses this much light for each span of its depth.
@@ -116,14 +116,15 @@ function flankOf(body: Body, figure: Figure, side: Side): number[] {
 /** In spans: how far the collarbones, the hollows round them and the neck's tendons stand out. */
 function bonesAt(aside: number, below: number): number {
   const out = Math.abs(aside);
-  if (Math.abs(below) > 0.2 || out > 0.45) return 0;
+  if (Math.abs(below) > 0.25 || out > 0.5) return 0;
   const fromBone = below + 0.16 * out - 0.012 * Math.sin(out * 15);
-  const collarbone =
-    bump(fromBone, 0.024) * smoothstep(0.015, 0.06, out) * smoothstep(0.4, 0.1, out);
-  const hollow = bump(fromBone + 0.04, 0.03) * bump(out - 0.17, 0.08);
+  const collarbone = bump(fromBone, 0.024) * smoothstep(0.015, 0.06, out) * smoothstep(0.5, 0.1, out);
+  const hollowAbove = bump(fromBone + 0.04, 0.03) * bump(out - 0.18, 0.09);
+  const hollowBelow = bump(fromBone - 0.055, 0.045) * bump(out - 0.27, 0.09);
   const notch = bump(out, 0.03) * bump(below + 0.02, 0.035);
   const tendon = bump(below + 0.07, 0.06) * bump(out - 0.035 + 0.4 * below, 0.022);
-  return 0.0065 * collarbone - 0.01 * hollow - 0.01 * notch + 0.005 * tendon;
+  const breastbone = bump(out, 0.12) * bump(below - 0.11, 0.07);
+  return 0.009 * collarbone - 0.012 * hollowAbove - 0.008 * hollowBelow - 0.011 * notch + 0.005 * tendon + 0.009 * breastbone;
 }
 
 /** How far inside the outline a point lies, and the way out. */
