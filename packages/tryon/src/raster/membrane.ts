@@ -1,7 +1,8 @@
 import type { Field, Mask } from './types.ts';
 
 /** Each sweep overshoots by this factor, which settles a wide membrane far sooner. */
-const OVERSHOOT = 1.8;
+const OVERSHOOT = 1.75;
+/** Sweeps, for each cell of its reach. */
 const SWEEPS_PER_CELL = 3;
 
 /**
@@ -20,8 +21,7 @@ export function stretchMembrane(fields: Field[], pinned: Mask, free: Mask, reach
   }
   for (const { data } of fields) {
     for (let sweep = 0; sweep < SWEEPS_PER_CELL * reach; sweep++) {
-      for (let n = 0; n < cells.length; n++) {
-        const k = sweep & 1 ? cells.length - 1 - n : n;
+      for (let k = 0; k < cells.length; k++) {
         const i = cells[k];
         const around = data[i - 1] + data[i + 1] + data[i - width] + data[i + width];
         data[i] += OVERSHOOT * (around * shares[k] - data[i]);

@@ -1,11 +1,17 @@
 import { describe, expect, it } from 'vitest';
+import { Region } from '../../body/types.ts';
 import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
+import { frameAt } from '../figure/limb.ts';
+import { measureFigure } from '../figure/measure-figure.ts';
+import { stepFrom } from '../figure/probe.ts';
+import { readDazzle } from '../light/bloom.ts';
 import { readScene } from '../light/scene.ts';
-import { colourIn, complexionOf } from '../underlay/skin/complexion.ts';
+import { rgbGap } from '../underlay/pixels.ts';
+import { colourIn, complexionOf, lightOf } from '../underlay/skin/complexion.ts';
 import { newLattice, paintOn } from '../underlay/skin/lattice.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';
-import { isSkin, along, underlayOf } from './beneath.ts';
+import { isSkin, along, repainted, underlayOf } from './beneath.ts';
 
 describe('painted skin', () => {
   const greenAt = (picture, p) => colourAt(picture, p)[1];
@@ -26,6 +32,39 @@ describe('painted skin', () => {
     );
     expect(red).toBeGreaterThan(green + 0.05);
     expect(blue).toBeLessThan(green);
+  });
+
+  it("has the person's own hue in the shade, where some of their skin shows it", () => {
+    const coolShade = [130, 105, 100];
+    const body = repainted(dummyBody(), (region) =>
+      region === Region.LeftArm ? [region, coolShade] : undefined,
+    );
+    const [own, usual] = [body, dummyBody()].map((each) =>
+      rgbGap(colourIn(complexionOf(each), lightOf(coolShade)), coolShade),
+    );
+    expect(own).toBeLessThan(usual / 2);
+  });
+
+  it('is shaded towards the armpit only while the arm hangs beside the trunk', () => {
+    const innerOverOuter = (raise) => {
+      const body = dummyBody({ wornSleeve: 1.95, raise });
+      const { picture } = underlayOf(body, 'top', { scene: { ...readScene(body), sideLight: 0 } });
+      const { centre, out } = frameAt(measureFigure(body).arms.left, 0.75);
+      const [inner, outer] = [-8, 8].map((reach) => greenAt(picture, stepFrom(centre, out, reach)));
+      return inner / outer;
+    };
+    expect(innerOverOuter(0.1)).toBeLessThan(innerOverOuter(0.5) - 0.04);
+  });
+
+  it('catches the light at its rim against a dazzling backdrop', () => {
+    const body = dummyBody({ wornSleeve: 1.95, raise: 0.6 });
+    const { centre, out } = frameAt(measureFigure(body).arms.left, 0.6);
+    const [dull, lit] = [undefined, readDazzle(body, 1)].map((dazzle) => {
+      const { picture } = underlayOf(body, 'top', { scene: { ...readScene(body), dazzle } });
+      return [0, 10].map((reach) => greenAt(picture, stepFrom(centre, out, reach)));
+    });
+    expect(Math.abs(lit[0] - dull[0])).toBeLessThan(3);
+    expect(lit[1]).toBeGreaterThan(dull[1] + 10);
   });
 
   it('has no hole round the outside of an elbow that is bent double', () => {

@@ -126,7 +126,13 @@ export function behindTop(body: Body, arm: Limb, side: Side, most: number): Sigh
 export const widthPastCuff = (body: Body, arm: Limb, side: Side): number =>
   median(
     steps(MEASURED.slant / 3, MEASURED.slant, 5).map((past) => {
-      const edges = edgesAt(body, arm, body.wornSleeve[side] + past, [ARM_REGION[side]], FURTHEST_EDGE * body.span);
+      const edges = edgesAt(
+        body,
+        arm,
+        body.wornSleeve[side] + past,
+        [ARM_REGION[side]],
+        FURTHEST_EDGE * body.span,
+      );
       return edges ? edges.outer.reach + edges.inner.reach : 0;
     }),
   );

@@ -126,7 +126,8 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
     side,
     isSeen,
     girth,
-    shown: isHidden && isSeen ? widthPastCuff(body, arm, side) : isHidden || arm.isFar ? 0 : Infinity,
+    shown:
+      isHidden && isSeen ? widthPastCuff(body, arm, side) : isHidden || arm.isFar ? 0 : Infinity,
   };
 }
 

@@ -118,13 +118,21 @@ function bonesAt(aside: number, below: number): number {
   const out = Math.abs(aside);
   if (Math.abs(below) > 0.25 || out > 0.5) return 0;
   const fromBone = below + 0.16 * out - 0.012 * Math.sin(out * 15);
-  const collarbone = bump(fromBone, 0.024) * smoothstep(0.015, 0.06, out) * smoothstep(0.5, 0.1, out);
+  const collarbone =
+    bump(fromBone, 0.024) * smoothstep(0.015, 0.06, out) * smoothstep(0.5, 0.1, out);
   const hollowAbove = bump(fromBone + 0.04, 0.03) * bump(out - 0.18, 0.09);
   const hollowBelow = bump(fromBone - 0.055, 0.045) * bump(out - 0.27, 0.09);
   const notch = bump(out, 0.03) * bump(below + 0.02, 0.035);
   const tendon = bump(below + 0.07, 0.06) * bump(out - 0.035 + 0.4 * below, 0.022);
   const breastbone = bump(out, 0.12) * bump(below - 0.11, 0.07);
-  return 0.009 * collarbone - 0.012 * hollowAbove - 0.008 * hollowBelow - 0.011 * notch + 0.005 * tendon + 0.009 * breastbone;
+  return (
+    0.009 * collarbone -
+    0.012 * hollowAbove -
+    0.008 * hollowBelow -
+    0.011 * notch +
+    0.005 * tendon +
+    0.009 * breastbone
+  );
 }
 
 /** How far inside the outline a point lies, and the way out. */

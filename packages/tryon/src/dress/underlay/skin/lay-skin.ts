@@ -110,8 +110,7 @@ function sticksOut(work: Work, i: number, { trims, limb = trims, depth }: Paint)
 
 /** Paints over the real skin beside erased cloth, and makes its outline follow the painted one. */
 function layOnSeam(work: Work, i: number, x: number, y: number): void {
-  const { regions, span } = work.body;
-  const region = regions.data[i];
+  const region = work.body.regions.data[i];
   const isBackdrop = region === Region.Background;
   if (!isBackdrop && !isSkin(region)) return;
   const seam = seamOn(work.body, region);

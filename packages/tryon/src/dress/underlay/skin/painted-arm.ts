@@ -80,7 +80,10 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
     ),
     trimmedTo: Math.max(shown < Infinity && !peepsOut ? 0 : 2, cuff + 0.08),
     inFront: {
-      from: Math.max(fit.sleeveEnd[side] - 0.15, frameAt(arm, 0).along.y < RAISED.steepness ? RAISED.clear : -1),
+      from: Math.max(
+        fit.sleeveEnd[side] - 0.15,
+        frameAt(arm, 0).along.y < RAISED.steepness ? RAISED.clear : -1,
+      ),
       to: Math.min(cuff + OVERLAP, overTrunk),
     },
   };

@@ -15,8 +15,10 @@ import type { Paint, PaintAt } from './painter.ts';
  * painted over, wholly within the share `whole` of that distance.
  */
 export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
-/** In spans: painted skin is compared with real skin on cells of this size, and follows it about as far as `carry`. */
-const MATCH = { cell: 0.022, carry: 0.18 };
+/** In spans: painted skin is compared with real skin on cells of this size, and follows its `light` and its `hue` about this far. */
+const MATCH = { cell: 0.022, light: 0.2, hue: 0.5 };
+/** For each share by which a change of light alone changes green, it changes red and blue by these. */
+const WITH_LIGHT = [0.6, 1, 1.2];
 /** A worn sleeve that ends before this position is a strap. */
 const STRAP = 0.25;
 /** Real skin is trusted from this share of its seam outwards. */
@@ -60,7 +62,7 @@ export const measureAway = (bared: Mask, box: Box, step: number): Away => ({
 export const awayAt = ({ box, cells }: Away, x: number, y: number): number =>
   cells.step * coarseAt(cells, x - box.left, y - box.top);
 
-/** By what share each channel of the paint must grow to meet the real skin at a pixel, if that can be trusted. */
+/** By what shares the paint must grow to meet the real skin at a pixel, if that can be trusted: in red beyond the light's doing, in light, and likewise in blue. */
 function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: number, y: number) {
   const i = y * photo.width + x;
   const real = [0, 0, 0];
@@ -77,7 +79,7 @@ function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: numbe
     return undefined;
   const gains = errors.map((error, k) => error / (paint.colour[k] + 1));
   const followed = gains[1] ? clamp(gains[1], GAIN.least, GAIN.most) / gains[1] : 1;
-  return gains.map((gain) => followed * gain);
+  return gains.map((gain, k) => followed * (k === 1 ? gain : gain - WITH_LIGHT[k] * gains[1]));
 }
 
 /** In pixels: how far the paint must swell to meet the real limb's outline, if that crosses the cell which starts at a pixel. */
@@ -108,8 +110,11 @@ function corrected(
   row: number,
 ) {
   if (!paint) return undefined;
-  for (let k = 0; k < 3; k++)
-    paint.colour[k] *= 1 + (1 - paint.clothed) * sample(gains[k], column, row);
+  const light = sample(gains[1], column, row);
+  for (let k = 0; k < 3; k++) {
+    const hue = k === 1 ? 0 : sample(gains[k], column, row);
+    paint.colour[k] *= 1 + (1 - paint.clothed) * (WITH_LIGHT[k] * light + hue);
+  }
   paint.depth += sample(swells, column, row);
   return paint;
 }
@@ -138,7 +143,8 @@ export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Aw
       onSkin.data[cell] = 255;
     }
   }
-  stretchMembrane(gains, onSkin, free, (MATCH.carry * span) / step);
+  stretchMembrane([gains[1]], onSkin, free, (MATCH.light * span) / step);
+  stretchMembrane([gains[0], gains[2]], onSkin, free, (MATCH.hue * span) / step);
   stretchMembrane([swells], onOutline, free, (OUTLINE.carry * span) / step);
   return (x, y) => corrected(paintAt(x, y), gains, swells, (x - left) / step, (y - top) / step);
 }

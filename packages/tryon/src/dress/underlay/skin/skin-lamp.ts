@@ -69,7 +69,9 @@ export function lightOn(lamp: SkinLamp, form: Form): number {
 export function colourOn(lamp: SkinLamp, form: Form): Rgb {
   const colour = colourIn(lamp.complexion, lightOn(lamp, form), form.flush);
   const grazing = Math.min(1, form.x * form.x + form.y * form.y);
-  const veil = lamp.complexion.gloss * VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing * grazing;
+  const veil =
+    lamp.complexion.gloss * VEIL.facing * facingOf(lamp, form) ** 14 +
+    VEIL.grazing * grazing * grazing;
   const grey = mix(VEIL.level[0], VEIL.level[1], lamp.complexion.gloss) * colour[1];
   for (let k = 0; k < 3; k++) colour[k] = mix(colour[k], grey, veil);
   return colour;
