@@ -29,7 +29,7 @@ export function smoothSeries(values: readonly number[], passes: number): number[
 
 /** The value that `share` of the others lie below; NaN when there are none. */
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  new Float64Array(values).sort()[Math.round(share * (values.length - 1))] ?? NaN;
+  values.length ? new Float64Array(values).sort()[Math.round(share * (values.length - 1))] : NaN;
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

@@ -2,11 +2,15 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { TryOnFailure } from '../failure.ts';
+import { THREADS } from '../models/threads.ts';
 import type { EngineOptions } from './engine.ts';
 import type { Call, CallName, Calls, Reply } from './protocol.ts';
 
 /** Enough for the API to answer first, and too little to starve a render on a busy machine. */
 const NICENESS = 3;
+
+/** V8 compiles throughout a render. With its usual four threads, it would crowd the render off its core. */
+const HELPER_THREADS = Math.max(1, THREADS - 1);
 
 /**
  * Settings for Linux's usual allocator, which others ignore. A render makes and drops hundreds of
@@ -34,6 +38,7 @@ export function forkChild({ weightsDir }: EngineOptions): Child {
     weightsDir ? [weightsDir] : [],
     {
       env: { GLIBC_TUNABLES: ALLOCATOR.join(':'), ...process.env },
+      execArgv: [...process.execArgv, `--v8-pool-size=${HELPER_THREADS}`],
       serialization: 'advanced',
       // The model runtimes print notices, which must stay out of the parent's own output.
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

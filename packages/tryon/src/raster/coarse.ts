@@ -10,6 +10,14 @@ export interface Coarse extends Field {
   step: number;
 }
 
+/** Spreading the field would give each its own hidden class, and slow every loop that reads one. */
+export const asCoarse = ({ width, height, data }: Field, step: number): Coarse => ({
+  width,
+  height,
+  data,
+  step,
+});
+
 /** The mean of each cell, or for speed, of about `samples` of its pixels each way; for a picture, of one channel. */
 export function coarsen(
   { width, height, data }: Field | Mask | Picture,
@@ -34,13 +42,13 @@ export function coarsen(
       cells.data[cell] = sum / count;
     }
   }
-  return { ...cells, step };
+  return asCoarse(cells, step);
 }
 
 /** A wide blur, worked out on cells about half its size. */
 export function coarseBlur(source: Field | Mask, sigma: number, samples?: number): Coarse {
   const step = Math.max(1, Math.round(sigma / 2));
-  return { ...blur(coarsen(source, step, 0, samples), sigma / step), step };
+  return asCoarse(blur(coarsen(source, step, 0, samples), sigma / step), step);
 }
 
 /** The value at a pixel of the full-size raster. */

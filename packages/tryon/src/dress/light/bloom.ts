@@ -1,7 +1,7 @@
 import { Region, type Body } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
-import { coarsen, type Coarse } from '../../raster/coarse.ts';
+import { asCoarse, coarsen, type Coarse } from '../../raster/coarse.ts';
 import { fieldOf } from '../../raster/create.ts';
 import { lumaAt } from '../../raster/lab.ts';
 import type { Mask } from '../../raster/types.ts';
@@ -28,5 +28,5 @@ export function readDazzle({ photo, regions, span }: Body, glare: number): Coars
 export function bloomOver(cover: Mask, dazzle: Coarse): Coarse {
   const covered = coarsen(cover, dazzle.step).data;
   const shining = fieldOf(dazzle, (i) => STRENGTH * dazzle.data[i] * (1 - covered[i] / 255));
-  return { ...blur(shining, CELLS), step: dazzle.step };
+  return asCoarse(blur(shining, CELLS), dazzle.step);
 }

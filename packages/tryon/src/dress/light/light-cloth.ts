@@ -121,8 +121,10 @@ function lightRun(
 
 function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
   const { left, top, width, height } = layer;
+  const { form, folds } = newShading(layer);
   const row = {
-    ...newShading(layer),
+    form,
+    folds,
     borrowed: new Float32Array(width),
     veil: new Float32Array(width),
   };

@@ -2,7 +2,7 @@ import type { Body } from '../../body/types.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { blur, boxBlur } from '../../raster/blur.ts';
-import { coarsen, type Coarse } from '../../raster/coarse.ts';
+import { asCoarse, coarsen, type Coarse } from '../../raster/coarse.ts';
 import { fieldOf, maskOfLabels } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
 import { BLACK_LEVEL } from './surfaces.ts';
@@ -89,5 +89,5 @@ export function readWornLight(
     (i) =>
       trust * most * Math.tanh((form[i] - whole[i]) / most) * smoothstep(0.1, 0.9, presence[i]),
   );
-  return { ...shade, step };
+  return asCoarse(shade, step);
 }

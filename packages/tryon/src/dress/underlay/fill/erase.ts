@@ -1,7 +1,7 @@
 import { type Body, Region, isArm } from '../../../body/types.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import { boxBlur } from '../../../raster/blur.ts';
-import { coarsen, readRow } from '../../../raster/coarse.ts';
+import { asCoarse, coarsen, readRow } from '../../../raster/coarse.ts';
 import { runsWithin } from '../../../raster/runs.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import type { Canvas } from '../canvas.ts';
@@ -26,7 +26,7 @@ export function eraseToBackdrop({ picture, gone, bared, hidden }: Canvas, body: 
   const { width, data: regions } = body.regions;
   const brush = backdropBrush(picture, body);
   const step = Math.round(0.8 * rim);
-  const near = { ...boxBlur(coarsen(gone, step, 0, 2), 1), step };
+  const near = asCoarse(boxBlur(coarsen(gone, step, 0, 2), 1), step);
   const isKeptArm = (i: number) => isArm(regions[i]) && !gone.data[i];
   const isBesideArm = (i: number) =>
     isKeptArm(i - SOFT_EDGE) ||

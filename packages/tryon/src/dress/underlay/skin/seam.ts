@@ -1,7 +1,7 @@
 import { type Body, isArm, Region } from '../../../body/types.ts';
 import { clamp } from '../../../geometry/scalar.ts';
 import { type Box, crop } from '../../../raster/box.ts';
-import { type Coarse, coarseAt, coarsen } from '../../../raster/coarse.ts';
+import { asCoarse, type Coarse, coarseAt, coarsen } from '../../../raster/coarse.ts';
 import { newField, newMask } from '../../../raster/create.ts';
 import { distanceTo } from '../../../raster/distance.ts';
 import { stretchMembrane } from '../../../raster/membrane.ts';
@@ -55,7 +55,7 @@ export interface Away {
 
 export const measureAway = (bared: Mask, box: Box, step: number): Away => ({
   box,
-  cells: { ...distanceTo(above(coarsen(crop(bared, box), step, 0, 2), 0)), step },
+  cells: asCoarse(distanceTo(above(coarsen(crop(bared, box), step, 0, 2), 0)), step),
 });
 
 /** In pixels, roughly. */

@@ -1,6 +1,6 @@
 import type { Body } from '../../../body/types.ts';
 import { blur } from '../../../raster/blur.ts';
-import type { Coarse } from '../../../raster/coarse.ts';
+import { asCoarse, type Coarse } from '../../../raster/coarse.ts';
 import { fieldOf } from '../../../raster/create.ts';
 
 /** From 0 to 1: how much of the neighbourhood has one of the labels, blurred by `softness` spans. */
@@ -15,5 +15,5 @@ export function softRegions({ regions, span }: Body, labels: number[], softness:
     const corner = step * (Math.floor(i / cells.width) * regions.width + (i % cells.width));
     return Number(labels.includes(regions.data[corner + middle]));
   });
-  return { ...blur(sampled, (softness * span) / step), step };
+  return asCoarse(blur(sampled, (softness * span) / step), step);
 }
