@@ -11,13 +11,13 @@ const FULL_LEVEL = 262;
 /** Light bounces inside skin, so that its shade is redder: each channel follows the light to this power. */
 const FALL_OFF: Rgb = [0.86, 1, 1.04];
 /** The colours of skin are tabled at these lights, evenly spaced in their square root. */
-const TABLE = { mostLight: 4, size: 48 };
+const TABLE = { mostLight: 4, size: 32 };
 /** As a log ratio: real skin informs the colour at lights about this near its own. */
 const KINDRED_LIGHT = 0.22;
 /** In levels: skin this far off the expected hue is more likely lips, hair or jewellery. */
 const STRAY_HUE = 16;
 /** In spans: the gap between samples, and how far from the knuckles skin counts as hand. */
-const [SPACING, HAND] = [0.022, 0.33];
+const [SPACING, HAND] = [0.03, 0.33];
 /** Each part's `say` on the colour of hidden skin. A face is made up and a hand is pink, by this much `flush`. */
 const PARTS = {
   limb: { say: 1, flush: 0 },
@@ -54,6 +54,7 @@ interface Sample {
 
 function samplesOf({ photo, regions: { width, height, data }, pose, span }: Body): Sample[] {
   const step = Math.ceil(SPACING * span);
+  const inset = step >> 1;
   const samples: Sample[] = [];
   const partAt = (region: number, x: number, y: number) => {
     if (region === Region.Face) return PARTS.face;
@@ -67,8 +68,8 @@ function samplesOf({ photo, regions: { width, height, data }, pose, span }: Body
     for (let x = step, i = y * width + x; x < width - step; x += step, i += step) {
       const region = data[i];
       const part = partAt(region, x, y);
-      if (!part || data[i - step] !== region || data[i + step] !== region) continue;
-      if (data[i - step * width] !== region || data[i + step * width] !== region) continue;
+      if (!part || data[i - inset] !== region || data[i + inset] !== region) continue;
+      if (data[i - inset * width] !== region || data[i + inset * width] !== region) continue;
       const colour = flushed(colourOf(photo, i), -part.flush);
       samples.push({ colour, light: lightOf(colour), say: part.say, region });
     }
@@ -84,23 +85,25 @@ function lightAt(samples: Sample[], share: number): number | undefined {
 
 /** Red, green and blue at each tabled light: those of usual skin, moved to where this person's lie. */
 function tableOf(samples: Sample[], tone: Rgb): number[][] {
-  const usual = (light: number) =>
-    tone.map((level, k) => levelIn(lightIn(level) * (light / lightOf(tone)) ** FALL_OFF[k]));
   const lights = steps(0, 1, TABLE.size).map((root) => TABLE.mostLight * root * root + 0.001);
+  const usual = tone.map((level, k) =>
+    lights.map((light) => levelIn(lightIn(level) * (light / lightOf(tone)) ** FALL_OFF[k])),
+  );
   const bins = lights.map((light) => ({ light, say: 0, off: [0, 0, 0] }));
   for (const { colour, light, say } of samples) {
-    const off = usual(light).map((level, k) => colour[k] - level);
+    const off = [0, 1, 2].map((k) => colour[k] - valueAt(usual[k], indexOf(light)));
     const stray = Math.hypot(off[0] - off[1], off[1] - off[2]) / STRAY_HUE;
     const weight = say / (1 + stray ** 4);
     const bin = bins[Math.round(indexOf(light))];
     bin.say += weight;
     for (let k = 0; k < 3; k++) bin.off[k] += weight * off[k];
   }
-  const colours = lights.map((light) => {
+  const colours = lights.map((light, index) => {
     const weights = bins.map((bin) => 1 / (1 + (Math.log(bin.light / light) / KINDRED_LIGHT) ** 4));
     const say = bins.reduce((sum, bin, i) => sum + weights[i] * bin.say, 1e-6);
-    return usual(light).map(
-      (level, k) => level + bins.reduce((sum, bin, i) => sum + weights[i] * bin.off[k], 0) / say,
+    return usual.map(
+      (levels, k) =>
+        levels[index] + bins.reduce((sum, bin, i) => sum + weights[i] * bin.off[k], 0) / say,
     );
   });
   return [0, 1, 2].map((k) => colours.map((colour) => clamp(colour[k], 0, 255)));

@@ -46,6 +46,8 @@ function cornerOf({ paintAt, box, step, columns, corners }: Lattice, column: num
   ));
 }
 
+const isWellOff = (corner: Paint | undefined, step: number) => !corner || corner.depth < -step;
+
 const isAlike = (one: Paint, other: Paint) =>
   one.clothed === other.clothed && Math.abs(one.colour[1] - other.colour[1]) < SMOOTH;
 
@@ -61,9 +63,10 @@ export function paintOn(lattice: Lattice, x: number, y: number): Paint | undefin
   const b = cornerOf(lattice, column + 1, row);
   const c = cornerOf(lattice, column, row + 1);
   const d = cornerOf(lattice, column + 1, row + 1);
-  if (!a && !b && !c && !d) return undefined;
-  if (!a || !b || !c || !d || !isAlike(a, b) || !isAlike(a, c) || !isAlike(a, d))
-    return lattice.paintAt(x, y);
+  const isOff =
+    isWellOff(a, step) && isWellOff(b, step) && isWellOff(c, step) && isWellOff(d, step);
+  if (!a || !b || !c || !d) return isOff ? undefined : lattice.paintAt(x, y);
+  if (!isOff && !(isAlike(a, b) && isAlike(a, c) && isAlike(a, d))) return lattice.paintAt(x, y);
   const across = (x - box.left) / step - column;
   const down = (y - box.top) / step - row;
   for (let k = 0; k < 3; k++)

@@ -3,8 +3,7 @@ import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { boundsOf } from '../../../raster/box.ts';
 import { newMask } from '../../../raster/create.ts';
 import { dilate } from '../../../raster/morphology.ts';
-import { type Run, runsOf } from '../../../raster/runs.ts';
-import { union, without } from '../../../raster/sets.ts';
+import { type Run, runsOf, runsWithin } from '../../../raster/runs.ts';
 import type { Mask } from '../../../raster/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
@@ -36,11 +35,18 @@ function baredPart(
   { body, sleeveCover }: UnderlayRequest,
   { box, front }: Painter,
 ) {
+  const rows = Array.from({ length: box.height }, (_, n) => ({
+    y: box.top + n,
+    from: box.left,
+    to: box.left + box.width,
+  }));
+  const erased = runsWithin(rows, gone);
   const bared = newMask(gone);
-  for (const { y, from, to } of runsOf(without(gone, front ? without(hidden, front) : hidden))) {
-    if (y < box.top || y >= box.top + box.height) continue;
-    const end = y * gone.width + Math.min(to, box.left + box.width);
-    for (let i = y * gone.width + Math.max(from, box.left); i < end; i++)
+  for (const { y, from, to } of [
+    ...runsWithin(erased, hidden, false),
+    ...(front ? runsWithin(erased, front) : []),
+  ]) {
+    for (let i = y * gone.width + from; i < y * gone.width + to; i++)
       if (sleeveCover.data[i] < 255 && !isArm(body.regions.data[i])) bared.data[i] = 255;
   }
   return bared;
@@ -113,6 +119,8 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const region = work.body.regions.data[i];
   const isBackdrop = region === Region.Background;
   if (!isBackdrop && !isSkin(region)) return;
+  const isOnTrunk = isBackdrop || region === Region.TorsoSkin;
+  if (isOnTrunk && work.canvas.hidden.data[i] && !work.front?.data[i]) return;
   const seam = seamOn(work.body, region);
   const share = smoothstep(seam, SEAM.whole * seam, awayAt(work.away, x, y));
   const paint = share > 0 && paintOn(work.lattice, x, y);
@@ -132,12 +140,10 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   if (isRedrawn || alpha * shown > 0.1) work.canvas.repainted.data[i] = 255;
 }
 
-function layRun(work: Work, { y, from, to }: Run): void {
-  const { width, data: gone } = work.canvas.gone;
-  for (let x = from, i = y * width + from; x < to; x++, i++) {
-    if (gone[i]) layOnErased(work, i, x, y);
-    else layOnSeam(work, i, x, y);
-  }
+function layRuns(work: Work, runs: Run[], layPixel: typeof layOnSeam): void {
+  const { width } = work.canvas.gone;
+  for (const { y, from, to } of runs)
+    for (let x = from; x < to; x++) layPixel(work, y * width + x, x, y);
 }
 
 /** Paints a part of the body where its old cloth is gone, fading into the real skin beside it. */
@@ -159,6 +165,8 @@ export function laySkin(canvas: Canvas, request: UnderlayRequest, painter: Paint
     overFilled: painter.front && dilate(painter.front, UNDER_EDGE),
     erase: backdropBrush(canvas.picture, body),
   };
-  const beside = without(dilate(bared, SEAM.limb * body.span), canvas.gone);
-  for (const run of runsOf(union(dilate(bared, UNDER_EDGE), beside))) layRun(work, run);
+  const near = (reach: number, isGone: boolean) =>
+    runsWithin(runsOf(dilate(bared, reach)), canvas.gone, isGone);
+  layRuns(work, near(UNDER_EDGE, true), layOnErased);
+  layRuns(work, near(SEAM.limb * body.span, false), layOnSeam);
 }

@@ -16,7 +16,7 @@ import type { Paint, PaintAt } from './painter.ts';
  */
 export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
 /** In spans: painted skin is compared with real skin on cells of this size, and follows its `light` and its `hue` about this far. */
-const MATCH = { cell: 0.022, light: 0.2, hue: 0.5 };
+const MATCH = { cell: 0.027, light: 0.2, hue: 0.5 };
 /** For each share by which a change of light alone changes green, it changes red and blue by these. */
 const WITH_LIGHT = [0.6, 1, 1.2];
 /** A worn sleeve that ends before this position is a strap. */
