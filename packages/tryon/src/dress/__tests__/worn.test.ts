@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { distance, point } from '../../geometry/point.ts';
+import { steps } from '../../geometry/series.ts';
+import { indexAt } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { regionAt } from '../figure/probe.ts';
+import { backdropBrush } from '../underlay/fill/backdrop.ts';
 import { rgbGap } from '../underlay/pixels.ts';
 import { withScraps } from '../underlay/worn/scraps.ts';
 import { withTrueShoes } from '../underlay/worn/true-shoes.ts';
@@ -100,5 +103,41 @@ describe('a raised hood', () => {
   it('keeps the worn sleeves with it, even under a vest', () => {
     const body = hooded();
     expect(rgbGap(colourAt(dress(body, vest()), body.pose.elbow.left), GREY)).toBeLessThan(20);
+  });
+});
+
+describe('what lay behind erased cloth', () => {
+  it('carries on the slanting beams of a busy backdrop', () => {
+    const isBeam = ({ x, y }) => (((x + 2 * y) / 36) | 0) % 2 === 0;
+    const isBulk = ({ x, y }) => x > 150 && x < 215 && y > 104 && y < 135;
+    const body = repainted(dummyBody(), (region, p) => {
+      if (region !== Region.Background) return undefined;
+      if (isBulk(p)) return [Region.UpperCloth, COLOURS.top];
+      return [region, isBeam(p) ? [30, 30, 30] : COLOURS.ground];
+    });
+    const picture = dress(body, dummyGarment());
+    const erased = steps(104, 114, 11).flatMap((y) => steps(150, 180, 31).map((x) => point(x, y)));
+    const right = erased.filter((p) => colourAt(picture, p)[1] < 135 === isBeam(p));
+    expect(right.length).toBeGreaterThan(0.75 * erased.length);
+  });
+
+  it('is hair, between a hanging lock and the neck', () => {
+    const body = repainted(dummyBody(), (region, { x, y }) => {
+      if (x > 262 && x < 280 && y > 60 && y < 125) return [Region.Hair, COLOURS.hair];
+      return x > 256 && x <= 262 && y > 94 && y < 112
+        ? [Region.UpperCloth, COLOURS.top]
+        : undefined;
+    });
+    expect(rgbGap(colourAt(dress(body, vest()), point(261, 98)), COLOURS.hair)).toBeLessThan(40);
+  });
+
+  it('is the trousers, where a hand that lies on them is trimmed', () => {
+    const edge = point(222, 300);
+    const body = repainted(dummyBody(), (_region, { x, y }) =>
+      x > 200 && x < 225 && y > 285 && y < 312 ? [Region.LeftArm, COLOURS.skin] : undefined,
+    );
+    const picture = { ...body.photo, data: new Uint8Array(body.photo.data) };
+    backdropBrush(picture, body)(indexAt(picture, edge), 1);
+    expect(colourAt(picture, edge)).toEqual(COLOURS.trousers);
   });
 });

@@ -19,6 +19,8 @@ const MIXED = 0.03;
 const LEAST_REDRAWN = 0.4;
 /** A stray strand covers at most this share of its pixel. */
 const STRAY = 0.35;
+/** Between these densities, strands become a lock that shows in full. */
+const LOCK = { from: 0.4, to: 0.9 };
 
 /** The hair's colour where it is thin over the worn top, without that top showing through. */
 const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
@@ -60,7 +62,15 @@ export function restoreStrands(
     const isLock = !keepsNeck && body.regions.data[inPhoto] === Region.Hair;
     const overTop = Math.max(density ** 3, smoothstep(LEAST_REDRAWN, 0.7, mixed));
     const share = gone.data[inPhoto]
-      ? mix(backdrop.data[inPhoto] ? 0 : STRAY * density, 1, covered)
+      ? mix(
+          mix(
+            backdrop.data[inPhoto] ? 0 : STRAY * density,
+            density,
+            smoothstep(LOCK.from, LOCK.to, density),
+          ),
+          1,
+          covered,
+        )
       : Math.max(mixed, smoothstep(1, 0.7, density)) * mix(isLock ? overTop : 0, 1, covered);
     blendPixel(picture, inPhoto, strands.picture, i, share);
   });

@@ -31,7 +31,7 @@ const HIPS = 1.08;
 const IN_SHOE = 0.6;
 /** Legs see less sun than the face and hands that give them their hue: they keep this share of any saturation above `most`. */
 const SATURATION = { most: 0.3, kept: 0.55 };
-/** They are this `share` of the way to the usual hue, whose `green` lies so far from its blue to its red. */
+/** Legs of a ruddy person are this `share` of the way to the usual hue, whose `green` lies so far from its blue to its red. */
 const HUE = { green: 0.42, share: 0.6 };
 /** Where the real ankle or the top of the shoe is looked for. */
 const SHOE_TOPS = steps(1.85, 2.15, 11);
@@ -122,7 +122,11 @@ function bareLeg(body: Body, side: Side, worn: Leg, girth: number): Limb {
 /** Skin's colour as it is on legs, from that of the face and hands. */
 function onLeg([red, green, blue]: Rgb): Rgb {
   const chroma = Math.max(1, red - blue);
-  const turned: Rgb = [red, mix(green, blue + HUE.green * chroma, HUE.share), blue];
+  const turned: Rgb = [
+    red,
+    Math.max(green, mix(green, blue + HUE.green * chroma, HUE.share)),
+    blue,
+  ];
   const grey = 0.5 * (red + green);
   const lost = (1 - SATURATION.kept) * Math.max(0, 1 - (SATURATION.most * red) / chroma);
   return mixRgb(turned, [grey, grey, grey], lost);
