@@ -2,21 +2,23 @@ import { noise } from '../geometry/noise.ts';
 import { clamp, mix, smoothstep } from '../geometry/scalar.ts';
 import { maskOfLabels } from '../raster/create.ts';
 import { dilate, erode } from '../raster/morphology.ts';
-import { runsOf } from '../raster/runs.ts';
+import { eachCovered, runsOf } from '../raster/runs.ts';
 import { intersection, subset, union } from '../raster/sets.ts';
 import type { Field, Mask, Picture } from '../raster/types.ts';
 import { headAxes, spineAxes } from './skeleton.ts';
 import { type Pose, Region } from './types.ts';
 
 /** In spans: how far a strand's end is drawn past the edge, or short of it, and how long it fades. */
-const END = { longer: 0.06, shorter: 0.06, fade: 0.05 };
+const END = { longer: 0.045, shorter: 0.045, fade: 0.075 };
 /** In spans: the widths of a lock and of a strand, and the length of their wave. */
-const WIDTH = { lock: 0.045, strand: 0.011, wave: 0.16 };
-/** In spans below the shoulder joints: from here down, hair lies on the top and not behind it. */
-const IN_FRONT = { from: -0.2, to: -0.08 };
+const WIDTH = { lock: 0.04, strand: 0.008, wave: 0.11 };
+/** In spans below the shoulder joints: the highest that hair lies on the top and not behind it. */
+const HIGHEST = -0.2;
+/** In spans: fraying sets in over this stretch. */
+const ONSET = 0.06;
 /** The steepest that hair is taken to hang from upright, as a slope. */
-const MOST_SLANT = 0.9;
-const TAPS = 6;
+const MOST_SLANT = 0.6;
+const TAPS = 8;
 
 /** How far the hair runs across for each pixel down, from the grain of its picture. */
 function slantOf({ data, width }: Picture, hair: Mask): number {
@@ -32,10 +34,25 @@ function slantOf({ data, width }: Picture, hair: Mask): number {
   return clamp(-products / squares, -MOST_SLANT, MOST_SLANT);
 }
 
+/** In spans below the shoulder joints: where hair crosses the shoulder's outline. Above, it hangs behind. */
+function crossingOf(corners: Mask, side: number, pose: Pose, span: number): number {
+  const [head, spine] = [headAxes(pose), spineAxes(pose)];
+  let lowest = HIGHEST;
+  eachCovered(corners, (_, x, y) => {
+    const down = (spine.down(x, y) * spine.unit) / span;
+    if (side * head.across(x, y) > 0 && down < 0) lowest = Math.max(lowest, down);
+  });
+  return lowest;
+}
+
 /** From 0 to 1: how far down its stretch the strand through a point ends. Both are in spans. */
 function strandLength(across: number, down: number): number {
-  const wavy = across + 0.012 * noise(across / WIDTH.wave, down / WIDTH.wave + 9);
-  return clamp(0.5 + 0.4 * noise(wavy / WIDTH.lock, 3) + 0.4 * noise(wavy / WIDTH.strand, 7), 0, 1);
+  const wavy = across + 0.02 * noise(across / WIDTH.wave, down / WIDTH.wave + 9);
+  return clamp(
+    0.5 + 0.35 * noise(wavy / WIDTH.lock, 3) + 0.35 * noise(wavy / WIDTH.strand, 7),
+    0,
+    1,
+  );
 }
 
 /**
@@ -56,28 +73,35 @@ export function frayEnds(
   const reach = (END.longer + END.fade) * span;
   const ends = intersection(dilate(hair, reach), dilate(cloth, reach));
   const frayed = { ...matte, data: matte.data.slice() };
+  const corners = [
+    dilate(hair, 3),
+    dilate(cloth, 3),
+    maskOfLabels(regions, Region.Background),
+  ].reduce((all, mask) => intersection(all, mask));
   for (const side of [-1, 1]) {
+    const crossing = crossingOf(corners, side, pose, span);
     const band = subset(
       intersection(ends, union(hair, cloth)),
       (i, x, y) =>
         told.data[i] < 1 &&
         side * head.across(x, y) > 0 &&
-        spine.down(x, y) * spine.unit > IN_FRONT.from * span,
+        spine.down(x, y) * spine.unit > crossing * span,
     );
     const slant = slantOf(photo, intersection(band, hair));
     for (const { y, from, to } of runsOf(band)) {
       for (let x = from, i = y * width + from; x < to; x++, i++) {
-        const length = strandLength((x - slant * y) / span, y / span);
-        const shift = mix(END.shorter, -END.longer, length);
+        const across = (x - slant * y) / span;
+        const lengths = [-0.4, 0.4].map((aside) => strandLength(across + aside / span, y / span));
         let sum = 0;
         for (let tap = 0; tap < TAPS; tap++) {
+          const shift = mix(END.shorter, -END.longer, lengths[tap & 1]);
           const down = (shift + END.fade * (tap / (TAPS - 1) - 0.5)) * span;
           const at =
             clamp(Math.round(y + down), 0, height - 1) * width +
             clamp(Math.round(x + slant * down), 0, width - 1);
           sum += matte.data[hair.data[at] || cloth.data[at] ? at : i];
         }
-        const lies = smoothstep(IN_FRONT.from, IN_FRONT.to, (spine.down(x, y) * spine.unit) / span);
+        const lies = smoothstep(crossing, crossing + ONSET, (spine.down(x, y) * spine.unit) / span);
         frayed.data[i] = mix(matte.data[i], sum / TAPS, lies * (1 - told.data[i]));
       }
     }

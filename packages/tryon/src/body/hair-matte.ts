@@ -14,7 +14,7 @@ import { above, intersection, subset } from '../raster/sets.ts';
 import type { Field, Mask, Picture, Size } from '../raster/types.ts';
 import { frayEnds } from './fray-ends.ts';
 import { binColours, paletteOf } from './parse/palette.ts';
-import { movePose } from './skeleton.ts';
+import { headAxes, movePose } from './skeleton.ts';
 import { type Pose, Region } from './types.ts';
 
 /** In spans: how far strands stray over the top, and how deep the top shows between locks. */
@@ -24,8 +24,10 @@ const SEE_THROUGH = 0.16;
 const CLEAR = 0.03;
 /** In spans: how deep a print can reach into what was taken for hair. */
 const PRINT_DEPTH = 0.12;
+/** A colour that makes up more of the hair than this is never taken for the print. */
+const RARE_IN_HAIR = 0.06;
 /** In square spans: the smallest lock that stands alone. */
-const LEAST_LOCK = 0.006;
+const LEAST_LOCK = 0.02;
 /** In sRGB steps: hair is matted by colour only where it differs this much from the cloth. */
 const CONTRAST = { from: 35, to: 70 };
 /** In pixels: the side of the cells on which even colours are worked out. */
@@ -123,7 +125,12 @@ function dropPrint(
   const hairColours = paletteOf(bins, intersection(hair, above(toCloth, depth / 2)));
   const clothColours = paletteOf(bins, clear);
   const print = feather(
-    subset(rim, (i) => clothColours[bins[i]] > 0.002 + 2 * hairColours[bins[i]]),
+    subset(
+      rim,
+      (i) =>
+        hairColours[bins[i]] < RARE_IN_HAIR &&
+        clothColours[bins[i]] > 0.002 + 2 * hairColours[bins[i]],
+    ),
     1,
   );
   eachCovered(dilate(rim, 2), (i) => {
@@ -143,10 +150,11 @@ function matteOverCloth(photo: Picture, regions: Mask, pose: Pose, span: number)
   dropPrint(meeting, smooth, clear, told);
   const matte = frayEnds(photo, regions, smooth, told, pose, span);
 
+  const chin = headAxes(pose).at(0, 1.7).y;
   // Strands hang from the hair. What does not is a glint or a gap in the cloth.
   const joined = keepComponents(
     above(matte, 25),
-    (part) => part.touchesFrame || part.area > LEAST_LOCK * span * span,
+    (part) => part.touchesFrame || part.area > LEAST_LOCK * span * span || part.runs[0].y < chin,
   );
   return paintRuns(matte, runsOf(dilate(joined, 1.5), false), 0);
 }

@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
 import { fieldOf } from '../../raster/create.ts';
 import { shoeClaim } from '../parse/cloth-claims.ts';
+import { confineToArms } from '../parse/find-arms.ts';
+import { findGapsByHead } from '../parse/head-gaps.ts';
+import { settleHem } from '../parse/settle-hem.ts';
 import { findLower } from '../parse/find-lower.ts';
 import { absent } from '../parse/logits.ts';
 import { reclaimLostCorners } from '../parse/lost-corners.ts';
@@ -110,11 +113,47 @@ it('takes a tan lobe off a clearly outlined arm, and leaves a midriff that the p
 
 it('gives a tan jacket the corner that was taken with the hand', () => {
   const tan = [235, 195, 140];
-  const { scene, labels } = sceneOf([
-    [40, 100, 50, 60, tan, Region.UpperCloth],
-    [50, 120, 20, 20, [160, 110, 80], Region.LeftArm],
-    [70, 130, 5, 10, tan, Region.LeftArm],
-  ]);
+  const { scene, labels } = sceneOf(
+    [
+      [40, 100, 50, 60, tan, Region.UpperCloth],
+      [50, 120, 20, 20, [160, 110, 80], Region.LeftArm],
+      [70, 130, 5, 10, tan, Region.LeftArm],
+    ],
+    { knuckles: pair([60, 130]) },
+  );
   runClothToEdge(scene, labels);
   expect([at(labels, 71, 135), at(labels, 69, 135)]).toEqual([Region.UpperCloth, Region.LeftArm]);
+});
+
+it('gives a stripe on the trousers to them whole, and leaves the top its hem', () => {
+  const red = [200, 30, 40];
+  const { scene, labels } = sceneOf([
+    [70, 50, 60, 90, NAVY, Material.Upper],
+    [70, 140, 60, 90, red, Material.Lower],
+    [70, 140, 12, 10, red, Material.Upper],
+  ]);
+  settleHem(
+    scene,
+    labels,
+    fieldOf(SIZE, (i) => (labels.data[i] === Material.Upper ? 2 : -5)),
+  );
+  expect([at(labels, 74, 138), at(labels, 74, 143)]).toEqual([Material.Upper, Material.Lower]);
+});
+
+it('finds the shade between hair and neck, and leaves a collar that stands on the top', () => {
+  const { scene, labels } = sceneOf([
+    [80, 5, 40, 32, NAVY, Material.Hair],
+    [93, 10, 14, 30, SKIN, Material.Skin],
+    [70, 40, 60, 90, NAVY, Material.Upper],
+    [88, 24, 5, 10, NAVY, Material.Upper],
+    [107, 36, 12, 4, NAVY, Material.Upper],
+  ]);
+  const gaps = findGapsByHead(scene, labels, absent(SIZE));
+  expect([at(gaps, 90, 28), at(gaps, 112, 37)]).toEqual([255, 0]);
+});
+
+it("drops the faint answer of an arm's prompt on the chest", () => {
+  const logits = absent(SIZE, 2);
+  confineToArms(sceneOf([]).scene, logits);
+  expect([at(logits, 55, 100) > 0, at(logits, 100, 90) > 0]).toEqual([true, false]);
 });

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { fieldOf, newMask, newPicture } from '../../raster/create.ts';
 import { rgbToLab, toLab } from '../../raster/lab.ts';
+import { dropSpecks } from '../parse/drop-specks.ts';
 import { keepBracelets } from '../parse/keep-bracelets.ts';
 import { absent } from '../parse/logits.ts';
 import { openGapsBesideArms } from '../parse/open-gaps.ts';
@@ -87,6 +88,25 @@ it("keeps an arm's shadow on the cloth off the arm, where its prompt has a crisp
   const arms = fieldOf(labels, (i) => 5 * (19.5 - (i % 40)));
   const settled = settleEdges(scene, labels, arms, photo);
   expect(settled.data.subarray(60 * 120).indexOf(Region.UpperCloth)).toBeLessThan(63);
+});
+
+it('gives the top a white trim, though it is nearer the colour of the skin', () => {
+  const at = (x) =>
+    x < 63
+      ? [Region.TorsoSkin, x < 58 ? [200, 150, 115] : [250, 250, 250]]
+      : [Region.UpperCloth, [20, 25, 60]];
+  const { picture, labels } = columns(40, (x) => at(3 * x + 1));
+  const scene = { box: { left: 0, top: 0, width: 120, height: 120 }, picture };
+  const settled = settleEdges(scene, labels, absent(labels), columns(120, at).picture);
+  expect(settled.data.subarray(60 * 120).indexOf(Region.UpperCloth)).toBe(58);
+});
+
+it('takes a speck of skin out of the top, and leaves a chink between fingers', () => {
+  const { labels } = columns(40, (x) => [x < 20 ? Region.UpperCloth : Region.LeftArm, [0, 0, 0]]);
+  labels.data[410] = Region.LeftArm;
+  labels.data[422] = Region.Background;
+  dropSpecks(labels, 100);
+  expect([labels.data[410], labels.data[422]]).toEqual([Region.UpperCloth, Region.Background]);
 });
 
 it('takes a thin band across the wrist for a bracelet, and leaves a cuff', () => {

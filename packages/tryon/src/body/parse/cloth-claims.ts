@@ -26,7 +26,11 @@ const TAN_SHOES = 0.15;
 function waistLevel({ pose }: Scene, lower: Field): number {
   const isLower = (down: number) =>
     steps(-1, 1, 9).filter((across) => readAt(lower, onTorso(pose, across, down)) > 0).length > 2;
-  return Math.max(LEVEL.waist, steps(0.6, 1.45, 18).find(isLower) ?? 0);
+  // A pocket or a belt on the top can answer too, but only for a short way.
+  const start = steps(0.6, 1.45, 18).find((down) =>
+    [0, 0.06, 0.12].every((more) => isLower(down + more)),
+  );
+  return Math.max(LEVEL.waist, start ?? 0);
 }
 
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */

@@ -1,5 +1,5 @@
 import { boxBlur } from '../../raster/blur.ts';
-import { boundsOf, type Box, crop } from '../../raster/box.ts';
+import { boundsOf, type Box, crop, paste } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { maskOfLabels, newField, newMask } from '../../raster/create.ts';
 import { distanceTo } from '../../raster/distance.ts';
@@ -7,15 +7,17 @@ import { fillUnknown } from '../../raster/fill.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
 import { eachCovered } from '../../raster/runs.ts';
-import type { Field, Mask } from '../../raster/types.ts';
+import type { Field, Mask, Size } from '../../raster/types.ts';
 import { claimsOf, reachOf } from './claims.ts';
 import { dropIslands } from './drop-islands.ts';
 import type { Evidence } from './gather-evidence.ts';
+import { findGapsByHead } from './head-gaps.ts';
 import { absent } from './logits.ts';
 import { reclaimLostCorners } from './lost-corners.ts';
 import { Material, MATERIALS, UNDECIDED } from './material.ts';
 import { paletteOf } from './palette.ts';
 import type { Scene } from './scene.ts';
+import { settleHem } from './settle-hem.ts';
 import { findSkinLobes } from './skin-lobes.ts';
 import { claimWaistband } from './waistband.ts';
 
@@ -136,6 +138,17 @@ function labelBest(labels: Mask, scores: (Score | undefined)[], reach: Mask): vo
   });
 }
 
+/** One score less another. */
+function leadOf(size: Size, ...pair: (Score | undefined)[]): Field {
+  const [lead, other] = pair.map((score) =>
+    score
+      ? paste(absent(size, -100), { ...score.box, data: score.values }, score.box)
+      : absent(size, -100),
+  );
+  for (let i = 0; i < lead.data.length; i++) lead.data[i] -= other.data[i];
+  return lead;
+}
+
 /** Gives each pixel the material with the best sum of claim, colour and nearness. */
 export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   const reach = reachOf(scene, evidence);
@@ -148,6 +161,9 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   const labels = newMask(scene);
   labelBest(labels, scores, reach);
   labelBest(labels, scores.with(Material.Skin, undefined), findSkinLobes(scene, labels, evidence));
+  const byHead = [scores[Material.Background], scores[Material.Hair]];
+  labelBest(labels, byHead, findGapsByHead(scene, labels, evidence.top));
+  settleHem(scene, labels, leadOf(scene, scores[Material.Upper], scores[Material.Lower]));
   dropIslands(scene, labels, claims, evidence.likeness);
   reclaimLostCorners(scene, labels);
   claimWaistband(scene, labels, claims[Material.Upper]);

@@ -14,11 +14,14 @@ import {
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { boxAround } from '../../raster/box.ts';
 import { inFrame } from '../../raster/resample.ts';
+import { eachCovered } from '../../raster/runs.ts';
+import { above, without } from '../../raster/sets.ts';
 import type { Field } from '../../raster/types.ts';
 import { armBones, onTorso } from '../skeleton.ts';
 import { type BareStretch, findBareStretches, segmentBare } from './find-bare-limbs.ts';
 import { findSleeve } from './find-top.ts';
-import { absent } from './logits.ts';
+import { absent, LIMIT } from './logits.ts';
+import { nearBones } from './near-bones.ts';
 import type { Scene } from './scene.ts';
 
 /** Past this place on the arm a sleeve needs a prompt of its own. */
@@ -71,6 +74,14 @@ function segmentHand(scene: Scene, side: Side): Promise<Field> {
   });
 }
 
+/** A prompt for an arm also answers faintly to the chest or a thigh. Takes that out, in place. */
+export function confineToArms(scene: Scene, logits: Field): void {
+  const bones = SIDES.map((side) => [scene.pose.shoulder[side], ...forearmAndHand(scene, side)]);
+  eachCovered(without(above(logits, -LIMIT), nearBones(scene, bones, 1.2 * REACH)), (i) => {
+    if (logits.data[i] < LIMIT) logits.data[i] = -LIMIT;
+  });
+}
+
 export async function findArms(scene: Scene, skin: Field, hasTanTop: boolean): Promise<Arms> {
   const stretches = forBothSides((side) => stretchesOn(scene, skin, side));
   const cuffs = forBothSides((side) => Math.min(stretches[side].at(0)?.from ?? 2, 2));
@@ -92,6 +103,7 @@ export async function findArms(scene: Scene, skin: Field, hasTanTop: boolean): P
     left: shared ?? (await segmentArm('left')),
     right: shared ?? (await segmentArm('right')),
   };
+  for (const side of SIDES) confineToArms(scene, bareArms[side]);
   const sleeves = forBothSides(() => absent(scene));
   if (Math.min(cuffs.left, cuffs.right) >= LONG_SLEEVE) {
     for (const side of SIDES.filter((each) => inFrame(scene, scene.pose.elbow[each]))) {

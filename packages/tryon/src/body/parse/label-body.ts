@@ -4,6 +4,7 @@ import { headAxes, spanOf } from '../skeleton.ts';
 import { skinToneOf } from '../skin-tone.ts';
 import type { Body, Pose } from '../types.ts';
 import { decideMaterials } from './decide-materials.ts';
+import { dropSpecks } from './drop-specks.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { keepBracelets } from './keep-bracelets.ts';
 import { anyOf } from './logits.ts';
@@ -21,6 +22,7 @@ export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Ev
   const regions = settleEdges(scene, coarse, arms, photo);
   const skinTone = skinToneOf(photo, regions, span);
   openGapsBesideArms(photo, regions, skinTone, span);
+  dropSpecks(regions, span);
   keepBracelets(regions, pose, span);
   const hair = matteHair(photo, regions, pose, span);
   openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);

@@ -78,7 +78,8 @@ export function settleLooseHair(
       return;
     }
     // A shaven scalp has the colours of the nape and of a shaded collar.
-    if (isShort && down > 1 && (likeness.data[i] > 0.05 || top.data[i] > -2.5)) {
+    const mayBeCollar = top.data[i] > -2.5 && asHair < MAIN_COLOUR + 50 * asTop;
+    if (isShort && down > 1 && (likeness.data[i] > 0.05 || mayBeCollar)) {
       claims.hair.data[i] = RULED_OUT;
       return;
     }

@@ -23,6 +23,9 @@ const CLOSE_CALL = 4;
  */
 const PROMPT = { swing: 2.5, for: 0.7, against: 5 };
 
+/** Skin and backdrop stray from their colour close by no more than `least` sRGB steps and so many `spreads`. */
+const ODD = { least: 60, spreads: 2.5 };
+
 /** What is known of the edges. Labels, rivals and the arms' logits are on the grid. */
 interface Edges {
   scene: Pick<Scene, 'box' | 'picture'>;
@@ -178,8 +181,22 @@ const cellStarts = (cells: number, pixels: number) =>
 /** Face and hair both stay as they are, so the line between them does not matter. */
 const isOnHead = (label: number) => label === Region.Face || label === Region.Hair;
 
-const isSkin = (label: number) =>
-  isArm(label) || label === Region.Face || label === Region.TorsoSkin || label === Region.LegSkin;
+/** The prompt rounds off the thin end of an arm that passes behind a hip, so there colour decides alone. */
+const isBesideArm = (label: number) => label === Region.UpperCloth || label === Region.Background;
+
+function isByTop({ width, height, data }: Mask, column: number, row: number): boolean {
+  for (let y = Math.max(0, row - REACH); y <= Math.min(height - 1, row + REACH); y++) {
+    for (let x = Math.max(0, column - REACH); x <= Math.min(width - 1, column + REACH); x++)
+      if (data[y * width + x] === Region.UpperCloth) return true;
+  }
+  return false;
+}
+
+/** The squared misfit past which a pixel by the top is not this label's but a trim or a print. */
+function oddLimit(label: number, { variance }: Shore): number {
+  const isEven = isArm(label) || label === Region.TorsoSkin || label === Region.Background;
+  return isEven ? ODD.least ** 2 + ODD.spreads ** 2 * variance : Infinity;
+}
 
 function settleCell(edges: Edges, column: number, row: number, own: number, rival: number): void {
   const {
@@ -196,19 +213,32 @@ function settleCell(edges: Edges, column: number, row: number, own: number, riva
   const far = shoreAt(edges, column, row, rival);
   const gain = COLOUR_PULL / (near.variance + far.variance);
   const vote = coarseVote(labels, column, row, own, rival);
-  const armSide = isArm(own) && !isSkin(rival) ? 1 : isArm(rival) && !isSkin(own) ? -1 : 0;
+  const armSide = isArm(own) && isBesideArm(rival) ? 1 : isArm(rival) && isBesideArm(own) ? -1 : 0;
   const isPrompted = armSide !== 0 && isCrisp(arms, column, row);
+  const mayBeOdd = isByTop(labels, column, row);
+  const nearLimit = oddLimit(own, near);
+  const farLimit = oddLimit(rival, far);
   for (let y = rows[row]; y < rows[row + 1]; y++) {
     const down = ((y + 0.5) * labels.height) / box.height - 0.5 - row;
     for (let x = columns[column]; x < columns[column + 1]; x++) {
       const across = ((x + 0.5) * labels.width) / box.width - 0.5 - column;
       const pixel = (box.top + y) * photo.width + box.left + x;
-      const pull = gain * (misfit(photo, pixel, far) - misfit(photo, pixel, near));
+      const offNear = misfit(photo, pixel, near);
+      const offFar = misfit(photo, pixel, far);
+      const pull = gain * (offFar - offNear);
       let hold = EDGE_HOLD * (vote.middle + vote.across * across + vote.down * down);
       if (isPrompted)
         hold +=
           armSide * clamp(sample(arms, column + across, row + down), -PROMPT.against, PROMPT.for);
       const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
+      const isOdd =
+        (offNear > nearLimit || own === Region.UpperCloth) &&
+        (offFar > farLimit || rival === Region.UpperCloth);
+      if (mayBeOdd && isOdd) {
+        settled.data[pixel] = Region.UpperCloth;
+        contested.push(pixel, own === Region.UpperCloth ? rival : own);
+        continue;
+      }
       if (isLost) settled.data[pixel] = rival;
       if (Math.abs(hold + pull) < CLOSE_CALL || isLost) contested.push(pixel, isLost ? own : rival);
     }

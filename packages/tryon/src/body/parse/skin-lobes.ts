@@ -8,7 +8,7 @@ import { eachCovered, medianOver } from '../../raster/runs.ts';
 import { above, intersection, subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
 import { armBones } from '../skeleton.ts';
-import { Region } from '../types.ts';
+import { ARM_REGION, Region } from '../types.ts';
 import type { Evidence } from './gather-evidence.ts';
 import { anyOf } from './logits.ts';
 import { Material } from './material.ts';
@@ -48,17 +48,22 @@ export function findSkinLobes(
   );
 }
 
+/** In spans from the knuckles. */
+const HAND = 0.4;
 /** In CIE76: cloth runs on in steps this small and this far in all, where that is not the skin's colour. */
 const SAME_CLOTH = { step: 4.5, total: 8, offSkin: 13 };
 
 /**
- * Lets the top run on over a limb's label as far as no edge shows in the picture. A prompt for a hand
+ * Lets the top run on over a hand's label as far as no edge shows in the picture. A prompt for a hand
  * readily takes in the corner of a tan jacket. In place.
  */
-export function runClothToEdge({ colours, span, width }: Scene, regions: Mask): void {
+export function runClothToEdge(scene: Scene, regions: Mask): void {
+  const { colours, span, width, pose } = scene;
   const worn = maskOfLabels(regions, Region.UpperCloth);
-  for (const arm of [Region.LeftArm, Region.RightArm]) {
-    const limb = maskOfLabels(regions, arm);
+  for (const side of SIDES) {
+    const arm = ARM_REGION[side];
+    const hand = nearBones(scene, [[pose.knuckles[side]]], HAND);
+    const limb = intersection(maskOfLabels(regions, arm), hand);
     const core = erode(limb, 2);
     const skin = [colours.l, colours.a, colours.b].map(({ data }) =>
       medianOver(core, (i) => data[i]),
