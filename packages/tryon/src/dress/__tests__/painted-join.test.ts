@@ -69,6 +69,25 @@ describe('painted skin that meets the real arm', () => {
     expect(biggestStep(reaches)).toBeLessThanOrEqual(1.5);
   });
 
+  it('widens into a hand that the cuff half covered, and leaves that hand whole', () => {
+    const body = dummyBody({ raise: Math.PI / 2, wornSleeve: 2.15 });
+    const { x, y } = body.pose.wrist.left;
+    const isHand = (p) => p.x < x - 4 && p.x > x - 30 && p.y > y - 8 && p.y < y + 20;
+    repainted(body, (_, p) => {
+      if (isHand(p)) return [Region.LeftArm, COLOURS.skin];
+      const isCuff = p.x >= x - 4 && p.x < x + 30 && p.y > y - 10 && p.y < y + 22;
+      return isCuff ? [Region.UpperCloth, COLOURS.top] : undefined;
+    });
+    const { picture } = underlayOf(body, 'top');
+    const widthAt = (column) =>
+      steps(y - 20, y + 30, 51).filter((row) => isSkin(colourAt(picture, point(column, row))))
+        .length;
+    const widths = steps(x - 16, x + 16, 17).map(widthAt);
+    expect(Math.min(...widths.slice(0, 6))).toBeGreaterThanOrEqual(26);
+    expect(widths.at(-1)).toBeLessThan(20);
+    expect(biggestStep(widths)).toBeLessThanOrEqual(4);
+  });
+
   it('spares a hand that rests on it', () => {
     const body = dummyBody({ raise: 0.8 });
     const [hand, tone] = [upperArm(body, 0.6), [230, 190, 165]];

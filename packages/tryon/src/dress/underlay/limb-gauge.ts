@@ -1,12 +1,12 @@
 import type { Body } from '../../body/types.ts';
-import { cross, distance, point, scale, unit } from '../../geometry/point.ts';
+import { cross, distance, type Point, point, scale, unit } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { bump, clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import { boxAround } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
 import type { Mask, Size } from '../../raster/types.ts';
-import { bendOf, type Bones, frameAt } from '../figure/limb.ts';
+import { bendOf, type Bones, frameAt, radiusAt } from '../figure/limb.ts';
 import { regionAt, stepFrom, walk } from '../figure/probe.ts';
 import type { Limb } from '../figure/types.ts';
 
@@ -26,6 +26,10 @@ export interface LimbPlace {
   across: number;
   /** Pixels from the outline; negative outside. */
   depth: number;
+  /** In radii, roughly: how far it is from the crease where the two bones' flesh meets. */
+  fromCrease: number;
+  /** The way in which `across` grows. It swings round the outside of a bent joint. */
+  out: Point;
 }
 
 /** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
@@ -38,7 +42,7 @@ const bonesOf = (limb: Limb) =>
     const { along, out } = frameAt(limb, bone + 0.5);
     const { x, y } = limb.joints[bone];
     const length = distance(limb.joints[bone], limb.joints[bone + 1]) || 1;
-    return { x, y, alongX: along.x, alongY: along.y, outX: out.x, outY: out.y, length };
+    return { x, y, alongX: along.x, alongY: along.y, outX: out.x, outY: out.y, out, length };
   });
 
 type Bone = ReturnType<typeof bonesOf>[number];
@@ -64,6 +68,7 @@ function gaugeOf(limb: Limb) {
     inner: limb.inner,
     outsideOfBend: inside === 'inner' ? 1 : -1,
     tip: unit(point(upper.alongX - lower.alongX, upper.alongY - lower.alongY)),
+    jointRadius: radiusAt(limb, 1),
     opening: Math.sin(angle / 2),
   };
 }
@@ -71,7 +76,12 @@ function gaugeOf(limb: Limb) {
 type Gauge = ReturnType<typeof gaugeOf>;
 
 /** The place that lies `offset` pixels outwards from the bones at a position. */
-function placeBeside({ upper, outer, inner }: Gauge, position: number, offset: number): LimbPlace {
+function placeBeside(
+  { upper, outer, inner }: Gauge,
+  position: number,
+  offset: number,
+  out: Point,
+): LimbPlace {
   const row = (position * (outer.length - 1)) / 2;
   const reach = valueAt(outer, row);
   const radius = (reach + valueAt(inner, row)) / 2;
@@ -81,6 +91,8 @@ function placeBeside({ upper, outer, inner }: Gauge, position: number, offset: n
     position,
     across: sideways / radius,
     depth: radius - Math.sqrt(sideways * sideways + above * above),
+    fromCrease: Infinity,
+    out,
   };
 }
 
@@ -89,16 +101,27 @@ function placeOn(gauge: Gauge, x: number, y: number): LimbPlace {
   const { upper, lower, tip, opening } = gauge;
   const alongUpper = runOn(upper, x, y) / upper.length;
   const alongLower = runOn(lower, x, y) / lower.length;
-  const onUpper = alongUpper < 1 && placeBeside(gauge, alongUpper, asideOf(upper, x, y));
-  const onLower = alongLower > 0 && placeBeside(gauge, 1 + alongLower, asideOf(lower, x, y));
-  if (onUpper && (!onLower || onUpper.depth >= onLower.depth)) return onUpper;
+  const onUpper = alongUpper < 1 && placeBeside(gauge, alongUpper, asideOf(upper, x, y), upper.out);
+  const onLower =
+    alongLower > 0 && placeBeside(gauge, 1 + alongLower, asideOf(lower, x, y), lower.out);
+  if (onUpper && onLower) {
+    const deeper = onUpper.depth >= onLower.depth ? onUpper : onLower;
+    deeper.fromCrease = Math.abs(onUpper.depth - onLower.depth) / gauge.jointRadius;
+    return deeper;
+  }
+  if (onUpper) return onUpper;
   if (onLower) return onLower;
   // The outside of a bent joint is not a ball: the bone makes a point.
   const fromJoint = point(x - lower.x, y - lower.y);
   const away = Math.sqrt(fromJoint.x ** 2 + fromJoint.y ** 2);
   const offTip = Math.abs(cross(tip, fromJoint)) / (away || 1);
   const pointed = JOINT_POINT * bump(offTip, opening / 2 + 0.01) * opening ** 3;
-  return placeBeside(gauge, 1, gauge.outsideOfBend * away * (1 - pointed));
+  return placeBeside(
+    gauge,
+    1,
+    gauge.outsideOfBend * away * (1 - pointed),
+    scale(fromJoint, gauge.outsideOfBend / (away || 1)),
+  );
 }
 
 /** Gives a function that tells where a pixel lies on a limb. */

@@ -1,7 +1,7 @@
 import type { Body } from '../../../body/types.ts';
 import { distance, forBothSides, type Pair, type Side } from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
-import { clamp } from '../../../geometry/scalar.ts';
+import { clamp, mix } from '../../../geometry/scalar.ts';
 import { interpolate, quantile, smoothSeries } from '../../../geometry/series.ts';
 import { inFrame } from '../../../raster/resample.ts';
 import type { Edge } from '../../figure/limb.ts';
@@ -19,10 +19,11 @@ import {
   STOUTNESS,
   widthPastCuff,
 } from './arm-sightings.ts';
+import { HAND_BEGINS, intoHand } from './into-hand.ts';
 import { withTrueElbow } from './true-elbow.ts';
 
 /** In average widths: the widest wrist, and the least that shows of an arm that is not hidden. */
-const WIDTH = { wrist: 1.08, hidden: 0.67 };
+const WIDTH = { wrist: 1.12, hidden: 0.67 };
 /** An arm that leaves the frame this soon after its cuff shows too little to be called hidden. */
 const CUT_OFF = 0.15;
 /** Below a cuff past this position, a narrow arm is a hand seen edge on, and not hidden. */
@@ -40,6 +41,8 @@ export interface BareArm extends Arm {
   isSeen: boolean;
   /** In pixels from the outer edge: how much of its width shows beside the trunk. */
   shown: number;
+  /** Where its real skin begins. */
+  cuff: number;
   /** How much thicker than the average it is. */
   girth: number;
 }
@@ -70,7 +73,7 @@ function sightArm(body: Body, figure: Figure, side: Side) {
   const widest = Math.max(width, (outer.at(-1)?.reach ?? 0) + (inner.at(-1)?.reach ?? 0));
   const isSeen = outer.length + inner.length > 0;
   const isNarrow = !isSeen || widest < 2 * WIDTH.hidden * radius;
-  return { side, arm, cuff, radius, outer, inner, atCuff, width, isSeen, isNarrow };
+  return { side, arm, cuff, radius, outer, inner, atCuff, isSeen, isNarrow };
 }
 
 type SightedArm = ReturnType<typeof sightArm>;
@@ -87,22 +90,42 @@ function girthOf(body: Body, figure: Figure, arms: SightedArm[]): number {
 /** The arm inside its sleeve: it runs from the tip of the shoulder into the skin below the cuff. */
 function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number): BareArm {
   const { span } = body;
-  const { side, arm, cuff, radius, outer, inner, atCuff, width, isSeen, isNarrow } = sighted;
+  const { side, arm, cuff, radius, outer, inner, atCuff, isSeen, isNarrow } = sighted;
   const isCutOff = !inFrame(body.photo, atIndex(arm.joints, cuff + CUT_OFF));
   const isHidden = isNarrow && cuff < FOREARM && !isCutOff;
 
   const cap = distance(arm.joints[0], figure.shoulders[side].tip) - CLOTH_THICKNESS * span;
   const capRadius = girth * span * usualRadius(ARM, 0);
   const atShoulder = { outer: cap, inner: Math.max(capRadius, 2 * capRadius - cap) };
-  // A hand is wider than the wrist that the cuff hides.
-  const handSwell = Math.max(0, width / 2 - WIDTH.wrist * radius);
   const aboveCuff = (edge: Edge): Sighting[] => [
     { position: 0, reach: atShoulder[edge] },
     ...(cuff > MOST_COVERED ? [0.5, 1] : []).map((at) => insideSleeve(body, arm, girth, edge, at)),
-    ...(cuff > WRIST && !isNarrow
-      ? [{ position: WRIST - 0.05, reach: atCuff[edge] - handSwell }]
-      : []),
   ];
+  const through = (edge: Edge, sightings: Sighting[]) =>
+    outlineThrough([...aboveCuff(edge), ...sightings], edge, span, girth);
+
+  const hand = intoHand(body, arm, side);
+  if (hand) {
+    const wrist = Math.min(hand.radius, WIDTH.wrist * girth * span * usualRadius(ARM, WRIST));
+    const flare = [
+      { position: hand.wrist, reach: wrist },
+      {
+        position: 2,
+        reach: mix(wrist, hand.radius, (2 - hand.wrist) / (HAND_BEGINS - hand.wrist)),
+      },
+    ];
+    const [outer, inner] = [through('outer', flare), through('inner', flare)];
+    return {
+      ...hand.arm,
+      outer,
+      inner,
+      side,
+      isSeen: true,
+      cuff: HAND_BEGINS,
+      girth,
+      shown: arm.isFar ? 0 : Infinity,
+    };
+  }
   const outerPastCuff = (): Sighting[] => {
     if (outer.length > 0)
       return isHidden || arm.peepsOut
@@ -121,8 +144,9 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
   };
   return {
     ...arm,
-    outer: outlineThrough([...aboveCuff('outer'), ...outerPastCuff()], 'outer', span, girth),
-    inner: outlineThrough([...aboveCuff('inner'), ...innerPastCuff()], 'inner', span, girth),
+    outer: through('outer', outerPastCuff()),
+    inner: through('inner', innerPastCuff()),
+    cuff,
     side,
     isSeen,
     girth,

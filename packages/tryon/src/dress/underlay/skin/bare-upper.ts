@@ -17,14 +17,7 @@ import { mixRgb } from '../pixels.ts';
 import { openingTest } from '../worn/neckline.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { clothedAt, modelTorso, type Torso, torsoAt, type TorsoModel } from './bare-shoulders.ts';
-import {
-  isOverTrunk,
-  joinArm,
-  OVERLAP,
-  paintedArm,
-  type PaintedArm,
-  placeOnArm,
-} from './painted-arm.ts';
+import { isOverTrunk, joinArm, paintedArm, type PaintedArm, placeOnArm } from './painted-arm.ts';
 import type { Paint, Painter } from './painter.ts';
 import { colourOn, lightOn, type SkinLamp, skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
@@ -78,11 +71,12 @@ function paintUpperBody(upper: UpperBody, x: number, y: number): Paint | undefin
     part = joinArm(part, place, painted.formAt(place), upper.span, painted.arm.shown === Infinity);
     limb = painted.region;
     trims = position > 0.2 && position < painted.trimmedTo ? limb : undefined;
-    sureness = smoothstep(painted.end, painted.end - OVERLAP / 2, position);
+    sureness = smoothstep(painted.end, painted.end - painted.fade, position);
   }
   if (!part) return undefined;
   const rim = smoothstep(RIM_LIGHT.width * upper.span, 0, part.depth);
-  if (upper.dazzle && rim > 0) part.form.light *= 1 + RIM_LIGHT.gain * rim * rim * coarseAt(upper.dazzle, x, y);
+  if (upper.dazzle && rim > 0)
+    part.form.light *= 1 + RIM_LIGHT.gain * rim * rim * coarseAt(upper.dazzle, x, y);
   return {
     colour: colourOf(upper, part),
     // Neck and shoulders never stand out past the clothed outline.

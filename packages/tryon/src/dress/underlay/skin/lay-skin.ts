@@ -110,6 +110,7 @@ function isStray({ body: { regions, span }, canvas: { gone } }: Work, i: number)
 /** A cuff's dark inside often passes for skin, and its shadow for backdrop. Both stick out beside the painted limb. */
 function sticksOut(work: Work, i: number, { trims, limb = trims, depth }: Paint): boolean {
   const region = work.body.regions.data[i];
+  if (region === Region.LowerCloth) return false;
   if (region === Region.Background) return limb !== undefined && depth > -rimOf(work.body.span);
   return region === trims || isStray(work, i);
 }
@@ -117,7 +118,8 @@ function sticksOut(work: Work, i: number, { trims, limb = trims, depth }: Paint)
 /** Paints over the real skin beside erased cloth, and makes its outline follow the painted one. */
 function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const region = work.body.regions.data[i];
-  const isBackdrop = region === Region.Background;
+  const isBackdrop =
+    region === Region.Background || (region === Region.LowerCloth && work.overFilled?.data[i]);
   if (!isBackdrop && !isSkin(region)) return;
   const isOnTrunk = isBackdrop || region === Region.TorsoSkin;
   if (isOnTrunk && work.canvas.hidden.data[i] && !work.front?.data[i]) return;

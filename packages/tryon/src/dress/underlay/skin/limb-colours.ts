@@ -21,6 +21,8 @@ const CHART = { from: -0.3, to: 2.5, height: 169, width: 25 };
 const BONE = 6.5;
 /** A limb's outline is where it has turned this far from the camera, as a sine. */
 const RIM = 0.96;
+/** The crease inside a bent joint is this many radii wide, and loses this share of its light. */
+const CREASE = { width: 0.22, shade: 0.45 };
 /** Where the bare part of a limb is sampled: across it, and past the worn cuff or hem. */
 const ACROSS = steps(-0.9, 0.9, 11);
 const PAST_HEM = steps(0.12, 0.45, 12);
@@ -78,6 +80,8 @@ function modelOf(limb: Limb, { marks, reached }: LimbSkin): (place: LimbPlace) =
   const charts = charted.get(marks) ?? chartsOf(marks);
   charted.set(marks, charts);
   const [upper, lower] = [frameAt(limb, 0), frameAt(limb, 2)];
+  const { angle, inside } = bendOf(limb);
+  const [bent, outsideOfBend] = [smoothstep(0.6, 1.3, angle), inside === 'inner' ? 1 : -1];
   return (place) => {
     const { position } = place;
     const across = clamp(place.across, -1, 1);
@@ -85,16 +89,27 @@ function modelOf(limb: Limb, { marks, reached }: LimbSkin): (place: LimbPlace) =
     const row = ((position - CHART.from) / (CHART.to - CHART.from)) * (CHART.height - 1);
     // Above its first joint the limb is a ball.
     const up = Math.max(0, -position * BONE);
-    const flat = Math.max(0, 1 - across * across - up * up);
-    const out = RIM * across + flat * sample(charts.out, column, row);
+    // The marks on a joint are those of a straight one.
+    const marked = 1 - 0.7 * bent * bump(position - 1, 0.15);
+    const flat = marked * Math.max(0, 1 - across * across - up * up);
+    // Both sides of a crease sink into one shadow.
+    const sunk =
+      bent * smoothstep(CREASE.width, 0, place.fromCrease) * smoothstep(0.1, 0.6, Math.abs(across));
+    const out = (1 - sunk) * RIM * across + flat * sample(charts.out, column, row);
     const along = flat * sample(charts.along, column, row) - RIM * up;
     const turn = smoothstep(0.8, 1.2, position);
+    const swings = smoothstep(0, 0.4, outsideOfBend * across);
     return {
       x:
-        out * mix(upper.out.x, lower.out.x, turn) + along * mix(upper.along.x, lower.along.x, turn),
+        out * mix(mix(upper.out.x, lower.out.x, turn), place.out.x, swings) +
+        along * mix(upper.along.x, lower.along.x, turn),
       y:
-        out * mix(upper.out.y, lower.out.y, turn) + along * mix(upper.along.y, lower.along.y, turn),
-      light: (1 - sample(charts.shade, column, row)) * (reached?.(place) ?? 1),
+        out * mix(mix(upper.out.y, lower.out.y, turn), place.out.y, swings) +
+        along * mix(upper.along.y, lower.along.y, turn),
+      light:
+        (1 - marked * sample(charts.shade, column, row)) *
+        (1 - CREASE.shade * sunk) *
+        (reached?.(place) ?? 1),
       flush: sample(charts.flush, column, row),
     };
   };
@@ -115,7 +130,7 @@ function lightsPastHem(
       const p = stepFrom(centre, out, mix(-inner, outer, (across + 1) / 2));
       if (regionAt(body, p) !== region) return [];
       const real = lightOf(colourOf(body.photo, indexAt(body.photo, p)));
-      return real / modelled({ position, across, depth: 0 });
+      return real / modelled({ position, across, depth: 0, fromCrease: Infinity, out });
     }),
   );
 }

@@ -1,6 +1,6 @@
 import { ARM_REGION, type Body } from '../../../body/types.ts';
 import { dot, point, scale, turned, unit } from '../../../geometry/point.ts';
-import { bump, mix, smoothMax, smoothstep } from '../../../geometry/scalar.ts';
+import { bump, clamp, mix, smoothMax, smoothstep } from '../../../geometry/scalar.ts';
 import { smoothSeries, valueAt } from '../../../geometry/series.ts';
 import { frameAt, isHanging, reachAt } from '../../figure/limb.ts';
 import { SIGN, stepFrom } from '../../figure/probe.ts';
@@ -11,11 +11,14 @@ import { isBelowArmhole, limbGauge, type LimbPlace } from '../limb-gauge.ts';
 import { ARM, POSITIONS } from './anatomy.ts';
 import type { BareArm } from './bare-arm.ts';
 import { clothedAt, type Torso } from './bare-shoulders.ts';
+import { HAND_BEGINS } from './into-hand.ts';
 import { limbForms } from './limb-colours.ts';
 import { type Form, mixForms } from './skin-lamp.ts';
 
 /** Arms are painted this far past the worn cuff, to blend into the real skin. */
-export const OVERLAP = 0.35;
+const OVERLAP = 0.35;
+/** The model has no hand, so real skin past this position is left as it is. */
+const LAST_PAINTED = 2.1;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.01, rounding: 0.17 };
 /** An upper arm that points less steeply down is raised, and the garment's shoulder lies on it up to the position `clear`. */
@@ -60,8 +63,9 @@ function slopeOver({ span }: Body, { shoulders }: Figure, arm: BareArm) {
 
 /** A bare arm, with the stretch of it that this garment needs painted. */
 export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, arm: BareArm) {
-  const { side, shown, peepsOut } = arm;
-  const [region, cuff] = [ARM_REGION[side], body.wornSleeve[side]];
+  const { side, shown, peepsOut, cuff } = arm;
+  const region = ARM_REGION[side];
+  const overlap = clamp(LAST_PAINTED - cuff, OVERLAP / 3, OVERLAP);
   // An arm that hangs behind the hip is under the new cloth from top to bottom.
   const overTrunk = !arm.isBehind ? Infinity : isHanging(figure.arms[side]) ? 0 : 1;
   const reached = pastTrunk(body, figure, arm, scene.sideLight);
@@ -72,13 +76,18 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
     slope: slopeOver(body, figure, arm),
     formAt: limbForms(body, arm, { region, hem: cuff, marks: ARM.marks, reached }, scene),
     start: cut.sleeve === 'none' ? -Infinity : fit.sleeveEnd[side] - 0.3,
-    end: peepsOut && arm.isSeen ? KNUCKLES : cuff + OVERLAP,
+    end: peepsOut && arm.isSeen ? KNUCKLES : cuff + overlap,
+    fade: overlap / 2,
     // A loose top may have hidden more of an arm that hangs behind it.
     guessedEnd: Math.max(
       cuff + OVERLAP,
       isHanging(arm) && (shown < Infinity || peepsOut) ? KNUCKLES : 0,
     ),
-    trimmedTo: Math.max(shown < Infinity && !peepsOut ? 0 : 2, cuff + 0.08),
+    // A hand's own outline is always true.
+    trimmedTo:
+      cuff >= HAND_BEGINS
+        ? cuff - 0.15
+        : Math.max(shown < Infinity && !peepsOut ? 0 : 2, cuff + 0.08),
     inFront: {
       from: Math.max(
         fit.sleeveEnd[side] - 0.15,

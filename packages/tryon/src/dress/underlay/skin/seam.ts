@@ -83,7 +83,14 @@ function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: numbe
 }
 
 /** In pixels: how far the paint must swell to meet the real limb's outline, if that crosses the cell which starts at a pixel. */
-function swellAt(paintAt: PaintAt, { regions, span }: Body, x: number, y: number, step: number) {
+function swellAt(
+  paintAt: PaintAt,
+  { regions, span }: Body,
+  x: number,
+  y: number,
+  step: number,
+  isTrusted: boolean,
+) {
   const { width, data } = regions;
   for (let n = 0; n < 2 * step; n++) {
     const [right, down] = n < step ? [1, 0] : [0, 1];
@@ -94,7 +101,11 @@ function swellAt(paintAt: PaintAt, { regions, span }: Body, x: number, y: number
       data[i] === Region.Background ? data[next] : data[next] === Region.Background && data[i];
     if (!limb || !isSkin(limb)) continue;
     const paint = paintAt(edgeX, edgeY);
-    if (paint?.trims !== limb || paint.sureness === 0) return undefined;
+    if (!paint || paint.sureness === 0) return undefined;
+    // An outline that is not trimmed is met right at the cuff, wherever it stands out.
+    const isMet =
+      paint.trims === limb ? isTrusted : paint.limb === limb && !isTrusted && paint.depth < 1;
+    if (!isMet) return undefined;
     return Math.abs(paint.depth) < OUTLINE.most * span
       ? (data[i] === limb ? 0.5 : -0.5) - paint.depth
       : undefined;
@@ -134,10 +145,11 @@ export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Aw
       const apart = awayAt(away, x, y);
       if (apart > seam + step) continue;
       free.data[cell] = 255;
-      if (apart < TRUSTED * seam) continue;
-      const swell = swellAt(paintAt, body, x, y, step);
+      if (apart === 0) continue;
+      const isTrusted = apart > TRUSTED * seam;
+      const swell = swellAt(paintAt, body, x, y, step, isTrusted);
       if (swell !== undefined) [swells.data[cell], onOutline.data[cell]] = [swell, 255];
-      const gain = isSkin(region) && gainAt(paintAt, body, gone, x, y);
+      const gain = isTrusted && isSkin(region) && gainAt(paintAt, body, gone, x, y);
       if (!gain) continue;
       for (let k = 0; k < 3; k++) gains[k].data[cell] = gain[k];
       onSkin.data[cell] = 255;
