@@ -16,6 +16,8 @@ const MOST_FLARE = 0.4;
 const HIP_BONES = -0.25;
 /** With no sleeve, cloth ends at most this far from the neck to the shoulder's tip. */
 const FURTHEST_ARMHOLE = { strap: 0.6, wide: 0.85 };
+/** In texture pixels: a cut-out's outline lies this far outside its side seam. */
+const RIM = 3;
 const ROWS = 48;
 
 export interface SideRequest {
@@ -49,7 +51,8 @@ function belowArmpit({ span, figure: { trunk }, flat, hang, cut }: SideRequest, 
       body: reach[side] + (EASE / 2) * span,
       snug: reach[side] + (EASE + LOOSE_CUT * flat.looseness) * span,
       flat: hang.scale * flat.halfWidthAt(side, y),
-      room: depth < trunk.depth.hip || cut.kind === 'top' ? room[side] : Infinity,
+      room:
+        depth < trunk.depth.hip || cut.kind === 'top' ? room[side] - RIM * hang.scale : Infinity,
     };
   });
   if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
