@@ -128,7 +128,7 @@ export function trimSleeves(
   sleeves.forEach((sleeve, order) => {
     const side = sideOfSleeve(sleeve);
     const arm = arms[side];
-    if (arm.isBehind || arm.isFar) hideBehindTrunk(sleeve, trunk, body, figure);
+    if (arm.isBehind || arm.isFar || arm.peepsOut) hideBehindTrunk(sleeve, trunk, body, figure);
     const isDoubled = bendOf(arm).angle > DOUBLED_BACK && !arm.isBehind && !arm.isFar;
     if (isDoubled && fit.sleeveEnd[side] < 1 && body.wornSleeve[side] > 1)
       clearForearm(sleeve, arm, body);

@@ -108,7 +108,7 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       if (isPastWrist && isBehind && !showsHand) return { reach: most, room: Infinity };
       return isHand
         ? { reach: least + skin / 3, room: least + skin / 2 }
-        : { reach: least, room: least + (isBehind ? 0 : skin / 5) };
+        : { reach: least, room: least };
     }
     // An arm that passes behind the trunk leaves its edge in view, and holds the cloth to it.
     const edge = stepFrom(centre, across, SIGN[side] * (least + beneath));
@@ -133,9 +133,14 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
   const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
   return {
     reach: smoothSeries(
-      arms[side].peepsOut || arms[side].isBehind ? bounded : clearWaistband(body, side, rows, bounded),
+      arms[side].peepsOut || arms[side].isBehind
+        ? bounded
+        : clearWaistband(body, side, rows, bounded),
       3,
     ),
-    room: steady(trimmed.map(({ room }) => room), STEADYING.room),
+    room: steady(
+      trimmed.map(({ room }) => room),
+      STEADYING.room,
+    ),
   };
 }
