@@ -77,6 +77,18 @@ describe('painted skin', () => {
     expect(round.filter((at) => !isSkin(colourAt(picture, at)))).toEqual([]);
   });
 
+  it('has a shaded crease, and no gap, in the crook of a bent elbow', () => {
+    const body = dummyBody({ wornSleeve: 1.6, raise: 1.4, bend: 2 });
+    const { picture } = underlayOf(body, 'top');
+    const { elbow } = body.pose;
+    const [crook, ...sides] = [0, -0.9, 0.9].map((turn) => {
+      const angle = 1.4 + 1 + Math.PI / 2 + turn;
+      return colourAt(picture, stepFrom(elbow.left, point(-Math.sin(angle), Math.cos(angle)), 14));
+    });
+    expect(isSkin(crook)).toBe(true);
+    for (const side of sides) expect(crook[1]).toBeLessThan(side[1] - 10);
+  });
+
   it('keeps a sharp edge when it is painted on a lattice', () => {
     const paintAt = (x, y) => ({
       colour: [0, x > 9 ? 200 : y, 0],

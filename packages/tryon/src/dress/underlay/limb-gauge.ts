@@ -139,7 +139,10 @@ export function limbReach(limb: Limb): (x: number, y: number) => boolean {
     squaredDistance(lower, (FURTHEST_CUFF - 1) * lower.length, x, y) < reach;
 }
 
-/** The pixels of a limb, up to the position `end`, whose place passes a test, which is run at every pixel only along the edge. */
+/**
+ * The pixels of a limb, up to the position `end`, whose place passes a test, which is run at every
+ * pixel only along the edge.
+ */
 export function partOfLimb(
   limb: Limb,
   frame: Size,

@@ -10,7 +10,10 @@ import type { Figure, Limb } from '../../figure/types.ts';
 import { edgesAt, MOST_COVERED } from '../limb-gauge.ts';
 import { ARM, POSITIONS, usualRadius } from './anatomy.ts';
 
-/** The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it and bares one edge `early`. */
+/**
+ * The bare arm is measured this far past the worn cuff, whose slanting end reaches `slant` past it
+ * and bares one edge `early`.
+ */
 const MEASURED = { length: 0.4, slant: 0.15, early: 0.2 };
 /** Past a cuff that ends beyond this position there is only the hand, of which this much is measured. */
 const HAND = { from: 1.8, measured: 0.1 };
@@ -25,7 +28,10 @@ const TRUNK = [
 ];
 /** An arm is from this much thinner to this much thicker than the average. */
 export const STOUTNESS = { least: 0.9, most: 1.6 };
-/** An elbow's crook reaches this many `spans` along each bone when it is bent square. An edge there lies at most `lopsided` times as far out as the other. */
+/**
+ * An elbow's crook reaches this many `spans` along each bone when it is bent square. An edge there
+ * lies at most `lopsided` times as far out as the other.
+ */
 const CROOK = { spans: 0.15, lopsided: 1.3 };
 /** In spans: an arm that is out of sight lies at least this far inside the outline. */
 const BEHIND_OUTLINE = 0.008;

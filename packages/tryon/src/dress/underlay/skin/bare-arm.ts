@@ -4,7 +4,7 @@ import { atIndex } from '../../../geometry/polyline.ts';
 import { clamp, mix } from '../../../geometry/scalar.ts';
 import { interpolate, quantile, smoothSeries } from '../../../geometry/series.ts';
 import { inFrame } from '../../../raster/resample.ts';
-import type { Edge } from '../../figure/limb.ts';
+import { bendOf, type Edge, isHanging } from '../../figure/limb.ts';
 import type { Arm, Figure } from '../../figure/types.ts';
 import { MOST_COVERED } from '../limb-gauge.ts';
 import { ARM, POSITIONS, usualRadius, usualReach, WRIST } from './anatomy.ts';
@@ -32,7 +32,10 @@ const FOREARM = 1.5;
 const GIRTH = { cuts: 8, swell: 1.2 };
 /** In spans: how far the shoulder's skin lies inside its worn tip. */
 const CLOTH_THICKNESS = 0.012;
-/** Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the whole, where muscles stand out less as the `girth` grows. */
+/**
+ * Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the
+ * whole, where muscles stand out less as the `girth` grows.
+ */
 const SMOOTHING = { sightings: 12, girth: [1, 1.2], outline: [5, 30] };
 
 export interface BareArm extends Arm {
@@ -126,22 +129,27 @@ function bareArm(body: Body, figure: Figure, sighted: SightedArm, girth: number)
       shown: arm.isFar ? 0 : Infinity,
     };
   }
+  // The edge that lies against the trunk or the other bone is the less sure, and gives way if the arm is too wide.
+  const unsure = !isHanging(arm) && bendOf(arm).inside === 'outer' ? 'outer' : 'inner';
+  const widest = 2 * (cuff < FOREARM ? GIRTH.swell * girth : STOUTNESS.most) * radius;
+  const bounded = (edge: Edge): Sighting[] => {
+    const most = edge === unsure ? widest - atCuff[edge === 'inner' ? 'outer' : 'inner'] : Infinity;
+    return sighted[edge].map(({ position, reach }) => ({ position, reach: Math.min(reach, most) }));
+  };
   const outerPastCuff = (): Sighting[] => {
     if (outer.length > 0)
-      return isHidden || arm.peepsOut
-        ? [...outer, ...glimpses(body, arm, side, atCuff.outer)]
-        : outer;
+      return [
+        ...bounded('outer'),
+        ...(isHidden || arm.peepsOut ? glimpses(body, arm, side, atCuff.outer) : []),
+      ];
     if (isSeen) return [{ position: cuff + 0.05, reach: radius }];
     if (isCutOff) return [insideSleeve(body, arm, girth, 'outer', Math.min(cuff, 2))];
     return [behindTop(body, arm, side, WIDTH.hidden * radius)];
   };
-  const innerPastCuff = (): Sighting[] => {
-    if (isNarrow || inner.length === 0)
-      return [{ position: cuff + 0.05, reach: 2 * girth * radius - atCuff.outer }];
-    const most =
-      2 * (cuff < FOREARM ? GIRTH.swell * girth : STOUTNESS.most) * radius - atCuff.outer;
-    return inner.map(({ position, reach }) => ({ position, reach: Math.min(reach, most) }));
-  };
+  const innerPastCuff = (): Sighting[] =>
+    isNarrow || inner.length === 0
+      ? [{ position: cuff + 0.05, reach: 2 * girth * radius - atCuff.outer }]
+      : bounded('inner');
   return {
     ...arm,
     outer: through('outer', outerPastCuff()),

@@ -37,7 +37,10 @@ const ARMPIT = 0.2;
 const NECK_HALF_WIDTH = 0.165;
 /** In spans: the thickness of the worn cloth, by which the skin lies below the shoulder line. */
 const CLOTH_THICKNESS = 0.01;
-/** In spans: at each `depth` the trunk lies this far `inside` the clothed flank, so that no under-layer sticks out of an armhole. */
+/**
+ * In spans: at each `depth` the trunk lies this far `inside` the clothed flank, so that no under-
+ * layer sticks out of an armhole.
+ */
 const FLANK = { depths: [0.05, 0.4, 0.55, 0.8], inside: [0.02, 0.025, 0.06, 0.14] };
 /** In spans above the shoulder joints: a neck that seems to start any higher has a raised collar. */
 const HIGHEST_NECK = 0.26;
@@ -47,13 +50,16 @@ const STRAP = { sleeve: 0.15, room: 0.03 };
 const TURNED = { from: 0.4, fully: 0.7 };
 /** In spans: the top of the shoulder rounds over within this distance of its outline. */
 const ROUNDING = 0.13;
-/** As sines: how far the chest faces upwards, and outwards for each span from the breastbone. */
-const CHEST = { up: 0.2, out: 0.9 };
+/**
+ * As sines: how far the chest faces `up` below the collarbones, and `out` at its sides, which are
+ * `side` spans from the breastbone. Its top is nearest the light, and gives back this much `more`.
+ */
+const CHEST = { up: 0.32, out: 0.36, side: 0.3, more: 0.2 };
 /**
  * Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a
  * `stout` one. Their slope is taken over a `step` in spans, and a `hollow` loses this much light for each span of its depth.
  */
-const BONES = { lean: 1, stout: 1.2, least: 0.45, step: 0.004, hollow: 14 };
+const BONES = { lean: 1, stout: 1.2, least: 0.55, step: 0.004, hollow: 32 };
 /** Face and neck are often in shadow, so the arms have this much more say in the chest's light. */
 const BY_ARMS = 0.5;
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
@@ -124,15 +130,7 @@ function bonesAt(aside: number, below: number): number {
   const hollowBelow = bump(fromBone - 0.055, 0.045) * bump(out - 0.27, 0.09);
   const notch = bump(out, 0.03) * bump(below + 0.02, 0.035);
   const tendon = bump(below + 0.07, 0.06) * bump(out - 0.035 + 0.4 * below, 0.022);
-  const breastbone = bump(out, 0.12) * bump(below - 0.11, 0.07);
-  return (
-    0.009 * collarbone -
-    0.012 * hollowAbove -
-    0.008 * hollowBelow -
-    0.011 * notch +
-    0.005 * tendon +
-    0.009 * breastbone
-  );
+  return 0.005 * collarbone - 0.006 * (hollowAbove + notch) - 0.004 * hollowBelow + 0.003 * tendon;
 }
 
 /** How far inside the outline a point lies, and the way out. */
@@ -205,17 +203,26 @@ export function torsoAt(model: TorsoModel, x: number, y: number): Torso | undefi
   const rounded = 0.9 * (1 - clamp(belowTop / ROUNDING, 0, 1)) ** 1.5;
   const height = bonesAt(aside, below);
   const facingX =
-    mix(CHEST.out * aside + 0.5 * figure.turn, (0.6 * (at.x - neck.x)) / NECK_HALF_WIDTH, onNeck) +
+    mix(
+      CHEST.out * (2 * smoothstep(-CHEST.side, CHEST.side, aside) - 1) + 0.5 * figure.turn,
+      (0.6 * (at.x - neck.x)) / NECK_HALF_WIDTH,
+      onNeck,
+    ) +
     (bony * (height - bonesAt(aside + BONES.step, below))) / BONES.step;
   const facingY =
-    mix(-CHEST.up, 0.1, onNeck) +
+    mix(-CHEST.up * smoothstep(-0.15, 0.08, below), 0.1, onNeck) +
     (bony * (height - bonesAt(aside, below + BONES.step))) / BONES.step;
   const underHead = coarseAt(model.head, x + headThrown.x, y + headThrown.y);
   return {
     form: {
       x: mix(facingX, out.x, rounded),
       y: mix(facingY, out.y, rounded),
-      light: model.light * (1 - HEAD_SHADOW.depth * underHead) * (1 + BONES.hollow * bony * height),
+      light:
+        model.light *
+        (1 - HEAD_SHADOW.depth * underHead) *
+        (1 +
+          BONES.hollow * bony * height +
+          CHEST.more * (bump(aside, 0.17) * bump(below - 0.1, 0.08) - 0.3)),
       flush: 0,
     },
     depth: depth * body.span,

@@ -17,14 +17,24 @@ import { mixRgb } from '../pixels.ts';
 import { openingTest } from '../worn/neckline.ts';
 import { type BareArm, bareArmsOf } from './bare-arm.ts';
 import { clothedAt, modelTorso, type Torso, torsoAt, type TorsoModel } from './bare-shoulders.ts';
-import { isOverTrunk, joinArm, paintedArm, type PaintedArm, placeOnArm } from './painted-arm.ts';
+import {
+  isOverTrunk,
+  isTrimmed,
+  joinArm,
+  paintedArm,
+  type PaintedArm,
+  placeOnArm,
+} from './painted-arm.ts';
 import type { Paint, Painter } from './painter.ts';
 import { colourOn, lightOn, type SkinLamp, skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** In spans below the skin: a line of stitches darkens the under-layer by this share. */
 const STITCHES = { at: 0.022, width: 0.005, shade: 0.09 };
-/** Against a window or the sky, skin within `width` spans of its outline catches up to this much more light, from so many `cells` round. */
+/**
+ * Against a window or the sky, skin within `width` spans of its outline catches up to this much
+ * more light, from so many `cells` round.
+ */
 const RIM_LIGHT = { width: 0.06, gain: 6, cells: 3 };
 /** In spans: the person's outline is smoothed this much. */
 const OUTLINE_SOFTNESS = 0.025;
@@ -44,7 +54,10 @@ interface UpperBody {
   isOpen: (x: number, y: number) => boolean;
 }
 
-/** Roughly how many pixels inside the person's outline a point is. Across a blurred edge, coverage changes by two fifths for each sigma. */
+/**
+ * Roughly how many pixels inside the person's outline a point is. Across a blurred edge, coverage
+ * changes by two fifths for each sigma.
+ */
 const insideOutline = ({ softBackdrop, span }: UpperBody, x: number, y: number) =>
   ((0.5 - coarseAt(softBackdrop, x, y)) * OUTLINE_SOFTNESS * span) / 0.4;
 
@@ -70,7 +83,7 @@ function paintUpperBody(upper: UpperBody, x: number, y: number): Paint | undefin
       continue;
     part = joinArm(part, place, painted.formAt(place), upper.span, painted.arm.shown === Infinity);
     limb = painted.region;
-    trims = position > 0.2 && position < painted.trimmedTo ? limb : undefined;
+    trims = isTrimmed(painted, place) ? limb : undefined;
     sureness = smoothstep(painted.end, painted.end - painted.fade, position);
   }
   if (!part) return undefined;

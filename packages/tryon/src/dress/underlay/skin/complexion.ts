@@ -1,6 +1,6 @@
 import { type Body, isArm, Region } from '../../../body/types.ts';
 import { distance, forBothSides, point } from '../../../geometry/point.ts';
-import { clamp, smoothstep } from '../../../geometry/scalar.ts';
+import { clamp } from '../../../geometry/scalar.ts';
 import { steps, valueAt } from '../../../geometry/series.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import { oncePerBody } from '../../once-per-body.ts';
@@ -29,8 +29,6 @@ const PARTS = {
 const FLUSH: Rgb = [0.016, -0.012, 0.002];
 /** Much of the skin that shows lies in some shadow, so open skin is brighter than this share of it. */
 const OPEN = 0.56;
-/** The red of dark and of pale skin. */
-const TONES = { dark: 130, pale: 225 };
 
 const lightIn = (level: number) => -Math.log(1 - Math.min(level, 252) / FULL_LEVEL);
 const levelIn = (light: number) => FULL_LEVEL * (1 - Math.exp(-light));
@@ -129,8 +127,6 @@ export const complexionOf = oncePerBody((body: Body) => {
     arm: forBothSides((side) => lightOn(side === 'left' ? Region.LeftArm : Region.RightArm)),
     /** Legs get less light than the hands, and no more than the face. */
     leg: Math.min(open, lightOn(Region.Face) ?? open),
-    /** From 0 for pale skin, on which a sheen hardly shows, to 1 for dark. */
-    gloss: smoothstep(TONES.pale, TONES.dark, body.skinTone[0]),
     table: tableOf(samples, body.skinTone),
   };
 });

@@ -54,7 +54,10 @@ const isAlike = (one: Paint, other: Paint) =>
 const blend = (a: number, b: number, c: number, d: number, across: number, down: number) =>
   mix(mix(a, b, across), mix(c, d, across), down);
 
-/** The paint at a pixel of the box, blended from its cell's corners unless an edge runs between them. The next call overwrites it. */
+/**
+ * The paint at a pixel of the box, blended from its cell's corners unless an edge runs between
+ * them. The next call overwrites it.
+ */
 export function paintOn(lattice: Lattice, x: number, y: number): Paint | undefined {
   const { box, step, blended } = lattice;
   const column = ((x - box.left) / step) | 0;

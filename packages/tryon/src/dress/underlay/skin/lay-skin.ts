@@ -132,7 +132,7 @@ function layOnSeam(work: Work, i: number, x: number, y: number): void {
   const firmly = Math.min(1, 3 * share);
   const isRedrawn = alpha < 1 && sticksOut(work, i, paint);
   if (isRedrawn) {
-    work.erase(i, (isBackdrop ? share : firmly) * paint.sureness);
+    work.erase(i, firmly * paint.sureness);
     work.canvas.backdrop.data[i] = 255;
   }
   // Real skin is never covered by the under-layer.

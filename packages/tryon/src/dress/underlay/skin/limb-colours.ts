@@ -26,9 +26,15 @@ const CREASE = { width: 0.22, shade: 0.45 };
 /** Where the bare part of a limb is sampled: across it, and past the worn cuff or hem. */
 const ACROSS = steps(-0.9, 0.9, 11);
 const PAST_HEM = steps(0.12, 0.45, 12);
-/** How the bare part's light departs from the model's is copied, up to a ratio of `most`. It `fades` `over` a stretch, and wholly round a bend. */
+/**
+ * How the bare part's light departs from the model's is copied, up to a ratio of `most`. It `fades`
+ * `over` a stretch, and wholly round a bend.
+ */
 const COPIED = { most: 1.7, fades: 0.4, over: 0.5 };
-/** The share that a limb's own skin has in its light far from that skin, where a stretch shows and where only a hand does. */
+/**
+ * The share that a limb's own skin has in its light far from that skin, where a stretch shows and
+ * where only a hand does.
+ */
 const OWN_LIGHT = { stretch: 0.7, hand: 0.5 };
 
 const positionOf = (row: number) => mix(CHART.from, CHART.to, row / (CHART.height - 1));

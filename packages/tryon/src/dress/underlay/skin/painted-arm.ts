@@ -19,13 +19,24 @@ import { type Form, mixForms } from './skin-lamp.ts';
 const OVERLAP = 0.35;
 /** The model has no hand, so real skin past this position is left as it is. */
 const LAST_PAINTED = 2.1;
-/** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
-const SHOULDER = { drop: 0.01, rounding: 0.17 };
-/** An upper arm that points less steeply down is raised, and the garment's shoulder lies on it up to the position `clear`. */
+/**
+ * In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded.
+ * It has its `end` at a position on the arm.
+ */
+const SHOULDER = { drop: 0.01, rounding: 0.17, end: 0.2 };
+/**
+ * An upper arm that points less steeply down is raised, and the garment's shoulder lies on it up to
+ * the position `clear`.
+ */
 const RAISED = { steepness: 0.5, clear: 0.2 };
+/** In radii: an elbow's crook reaches this far from its crease. */
+const CROOK = 1;
 /** The position of the knuckles. */
 const KNUCKLES = 2.5;
-/** In spans: how softly the arm's colour runs into the shoulder's, and how widely the corner between their outlines is filled. */
+/**
+ * In spans: how softly the arm's colour runs into the shoulder's, and how widely the corner between
+ * their outlines is filled.
+ */
 const JOIN = { softness: 0.09, fillet: 0.05 };
 /** The armpit's crease deepens between these positions, and takes this share of the light from the chest beside it. */
 const CREASE = { from: 0.14, to: 0.34, shade: 0.4 };
@@ -72,6 +83,7 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
   return {
     arm,
     region,
+    isBent: !isHanging(arm),
     placeOf: limbGauge(arm),
     slope: slopeOver(body, figure, arm),
     formAt: limbForms(body, arm, { region, hem: cuff, marks: ARM.marks, reached }, scene),
@@ -108,6 +120,12 @@ export function placeOnArm({ placeOf, slope }: PaintedArm, x: number, y: number)
   place.depth = -smoothMax(-below, -place.depth, slope.rounding);
   return place;
 }
+
+/** Whether the real outline gives way to the painted one. In an elbow's crook, what sticks out is the other bone's flesh. */
+export const isTrimmed = (
+  { trimmedTo, isBent }: PaintedArm,
+  { position, fromCrease }: LimbPlace,
+): boolean => position > SHOULDER.end && position < trimmedTo && !(isBent && fromCrease < CROOK);
 
 export const isOverTrunk = ({ arm: { shown }, inFront }: PaintedArm, place: LimbPlace): boolean =>
   place.depth > 0 &&

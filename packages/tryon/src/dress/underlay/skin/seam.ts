@@ -15,7 +15,10 @@ import type { Paint, PaintAt } from './painter.ts';
  * painted over, wholly within the share `whole` of that distance.
  */
 export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
-/** In spans: painted skin is compared with real skin on cells of this size, and follows its `light` and its `hue` about this far. */
+/**
+ * In spans: painted skin is compared with real skin on cells of this size, and follows its `light`
+ * and its `hue` about this far.
+ */
 const MATCH = { cell: 0.027, light: 0.2, hue: 0.5 };
 /** For each share by which a change of light alone changes green, it changes red and blue by these. */
 const WITH_LIGHT = [0.6, 1, 1.2];
@@ -62,7 +65,10 @@ export const measureAway = (bared: Mask, box: Box, step: number): Away => ({
 export const awayAt = ({ box, cells }: Away, x: number, y: number): number =>
   cells.step * coarseAt(cells, x - box.left, y - box.top);
 
-/** By what shares the paint must grow to meet the real skin at a pixel, if that can be trusted: in red beyond the light's doing, in light, and likewise in blue. */
+/**
+ * By what shares the paint must grow to meet the real skin at a pixel, if that can be trusted: in
+ * red beyond the light's doing, in light, and likewise in blue.
+ */
 function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: number, y: number) {
   const i = y * photo.width + x;
   const real = [0, 0, 0];
@@ -82,7 +88,10 @@ function gainAt(paintAt: PaintAt, { photo, regions }: Body, gone: Mask, x: numbe
   return gains.map((gain, k) => followed * (k === 1 ? gain : gain - WITH_LIGHT[k] * gains[1]));
 }
 
-/** In pixels: how far the paint must swell to meet the real limb's outline, if that crosses the cell which starts at a pixel. */
+/**
+ * In pixels: how far the paint must swell to meet the real limb's outline, if that crosses the cell
+ * which starts at a pixel.
+ */
 function swellAt(
   paintAt: PaintAt,
   { regions, span }: Body,

@@ -1,5 +1,5 @@
 import type { Body } from '../../../body/types.ts';
-import { mix } from '../../../geometry/scalar.ts';
+import { mix, smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate } from '../../../geometry/series.ts';
 import type { Rgb } from '../../../raster/lab.ts';
 import type { Scene } from '../../light/scene.ts';
@@ -19,6 +19,8 @@ export interface Form {
 const KEY = { side: 0.5, above: 0.45 };
 /** At each `falloff` of the scene, skin that faces away from the key has this share of a limb's usual light. */
 const FILL = { falloff: [0, 1, 2], share: [0.6, 0.5, 0.4] };
+/** The red of dark and of pale skin, as shares of that of white cloth in the same light. */
+const TONES = { dark: 0.53, pale: 0.9 };
 /** Skin that faces the key has a sheen, faint if it is pale and strong if dark. */
 const SHEEN = { pale: 0.2, dark: 0.45 };
 /**
@@ -41,18 +43,21 @@ export interface SkinLamp {
   /** A unit vector towards the key light. */
   key: { x: number; y: number; z: number };
   fill: number;
+  /** From 0 for pale skin, on which a sheen hardly shows, to 1 for dark. */
+  gloss: number;
   sheen: number;
   complexion: Complexion;
 }
 
-export function skinLamp(body: Body, { sideLight, falloff }: Scene): SkinLamp {
+export function skinLamp(body: Body, { sideLight, falloff, white }: Scene): SkinLamp {
   const z = 1 / Math.hypot(KEY.side * sideLight, KEY.above, 1);
-  const complexion = complexionOf(body);
+  const gloss = smoothstep(TONES.pale, TONES.dark, body.skinTone[0] / white[0]);
   return {
     key: { x: KEY.side * sideLight * z, y: -KEY.above * z, z },
     fill: interpolate(FILL.falloff, FILL.share, falloff),
-    sheen: mix(SHEEN.pale, SHEEN.dark, complexion.gloss),
-    complexion,
+    gloss,
+    sheen: mix(SHEEN.pale, SHEEN.dark, gloss),
+    complexion: complexionOf(body),
   };
 }
 
@@ -70,9 +75,8 @@ export function colourOn(lamp: SkinLamp, form: Form): Rgb {
   const colour = colourIn(lamp.complexion, lightOn(lamp, form), form.flush);
   const grazing = Math.min(1, form.x * form.x + form.y * form.y);
   const veil =
-    lamp.complexion.gloss * VEIL.facing * facingOf(lamp, form) ** 14 +
-    VEIL.grazing * grazing * grazing;
-  const grey = mix(VEIL.level[0], VEIL.level[1], lamp.complexion.gloss) * colour[1];
+    lamp.gloss * VEIL.facing * facingOf(lamp, form) ** 14 + VEIL.grazing * grazing * grazing;
+  const grey = mix(VEIL.level[0], VEIL.level[1], lamp.gloss) * colour[1];
   for (let k = 0; k < 3; k++) colour[k] = mix(colour[k], grey, veil);
   return colour;
 }

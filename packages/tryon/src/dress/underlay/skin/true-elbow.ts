@@ -77,7 +77,10 @@ function moveFor(pulls: Pull[], most: number): Point {
   return point((yy * x - xy * y) / scale, (xx * y - xy * x) / scale);
 }
 
-/** The arm with its elbow in the middle of the bare skin. A pose often puts it near an edge, where no smooth outline can be hung on it. */
+/**
+ * The arm with its elbow in the middle of the bare skin. A pose often puts it near an edge, where
+ * no smooth outline can be hung on it.
+ */
 export function withTrueElbow(body: Body, arm: Arm, side: Side): Arm {
   const cuff = body.wornSleeve[side];
   const most = MOST_MOVED * body.span;
