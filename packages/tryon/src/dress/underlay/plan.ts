@@ -152,7 +152,7 @@ export function planUnderlay(request: UnderlayRequest): Plan {
       ? []
       : arms.filter(
           ({ shown, peepsOut, side }) =>
-            baresArms || ((shown < Infinity || peepsOut) && fit.sleeveEnd[side] < FULL_LENGTH),
+            baresArms || peepsOut || (shown < Infinity && fit.sleeveEnd[side] < FULL_LENGTH),
         ),
     keepsNeck:
       neckOf(body) !== 'bare' ||
