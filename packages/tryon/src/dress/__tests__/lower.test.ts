@@ -11,7 +11,8 @@ import { areaOf, trianglesOf } from '../cloth/mesh.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { SIGN } from '../figure/probe.ts';
 import { fitLower } from '../lower/fit-lower.ts';
-import { dummyBody } from './dummy.ts';
+import { repainted } from './beneath.ts';
+import { COLOURS, dummyBody } from './dummy.ts';
 
 const drawn = async (half, kind, length) =>
   (await read(svg(mirrored(half, '#00a050')), { kind, sleeve: 'none', length })).garment;
@@ -177,4 +178,19 @@ it('hangs a skirt straight down past bent knees', () => {
   );
 
   expect(Math.abs(bent - straight)).toBeLessThan(8);
+});
+
+describe('beside a hand that peeps out from behind a long worn top', () => {
+  it('new trousers reach as far as that top did, so that the hand is not left in the air', () => {
+    const inTunic = (hasHand) =>
+      repainted(dummyBody({ raise: 0.9 }), (_, { x, y }) => {
+        if (hasHand && x > 297 && x < 308 && y > 285 && y < 345)
+          return [Region.RightArm, COLOURS.skin];
+        return x > 194 && x <= 297 && y > 240 && y < 345
+          ? [Region.UpperCloth, COLOURS.top]
+          : undefined;
+      });
+    expect(wear(slim, inTunic(true)).covers(point(296, 300))).toBe(true);
+    expect(wear(slim, inTunic(false)).covers(point(296, 300))).toBe(false);
+  });
 });

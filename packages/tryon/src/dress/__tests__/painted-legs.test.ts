@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { between } from '../../geometry/point.ts';
-import { NO_FIT, repainted, underlayOf } from './beneath.ts';
+import { isSkin, NO_FIT, repainted, underlayOf } from './beneath.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';
 
 /** The colour at a position down the middle of a leg, below the hem of shorts. */
@@ -47,5 +47,16 @@ describe('a painted leg', () => {
     );
     const at = belowShorts(body);
     expect(at(1.4, 'left')[1]).toBeLessThan(0.85 * at(1.4, 'right')[1]);
+  });
+});
+
+describe('a painted ankle', () => {
+  it("goes into its own shoe, and not the other foot's that is raised beside it", () => {
+    const body = repainted(dummyBody(), (_, { x, y }) => {
+      const isOwn = Math.abs(x - 212) < 12 && y > 527;
+      const isOthers = x > 221 && x < 245 && y > 498 && y < 540;
+      return isOwn || isOthers ? [Region.Shoes, [150, 20, 20]] : undefined;
+    });
+    expect(isSkin(belowShorts(body)(1.9))).toBe(true);
   });
 });

@@ -1,6 +1,6 @@
 import { Region, type Body } from '../../body/types.ts';
 import { dot, forBothSides, type Pair, type Side, subtract } from '../../geometry/point.ts';
-import { clamp, smoothstep } from '../../geometry/scalar.ts';
+import { bump, clamp, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, quantile, steps } from '../../geometry/series.ts';
 import { EASE } from '../cloth/drape.ts';
 import { regionAt, SIGN, stepFrom } from '../figure/probe.ts';
@@ -9,7 +9,7 @@ import type { Figure, Trunk } from '../figure/types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import type { Leg } from './legs.ts';
 import { CROTCH } from './stance.ts';
-import { clothedReach, isTucked, roomUnderTop } from './worn-top.ts';
+import { clothedReach, isTucked, reachToArm, roomUnderTop } from './worn-top.ts';
 
 /** The levels between which a waistband may sit, and how high it may rise to hide an old one. */
 const WAIST = { highest: -0.32, lowest: -0.18, toCover: -0.55 };
@@ -21,6 +21,9 @@ const WIDEST_HIP = 1.04;
 const HIP_TO_WAIST = 1.45;
 /** In spans: the least that a thigh reaches from the spine, however the legs cross. */
 const NARROWEST_THIGH = 0.25;
+
+/** In spans: cloth widens by at `most` this much to meet an arm, `over` about this stretch each way. */
+const TO_ARM = { most: 0.15, over: 0.5 };
 
 /** Where a lower garment sits. Depths and reaches are the trunk's. */
 export interface Seat {
@@ -59,7 +62,7 @@ function snugOutline(body: Body, trunk: Trunk, legs: Pair<Leg>, tucksTop: boolea
   // Thighs that are spread wide reach into the hips' slices.
   const { reach: waist } = sliceAt(trunk, depthOfLevel(trunk, WAIST.highest));
   const widest = (HIP_TO_WAIST * (waist.left + waist.right)) / 2;
-  return (side, depth) => {
+  const ownAt = (side: Side, depth: number) => {
     const hip = Math.min(sliceAt(trunk, depth).reach[side], WIDEST_HIP * thighs[side], widest);
     // A waistband goes round all of a top that is tucked into it.
     const nearWaist = smoothstep(crotchDepth, depthOfLevel(trunk, WAIST.lowest), depth);
@@ -68,6 +71,20 @@ function snugOutline(body: Body, trunk: Trunk, legs: Pair<Leg>, tucksTop: boolea
       EASE * body.span + interpolate([trunk.depth.hip, crotchDepth], [above, thighs[side]], depth)
     );
   };
+  // A hand in a pocket, or one that peeps out from behind the worn cloth, must not be left in the air.
+  const gaps = forBothSides((side) =>
+    steps(depthOfLevel(trunk, WAIST.lowest), crotchDepth, 12).map((depth) => ({
+      depth,
+      gap: clamp(
+        reachToArm(body, trunk, side, depth, tucksTop) + EASE * body.span - ownAt(side, depth),
+        0,
+        TO_ARM.most * body.span,
+      ),
+    })),
+  );
+  return (side, depth) =>
+    ownAt(side, depth) +
+    Math.max(...gaps[side].map((at) => at.gap * bump(depth - at.depth, TO_ARM.over * body.span)));
 }
 
 export function seatOn(body: Body, { trunk }: Figure, legs: Pair<Leg>, flat: FlatLower): Seat {

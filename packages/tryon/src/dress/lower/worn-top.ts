@@ -1,4 +1,4 @@
-import { Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, Region, type Body } from '../../body/types.ts';
 import { scale, type Side } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { regionAt, SIGN, stepFrom, walk } from '../figure/probe.ts';
@@ -31,6 +31,21 @@ export function clothedReach(body: Body, trunk: Trunk, side: Side, depth: number
   const clothes = [Region.UpperCloth, Region.LowerCloth];
   return walk(body, centre, scale(across, SIGN[side]), clothes, reach[side] + LOOSEST * body.span)
     .length;
+}
+
+/** From the spine to an arm that the cloth to be replaced touches; 0 if there is none. */
+export function reachToArm(
+  body: Body,
+  trunk: Trunk,
+  side: Side,
+  depth: number,
+  tucksTop: boolean,
+): number {
+  const { centre, across, reach } = sliceAt(trunk, depth);
+  const replaced = tucksTop ? [Region.UpperCloth, Region.LowerCloth] : [Region.LowerCloth];
+  const furthest = reach[side] + 2 * LOOSEST * body.span;
+  const { length, stoppedBy } = walk(body, centre, scale(across, SIGN[side]), replaced, furthest);
+  return stoppedBy === ARM_REGION[side] ? length : 0;
 }
 
 /** How far from the spine cloth may reach before it would show beside the worn top that hangs over it. */

@@ -1,3 +1,4 @@
+import { hangsFromShoulders } from '@ar-clothing/contract';
 import { ARM_REGION, Region } from '../../body/types.ts';
 import { forBothSides, type Point, point, type Side, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
@@ -92,6 +93,7 @@ function drawnIn(mask: Mask): Mask {
 /** Arms and hands, bare, painted or in their old sleeves; and the worn top over trousers or a skirt. */
 export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask): Mask {
   const { body, figure, cover } = request;
+  const isUpper = hangsFromShoulders(request.cut.kind);
   const arms = bareArmsOf(body, figure);
   const isSlit = forBothSides((side) => slitTest(request, side));
   const runs = regionRunsOf(body);
@@ -100,6 +102,9 @@ export function inFrontOf(request: UnderlayRequest, fates: Mask, painted: Mask):
     fates.data[i] === Fate.Over ? 255 : 0,
   );
   for (const side of SIDES) {
+    const { peepsOut, isFar, isBehind } = figure.arms[side];
+    // An arm that peeps out from behind the hip is behind new trousers too.
+    if (!isUpper && peepsOut && (isFar || isBehind)) continue;
     const isOver = overTest(request, arms[side]);
     paintSparsely(front, runs[ARM_REGION[side]], fates, (i, x, y) =>
       fates.data[i] === Fate.Stays && isOver(x, y) && !isSlit[side](x, y) ? 255 : 0,

@@ -1,25 +1,31 @@
 import { type Body, Region } from '../../body/types.ts';
 import { newMask } from '../../raster/create.ts';
-import { paintRuns, type Run } from '../../raster/runs.ts';
+import { paintRuns, type Run, wordsOf } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 
 /** In pixels: no part of the body that matters is narrower than this. */
 const LEAP = 10;
 
-/** The runs of each `Region`, in reading order. */
-export const regionRunsOf = oncePerBody(({ regions: { width, height, data } }: Body) => {
+function findRegionRuns({ regions }: Body): Run[][] {
+  const { width, height, data } = regions;
+  const words = wordsOf(regions);
   const runs = Object.values(Region).map((): Run[] => []);
   for (let y = 0; y < height; y++) {
     const row = y * width;
     for (let from = 0, to = 0; from < width; from = to) {
       const region = data[row + from];
+      const four = region * 0x01010101;
+      while (to + 4 <= width && words.getInt32(row + to, true) === four) to += 4;
       while (to < width && data[row + to] === region) to++;
       runs[region].push({ y, from, to });
     }
   }
   return runs;
-});
+}
+
+/** The runs of each `Region`, in reading order. */
+export const regionRunsOf = oncePerBody(findRegionRuns);
 
 export const maskOfRegion = (body: Body, region: number): Mask =>
   paintRuns(newMask(body.regions), regionRunsOf(body)[region]);

@@ -1,6 +1,6 @@
 import type { Body } from '../../../body/types.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
-import { blur } from '../../../raster/blur.ts';
+import { boxBlur } from '../../../raster/blur.ts';
 import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
 import { newField } from '../../../raster/create.ts';
 import { lumaAt, type Rgb } from '../../../raster/lab.ts';
@@ -8,9 +8,9 @@ import type { Mask } from '../../../raster/types.ts';
 import { mixRgb } from '../pixels.ts';
 
 /** In pixels: the backdrop's lines are read on cells of this size, over this `reach` each way. */
-const CELL = { size: 4, reach: 2 };
+const CELL = { size: 5, reach: 2 };
 /** In spans: how far their direction is averaged, and how far they are followed. */
-const [SOFTNESS, FURTHEST] = [0.09, 0.5];
+const [SOFTNESS, FURTHEST] = [0.16, 0.5];
 /** The colour is the mean of this many pixels where the line comes out. */
 const SAMPLES = 3;
 /** Edges that agree on their direction by less than this share are leaves or grass, and make no lines. */
@@ -37,7 +37,10 @@ export function grainOf(
       strengths.data[row * cells.width + column] = dx * dx + dy * dy;
     }
   }
-  const soft = (field: typeof sines) => ({ ...blur(field, (SOFTNESS * span) / size), step: size });
+  const soft = (field: typeof sines) => ({
+    ...boxBlur(field, (SOFTNESS * span) / size),
+    step: size,
+  });
   return { cosine: soft(cosines), sine: soft(sines), strength: soft(strengths) };
 }
 

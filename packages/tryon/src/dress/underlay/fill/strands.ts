@@ -1,13 +1,15 @@
 import { type Body, Region } from '../../../body/types.ts';
 import { mix, smoothstep } from '../../../geometry/scalar.ts';
 import { boxBlur } from '../../../raster/blur.ts';
-import { boundsOf, crop, eachInBox } from '../../../raster/box.ts';
-import { area, maskOfLabels, maskWhere } from '../../../raster/create.ts';
+import { boundsOf } from '../../../raster/box.ts';
+import { newMask, newPicture } from '../../../raster/create.ts';
 import { fillUnknown } from '../../../raster/fill.ts';
+import type { Rgb } from '../../../raster/lab.ts';
+import { sample } from '../../../raster/resample.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
-import { blendPixel } from '../pixels.ts';
+import { blendColour, sampleColour } from '../pixels.ts';
 import type { Plan } from '../plan.ts';
 import { neckOf } from '../worn/worn-neck.ts';
 
@@ -22,27 +24,49 @@ const STRAY = 0.35;
 /** Between these densities, strands become a lock that shows in full. */
 const LOCK = { from: 0.4, to: 0.9 };
 
-/** The hair's colour where it is thin over the worn top, without that top showing through. */
-const strandsOf = oncePerBody(({ photo, regions, hair, span }: Body) => {
-  const near = boundsOf(hair, 2);
-  if (!near) return undefined;
-  const [matte, labels] = [crop(hair, near), crop(regions, near)];
-  const overCloth = boxBlur(maskOfLabels(labels, Region.UpperCloth), MIXED * span).data;
-  const thin = maskWhere(
-    near,
-    (i) => matte.data[i] > 0 && overCloth[i] > (matte.data[i] < DENSE ? 1 : 60),
-  );
-  if (area(thin) === 0) return undefined;
-  const picture = fillUnknown(
-    crop(photo, near),
-    maskWhere(near, (i) => matte.data[i] >= DENSE && overCloth[i] < 4),
-  );
-  thin.data.forEach(
-    (isThin, i) =>
-      (picture.data[4 * i + 3] = isThin * mix(LEAST_REDRAWN, 1, smoothstep(60, 130, overCloth[i]))),
-  );
-  return { box: near, picture };
-});
+/** In pixels: the hair's own colour, and the top's nearness, are worked out on cells of this size. */
+const CELL = 3;
+
+/** A pixel of hair that is thin over the worn top: how far it is `mixed` with it, and its own colour. */
+interface Strand {
+  index: number;
+  mixed: number;
+  colour: Rgb;
+}
+
+function findStrands({ photo, regions, hair, span }: Body): Strand[] {
+  const box = boundsOf(hair, 2);
+  if (!box) return [];
+  const size = { width: Math.ceil(box.width / CELL) + 1, height: Math.ceil(box.height / CELL) + 1 };
+  const [colours, cloth, known] = [newPicture(size), newMask(size), newMask(size)];
+  for (let row = 0, cell = 0; row < size.height; row++) {
+    const start = Math.min(box.top + CELL * row, photo.height - 1) * photo.width;
+    for (let column = 0; column < size.width; column++, cell++) {
+      const i = start + Math.min(box.left + CELL * column, photo.width - 1);
+      if (regions.data[i] === Region.UpperCloth) cloth.data[cell] = 255;
+      if (hair.data[i] >= DENSE) known.data[cell] = 255;
+      for (let k = 0; k < 3; k++) colours.data[4 * cell + k] = photo.data[4 * i + k];
+    }
+  }
+  const overCloth = boxBlur(cloth, Math.max(1, (MIXED * span) / CELL));
+  for (let cell = 0; cell < known.data.length; cell++)
+    if (overCloth.data[cell] >= 4) known.data[cell] = 0;
+  const own = fillUnknown(colours, known);
+  const strands: Strand[] = [];
+  for (let y = 0; y < box.height; y++) {
+    for (let x = 0, index = (box.top + y) * photo.width + box.left; x < box.width; x++, index++) {
+      const density = hair.data[index];
+      if (density === 0) continue;
+      const nearness = sample(overCloth, x / CELL, y / CELL);
+      if (nearness <= (density < DENSE ? 1 : 60)) continue;
+      const mixed = mix(LEAST_REDRAWN, 1, smoothstep(60, 130, nearness));
+      strands.push({ index, mixed, colour: sampleColour(own, x / CELL, y / CELL) });
+    }
+  }
+  return strands;
+}
+
+const strandsOf = oncePerBody(findStrands);
 
 /** Redraws the thin hair that lay on the worn top, so that it carries none of its colour. In place. */
 export function restoreStrands(
@@ -50,21 +74,18 @@ export function restoreStrands(
   { body, cover }: UnderlayRequest,
   { keepsNeck }: Plan,
 ): void {
-  const strands = strandsOf(body);
   // A raised hood passes for hair, and is no such thing.
-  if (!strands || neckOf(body) === 'hooded') return;
-  eachInBox(strands.box, picture, (i, inPhoto) => {
-    const mixed = strands.picture.data[4 * i + 3] / 255;
-    if (mixed === 0) return;
-    const density = body.hair.data[inPhoto] / 255;
+  if (neckOf(body) === 'hooded') return;
+  for (const { index, mixed, colour } of strandsOf(body)) {
+    const density = body.hair.data[index] / 255;
     // Over new cloth the compositor thins the hair; elsewhere it is thinned here.
-    const covered = cover.data[inPhoto] / 255;
-    const isLock = !keepsNeck && body.regions.data[inPhoto] === Region.Hair;
+    const covered = cover.data[index] / 255;
+    const isLock = !keepsNeck && body.regions.data[index] === Region.Hair;
     const overTop = Math.max(density ** 3, smoothstep(LEAST_REDRAWN, 0.7, mixed));
-    const share = gone.data[inPhoto]
+    const share = gone.data[index]
       ? mix(
           mix(
-            backdrop.data[inPhoto] ? 0 : STRAY * density,
+            backdrop.data[index] ? 0 : STRAY * density,
             density,
             smoothstep(LOCK.from, LOCK.to, density),
           ),
@@ -72,6 +93,6 @@ export function restoreStrands(
           covered,
         )
       : Math.max(mixed, smoothstep(1, 0.7, density)) * mix(isLock ? overTop : 0, 1, covered);
-    blendPixel(picture, inPhoto, strands.picture, i, share);
-  });
+    blendColour(picture, index, colour, share);
+  }
 }

@@ -5,6 +5,7 @@ import { interpolate, median, smoothSeries, steps } from '../../../geometry/seri
 import { boxAround } from '../../../raster/box.ts';
 import { coarseAt } from '../../../raster/coarse.ts';
 import type { Rgb } from '../../../raster/lab.ts';
+import { inFrame } from '../../../raster/resample.ts';
 import type { Bones, Edge } from '../../figure/limb.ts';
 import { regionAt, stepFrom } from '../../figure/probe.ts';
 import { sliceAt } from '../../figure/trunk.ts';
@@ -37,6 +38,8 @@ const HUE = { green: 0.42, share: 0.6 };
 const SHOE_TOPS = steps(1.85, 2.15, 11);
 /** In spans: the least radius of an ankle. */
 const LEAST_ANKLE = 0.075;
+/** In spans: a shoe that lies further off a shin's bone than this is the other foot's. */
+const OFF_BONE = 0.02;
 /** In spans: the furthest that a leg's edge is steered to meet the real one. */
 const MOST_STEERED = 0.14;
 /** Knee and calf stand out less on a stout leg, so its outline gets more passes of smoothing. */
@@ -53,9 +56,11 @@ function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
   const { span } = body;
   const { reach } = sliceAt(trunk, trunk.depth.hip);
   const room = SIDES.flatMap((side) =>
-    steps(0.5, 1.4, 10).map(
-      (at) => (worn[side](at).outer + worn[side](at).inner) / (2 * span * usualRadius(LEG, at)),
-    ),
+    steps(0.4, 1.4, 11)
+      .filter((at) => at < 0.55 || inFrame(body.photo, worn[side](at).centre))
+      .map(
+        (at) => (worn[side](at).outer + worn[side](at).inner) / (2 * span * usualRadius(LEG, at)),
+      ),
   );
   const byHips = (reach.left + reach.right) / (HIPS * span);
   // A skirt says nothing about the legs inside it.
@@ -83,7 +88,10 @@ function edgesOfAnkle(body: Body, bones: Bones, usual: number): Sighting | undef
   const least = LEAST_ANKLE * body.span;
   // The first sight of a shoe is only the tip of its tongue.
   const shoe = SHOE_TOPS.map((position) => edgesOfSkin(body, bones, position)).find(
-    (edges) => edges && edges.outer + edges.inner > 2 * least,
+    (edges) =>
+      edges &&
+      edges.outer + edges.inner > 2 * least &&
+      Math.min(edges.outer, edges.inner) > -OFF_BONE * body.span,
   );
   if (!shoe) return undefined;
   const radius = Math.min(usual, (shoe.outer + shoe.inner) / 2);

@@ -13,12 +13,12 @@ import { complexionOf } from './complexion.ts';
 /** Where the worn cloth's light is read: along the leg, and across it. */
 const ALONG = { from: 0.4, to: 1.9, count: 25 };
 const ACROSS = steps(-0.9, 0.9, 9);
-/** The worn cloth's light counts to this `power`, up to a ratio of `most`. Black cloth shows little of it. */
-const WORN = { power: 1.1, most: 1.4, black: 25 };
+/** The worn cloth's light counts to this `power`, between the ratios `least` and `most`. Black cloth shows little of it. */
+const WORN = { power: 1.1, least: 0.7, most: 1.2, black: 25 };
 /** The share of the light that is lost just under the new hem, and the stretch over which it returns. */
 const UNDER_HEM = { shade: 0.56, from: 0.02, to: 0.2 };
-/** Legs are lightened to make up for the shade of their `marks`, and at most this much more `byHands` that are brighter than the face. */
-const LIFT = { marks: 1.06, byHands: 1.3 };
+/** The light on `pale` legs, which easily wash out, and on `dark` ones; and the most that they gain `byHands` brighter than the face. */
+const LIFT = { pale: 0.92, dark: 1.08, byHands: 1.3 };
 /** The share of the light that is lost near the floor. */
 const FLOOR = 0.1;
 /** Skin is uneven by a share of `light`, in patches of each size `along` the leg and `across` it. */
@@ -39,7 +39,7 @@ const levelsOn = (body: Body, leg: Leg): number[][] =>
   });
 
 const usualOf = (levels: number[]) => median(levels.filter(Number.isFinite));
-const gainOf = (ratio: number) => clamp((ratio || 1) ** WORN.power, 1 / WORN.most, WORN.most);
+const gainOf = (ratio: number) => clamp((ratio || 1) ** WORN.power, WORN.least, WORN.most);
 
 /** For each leg, the share of the usual light that reaches a place: as on the worn cloth, less the new hem's shadow. */
 export function legLights(
@@ -49,9 +49,9 @@ export function legLights(
 ): Pair<(place: LimbPlace) => number> {
   const levels = forBothSides((side) => levelsOn(body, worn[side]));
   const usual = usualOf(SIDES.flatMap((side) => levels[side].flat()));
-  const { leg, arm } = complexionOf(body);
+  const { leg, arm, gloss } = complexionOf(body);
   const hands = Math.max(arm.left ?? leg, arm.right ?? leg);
-  const lift = LIFT.marks * clamp(Math.sqrt(hands / leg), 1, LIFT.byHands);
+  const lift = mix(LIFT.pale, LIFT.dark, gloss) * clamp(Math.sqrt(hands / leg), 1, LIFT.byHands);
   return forBothSides((side) => {
     const rows = levels[side].map(usualOf);
     const down = smoothSeries(

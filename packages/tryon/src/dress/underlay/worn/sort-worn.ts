@@ -83,7 +83,11 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   const reachesShoes = cut.kind === 'trousers' && fit.hem > 1.85;
   const repaintsShins =
     plan.paintsLegs && Math.min(body.wornHem.left, body.wornHem.right) > MOST_COVERED;
-  const ankles = Math.min(body.pose.ankle.left.y, body.pose.ankle.right.y) - 0.1 * span;
+  const { left, right } = body.pose.ankle;
+  const isShin = (x: number, y: number) =>
+    repaintsShins
+      ? y < (Math.abs(x - left.x) < Math.abs(x - right.x) ? left : right).y
+      : y < Math.min(left.y, right.y) - 0.1 * span;
 
   const isOpen = openingTest(request);
   const hood = plan.hoodIsOver ? hoodOf(body) : undefined;
@@ -118,7 +122,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
   sort(Region.UpperCloth, isUpper ? ofTop : ofTopOverLower);
   if (cut.kind !== 'top') sort(Region.LowerCloth, ofLower);
   if (repaintsShins || reachesShoes)
-    sort(Region.LegSkin, (_, y) => (y < ankles ? Fate.Goes : Fate.Stays));
+    sort(Region.LegSkin, (x, y) => (isShin(x, y) ? Fate.Goes : Fate.Stays));
   for (const side of SIDES.filter((each) => fit.sleeveEnd[each] > 0)) {
     const isSliver = sliverTest(request, side);
     sort(ARM_REGION[side], (x, y, covered) =>

@@ -18,8 +18,6 @@ const CARRIED = { waist: -0.45, thigh: 0.62 };
  * whose length varies by `uneven` is an open jacket's.
  */
 const TAIL = { sliver: 0.06, layer: 0.2, uneven: 0.18 };
-/** More than `longest` spans of made-up cloth looks flat, unless it is as `dark` as this level. */
-const MADE_UP = { longest: 0.7, dark: 80 };
 /** Less than this `share` of plain cloth is off its usual `hue`, or `levels` off the pixel `step` beside it. */
 const PLAIN = { share: 0.18, hue: 0.18, levels: 40, step: 3 };
 /** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
@@ -78,12 +76,10 @@ export function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): bool
   const room =
     (depthOfLevel(figure.trunk, CROTCH) - depthOfLevel(figure.trunk, fit.hem)) / body.span;
   if (longest < MOST_PULL * (room - longest)) return false;
-  const colour = medianRgb(lowerColours);
   return (
     !isPlainBelow(request) ||
-    (length > MADE_UP.longest && Math.max(...colour) > MADE_UP.dark) ||
     // Plain tan cloth from hip to waist would look like a bare midriff.
-    couldBeSkin(colour, body) ||
+    couldBeSkin(medianRgb(lowerColours), body) ||
     tailBelow(request, CARRIED.thigh).length > 0
   );
 }
