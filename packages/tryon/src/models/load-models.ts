@@ -23,7 +23,8 @@ type Run<Input, Output> = (input: Input) => Promise<Output>;
 type Timer = <Input, Output>(run: Run<Input, Output>) => Run<Input, Output>;
 
 async function loadSam(timed: Timer, weightsDir?: string): Promise<Sam> {
-  const load = async (weights: Uint8Array) => timed(await loadOnnxModel(weights));
+  const loadEncoder = async (weights: Uint8Array) => timed(await loadOnnxModel(weights, true));
+  const loadDecoder = async (weights: Uint8Array) => timed(await loadOnnxModel(weights, false));
   const encoder = await readWeights(WEIGHTS.samEncoder, weightsDir);
   const decoder = await readWeights(WEIGHTS.samDecoder, weightsDir);
   // The edits know the packaged graphs only.
@@ -32,15 +33,15 @@ async function loadSam(timed: Timer, weightsDir?: string): Promise<Sam> {
     (await isReplaced(WEIGHTS.samDecoder, weightsDir))
   ) {
     return createSam({
-      encoder: await load(encoder),
-      decoder: await load(decoder),
+      encoder: await loadEncoder(encoder),
+      decoder: await loadDecoder(decoder),
       takesAnyWidth: false,
     });
   }
   return createSam({
-    encoder: await load(editGraph(encoder, freeEncoderWidth, splitWideBlocks)),
-    prepare: await load(editGraph(decoder, freeDecoderWidth, keepPicturePart)),
-    decoder: await load(editGraph(decoder, freeDecoderWidth, keepPromptPart)),
+    encoder: await loadEncoder(editGraph(encoder, freeEncoderWidth, splitWideBlocks)),
+    prepare: await loadDecoder(editGraph(decoder, freeDecoderWidth, keepPicturePart)),
+    decoder: await loadDecoder(editGraph(decoder, freeDecoderWidth, keepPromptPart)),
     takesAnyWidth: true,
   });
 }

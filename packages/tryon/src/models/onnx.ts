@@ -22,11 +22,13 @@ async function importRuntime() {
   }
 }
 
-export async function loadOnnxModel(weights: Uint8Array): Promise<OnnxModel> {
+/** With `keepsMemory`, a run's working memory is set aside for the next, which pays when it is large. */
+export async function loadOnnxModel(weights: Uint8Array, keepsMemory: boolean): Promise<OnnxModel> {
   const { InferenceSession, Tensor } = await importRuntime();
   const session = await InferenceSession.create(weights, {
     intraOpNumThreads: THREADS,
     logSeverityLevel: 3,
+    enableCpuMemArena: keepsMemory,
     // The planned pattern is one more block on top of the arena that the first run has grown.
     enableMemPattern: false,
     // Idle threads would otherwise spin, on cores that the rest of the shop needs.
