@@ -4,7 +4,7 @@ import { scatter } from '../../geometry/noise.ts';
 import { add, distance, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { indexAt } from '../../raster/resample.ts';
-import { frameAt } from '../figure/limb.ts';
+import { frameAt, reachAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { stepFrom } from '../figure/probe.ts';
 import { bareArmsOf } from '../underlay/skin/bare-arm.ts';
@@ -119,11 +119,14 @@ describe('a painted arm', () => {
     repainted(body, (region, { x, y }) => {
       if (region !== Region.LeftArm) return undefined;
       if (x > 186) return [Region.UpperCloth, COLOURS.top];
-      return x < 172 + (y - 170) / 4 ? [Region.Background, COLOURS.ground] : undefined;
+      return y > 205 ? [Region.Background, COLOURS.ground] : undefined;
     });
-    const { picture } = underlayOf(body, 'top');
-    const outside = steps(225, 270, 10).map((y) => colourAt(picture, point(183, y)));
-    expect(outside.filter(isSkin)).toEqual([]);
+    const arm = bareArmsOf(body, measureFigure(body)).left;
+    const edges = [1.1, 1.3, 1.5].map((position) => {
+      const { centre, out } = frameAt(arm, position);
+      return stepFrom(centre, out, reachAt(arm, 'outer', position)).x;
+    });
+    expect(Math.min(...edges)).toBeGreaterThan(184);
   });
 
   it("stays under the garment's shoulder when it is raised", () => {
