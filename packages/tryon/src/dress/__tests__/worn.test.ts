@@ -141,3 +141,17 @@ describe('what lay behind erased cloth', () => {
     expect(colourAt(picture, edge)).toEqual(COLOURS.trousers);
   });
 });
+
+describe('the nook between hair and a raised arm', () => {
+  it('keeps its shade where the sleeve below it is erased', () => {
+    const SHADE = [170, 170, 170];
+    const body = repainted(dummyBody(), (_, { x, y }) => {
+      if (x < 276 || x > 310 || y < 60 || y > 135) return undefined;
+      if (y > 104) return [Region.UpperCloth, COLOURS.top];
+      return x > 294 ? [Region.RightArm, COLOURS.skin] : [Region.Background, SHADE];
+    });
+    const picture = dress(body, dummyGarment());
+    for (const at of [point(278, 102), point(285, 102), point(285, 108)])
+      expect(rgbGap(colourAt(picture, at), SHADE)).toBeLessThan(20);
+  });
+});

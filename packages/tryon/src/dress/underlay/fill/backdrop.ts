@@ -1,18 +1,13 @@
 import { type Body, isArm, Region } from '../../../body/types.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import type { Rgb } from '../../../raster/lab.ts';
-import { dilate, erode } from '../../../raster/morphology.ts';
-import { paintRuns } from '../../../raster/runs.ts';
 import type { Mask, Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
-import { maskOfRegion } from '../region-runs.ts';
+import { clearOf, rimOf } from './clear.ts';
 import { alongGrain, grainOf } from './follow-lines.ts';
 import { hairBehindOf } from './hair-behind.ts';
-import { straysOf } from './strays.ts';
 
-/** The rim round a person that is not trusted as backdrop, and is renewed beside erased cloth. */
-const RIM = { spans: 0.035, leastPixels: 8 };
 /** In spans: how much backdrop is mirrored before the mirror turns back. */
 const MIRRORED = 0.22;
 /** Backdrops are mostly level (horizons, floors, benches), so looking up or down costs this much more. */
@@ -23,29 +18,12 @@ const CHANGE = { samples: 3, doubles: 16 };
 const LINGERS = 0.88;
 /** Backdrop that costs this many times as much as the nearest has no say. */
 const OUTWEIGHED = 2.5;
-/** Backdrop is trusted from this share of the rim outwards. */
-const CLEAR_OF_RIM = 0.85;
-/** A strip of backdrop whose half width is less than this share of the rim lies in the person's shade. */
-const NARROWEST = 0.6;
 /** In pixels: the search for clear backdrop takes strides this long. */
 const STRIDE = 3;
 /** Mirroring combs a busy backdrop, so between these changes its lines are followed instead, and neighbours `blend`. */
 const BUSY = { from: 0.7, to: 2, blend: 0.5 };
 /** A speck is narrower than `width` pixels, and differs from plain backdrop by more than `levels`. */
 const SPECK = { width: 9, levels: 8 };
-
-export const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
-
-/** Backdrop that is clear of the person's rim. */
-export const clearOf = oncePerBody((body: Body) =>
-  dilate(
-    erode(
-      paintRuns(maskOfRegion(body, Region.Background), straysOf(body), 0),
-      rimOf(body.span) * (CLEAR_OF_RIM + NARROWEST),
-    ),
-    rimOf(body.span) * NARROWEST,
-  ),
-);
 
 const linesOf = oncePerBody((body: Body) => grainOf(body, clearOf(body)));
 
@@ -77,6 +55,18 @@ function clothBeside({ regions: { data }, span }: Body, index: number): number {
       const mirrored = index + 2 * way * (n + STRIDE);
       if (region === Region.LowerCloth) return data[mirrored] === region ? mirrored : -1;
     }
+  }
+  return -1;
+}
+
+/** Hair that overhangs a pixel hides the backdrop above it; gives the clear pixel on a slant past the hair, or -1. */
+function nookBeside({ regions: { width, data }, span }: Body, clear: Mask, index: number): number {
+  const rim = Math.ceil(rimOf(span));
+  const above = index - rim * width;
+  const way = data[above + rim] === Region.Hair ? -1 : data[above - rim] === Region.Hair ? 1 : 0;
+  for (let n = 1; way !== 0 && n < MIRRORED * span; n++) {
+    const slanting = index + n * (way - width);
+    if (clear.data[slanting]) return slanting;
   }
   return -1;
 }
@@ -148,8 +138,10 @@ export function backdropBrush(
     if (clear.data[index]) return;
     const hair = hairAbove(index);
     if (hair >= 0) return blendPixel(picture, index, photo, hair, share);
-    const cloth = isArm(regions[index]) ? clothBeside(body, index) : -1;
-    if (cloth >= 0) return blendPixel(picture, index, photo, cloth, share);
+    const beside = isArm(regions[index])
+      ? clothBeside(body, index)
+      : nookBeside(body, clear, index);
+    if (beside >= 0) return blendPixel(picture, index, photo, beside, share);
     const y = (index / width) | 0;
     const x = index - y * width;
     const row = inRow(y, x, index);

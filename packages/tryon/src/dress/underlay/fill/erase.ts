@@ -7,7 +7,8 @@ import { oncePerBody } from '../../once-per-body.ts';
 import type { Canvas } from '../canvas.ts';
 import { blendPixel } from '../pixels.ts';
 import { regionRunsOf } from '../region-runs.ts';
-import { backdropBrush, clearOf, rimOf } from './backdrop.ts';
+import { backdropBrush } from './backdrop.ts';
+import { clearOf, rimOf } from './clear.ts';
 
 /** In pixels: an arm's soft edge lies this far outside its label. */
 const SOFT_EDGE = 2;

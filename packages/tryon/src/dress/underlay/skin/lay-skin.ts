@@ -7,7 +7,8 @@ import { type Run, runsOf, runsWithin } from '../../../raster/runs.ts';
 import type { Mask } from '../../../raster/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
 import type { Canvas } from '../canvas.ts';
-import { backdropBrush, rimOf } from '../fill/backdrop.ts';
+import { backdropBrush } from '../fill/backdrop.ts';
+import { rimOf } from '../fill/clear.ts';
 import { type Lattice, newLattice, paintOn } from './lattice.ts';
 import type { Paint, Painter } from './painter.ts';
 import {
