@@ -20,6 +20,7 @@ import { ANKLE, LEG } from './leg-anatomy.ts';
 import { legLights } from './leg-light.ts';
 import { limbColours } from './limb-colours.ts';
 import type { Painter } from './painter.ts';
+import { skinLamp } from './skin-lamp.ts';
 import { softRegions } from './soft-regions.ts';
 
 /** Skin is painted below this position and no higher. Above it a plain under-layer shows. */
@@ -148,7 +149,7 @@ export function legPainter(
   const { photo, span, pose } = body;
   const worn = measureLegs(body, figure);
   const girth = girthOf(body, figure, worn);
-  const lights = legLights(body, worn, fit.hem);
+  const lights = legLights(body, worn, fit.hem, skinLamp(body, scene));
   const nearFirst = SIDES.toSorted((a, b) => pose.knee[a].z - pose.knee[b].z);
   const legs = nearFirst.map((side) => {
     const limb = bareLeg(body, side, worn[side], girth);

@@ -8,7 +8,7 @@ import { indexAt } from '../../../raster/resample.ts';
 import { regionAt, SIGN, stepFrom } from '../../figure/probe.ts';
 import type { Leg } from '../../lower/legs.ts';
 import type { LimbPlace } from '../limb-gauge.ts';
-import { complexionOf } from './complexion.ts';
+import type { SkinLamp } from './skin-lamp.ts';
 
 /** Where the worn cloth's light is read: along the leg, and across it. */
 const ALONG = { from: 0.4, to: 1.9, count: 25 };
@@ -46,10 +46,11 @@ export function legLights(
   body: Body,
   worn: Pair<Leg>,
   hem: number,
+  { gloss, complexion }: SkinLamp,
 ): Pair<(place: LimbPlace) => number> {
   const levels = forBothSides((side) => levelsOn(body, worn[side]));
   const usual = usualOf(SIDES.flatMap((side) => levels[side].flat()));
-  const { leg, arm, gloss } = complexionOf(body);
+  const { leg, arm } = complexion;
   const hands = Math.max(arm.left ?? leg, arm.right ?? leg);
   const lift = mix(LIFT.pale, LIFT.dark, gloss) * clamp(Math.sqrt(hands / leg), 1, LIFT.byHands);
   return forBothSides((side) => {
