@@ -101,6 +101,6 @@ export function meanNear(values: Field, among: Mask, sigma: number): Float32Arra
   }
   const sum = coarseBlur(kept, sigma);
   const weight = coarseBlur(among, sigma).data;
-  const data = sum.data.map((value, i) => (255 * value) / (weight[i] + 0.01));
-  return enlarge({ ...sum, data }, values).data;
+  for (let i = 0; i < weight.length; i++) sum.data[i] = (255 * sum.data[i]) / (weight[i] + 0.01);
+  return enlarge(sum, values).data;
 }

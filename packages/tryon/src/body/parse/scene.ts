@@ -44,13 +44,19 @@ function boxRoundPerson(photo: Size, pose: Pose, { view, logits }: Silhouette): 
   for (const side of ['left', 'right'] as const) {
     corners.push(...armBones(pose, side), ...legBones(pose, side));
   }
-  for (let y = 0; y < logits.height; y += 2) {
-    for (let x = 0; x < logits.width; x += 2) {
-      if (logits.data[y * logits.width + x] <= 0) continue;
-      corners.push(inPhoto(view, x / logits.width, y / logits.height));
+  const isShown = (corner: Point) => inFrame(photo, corner);
+  const { width, height, data } = logits;
+  const placeOf = (i: number) => inPhoto(view, (i % width) / width, Math.floor(i / width) / height);
+  for (let y = 0; y < height; y += 2) {
+    // Of a straight row, only the ends can be outermost.
+    const row: number[] = [];
+    for (let i = y * width; i < (y + 1) * width; i += 2) if (data[i] > 0) row.push(i);
+    const isSeen = (i: number) => isShown(placeOf(i));
+    for (const end of [row.find(isSeen), row.findLast(isSeen)]) {
+      if (end !== undefined) corners.push(placeOf(end));
     }
   }
-  const shown = corners.filter((corner) => inFrame(photo, corner));
+  const shown = corners.filter(isShown);
   return boxAround([pose.nose, ...shown], MARGIN * spanOf(pose), photo);
 }
 
@@ -120,7 +126,8 @@ export async function setScene(
   const inCrop = (points: Point[]) =>
     points.filter((at) => inFrame(size, at)).map((at) => scale(at, 1 / zoom));
   return {
-    ...size,
+    width,
+    height,
     box,
     picture: small,
     colours,

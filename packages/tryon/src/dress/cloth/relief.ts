@@ -54,26 +54,43 @@ function columnsBetween(start: number, slope: number, low: number, high: number)
   return one < other ? [one, other] : [other, one];
 }
 
+/** A crease at each pixel of its length, and the most that it reaches to either side. */
+function profileOf({ bow, wave, widths, steepness, peak }: Crease, length: number, under: number) {
+  const count = (length + 2) | 0;
+  const offset = new Float32Array(count);
+  /** Samples of the section to a pixel. */
+  const perPixel = new Float32Array(count);
+  const height = new Float32Array(count);
+  const depth = new Float32Array(count);
+  let low = Infinity;
+  let high = -Infinity;
+  for (let run = 0; run < count; run++) {
+    const t = run / length;
+    const width = mix(widths[0], widths[1], t);
+    const strength = steepness * smoothstep(t < peak ? 0 : 1, peak, t);
+    offset[run] = length * t * (1 - t) * (4 * bow + 10 * wave * (1 - 2 * t));
+    perPixel[run] = (under * SAMPLES) / (2 * REACH * width);
+    height[run] = strength * width;
+    depth[run] = Math.min(1, strength / SHUT) * strength;
+    low = Math.min(low, offset[run] - REACH * width);
+    high = Math.max(high, offset[run] + REACH * width);
+  }
+  return { offset, perPixel, height, depth, low, high };
+}
+
 function press({ rise, hollow }: Relief, box: Box, crease: Crease): void {
-  const { from, to, bow, wave, widths, steepness, peak } = crease;
+  const { from, to } = crease;
   const length = distance(from, to);
   if (!(length >= 1)) return;
   const along = unit(subtract(to, from));
-  // Cloth droops, so the ridge is on the upper side.
-  const under = along.x < 0 ? -1 : 1;
-  // Its width, its sideways offset and its strength, at each pixel of its length.
-  const [width, offset, strength] = [
-    (t: number) => mix(widths[0], widths[1], t),
-    (t: number) => length * t * (1 - t) * (4 * bow + 10 * wave * (1 - 2 * t)),
-    (t: number) => steepness * smoothstep(t < peak ? 0 : 1, peak, t),
-  ].map((profile) => new Float32Array(length + 2).map((_, run) => profile(run / length)));
-  const low = Math.min(...offset.map((by, run) => by - REACH * width[run]));
-  const high = Math.max(...offset.map((by, run) => by + REACH * width[run]));
-  const margin = Math.max(-low, high);
-  const perPixel = width.map((pixels) => (under * SAMPLES) / (2 * REACH * pixels));
-  const height = strength.map((share, run) => share * width[run]);
-  const depth = strength.map((share) => Math.min(1, share / SHUT) * share);
   const { x: alongX, y: alongY } = along;
+  // Cloth droops, so the ridge is on the upper side.
+  const { offset, perPixel, height, depth, low, high } = profileOf(
+    crease,
+    length,
+    alongX < 0 ? -1 : 1,
+  );
+  const margin = Math.max(-low, high);
 
   const lastRow = Math.min(box.height, Math.max(from.y, to.y) + margin - box.top);
   for (let y = Math.max(0, Math.min(from.y, to.y) - margin - box.top) | 0; y < lastRow; y++) {

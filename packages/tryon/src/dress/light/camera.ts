@@ -36,7 +36,10 @@ function softnessOf({ photo: { data }, regions }: Body): number {
 /** Even a pale person in a pale room has pupils and nostrils, so most pixels are looked at. */
 function darkestOf({ photo: { data } }: Body): number {
   let darkest = 255;
-  for (let i = 0; i < data.length / 4; i += 3) darkest = Math.min(darkest, lumaAt(data, i));
+  for (let i = 0; i < data.length / 4; i += 3) {
+    // Green is over half of the luma, so it rules out most pixels.
+    if (data[4 * i + 1] < 2 * darkest) darkest = Math.min(darkest, lumaAt(data, i));
+  }
   return darkest;
 }
 

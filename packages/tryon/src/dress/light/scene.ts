@@ -50,9 +50,14 @@ function glareOf(samples: Sample[]): number {
 export function readScene(body: Body): Scene {
   const samples = samplesOf(body);
   const glare = glareOf(samples);
+  const { sideLight, falloff } = readDirection(body);
+  const { black, grain, softness } = readCamera(body, samples);
   return {
-    ...readDirection(body),
-    ...readCamera(body, samples),
+    sideLight,
+    falloff,
+    black,
+    grain,
+    softness,
     white: whiteOf(body, samples, glare),
     contrast: contrastOf(samples),
     dazzle: glare > GLARE.least ? readDazzle(body, glare) : undefined,
