@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
 import { fieldOf } from '../../raster/create.ts';
+import { above } from '../../raster/sets.ts';
+import { openArmGaps } from '../parse/arm-gaps.ts';
+import { dropIslands } from '../parse/drop-islands.ts';
+import { findFace } from '../parse/find-head.ts';
+import { skinClaim } from '../parse/skin-claim.ts';
+import { smoothArms } from '../parse/smooth-arms.ts';
 import { shoeClaim } from '../parse/cloth-claims.ts';
 import { confineToArms } from '../parse/find-arms.ts';
 import { findGapsByHead } from '../parse/head-gaps.ts';
@@ -7,12 +13,12 @@ import { settleHem } from '../parse/settle-hem.ts';
 import { findLower } from '../parse/find-lower.ts';
 import { absent } from '../parse/logits.ts';
 import { reclaimLostCorners } from '../parse/lost-corners.ts';
-import { Material } from '../parse/material.ts';
+import { Material, MATERIALS } from '../parse/material.ts';
 import { partArms } from '../parse/part-arms.ts';
 import { findSkinLobes, runClothToEdge } from '../parse/skin-lobes.ts';
 import { claimWaistband } from '../parse/waistband.ts';
 import { Region } from '../types.ts';
-import { at, logitsOf, NAVY, pair, sceneOf, SIZE, SKIN } from './blocks.ts';
+import { at, logitsOf, NAVY, pair, sceneOf, SIZE, SKIN, WALL } from './blocks.ts';
 
 it.each([
   { patch: 'a white corner', colour: [250, 250, 250], expected: Material.Upper },
@@ -156,4 +162,70 @@ it("drops the faint answer of an arm's prompt on the chest", () => {
   const logits = absent(SIZE, 2);
   confineToArms(sceneOf([]).scene, logits);
   expect([at(logits, 55, 100) > 0, at(logits, 100, 90) > 0]).toEqual([true, false]);
+});
+
+it.each([
+  { top: 'dark', colour: NAVY, expected: Material.Background },
+  { top: 'pale', colour: [235, 235, 235], expected: Material.Upper },
+])('knows whether a pale slit beside the sleeve of a $top top is wall', ({ colour, expected }) => {
+  const { scene, labels } = sceneOf([
+    [45, 50, 110, 90, colour, Material.Upper],
+    [66, 90, 3, 20, WALL, Material.Upper],
+  ]);
+  const top = fieldOf(SIZE, (i) => (scene.picture.data[4 * i] === WALL[0] ? -1 : 5));
+  openArmGaps(scene, labels, top, sceneOf([]).scene.colours);
+  expect(at(labels, 67, 100)).toBe(expected);
+});
+
+it("drops the faint answer of the face's prompt on a lock beside the neck", async () => {
+  const { scene } = sceneOf([]);
+  const face = await findFace({ ...scene, segment: async () => absent(SIZE, 2) }, absent(SIZE));
+  expect([at(face, 100, 45) > 0, at(face, 78, 50) > 0]).toEqual([true, false]);
+});
+
+it('claims a thin far arm that no prompt answered to', () => {
+  const { scene, labels } = sceneOf([
+    [85, 5, 30, 30, SKIN, Material.Skin],
+    [54, 80, 4, 30, SKIN, Material.Skin],
+  ]);
+  const none = absent(SIZE);
+  const likeness = fieldOf(SIZE, (i) => Number(labels.data[i] === Material.Skin));
+  const parts = ['face', 'hair', 'top', 'lower', 'shoes', 'bareLegs'].map((part) => [part, none]);
+  const [bareArms, sleeves] = [0, 1].map(() => ({ left: none, right: none }));
+  const evidence = {
+    ...Object.fromEntries(parts),
+    bareArms,
+    sleeves,
+    likeness,
+    skin: likeness,
+    person: scene.outline,
+  };
+  expect(at(skinClaim(scene, evidence, above(scene.outline, 0)), 56, 95)).toBeGreaterThan(0);
+});
+
+it('does not give the hands a scrap of waistband that shows above them', () => {
+  const { scene, labels } = sceneOf([
+    [70, 50, 60, 70, NAVY, Material.Upper],
+    [70, 120, 60, 16, SKIN, Material.Skin],
+    [96, 120, 8, 8, [10, 10, 10], Material.Lower],
+    [70, 136, 60, 90, [10, 10, 10], Material.Lower],
+  ]);
+  dropIslands(
+    scene,
+    labels,
+    MATERIALS.map((k) => logitsOf(labels, k)),
+    absent(SIZE, 0),
+  );
+  expect(at(labels, 100, 127)).toBe(Material.Upper);
+});
+
+it('evens out a wavering line between an arm and the top', () => {
+  const teeth = [70, 80, 90].map((y) => [62, y, 2, 3, SKIN, Region.LeftArm]);
+  const { scene, labels } = sceneOf([
+    [62, 50, 60, 90, NAVY, Region.UpperCloth],
+    [42, 50, 20, 90, SKIN, Region.LeftArm],
+    ...teeth,
+  ]);
+  smoothArms(labels, scene.pose, 200);
+  expect([at(labels, 61, 81), at(labels, 62, 81)]).toEqual([Region.LeftArm, Region.UpperCloth]);
 });

@@ -8,6 +8,7 @@ import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
 import { eachCovered } from '../../raster/runs.ts';
 import type { Field, Mask, Size } from '../../raster/types.ts';
+import { openArmGaps } from './arm-gaps.ts';
 import { claimsOf, reachOf } from './claims.ts';
 import { dropIslands } from './drop-islands.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -165,6 +166,7 @@ export function decideMaterials(scene: Scene, evidence: Evidence): Mask {
   labelBest(labels, byHead, findGapsByHead(scene, labels, evidence.top));
   settleHem(scene, labels, leadOf(scene, scores[Material.Upper], scores[Material.Lower]));
   dropIslands(scene, labels, claims, evidence.likeness);
+  openArmGaps(scene, labels, evidence.top, wall);
   reclaimLostCorners(scene, labels);
   claimWaistband(scene, labels, claims[Material.Upper]);
   return labels;

@@ -55,7 +55,13 @@ function dropPieces(
     const isKept = isLarge
       ? support > 0
       : support > 0.15 * size && size >= LEAST_AREA.any * span * span;
-    if (!isKept) paintRuns(labels, runs, UNDECIDED);
+    if (isKept) continue;
+    // A waistband that shows above the hands goes with the top, lest it be taken for those hands.
+    const isUnderTop =
+      material === Material.Lower &&
+      !isLarge &&
+      runs.some(({ y, from }) => labels.data[(y - 1) * labels.width + from] === Material.Upper);
+    paintRuns(labels, runs, isUnderTop ? Material.Upper : UNDECIDED);
   }
 }
 

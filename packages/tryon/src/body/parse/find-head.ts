@@ -8,11 +8,15 @@ import { indexAt, inFrame } from '../../raster/resample.ts';
 import { eachCovered } from '../../raster/runs.ts';
 import { above, subset, without } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import { armBones, headAxes, onTorso } from '../skeleton.ts';
+import { armBones, headAxes, middle, onTorso } from '../skeleton.ts';
 import { absent } from './logits.ts';
 import { nearBones } from './near-bones.ts';
 import { paletteOf } from './palette.ts';
 import { readAt, type Scene } from './scene.ts';
+
+/** In spans: half the width of a neck. Beyond it, a logit below `FAINT` is as often a lock or a collar. */
+const NECK = 0.19;
+const FAINT = 3;
 
 /** The skin of the face, the neck and whatever the neckline shows. */
 export async function findFace(scene: Scene, skin: Field): Promise<Field> {
@@ -25,6 +29,14 @@ export async function findFace(scene: Scene, skin: Field): Promise<Field> {
   // The prompt also answers, here and there, to fair hair and to hands.
   const strays = keepComponents(above(face, 0), (part, largest) => part.area <= 0.15 * largest);
   eachCovered(strays, (i) => (face.data[i] = -3));
+  const column = nearBones(
+    scene,
+    [[head.at(0, 1), middle(scene.pose.ear), onTorso(scene.pose, 0, 0.2)]],
+    NECK,
+  );
+  eachCovered(without(above(face, -1), column), (i, x, y) => {
+    if (face.data[i] < FAINT && head.down(x, y) > 1) face.data[i] = -1;
+  });
   return face;
 }
 

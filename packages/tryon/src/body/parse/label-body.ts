@@ -12,6 +12,7 @@ import { nameRegions } from './name-regions.ts';
 import { openGapsBesideArms } from './open-gaps.ts';
 import type { Scene } from './scene.ts';
 import { settleEdges } from './settle-edges.ts';
+import { smoothArms } from './smooth-arms.ts';
 import { wornHems, wornSleeves } from './worn-clothes.ts';
 
 /** Turns what the segmenter said into a label for each pixel of the photo. */
@@ -22,6 +23,7 @@ export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Ev
   const regions = settleEdges(scene, coarse, arms, photo);
   const skinTone = skinToneOf(photo, regions, span);
   openGapsBesideArms(photo, regions, skinTone, span);
+  smoothArms(regions, pose, span);
   dropSpecks(regions, span);
   keepBracelets(regions, pose, span);
   const hair = matteHair(photo, regions, pose, span);

@@ -181,8 +181,8 @@ const cellStarts = (cells: number, pixels: number) =>
 /** Face and hair both stay as they are, so the line between them does not matter. */
 const isOnHead = (label: number) => label === Region.Face || label === Region.Hair;
 
-/** The prompt rounds off the thin end of an arm that passes behind a hip, so there colour decides alone. */
-const isBesideArm = (label: number) => label === Region.UpperCloth || label === Region.Background;
+const isBesideArm = (label: number) =>
+  label === Region.UpperCloth || label === Region.LowerCloth || label === Region.Background;
 
 function isByTop({ width, height, data }: Mask, column: number, row: number): boolean {
   for (let y = Math.max(0, row - REACH); y <= Math.min(height - 1, row + REACH); y++) {
@@ -215,6 +215,8 @@ function settleCell(edges: Edges, column: number, row: number, own: number, riva
   const vote = coarseVote(labels, column, row, own, rival);
   const armSide = isArm(own) && isBesideArm(rival) ? 1 : isArm(rival) && isBesideArm(own) ? -1 : 0;
   const isPrompted = armSide !== 0 && isCrisp(arms, column, row);
+  // It rounds off the thin end of an arm that passes behind a hip.
+  const trust = own === Region.LowerCloth || rival === Region.LowerCloth ? 0.5 : 1;
   const mayBeOdd = isByTop(labels, column, row);
   const nearLimit = oddLimit(own, near);
   const farLimit = oddLimit(rival, far);
@@ -229,7 +231,9 @@ function settleCell(edges: Edges, column: number, row: number, own: number, riva
       let hold = EDGE_HOLD * (vote.middle + vote.across * across + vote.down * down);
       if (isPrompted)
         hold +=
-          armSide * clamp(sample(arms, column + across, row + down), -PROMPT.against, PROMPT.for);
+          armSide *
+          trust *
+          clamp(sample(arms, column + across, row + down), -PROMPT.against, PROMPT.for);
       const isLost = hold + clamp(pull, -MOST_PULL, MOST_PULL) < 0;
       const isOdd =
         (offNear > nearLimit || own === Region.UpperCloth) &&

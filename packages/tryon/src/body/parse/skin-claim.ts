@@ -13,12 +13,14 @@ import { faceColour } from './skin-likeness.ts';
 
 /** Skin darker than this L* has too little colour to be judged by it. */
 const SHADE_LIGHTNESS = 30;
+/** With no red in it and under this share of the face's L*, it is black cloth. */
+const BLACK = 0.25;
 /** Skin's a* stays below this many times the face's, or below `least` on a pale face. */
 const REDDEST = { ofFace: 1.55, least: 33 };
 /** Likewise its b* stays above the lower of these. */
 const BLUEST = { belowFace: 20, most: -5 };
 /** In spans from their bones: how far each part reaches, with room for a misplaced joint. */
-const REACH = { neck: 0.2, arm: 0.25, hips: 0.33 };
+const REACH = { neck: 0.2, onArm: 0.15, arm: 0.25, hips: 0.33 };
 /** In head units below the eyes. */
 const CHIN = 1.75;
 
@@ -41,6 +43,26 @@ function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence, byArm: 
   };
 }
 
+/** The claim of an arm that its prompt missed. */
+const MISSED = 1;
+
+/** A thin far arm, or a hand cut by the frame, has the skin's colour and is in no garment's answer. */
+function isMissedArm(
+  { person, top, lower, sleeves, hair, likeness, hasTanTop }: Evidence,
+  i: number,
+): boolean {
+  if (hasTanTop || likeness.data[i] < 0.15 || person.data[i] < -1) return false;
+  return (
+    Math.max(
+      top.data[i],
+      lower.data[i],
+      hair.data[i],
+      sleeves.left.data[i],
+      sleeves.right.data[i],
+    ) < -2.5
+  );
+}
+
 /** A prompt for skin readily takes in a collar, a cuff or a lock of hair, so colour has a veto. */
 export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field {
   const { pose, span, width } = scene;
@@ -50,7 +72,7 @@ export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field 
   const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
     (field) => boxBlur(field, 1).data,
   );
-  const [, faceA, faceB] = faceColour(scene);
+  const [faceL, faceA, faceB] = faceColour(scene);
   const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceA);
   const bluest = Math.min(BLUEST.most, faceB - BLUEST.belowFace);
   const byArm = nearBones(
@@ -58,11 +80,17 @@ export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field 
     SIDES.map((side) => armBones(pose, side)),
     REACH.arm,
   );
+  const onArm = nearBones(
+    scene,
+    SIDES.map((side) => armBones(pose, side)),
+    REACH.onArm,
+  );
   const isCovered = coveredTest(scene, evidence, byArm);
   const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
   const claimAt = (i: number) => {
     const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
     const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
+    if (limbs < MISSED && onArm.data[i] && isMissedArm(evidence, i)) return MISSED;
     if (isCovered(i, limbs)) return RULED_OUT;
     const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
     if (isTanCloth && face.data[i] < 0) {
@@ -74,7 +102,9 @@ export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field 
     if ((a.data[i] > reddest || b.data[i] < bluest) && face.data[i] < 0) return RULED_OUT;
     const claim = limit(Math.max(face.data[i], limbs));
     if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
-    const isDeepShade = arms > 0 && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
+    const isBlack = l.data[i] < BLACK * faceL && a.data[i] < 2;
+    const isDeepShade =
+      arms > 0 && !isBlack && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
     // Brows, lips and a beard are part of the face whatever their colour.
     const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? CHIN : 1);
     if (isDeepShade || isFace) return claim;
