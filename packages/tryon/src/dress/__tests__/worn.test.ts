@@ -2,16 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { distance, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { indexAt } from '../../raster/resample.ts';
+import { maskWhere } from '../../raster/create.ts';
+import { indexAt, pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { regionAt } from '../figure/probe.ts';
 import { backdropBrush } from '../underlay/fill/backdrop.ts';
 import { rgbGap } from '../underlay/pixels.ts';
+import { withEvenHem } from '../underlay/worn/even-hem.ts';
 import { withScraps } from '../underlay/worn/scraps.ts';
+import { wrinklesOf } from '../underlay/worn/thin-sleeves.ts';
 import { withTrueShoes } from '../underlay/worn/true-shoes.ts';
 import { neckOf } from '../underlay/worn/worn-neck.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';
-import { along, repainted, vest } from './beneath.ts';
+import { along, NO_FIT, repainted, underlayOf, vest } from './beneath.ts';
 
 describe('misread pixels', () => {
   it('count as the worn cuff where they are thin and stick out of it', () => {
@@ -24,6 +27,15 @@ describe('misread pixels', () => {
     );
     expect(regionAt(withScraps(body), corner)).toBe(Region.UpperCloth);
     expect(regionAt(withScraps(body), body.pose.elbow.left)).toBe(Region.LeftArm);
+  });
+
+  it('count as the worn top where they passed for arm but have its very colour', () => {
+    const WHITE = [250, 250, 250];
+    const spur = point(193, 240);
+    const body = repainted(dummyBody({ raise: 0.05, topColourAt: () => WHITE }), (_, { x, y }) =>
+      y === spur.y && x > 190 && x < 202 ? [Region.LeftArm, WHITE] : undefined,
+    );
+    expect(regionAt(withScraps(body), point(200, spur.y))).toBe(Region.UpperCloth);
   });
 
   it.each([
@@ -53,6 +65,19 @@ describe('beside an erased top', () => {
     );
     expect(colourAt(body.photo, wisp)).toEqual(COLOURS.hair);
     expect(colourAt(dress(body, vest()), wisp)).toEqual(COLOURS.ground);
+  });
+});
+
+describe('a worn sleeve that peeps out from behind the hip', () => {
+  it('loses its wrinkles, and keeps its width', () => {
+    const body = repainted(dummyBody({ raise: 0.9 }), (_, { x, y }) =>
+      x > 286 && x <= (y % 16 < 5 ? 296 : 292) && y >= 280 && y < 360
+        ? [Region.UpperCloth, COLOURS.top]
+        : undefined,
+    );
+    const wrinkles = wrinklesOf(body);
+    expect(wrinkles).toContainEqual({ y: 322, from: 293, to: 297 });
+    expect(wrinkles.filter(({ from }) => from <= 292)).toEqual([]);
   });
 });
 
@@ -153,5 +178,31 @@ describe('the nook between hair and a raised arm', () => {
     const picture = dress(body, dummyGarment());
     for (const at of [point(278, 102), point(285, 102), point(285, 108)])
       expect(rgbGap(colourAt(picture, at), SHADE)).toBeLessThan(20);
+  });
+});
+
+describe('under new trousers', () => {
+  it.each([
+    ['filled in between garments of one colour', COLOURS.trousers, Region.UpperCloth],
+    ['left between garments that differ', COLOURS.top, Region.LowerCloth],
+  ])("a notch in the worn top's hem is %s", (_, colour, label) => {
+    const body = repainted(dummyBody({ topColourAt: () => colour }), (region, { x, y }) =>
+      region === Region.UpperCloth && Math.abs(x - 230) < 12 && y > 262
+        ? [Region.LowerCloth, COLOURS.trousers]
+        : undefined,
+    );
+    expect(regionAt(withEvenHem(body), point(230, 274))).toBe(label);
+    expect(regionAt(withEvenHem(body), point(230, 284))).toBe(Region.LowerCloth);
+  });
+
+  it('a patch of the old ones that passed for the top does not stay in front', () => {
+    const patch = point(262, 340);
+    const body = repainted(dummyBody(), (_, p) =>
+      distance(p, patch) < 7 ? [Region.UpperCloth, COLOURS.top] : undefined,
+    );
+    const cover = maskWhere(body.photo, (i) => pointOf(body.photo, i).y > 260);
+    const { inFront } = underlayOf(body, 'trousers', { cover, fit: { ...NO_FIT, hem: 2 } });
+    expect(inFront.data[indexAt(inFront, patch)]).toBe(0);
+    expect(inFront.data[indexAt(inFront, point(240, 270))]).toBe(255);
   });
 });

@@ -16,6 +16,7 @@ import { planUnderlay } from './plan.ts';
 import { legPainter } from './skin/bare-legs.ts';
 import { upperBodyPainter } from './skin/bare-upper.ts';
 import { laySkin } from './skin/lay-skin.ts';
+import { withEvenHem } from './worn/even-hem.ts';
 import { measureHem } from './worn/new-hem.ts';
 import { withScraps } from './worn/scraps.ts';
 import { sortWorn } from './worn/sort-worn.ts';
@@ -25,7 +26,7 @@ import { hoodOf } from './worn/worn-neck.ts';
 /** The photo as it would be beneath the new garment. */
 export function makeUnderlay(asked: UnderlayRequest): Underlay {
   const isUpper = hangsFromShoulders(asked.cut.kind);
-  const sorted = isUpper ? { ...asked, body: withScraps(asked.body) } : asked;
+  const sorted = { ...asked, body: isUpper ? withScraps(asked.body) : withEvenHem(asked.body) };
   const plan = planUnderlay(sorted);
   const body = plan.paintsLegs ? withTrueShoes(sorted.body) : sorted.body;
   const request = { ...asked, body };

@@ -133,6 +133,7 @@ export function backdropBrush(
   const hairAbove = hairBehindOf(body);
   const inRow = shoreFinder(body, clear, 1, width, 1);
   const inColumn = shoreFinder(body, clear, width, height, UPRIGHT_COST);
+  const overhead = Math.ceil(2 * rimOf(span)) * width;
   let last = -1;
   return (index, share) => {
     if (clear.data[index]) return;
@@ -146,11 +147,12 @@ export function backdropBrush(
     const x = index - y * width;
     const row = inRow(y, x, index);
     const sideways = Math.min((x - row[0].at) * row[0].cost, (row[1].at - x) * row[1].cost);
-    // Columns are slow to search, so one look each way first tells whether they can have a say.
+    // Columns are slow to search, so a look or two each way first tells whether they can have a say.
     const reach = Math.ceil(Math.min(height, (OUTWEIGHED * sideways) / UPRIGHT_COST)) * width;
     const isUpright =
       index < reach ||
       index + reach >= clear.data.length ||
+      clear.data[index - Math.min(reach, overhead)] > 0 ||
       clear.data[index - reach] > 0 ||
       clear.data[index + reach] > 0;
     const column = isUpright ? inColumn(x, y, index) : undefined;

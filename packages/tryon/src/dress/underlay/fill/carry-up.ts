@@ -65,18 +65,20 @@ export function carryLowerUp(
       const inside = Math.min(x - left.outline[row], right.outline[row] - x);
       if (hidden.data[at]) continue;
       const region = regions.data[at];
-      if (inside < -1) {
-        // A corner of the tail that passed for the lower garment.
-        if (inside < -2 && region === Region.LowerCloth && near[i] > CRACK.tail) erase(at, 1);
-        continue;
-      }
+      const { hasBump } = x - left.outline[row] === inside ? left : right;
+      // A corner of the tail that passed for the lower garment.
+      const isCorner =
+        hasBump[row] && inside < 1 && region === Region.LowerCloth && near[i] > CRACK.tail;
+      if (isCorner) erase(at, 1);
+      if (inside < -1) continue;
       const pull = pulls?.[x - box.left];
       const by = pull && y < pull.end ? pull.by * eased((y - pull.hem) / (pull.end - pull.hem)) : 0;
       // The tail's shadow goes with it, and so does any gap that its edge left.
       const share =
-        region === Region.LowerCloth && fates.data[at] === Fate.Stays
+        region === Region.LowerCloth && fates.data[at] === Fate.Stays && !isCorner
           ? Math.max(smoothstep(0, 50, near[i]), smoothstep(0, 2, by) * smoothstep(0, 3, inside))
           : tail.data[at] ||
+              isCorner ||
               (region === Region.Background &&
                 near[i] > CRACK.tail &&
                 (inside < CRACK.within * span || y < crotch - CRACK.aboveCrotch * span))

@@ -25,6 +25,8 @@ interface HipLine {
   smooth: number[];
   /** That curve, or the real edge where it lies further out. */
   outline: number[];
+  /** Whether what passed for the lower garment sticks out past that outline. */
+  hasBump: boolean[];
 }
 
 export type Hips = Pair<HipLine>;
@@ -71,13 +73,17 @@ function hipLineOf(
   };
   const rounded = edges.map((_, row) => mix(atWaist, hips, roundness(row)));
   // The curve is bent to meet the real edge without a step.
-  const meets = Math.min(box.height - 1, CLEAR + edges.findIndex(({ isWhole }) => isWhole));
+  const meets = Math.min(
+    box.height - 1,
+    Math.ceil(STEADY * span) + edges.findIndex(({ isWhole }) => isWhole),
+  );
   const least = firstFree >= 0 && firstFree <= meets ? -MOST_STEP * span : 0;
   const step = clamp(reaches[meets] - rounded[meets], least, MOST_STEP * span);
   const curve = rounded.map((reach, row) => reach + step * smoothstep(waist, meets, row));
   return {
     smooth: curve.map((reach) => sign * reach),
     outline: reaches.map((reach, row) => sign * Math.max(reach, curve[row])),
+    hasBump: edges.map(({ reach }, row) => reach > Math.max(reaches[row], curve[row]) + 2),
   };
 }
 
@@ -87,5 +93,7 @@ export const hipsOf = (body: Body, box: Box, { corners }: NewHem): Hips =>
     const straight = new Array<number>(box.height).fill(
       corners[side].x - SIGN[side] * WAIST.inHem * body.span,
     );
-    return hipLineOf(body, box, corners, side) ?? { smooth: straight, outline: straight };
+    return (
+      hipLineOf(body, box, corners, side) ?? { smooth: straight, outline: straight, hasBump: [] }
+    );
   });

@@ -1,5 +1,6 @@
 import { type Body, Region } from '../../../body/types.ts';
 import { noise } from '../../../geometry/noise.ts';
+import { point } from '../../../geometry/point.ts';
 import { bump, clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { bridge, median, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
 import { blur, boxBlur } from '../../../raster/blur.ts';
@@ -7,8 +8,8 @@ import type { Box } from '../../../raster/box.ts';
 import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
 import { fieldOf, newMask, newPicture } from '../../../raster/create.ts';
 import { fillUnknown } from '../../../raster/fill.ts';
-import type { Rgb } from '../../../raster/lab.ts';
-import { pointOf, sample } from '../../../raster/resample.ts';
+import { lumaAt, type Rgb } from '../../../raster/lab.ts';
+import { indexAt, pointOf, sample } from '../../../raster/resample.ts';
 import type { Field } from '../../../raster/types.ts';
 import { colourOf, mixRgb, sampleColour, setPixel } from '../pixels.ts';
 import type { Hips } from './hips.ts';
@@ -17,10 +18,8 @@ import type { Hips } from './hips.ts';
 export const SHADOW = { close: 0.04, loose: 0.12 };
 /** In spans: the cells that the cloth's broad colour is worked out on, and how far it is smoothed. */
 const BROAD = { cell: 0.02, softness: 0.04 };
-/** In spans: the weave is copied from a band this deep, which starts below the waistband if it can. */
-const BAND = { depth: 0.22, least: 0.05, waistband: 0.12 };
-/** Copied detail stays within this many times the weave's usual contrast, which drops buttons and rivets. */
-const MOST_DETAIL = 5;
+/** The weave is measured at this many places each way, and made up as noise this many times as strong. */
+const WEAVE = { samples: 30, gain: 1.3 };
 /** In pixels: the cloth's edge is tinted by what lies beside it. */
 const FRINGE = 3;
 
@@ -68,19 +67,6 @@ function broadColourOf(body: Body, box: Box, shadow: number): Coarse[] {
   }));
 }
 
-/** The first stretch of clean cloth down a column, if it is deep enough to copy. */
-function bandIn(body: Body, box: Box, x: number) {
-  const { span, photo } = body;
-  const bottom = box.top + box.height;
-  let top = box.top;
-  while (top < bottom && !isClean(body, top * photo.width + x, SHADOW.close)) top++;
-  let end = top;
-  const furthest = Math.min(bottom, top + Math.ceil((BAND.waistband + BAND.depth) * span));
-  while (end < furthest && isClean(body, end * photo.width + x, SHADOW.close)) end++;
-  const skipped = Math.floor(clamp(end - top - 2 * BAND.least * span, 0, BAND.waistband * span));
-  return end - top > BAND.least * span ? { x, top: top + skipped, depth: end - top - skipped } : [];
-}
-
 /** The light on made-up cloth, `aside` of the middle and `up` from the crotch, in spans. */
 function reliefAt(aside: number, up: number, inside: number): number {
   const out = Math.abs(aside);
@@ -99,22 +85,21 @@ function reliefAt(aside: number, up: number, inside: number): number {
 
 /** Gives the colour and the weave of the lower garment anywhere in a box, if any of it shows there. */
 function plainClothIn(body: Body, box: Box, broad: Coarse[]) {
-  const { width, data } = body.photo;
-  const columns = Array.from({ length: box.width }, (_, n) => box.left + n);
-  const bands = columns.flatMap((x) => bandIn(body, box, x));
-  if (bands.length === 0) return undefined;
-  const detailAt = (x: number, y: number) => {
-    const green = 4 * (y * width + x) + 1;
-    return data[green] - (data[green - 4 * FRINGE] + data[green] + data[green + 4 * FRINGE]) / 3;
-  };
-  const most = MOST_DETAIL * median(bands.map(({ x, top }) => Math.abs(detailAt(x, top))));
-  // A column that shows none of the cloth borrows from the far side of the nearest one that does.
-  const nearest = (x: number) => bands.find((band) => band.x >= x) ?? bands[bands.length - 1];
-  const sources = columns.map((x) => nearest(2 * nearest(x).x - x));
+  const { photo } = body;
+  const samples = steps(0, 1, WEAVE.samples)
+    .flatMap((down) =>
+      steps(0, 1, WEAVE.samples).map((across) =>
+        point(box.left + across * box.width, box.top + down * box.height),
+      ),
+    )
+    .map((p) => indexAt(photo, p))
+    .filter((i) => isClean(body, i, SHADOW.close));
+  if (samples.length === 0) return undefined;
+  const weave =
+    WEAVE.gain *
+    median(samples.map((i) => Math.abs(lumaAt(photo.data, i) - lumaAt(photo.data, i + 2))));
   return (x: number, y: number): Rgb => {
-    const band = sources[clamp(Math.round(x) - box.left, 0, box.width - 1)];
-    const row = band.top + ((Math.round(y) + band.depth * box.height - band.top) % band.depth);
-    const detail = clamp(detailAt(band.x, row), -most, most);
+    const detail = weave * noise(0.7 * x, 0.45 * y);
     const at = (k: number) => coarseAt(broad[k], x - box.left, y - box.top) + detail;
     return [at(0), at(1), at(2)];
   };

@@ -22,6 +22,8 @@ const CELL = 4;
 const THIN_HAIR = 215;
 /** In square spans: the most hair that can lie apart from the rest as a mere wisp. */
 const WISP = 0.01;
+/** What passed for arm, within a `reach` in pixels of the top and this many times `nearerTop` in colour, is a spur of it. */
+const SPUR = { reach: 4, nearerTop: 2.5 };
 /** Skin stays this near its usual hue, as a log ratio; a scrap is `nearerTop` times nearer the top's. */
 const HUE = { skin: 0.42, nearerTop: 1.2 };
 /** In spans: the widest collar that can pass for backdrop. */
@@ -112,6 +114,17 @@ export const withScraps = oncePerBody((body: Body): Body => {
     if (regions.data[neck + length * step] !== Region.UpperCloth) return;
     while (--length > 0) labels[neck + length * step] = Region.UpperCloth;
   };
+  const isTop = (i: number) => regions.data[i] === Region.UpperCloth;
+  const isSpur = (i: number) => {
+    const down = SPUR.reach * regions.width;
+    if (!isTop(i - SPUR.reach) && !isTop(i + SPUR.reach) && !isTop(i - down) && !isTop(i + down))
+      return false;
+    const colour = colourOf(body.photo, i);
+    return (
+      rgbGap(colour, body.skinTone) >
+      Math.max(PLAINLY_SKIN, SPUR.nearerTop * rgbGap(colour, topColour))
+    );
+  };
   const eachIn = (
     region: number,
     visit: (i: number, x: number, y: number, nearness: number) => void,
@@ -139,7 +152,8 @@ export const withScraps = oncePerBody((body: Body): Body => {
   });
   for (const side of SIDES) {
     eachIn(ARM_REGION[side], (i, x, y, nearness) => {
-      if (nearness > 1 && isScrap(i, point(x, y), true, nearness > NEARNESS.neck)) relabel(i);
+      if (nearness > NEARNESS.hair && isSpur(i)) labels[i] = Region.UpperCloth;
+      else if (nearness > 1 && isScrap(i, point(x, y), true, nearness > NEARNESS.neck)) relabel(i);
     });
   }
   tiesOf(body, topColour).forEach(relabel);

@@ -2,6 +2,7 @@ import { hangsFromShoulders } from '@ar-clothing/contract';
 import { ARM_REGION, Region } from '../../../body/types.ts';
 import { distance, forBothSides, point, type Side, SIDES } from '../../../geometry/point.ts';
 import { boundsOf } from '../../../raster/box.ts';
+import { piecesOf } from '../../../raster/components.ts';
 import { newMask } from '../../../raster/create.ts';
 import { indexAt } from '../../../raster/resample.ts';
 import { paintRuns } from '../../../raster/runs.ts';
@@ -13,9 +14,10 @@ import type { UnderlayRequest } from '../../types.ts';
 import { straysOf } from '../fill/strays.ts';
 import { isBelowArmhole, limbGauge, limbReach, MOST_COVERED } from '../limb-gauge.ts';
 import type { Plan } from '../plan.ts';
-import { paintSparsely, regionRunsOf } from '../region-runs.ts';
+import { maskOfRegion, paintSparsely, regionRunsOf } from '../region-runs.ts';
 import { openingTest } from './neckline.ts';
 import { FLARE, type NewHem } from './new-hem.ts';
+import { wrinklesOf } from './thin-sleeves.ts';
 import { hoodOf } from './worn-neck.ts';
 
 /** What becomes of a pixel of the photo. Read as coverage, a map of fates is what gets erased. */
@@ -31,6 +33,8 @@ export const Fate = {
 
 /** In spans: bare skin this thin beside new cloth is a misfit, not a part of the body on show. */
 const SLIVER = 0.05;
+/** In square spans: a piece of the worn top this small, and apart from the rest, is misread. */
+const PATCH = 0.05;
 /** In spans below the shoulder joints: where openings show kept cloth. Higher up it is a hood or a scarf. */
 const YOKE = { top: -0.3, bottom: 0.8 };
 
@@ -120,6 +124,12 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
       fateAt(x, y, cover.data[i]),
     );
   sort(Region.UpperCloth, isUpper ? ofTop : ofTopOverLower);
+  // A patch that passed for the top, among the trousers that are being replaced.
+  for (const { area, runs } of isUpper ? [] : piecesOf(maskOfRegion(body, Region.UpperCloth))) {
+    const { from: x, y } = runs[runs.length >> 1];
+    if (area < PATCH * span ** 2 && y > waistband && !isKeptSleeve(x, y, true, false))
+      paintRuns(fates, runs, Fate.Goes);
+  }
   if (cut.kind !== 'top') sort(Region.LowerCloth, ofLower);
   if (repaintsShins || reachesShoes)
     sort(Region.LegSkin, (x, y) => (isShin(x, y) ? Fate.Goes : Fate.Stays));
@@ -129,6 +139,7 @@ export function sortWorn(request: UnderlayRequest, plan: Plan, hem: NewHem): Mas
       covered < 255 && isSliver(x, y) ? Fate.Goes : Fate.Stays,
     );
   }
+  if (isUpper) paintRuns(fates, wrinklesOf(body), Fate.Goes);
   for (const stray of straysOf(body))
     if (fates.data[stray.anchor] >= Fate.Tail) paintRuns(fates, [stray], fates.data[stray.anchor]);
   return fates;
