@@ -17,20 +17,22 @@ const LEVEL = { waist: 0.95, lowestTop: 1.6, highestWaistband: 0.4 };
 const LEAN = { up: -1, down: 3, oneCloth: 7, perSpine: 20 };
 /** Garments that share this much of their colours are a dress or a suit, which only height divides. */
 const ONE_CLOTH = 0.45;
+/** A colour that makes up less than this share of a garment is not its own. */
+const RARE = 0.015;
 /** In spans. */
 const HALF_SLEEVE = 0.13;
+const CORNER = 0.45;
 /** A shoe whose skin likeness is above this cannot be told from a shin by colour. */
 const TAN_SHOES = 0.15;
 
-/** The usual waist, or lower where a long top hides the start of the lower garment. */
-function waistLevel({ pose }: Scene, lower: Field): number {
+/** Down the spine, where the lower garment is first seen; 0 if it is not. */
+function startOfLower({ pose }: Scene, lower: Field): number {
   const isLower = (down: number) =>
     steps(-1, 1, 9).filter((across) => readAt(lower, onTorso(pose, across, down)) > 0).length > 2;
   // A pocket or a belt on the top can answer too, but only for a short way.
-  const start = steps(0.6, 1.45, 18).find((down) =>
-    [0, 0.06, 0.12].every((more) => isLower(down + more)),
+  return (
+    steps(0.6, 1.45, 18).find((down) => [0, 0.06, 0.12].every((more) => isLower(down + more))) ?? 0
   );
-  return Math.max(LEVEL.waist, start ?? 0);
 }
 
 /** Both garments' claims. Where both claim a pixel, or neither does, the waist divides them. */
@@ -44,7 +46,13 @@ export function clothClaims(
   const { pose, outline, bins } = scene;
   const { top, lower, sleeves, hasTanTop } = evidence;
   const [head, spine] = [headAxes(pose), spineAxes(pose)];
-  const waist = waistLevel(scene, lower);
+  const start = startOfLower(scene, lower);
+  // A long top hides the usual waist.
+  const waist = Math.max(LEVEL.waist, start);
+  const legColours = paletteOf(
+    bins,
+    subset(above(lower, 1), (_, x, y) => spine.down(x, y) > start + 0.1),
+  );
   const [topColours, lowerColours] = [top, lower].map((part) => paletteOf(bins, above(part, 1)));
   const [up, most] =
     overlap(topColours, lowerColours) > ONE_CLOTH
@@ -55,6 +63,11 @@ export function clothClaims(
     scene,
     seenArms.map((side) => armBones(pose, side).slice(0, 3)),
     HALF_SLEEVE,
+  );
+  const byArm = nearBones(
+    scene,
+    seenArms.map((side) => armBones(pose, side).slice(1, 3)),
+    CORNER,
   );
   const claims = { upper: absent(scene, RULED_OUT), lower: absent(scene, RULED_OUT) };
   eachCovered(reach, (i, x, y) => {
@@ -69,6 +82,14 @@ export function clothClaims(
     }
     const down = spine.down(x, y);
     const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
+    // An arm cuts off a corner of the top, to which the other prompt then answers as much.
+    const isCorner =
+      byArm.data[i] && down < start - 0.03 && Math.min(below, top.data[i] + 2) > -2.5;
+    if (isCorner && legColours[bins[i]] < RARE && Math.max(skin.data[i], -outline.data[i]) < 0) {
+      claims.upper.data[i] = Math.max(2, limit(top.data[i]));
+      claims.lower.data[i] = -LIMIT;
+      return;
+    }
     // A tan top's prompt takes in the hands and the neck too.
     const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
     const over = isFree ? Math.max(own, sleeve) : own;

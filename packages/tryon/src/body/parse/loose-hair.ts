@@ -2,6 +2,7 @@ import { boxBlur } from '../../raster/blur.ts';
 import { boxAround, crop, eachInBox, paste } from '../../raster/box.ts';
 import { area, invert, newField, newMask } from '../../raster/create.ts';
 import { dilate, open } from '../../raster/morphology.ts';
+import { medianOver } from '../../raster/runs.ts';
 import { above, intersection, subset } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { headAxes, spineAxes } from '../skeleton.ts';
@@ -10,11 +11,15 @@ import { RULED_OUT } from './logits.ts';
 import { paletteOf } from './palette.ts';
 import { resemblance } from './resemblance.ts';
 import type { Scene } from './scene.ts';
+import { faceColour } from './skin-likeness.ts';
 
 /** A firm claim, for or against. */
 const FIRM = 3;
 /** A colour that makes up this share of the hair is never taken from it. */
 const MAIN_COLOUR = 0.15;
+
+/** Under this share of the face's L*, what lies beside the neck of someone dark-haired is their hair. */
+const DARK = 0.45;
 
 /** In L*: strands stray this far from their neighbours, and skin less. */
 const STREAK = 1.6;
@@ -65,6 +70,9 @@ export function settleLooseHair(
     paste(newMask(scene), streaked(crop(scene.colours.l, box)), box),
     dilate(above(hair, 0), LOOSE_ENDS * span),
   ).data;
+  const lightness = scene.colours.l.data;
+  const dark = DARK * faceColour(scene)[0];
+  const darkHair = medianOver(subset(inBox, isCrown), (i) => lightness[i]) < dark ? dark : 0;
   const isLooseEnd = (i: number) => looseEnds[i] > 0 && claims.background.data[i] < 0;
 
   eachInBox(box, scene, (_, i, x, y) => {
@@ -77,9 +85,10 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
+    const isDarkLock = lightness[i] < darkHair && top.data[i] < -1 && asTop < 0.003;
     // A shaven scalp has the colours of the nape and of a shaded collar.
     const mayBeCollar = top.data[i] > -2.5 && asHair < MAIN_COLOUR + 50 * asTop;
-    if (isShort && down > 1 && (likeness.data[i] > 0.05 || mayBeCollar)) {
+    if (isShort && !isDarkLock && down > 1 && (likeness.data[i] > 0.05 || mayBeCollar)) {
       claims.hair.data[i] = RULED_OUT;
       return;
     }
@@ -108,8 +117,10 @@ export function settleLooseHair(
     // Above the shoulders there is no top to confuse with hair of the same colour.
     const isAboveShoulders =
       across > 0.9 && spine.down(x, y) * spine.unit < -0.27 * span && top.data[i] < 1;
-    const isHairColour = asHair > 0.01 + 8 * (asSkin + (isAboveShoulders ? 0 : asTop));
-    const isArm = claims.skin.data[i] > 0 && face.data[i] < 0;
+
+    const isHairColour =
+      isDarkLock || asHair > 0.01 + 8 * (asSkin + (isAboveShoulders ? 0 : asTop));
+    const isArm = claims.skin.data[i] > (isDarkLock ? FIRM : 0) && face.data[i] < 0;
     if (!isHairColour || across < 0.6 || down < 0.5 || isArm || claims.background.data[i] > 0)
       return;
     claims.hair.data[i] = Math.max(claims.hair.data[i], FIRM - 1);
