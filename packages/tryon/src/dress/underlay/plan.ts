@@ -73,9 +73,12 @@ function hasOpenFront({ garment: { shape }, cut }: UnderlayRequest): boolean {
 const isLongGuess = (wornEnd: number, newEnd: number) =>
   wornEnd > FULL_LENGTH && Math.min(wornEnd, 2) - newEnd > LONGEST_GUESS;
 
-/** Under a sleeved garment, long worn sleeves make a clean layer, which looks better than a whole painted arm. */
-const makesLayer = ({ body, cut, fit }: UnderlayRequest) =>
-  cut.sleeve !== 'none' &&
+/**
+ * Under a sleeved garment, long worn sleeves make a clean layer, which looks better than a whole
+ * painted arm. So they do under any garment against the light, which paint cannot match.
+ */
+const makesLayer = ({ body, cut, fit, scene }: UnderlayRequest) =>
+  (cut.sleeve !== 'none' || scene.dazzle !== undefined) &&
   SIDES.every(
     (side) =>
       body.wornSleeve[side] > TO_WRIST && isLongGuess(body.wornSleeve[side], fit.sleeveEnd[side]),
