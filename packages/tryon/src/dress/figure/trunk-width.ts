@@ -73,14 +73,20 @@ function boundsAlong(
   return { least: seen, most: level < LEVEL.crotch || seen === 0 ? limit : seen, skin: 0 };
 }
 
-/** Widens the rows just above the lower garment, or smoothing would leave a belt sticking out. */
-function clearWaistband(body: Body, side: Side, rows: Row[], reaches: number[]): number[] {
-  const waistband = rows.map(({ centre, across, level }, i) => {
-    const edge = stepFrom(centre, across, SIGN[side] * (reaches[i] - 2));
-    const isAtWaist = level > LEVEL.waist && level < LEVEL.crotch;
-    return isAtWaist && regionAt(body, edge) === Region.LowerCloth ? reaches[i] : 0;
+/** Widens the rows at and just above the lower garment's edge, or a belt or a hip would stick out. */
+function clearLower(
+  body: Body,
+  side: Side,
+  rows: Row[],
+  seen: Width[],
+  reaches: number[],
+): number[] {
+  const lower = rows.map(({ centre, across, level }, i) => {
+    const edge = stepFrom(centre, across, SIGN[side] * (seen[i].reach - 2));
+    const isAtHips = level > LEVEL.waist && level < LEVEL.crotch;
+    return isAtHips && regionAt(body, edge) === Region.LowerCloth ? seen[i].reach : 0;
   });
-  return reaches.map((reach, i) => Math.max(reach, ...waistband.slice(i + 1, i + 3)));
+  return reaches.map((reach, i) => Math.max(reach, ...lower.slice(i, i + 3)));
 }
 
 /** For each row on one side: how far the trunk reaches, and how far cloth may. */
@@ -118,7 +124,11 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
     const guess = arms[side].isFar
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));
-    return { reach: Math.min(most, guess), room: Infinity };
+    const reach = Math.min(most, guess);
+    // A far upper arm holds the cloth in, or nothing of it would show.
+    const { position, radii } = locate(arms[side], edge);
+    const isHeld = arms[side].isFar && !isSideOn && position < 1 && radii < 1;
+    return { reach, room: isHeld ? reach : Infinity };
   });
 
   const trimmed = isSideOn ? measured : trimLooseTop(body, arms[side], side, rows, measured);
@@ -132,12 +142,7 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
   const chest = Math.max(reaches[ribs] + beneath / 3, modelAt(-1));
   const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
   return {
-    reach: smoothSeries(
-      arms[side].peepsOut || arms[side].isBehind
-        ? bounded
-        : clearWaistband(body, side, rows, bounded),
-      3,
-    ),
+    reach: smoothSeries(clearLower(body, side, rows, measured, bounded), 3),
     room: steady(
       trimmed.map(({ room }) => room),
       STEADYING.room,

@@ -32,7 +32,7 @@ const POCKET_STEEPNESS = 0.8;
 /** A sleeve runs on to here, so that the pocket's own edge cuts it off. */
 const IN_POCKET = 2.15;
 /** A sleeve runs on to here where it passes beneath the other arm or behind the trunk. */
-const OUT_OF_SIGHT = 2.4;
+const OUT_OF_SIGHT = { underArm: 2.4, behindTrunk: 2.3 };
 
 /** Where each cuff falls along its arm. Both are lengthened to hide the worn ones, or neither is. */
 export function chooseCuffs(
@@ -65,7 +65,8 @@ export function chooseCuffs(
     // A short sleeve that went round the elbow would crumple.
     if (sleeve !== 'long') return sleeve === 'short' ? Math.min(cuff, 1) : cuff;
     if (arm.endsInPocket) return IN_POCKET;
-    if (arm.isTucked || (arm.isBehind && !arm.showsHand)) return OUT_OF_SIGHT;
+    if (arm.isTucked) return OUT_OF_SIGHT.underArm;
+    if (arm.isBehind && !arm.showsHand) return OUT_OF_SIGHT.behindTrunk;
     if (arm.showsHand || frameAt(arm, 2).along.y <= POCKET_STEEPNESS) return cuff;
     // With no hand to end on, the sleeve runs on to the pocket below the hem.
     const [, elbow, wrist] = arm.joints.map((joint) => fromShoulders(trunk, joint).depth);

@@ -29,6 +29,8 @@ export interface FlatTorso {
   cutAt(side: Side, y: number): number;
   /** From the centre to the side seam, or higher up, to the line from armpit to shoulder. */
   halfWidthAt(side: Side, y: number): number;
+  /** How far the cloth's true outline stands outside that smooth seam; negative at a nipped waist. */
+  rimAt(side: Side, y: number): number;
 }
 
 /** Side seams are smoothed this much, so that frills and pleats keep their own outline. */
@@ -38,6 +40,8 @@ const MOST_CROWN = 0.12;
 /** As a share of the chest's width. */
 const WIDEST_STRAP = 0.1;
 const CHEST_TO_SLEEVE = { fitted: 0.5, loose: 0.66 };
+/** The true outline is looked for within this share of the half width from the seam. */
+const MOST_RIM = 0.15;
 const CUT_ROWS = 64;
 
 function hemOf({ panels }: Garment, left: number, right: number, bounds: Box): number {
@@ -109,6 +113,14 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
   const cutAt = (side: Side, y: number) =>
     valueAt(cuts[side], (y / panels.height) * (CUT_ROWS - 1));
 
+  function rimAt(side: Side, y: number): number {
+    const half = halfWidthAt(side, y);
+    const isBody = (out: number) =>
+      panels.data[indexAt(panels, { x: centreAt(y) + SIGN[side] * (half + out), y })] ===
+      Panel.Body;
+    return steps(-MOST_RIM * half, MOST_RIM * half, 61).findLast(isBody) ?? 0;
+  }
+
   const hemY = Math.max(
     hemOf(garment, corners.left.x, corners.right.x, bounds),
     (hem.y + Math.max(armpitY.left, armpitY.right)) / 2,
@@ -127,5 +139,6 @@ export function measureFlatTorso(garment: Garment, shape: TorsoShape): FlatTorso
     centreAt,
     cutAt,
     halfWidthAt,
+    rimAt,
   };
 }

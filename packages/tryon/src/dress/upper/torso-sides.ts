@@ -16,8 +16,6 @@ const MOST_FLARE = 0.4;
 const HIP_BONES = -0.25;
 /** With no sleeve, cloth ends at most this far from the neck to the shoulder's tip. */
 const FURTHEST_ARMHOLE = { strap: 0.6, wide: 0.85 };
-/** In texture pixels: a cut-out's outline lies this far outside its side seam. */
-const RIM = 3;
 const ROWS = 48;
 
 export interface SideRequest {
@@ -42,17 +40,24 @@ function limitFlare(rows: HangingRow[], hipDepth: number): void {
 }
 
 /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
-function belowArmpit({ span, figure: { trunk }, flat, hang, cut }: SideRequest, side: Side) {
+function belowArmpit({ span, figure, flat, hang, cut }: SideRequest, side: Side) {
+  const { trunk } = figure;
+  // A long sleeve goes behind the cloth wherever that hangs, so only a bare wrist needs room.
+  const { isBehind, peepsOut } = figure.arms[side];
+  const isFree = cut.sleeve === 'long' && isBehind && !peepsOut;
   const rows = steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => {
     const depth = hang.depthAt(y);
     const { reach, room } = sliceAt(trunk, depth);
+    const isPressed = !isFree && (depth < trunk.depth.hip || cut.kind === 'top');
+    // The seam is placed so that the cloth's own outline clears the body, and stays within its room.
+    const rim = hang.scale * flat.rimAt(side, y);
+    const clear = reach[side] + EASE * span - Math.min(rim, 0);
     return {
       depth,
-      body: reach[side] + (EASE / 2) * span,
-      snug: reach[side] + (EASE + LOOSE_CUT * flat.looseness) * span,
+      body: clear,
+      snug: clear + LOOSE_CUT * flat.looseness * span,
       flat: hang.scale * flat.halfWidthAt(side, y),
-      room:
-        depth < trunk.depth.hip || cut.kind === 'top' ? room[side] - RIM * hang.scale : Infinity,
+      room: isPressed ? room[side] - rim : Infinity,
     };
   });
   if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));

@@ -77,8 +77,6 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
   const { side, shown, peepsOut, cuff } = arm;
   const region = ARM_REGION[side];
   const overlap = clamp(LAST_PAINTED - cuff, OVERLAP / 3, OVERLAP);
-  // An arm that hangs behind the hip is under the new cloth from top to bottom.
-  const overTrunk = !arm.isBehind ? Infinity : isHanging(figure.arms[side]) ? 0 : 1;
   const reached = pastTrunk(body, figure, arm, scene.sideLight);
   return {
     arm,
@@ -105,7 +103,7 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
         fit.sleeveEnd[side] - 0.15,
         frameAt(arm, 0).along.y < RAISED.steepness ? RAISED.clear : -1,
       ),
-      to: Math.min(cuff + OVERLAP, overTrunk),
+      to: Math.min(cuff + OVERLAP, arm.isBehind ? 1 : Infinity),
     },
   };
 }
