@@ -26,14 +26,20 @@ const SHARPEST_CROOK = 0.55;
  * `raised` is how far its arm is lifted, and `gathered` how far the body leans to it, from 0 to 1.
  * Gathers start at `edge`.
  */
-function trunkFamilies(waist: number, hem: number, raised: number, gathered: number, edge: number): Family[] {
+function trunkFamilies(
+  waist: number,
+  hem: number,
+  raised: number,
+  gathered: number,
+  edge: number,
+): Family[] {
   const pull = 0.6 * raised;
   const pinchedAtArmpit: Family = {
     count: 2,
     first: [1, 0.52, 0.55, 0.2],
     last: [1.05, 0.42, 0.85, 0],
     widths: [0.012, 0.034],
-    steepness: 0.5,
+    steepness: 0.5 * (1 - raised),
     sag: 0.08,
   };
   const pulledFromArmpit: Family = {

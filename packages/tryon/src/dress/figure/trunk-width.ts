@@ -7,7 +7,7 @@ import { mostReach, usualReach } from './build.ts';
 import { locate } from './limb.ts';
 import { trimLooseTop, type Width } from './loose-top.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom } from './probe.ts';
-import { SIDE_ON } from './turn.ts';
+import { FAR_TURN, SIDE_ON } from './turn.ts';
 import type { Arm, Row } from './types.ts';
 
 /** The trunk runs on this many spans beneath an arm that hides its edge. */
@@ -125,9 +125,9 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));
     const reach = Math.min(most, guess);
-    // A far upper arm holds the cloth in, or nothing of it would show.
+    // A far upper arm holds the cloth in, which would otherwise hide it or stand out beyond it.
     const { position, radii } = locate(arms[side], edge);
-    const isHeld = arms[side].isFar && !isSideOn && position < 1 && radii < 1;
+    const isHeld = SIGN[side] * turn > FAR_TURN && !isSideOn && position < 1 && radii < 1;
     return { reach, room: isHeld ? reach : Infinity };
   });
 
