@@ -26,10 +26,10 @@ export function repainted(body, change) {
 
 export const NO_FIT = { pieces: [], sleeveEnd: { left: 0, right: 0 }, hem: 0 };
 
-/** The underlay for a sleeveless garment that covers nothing. */
-export function underlayOf(body, kind, changes = {}) {
+/** Asks for the underlay of a sleeveless garment that covers nothing. */
+export function requestOf(body, kind, changes = {}) {
   const garment = dummyGarment({ kind, sleeve: 'none' });
-  return makeUnderlay({
+  return {
     body,
     garment,
     cut: garment.cut,
@@ -39,5 +39,7 @@ export function underlayOf(body, kind, changes = {}) {
     cover: newMask(body.photo),
     sleeveCover: newMask(body.photo),
     ...changes,
-  });
+  };
 }
+
+export const underlayOf = (body, kind, changes) => makeUnderlay(requestOf(body, kind, changes));

@@ -36,7 +36,7 @@ const CLOTH_THICKNESS = 0.012;
  * Passes of smoothing: on the sightings, to keep a ragged cuff out of the outline, and on the
  * whole, where muscles stand out less as the `girth` grows.
  */
-const SMOOTHING = { sightings: 12, girth: [1, 1.2], outline: [5, 30] };
+const SMOOTHING = { sightings: 12, girth: [1, 1.2], outline: [2, 30] };
 
 export interface BareArm extends Arm {
   side: Side;

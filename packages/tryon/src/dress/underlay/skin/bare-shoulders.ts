@@ -52,9 +52,10 @@ const TURNED = { from: 0.4, fully: 0.7 };
 const ROUNDING = 0.13;
 /**
  * As sines: how far the chest faces `up` below the collarbones, and `out` at its sides, which are
- * `side` spans from the breastbone. Its top is nearest the light, and gives back this much `more`.
+ * `side` spans from the breastbone. Its top is nearest the light, and gives back this much `more`;
+ * it has seen the sun, and has this `flush`.
  */
-const CHEST = { up: 0.32, out: 0.36, side: 0.3, more: 0.2 };
+const CHEST = { up: 0.32, out: 0.36, side: 0.3, more: 0.1, flush: 1 };
 /**
  * Bones show in full on a body whose arms have the `lean` girth, and this `least` share of them on a
  * `stout` one. Their slope is taken over a `step` in spans, and a `hollow` loses this much light for each span of its depth.
@@ -62,6 +63,8 @@ const CHEST = { up: 0.32, out: 0.36, side: 0.3, more: 0.2 };
 const BONES = { lean: 1, stout: 1.2, least: 0.55, step: 0.004, hollow: 32 };
 /** Face and neck are often in shadow, so the arms have this much more say in the chest's light. */
 const BY_ARMS = 0.5;
+/** The chest faces the lamp more squarely than a limb does, and would glow in a limb's light. */
+const CHEST_LIGHT = 0.88;
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
 const HEAD_SHADOW = { depth: 0.52, softness: 0.05, drop: 0.05, aside: 0.05 };
 
@@ -130,7 +133,7 @@ function bonesAt(aside: number, below: number): number {
   const hollowBelow = bump(fromBone - 0.055, 0.045) * bump(out - 0.27, 0.09);
   const notch = bump(out, 0.03) * bump(below + 0.02, 0.035);
   const tendon = bump(below + 0.07, 0.06) * bump(out - 0.035 + 0.4 * below, 0.022);
-  return 0.005 * collarbone - 0.006 * (hollowAbove + notch) - 0.004 * hollowBelow + 0.003 * tendon;
+  return 0.0065 * collarbone - 0.008 * (hollowAbove + notch) - 0.005 * hollowBelow + 0.004 * tendon;
 }
 
 /** How far inside the outline a point lies, and the way out. */
@@ -178,7 +181,7 @@ export function modelTorso(body: Body, figure: Figure, sideLight: number, girth:
     flanks: forBothSides((side) => flankOf(body, figure, side)),
     // The bones are modelled from the front.
     bony: (1 - turn ** 2) * mix(1, BONES.least, smoothstep(BONES.lean, BONES.stout, girth)),
-    light: mix(open, ((arm.left ?? open) + (arm.right ?? open)) / 2, BY_ARMS),
+    light: CHEST_LIGHT * mix(open, ((arm.left ?? open) + (arm.right ?? open)) / 2, BY_ARMS),
     head: headShadowOf(body),
     headThrown: point(HEAD_SHADOW.aside * sideLight * body.span, -HEAD_SHADOW.drop * body.span),
   };
@@ -223,7 +226,7 @@ export function torsoAt(model: TorsoModel, x: number, y: number): Torso | undefi
         (1 +
           BONES.hollow * bony * height +
           CHEST.more * (bump(aside, 0.17) * bump(below - 0.1, 0.08) - 0.3)),
-      flush: 0,
+      flush: CHEST.flush,
     },
     depth: depth * body.span,
     belowSkin: belowSkinLimit(at, notch, figure.turn) * body.span,

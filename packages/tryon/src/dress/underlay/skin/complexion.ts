@@ -29,6 +29,8 @@ const PARTS = {
 const FLUSH: Rgb = [0.016, -0.012, 0.002];
 /** Much of the skin that shows lies in some shadow, so open skin is brighter than this share of it. */
 const OPEN = 0.56;
+/** Skin that is brighter than this share of it is a highlight. */
+const LIT = 0.8;
 
 const lightIn = (level: number) => -Math.log(1 - Math.min(level, 252) / FULL_LEVEL);
 const levelIn = (light: number) => FULL_LEVEL * (1 - Math.exp(-light));
@@ -123,6 +125,8 @@ export const complexionOf = oncePerBody((body: Body) => {
   return {
     /** The light that the upper body gives back where nothing shades it. */
     open,
+    /** The most that any broad stretch of skin gives back. */
+    lit: lightAt(samples, LIT) ?? open,
     /** The same for as much of each arm and hand as shows. */
     arm: forBothSides((side) => lightOn(side === 'left' ? Region.LeftArm : Region.RightArm)),
     /** Legs get less light than the hands, and no more than the face. */

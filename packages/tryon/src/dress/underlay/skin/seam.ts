@@ -8,6 +8,7 @@ import { stretchMembrane } from '../../../raster/membrane.ts';
 import { sample } from '../../../raster/resample.ts';
 import { above } from '../../../raster/sets.ts';
 import type { Field, Mask } from '../../../raster/types.ts';
+import { colourIn, complexionOf } from './complexion.ts';
 import type { Paint, PaintAt } from './painter.ts';
 
 /**
@@ -126,11 +127,16 @@ function corrected(
   paint: Paint | undefined,
   gains: Field[],
   swells: Field,
+  brightest: number,
   column: number,
   row: number,
 ) {
   if (!paint) return undefined;
-  const light = sample(gains[1], column, row);
+  // A highlight on the real neck must not bleach the chest below it.
+  const headroom = Math.max(0, brightest / paint.colour[1] - 1) + 1e-3;
+  const wanted = sample(gains[1], column, row);
+  const light =
+    wanted > 0 && paint.limb === undefined ? headroom * Math.tanh(wanted / headroom) : wanted;
   for (let k = 0; k < 3; k++) {
     const hue = k === 1 ? 0 : sample(gains[k], column, row);
     paint.colour[k] *= 1 + (1 - paint.clothed) * (WITH_LIGHT[k] * light + hue);
@@ -167,5 +173,8 @@ export function matchedToSkin(paintAt: PaintAt, body: Body, gone: Mask, away: Aw
   stretchMembrane([gains[1]], onSkin, free, (MATCH.light * span) / step);
   stretchMembrane([gains[0], gains[2]], onSkin, free, (MATCH.hue * span) / step);
   stretchMembrane([swells], onOutline, free, (OUTLINE.carry * span) / step);
-  return (x, y) => corrected(paintAt(x, y), gains, swells, (x - left) / step, (y - top) / step);
+  const complexion = complexionOf(body);
+  const [, brightest] = colourIn(complexion, complexion.lit);
+  return (x, y) =>
+    corrected(paintAt(x, y), gains, swells, brightest, (x - left) / step, (y - top) / step);
 }
