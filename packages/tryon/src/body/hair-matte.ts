@@ -1,18 +1,19 @@
 import { add, point, subtract } from '../geometry/point.ts';
 import { mix, smoothstep } from '../geometry/scalar.ts';
 import { quantile } from '../geometry/series.ts';
-import { blurPicture, feather } from '../raster/blur.ts';
+import { blur, blurPicture, feather } from '../raster/blur.ts';
 import { boundsOf, boxAround, crop, paste } from '../raster/box.ts';
 import { keepComponents } from '../raster/components.ts';
 import { area, maskOfLabels, newField, newMask, newPicture } from '../raster/create.ts';
 import { distanceTo } from '../raster/distance.ts';
 import { fillUnknown } from '../raster/fill.ts';
 import { toLab } from '../raster/lab.ts';
-import { dilate } from '../raster/morphology.ts';
+import { dilate, open } from '../raster/morphology.ts';
 import { eachCovered, paintRuns, runsOf } from '../raster/runs.ts';
-import { above, intersection, subset } from '../raster/sets.ts';
+import { above, intersection, subset, without } from '../raster/sets.ts';
 import type { Field, Mask, Picture, Size } from '../raster/types.ts';
 import { frayEnds } from './fray-ends.ts';
+import { hairInFront } from './hair-in-front.ts';
 import { binColours, paletteOf } from './parse/palette.ts';
 import { headAxes, movePose } from './skeleton.ts';
 import { type Pose, Region } from './types.ts';
@@ -41,6 +42,10 @@ interface Meeting {
   cloth: Mask;
   toHair: Field;
   toCloth: Field;
+  /** From 0 to 1: whether hair would lie on the top here. */
+  inFront: Field;
+  /** Where the rim of the hair shows the backdrop, not the top. */
+  byBackdrop: Mask;
 }
 
 /** The even colour of the known pixels round each cell. */
@@ -77,7 +82,7 @@ function unevennessOf(photo: Picture, clear: Mask, even: Picture): number {
  * place. Returns how far the colours there could tell, from 0 to 1.
  */
 function matteByColour(meeting: Meeting, matte: Mask, dense: Mask, clear: Mask): Field {
-  const { photo, span, hair, cloth, toHair, toCloth } = meeting;
+  const { photo, span, hair, cloth, toHair, toCloth, inFront, byBackdrop } = meeting;
   const [front, back] = [dense, clear].map((known) => evenColours(photo, known, span));
   const unevenness = unevennessOf(photo, clear, back);
   const told = newField(photo);
@@ -85,7 +90,7 @@ function matteByColour(meeting: Meeting, matte: Mask, dense: Mask, clear: Mask):
     for (let x = 0; x < photo.width; x++, i++) {
       if (!hair.data[i] && !cloth.data[i]) continue;
       const depth = (hair.data[i] ? toCloth.data[i] / SEE_THROUGH : toHair.data[i] / STRAY) / span;
-      if (depth >= 1) continue;
+      if (depth >= 1 || (hair.data[i] && byBackdrop.data[i] && toCloth.data[i] > 2)) continue;
       const cell = cellAt(back, x, y);
       let along = 0;
       let gap = 0;
@@ -100,12 +105,14 @@ function matteByColour(meeting: Meeting, matte: Mask, dense: Mask, clear: Mask):
       const share = along / (gap || 1);
       const isHairHue = smoothstep(0.75, 0.92, along / Math.sqrt(gap * offset + 1));
       // Away from dark hair, a dark line is more often a crease or a seam than a strand.
-      const mayBeShadow = front.data[cell + 1] < back.data[cell + 1] && depth > 0.25;
+      const isDark = front.data[cell + 1] < back.data[cell + 1];
+      const mayBeShadow = isDark && depth > 0.25;
       const byColour = hair.data[i]
         ? smoothstep(mix(0.12, 0, depth), mix(0.8, 0.3, depth), share)
         : smoothstep(0.22, 0.95, share) * isHairHue * (mayBeShadow ? 0 : 1);
       told.data[i] = smoothstep(CONTRAST.from, CONTRAST.to, Math.sqrt(gap) - 4 * unevenness);
-      matte.data[i] = mix(matte.data[i], 255 * byColour, told.data[i] * smoothstep(1, 0.65, depth));
+      const trust = told.data[i] * smoothstep(1, 0.65, depth) * (isDark ? inFront.data[i] : 1);
+      matte.data[i] = mix(matte.data[i], 255 * byColour, trust);
     }
   }
   return told;
@@ -142,13 +149,22 @@ function dropPrint(
 function matteOverCloth(photo: Picture, regions: Mask, pose: Pose, span: number): Mask {
   const [hair, cloth] = [Region.Hair, Region.UpperCloth].map((k) => maskOfLabels(regions, k));
   const [toHair, toCloth] = [hair, cloth].map(distanceTo);
-  const meeting = { photo, span, hair, cloth, toHair, toCloth };
+  const inFront = hairInFront(regions, dilate(hair, STRAY * span), pose, span);
+  const byBackdrop = dilate(maskOfLabels(regions, Region.Background), 0.02 * span);
+  const meeting = { photo, span, hair, cloth, toHair, toCloth, inFront, byBackdrop };
   const clear = intersection(cloth, above(toHair, CLEAR * span));
   const dense = intersection(hair, above(toCloth, CLEAR * span));
   const smooth = feather(hair, 1);
+  // Hair that falls behind a shoulder is cut off by it in a clean line.
+  const even = blur(hair, 0.012 * span).data;
+  eachCovered(intersection(dilate(hair, 3), dilate(cloth, 3)), (i) => {
+    smooth.data[i] = mix(255 * smoothstep(100, 200, even[i]), smooth.data[i], inFront.data[i]);
+  });
   const told = matteByColour(meeting, smooth, dense, clear);
   dropPrint(meeting, smooth, clear, told);
-  const matte = frayEnds(photo, regions, smooth, told, pose, span);
+  const untold = newField(photo);
+  for (let i = 0; i < told.data.length; i++) untold.data[i] = inFront.data[i] * (1 - told.data[i]);
+  const matte = frayEnds(photo, regions, smooth, untold, pose, span);
 
   const chin = headAxes(pose).at(0, 1.7).y;
   // Strands hang from the hair. What does not is a glint or a gap in the cloth.
@@ -186,10 +202,19 @@ export function matteHair(photo: Picture, regions: Mask, pose: Pose, span: numbe
 /** Out of 255: hair thinner than this is the top, showing between locks. */
 const THIN = 90;
 
-/** Gives those pixels back to the top, from the row `from` down. In place. */
-export function openGapsInHair({ width, data }: Mask, matte: Mask, from: number): void {
-  const start = Math.max(0, Math.ceil(from)) * width;
-  for (let i = data.indexOf(Region.Hair, start); i >= 0; i = data.indexOf(Region.Hair, i + 1)) {
-    if (matte.data[i] < THIN) data[i] = Region.UpperCloth;
-  }
+/** In spans: a lone bit of hair thinner than this has more of the top's colour than its own. */
+const THINNEST_LOCK = 0.02;
+
+/** Gives those pixels and such bits back to the top, from the row `from` down. In place. */
+export function openGapsInHair(regions: Mask, matte: Mask, from: number, span: number): void {
+  const box = boundsOf(matte, 2);
+  if (!box) return;
+  const labels = crop(regions, box);
+  const hair = subset(maskOfLabels(labels, Region.Hair), (_, __, y) => box.top + y >= from);
+  const gaps = without(hair, above(crop(matte, box), THIN));
+  paintRuns(labels, runsOf(gaps), Region.UpperCloth);
+  const locks = open(maskOfLabels(labels, Region.Hair), (THINNEST_LOCK * span) / 2);
+  const byTop = dilate(maskOfLabels(labels, Region.UpperCloth), (THINNEST_LOCK * span) / 2);
+  paintRuns(labels, runsOf(intersection(without(hair, locks), byTop)), Region.UpperCloth);
+  paste(regions, labels, box);
 }

@@ -64,3 +64,14 @@ it('leaves out the dark lace that was taken for the side of a lock', () => {
   ]);
   expect([at(matte, 77, 105) < 40, at(matte, 68, 105) > 200]).toEqual([true, true]);
 });
+
+it('cuts hair that falls behind a shoulder in a clean line, whatever flecks the top has', () => {
+  const flecks = [30, 45, 60].map((x) => [x, 40, 3, 5, BLACK, Region.UpperCloth]);
+  const { scene, labels } = sceneOf([
+    [0, 40, 200, 200, [150, 150, 150], Region.UpperCloth],
+    [20, 0, 60, 40, BLACK, Region.Hair],
+    ...flecks,
+  ]);
+  const matte = matteHair(scene.picture, labels, scene.pose, SPAN);
+  expect([at(matte, 46, 36) > 200, at(matte, 46, 43) < 20]).toEqual([true, true]);
+});

@@ -27,7 +27,7 @@ export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Ev
   dropSpecks(regions, span);
   keepBracelets(regions, pose, span);
   const hair = matteHair(photo, regions, pose, span);
-  openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y);
+  openGapsInHair(regions, hair, headAxes(pose).at(0, 1.7).y, span);
 
   return {
     photo,

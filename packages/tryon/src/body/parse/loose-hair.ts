@@ -85,7 +85,8 @@ export function settleLooseHair(
       claims.hair.data[i] -= 2 * FIRM;
       return;
     }
-    const isDarkLock = lightness[i] < darkHair && top.data[i] < -1 && asTop < 0.003;
+    const isDarkLock =
+      lightness[i] < darkHair && top.data[i] < -1 && face.data[i] < 1.5 * FIRM && asTop < 0.003;
     // A shaven scalp has the colours of the nape and of a shaded collar.
     const mayBeCollar = top.data[i] > -2.5 && asHair < MAIN_COLOUR + 50 * asTop;
     if (isShort && !isDarkLock && down > 1 && (likeness.data[i] > 0.05 || mayBeCollar)) {
@@ -95,7 +96,9 @@ export function settleLooseHair(
     // Fair hair has the colour of skin, and only the prompts tell them apart.
     if (face.data[i] < -2 && looksLikeHair[i] > 0.6 && claims.skin.data[i] < 0)
       claims.skin.data[i] -= 2 * FIRM;
-    const isThroat = face.data[i] > 0 && across < 0.7 && down > 0 && down < 2.6;
+    const isSurelyNeck = face.data[i] > 1.5 * FIRM && hair.data[i] < -FIRM;
+    const isThroat =
+      face.data[i] > 0 && across < (isSurelyNeck ? 1.1 : 0.7) && down > 0 && down < 2.6;
     if (down > 1.6 && !isThroat && isLooseEnd(i) && asHair > 0.01 + 2 * asTop) {
       claims.hair.data[i] = Math.max(claims.hair.data[i], 1);
       claims.skin.data[i] = Math.min(claims.skin.data[i], -FIRM);

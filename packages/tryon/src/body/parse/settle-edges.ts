@@ -184,10 +184,10 @@ const isOnHead = (label: number) => label === Region.Face || label === Region.Ha
 const isBesideArm = (label: number) =>
   label === Region.UpperCloth || label === Region.LowerCloth || label === Region.Background;
 
-function isByTop({ width, height, data }: Mask, column: number, row: number): boolean {
+function isBy(label: number, { width, height, data }: Mask, column: number, row: number): boolean {
   for (let y = Math.max(0, row - REACH); y <= Math.min(height - 1, row + REACH); y++) {
     for (let x = Math.max(0, column - REACH); x <= Math.min(width - 1, column + REACH); x++)
-      if (data[y * width + x] === Region.UpperCloth) return true;
+      if (data[y * width + x] === label) return true;
   }
   return false;
 }
@@ -217,7 +217,8 @@ function settleCell(edges: Edges, column: number, row: number, own: number, riva
   const isPrompted = armSide !== 0 && isCrisp(arms, column, row);
   // It rounds off the thin end of an arm that passes behind a hip.
   const trust = own === Region.LowerCloth || rival === Region.LowerCloth ? 0.5 : 1;
-  const mayBeOdd = isByTop(labels, column, row);
+  const mayBeOdd =
+    isBy(Region.UpperCloth, labels, column, row) && !isBy(Region.Hair, labels, column, row);
   const nearLimit = oddLimit(own, near);
   const farLimit = oddLimit(rival, far);
   for (let y = rows[row]; y < rows[row + 1]; y++) {

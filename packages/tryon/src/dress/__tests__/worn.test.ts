@@ -38,6 +38,16 @@ describe('misread pixels', () => {
     expect(regionAt(withScraps(body), point(200, spur.y))).toBe(Region.UpperCloth);
   });
 
+  it('count as a vivid top where they have its hue, even in shade and far from it', () => {
+    const { x, y } = dummyBody().pose.wrist.left;
+    const gap = point(Math.round(x), Math.round(y));
+    const body = repainted(dummyBody({ topColourAt: () => [210, 10, 30] }), (_, p) =>
+      p.x === gap.x && p.y === gap.y ? [Region.LeftArm, [110, 5, 15]] : undefined,
+    );
+    expect(regionAt(withScraps(body), gap)).toBe(Region.UpperCloth);
+    expect(regionAt(withScraps(body), body.pose.elbow.left)).toBe(Region.LeftArm);
+  });
+
   it.each([
     ['a bunched hem', COLOURS.trousers, Region.LowerCloth],
     ['a boot', [150, 40, 20], Region.Shoes],

@@ -1,5 +1,5 @@
 import { type Body, Region } from '../../../body/types.ts';
-import { mix, smoothstep } from '../../../geometry/scalar.ts';
+import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { boxBlur } from '../../../raster/blur.ts';
 import { boundsOf } from '../../../raster/box.ts';
 import { newMask, newPicture } from '../../../raster/create.ts';
@@ -19,6 +19,8 @@ const DENSE = 250;
 const MIXED = 0.03;
 /** How much of even dense hair there is redrawn. */
 const LEAST_REDRAWN = 0.4;
+/** Redrawn hair keeps its streaks, up to this many times lighter or darker than its even colour. */
+const STREAKS = 1.25;
 /** A stray strand covers at most this share of its pixel. */
 const STRAY = 0.35;
 /** Between these densities, strands become a lock that shows in full. */
@@ -60,7 +62,15 @@ function findStrands({ photo, regions, hair, span }: Body): Strand[] {
       const nearness = sample(overCloth, x / CELL, y / CELL);
       if (nearness <= (density < DENSE ? 1 : 60)) continue;
       const mixed = mix(LEAST_REDRAWN, 1, smoothstep(60, 130, nearness));
-      strands.push({ index, mixed, colour: sampleColour(own, x / CELL, y / CELL) });
+      const even = sampleColour(own, x / CELL, y / CELL);
+      const light =
+        clamp(photo.data[4 * index + 1] / (even[1] + 1), 1 / STREAKS, STREAKS) **
+        ((density / 255) ** 4);
+      strands.push({
+        index,
+        mixed,
+        colour: even.map((level) => Math.min(255, level * light)) as Rgb,
+      });
     }
   }
   return strands;

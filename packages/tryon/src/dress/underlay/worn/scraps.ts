@@ -26,6 +26,8 @@ const WISP = 0.01;
 const SPUR = { reach: 4, nearerTop: 2.5 };
 /** Skin stays this near its usual hue, as a log ratio; a scrap is `nearerTop` times nearer the top's. */
 const HUE = { skin: 0.42, nearerTop: 1.2 };
+/** A hue this far off the skin's, and within `share` times that of a vivid top's, is the top, even between crossed arms. */
+const VIVID = { offSkin: 0.7, share: 1.3 };
 /** In spans: the widest collar that can pass for backdrop. */
 const COLLAR = 0.14;
 /** In spans from the knuckles: a painted nail is no scrap. */
@@ -125,6 +127,13 @@ export const withScraps = oncePerBody((body: Body): Body => {
       Math.max(PLAINLY_SKIN, SPUR.nearerTop * rgbGap(colour, topColour))
     );
   };
+  const isTopVivid =
+    Math.min(hueGap(topColour, body.skinTone), hueGap(topColour, [0, 0, 0])) > VIVID.offSkin;
+  const isVivid = (i: number) => {
+    const colour = colourOf(body.photo, i);
+    const offHue = hueGap(colour, body.skinTone);
+    return offHue > VIVID.offSkin && hueGap(colour, topColour) < VIVID.share * offHue;
+  };
   const eachIn = (
     region: number,
     visit: (i: number, x: number, y: number, nearness: number) => void,
@@ -153,6 +162,7 @@ export const withScraps = oncePerBody((body: Body): Body => {
   for (const side of SIDES) {
     eachIn(ARM_REGION[side], (i, x, y, nearness) => {
       if (nearness > NEARNESS.hair && isSpur(i)) labels[i] = Region.UpperCloth;
+      else if (isTopVivid && isVivid(i)) relabel(i);
       else if (nearness > 1 && isScrap(i, point(x, y), true, nearness > NEARNESS.neck)) relabel(i);
     });
   }
