@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { between } from '../../geometry/point.ts';
+import { steps } from '../../geometry/series.ts';
 import { isSkin, NO_FIT, repainted, underlayOf } from './beneath.ts';
 import { colourAt, COLOURS, dummyBody } from './dummy.ts';
 
@@ -37,6 +38,18 @@ describe('a painted leg', () => {
     );
     const [red, , blue] = belowShorts(body)(1.4);
     expect(blue / red).toBeGreaterThan(1.15 * (SUNBURNT[2] / SUNBURNT[0]));
+  });
+
+  it('is hairy only below a beard', () => {
+    const bearded = repainted(dummyBody(), (region, { y }) =>
+      region === Region.Face && y > 84 ? [region, COLOURS.hair] : undefined,
+    );
+    const [hairy, smooth] = [bearded, dummyBody()].map((body) => {
+      const at = belowShorts(body);
+      const levels = steps(1.3, 1.6, 30).map((position) => at(position)[1]);
+      return levels.slice(1).reduce((sum, level, n) => sum + Math.abs(level - levels[n]), 0);
+    });
+    expect(hairy).toBeGreaterThan(1.5 * smooth);
   });
 
   it('is darker where the worn trouser leg lay in shade', () => {

@@ -2,9 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
+import { maskWhere } from '../../raster/create.ts';
+import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { rgbGap } from '../underlay/pixels.ts';
-import { isWornTop, repainted } from './beneath.ts';
+import { isWornTop, NO_FIT, repainted, underlayOf } from './beneath.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment } from './dummy.ts';
 
 const [TAN, STRIPE, RED] = [
@@ -38,8 +40,16 @@ describe('the tail of a long worn top', () => {
     expect(rowOf(inCropTop(wearing(() => 325, trousersAt)), 296).every(isWornTop)).toBe(true);
   });
 
-  it('gives way to pinstripes that can be pulled up, and they stay crisp', () => {
-    const row = rowOf(inCropTop(wearing(() => 290, pinstriped)), 265);
+  it('gives way to pinstripes that need only a short pull, and they stay crisp', () => {
+    const body = wearing(() => 280, pinstriped);
+    const cover = maskWhere(body.photo, (i) => {
+      const { x, y } = pointOf(body.photo, i);
+      return Math.abs(x - 240) < 50 && y > 120 && y < 258;
+    });
+    const row = rowOf(
+      underlayOf(body, 'top', { cover, fit: { ...NO_FIT, hem: -0.22 } }).picture,
+      266,
+    );
     expect(row.filter(isWornTop)).toEqual([]);
     for (const colour of [STRIPE, COLOURS.trousers])
       expect(row.filter((each) => rgbGap(each, colour) < 30).length).toBeGreaterThan(8);

@@ -4,7 +4,7 @@ import type { Rgb } from '../../../raster/lab.ts';
 import type { Mask, Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
-import { clearOf, rimOf } from './clear.ts';
+import { clearOf, closeOf, rimOf } from './clear.ts';
 import { alongGrain, grainOf } from './follow-lines.ts';
 import { hairBehindOf } from './hair-behind.ts';
 
@@ -71,6 +71,14 @@ function nookBeside({ regions: { width, data }, span }: Body, clear: Mask, index
   return -1;
 }
 
+/** Whether the frame ends, or clear backdrop is met, within `reach` above or below; in ever longer leaps. */
+function isClearNear({ data }: Mask, index: number, reach: number, leap: number): boolean {
+  if (index < reach || index + reach >= data.length) return true;
+  for (let away = leap; away < reach; away *= 2)
+    if (data[index - away] || data[index + away]) return true;
+  return data[index - reach] > 0 || data[index + reach] > 0;
+}
+
 /** Where clear backdrop begins, at one end of a stretch of a row or a column that the person hides. */
 interface Shore {
   /** Its place along the line, which is off the frame if there is no backdrop that way. */
@@ -133,7 +141,7 @@ export function backdropBrush(
   const hairAbove = hairBehindOf(body);
   const inRow = shoreFinder(body, clear, 1, width, 1);
   const inColumn = shoreFinder(body, clear, width, height, UPRIGHT_COST);
-  const overhead = Math.ceil(2 * rimOf(span)) * width;
+  const leap = Math.ceil(rimOf(span)) * width;
   let last = -1;
   return (index, share) => {
     if (clear.data[index]) return;
@@ -147,15 +155,9 @@ export function backdropBrush(
     const x = index - y * width;
     const row = inRow(y, x, index);
     const sideways = Math.min((x - row[0].at) * row[0].cost, (row[1].at - x) * row[1].cost);
-    // Columns are slow to search, so a look or two each way first tells whether they can have a say.
+    // Columns are slow to search, so a few looks each way first tell whether they can have a say.
     const reach = Math.ceil(Math.min(height, (OUTWEIGHED * sideways) / UPRIGHT_COST)) * width;
-    const isUpright =
-      index < reach ||
-      index + reach >= clear.data.length ||
-      clear.data[index - Math.min(reach, overhead)] > 0 ||
-      clear.data[index - reach] > 0 ||
-      clear.data[index + reach] > 0;
-    const column = isUpright ? inColumn(x, y, index) : undefined;
+    const column = isClearNear(clear, index, reach, leap) ? inColumn(x, y, index) : undefined;
     const nearest = column
       ? Math.min(sideways, (y - column[0].at) * column[0].cost, (column[1].at - y) * column[1].cost)
       : sideways;
@@ -188,7 +190,9 @@ export function backdropBrush(
     }
     const colour: Rgb = [red / total, green / total, blue / total];
     const busy = smoothstep(BUSY.from, BUSY.to, doubt / total);
-    const behind = busy > 0 ? alongGrain(body, clear, linesOf(body), x, y, colour, busy) : colour;
+    const close = busy > 0 ? closeOf(body) : undefined;
+    if (close?.data[index]) return blendColour(picture, index, colour, share * (1 - busy));
+    const behind = close ? alongGrain(body, close, linesOf(body), x, y, colour, busy) : colour;
     blendColour(picture, index, behind, share);
     if (busy > 0 && last === index - 1)
       blendPixel(picture, index, picture, last, BUSY.blend * busy * share);

@@ -69,7 +69,7 @@ export function carryLowerUp(
       // A corner of the tail that passed for the lower garment.
       const isCorner =
         hasBump[row] && inside < 1 && region === Region.LowerCloth && near[i] > CRACK.tail;
-      if (isCorner) erase(at, 1);
+      if (isCorner || (hasBump[row] && inside < 0 && region === Region.Background)) erase(at, 1);
       if (inside < -1) continue;
       const pull = pulls?.[x - box.left];
       const by = pull && y < pull.end ? pull.by * eased((y - pull.hem) / (pull.end - pull.hem)) : 0;

@@ -11,7 +11,7 @@ const RIM = { spans: 0.035, leastPixels: 8 };
 const CLEAR_OF_RIM = 0.85;
 /** A strip of backdrop whose half width is less than this share of the rim lies in the person's shade. */
 const NARROWEST = 0.6;
-/** In pixels: the soft edge of what bounds a nook. */
+/** In pixels: a person's soft edge. */
 const FRINGE = 3;
 
 export const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
@@ -32,6 +32,11 @@ function nooksOf(body: Body): Run[] {
     return nook.from < nook.to ? nook : [];
   });
 }
+
+/** Backdrop right up to the person's soft edge. Where it is busy, their faint halo does not show on it. */
+export const closeOf = oncePerBody((body: Body) =>
+  erode(maskOfRegion(body, Region.Background), FRINGE),
+);
 
 /** Backdrop that is clear of the person's rim. */
 export const clearOf = oncePerBody((body: Body) => {

@@ -73,13 +73,14 @@ function hipLineOf(
   };
   const rounded = edges.map((_, row) => mix(atWaist, hips, roundness(row)));
   // The curve is bent to meet the real edge without a step.
-  const meets = Math.min(
-    box.height - 1,
-    Math.ceil(STEADY * span) + edges.findIndex(({ isWhole }) => isWhole),
-  );
-  const least = firstFree >= 0 && firstFree <= meets ? -MOST_STEP * span : 0;
-  const step = clamp(reaches[meets] - rounded[meets], least, MOST_STEP * span);
-  const curve = rounded.map((reach, row) => reach + step * smoothstep(waist, meets, row));
+  const bent = (line: number[], row: number, least: number, most: number) => {
+    const meets = Math.min(box.height - 1, row);
+    const step = clamp(reaches[meets] - line[meets], least * span, most * span);
+    return line.map((reach, n) => reach + step * smoothstep(waist, meets, n));
+  };
+  const firstWhole = edges.findIndex(({ isWhole }) => isWhole);
+  const widened = bent(rounded, firstWhole + Math.ceil(STEADY * span), 0, MOST_STEP);
+  const curve = firstFree < 0 ? widened : bent(widened, firstFree + CLEAR, -MOST_STEP, 0);
   return {
     smooth: curve.map((reach) => sign * reach),
     outline: reaches.map((reach, row) => sign * Math.max(reach, curve[row])),

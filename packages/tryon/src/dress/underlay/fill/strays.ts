@@ -8,8 +8,8 @@ import { regionRunsOf } from '../region-runs.ts';
 const REACH = 0.13;
 /** In levels: plain backdrop stays this near an even slope. */
 const PLAIN = 6;
-/** In levels: what is so much `lighter` or `darker` than plain backdrop, or `tinted`, is no shadow on it. */
-const STRAY = { lighter: 9, darker: 45, tinted: 12 };
+/** In levels: what is so much `lighter` or `darker` than plain backdrop, or `tinted`, or a darker `line`, is no shadow on it. */
+const STRAY = { lighter: 9, darker: 45, tinted: 12, line: 5 };
 /** In pixels: a stray's blurred edge. */
 const FRINGE = 2;
 
@@ -33,10 +33,14 @@ function strayLength(
     const slope = Math.max(0, n / reach - 1);
     const red = data[4 * i] - mix(data[near], data[far], slope);
     const blue = data[4 * i + 2] - mix(data[near + 2], data[far + 2], slope);
-    const level = (red + blue) / 2;
     if (n >= reach) {
       if (Math.abs(red) > PLAIN || Math.abs(blue) > PLAIN) return 0;
-    } else if (
+      continue;
+    }
+    const level = (red + blue) / 2;
+    const line = Math.min(data[4 * (i - FRINGE) + 2], data[4 * (i + FRINGE) + 2]) - data[4 * i + 2];
+    if (
+      line > STRAY.line ||
       level > STRAY.lighter ||
       level < -STRAY.darker ||
       Math.abs(red - blue) > STRAY.tinted

@@ -44,7 +44,7 @@ const OFF_BONE = 0.02;
 /** In spans: the furthest that a leg's edge is steered to meet the real one. */
 const MOST_STEERED = 0.14;
 /** Knee and calf stand out less on a stout leg, so its outline gets more passes of smoothing. */
-const SMOOTHING = { girth: [1, 1.5], passes: [3, 70] };
+const SMOOTHING = { girth: [1, 1.5], passes: [1, 55] };
 /** The leg runs on into the shoe, this far past the ankle. */
 const INTO_SHOE = 0.4;
 /** In spans: how far the shade inside a shoe reaches up the ankle. */
@@ -71,7 +71,7 @@ function girthOf(body: Body, { trunk }: Figure, worn: Pair<Leg>): number {
         regionAt(body, between(worn.left(at).centre, worn.right(at).centre)) === Region.LowerCloth,
     ) && byHips > 1.1 * median(room);
   return clamp(
-    isSkirt ? 0.85 * byHips : Math.min(byHips, 0.96 * median(room)),
+    isSkirt ? 0.85 * byHips : Math.min(byHips, 0.92 * median(room)),
     GIRTH.least,
     GIRTH.most,
   );

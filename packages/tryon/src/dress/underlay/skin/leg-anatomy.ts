@@ -13,23 +13,23 @@ export const LEG: Anatomy = {
   ],
   marks: [
     // The thigh's two muscles, and the dip between them and the knee.
-    { at: [0.6, 0.3], size: [0.22, 0.5], height: 0.05 },
+    { at: [0.6, 0.3], size: [0.22, 0.5], height: 0.05, shade: -0.12 },
     { at: [0.8, -0.45], size: [0.1, 0.4], height: 0.07, flush: -0.3 },
     { at: [0.88, 0.2], size: [0.04, 0.4], slant: -5, shade: 0.12 },
     // A knee is darker and redder than the rest, with hollows beside its cap and folds across it.
-    { at: [1, 0], size: [0.1, 0.9], shade: 0.1, flush: 1.3 },
-    { at: [0.98, 0.08], size: [0.045, 0.36], height: 0.025, shade: -0.08 },
+    { at: [1, 0], size: [0.1, 0.9], shade: 0.14, flush: 2.2 },
+    { at: [0.98, 0.08], size: [0.045, 0.36], height: 0.025, shade: -0.14 },
     { at: [0.96, 0.6], size: [0.09, 0.17], slant: -1.5, shade: 0.18 },
     { at: [1.01, -0.45], size: [0.06, 0.17], slant: 4, shade: 0.24 },
     { at: [0.93, 0], size: [0.012, 0.35], shade: 0.1 },
     { at: [1.06, 0.15], size: [0.02, 0.42], slant: -6, shade: 0.2, flush: 0.4 },
     { at: [1.14, 0.05], size: [0.035, 0.25], height: 0.015, shade: -0.06 },
-    { at: [1.15, -0.65], size: [0.07, 0.3], slant: 2, shade: 0.16 },
+    { at: [1.15, -0.65], size: [0.07, 0.3], slant: 2, shade: 0.24 },
     // The shin bone, the muscle outside it, the calf inside it, and the hollow below the calf.
-    { at: [1.5, 0], size: [0.32, 0.25], slant: -0.3, height: 0.035, flush: -0.4 },
-    { at: [1.45, 0.6], size: [0.25, 0.2], slant: -0.6, shade: 0.12 },
+    { at: [1.5, 0], size: [0.32, 0.25], slant: -0.3, height: 0.05, shade: -0.22, flush: -0.8 },
+    { at: [1.45, 0.6], size: [0.25, 0.2], slant: -0.6, shade: 0.18, flush: 0.6 },
     { at: [1.34, -0.62], size: [0.12, 0.3], height: 0.06 },
-    { at: [1.53, -0.5], size: [0.14, 0.26], slant: -1.8, shade: 0.2 },
+    { at: [1.53, -0.5], size: [0.14, 0.26], slant: -1.8, shade: 0.28 },
     // The ankle bones, and the hollows beside the tendon between them.
     { at: [2, -0.7], size: [0.04, 0.3], height: 0.06, flush: 0.5 },
     { at: [2.03, 0.7], size: [0.04, 0.3], height: 0.06, flush: 0.5 },

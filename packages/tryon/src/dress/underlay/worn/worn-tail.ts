@@ -14,10 +14,10 @@ export const CROTCH = 0.42;
 /** The lower garment is carried up to a new hem no higher than `waist`, from no lower than `thigh`. */
 const CARRIED = { waist: -0.45, thigh: 0.62 };
 /**
- * In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. One
- * whose length varies by `uneven` is an open jacket's.
+ * In spans: a tail shorter than a `sliver` always goes, and one longer than a `layer` can stay. A
+ * print pulled up through a `long` one looks stretched. One whose length varies by `uneven` is an open jacket's.
  */
-const TAIL = { sliver: 0.06, layer: 0.2, uneven: 0.18 };
+const TAIL = { sliver: 0.06, layer: 0.2, long: 0.3, uneven: 0.18 };
 /** Less than this `share` of plain cloth is off its usual `hue`, or `levels` off the pixel `step` beside it. */
 const PLAIN = { share: 0.18, hue: 0.18, levels: 40, step: 3 };
 /** In spans: the lower garment's colour is read this far below the tail, clear of its shadow. */
@@ -47,7 +47,7 @@ function tailBelow({ body, figure }: UnderlayRequest, level: number) {
   };
 }
 
-/** A print, a stripe or a panel cannot be made up. */
+/** A print, a stripe or a panel cannot be made up, or pulled far. */
 function isPlainBelow({ body, figure, fit }: UnderlayRequest): boolean {
   const { trunk } = figure;
   const depths = steps(depthOfLevel(trunk, fit.hem), depthOfLevel(trunk, CARRIED.thigh + 0.1), 30);
@@ -71,13 +71,14 @@ export function keepsTail(request: UnderlayRequest, keepsSleeves: boolean): bool
   if (length < TAIL.sliver) return false;
   if (lowerColours.length === 0 || request.fit.hem < CARRIED.waist) return true;
   if (length < TAIL.layer) return false;
-  if (keepsSleeves && isEven) return true;
+  const isPlain = isPlainBelow(request);
+  if ((keepsSleeves && isEven) || (length > TAIL.long && !isPlain)) return true;
   const { body, figure, fit } = request;
   const room =
     (depthOfLevel(figure.trunk, CROTCH) - depthOfLevel(figure.trunk, fit.hem)) / body.span;
   if (longest < MOST_PULL * (room - longest)) return false;
   return (
-    !isPlainBelow(request) ||
+    !isPlain ||
     // Plain tan cloth from hip to waist would look like a bare midriff.
     couldBeSkin(medianRgb(lowerColours), body) ||
     tailBelow(request, CARRIED.thigh).length > 0
