@@ -7,6 +7,7 @@ import { indexAt, pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import { regionAt } from '../figure/probe.ts';
 import { backdropBrush } from '../underlay/fill/backdrop.ts';
+import { straysOf } from '../underlay/fill/strays.ts';
 import { rgbGap } from '../underlay/pixels.ts';
 import { withEvenHem } from '../underlay/worn/even-hem.ts';
 import { withScraps } from '../underlay/worn/scraps.ts';
@@ -63,6 +64,13 @@ describe('misread pixels', () => {
 });
 
 describe('beside an erased top', () => {
+  it('a door frame is not taken for a wisp', () => {
+    const body = repainted(dummyBody({ raise: 0.9 }), (region, { x }) =>
+      region === Region.Background && x >= 182 && x <= 184 ? [region, COLOURS.hair] : undefined,
+    );
+    expect(straysOf(body).filter(({ y, from }) => y > 200 && from < 186)).toEqual([]);
+  });
+
   it.each([
     ['hair', Region.Hair],
     ['backdrop', Region.Background],

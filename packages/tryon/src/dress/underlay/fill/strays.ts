@@ -2,6 +2,7 @@ import { type Body, Region } from '../../../body/types.ts';
 import { mix } from '../../../geometry/scalar.ts';
 import type { Run } from '../../../raster/runs.ts';
 import { oncePerBody } from '../../once-per-body.ts';
+import { colourOf, rgbGap } from '../pixels.ts';
 import { regionRunsOf } from '../region-runs.ts';
 
 /** In spans: strays are looked for this far from the worn cloth, and the backdrop is read as far again. */
@@ -10,6 +11,8 @@ const REACH = 0.13;
 const PLAIN = 6;
 /** In levels: what is so much `lighter` or `darker` than plain backdrop, or `tinted`, or a darker `line`, is no shadow on it. */
 const STRAY = { lighter: 9, darker: 45, tinted: 12, line: 5 };
+/** In spans: what runs on this far up or down is a part of the room. */
+const UPRIGHT = 0.45;
 /** In pixels: a stray's blurred edge. */
 const FRINGE = 2;
 
@@ -18,13 +21,23 @@ export interface Stray extends Run {
   anchor: number;
 }
 
+/** Whether what is at a pixel, and not at the `plain` one beside it, runs on above or below, as a door frame does. */
+function isUpright({ photo, regions, span }: Body, index: number, plain: number): boolean {
+  const colour = colourOf(photo, index);
+  const contrast = rgbGap(colour, colourOf(photo, plain));
+  return [-1, 1].some((way) => {
+    const further = index + way * Math.round(UPRIGHT * span) * photo.width;
+    return (
+      regions.data[further] === Region.Background &&
+      rgbGap(colour, colourOf(photo, further)) < 0.5 * contrast
+    );
+  });
+}
+
 /** How many pixels from the cloth at `edge` the last stray one lies, going one `way` along the row. */
-function strayLength(
-  { photo: { data }, regions }: Body,
-  edge: number,
-  way: number,
-  reach: number,
-): number {
+function strayLength(body: Body, edge: number, way: number, reach: number): number {
+  const { regions } = body;
+  const { data } = body.photo;
   const near = 4 * (edge + way * reach);
   const far = 4 * (edge + 2 * way * reach);
   for (let n = 2 * reach; n > 0; n--) {
@@ -45,7 +58,7 @@ function strayLength(
       level < -STRAY.darker ||
       Math.abs(red - blue) > STRAY.tinted
     )
-      return n > FRINGE ? n + FRINGE : 0;
+      return n > FRINGE && !isUpright(body, i, edge + way * reach) ? n + FRINGE : 0;
   }
   return 0;
 }
