@@ -21,6 +21,8 @@ import type { Fit } from './types.ts';
 const ENTRY_SHADE = { depth: 0.55, softness: 0.05 };
 /** A sleeve behind the trunk lies in its shade, as a `hollow` this deep, for about `reach` spans. */
 const TRUNK_SHADE = { depth: 1.2, reach: 0.04 };
+/** Skin in their shade passes for trousers, so these hide a sleeve only well inside their outline, blurred by `softness` spans. */
+const TROUSERS = { softness: 0.035, from: 185, to: 200 };
 /** A far sleeve is sewn on over the shoulder, and passes behind the chest between these positions. */
 const FAR_SEAM = { from: -0.3, to: 0.2 };
 /** In radians: a forearm that is bent further than this comes back over its upper arm. */
@@ -53,12 +55,14 @@ function hideBehindTrunk(sleeve: Layer, trunk: Layer, body: Body, figure: Figure
   const arm = figure.arms[side];
   // Seen from the side, the far arm also lies behind the neckline, where there is no cloth.
   const edges = Math.abs(figure.turn) > SIDE_ON ? edgesOf(trunk, side) : [];
+  const lower = maskOfLabels(crop(regions, sleeve), Region.LowerCloth);
+  const trousers = blur(lower, TROUSERS.softness * span).data;
   const nearTrunk = blur(coverOf([trunk], sleeve), TRUNK_SHADE.reach * span).data;
-  eachInBox(sleeve, regions, (i, inPhoto, x, y) => {
+  eachInBox(sleeve, regions, (i, _, x, y) => {
     if (sleeve.alpha[i] === 0) return;
     const isWithin = SIGN[side] * (edges[y - trunk.top] - x) > 0;
-    const isHidden = isWithin || regions.data[inPhoto] === Region.LowerCloth;
-    const hidden = isHidden ? 1 : hiddenBy(trunk, x, y);
+    const byTrousers = smoothstep(TROUSERS.from, TROUSERS.to, trousers[i]);
+    const hidden = isWithin ? 1 : Math.max(byTrousers, hiddenBy(trunk, x, y));
     if (hidden === 0 && nearTrunk[i] === 0) return;
     const position = positionOn(arm, x, y);
     const behind = behindTrunk(arm, position);

@@ -32,9 +32,9 @@ export interface LimbPlace {
   out: Point;
 }
 
-/** An armhole crosses the arm in a curve, from the top of the shoulder down to the armpit. */
+/** An armhole crosses the arm on a slant, from the top of the shoulder down to the armpit. */
 export const isBelowArmhole = ({ position, across }: LimbPlace): boolean =>
-  position > 0.52 - 0.17 * Math.max(0, across + 1) ** 2;
+  position > 0.12 - 0.4 * Math.max(across, -1.1);
 
 /** A limb's two bones, as plain numbers: gauges are called for very many pixels. */
 const bonesOf = (limb: Limb) =>

@@ -81,7 +81,6 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
   return {
     arm,
     region,
-    hasSleeve: cut.sleeve !== 'none',
     isBent: !isHanging(arm),
     placeOf: limbGauge(arm),
     slope: slopeOver(body, figure, arm),
@@ -126,15 +125,12 @@ export const isTrimmed = (
   { position, fromCrease }: LimbPlace,
 ): boolean => position > SHOULDER.end && position < trimmedTo && !(isBent && fromCrease < CROOK);
 
-export const isOverTrunk = (
-  { arm: { shown }, inFront, hasSleeve }: PaintedArm,
-  place: LimbPlace,
-): boolean =>
+export const isOverTrunk = ({ arm: { shown }, inFront }: PaintedArm, place: LimbPlace): boolean =>
   place.depth > 0 &&
   (place.across > 0 ? place.depth < shown : shown === Infinity) &&
   place.position > inFront.from &&
   place.position < inFront.to &&
-  (hasSleeve || isBelowArmhole(place));
+  isBelowArmhole(place);
 
 /** The arm grows out of the shoulder, with no edge between them above the armpit. */
 export function joinArm(
