@@ -86,7 +86,9 @@ function clearLower(
     const isAtHips = level > LEVEL.waist && level < LEVEL.crotch;
     return isAtHips && regionAt(body, edge) === Region.LowerCloth ? seen[i].reach : 0;
   });
-  return reaches.map((reach, i) => Math.max(reach, ...lower.slice(i, i + 3)));
+  // A row that an arm presses on keeps its own width.
+  const ahead = (i: number) => (seen[i].room < Infinity ? 0 : 2);
+  return reaches.map((reach, i) => Math.max(reach, ...lower.slice(i, i + 1 + ahead(i))));
 }
 
 /** For each row on one side: how far the trunk reaches, and how far cloth may. */
@@ -142,7 +144,7 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
   const chest = Math.max(reaches[ribs] + beneath / 3, modelAt(-1));
   const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
   return {
-    reach: smoothSeries(clearLower(body, side, rows, measured, bounded), 3),
+    reach: smoothSeries(clearLower(body, side, rows, trimmed, bounded), 3),
     room: steady(
       trimmed.map(({ room }) => room),
       STEADYING.room,
