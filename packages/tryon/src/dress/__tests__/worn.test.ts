@@ -115,15 +115,6 @@ describe('a kept sleeve', () => {
     expect(shownOf((p) => distance(p, forearm) < 9)).toBeGreaterThan(100);
   });
 
-  it('gives way to an arm if it could pass for one', () => {
-    const TAN = [225, 185, 135];
-    const body = repainted(dummyBody({ wornSleeve: 1.95 }), (region) =>
-      region === Region.UpperCloth ? [region, TAN] : undefined,
-    );
-    const shown = colourAt(dress(body, dummyGarment({ sleeve: 'short' })), forearm);
-    expect(rgbGap(shown, COLOURS.skin)).toBeLessThan(rgbGap(shown, TAN));
-  });
-
   it('keeps its stripes', () => {
     expect(shownOf(({ y }) => y % 4 < 2)).toBe(70);
   });

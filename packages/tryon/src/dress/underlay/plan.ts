@@ -8,9 +8,7 @@ import { bendOf } from '../figure/limb.ts';
 import { regionAt, SIGN } from '../figure/probe.ts';
 import { fromShoulders, onTrunk } from '../figure/trunk.ts';
 import type { UnderlayRequest } from '../types.ts';
-import { colourOfRegion } from './pixels.ts';
 import { type BareArm, bareArmsOf } from './skin/bare-arm.ts';
-import { couldBeSkin } from './skin/skin-tone.ts';
 import { neckOf } from './worn/worn-neck.ts';
 import { keepsTail } from './worn/worn-tail.ts';
 
@@ -77,13 +75,10 @@ const isLongGuess = (wornEnd: number, newEnd: number) =>
 
 /**
  * Under a sleeved garment, long worn sleeves make a clean layer, which looks better than a whole
- * painted arm, unless they are tan and would pass for a swollen one. Under a sleeveless garment they
- * do so against the light, which paint cannot match.
+ * painted arm. So they do under any garment against the light, which paint cannot match.
  */
 const makesLayer = ({ body, cut, fit, scene }: UnderlayRequest) =>
-  (cut.sleeve === 'none'
-    ? scene.dazzle !== undefined
-    : !couldBeSkin(colourOfRegion(body, Region.UpperCloth), body)) &&
+  (cut.sleeve !== 'none' || scene.dazzle !== undefined) &&
   SIDES.every(
     (side) =>
       body.wornSleeve[side] > TO_WRIST && isLongGuess(body.wornSleeve[side], fit.sleeveEnd[side]),

@@ -4,7 +4,7 @@ import type { Rgb } from '../../../raster/lab.ts';
 import type { Mask, Picture } from '../../../raster/types.ts';
 import { oncePerBody } from '../../once-per-body.ts';
 import { blendColour, blendPixel, foldInto } from '../pixels.ts';
-import { clearOf, closeOf, rimOf } from './clear.ts';
+import { clearOf, isPastEdge, rimOf } from './clear.ts';
 import { alongGrain, grainOf } from './follow-lines.ts';
 import { hairBehindOf } from './hair-behind.ts';
 
@@ -190,9 +190,9 @@ export function backdropBrush(
     }
     const colour: Rgb = [red / total, green / total, blue / total];
     const busy = smoothstep(BUSY.from, BUSY.to, doubt / total);
-    const close = busy > 0 ? closeOf(body) : undefined;
-    if (close?.data[index]) return blendColour(picture, index, colour, share * (1 - busy));
-    const behind = close ? alongGrain(body, close, linesOf(body), x, y, colour, busy) : colour;
+    if (busy > 0 && isPastEdge(body, index))
+      return blendColour(picture, index, colour, share * (1 - busy));
+    const behind = busy > 0 ? alongGrain(body, linesOf(body), x, y, colour, busy) : colour;
     blendColour(picture, index, behind, share);
     if (busy > 0 && last === index - 1)
       blendPixel(picture, index, picture, last, BUSY.blend * busy * share);

@@ -33,10 +33,13 @@ function nooksOf(body: Body): Run[] {
   });
 }
 
-/** Backdrop right up to the person's soft edge. Where it is busy, their faint halo does not show on it. */
-export const closeOf = oncePerBody((body: Body) =>
-  erode(maskOfRegion(body, Region.Background), FRINGE),
-);
+/** Whether a pixel is backdrop past the person's soft edge. Where it is busy, their faint halo does not show on it. */
+export const isPastEdge = ({ regions: { width, data } }: Body, i: number): boolean =>
+  data[i] === Region.Background &&
+  data[i - FRINGE] === Region.Background &&
+  data[i + FRINGE] === Region.Background &&
+  data[i - FRINGE * width] === Region.Background &&
+  data[i + FRINGE * width] === Region.Background;
 
 /** Backdrop that is clear of the person's rim. */
 export const clearOf = oncePerBody((body: Body) => {

@@ -6,6 +6,7 @@ import { newField } from '../../../raster/create.ts';
 import { lumaAt, type Rgb } from '../../../raster/lab.ts';
 import type { Mask } from '../../../raster/types.ts';
 import { mixRgb } from '../pixels.ts';
+import { isPastEdge } from './clear.ts';
 
 /** In pixels: the backdrop's lines are read on cells of this size, over this `reach` each way. */
 const CELL = { size: 5, reach: 2 };
@@ -44,16 +45,16 @@ export function grainOf(
   return { cosine: soft(cosines), sine: soft(sines), strength: soft(strengths) };
 }
 
-/** Moves a hidden pixel's colour by up to a share towards the clear backdrop that its line runs into. */
+/** Moves a hidden pixel's colour by up to a share towards the backdrop that its line runs into. */
 export function alongGrain(
-  { photo: { width, height, data }, span }: Body,
-  { data: clear }: Mask,
+  body: Body,
   grain: Grain,
   x: number,
   y: number,
   colour: Rgb,
   share: number,
 ): Rgb {
+  const { width, height, data } = body.photo;
   const cosine = coarseAt(grain.cosine, x, y);
   const sine = coarseAt(grain.sine, x, y);
   const agreed = Math.sqrt(cosine * cosine + sine * sine) / (coarseAt(grain.strength, x, y) + 1);
@@ -64,12 +65,12 @@ export function alongGrain(
   const sum: Rgb = [0, 0, 0];
   let total = 0;
   for (let way = -1; way <= 1; way += 2) {
-    for (let gap = 1, found = 0; gap < FURTHEST * span && found < SAMPLES; gap++) {
+    for (let gap = 1, found = 0; gap < FURTHEST * body.span && found < SAMPLES; gap++) {
       const atX = Math.round(x + way * gap * alongX);
       const atY = Math.round(y + way * gap * alongY);
       if (atX < 0 || atY < 0 || atX >= width || atY >= height) break;
       const i = atY * width + atX;
-      if (!clear[i]) continue;
+      if (!isPastEdge(body, i)) continue;
       const weight = 1 / (gap * gap);
       for (let k = 0; k < 3; k++) sum[k] += weight * data[4 * i + k];
       total += weight;
