@@ -1,6 +1,6 @@
 import { smoothstep } from '../../geometry/scalar.ts';
 import { dilate } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import { runsOf } from '../../raster/runs.ts';
 import { above, union } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { onTorso } from '../skeleton.ts';
@@ -38,14 +38,16 @@ export function reachOf({ outline, span }: Scene, evidence: Evidence): Mask {
 
 function backgroundClaim({ outline }: Scene, reach: Mask, person: Field, parts: Field[]): Field {
   const claim = absent(reach, 2 * LIMIT);
-  eachCovered(reach, (i) => {
-    let part = -LIMIT;
-    for (let k = 0; k < parts.length; k++) part = Math.max(part, parts[k].data[i]);
-    const someone = limit(Math.max(person.data[i], part)) + OUTLINE_WEIGHT * outline.data[i];
-    // Well inside the person, a pixel that no part claims still belongs to one of them.
-    claim.data[i] =
-      part < 0 && someone > 0 ? part * smoothstep(-1, 2, outline.data[i]) - someone : -someone;
-  });
+  for (const { y, from, to } of runsOf(reach)) {
+    for (let x = from, i = y * reach.width + from; x < to; x++, i++) {
+      let part = -LIMIT;
+      for (let k = 0; k < parts.length; k++) part = Math.max(part, parts[k].data[i]);
+      const someone = limit(Math.max(person.data[i], part)) + OUTLINE_WEIGHT * outline.data[i];
+      // Well inside the person, a pixel that no part claims still belongs to one of them.
+      claim.data[i] =
+        part < 0 && someone > 0 ? part * smoothstep(-1, 2, outline.data[i]) - someone : -someone;
+    }
+  }
   return claim;
 }
 
@@ -53,9 +55,11 @@ function backgroundClaim({ outline }: Scene, reach: Mask, person: Field, parts: 
 export function claimsOf(scene: Scene, evidence: Evidence, reach: Mask): Field[] {
   const lowest = onTorso(scene.pose, 0, LONGEST_HAIR).y * scene.width;
   const hair = absent(scene, RULED_OUT);
-  eachCovered(reach, (i) => {
-    if (i < lowest) hair.data[i] = limit(evidence.hair.data[i]);
-  });
+  for (const { y, from, to } of runsOf(reach)) {
+    for (let x = from, i = y * reach.width + from; x < to; x++, i++) {
+      if (i < lowest) hair.data[i] = limit(evidence.hair.data[i]);
+    }
+  }
   const skin = skinClaim(scene, evidence, reach);
   const { upper, lower } = clothClaims(scene, evidence, reach, skin, hair);
   const parts = [hair, skin, upper, lower, shoeClaim(scene, evidence)];

@@ -1,7 +1,7 @@
 import { SIDES } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
-import { eachCovered, medianOver } from '../../raster/runs.ts';
+import { medianOver, runsOf } from '../../raster/runs.ts';
 import { above, subset } from '../../raster/sets.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, onTorso, spineAxes } from '../skeleton.ts';
@@ -70,37 +70,39 @@ export function clothClaims(
     CORNER,
   );
   const claims = { upper: absent(scene, RULED_OUT), lower: absent(scene, RULED_OUT) };
-  eachCovered(reach, (i, x, y) => {
-    const below = lower.data[i];
-    const isLowerColour = lowerColours[bins[i]] > 0.01 + 4 * topColours[bins[i]];
-    const sleeve = isLowerColour ? -LIMIT : Math.max(sleeves.left.data[i], sleeves.right.data[i]);
-    // A sleeve may lie on the lap.
-    if (sleeve > 0 && below > -LIMIT && skin.data[i] < 0 && onArm.data[i]) {
-      claims.upper.data[i] = LIMIT;
-      claims.lower.data[i] = -LIMIT;
-      return;
+  for (const { y, from, to } of runsOf(reach)) {
+    for (let x = from, i = y * reach.width + from; x < to; x++, i++) {
+      const below = lower.data[i];
+      const isLowerColour = lowerColours[bins[i]] > 0.01 + 4 * topColours[bins[i]];
+      const sleeve = isLowerColour ? -LIMIT : Math.max(sleeves.left.data[i], sleeves.right.data[i]);
+      // A sleeve may lie on the lap.
+      if (sleeve > 0 && below > -LIMIT && skin.data[i] < 0 && onArm.data[i]) {
+        claims.upper.data[i] = LIMIT;
+        claims.lower.data[i] = -LIMIT;
+        continue;
+      }
+      const down = spine.down(x, y);
+      const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
+      // An arm cuts off a corner of the top, to which the other prompt then answers as much.
+      const isCorner =
+        byArm.data[i] && down < start - 0.03 && Math.min(below, top.data[i] + 2) > -2.5;
+      if (isCorner && legColours[bins[i]] < RARE && Math.max(skin.data[i], -outline.data[i]) < 0) {
+        claims.upper.data[i] = Math.max(2, limit(top.data[i]));
+        claims.lower.data[i] = -LIMIT;
+        continue;
+      }
+      // A tan top's prompt takes in the hands and the neck too.
+      const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
+      const over = isFree ? Math.max(own, sleeve) : own;
+      const isOpen = over * below > 0 || (down > waist && over > 0 && over < 2 && below > -2);
+      const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), up, most) : 0;
+      const isOnHead = down < 0.1 && head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
+      claims.upper.data[i] =
+        down > LEVEL.lowestTop || isOnHead ? RULED_OUT : limit(over) - Math.max(lean, 0);
+      claims.lower.data[i] =
+        down < LEVEL.highestWaistband ? RULED_OUT : limit(below) + Math.min(lean, 0);
     }
-    const down = spine.down(x, y);
-    const isFree = Math.max(skin.data[i], hair.data[i], below, -outline.data[i]) < 0;
-    // An arm cuts off a corner of the top, to which the other prompt then answers as much.
-    const isCorner =
-      byArm.data[i] && down < start - 0.03 && Math.min(below, top.data[i] + 2) > -2.5;
-    if (isCorner && legColours[bins[i]] < RARE && Math.max(skin.data[i], -outline.data[i]) < 0) {
-      claims.upper.data[i] = Math.max(2, limit(top.data[i]));
-      claims.lower.data[i] = -LIMIT;
-      return;
-    }
-    // A tan top's prompt takes in the hands and the neck too.
-    const own = hasTanTop ? Math.min(top.data[i], -skin.data[i]) : top.data[i];
-    const over = isFree ? Math.max(own, sleeve) : own;
-    const isOpen = over * below > 0 || (down > waist && over > 0 && over < 2 && below > -2);
-    const lean = isOpen ? clamp(LEAN.perSpine * (down - waist), up, most) : 0;
-    const isOnHead = head.down(x, y) < 1 && Math.abs(head.across(x, y)) < 1.4;
-    claims.upper.data[i] =
-      down > LEVEL.lowestTop || isOnHead ? RULED_OUT : limit(over) - Math.max(lean, 0);
-    claims.lower.data[i] =
-      down < LEVEL.highestWaistband ? RULED_OUT : limit(below) + Math.min(lean, 0);
-  });
+  }
   return claims;
 }
 

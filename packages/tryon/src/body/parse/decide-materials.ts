@@ -6,7 +6,7 @@ import { distanceTo } from '../../raster/distance.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { type LabPlanes, toLab } from '../../raster/lab.ts';
 import { erode } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Field, Mask, Size } from '../../raster/types.ts';
 import { openArmGaps } from './arm-gaps.ts';
 import { claimsOf, reachOf } from './claims.ts';
@@ -41,16 +41,18 @@ const FURTHEST = 0.6;
 /** Pixels that one material alone claims. */
 function sureLabels(scene: Scene, claims: Field[], reach: Mask): Mask {
   const labels = newMask(scene);
-  eachCovered(reach, (i) => {
-    let sure: number = UNDECIDED;
-    let claimants = 0;
-    for (let k = 0; k < claims.length; k++) {
-      if (claims[k].data[i] > 0) claimants++;
-      if (claims[k].data[i] > 1.5) sure = k;
+  for (const { y, from, to } of runsOf(reach)) {
+    for (let x = from, i = y * reach.width + from; x < to; x++, i++) {
+      let sure: number = UNDECIDED;
+      let claimants = 0;
+      for (let k = 0; k < claims.length; k++) {
+        if (claims[k].data[i] > 0) claimants++;
+        if (claims[k].data[i] > 1.5) sure = k;
+      }
+      const isDoubtful = sure === Material.Background && scene.outline.data[i] > 0;
+      labels.data[i] = claimants === 1 && !isDoubtful ? sure : UNDECIDED;
     }
-    const isDoubtful = sure === Material.Background && scene.outline.data[i] > 0;
-    labels.data[i] = claimants === 1 && !isDoubtful ? sure : UNDECIDED;
-  });
+  }
   return labels;
 }
 
@@ -122,8 +124,8 @@ function favourBackdrop(
 /** Gives the pixels within `reach` their best material. In place. */
 function labelBest(labels: Mask, scores: (Score | undefined)[], reach: Mask): void {
   const best = absent(reach, -Infinity).data;
-  scores.forEach((score, material) => {
-    if (!score) return;
+  for (const [material, score] of scores.entries()) {
+    if (!score) continue;
     const { box, values } = score;
     for (let y = 0, at = 0; y < box.height; y++) {
       for (
@@ -136,7 +138,7 @@ function labelBest(labels: Mask, scores: (Score | undefined)[], reach: Mask): vo
         labels.data[i] = material;
       }
     }
-  });
+  }
 }
 
 /** One score less another. */

@@ -2,7 +2,7 @@ import { type Point, point, SIDES } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, frontArm, headAxes, legBones, middle, spineAxes } from '../skeleton.ts';
 import { ARM_REGION, Region } from '../types.ts';
@@ -91,32 +91,35 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
   const regions = newMask(scene);
   for (let i = 0; i < regions.data.length; i++)
     regions.data[i] = REGION_OF_MATERIAL[materials.data[i]];
-  eachCovered(maskOfLabels(materials, Material.Skin), (i, x, y) => {
-    const at = point(x, y);
-    let least = Infinity;
-    const isArm =
-      Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
-      spine.down(at.x, at.y) > 0.25 &&
-      byArm.data[i] > 0;
-    for (const { region, bones, radius, claim, isUnderArms } of parts) {
-      if (isArm && (isUnderArms || (region === Region.LegSkin && onArm.data[i]))) continue;
-      const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
-      const nearest = nearestOn(bones, at);
-      // Skin at the root of a limb that no prompt gave to it is a neighbour's.
-      const isAtRoot =
-        region === Region.LegSkin
-          ? nearest.index < 0.35
-          : region !== Region.TorsoSkin &&
-            nearest.index < 0.1 &&
-            nearest.distance > RADIUS.arm * span;
-      if (isAtRoot && claim.data[i] < 0) continue;
-      const cost = nearest.distance / span - radius - bonus;
-      if (cost >= least) continue;
-      least = cost;
-      regions.data[i] = region;
+  for (const { y, from, to } of runsOf(maskOfLabels(materials, Material.Skin))) {
+    for (let x = from, i = y * scene.width + from; x < to; x++, i++) {
+      const at = point(x, y);
+      let least = Infinity;
+      const isArm =
+        Math.max(bareArms.left.data[i], bareArms.right.data[i]) > Math.max(0, face.data[i]) &&
+        spine.down(at.x, at.y) > 0.25 &&
+        byArm.data[i] > 0;
+      for (const { region, bones, radius, claim, isUnderArms } of parts) {
+        if (isArm && (isUnderArms || (region === Region.LegSkin && onArm.data[i]))) continue;
+        if (claim.data[i] < -1.5 && least < -radius) continue;
+        const bonus = CLAIM_BONUS * smoothstep(-1.5, 1.5, claim.data[i]);
+        const nearest = nearestOn(bones, at);
+        // Skin at the root of a limb that no prompt gave to it is a neighbour's.
+        const isAtRoot =
+          region === Region.LegSkin
+            ? nearest.index < 0.35
+            : region !== Region.TorsoSkin &&
+              nearest.index < 0.1 &&
+              nearest.distance > RADIUS.arm * span;
+        if (isAtRoot && claim.data[i] < 0) continue;
+        const cost = nearest.distance / span - radius - bonus;
+        if (cost >= least) continue;
+        least = cost;
+        regions.data[i] = region;
+      }
+      if (regions.data[i] === Region.TorsoSkin && isFace(at)) regions.data[i] = Region.Face;
     }
-    if (regions.data[i] === Region.TorsoSkin && isFace(at)) regions.data[i] = Region.Face;
-  });
+  }
   partArms(scene, regions);
   if (evidence.hasTanTop) runClothToEdge(scene, regions);
   return regions;

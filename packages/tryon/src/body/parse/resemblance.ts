@@ -2,7 +2,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import type { Features } from '../../models/sam.ts';
 import { newField } from '../../raster/create.ts';
 import { sample } from '../../raster/resample.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import type { Scene } from './scene.ts';
 
@@ -65,17 +65,20 @@ export function resemblance(scene: Scene, among: Mask, like: Where, unlike: Wher
   const cells = newField(size);
   cells.data.fill(NaN);
   const result = newField(scene);
-  eachCovered(among, (i, x, y) => {
-    const across = clamp((x + 0.5) / step - 0.5, 0, size.width - 1.001);
-    const down = clamp((y + 0.5) / step - 0.5, 0, size.height - 1.001);
-    for (let corner = 0; corner < 4; corner++) {
-      const column = (across | 0) + (corner & 1);
-      const row = (down | 0) + (corner >> 1);
-      const cell = row * size.width + column;
-      if (Number.isNaN(cells.data[cell]))
-        cells.data[cell] = start + weightedSum(features, weights, row * features.columns + column);
+  for (const { y, from, to } of runsOf(among)) {
+    for (let x = from, i = y * among.width + from; x < to; x++, i++) {
+      const across = clamp((x + 0.5) / step - 0.5, 0, size.width - 1.001);
+      const down = clamp((y + 0.5) / step - 0.5, 0, size.height - 1.001);
+      for (let corner = 0; corner < 4; corner++) {
+        const column = (across | 0) + (corner & 1);
+        const row = (down | 0) + (corner >> 1);
+        const cell = row * size.width + column;
+        if (Number.isNaN(cells.data[cell]))
+          cells.data[cell] =
+            start + weightedSum(features, weights, row * features.columns + column);
+      }
+      result.data[i] = sample(cells, across, down);
     }
-    result.data[i] = sample(cells, across, down);
-  });
+  }
   return result;
 }

@@ -2,7 +2,8 @@ import { SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { boxBlur } from '../../raster/blur.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import type { LabPlanes } from '../../raster/lab.ts';
+import { runsOf } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
 import { armBones, headAxes, legBones, middle } from '../skeleton.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -24,23 +25,29 @@ const REACH = { neck: 0.2, onArm: 0.15, arm: 0.25, hips: 0.33 };
 /** In head units below the eyes. */
 const CHIN = 1.75;
 
+/** What is known of where skin may be, and of its colour. `hips` and `feet` are pixel indices. */
+interface Search extends Record<'onNeck' | 'onArm' | 'byArm' | 'byThigh', Mask> {
+  colours: LabPlanes;
+  evidence: Evidence;
+  likeness: Float32Array;
+  unlikeCloth: Float32Array;
+  faceL: number;
+  reddest: number;
+  bluest: number;
+  hips: number;
+  feet: number;
+}
+
 /** Where no prompt saw skin and none is to be expected, so that its colour there is cloth's. */
-function coveredTest(scene: Scene, { face, lower, hasTanTop }: Evidence, byArm: Mask) {
-  const { pose, width } = scene;
-  const head = headAxes(pose);
-  const onNeck = nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck);
-  const isOnCollar = (i: number) => head.down(i % width, i / width) > CHIN && !onNeck.data[i];
-  const thighs = SIDES.map((side) => [0, 0.5].map((at) => atIndex(legBones(pose, side), at)));
-  const byThigh = nearBones(scene, thighs, REACH.hips);
-  const hips = middle(pose.hip).y * width;
-  return (i: number, limbs: number) => {
-    const seen = Math.max(limbs, face.data[i]);
-    if (hasTanTop && limbs < -2 && (seen < -2 || isOnCollar(i))) return true;
-    return (
-      (seen < -1 && lower.data[i] > -1 && byArm.data[i] > 0) ||
-      (seen < -3 && i > hips && byThigh.data[i] > 0)
-    );
-  };
+function isCovered(search: Search, i: number, limbs: number, down: number): boolean {
+  const { evidence, onNeck, byArm, byThigh, hips } = search;
+  const seen = Math.max(limbs, evidence.face.data[i]);
+  const isOnCollar = down > CHIN && !onNeck.data[i];
+  if (evidence.hasTanTop && limbs < -2 && (seen < -2 || isOnCollar)) return true;
+  return (
+    (seen < -1 && evidence.lower.data[i] > -1 && byArm.data[i] > 0) ||
+    (seen < -3 && i > hips && byThigh.data[i] > 0)
+  );
 }
 
 /** The claim of an arm that its prompt missed. */
@@ -63,56 +70,60 @@ function isMissedArm(
   );
 }
 
+/** `down` is in head units. */
+function claimAt(search: Search, i: number, down: number): number {
+  const { evidence, likeness, unlikeCloth, onArm, byArm, faceL, reddest, bluest, feet } = search;
+  const { face, shoes, bareLegs, bareArms } = evidence;
+  const { l, a, b } = search.colours;
+  const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
+  const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
+  if (limbs < MISSED && onArm.data[i] && isMissedArm(evidence, i)) return MISSED;
+  if (isCovered(search, i, limbs, down)) return RULED_OUT;
+  const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
+  if (isTanCloth && face.data[i] < 0) {
+    // A tan top's prompt may have taken the hand, whose colour then counts as the top's.
+    if (limbs > 0 && evidence.hasTanTop && evidence.top.data[i] > 0) return limit(limbs);
+    if (limbs > 2) return 0;
+    return limbs > -2 || byArm.data[i] ? -LIMIT : RULED_OUT;
+  }
+  if ((a.data[i] > reddest || b.data[i] < bluest) && face.data[i] < 0) return RULED_OUT;
+  const claim = limit(Math.max(face.data[i], limbs));
+  if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
+  const isBlack = l.data[i] < BLACK * faceL && a.data[i] < 2;
+  const isDeepShade =
+    arms > 0 && !isBlack && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
+  // Brows, lips and a beard are part of the face whatever their colour.
+  const isFace = down < (face.data[i] > 0.5 ? CHIN : 1);
+  if (isDeepShade || isFace) return claim;
+  return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.1, likeness[i])));
+}
+
 /** A prompt for skin readily takes in a collar, a cuff or a lock of hair, so colour has a veto. */
 export function skinClaim(scene: Scene, evidence: Evidence, reach: Mask): Field {
-  const { pose, span, width } = scene;
-  const { face, shoes, bareLegs, bareArms } = evidence;
-  const { l, a, b } = scene.colours;
+  const { pose, span, width, colours } = scene;
   const head = headAxes(pose);
-  const [likeness, unlikeCloth] = [evidence.likeness, evidence.skin].map(
-    (field) => boxBlur(field, 1).data,
-  );
   const [faceL, faceA, faceB] = faceColour(scene);
-  const reddest = Math.max(REDDEST.least, REDDEST.ofFace * faceA);
-  const bluest = Math.min(BLUEST.most, faceB - BLUEST.belowFace);
-  const byArm = nearBones(
-    scene,
-    SIDES.map((side) => armBones(pose, side)),
-    REACH.arm,
-  );
-  const onArm = nearBones(
-    scene,
-    SIDES.map((side) => armBones(pose, side)),
-    REACH.onArm,
-  );
-  const isCovered = coveredTest(scene, evidence, byArm);
-  const feet = (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width;
-  const claimAt = (i: number) => {
-    const arms = Math.max(bareArms.left.data[i], bareArms.right.data[i]);
-    const limbs = shoes.data[i] > 0 && i > feet ? arms : Math.max(arms, bareLegs.data[i]);
-    if (limbs < MISSED && onArm.data[i] && isMissedArm(evidence, i)) return MISSED;
-    if (isCovered(i, limbs)) return RULED_OUT;
-    const isTanCloth = likeness[i] > 0.3 && unlikeCloth[i] < 0.15 * likeness[i];
-    if (isTanCloth && face.data[i] < 0) {
-      // A tan top's prompt may have taken the hand, whose colour then counts as the top's.
-      if (limbs > 0 && evidence.hasTanTop && evidence.top.data[i] > 0) return limit(limbs);
-      if (limbs > 2) return 0;
-      return limbs > -2 || byArm.data[i] ? -LIMIT : RULED_OUT;
-    }
-    if ((a.data[i] > reddest || b.data[i] < bluest) && face.data[i] < 0) return RULED_OUT;
-    const claim = limit(Math.max(face.data[i], limbs));
-    if (claim <= -LIMIT && likeness[i] > 0.15) return claim;
-    const isBlack = l.data[i] < BLACK * faceL && a.data[i] < 2;
-    const isDeepShade =
-      arms > 0 && !isBlack && l.data[i] < SHADE_LIGHTNESS && b.data[i] > -2 && a.data[i] < 26;
-    // Brows, lips and a beard are part of the face whatever their colour.
-    const isFace = head.down(i % width, i / width) < (face.data[i] > 0.5 ? CHIN : 1);
-    if (isDeepShade || isFace) return claim;
-    return Math.min(claim, mix(-1.5 * LIMIT, LIMIT, smoothstep(0, 0.1, likeness[i])));
+  const arms = SIDES.map((side) => armBones(pose, side));
+  const thighs = SIDES.map((side) => [0, 0.5].map((at) => atIndex(legBones(pose, side), at)));
+  const search: Search = {
+    colours,
+    evidence,
+    likeness: boxBlur(evidence.likeness, 1).data,
+    unlikeCloth: boxBlur(evidence.skin, 1).data,
+    faceL,
+    reddest: Math.max(REDDEST.least, REDDEST.ofFace * faceA),
+    bluest: Math.min(BLUEST.most, faceB - BLUEST.belowFace),
+    onNeck: nearBones(scene, [[middle(pose.ear), middle(pose.shoulder)]], REACH.neck),
+    onArm: nearBones(scene, arms, REACH.onArm),
+    byArm: nearBones(scene, arms, REACH.arm),
+    byThigh: nearBones(scene, thighs, REACH.hips),
+    hips: middle(pose.hip).y * width,
+    feet: (Math.min(pose.ankle.left.y, pose.ankle.right.y) - 0.2 * span) * width,
   };
   const claims = absent(scene, RULED_OUT);
-  eachCovered(reach, (i) => {
-    claims.data[i] = claimAt(i);
-  });
+  for (const { y, from, to } of runsOf(reach)) {
+    for (let x = from, i = y * width + from; x < to; x++, i++)
+      claims.data[i] = claimAt(search, i, head.down(x, y));
+  }
   return claims;
 }

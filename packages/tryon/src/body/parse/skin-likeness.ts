@@ -3,11 +3,11 @@ import { median, steps } from '../../geometry/series.ts';
 import { area, newField } from '../../raster/create.ts';
 import type { Lab, LabPlanes } from '../../raster/lab.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
-import { eachCovered } from '../../raster/runs.ts';
+import { runsOf } from '../../raster/runs.ts';
 import { above, intersection } from '../../raster/sets.ts';
 import type { Field } from '../../raster/types.ts';
 import { headAxes } from '../skeleton.ts';
-import { paletteOf } from './palette.ts';
+import { overlap, paletteOf } from './palette.ts';
 import { resemblance } from './resemblance.ts';
 import type { Scene } from './scene.ts';
 
@@ -70,16 +70,18 @@ export function unlikeCloth(
   isCloth: (index: number) => boolean,
 ): Field {
   const cloth = paletteOf(scene.bins, isCloth);
-  if (!scene.bins.some((bin) => cloth[bin])) return likeness;
+  if (overlap(cloth, cloth) === 0) return likeness;
   const alike = above(likeness, 0.02);
   const look = resemblance(scene, alike, (i) => face.data[i] > 1, isCloth);
   const skin = newField(scene);
   // The look is coarse, so it only has a say on colours that the garment has too.
-  eachCovered(alike, (i) => {
-    const shared = cloth[scene.bins[i]] / EVEN_SHARE;
-    const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
-    skin.data[i] = (likeness.data[i] * byLook) / (1 + shared * shared);
-  });
+  for (const { y, from, to } of runsOf(alike)) {
+    for (let x = from, i = y * scene.width + from; x < to; x++, i++) {
+      const shared = cloth[scene.bins[i]] / EVEN_SHARE;
+      const byLook = mix(1, smoothstep(0.25, 0.6, look.data[i]), Math.min(1, 0.3 + 10 * shared));
+      skin.data[i] = (likeness.data[i] * byLook) / (1 + shared * shared);
+    }
+  }
   return skin;
 }
 
