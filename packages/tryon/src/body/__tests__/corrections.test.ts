@@ -9,6 +9,7 @@ import { absent } from '../parse/logits.ts';
 import { reclaimLostCorners } from '../parse/lost-corners.ts';
 import { Material, MATERIALS } from '../parse/material.ts';
 import { partArms } from '../parse/part-arms.ts';
+import { claimRestingFingers } from '../parse/resting-fingers.ts';
 import { settleHem } from '../parse/settle-hem.ts';
 import { findSkinLobes, runClothToEdge } from '../parse/skin-lobes.ts';
 import { smoothArms } from '../parse/smooth-arms.ts';
@@ -192,4 +193,18 @@ it('evens out a wavering line between an arm and the top', () => {
   ]);
   smoothArms(labels, scene.pose, 200);
   expect([at(labels, 61, 81), at(labels, 62, 81)]).toEqual([Region.LeftArm, Region.UpperCloth]);
+});
+
+it('gives a hand its fingers where they rest on the other arm', () => {
+  const lines = [54, 58, 62, 66].map((x) => [x, 72, 1, 14, [120, 80, 55], Region.LeftArm]);
+  const { scene, labels } = sceneOf([[48, 50, 24, 60, SKIN, Region.LeftArm], ...lines], {
+    wrist: pair([120, 104], [72, 100, 0.1]),
+    knuckles: pair([130, 100], [62, 92]),
+  });
+  claimRestingFingers(scene, labels);
+  expect([at(labels, 60, 74), at(labels, 60, 60), at(labels, 55, 104)]).toEqual([
+    Region.RightArm,
+    Region.LeftArm,
+    Region.LeftArm,
+  ]);
 });

@@ -10,6 +10,7 @@ import type { Evidence } from './gather-evidence.ts';
 import { Material } from './material.ts';
 import { nearBones } from './near-bones.ts';
 import { partArms } from './part-arms.ts';
+import { claimRestingFingers } from './resting-fingers.ts';
 import type { Scene } from './scene.ts';
 import { runClothToEdge } from './skin-lobes.ts';
 
@@ -121,6 +122,7 @@ export function nameRegions(scene: Scene, materials: Mask, evidence: Evidence): 
     }
   }
   partArms(scene, regions);
+  claimRestingFingers(scene, regions);
   if (evidence.hasTanTop) runClothToEdge(scene, regions);
   return regions;
 }

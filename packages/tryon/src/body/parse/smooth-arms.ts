@@ -13,7 +13,7 @@ import { ARM_REGION, type Pose, Region } from '../types.ts';
 const VOTE_REACH = 0.028;
 const MOST_SHIFT = 0.012;
 /** In spans from the knuckles: fingers are not smooth. */
-const HAND = 0.24;
+const HAND = 0.35;
 
 /** Of 49 places round a pixel, how many more are the arm than the top. */
 function leadAt(
