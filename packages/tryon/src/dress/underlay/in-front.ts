@@ -1,5 +1,5 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
-import { ARM_REGION, Region } from '../../body/types.ts';
+import { ARM_REGION, isArm, Region } from '../../body/types.ts';
 import { forBothSides, type Point, point, type Side, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { newMask } from '../../raster/create.ts';
@@ -50,12 +50,19 @@ function overTest({ body, figure, cover }: UnderlayRequest, bare: BareArm) {
   // The shadow that a forearm casts on tan trousers passes for a part of it.
   const isLowerCloth = (x: number, y: number) => {
     const colour = colourOf(body.photo, y * cover.width + x);
-    const isBeside = [-1, 1].some(
-      (sign) =>
-        regionAt(body, point(x + sign * ON_LOWER * body.span, y + ON_LOWER * body.span)) ===
-        Region.LowerCloth,
-    );
-    return isBeside && colour[0] < SHADED * body.skinTone[0];
+    const isBeside = [-1, 1].some((sign) => {
+      const beside = point(x + sign * ON_LOWER * body.span, y + ON_LOWER * body.span);
+      // A shadow is darker than the cloth that it falls on.
+      return (
+        regionAt(body, beside) === Region.LowerCloth &&
+        colourOf(body.photo, indexAt(cover, beside))[0] > colour[0]
+      );
+    });
+    const shaded = SHADED * body.skinTone[0];
+    if (!isBeside || colour[0] >= shaded) return false;
+    // With lit skin below it, this is the crease between two forearms.
+    const below = point(x, y + (ON_LOWER / 2) * body.span);
+    return !isArm(regionAt(body, below)) || colourOf(body.photo, indexAt(cover, below))[0] < shaded;
   };
   const showsAt = new Map<number, boolean>();
   // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
