@@ -20,6 +20,8 @@ import { Fate } from './worn/sort-worn.ts';
 /** A forearm's shadow has at most this share of the skin's red, and in spans, lies this near the lower garment. */
 const SHADED = 0.72;
 const ON_LOWER = 0.06;
+/** Within `depth` spans of an arm's edge, up `to` a position, what is this much `bluer` than skin is a speck of backdrop. */
+const RIM = { depth: 0.02, to: 1.7, bluer: 75 };
 /** In spans: how far down the arm its sleeve is looked for. */
 const CUFF_SEARCH = [0.03, 0.07, 0.12];
 /** Out of 255: a blurred edge counts from half covered on, which draws it in by a pixel. */
@@ -64,6 +66,8 @@ function overTest({ body, figure, cover }: UnderlayRequest, bare: BareArm) {
     const below = point(x, y + (ON_LOWER / 2) * body.span);
     return !isArm(regionAt(body, below)) || colourOf(body.photo, indexAt(cover, below))[0] < shaded;
   };
+  const isGlint = (x: number, y: number) =>
+    colourOf(body.photo, y * cover.width + x)[2] > body.skinTone[2] + RIM.bluer;
   const showsAt = new Map<number, boolean>();
   // An arm that only peeps out from behind the trunk is lost where the new cloth reaches past it.
   const showsBeside = (p: Point, position: number) => {
@@ -75,6 +79,8 @@ function overTest({ body, figure, cover }: UnderlayRequest, bare: BareArm) {
     const place = placeOf(x, y);
     if (!isBelowArmhole(place)) return false;
     if (place.depth < 1 && place.position < WRIST && isLowerCloth(x, y)) return false;
+    if (place.depth < RIM.depth * body.span && place.position < RIM.to && isGlint(x, y))
+      return false;
     if (!isHalfHidden || place.position > 2) return true;
     const slice = Math.round(place.position * body.span);
     if (!showsAt.has(slice)) showsAt.set(slice, showsBeside(point(x, y), place.position));

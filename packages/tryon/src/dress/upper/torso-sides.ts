@@ -7,6 +7,7 @@ import { SIGN } from '../figure/probe.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import { SIDE_ON } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
+import { intoArmpit } from './armhole.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import type { Hang } from './hang.ts';
 import type { ShoulderOutline } from './top-edge.ts';
@@ -78,10 +79,12 @@ function onShoulder({ outline, flat }: SideRequest, side: Side, atArmpit: number
 
 /** Gives a function that tells how far from the spine one side of a row of the flat-lay lands. */
 export function hangSide(request: SideRequest, side: Side): (y: number) => number {
-  const { flat, figure } = request;
-  const reaches = belowArmpit(request, side);
-  const top = onShoulder(request, side, reaches[0]);
+  const { flat, figure, hang, span } = request;
   const armpitY = flat.armpitY[side];
+  const hung = belowArmpit(request, side);
+  const top = onShoulder(request, side, hung[0]);
+  const depths = steps(armpitY, flat.hemY, ROWS).map(hang.depthAt);
+  const reaches = flat.hasSleeves ? hung : intoArmpit(figure, side, span, hung, depths);
   return (y) => {
     if (y >= armpitY) return valueAt(reaches, ((y - armpitY) / (flat.hemY - armpitY)) * (ROWS - 1));
     // Seen from the side, the back is rounded, and no sleeve covers it.
