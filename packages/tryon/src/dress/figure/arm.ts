@@ -7,11 +7,11 @@ import { findPocket, isTucked, showsKnuckles } from './hand.ts';
 import type { Bones } from './limb.ts';
 import { peepsOut } from './peeping.ts';
 import { OUT_OF_FRAME, regionAt, SIGN } from './probe.ts';
-import { FAR_TURN, SIDE_ON, sideOnness } from './turn.ts';
+import { SIDE_ON, sideOnness } from './turn.ts';
 import type { Arm } from './types.ts';
 
 /** The far upper arm is behind the chest once the body is turned this much. */
-const HIDING_TURN = 0.42;
+const FAR_TURN = 0.35;
 /** In spans: how far out an elbow stands from a hand on the hip. */
 const AKIMBO = 0.35;
 const SKIN = [Region.LeftArm, Region.RightArm];
@@ -71,7 +71,7 @@ export function measureArms(body: Body, turn: number, likelyGirth: number): Pair
     showsHand: showsHand(body, side, bones[side].joints),
     endsInPocket: pockets[side] !== undefined,
     isTucked: isTucked(body, side),
-    isFar: SIGN[side] * turn > HIDING_TURN,
+    isFar: SIGN[side] * turn > FAR_TURN,
     isBehind: !pockets[side] && isBehind(body, side, bones[side].joints, SIGN[side] * turn),
     peepsOut: peepsOut(body, bones[side], side),
   }));

@@ -29,7 +29,8 @@ export interface Width {
 function armBehind(body: Body, arm: Arm, side: Side, edge: Point): number {
   const { index, distance } = nearestOn(arm.joints, edge);
   const isBeside = index > body.wornSleeve[side] && distance < ALONG_EDGE * body.span;
-  if (!arm.peepsOut || !isBeside) return 0;
+  // A far arm is behind the body, however loose the top.
+  if (!arm.peepsOut || arm.isFar || !isBeside) return 0;
   return hiddenRadii(body, arm, side, index) * usualArmRadius(index) * body.span;
 }
 

@@ -7,7 +7,7 @@ import { mostReach, usualReach } from './build.ts';
 import { locate } from './limb.ts';
 import { trimLooseTop, type Width } from './loose-top.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom } from './probe.ts';
-import { FAR_TURN, SIDE_ON } from './turn.ts';
+import { SIDE_ON } from './turn.ts';
 import type { Arm, Row } from './types.ts';
 
 /** The trunk runs on this many spans beneath an arm that hides its edge. */
@@ -18,6 +18,10 @@ const PEEPING_ARM = 0.16;
 const WRIST = 0.15;
 /** On the far side the trunk hides the arm, so it is as wide as it looks, or this share of the model. */
 const FAR_SIDE = 0.8;
+/** A far arm whose worn `sleeve` is shorter than this holds the cloth in down `to` this position. */
+const HELD = { sleeve: 1.3, to: 0.75 };
+/** In spans: less of a far forearm than this is a sliver, and is better covered. */
+const SLIVER = 0.05;
 /** Below the crotch the legs may part, so background no longer ends a slice. */
 const LEVEL = { ribs: -0.52, waist: -0.45, crotch: 0.1 };
 
@@ -110,8 +114,11 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
     );
     const beyond = stepFrom(centre, across, SIGN[side] * most);
     if (skin > 2 && most - least < PEEPING_ARM * span) {
-      const isHand = locate(arms[side], beyond).position >= 2;
-      const { isBehind, showsHand, joints } = arms[side];
+      const { position } = locate(arms[side], beyond);
+      const { isBehind, isFar, showsHand, joints } = arms[side];
+      if (isFar && position > 1 && most - least < SLIVER * span)
+        return { reach: most, room: Infinity };
+      const isHand = position >= 2;
       const isPastWrist = isHand && distance(beyond, joints[2]) > WRIST * span;
       if (isPastWrist && isBehind && !showsHand) return { reach: most, room: Infinity };
       return isHand
@@ -127,9 +134,14 @@ export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row
       ? Math.max(least, FAR_SIDE * modelAt(level))
       : Math.max(least + beneath, modelAt(level));
     const reach = Math.min(most, guess);
-    // A far upper arm holds the cloth in, which would otherwise hide it or stand out beyond it.
+    // A far upper arm holds the cloth in, or nothing of it would show.
     const { position, radii } = locate(arms[side], edge);
-    const isHeld = SIGN[side] * turn > FAR_TURN && !isSideOn && position < 1 && radii < 1;
+    const isHeld =
+      !isSideOn &&
+      arms[side].isFar &&
+      body.wornSleeve[side] < HELD.sleeve &&
+      position < HELD.to &&
+      radii < 1;
     return { reach, room: isHeld ? reach : Infinity };
   });
 

@@ -6,8 +6,6 @@ import { clamp, smoothstep } from '../../geometry/scalar.ts';
 const DEPTH_TRUST = 0.5;
 /** A chest is about this deep for its width. */
 const CHEST_THICKNESS = 0.75;
-/** Past this turn, one arm is the far one. */
-export const FAR_TURN = 0.35;
 /** Past this turn, the arms lie over the trunk and not beside it, so the outline is the trunk's. */
 export const SIDE_ON = 0.8;
 

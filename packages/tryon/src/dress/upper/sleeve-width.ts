@@ -13,6 +13,8 @@ const MOST_SLACK = { arm: 0.055, cuff: 0.015, bell: 0.15 };
 const FLARE = { cuff: 0.85, bell: 1.35 };
 /** This share of a loose sleeve's slack moves to whichever edge is lower. */
 const DROOP = 0.7;
+/** Of a far sleeve's slack, only this share shows beside the trunk. */
+const FAR_SLACK = 0.5;
 /** The widest part of the upper arm. */
 const BICEPS = 0.25;
 
@@ -45,7 +47,7 @@ export function sleeveWidth(
     );
     const lower = (edge === 'outer' ? 1 : -1) * frameAt(arm, position).out.y;
     // Cloth lies close on the shoulder, and stands off further down.
-    const free = smoothstep(-0.15, 0.7, position);
+    const free = smoothstep(-0.15, 0.7, position) * (arm.isFar ? FAR_SLACK : 1);
     // A short sleeve hangs straight from the widest part of the arm; it does not close in again.
     const isHanging = end <= 1 && edge === 'outer' && position > BICEPS;
     const reach = Math.max(

@@ -26,9 +26,9 @@ const LIFT = { pale: 0.92, dark: 1.08, byHands: 1.3 };
 const FLOOR = 0.1;
 /** Skin is uneven by a share of `light`, in patches of each size `along` the leg and `across` it. */
 const PATCHES = [
-  { along: 0.13, across: 0.6, light: 0.07 },
-  { along: 0.045, across: 0.22, light: 0.08 },
-  { along: 0.02, across: 0.12, light: 0.06 },
+  { along: 0.13, across: 0.6, light: 0.04 },
+  { along: 0.045, across: 0.22, light: 0.04 },
+  { along: 0.02, across: 0.12, light: 0.045 },
 ];
 /** Hair takes this share of the `light` from the shins, in streaks of the given size that `slant` round the leg. */
 const HAIR = { light: 0.21, along: 0.028, across: 0.09, slant: 2.5 };
