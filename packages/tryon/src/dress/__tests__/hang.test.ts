@@ -127,3 +127,13 @@ it('does not take a baggy short sleeve for a thick arm', () => {
   const [usual, loose] = [plain, baggy].map((body) => radiusAt(measureFigure(body).arms.left, 0.5));
   expect(loose / usual).toBeLessThan(1.2);
 });
+
+it('draws an armhole in to the crease of an arm that hangs over the trunk, and no lower row', () => {
+  const garment = dummyGarment({ sleeve: 'none' });
+  const sideAt = (raise, y) => {
+    const rows = fitOn(dummyBody({ raise, halfWidth: 54, wornSleeve: 0 }), garment).pieces[0].mesh;
+    return 240 - rows.find(([{ from }]) => from.y >= y)[1].to.x;
+  };
+  expect(sideAt(0, 84)).toBeLessThan(sideAt(1.2, 84) - 6);
+  expect(sideAt(0, 215)).toBeGreaterThan(sideAt(0, 84) + 6);
+});

@@ -33,7 +33,7 @@ export const ARM: Anatomy = {
   marks: [
     // The deltoid, and the dip below it.
     { at: [0.14, 0.25], size: [0.22, 0.65], slant: 0.6, height: 0.1, flush: 0.2 },
-    { at: [0.42, 0.2], size: [0.1, 0.4], slant: 3, height: -0.035, shade: 0.035 },
+    { at: [0.42, 0.2], size: [0.1, 0.4], slant: 3, height: -0.03, shade: 0.025 },
     // The shoulder is nearest to the light.
     { at: [0.05, 0.2], size: [0.22, 0.9], shade: -0.1 },
     // The biceps, and the groove between it and the triceps.
@@ -43,6 +43,8 @@ export const ARM: Anatomy = {
     { at: [0.97, -0.15], size: [0.08, 0.4], height: -0.12, shade: 0.16, flush: -0.6 },
     { at: [1, -0.25], size: [0.014, 0.42], slant: -9, shade: 0.28 },
     { at: [1.02, 0.9], size: [0.11, 0.45], shade: 0.27, flush: 1.8 },
+    // The skin all round the elbow is darker and redder.
+    { at: [1, 0], size: [0.13, 3], shade: 0.1, flush: 1 },
     // The forearm's two bundles, the groove between them, and the wrist bone.
     { at: [1.18, 0.35], size: [0.18, 0.42], slant: -1.2, height: 0.14 },
     { at: [1.28, -0.5], size: [0.22, 0.4], height: 0.07, shade: -0.06, flush: -1 },

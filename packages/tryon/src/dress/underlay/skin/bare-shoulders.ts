@@ -64,7 +64,7 @@ const BONES = { lean: 1, stout: 1.2, least: 0.55, step: 0.004, hollow: 32 };
 /** Face and neck are often in shadow, so the arms have this much more say in the chest's light. */
 const BY_ARMS = 0.5;
 /** The chest faces the lamp more squarely than a limb does, and would glow in a limb's light. */
-const CHEST_LIGHT = 0.88;
+const CHEST_LIGHT = 0.97;
 /** The shadow of face and hair: its darkest, and in spans, its softness and how far it falls. */
 const HEAD_SHADOW = { depth: 0.52, softness: 0.05, drop: 0.05, aside: 0.05 };
 

@@ -132,11 +132,9 @@ function corrected(
   row: number,
 ) {
   if (!paint) return undefined;
-  // A highlight on the real neck must not bleach the chest below it.
-  const headroom = Math.max(0, brightest / paint.colour[1] - 1) + 1e-3;
-  const wanted = sample(gains[1], column, row);
-  const light =
-    wanted > 0 && paint.limb === undefined ? headroom * Math.tanh(wanted / headroom) : wanted;
+  // A highlight on the real skin must not bleach the paint all round it.
+  const headroom = Math.max(0, brightest / (paint.colour[1] + 1) - 1);
+  const light = Math.min(sample(gains[1], column, row), headroom);
   for (let k = 0; k < 3; k++) {
     const hue = k === 1 ? 0 : sample(gains[k], column, row);
     paint.colour[k] *= 1 + (1 - paint.clothed) * (WITH_LIGHT[k] * light + hue);

@@ -22,7 +22,7 @@ const FILL = { falloff: [0, 1, 2], share: [0.6, 0.5, 0.4] };
 /** The red of dark and of pale skin, as shares of that of white cloth in the same light. */
 const TONES = { dark: 0.53, pale: 0.9 };
 /** Skin that faces the key has a sheen, faint if it is pale and strong if dark. */
-const SHEEN = { pale: 0.2, dark: 0.45 };
+const SHEEN = { pale: 0.06, dark: 0.45 };
 /**
  * What skin mirrors is grey, of this `level` to its green if it is pale and if it is dark. All skin
  * mirrors so much at its rim, and dark skin so much where it faces the key.
