@@ -7,6 +7,7 @@ const TRUNK = {
   usual: [0.45, 0.45, 0.4, 0.5, 0.52, 0.42, 0.36],
   most: [0.6, 0.72, 0.85, 0.95, 1.05, 1.4, 1.7],
 };
+export const TRUNK_LEVEL = { ribs: -0.52, waist: -0.45, crotch: 0.1 };
 /** An average arm's radius in spans, at the shoulder, biceps, elbow, forearm and wrist. */
 const ARM = { at: [0, 0.45, 1, 1.3, 2], radius: [0.17, 0.16, 0.13, 0.13, 0.085] };
 

@@ -6,7 +6,7 @@ import { median, quantile } from '../../geometry/series.ts';
 import { usualArmRadius, usualReach } from './build.ts';
 import { hiddenRadii } from './peeping.ts';
 import { regionAt, SIGN, stepFrom } from './probe.ts';
-import type { Arm, Row } from './types.ts';
+import type { Arm, Row, Width } from './types.ts';
 
 /** Of a worn top's width beyond the hips and beyond `from` spans, this share is taken for body. */
 const LOOSE = { from: 0.5, kept: 0.4 };
@@ -16,14 +16,6 @@ const HIPS = { from: -0.35, to: 0.6, rows: 10 };
 const ALONG_EDGE = 0.2;
 /** The region of an edge is read at this share of the way out to it. */
 const INSIDE_EDGE = 0.9;
-
-/** One side of one row, as the photo shows it. All in pixels. */
-export interface Width {
-  /** From the spine to the trunk's edge. */
-  reach: number;
-  /** How far cloth can reach without hiding an arm that peeps out from behind. */
-  room: number;
-}
 
 /** In pixels: how much of a peeping arm lies behind a point on the worn top's edge. */
 function armBehind(body: Body, arm: Arm, side: Side, edge: Point): number {

@@ -7,6 +7,14 @@ export interface Row {
   level: number;
 }
 
+/** One side of one row, as the photo shows it. All in pixels. */
+export interface Width {
+  /** From the spine to the trunk's edge. */
+  reach: number;
+  /** How far cloth can reach without hiding an arm that peeps out from behind. */
+  room: number;
+}
+
 /** A slice across the trunk, or lower down, across both legs. */
 export interface Slice {
   /** On the line from mid-shoulders through mid-hips and mid-knees to mid-ankles. */
