@@ -9,7 +9,7 @@ import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { fitUpper } from '../upper/fit-upper.ts';
 import { isSkin, repainted } from './beneath.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';
+import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, SPAN } from './dummy.ts';
 
 const fitOn = (body, garment) => fitUpper(body, measureFigure(body), garment, garment.shape);
 
@@ -136,4 +136,17 @@ it('draws an armhole in to the crease of an arm that hangs over the trunk, and n
   };
   expect(sideAt(0, 84)).toBeLessThan(sideAt(1.2, 84) - 6);
   expect(sideAt(0, 215)).toBeGreaterThan(sideAt(0, 84) + 6);
+});
+
+it('raises a deep armhole to the armpit, and leaves the print and the hem where they were', () => {
+  const fitWith = (armholeY) => {
+    const garment = dummyGarment({ sleeve: 'none' });
+    for (const seam of Object.values(garment.shape.torso.seam)) seam[0].y = armholeY;
+    return fitOn(dummyBody({ raise: 1.2 }), garment).pieces[0].mesh;
+  };
+  const [usual, deep] = [fitWith(60), fitWith(100)];
+  const rowOf = (mesh, y) => mesh.find(([{ from }]) => from.y >= y);
+  expect(rowOf(deep, 100)[1].to.y).toBeLessThan(140 + 0.42 * SPAN);
+  expect(rowOf(deep, 100)[20].to.y).toBeCloseTo(rowOf(usual, 100)[20].to.y, -0.7);
+  expect(deep.at(-1)[1].to.y).toBeCloseTo(usual.at(-1)[1].to.y, 0);
 });

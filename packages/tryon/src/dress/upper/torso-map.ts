@@ -9,6 +9,7 @@ import { SIGN } from '../figure/probe.ts';
 import { onTrunk, sliceAt } from '../figure/trunk.ts';
 import { sideOnness } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
+import { raiseArmhole } from './armhole.ts';
 import type { FlatTorso } from './flat-torso.ts';
 import { CHEST_DEPTH, type Hang } from './hang.ts';
 import { settleTopEdge, LIFT_REACH, shoulderOutline, THICKNESS } from './top-edge.ts';
@@ -88,13 +89,19 @@ export function mapTorso(
   );
   const armpitY = (flat.armpitY.left + flat.armpitY.right) / 2;
 
+  const riseAt = raiseArmhole(flat, hang, span);
+
   function vertexAt(x: number, top: ReturnType<typeof topEdgeAt>, row: Row): Vertex {
     const from = point(x, row.y);
     const { across: unsettled, share, opacity } = place(x, row);
     const nearTop = interpolate([top.y, armpitY], [1, 0], from.y);
     const lifted = interpolate([top.y, mix(flat.neckY, armpitY, LIFT_REACH)], [1, 0], from.y);
     const sag = HEM_SAG * span * smoothstep(armpitY, flat.hemY, from.y);
-    const depth = row.depth + lifted * top.lift + sag * (1 - Math.min(1, share * share));
+    const depth =
+      row.depth -
+      riseAt(row.depth, share) +
+      lifted * top.lift +
+      sag * (1 - Math.min(1, share * share));
     const lean = outline.neckLean * hang.scale * Math.max(0, flat.neckY - from.y);
     const across = unsettled + nearTop ** 2 * top.shift + lean;
 

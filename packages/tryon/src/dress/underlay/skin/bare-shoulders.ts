@@ -41,7 +41,7 @@ const CLOTH_THICKNESS = 0.01;
  * In spans: at each `depth` the trunk lies this far `inside` the clothed flank, so that no under-
  * layer sticks out of an armhole.
  */
-const FLANK = { depths: [0.05, 0.4, 0.55, 0.8], inside: [0.02, 0.025, 0.06, 0.14] };
+const FLANK = { depths: [0.05, 0.4, 0.55, 0.8], inside: [0.02, 0, 0.01, 0.14] };
 /** In spans above the shoulder joints: a neck that seems to start any higher has a raised collar. */
 const HIGHEST_NECK = 0.26;
 /** A worn `sleeve` shorter than this is a strap: the shoulder gets `room`, in spans, to fill its real outline. */

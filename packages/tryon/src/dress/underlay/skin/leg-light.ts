@@ -15,7 +15,7 @@ import type { SkinLamp } from './skin-lamp.ts';
 const ALONG = { from: 0.4, to: 1.9, count: 25 };
 const ACROSS = steps(-0.96, 0.96, 13);
 /** A bright edge on the worn cloth, at this `share` of its length, is a rim of light, up to a ratio of `most`. */
-const RIM = { share: 0.7, most: 2.2 };
+const RIM = { share: 0.7, most: 1.5 };
 /** The worn cloth's light counts to this `power`, between the ratios `least` and `most`. Black cloth shows little of it. */
 const WORN = { power: 1.1, least: 0.7, most: 1.2, black: 25 };
 /** The share of the light that is lost just under the new hem, and the stretch over which it returns. */
@@ -31,7 +31,7 @@ const PATCHES = [
   { along: 0.02, across: 0.12, light: 0.045 },
 ];
 /** Hair takes this share of the `light` from the shins, in streaks of the given size that `slant` round the leg. */
-const HAIR = { light: 0.21, along: 0.028, across: 0.09, slant: 2.5 };
+const HAIR = { light: 0.15, along: 0.028, across: 0.09, slant: 2.5 };
 /** A jaw with between these shares of the cheeks' light has a beard. */
 const BEARD = { none: 0.62, full: 0.42 };
 

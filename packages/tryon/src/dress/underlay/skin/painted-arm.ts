@@ -46,6 +46,9 @@ const CREASE = { from: 0.14, to: 0.34, shade: 0.4 };
  */
 const TRUNK_SHADE = { reach: 0.2, depth: 0.45, onLitArm: 0.15 };
 
+/** An arm loses the share `depth` of its light as it goes into a sleeve, over this `reach` along it. */
+const CUFF_SHADE = { depth: 0.3, reach: 0.22 };
+
 /** Gives a function that tells what share of the light reaches a place on an arm past the trunk. */
 function pastTrunk({ span }: Body, { trunk }: Figure, arm: BareArm, sideLight: number) {
   const sign = SIGN[arm.side];
@@ -77,7 +80,11 @@ export function paintedArm({ body, figure, scene, fit, cut }: UnderlayRequest, a
   const { side, shown, peepsOut, cuff } = arm;
   const region = ARM_REGION[side];
   const overlap = clamp(LAST_PAINTED - cuff, OVERLAP / 3, OVERLAP);
-  const reached = pastTrunk(body, figure, arm, scene.sideLight);
+  const besideTrunk = pastTrunk(body, figure, arm, scene.sideLight);
+  const cuffShade = cut.sleeve === 'none' ? 0 : CUFF_SHADE.depth;
+  const reached = (place: LimbPlace) =>
+    besideTrunk(place) *
+    (1 - cuffShade * smoothstep(CUFF_SHADE.reach, 0, place.position - fit.sleeveEnd[side]));
   return {
     arm,
     region,
