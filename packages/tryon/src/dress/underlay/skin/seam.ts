@@ -31,6 +31,8 @@ const TRUSTED = 0.65;
 const MOST_TINT = 40;
 /** As shares of the paint: real skin that is darker than this lies in a shadow that the paint does not follow. */
 const GAIN = { least: -0.35, most: 0.8 };
+/** Paint that outshines the real skin loses this `share` of its excess, `from` a level of green that spares dark skin its sheen. */
+const DULLED = { share: 0.6, from: 165 };
 /** In spans: the painted outline moves this far at `most` to meet the real one, and follows it about as far as `carry`. */
 const OUTLINE = { most: 0.07, carry: 0.12 };
 /** In pixels: real skin is clear of its edge by this much, and is averaged over as much. */
@@ -133,7 +135,9 @@ function corrected(
 ) {
   if (!paint) return undefined;
   // A highlight on the real skin must not bleach the paint all round it.
-  const headroom = Math.max(0, brightest / (paint.colour[1] + 1) - 1);
+  const green = paint.colour[1] + 1;
+  const excess = Math.max(0, 1 - Math.max(brightest, DULLED.from) / green);
+  const headroom = Math.max(0, brightest / green - 1) - DULLED.share * excess;
   const light = Math.min(sample(gains[1], column, row), headroom);
   for (let k = 0; k < 3; k++) {
     const hue = k === 1 ? 0 : sample(gains[k], column, row);
