@@ -43,9 +43,9 @@ function limitFlare(rows: HangingRow[], hipDepth: number): void {
 /** How far from the spine the cloth's side hangs, row by row from armpit to hem. */
 function belowArmpit({ span, figure, flat, hang, cut }: SideRequest, side: Side) {
   const { trunk } = figure;
-  // A long sleeve goes behind the cloth wherever that hangs, so only a bare wrist needs room.
-  const { isBehind, peepsOut } = figure.arms[side];
-  const isFree = cut.sleeve === 'long' && isBehind && !peepsOut;
+  // Only a bare wrist needs room behind the hip, and only a sleeve on the far side.
+  const { isBehind, isFar, peepsOut } = figure.arms[side];
+  const isFree = !peepsOut && (cut.sleeve === 'long' ? isBehind : cut.sleeve === 'none' && isFar);
   const rows = steps(flat.armpitY[side], flat.hemY, ROWS).map((y) => {
     const depth = hang.depthAt(y);
     const { reach, room } = sliceAt(trunk, depth);
