@@ -3,6 +3,7 @@ import { resample } from '../geometry/polyline.ts';
 import { boundsOf, boxAround, paste } from '../raster/box.ts';
 import {
   type Component,
+  heightOf,
   keepComponents,
   maskOfPieces,
   overlaps,
@@ -83,7 +84,7 @@ function findChinks(
   );
   // A stripe or a pale cloth runs on, away from the sleeve's edge.
   return keepComponents(pale, (part) => {
-    const height = part.runs[part.runs.length - 1].y - part.runs[0].y + 1;
+    const height = heightOf(part);
     return (
       shareIn(part, beside) === 1 &&
       part.area > height &&

@@ -17,6 +17,8 @@ export interface Components {
   parts: Component[];
 }
 
+export const heightOf = ({ runs }: Component): number => runs[runs.length - 1].y - runs[0].y + 1;
+
 /** Joins each run to those that it meets in the row above (union-find). */
 function joinRuns(runs: Run[], { width, height }: Size): Component[] {
   const parents = new Int32Array(runs.length);

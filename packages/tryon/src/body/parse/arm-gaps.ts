@@ -1,6 +1,6 @@
 import { SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
-import { piecesOf } from '../../raster/components.ts';
+import { heightOf, piecesOf } from '../../raster/components.ts';
 import { area, maskOfLabels } from '../../raster/create.ts';
 import { colourDistance, labAt, type LabPlanes } from '../../raster/lab.ts';
 import { paintRuns } from '../../raster/runs.ts';
@@ -33,9 +33,9 @@ export function openArmGaps(scene: Scene, labels: Mask, top: Field, wall: LabPla
     intersection(worn, nearBones(scene, arms, BESIDE_ARM)),
     (i) => top.data[i] < 2 && offWall(i) < LIKE_WALL,
   );
-  for (const { runs, area: size } of piecesOf(slits)) {
-    const height = runs[runs.length - 1].y - runs[0].y + 1;
-    if (height > LEAST_HEIGHT * span && size < 0.5 * height * height)
-      paintRuns(labels, runs, Material.Background);
+  for (const piece of piecesOf(slits)) {
+    const height = heightOf(piece);
+    if (height > LEAST_HEIGHT * span && piece.area < 0.5 * height * height)
+      paintRuns(labels, piece.runs, Material.Background);
   }
 }

@@ -2,6 +2,7 @@ import { dot, scale, subtract, turned, unit, type Point } from '../../geometry/p
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
+import { stepFrom } from './probe.ts';
 import type { Limb } from './types.ts';
 
 export type Edge = 'outer' | 'inner';
@@ -36,6 +37,11 @@ export const isHanging = (arm: Bones): boolean => bendOf(arm).angle < HANGING;
 
 export const reachAt = (limb: Limb, edge: Edge, position: number): number =>
   valueAt(limb[edge], (position / 2) * (limb[edge].length - 1));
+
+export function innerEdgeAt(limb: Limb, position: number): Point {
+  const { centre, out } = frameAt(limb, position);
+  return stepFrom(centre, out, -reachAt(limb, 'inner', position));
+}
 
 export const radiusAt = (limb: Limb, position: number): number =>
   (reachAt(limb, 'outer', position) + reachAt(limb, 'inner', position)) / 2;

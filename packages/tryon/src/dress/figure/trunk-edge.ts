@@ -1,4 +1,4 @@
-import { ARM_REGION, Region, type Body } from '../../body/types.ts';
+import { ARM_REGION, isArm, Region, type Body } from '../../body/types.ts';
 import { distance, scale, SIDES, type Pair, type Point, type Side } from '../../geometry/point.ts';
 import { isSkinBehind } from './behind.ts';
 import { mostReach, TRUNK_LEVEL, usualReach } from './build.ts';
@@ -55,7 +55,7 @@ function boundsAlong(
     if (region === Region.Background && level < TRUNK_LEVEL.crotch && seen > 0) {
       return { least: seen, most: length - stride / 2, skin };
     }
-    if (region === Region.LeftArm || region === Region.RightArm) skin += stride;
+    if (isArm(region)) skin += stride;
     if (region === Region.LowerCloth && level > TRUNK_LEVEL.waist) isTrunk = true;
     else if (region === Region.UpperCloth || region === Region.LowerCloth) {
       // Beyond an arm, cloth near it is more likely its sleeve than the trunk again.

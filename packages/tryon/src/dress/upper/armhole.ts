@@ -2,8 +2,8 @@ import type { Side } from '../../geometry/point.ts';
 import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate, steps } from '../../geometry/series.ts';
 import { behindTrunk } from '../figure/behind.ts';
-import { frameAt, reachAt } from '../figure/limb.ts';
-import { SIGN, stepFrom } from '../figure/probe.ts';
+import { frameAt, innerEdgeAt } from '../figure/limb.ts';
+import { SIGN } from '../figure/probe.ts';
 import { fromShoulders } from '../figure/trunk.ts';
 import { SIDE_ON } from '../figure/turn.ts';
 import type { Figure } from '../figure/types.ts';
@@ -27,10 +27,7 @@ function armpitCrease({ trunk, arms, turn }: Figure, side: Side, depth: number):
   const arm = arms[side];
   const isOver = frameAt(arm, 0).along.y > HANGING && behindTrunk(arm, 0) === 0;
   if (!isOver || Math.abs(turn) > SIDE_ON) return Infinity;
-  const edge = steps(0, 1, 9).map((position) => {
-    const { centre, out } = frameAt(arm, position);
-    return fromShoulders(trunk, stepFrom(centre, out, -reachAt(arm, 'inner', position)));
-  });
+  const edge = steps(0, 1, 9).map((position) => fromShoulders(trunk, innerEdgeAt(arm, position)));
   return interpolate(
     edge.map((p) => p.depth),
     edge.map((p) => SIGN[side] * p.across),

@@ -1,7 +1,7 @@
 import type { Body } from '../../../body/types.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import { boxBlur } from '../../../raster/blur.ts';
-import { type Coarse, coarseAt } from '../../../raster/coarse.ts';
+import { asCoarse, type Coarse, coarseAt } from '../../../raster/coarse.ts';
 import { newField } from '../../../raster/create.ts';
 import { lumaAt, type Rgb } from '../../../raster/lab.ts';
 import type { Mask } from '../../../raster/types.ts';
@@ -38,10 +38,7 @@ export function grainOf(
       strengths.data[row * cells.width + column] = dx * dx + dy * dy;
     }
   }
-  const soft = (field: typeof sines) => ({
-    ...boxBlur(field, (SOFTNESS * span) / size),
-    step: size,
-  });
+  const soft = (field: typeof sines) => asCoarse(boxBlur(field, (SOFTNESS * span) / size), size);
   return { cosine: soft(cosines), sine: soft(sines), strength: soft(strengths) };
 }
 

@@ -6,6 +6,7 @@ import { interpolate, quantile, smoothSeries } from '../../../geometry/series.ts
 import { inFrame } from '../../../raster/resample.ts';
 import { bendOf, type Edge, isHanging } from '../../figure/limb.ts';
 import type { Arm, Figure } from '../../figure/types.ts';
+import { oncePerBody } from '../../once-per-body.ts';
 import { MOST_COVERED } from '../limb-gauge.ts';
 import { ARM, POSITIONS, usualRadius, usualReach, WRIST } from './anatomy.ts';
 import {
@@ -169,11 +170,5 @@ function measureBareArms(body: Body, figure: Figure): Pair<BareArm> {
   return forBothSides((side) => bareArm(body, figure, sighted[side], girth));
 }
 
-const known = new WeakMap<Body, Pair<BareArm>>();
-
 /** The figure must be the body's own. */
-export function bareArmsOf(body: Body, figure: Figure): Pair<BareArm> {
-  const arms = known.get(body) ?? measureBareArms(body, figure);
-  known.set(body, arms);
-  return arms;
-}
+export const bareArmsOf = oncePerBody(measureBareArms);

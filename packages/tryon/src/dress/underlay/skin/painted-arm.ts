@@ -2,8 +2,8 @@ import { ARM_REGION, type Body } from '../../../body/types.ts';
 import { dot, point, scale, turned, unit } from '../../../geometry/point.ts';
 import { bump, clamp, mix, smoothMax, smoothstep } from '../../../geometry/scalar.ts';
 import { smoothSeries, valueAt } from '../../../geometry/series.ts';
-import { frameAt, isHanging, reachAt } from '../../figure/limb.ts';
-import { SIGN, stepFrom } from '../../figure/probe.ts';
+import { frameAt, innerEdgeAt, isHanging } from '../../figure/limb.ts';
+import { SIGN } from '../../figure/probe.ts';
 import { fromShoulders, sliceAt } from '../../figure/trunk.ts';
 import type { Figure } from '../../figure/types.ts';
 import type { UnderlayRequest } from '../../types.ts';
@@ -54,8 +54,8 @@ function pastTrunk({ span }: Body, { trunk }: Figure, arm: BareArm, sideLight: n
   const sign = SIGN[arm.side];
   const depth = TRUNK_SHADE.depth + TRUNK_SHADE.onLitArm * sign * sideLight;
   const shades = POSITIONS.map((position) => {
-    const { centre, out } = frameAt(arm, position);
-    const edge = fromShoulders(trunk, stepFrom(centre, out, -reachAt(arm, 'inner', position)));
+    const { out } = frameAt(arm, position);
+    const edge = fromShoulders(trunk, innerEdgeAt(arm, position));
     const gap = (sign * edge.across - sliceAt(trunk, edge.depth).reach[arm.side]) / span;
     const facesTrunk = Math.max(0, sign * out.x);
     return depth * facesTrunk * bump(gap, TRUNK_SHADE.reach) * smoothstep(0.1, 0.45, position);
