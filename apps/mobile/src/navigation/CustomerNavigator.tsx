@@ -1,9 +1,9 @@
-import { useCartCount } from '@/hooks/use-cart';
-import { usePush } from '@/hooks/use-notifications';
+import { useCartCount } from '@/hooks/cart/use-cart';
+import { usePush } from '@/hooks/notifications/use-notifications';
 import { CartScreen } from '@/screens/cart/CartScreen';
 import { CheckoutScreen } from '@/screens/cart/CheckoutScreen';
 import { PaymentScreen } from '@/screens/cart/PaymentScreen';
-import { useResumeTryOn } from '@/hooks/use-try-on-visit';
+import { useResumeTryOn } from '@/hooks/tryOn/use-try-on-visit';
 import { ProductDetailScreen } from '@/screens/catalog/ProductDetailScreen';
 import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { WishlistScreen } from '@/screens/catalog/WishlistScreen';

@@ -1,5 +1,5 @@
-import { useLocationSharing } from '@/hooks/use-availability';
-import { usePush } from '@/hooks/use-notifications';
+import { useLocationSharing } from '@/hooks/deliveries/use-availability';
+import { usePush } from '@/hooks/notifications/use-notifications';
 import { DeliveriesScreen } from '@/screens/deliveries/DeliveriesScreen';
 import { HistoryScreen } from '@/screens/deliveries/HistoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';

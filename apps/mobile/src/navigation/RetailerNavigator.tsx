@@ -1,4 +1,4 @@
-import { usePush } from '@/hooks/use-notifications';
+import { usePush } from '@/hooks/notifications/use-notifications';
 import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
 import { ProductsScreen } from '@/screens/catalog/ProductsScreen';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';

@@ -4,7 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { PickedPicture } from '@/hooks/use-picture-picker';
+import type { PickedPicture } from '@/hooks/device/use-picture-picker';
 
 export type TabRoutes = {
   Shop: undefined;

@@ -1,5 +1,5 @@
 import type { Notification } from '@ar-clothing/contract';
-import { useMarkRead } from '@/hooks/use-notifications';
+import { useMarkRead } from '@/hooks/notifications/use-notifications';
 import { useAppNavigation } from './routes';
 
 /** Marks a notification read, and opens what it is about. */

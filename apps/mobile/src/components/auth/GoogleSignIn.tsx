@@ -2,7 +2,7 @@ import { FormikProvider } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { type GoogleStep, useGoogleSignIn, useGoogleStepForm } from '@/hooks/use-google';
+import { type GoogleStep, useGoogleSignIn, useGoogleStepForm } from '@/hooks/auth/use-google';
 import { PasswordField, RoleField } from './AuthFields';
 
 function StepSheet({ step, onClose }: { step: GoogleStep; onClose: () => void }) {

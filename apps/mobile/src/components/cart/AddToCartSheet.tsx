@@ -2,8 +2,8 @@ import type { Product } from '@ar-clothing/contract';
 import { SizeChooser } from '@/components/catalog/SizeChooser';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { Button, Sheet } from '@/components/ui';
-import { useAddToCart } from '@/hooks/use-cart';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useAddToCart } from '@/hooks/cart/use-cart';
+import { useMoney } from '@/hooks/app/use-shop-config';
 
 type Props = { product: Product; onClose: () => void; onAdded?: () => void };
 

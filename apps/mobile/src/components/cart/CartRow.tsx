@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Picture, StatusChip, Text, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { type CartItem, hasNewPrice, mostUnits, shortage } from '@/utils/cart';
 
 type StepProps = { icon: IconName; label: string; disabled?: boolean; onPress: () => void };

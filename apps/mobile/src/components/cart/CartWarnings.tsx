@@ -1,6 +1,6 @@
 import { isShort } from '@ar-clothing/contract';
 import { Button, Notice } from '@/components/ui';
-import { confirmPrices } from '@/hooks/use-cart';
+import { confirmPrices } from '@/hooks/cart/use-cart';
 import { type CartItem, hasNewPrice } from '@/utils/cart';
 
 export const blocksPayment = (item: CartItem) => isShort(item) || hasNewPrice(item);

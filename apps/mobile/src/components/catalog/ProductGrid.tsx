@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type EmptyStateProps, PagedList, Skeleton } from '@/components/ui';
 import { PHOTO_ASPECT, radius, space } from '@/constants/theme';
-import type { PagedQuery } from '@/hooks/use-paged-query';
+import type { PagedQuery } from '@/hooks/ui/use-paged-query';
 
 type Props = {
   query: PagedQuery<Product>;

@@ -1,6 +1,6 @@
 import type { Product } from '@ar-clothing/contract';
 import { IconButton } from '@/components/ui';
-import { useChangeWishlist, useWishlist } from '@/hooks/use-wishlist';
+import { useChangeWishlist, useWishlist } from '@/hooks/catalog/use-wishlist';
 
 export function WishlistHeart({ product, disc }: { product: Product; disc?: boolean }) {
   const saved = useWishlist().data?.some(({ id }) => id === product.id) ?? false;

@@ -2,7 +2,7 @@ import { type Dashboard, ORDER } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { counted } from '@/utils/orders';
 
 export function RevenueCard({ today, last30Days }: Pick<Dashboard, 'today' | 'last30Days'>) {

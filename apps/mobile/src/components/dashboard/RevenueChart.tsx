@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useMoney } from '@/hooks/app/use-shop-config';
 
 const HEIGHT = 120;
 const BAR_SHARE = 0.64;

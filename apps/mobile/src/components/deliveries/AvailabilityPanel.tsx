@@ -2,9 +2,9 @@ import { DELIVERY } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, RowGroup, SwitchRow } from '@/components/ui';
 import { space } from '@/constants/theme';
-import type { Availability } from '@/hooks/use-availability';
-import { useOnline } from '@/hooks/use-online';
-import { useOpenSettings } from '@/hooks/use-system-settings';
+import type { Availability } from '@/hooks/deliveries/use-availability';
+import { useOnline } from '@/hooks/device/use-online';
+import { useOpenSettings } from '@/hooks/device/use-system-settings';
 
 const PROBLEMS = {
   denied:

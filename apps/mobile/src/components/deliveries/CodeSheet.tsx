@@ -2,8 +2,8 @@ import { DELIVERY, type Delivery, toAsciiDigits } from '@ar-clothing/contract';
 import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
-import { useCodeForm } from '@/hooks/use-deliveries';
-import { useOnline } from '@/hooks/use-online';
+import { useCodeForm } from '@/hooks/deliveries/use-deliveries';
+import { useOnline } from '@/hooks/device/use-online';
 import { CodeBoxes } from './CodeBoxes';
 import { LockNotice } from './LockNotice';
 

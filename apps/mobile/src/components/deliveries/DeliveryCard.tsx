@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow, Card, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { DeliveryChip } from './DeliveryChip';
 import { Route } from './Route';
 

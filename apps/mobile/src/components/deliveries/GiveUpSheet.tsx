@@ -1,7 +1,7 @@
 import type { Delivery } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { ConfirmSheet, Field } from '@/components/ui';
-import { useGiveUpForm } from '@/hooks/use-deliveries';
+import { useGiveUpForm } from '@/hooks/deliveries/use-deliveries';
 
 type Props = { job: Delivery; visible: boolean; onClose: () => void };
 

@@ -1,9 +1,9 @@
 import type { Delivery } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { Button } from '@/components/ui';
-import { useCountdown } from '@/hooks/use-countdown';
-import { usePickUp } from '@/hooks/use-deliveries';
-import { useOnline } from '@/hooks/use-online';
+import { useCountdown } from '@/hooks/ui/use-countdown';
+import { usePickUp } from '@/hooks/deliveries/use-deliveries';
+import { useOnline } from '@/hooks/device/use-online';
 import { CodeSheet } from './CodeSheet';
 import { GiveUpSheet } from './GiveUpSheet';
 import { LockNotice } from './LockNotice';

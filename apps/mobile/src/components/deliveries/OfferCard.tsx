@@ -2,9 +2,9 @@ import type { Delivery } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAccept } from '@/hooks/use-availability';
-import { useDecline } from '@/hooks/use-deliveries';
-import { useOnline } from '@/hooks/use-online';
+import { useAccept } from '@/hooks/deliveries/use-availability';
+import { useDecline } from '@/hooks/deliveries/use-deliveries';
+import { useOnline } from '@/hooks/device/use-online';
 import { DeliveryCard } from './DeliveryCard';
 
 export function OfferCard({ offer, needsLocation }: { offer: Delivery; needsLocation: boolean }) {

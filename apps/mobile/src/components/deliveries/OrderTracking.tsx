@@ -9,7 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Notice, Skeleton, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
-import { useOrderDelivery } from '@/hooks/use-deliveries';
+import { useOrderDelivery } from '@/hooks/deliveries/use-deliveries';
 import { messageOf } from '@/utils/errors';
 import { formatMoment } from '@/utils/time';
 import { CodeBoxes } from './CodeBoxes';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useMediaSource } from '@/hooks/use-media-source';
+import { useMediaSource } from '@/hooks/ui/use-media-source';
 import type { Placement } from '@/utils/live/anchor';
 import type { Wearable } from '@/utils/live/wearable';
 

@@ -4,7 +4,7 @@ import { type Ref, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import type { Tracking } from '@/hooks/use-face-tracking';
+import type { Tracking } from '@/hooks/live/use-face-tracking';
 import { coverBox, hang, onStage, type Size } from '@/utils/live/anchor';
 import type { Wearable } from '@/utils/live/wearable';
 import { GarmentOverlay } from './GarmentOverlay';

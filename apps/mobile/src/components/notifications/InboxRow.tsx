@@ -1,5 +1,5 @@
 import { MenuRow } from '@/components/ui';
-import { useUnreadCount } from '@/hooks/use-notifications';
+import { useUnreadCount } from '@/hooks/notifications/use-notifications';
 
 export function InboxRow({ onPress }: { onPress: () => void }) {
   const unread = useUnreadCount();

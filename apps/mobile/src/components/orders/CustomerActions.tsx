@@ -1,9 +1,9 @@
 import { type Checkout, formatMoney, type Order } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { Button, ConfirmSheet } from '@/components/ui';
-import { useResumePayment } from '@/hooks/use-checkout';
-import { useOnline } from '@/hooks/use-online';
-import { useOrderAction } from '@/hooks/use-orders';
+import { useResumePayment } from '@/hooks/cart/use-checkout';
+import { useOnline } from '@/hooks/device/use-online';
+import { useOrderAction } from '@/hooks/orders/use-orders';
 import { toast } from '@/utils/toast';
 
 function whatCancellingDoes({ openPayment, totalMinor, currency }: Order) {

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ShopDetailsFields } from '@/components/profile/ShopDetailsFields';
 import { Button, ConfirmSheet, Field, Notice, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useOnline } from '@/hooks/use-online';
-import { useOrderAction, useRejectForm } from '@/hooks/use-orders';
-import { useShopDetails, useShopDetailsForm } from '@/hooks/use-shop-details';
+import { useOnline } from '@/hooks/device/use-online';
+import { useOrderAction, useRejectForm } from '@/hooks/orders/use-orders';
+import { useShopDetails, useShopDetailsForm } from '@/hooks/profile/use-shop-details';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 

@@ -2,7 +2,7 @@ import type { Amounts } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useMoney } from '@/hooks/app/use-shop-config';
 
 type Props = { amounts: Amounts & { currency?: string }; withTotal?: boolean };
 

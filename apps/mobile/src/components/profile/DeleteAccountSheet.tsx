@@ -2,7 +2,7 @@ import { ACCOUNT, type Role, type User } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { PasswordField } from '@/components/auth/AuthFields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
-import { useDeletionForm } from '@/hooks/use-profile';
+import { useDeletionForm } from '@/hooks/profile/use-profile';
 import { messageOf } from '@/utils/errors';
 
 const OPEN_ORDERS =

@@ -1,6 +1,6 @@
 import { NOTIFICATION_KINDS, type NotificationKind, type User } from '@ar-clothing/contract';
 import { RowGroup, SwitchRow } from '@/components/ui';
-import { useNotificationToggles } from '@/hooks/use-profile';
+import { useNotificationToggles } from '@/hooks/profile/use-profile';
 
 const LABELS: Record<NotificationKind, string> = {
   order_status: 'Order updates',

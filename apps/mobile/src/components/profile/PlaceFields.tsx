@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button, Field, Notice } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useCurrentLocation } from '@/hooks/use-current-location';
-import { useOpenSettings } from '@/hooks/use-system-settings';
+import { useCurrentLocation } from '@/hooks/device/use-current-location';
+import { useOpenSettings } from '@/hooks/device/use-system-settings';
 import type { PlaceValues } from '@/utils/placeForm';
 
 // The decimal pad of iOS has no minus sign.

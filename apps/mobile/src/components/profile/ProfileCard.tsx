@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import { useChangeAvatar } from '@/hooks/use-profile';
+import { useChangeAvatar } from '@/hooks/profile/use-profile';
 
 const initialsOf = (name: string) =>
   name

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { colors, radius } from '@/constants/theme';
-import { usePanZoom } from '@/hooks/use-pan-zoom';
-import type { Draft } from '@/hooks/use-portrait';
+import { usePanZoom } from '@/hooks/tryOn/use-pan-zoom';
+import type { Draft } from '@/hooks/tryOn/use-portrait';
 import { type Crop, layoutSize, type Size } from '@/utils/tryOn/crop';
 import { BodyGuide } from './Silhouette';
 

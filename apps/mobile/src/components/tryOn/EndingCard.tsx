@@ -2,7 +2,7 @@ import type { GarmentKind } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, type IconName, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import type { Ending, Halt } from '@/utils/tryOn/attempt';
 import { ENDING_TITLES, endingMessage } from '@/utils/tryOn/wording';
 

@@ -2,7 +2,7 @@ import type { Product } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
 import { PermissionSheet } from '@/components/ui';
-import { useSaveResult } from '@/hooks/use-save-result';
+import { useSaveResult } from '@/hooks/tryOn/use-save-result';
 import { ActionRow } from './ActionRow';
 
 /** Without a product, which may have left the shop, the picture can still be saved. */

@@ -1,6 +1,6 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
-import type { Form } from '@/hooks/use-form';
+import type { Form } from '@/hooks/ui/use-form';
 import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
 import { Notice } from './Notice';

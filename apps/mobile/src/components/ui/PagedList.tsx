@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
-import type { PagedQuery } from '@/hooks/use-paged-query';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import type { PagedQuery } from '@/hooks/ui/use-paged-query';
+import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps, Unloaded } from './States';
 

@@ -1,4 +1,4 @@
-import { useOpenSettings } from '@/hooks/use-system-settings';
+import { useOpenSettings } from '@/hooks/device/use-system-settings';
 import { ConfirmSheet } from './ConfirmSheet';
 
 const WORDS = {

@@ -2,8 +2,8 @@ import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/theme';
-import { type MediaOptions, useMediaSource } from '@/hooks/use-media-source';
-import { useOnline } from '@/hooks/use-online';
+import { type MediaOptions, useMediaSource } from '@/hooks/ui/use-media-source';
+import { useOnline } from '@/hooks/device/use-online';
 import { Icon } from './Icon';
 
 type Props = MediaOptions &

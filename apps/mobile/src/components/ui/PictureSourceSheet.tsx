@@ -3,7 +3,7 @@ import {
   type PickedPicture,
   type PictureSource,
   usePicturePicker,
-} from '@/hooks/use-picture-picker';
+} from '@/hooks/device/use-picture-picker';
 import { PermissionSheet } from './PermissionSheet';
 import { MenuRow, RowGroup } from './Rows';
 import { Sheet, type SheetProps } from './Sheet';

@@ -2,7 +2,7 @@ import { FORGOT_PASSWORD_MESSAGE } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { EmailField } from '@/components/auth/AuthFields';
 import { Button, EmptyState, Notice, Screen, Text } from '@/components/ui';
-import { useForgotPasswordForm } from '@/hooks/use-auth-forms';
+import { useForgotPasswordForm } from '@/hooks/auth/use-auth-forms';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {

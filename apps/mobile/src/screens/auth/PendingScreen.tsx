@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
-import { useAccountRefresh, useSignOut, useUser } from '@/hooks/use-session';
+import { useAccountRefresh, useSignOut, useUser } from '@/hooks/auth/use-session';
 import { toast } from '@/utils/toast';
 
 export function PendingScreen() {

@@ -5,7 +5,7 @@ import { GoogleSignIn } from '@/components/auth/GoogleSignIn';
 import { WelcomeArt } from '@/components/auth/WelcomeArt';
 import { Button, Notice, Screen, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useSignInForm } from '@/hooks/use-auth-forms';
+import { useSignInForm } from '@/hooks/auth/use-auth-forms';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

@@ -3,7 +3,7 @@ import { FormikProvider } from 'formik';
 import { EmailField, PasswordField, RoleField } from '@/components/auth/AuthFields';
 import { GoogleSignIn } from '@/components/auth/GoogleSignIn';
 import { Button, DiscardGuard, Field, Notice, Screen } from '@/components/ui';
-import { useSignUpForm } from '@/hooks/use-auth-forms';
+import { useSignUpForm } from '@/hooks/auth/use-auth-forms';
 
 export function SignUpScreen() {
   const form = useSignUpForm();

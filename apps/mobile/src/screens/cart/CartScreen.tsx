@@ -4,10 +4,10 @@ import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
 import { Sums } from '@/components/orders/Sums';
 import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { type PricedCart, setQuantity, useCart } from '@/hooks/use-cart';
-import { useOnline } from '@/hooks/use-online';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useMoney } from '@/hooks/use-shop-config';
+import { type PricedCart, setQuantity, useCart } from '@/hooks/cart/use-cart';
+import { useOnline } from '@/hooks/device/use-online';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAppNavigation } from '@/navigation/routes';
 
 function Groups({ cart }: { cart: PricedCart }) {

@@ -18,10 +18,10 @@ import {
   Unloaded,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { type PricedCart, useCart } from '@/hooks/use-cart';
-import { useCheckOut, useDeliveryAddress } from '@/hooks/use-checkout';
-import { useOnline } from '@/hooks/use-online';
-import { useMoney } from '@/hooks/use-shop-config';
+import { type PricedCart, useCart } from '@/hooks/cart/use-cart';
+import { useCheckOut, useDeliveryAddress } from '@/hooks/cart/use-checkout';
+import { useOnline } from '@/hooks/device/use-online';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAppNavigation } from '@/navigation/routes';
 import { hasNewPrice, shortage } from '@/utils/cart';
 import { hasCode, messageOf } from '@/utils/errors';

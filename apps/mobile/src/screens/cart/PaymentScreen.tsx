@@ -2,8 +2,8 @@ import { formatMoney, type Order } from '@ar-clothing/contract';
 import { Outcome } from '@/components/payment/Outcome';
 import { PaymentPage } from '@/components/payment/PaymentPage';
 import { Button, Screen } from '@/components/ui';
-import { type PaymentPhase, usePayment } from '@/hooks/use-checkout';
-import { useOnline } from '@/hooks/use-online';
+import { type PaymentPhase, usePayment } from '@/hooks/cart/use-checkout';
+import { useOnline } from '@/hooks/device/use-online';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatClock } from '@/utils/time';
 

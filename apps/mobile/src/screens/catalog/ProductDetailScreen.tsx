@@ -16,10 +16,10 @@ import {
   Unloaded,
 } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
-import { useAddToCart } from '@/hooks/use-cart';
-import { useProduct } from '@/hooks/use-catalog';
-import { useOnline } from '@/hooks/use-online';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useAddToCart } from '@/hooks/cart/use-cart';
+import { useProduct } from '@/hooks/catalog/use-catalog';
+import { useOnline } from '@/hooks/device/use-online';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 import { hasCode } from '@/utils/errors';
 import { stockLabel } from '@/utils/stock';

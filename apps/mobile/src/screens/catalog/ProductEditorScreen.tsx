@@ -7,9 +7,9 @@ import { SizeRowsField } from '@/components/catalog/editor/SizeRowsField';
 import { TryOnImageField } from '@/components/catalog/editor/TryOnImageField';
 import { Button, Field, FormScreen, PickerField, Screen, Unloaded } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useCategories } from '@/hooks/use-catalog';
-import { useProductEditor, useProductToEdit } from '@/hooks/use-own-products';
-import { useShopConfig } from '@/hooks/use-shop-config';
+import { useCategories } from '@/hooks/catalog/use-catalog';
+import { useProductEditor, useProductToEdit } from '@/hooks/listing/use-own-products';
+import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 import { toast } from '@/utils/toast';
 

@@ -5,8 +5,8 @@ import { ProductCard } from '@/components/catalog/ProductCard';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { Button, Screen, Segments } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useOwnProducts } from '@/hooks/use-own-products';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useOwnProducts } from '@/hooks/listing/use-own-products';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { type TabRoutes, useAppNavigation } from '@/navigation/routes';
 import { stockLabel, unitsInStock } from '@/utils/stock';
 

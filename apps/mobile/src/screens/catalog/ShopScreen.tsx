@@ -3,7 +3,7 @@ import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { CategoryChips, SearchBox } from '@/components/catalog/ShopFilters';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import { type EmptyStateProps, Screen } from '@/components/ui';
-import { useShopBrowsing } from '@/hooks/use-shop-browsing';
+import { useShopBrowsing } from '@/hooks/catalog/use-shop-browsing';
 import { useAppNavigation } from '@/navigation/routes';
 
 export function ShopScreen() {

@@ -7,8 +7,8 @@ import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import { Button, Screen } from '@/components/ui';
 import { size, space } from '@/constants/theme';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useMovedToCart, useWishlist } from '@/hooks/use-wishlist';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
+import { useMovedToCart, useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
 import { unitsInStock } from '@/utils/stock';
 

@@ -5,8 +5,8 @@ import { RevenueChart } from '@/components/dashboard/RevenueChart';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { Card, Loaded, Screen, Skeleton, StatusChip, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
-import { useDashboard } from '@/hooks/use-orders';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useDashboard } from '@/hooks/orders/use-orders';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useAppNavigation } from '@/navigation/routes';
 import { counted } from '@/utils/orders';
 

@@ -6,8 +6,8 @@ import { JobActions } from '@/components/deliveries/JobActions';
 import { OfferCard } from '@/components/deliveries/OfferCard';
 import { type EmptyStateProps, PagedList, Screen, Skeleton, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
-import { useAvailability } from '@/hooks/use-availability';
-import { useCurrentDeliveries } from '@/hooks/use-deliveries';
+import { useAvailability } from '@/hooks/deliveries/use-availability';
+import { useCurrentDeliveries } from '@/hooks/deliveries/use-deliveries';
 
 const WAITING: EmptyStateProps = {
   icon: 'bicycle-outline',

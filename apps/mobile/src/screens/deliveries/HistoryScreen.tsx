@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { DeliveryChip } from '@/components/deliveries/DeliveryChip';
 import { Card, PagedList, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useDeliveryHistory } from '@/hooks/use-deliveries';
-import { useMoney } from '@/hooks/use-shop-config';
+import { useDeliveryHistory } from '@/hooks/deliveries/use-deliveries';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { formatMoment } from '@/utils/time';
 
 function EndedJob({ job }: { job: Delivery }) {

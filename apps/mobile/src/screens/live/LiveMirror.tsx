@@ -6,9 +6,9 @@ import { GarmentSwitcher } from '@/components/tryOn/GarmentSwitcher';
 import { LiveStage } from '@/components/live/LiveStage';
 import { Button, Icon, Screen, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useFaceTracking } from '@/hooks/use-face-tracking';
-import type { useLiveGarments } from '@/hooks/use-live-garments';
-import { useLiveSnapshot } from '@/hooks/use-live-snapshot';
+import { useFaceTracking } from '@/hooks/live/use-face-tracking';
+import type { useLiveGarments } from '@/hooks/live/use-live-garments';
+import { useLiveSnapshot } from '@/hooks/live/use-live-snapshot';
 import { useAppNavigation } from '@/navigation/routes';
 
 type Props = { title: string; rack: ReturnType<typeof useLiveGarments>; onFailure: () => void };

@@ -2,7 +2,7 @@ import type { Notification, NotificationKind } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, IconButton, type IconName, PagedList, Screen, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/use-notifications';
+import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/navigation/use-open-notification';
 import { formatMoment } from '@/utils/time';
 

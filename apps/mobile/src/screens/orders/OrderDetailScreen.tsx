@@ -9,9 +9,9 @@ import { needsRetailer, RetailerActions } from '@/components/orders/RetailerActi
 import { Sums } from '@/components/orders/Sums';
 import { Timeline } from '@/components/orders/Timeline';
 import { Card, Loaded, Screen, Text } from '@/components/ui';
-import { useOrder } from '@/hooks/use-orders';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useUser } from '@/hooks/use-session';
+import { useOrder } from '@/hooks/orders/use-orders';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
+import { useUser } from '@/hooks/auth/use-session';
 import type { ScreenProps } from '@/navigation/routes';
 import { addressLine } from '@/utils/placeForm';
 

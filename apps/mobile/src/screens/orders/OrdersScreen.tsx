@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { needsRetailer, RetailerActions } from '@/components/orders/RetailerActions';
 import { ChipRow, PagedList, Screen } from '@/components/ui';
-import { useOrders } from '@/hooks/use-orders';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useUser } from '@/hooks/use-session';
+import { useOrders } from '@/hooks/orders/use-orders';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
+import { useUser } from '@/hooks/auth/use-session';
 import { useAppNavigation } from '@/navigation/routes';
 
 type Filter = { label: string; value: readonly OrderStatus[] | undefined };

@@ -1,6 +1,6 @@
 import { PlaceFields } from '@/components/profile/PlaceFields';
 import { Field, FormScreen, RowGroup, SwitchRow } from '@/components/ui';
-import { useAddressForm } from '@/hooks/use-addresses';
+import { useAddressForm } from '@/hooks/profile/use-addresses';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressEditor'>) {

@@ -12,7 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAddresses, useRemoveAddress } from '@/hooks/use-addresses';
+import { useAddresses, useRemoveAddress } from '@/hooks/profile/use-addresses';
 import type { ScreenProps } from '@/navigation/routes';
 import { messageOf } from '@/utils/errors';
 import { addressLine } from '@/utils/placeForm';

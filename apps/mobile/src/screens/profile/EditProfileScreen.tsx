@@ -1,6 +1,6 @@
 import { Field, FormScreen } from '@/components/ui';
-import { useProfileForm } from '@/hooks/use-profile';
-import { useUser } from '@/hooks/use-session';
+import { useProfileForm } from '@/hooks/profile/use-profile';
+import { useUser } from '@/hooks/auth/use-session';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {

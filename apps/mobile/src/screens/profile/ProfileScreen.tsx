@@ -4,7 +4,7 @@ import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
 import { NotificationToggles } from '@/components/profile/NotificationToggles';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { MenuRow, RowGroup, Screen } from '@/components/ui';
-import { useSignOut, useUser } from '@/hooks/use-session';
+import { useSignOut, useUser } from '@/hooks/auth/use-session';
 import { useAppNavigation } from '@/navigation/routes';
 
 export function ProfileScreen() {

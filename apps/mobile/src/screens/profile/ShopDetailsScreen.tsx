@@ -1,7 +1,7 @@
 import type { Shop } from '@ar-clothing/contract';
 import { ShopDetailsFields } from '@/components/profile/ShopDetailsFields';
 import { FormScreen, Screen, Unloaded } from '@/components/ui';
-import { useShopDetails, useShopDetailsForm } from '@/hooks/use-shop-details';
+import { useShopDetails, useShopDetailsForm } from '@/hooks/profile/use-shop-details';
 import { useAppNavigation } from '@/navigation/routes';
 
 const TITLE = 'Shop details';

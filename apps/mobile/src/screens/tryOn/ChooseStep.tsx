@@ -5,13 +5,13 @@ import { Pairing } from '@/components/tryOn/Pairing';
 import { PhotoTips } from '@/components/tryOn/PhotoTips';
 import { PermissionSheet, Icon, type IconName, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useOnline } from '@/hooks/use-online';
+import { useOnline } from '@/hooks/device/use-online';
 import {
   type PickedPicture,
   type PictureSource,
   usePicturePicker,
-} from '@/hooks/use-picture-picker';
-import { useTryOnAllowance } from '@/hooks/use-try-on';
+} from '@/hooks/device/use-picture-picker';
+import { useTryOnAllowance } from '@/hooks/tryOn/use-try-on';
 import { limitMessage, OFFLINE_MESSAGE, TITLE } from '@/utils/tryOn/wording';
 
 type Props = {

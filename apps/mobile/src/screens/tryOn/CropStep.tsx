@@ -4,9 +4,9 @@ import { CropFrame } from '@/components/tryOn/CropFrame';
 import { CropTools } from '@/components/tryOn/CropTools';
 import { Stage } from '@/components/tryOn/Stage';
 import { Button, Notice, Screen, Text } from '@/components/ui';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useOnline } from '@/hooks/use-online';
-import { type Draft, useCroppedPhoto } from '@/hooks/use-portrait';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useOnline } from '@/hooks/device/use-online';
+import { type Draft, useCroppedPhoto } from '@/hooks/tryOn/use-portrait';
 import type { Crop } from '@/utils/tryOn/crop';
 import { FRAMING, OFFLINE_MESSAGE } from '@/utils/tryOn/wording';
 

@@ -2,7 +2,7 @@ import { TRYON, type TryOnJob } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { TryOnCard } from '@/components/tryOn/TryOnCard';
 import { ConfirmSheet, PagedList, Screen } from '@/components/ui';
-import { useMyTryOns } from '@/hooks/use-try-on';
+import { useMyTryOns } from '@/hooks/tryOn/use-try-on';
 import type { ScreenProps } from '@/navigation/routes';
 import { messageOf } from '@/utils/errors';
 

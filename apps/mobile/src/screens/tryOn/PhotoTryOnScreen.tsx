@@ -1,8 +1,8 @@
 import { EmptyState, Screen, Unloaded } from '@/components/ui';
-import { useProduct } from '@/hooks/use-catalog';
-import { useDraft } from '@/hooks/use-portrait';
-import { useOtherGarments, useTryOn } from '@/hooks/use-try-on';
-import { useTryOnVisit } from '@/hooks/use-try-on-visit';
+import { useProduct } from '@/hooks/catalog/use-catalog';
+import { useDraft } from '@/hooks/tryOn/use-portrait';
+import { useOtherGarments, useTryOn } from '@/hooks/tryOn/use-try-on';
+import { useTryOnVisit } from '@/hooks/tryOn/use-try-on-visit';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasCode } from '@/utils/errors';
 import { TITLE } from '@/utils/tryOn/wording';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { sampleUser } from '@/__tests__/support/samples';
-import '@/hooks/use-media-source';
+import '@/hooks/ui/use-media-source';
 import { secureStorage } from '@/services/device/secureStorage';
 import { queryClient } from '@/services/queryClient';
 import {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ConfirmSheet, IconButton } from '@/components/ui';
-import { useArchiveProduct } from '@/hooks/use-own-products';
+import { useArchiveProduct } from '@/hooks/listing/use-own-products';
 import { messageOf } from '@/utils/errors';
 
 type Props = { productId: string; onArchived: () => void };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Notice, Picture, Text } from '@/components/ui';
 import { colors, PHOTO_ASPECT, radius, space } from '@/constants/theme';
-import { useGarmentCheck } from '@/hooks/use-garment-check';
+import { useGarmentCheck } from '@/hooks/listing/use-garment-check';
 import { messageOf } from '@/utils/errors';
 
 const NO_PREVIEW =

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Labelled, PictureSourceSheet, useFieldError } from '@/components/ui';
 import { space } from '@/constants/theme';
-import type { UploadQueue } from '@/hooks/use-upload-queue';
+import type { UploadQueue } from '@/hooks/listing/use-upload-queue';
 import { toast } from '@/utils/toast';
 import { AddTile, PictureTile, UploadTile } from './PictureTiles';
 

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, Picture, Text, Touchable } from '@/components/ui';
 import { colors, PHOTO_ASPECT, radius, space } from '@/constants/theme';
-import type { Upload } from '@/hooks/use-upload-queue';
+import type { Upload } from '@/hooks/listing/use-upload-queue';
 
 type TileProps = { name: string; mediaKey?: string; uri?: string; onRemove: () => void };
 

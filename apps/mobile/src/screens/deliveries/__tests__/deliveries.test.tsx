@@ -6,7 +6,7 @@ import { sampleDelivery } from '@/__tests__/support/deliveries';
 import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
 import { sampleUser } from '@/__tests__/support/samples';
-import { useLocationSharing } from '@/hooks/use-availability';
+import { useLocationSharing } from '@/hooks/deliveries/use-availability';
 import { DeliveriesScreen } from '../DeliveriesScreen';
 
 jest.mock('expo-location', () => ({

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { fakeApi, NO_CONNECTION, page } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline } from '@/__tests__/support/render';
-import { usePush } from '@/hooks/use-notifications';
+import { usePush } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/navigation/use-open-notification';
 import { endSession } from '@/stores/session';
 import { InboxScreen } from '../InboxScreen';

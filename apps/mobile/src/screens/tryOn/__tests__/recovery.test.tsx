@@ -2,7 +2,7 @@ import './deviceMocks';
 import { act, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { press, renderScreen } from '@/__tests__/support/render';
-import { useResumeTryOn } from '@/hooks/use-try-on-visit';
+import { useResumeTryOn } from '@/hooks/tryOn/use-try-on-visit';
 import { useTryOnStore } from '@/stores/tryOn';
 import { fakeShop, openTryOn, pass, PICKED, product, shows } from './tryOnPhone';
 

@@ -3,7 +3,7 @@ import { saveToGallery } from '@/services/device/gallery';
 import { downloadPhoto } from '@/services/device/photoFiles';
 import { PermissionDenied, UserError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
-import { useMediaSource } from './use-media-source';
+import { useMediaSource } from '@/hooks/ui/use-media-source';
 
 export function useSaveResult(resultKey: string) {
   const source = useMediaSource(resultKey, { personal: true });

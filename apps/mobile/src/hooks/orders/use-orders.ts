@@ -6,8 +6,8 @@ import { orderService } from '@/services/orderService';
 import { keptOffline } from '@/services/queryClient';
 import { mayStillChange } from '@/utils/orders';
 import { contractRule } from '@/utils/validation';
-import { useForm } from './use-form';
-import { usePagedQuery } from './use-paged-query';
+import { useForm } from '@/hooks/ui/use-form';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 
 const LIST_POLL_MS = 10_000;
 const DETAIL_POLL_MS = 5_000;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { wearableOf, type Wearable } from '@/utils/live/wearable';
-import { useTryOnProducts } from './use-catalog';
+import { useTryOnProducts } from '@/hooks/catalog/use-catalog';
 
 /** The garment that was opened, then the shop's other tops and dresses. */
 export function useLiveGarments(opened: Wearable) {

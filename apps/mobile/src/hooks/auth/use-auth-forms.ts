@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { accountService } from '@/services/accountService';
 import { startSession } from '@/stores/session';
 import { contractRule } from '@/utils/validation';
-import { useForm } from './use-form';
+import { useForm } from '@/hooks/ui/use-form';
 
 const email = contractRule(signInSchema.shape.email, 'Enter your e-mail address');
 

@@ -7,10 +7,10 @@ import { uploadPicture } from '@/services/mediaService';
 import { endSession, updateUser } from '@/stores/session';
 import { toast } from '@/utils/toast';
 import { contractRule } from '@/utils/validation';
-import { nameRule, passwordRule } from './use-auth-forms';
-import { useForm } from './use-form';
-import { useGoogleIdToken } from './use-google';
-import { ACCOUNT_KEY } from './use-session';
+import { nameRule, passwordRule } from '@/hooks/auth/use-auth-forms';
+import { useForm } from '@/hooks/ui/use-form';
+import { useGoogleIdToken } from '@/hooks/auth/use-google';
+import { ACCOUNT_KEY } from '@/hooks/auth/use-session';
 
 function useSaveProfile() {
   const client = useQueryClient();

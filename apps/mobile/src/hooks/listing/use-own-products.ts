@@ -11,9 +11,9 @@ import {
   toProductValues,
 } from '@/utils/productForm';
 import { toast } from '@/utils/toast';
-import { catalogKeys } from './use-catalog';
-import { useForm } from './use-form';
-import { usePagedQuery } from './use-paged-query';
+import { catalogKeys } from '@/hooks/catalog/use-catalog';
+import { useForm } from '@/hooks/ui/use-form';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 import { useUploadQueue } from './use-upload-queue';
 
 export const useOwnProducts = (status: ProductStatus) =>

@@ -8,8 +8,8 @@ import { startSession } from '@/stores/session';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { passwordRule } from './use-auth-forms';
-import { useForm } from './use-form';
-import { shopConfigQuery, useShopConfig } from './use-shop-config';
+import { useForm } from '@/hooks/ui/use-form';
+import { shopConfigQuery, useShopConfig } from '@/hooks/app/use-shop-config';
 
 /** What the server still needs before it accepts a Google account. */
 export type GoogleStep = { idToken: string; needs: 'role' | 'password' };

@@ -8,7 +8,7 @@ import {
 import { catalogService } from '@/services/catalogService';
 import { keptOffline } from '@/services/queryClient';
 import { wishlistKey } from '@/services/wishlistService';
-import { usePagedQuery } from './use-paged-query';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 
 export const catalogKeys = {
   /** Every paged list of products, the retailer's own included. */

@@ -5,7 +5,7 @@ import { placeService } from '@/services/placeService';
 import { keptOffline } from '@/services/queryClient';
 import { placeRules, toPlace, toPlaceValues } from '@/utils/placeForm';
 import { contractRule } from '@/utils/validation';
-import { useForm } from './use-form';
+import { useForm } from '@/hooks/ui/use-form';
 
 const queryKey = ['addresses'];
 

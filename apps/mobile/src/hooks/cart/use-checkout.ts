@@ -6,8 +6,8 @@ import { refreshCart, syncCart } from '@/services/cartService';
 import { orderService } from '@/services/orderService';
 import { wasPaid } from '@/utils/orders';
 import type { PageEnding } from '@/utils/paymentPage';
-import { useAddresses } from './use-addresses';
-import { orderKeys } from './use-orders';
+import { useAddresses } from '@/hooks/profile/use-addresses';
+import { orderKeys } from '@/hooks/orders/use-orders';
 
 /** The default address, until the customer picks another or adds one for this order. */
 export function useDeliveryAddress() {

@@ -16,9 +16,9 @@ import { keptOffline } from '@/services/queryClient';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { contractRule } from '@/utils/validation';
-import { useForm } from './use-form';
-import { usePagedQuery } from './use-paged-query';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useForm } from '@/hooks/ui/use-form';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 
 export const DELIVERIES_KEY = ['deliveries'];
 

@@ -14,9 +14,9 @@ import { tryOnKeys, tryOnService } from '@/services/tryOnService';
 import { attemptFor, dropAttempt, useTryOnStore, useUploadStore } from '@/stores/tryOn';
 import { toast } from '@/utils/toast';
 import { type Attempt, progressOf, type TryOnPhoto } from '@/utils/tryOn/attempt';
-import { useTryOnProducts } from './use-catalog';
+import { useTryOnProducts } from '@/hooks/catalog/use-catalog';
 import { useJobPolling } from './use-job-polling';
-import { usePagedQuery } from './use-paged-query';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 
 export const useTryOnAllowance = () =>
   useQuery({ queryKey: tryOnKeys.allowance, queryFn: tryOnService.allowance });

@@ -16,9 +16,9 @@ import {
 import { localPushChannel } from '@/services/pushChannel';
 import { keptOffline } from '@/services/queryClient';
 import { toast } from '@/utils/toast';
-import { DELIVERIES_KEY } from './use-deliveries';
-import { orderKeys } from './use-orders';
-import { usePagedQuery } from './use-paged-query';
+import { DELIVERIES_KEY } from '@/hooks/deliveries/use-deliveries';
+import { orderKeys } from '@/hooks/orders/use-orders';
+import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 
 const INBOX_KEY = [...NOTIFICATIONS_KEY, 'inbox'];
 

@@ -4,7 +4,7 @@ import { lazy, object } from 'yup';
 import { placeService } from '@/services/placeService';
 import { isBlankPlace, placeRules, toPlace, toPlaceValues } from '@/utils/placeForm';
 import { contractRule } from '@/utils/validation';
-import { useForm } from './use-form';
+import { useForm } from '@/hooks/ui/use-form';
 
 const queryKey = ['shop-details'];
 const name = contractRule(shopInputSchema.shape.name, "Enter your shop's name");

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { hasCode } from '@/utils/errors';
 import { listedProducts, useCategories, useProducts } from './use-catalog';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 
 const TYPING_PAUSE_MS = 250;
 
