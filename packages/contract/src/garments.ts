@@ -18,7 +18,7 @@ export type GarmentCut = z.infer<typeof garmentCutSchema>;
 
 /** The lengths that each kind of garment can have. */
 export const LENGTHS_BY_KIND: Record<GarmentKind, readonly GarmentLength[]> = {
-  top: ['waist', 'hip', 'thigh'],
+  top: ['waist', 'hip', 'thigh', 'knee', 'calf'],
   dress: ['thigh', 'knee', 'calf', 'ankle'],
   trousers: ['thigh', 'knee', 'calf', 'ankle'],
   skirt: ['thigh', 'knee', 'calf', 'ankle'],

@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './advice.ts';
 export * from './cart.ts';
 export * from './catalog.ts';
 export * from './common.ts';

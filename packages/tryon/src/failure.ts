@@ -1,3 +1,5 @@
+import type { RefusalReason } from '@ar-clothing/contract';
+
 export type FailureCode = 'no_person' | 'body_not_visible' | 'garment_unusable';
 
 /** A picture that the engine refuses. The message tells its owner why, and how to retake it. */
@@ -5,6 +7,7 @@ export class TryOnFailure extends Error {
   constructor(
     readonly code: FailureCode,
     message: string,
+    readonly reason?: RefusalReason,
   ) {
     super(message);
     this.name = 'TryOnFailure';

@@ -1,5 +1,11 @@
 export { TryOnFailure, type FailureCode } from './failure.ts';
 export { openPicture } from './picture/open.ts';
-export type { Engine, EngineOptions, GarmentReading, RenderRequest } from './process/engine.ts';
+export type {
+  Engine,
+  EngineOptions,
+  GarmentReading,
+  Rendering,
+  RenderRequest,
+} from './process/engine.ts';
 export { startEngine } from './process/start-engine.ts';
 export { ENGINE_VERSION } from './process/version.ts';

@@ -43,6 +43,6 @@ export function createJobRunner(engine: Engine): (job: TryonJob) => Promise<Uint
     const stored =
       garments.get(key) ?? (await engine.readGarment(image, { kind, sleeve, length })).stored;
     garments.set(key, stored);
-    return engine.render({ photoId: digest(photo), photo, garment: stored });
+    return (await engine.render({ photoId: digest(photo), photo, garment: stored })).picture;
   };
 }

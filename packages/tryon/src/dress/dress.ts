@@ -1,4 +1,4 @@
-import { hangsFromShoulders, type GarmentKind } from '@ar-clothing/contract';
+import { hangsFromShoulders, type Advice, type GarmentKind } from '@ar-clothing/contract';
 import { Region, type Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
 import type { Coarse } from '../raster/coarse.ts';
@@ -43,7 +43,7 @@ const WORN_LIGHT: Partial<Record<GarmentKind, (body: Body) => Coarse | undefined
 };
 
 /** The photo with the garment on. Throws a `TryOnFailure` rather than give a broken picture. */
-export function dress(body: Body, garment: Garment): Picture {
+export function putOn(body: Body, garment: Garment): Picture {
   const { cut, shape } = garment;
   checkVisible(body, cut);
 
@@ -79,3 +79,12 @@ export function dress(body: Body, garment: Garment): Picture {
   lightCloth(layers, cover, sceneOf(body), body.span, WORN_LIGHT[cut.kind]?.(body));
   return composite(body, underlay, layers, headOf(body), sceneOf(body));
 }
+
+export const dress = (
+  body: Body,
+  [garment]: Garment[],
+  wishes: { bare: boolean },
+): { picture: Picture; advice: Advice[] } => ({
+  picture: putOn(body, garment),
+  advice: wishes.bare ? ['unclear'] : [],
+});

@@ -65,8 +65,8 @@ export function forkChild({ weightsDir }: EngineOptions): Child {
         throw gone.signal.reason;
       })) as [Reply<Name>];
       if ('output' in reply) return reply.output;
-      const { code, message } = reply.error;
-      throw code ? new TryOnFailure(code, message) : new Error(message);
+      const { code, message, reason } = reply.error;
+      throw code ? new TryOnFailure(code, message, reason) : new Error(message);
     },
 
     kill() {

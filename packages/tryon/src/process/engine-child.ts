@@ -10,8 +10,10 @@ async function answer<Name extends CallName>({ name, input }: Call<Name>): Promi
     const handler: Handlers[Name] = handlers[name];
     return { output: await handler(input) };
   } catch (error) {
-    const code = error instanceof TryOnFailure ? error.code : undefined;
-    return { error: { code, message: error instanceof Error ? error.message : String(error) } };
+    const { code, reason }: Partial<TryOnFailure> = error instanceof TryOnFailure ? error : {};
+    return {
+      error: { code, reason, message: error instanceof Error ? error.message : String(error) },
+    };
   }
 }
 

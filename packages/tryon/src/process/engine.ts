@@ -1,4 +1,4 @@
-import type { CollarPoints, GarmentCut } from '@ar-clothing/contract';
+import type { Advice, CollarPoints, GarmentCut } from '@ar-clothing/contract';
 
 export interface GarmentReading {
   /** What `render` needs. Opaque, and valid for one `ENGINE_VERSION`. */
@@ -15,6 +15,17 @@ export interface RenderRequest {
   photo: Uint8Array;
   /** A `GarmentReading`'s `stored` bytes. */
   garment: Uint8Array;
+  /** The other half of an outfit: trousers or a skirt for a top, or the reverse. */
+  withGarment?: Uint8Array;
+  /** The shopper asks to see arms and legs that the photo covers and the garment would not. */
+  bare?: boolean;
+}
+
+export interface Rendering {
+  /** A JPEG of the whole photo. */
+  picture: Uint8Array;
+  /** Empty when all is well. */
+  advice: Advice[];
 }
 
 /** What the running child has used since it started. */
@@ -31,8 +42,7 @@ export interface EngineUsage {
  */
 export interface Engine {
   readGarment(image: Uint8Array, cut: GarmentCut, signal?: AbortSignal): Promise<GarmentReading>;
-  /** Resolves to a JPEG of the whole photo. */
-  render(request: RenderRequest, signal?: AbortSignal): Promise<Uint8Array>;
+  render(request: RenderRequest, signal?: AbortSignal): Promise<Rendering>;
   forgetPhoto(photoId: string): void;
   usage(): Promise<EngineUsage>;
   close(): Promise<void>;

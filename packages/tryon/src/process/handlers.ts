@@ -43,6 +43,10 @@ export function createHandlers(options: EngineOptions): Handlers {
   loading.catch(() => undefined);
   const bodies = new LRUCache<string, Body>({ max: REMEMBERED.bodies });
   const garments = new LRUCache<string, Garment>({ max: REMEMBERED.garments });
+  const recallGarment = (stored: Uint8Array) =>
+    recall(garments, createHash('sha256').update(stored).digest('hex'), async () =>
+      restoreGarment(stored),
+    );
 
   return {
     async readGarment({ image, cut }) {
@@ -50,11 +54,11 @@ export function createHandlers(options: EngineOptions): Handlers {
       return { stored: storeGarment(garment), ...(await cutoutOf(garment)) };
     },
 
-    async render({ photoId, photo, garment: stored }) {
-      const key = createHash('sha256').update(stored).digest('hex');
-      const garment = await recall(garments, key, async () => restoreGarment(stored));
+    async render({ photoId, photo, garment, withGarment, bare = false }) {
+      const outfit = await Promise.all([garment, withGarment ?? []].flat().map(recallGarment));
       const body = await recall(bodies, photoId, async () => readBody(await loading, photo));
-      return fromPicture(dress(body, garment)).jpeg(JPEG).toBuffer();
+      const { picture, advice } = dress(body, outfit, { bare });
+      return { picture: await fromPicture(picture).jpeg(JPEG).toBuffer(), advice };
     },
 
     async forgetPhoto(photoId) {

@@ -1,11 +1,11 @@
-import type { GarmentCut } from '@ar-clothing/contract';
+import type { GarmentCut, RefusalReason } from '@ar-clothing/contract';
 import type { FailureCode } from '../failure.ts';
-import type { EngineUsage, GarmentReading, RenderRequest } from './engine.ts';
+import type { EngineUsage, GarmentReading, Rendering, RenderRequest } from './engine.ts';
 
 /** What the child can be asked, and what each call gives back. */
 export interface Calls {
   readGarment: { input: { image: Uint8Array; cut: GarmentCut }; output: GarmentReading };
-  render: { input: RenderRequest; output: Uint8Array };
+  render: { input: RenderRequest; output: Rendering };
   forgetPhoto: { input: string; output: void };
   usage: { input: null; output: EngineUsage };
 }
@@ -19,4 +19,5 @@ export interface Call<Name extends CallName = CallName> {
 
 /** An error with a code is a refusal; one without is a fault. */
 export type Reply<Name extends CallName = CallName> =
-  { output: Calls[Name]['output'] } | { error: { message: string; code?: FailureCode } };
+  | { output: Calls[Name]['output'] }
+  | { error: { message: string; code?: FailureCode; reason?: RefusalReason } };

@@ -3,6 +3,7 @@ import {
   TryOnFailure,
   type Engine,
   type GarmentReading,
+  type Rendering,
   type RenderRequest,
 } from '@ar-clothing/tryon';
 import { and, inArray } from 'drizzle-orm';
@@ -28,7 +29,7 @@ export interface EngineHost {
   /** Renders on a picture of nobody real. */
   renderPreview(request: RenderRequest): Promise<Uint8Array>;
   /** Renders on a shopper's photo, whose media key is the `photoId`. */
-  render(request: RenderRequest, unwanted: AbortSignal): Promise<Uint8Array>;
+  render(request: RenderRequest, unwanted: AbortSignal): Promise<Rendering>;
   forgetDeletedPhotos(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -78,7 +79,8 @@ export function hostEngine({ db, clock }: Platform, service: TryOnService): Engi
     stopping: stop.signal,
     readGarment: (image, cut) =>
       guarded('read', (signal) => engine().readGarment(image, cut, signal)),
-    renderPreview: (request) => guarded('render', (signal) => engine().render(request, signal)),
+    renderPreview: (request) =>
+      guarded('render', async (signal) => (await engine().render(request, signal)).picture),
 
     render: (request, unwanted) =>
       guarded(

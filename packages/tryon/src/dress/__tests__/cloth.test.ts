@@ -7,7 +7,7 @@ import { pointOf } from '../../raster/resample.ts';
 import { reliefOf } from '../cloth/relief.ts';
 import { smoothOutline } from '../cloth/smooth-outline.ts';
 import { sleeveCreases } from '../cloth/upper-creases.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { liftShadows } from '../light/lift-shadows.ts';

@@ -5,7 +5,7 @@ import { median } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { colourDistance, rgbToLab } from '../../raster/lab.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, isPrint } from './dummy.ts';
 
 const onArm = ({ pose }, side, position) =>

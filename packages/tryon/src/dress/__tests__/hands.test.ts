@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { ARM_REGION, Region } from '../../body/types.ts';
 import { between, SIDES } from '../../geometry/point.ts';
 import { pointOf } from '../../raster/resample.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { fitUpper } from '../upper/fit-upper.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth } from './dummy.ts';

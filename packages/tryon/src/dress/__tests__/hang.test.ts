@@ -4,7 +4,7 @@ import { point } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { steps } from '../../geometry/series.ts';
 import { drapeSide, pressIn } from '../cloth/drape.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { fitUpper } from '../upper/fit-upper.ts';

@@ -5,7 +5,7 @@ import { mirrored, read, svg } from '../../garment/__tests__/flat-lay.ts';
 import { between, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { pointOf } from '../../raster/resample.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, SPAN } from './dummy.ts';
 import {
   isSkin,

@@ -3,7 +3,7 @@ import { Region } from '../../body/types.ts';
 import { distance, point } from '../../geometry/point.ts';
 import { colourDistance, rgbToLab } from '../../raster/lab.ts';
 import { pointOf } from '../../raster/resample.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { reachAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { fitUpper } from '../upper/fit-upper.ts';

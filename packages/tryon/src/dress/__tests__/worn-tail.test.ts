@@ -4,7 +4,7 @@ import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { rgbGap } from '../underlay/pixels.ts';
 import { isWornTop, NO_FIT, repainted, underlayOf } from './beneath.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment } from './dummy.ts';

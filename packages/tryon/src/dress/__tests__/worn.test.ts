@@ -4,7 +4,7 @@ import { distance, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { indexAt, pointOf } from '../../raster/resample.ts';
-import { dress } from '../dress.ts';
+import { putOn as dress } from '../dress.ts';
 import { regionAt } from '../figure/probe.ts';
 import { backdropBrush } from '../underlay/fill/backdrop.ts';
 import { straysOf } from '../underlay/fill/strays.ts';

@@ -28,7 +28,7 @@ describe('the engine process', () => {
   afterAll(() => engine.close());
 
   it('renders the garment on the figure', async () => {
-    const picture = await toPicture(openPicture(await engine.render(request)));
+    const picture = await toPicture(openPicture((await engine.render(request)).picture));
     const { chest, forearm, hand, nose } = figure.points;
     for (const p of [chest, forearm.left, forearm.right])
       expect(isCloth(colourAt(picture, p))).toBe(true);

@@ -46,10 +46,11 @@ export function fakeEngine() {
       engine.calls.push('read');
       return engine.onRead({ image, cut }, untilClosed(signal));
     },
-    render(request, signal) {
+    async render(request, signal) {
       const isPreview = request.photoId === 'figure';
       engine.calls.push(isPreview ? 'preview' : 'render');
-      return (isPreview ? engine.onPreview : engine.onRender)(request, untilClosed(signal));
+      const draw = isPreview ? engine.onPreview : engine.onRender;
+      return { picture: await draw(request, untilClosed(signal)), advice: [] };
     },
     forgetPhoto: (photoId) => engine.forgotten.push(photoId),
     async close() {

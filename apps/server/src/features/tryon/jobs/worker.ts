@@ -62,7 +62,7 @@ export function renderWorker(
       files.read(job.inputPhotoKey),
       files.read(readingKey),
     ]);
-    const picture = await host.render({ photoId: job.inputPhotoKey, photo, garment }, unwanted);
+    const { picture } = await host.render({ photoId: job.inputPhotoKey, photo, garment }, unwanted);
     void presence.recordJob(job.reusesPhoto, performance.now() - startedAt);
     return picture;
   }
