@@ -55,7 +55,7 @@ test('check 9: Delivery flow', async ({ shop, phone }) => {
   await button(retailer, 'Ready for pickup').click();
 
   await expect(text(partner, 'Pickup · 2.0 km from you')).toBeVisible();
-  await expect(text(partner, 'PKR 2.00')).toBeVisible();
+  await expect(text(partner, 'PKR 2')).toBeVisible();
   await expect(partner.getByText('2 Canal Road')).toHaveCount(0);
   await expectAccessible(partner);
   await partner.context().setGeolocation(at(SHOP));

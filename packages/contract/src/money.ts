@@ -6,10 +6,14 @@ export const CURRENCIES = ['PKR', 'USD', 'GBP', 'EUR'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
 const MINOR_PER_MAJOR = 100;
-const amountFormat = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
+const wholeFormat = new Intl.NumberFormat('en');
+const fractionFormat = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
 
-export const formatMoney = (minor: number, currency: string): string =>
-  `${currency}\u00a0${amountFormat.format(minor / MINOR_PER_MAJOR)}`;
+/** "PKR 1,500" or "PKR 1,500.50". */
+export function formatMoney(minor: number, currency: string): string {
+  const format = minor % MINOR_PER_MAJOR ? fractionFormat : wholeFormat;
+  return `${currency}\u00a0${format.format(minor / MINOR_PER_MAJOR)}`;
+}
 
 /** A price as it is put back into a text field. */
 export const priceToText = (minor: number): string =>

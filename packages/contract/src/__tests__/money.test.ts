@@ -2,6 +2,15 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatMoney, parsePrice, priceToText, PRODUCT } from '../index.ts';
 
+test.each([
+  [150_000, '1,500'],
+  [150_050, '1,500.50'],
+  [5, '0.05'],
+  [0, '0'],
+])('%i minor units are shown as %s', (minor, shown) => {
+  expect(formatMoney(minor, 'PKR')).toBe(`PKR\u00a0${shown}`);
+});
+
 describe('a typed price', () => {
   test.each([
     ['1,500', 150_000],

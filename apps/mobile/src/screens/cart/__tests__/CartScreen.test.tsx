@@ -46,14 +46,14 @@ test('taps made while an edit is on its way follow it, as one edit', async () =>
   let answer;
   api.routes[PUT] = (request) => new Promise((resolve) => (answer = () => resolve(save(request))));
   for (let taps = 0; taps < 3; taps++) await press(MORE);
-  expect(screen.getByText('PKR 62.00')).toBeOnTheScreen();
+  expect(screen.getByText('PKR 62')).toBeOnTheScreen();
   expect(quantitiesSent(api)).toEqual([2]);
 
   api.routes[PUT] = save;
   answer();
   await untilSynced();
   expect(quantitiesSent(api)).toEqual([2, 4]);
-  expect(screen.getByText('PKR 62.00')).toBeOnTheScreen();
+  expect(screen.getByText('PKR 62')).toBeOnTheScreen();
 });
 
 test.each([NO_CONNECTION, refusal('internal')])('an edit is kept after %p', async (failure) => {
@@ -68,7 +68,7 @@ test.each([NO_CONNECTION, refusal('internal')])('an edit is kept after %p', asyn
   api.routes[PUT] = save;
   await setOnline(true);
   await untilSynced();
-  expect(screen.getByText('PKR 32.00')).toBeOnTheScreen();
+  expect(screen.getByText('PKR 32')).toBeOnTheScreen();
 });
 
 test('an edit that the shop refuses is dropped, with the reason', async () => {

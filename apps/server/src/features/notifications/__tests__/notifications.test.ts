@@ -33,7 +33,7 @@ describe('a new arrival', () => {
 
     await change(retailer, product, { status: 'active' });
     expect(await received(customer, 'new_arrival')).toMatchObject([
-      { body: 'Linen kurta, PKR\u00a015.00', data: { productId: product.id }, readAt: null },
+      { body: 'Linen kurta, PKR\u00a015', data: { productId: product.id }, readAt: null },
     ]);
     expect(await received(retailer, 'new_arrival')).toEqual([]);
 
@@ -100,7 +100,7 @@ describe('a deal', () => {
     await shop.idle();
     await change(retailer, skirt, { priceMinor: 900 });
     expect(await received(both, 'deal')).toMatchObject([
-      { body: 'Tee is now PKR\u00a012.00, was PKR\u00a020.00', data: { productId: tee.id } },
+      { body: 'Tee is now PKR\u00a012, was PKR\u00a020', data: { productId: tee.id } },
     ]);
     expect(await received(skirtOnly, 'deal')).toMatchObject([{ data: { productId: skirt.id } }]);
     expect(await received(neither, 'deal')).toEqual([]);

@@ -62,7 +62,7 @@ test("the payment page shows the amount, and its buttons end on SafePay's last p
   const { customer, order, paymentUrl } = await unpaidOrder(shop);
   const press = async (outcome) =>
     (await shop.nobody.post(paymentUrl, new URLSearchParams({ outcome }))).headers.get('location');
-  expect(await ok(shop.nobody.get(paymentUrl))).toContain('32.00');
+  expect(await ok(shop.nobody.get(paymentUrl))).toContain('PKR\u00a032<');
   expect(await press('refuse')).toMatch(/\/embedded\/external\/error$/);
   expect(await press('approve')).toMatch(/\/embedded\/external\/complete$/);
   expect((await reread(customer, order)).status).toBe('paid');
