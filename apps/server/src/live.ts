@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { startEngine } from '@ar-clothing/tryon';
 import { trustGoogle } from './features/accounts/google.ts';
 import { createFeatures } from './features/index.ts';
-import { SAFEPAY_ADDRESSES, safePayClient } from './features/payments/safepay.ts';
+import { SAFEPAY_ADDRESSES, safePayClient } from './features/orders/safepay.ts';
 import { systemClock } from './platform/clock.ts';
 import { openPostgres } from './platform/database.ts';
 import type { LiveEnvironment } from './platform/environment.ts';

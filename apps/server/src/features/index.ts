@@ -15,12 +15,11 @@ import { deliveriesDeletion, deliveriesFeature } from './deliveries/feature.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
-import { ordersPage } from './orders/back-office.tsx';
 import { ordersDeletion } from './orders/deletion.ts';
 import { ordersFeature } from './orders/feature.ts';
-import { refundsPage } from './payments/back-office.tsx';
-import { paymentsFeature } from './payments/feature.ts';
-import type { SafePay } from './payments/safepay.ts';
+import { ordersPage } from './orders/orders-page.tsx';
+import { refundsPage } from './orders/refunds-page.tsx';
+import type { SafePay } from './orders/safepay.ts';
 import { statusFeature } from './status/feature.ts';
 import { tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
 import type { TryOnService } from './tryon/service.ts';
@@ -56,8 +55,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     liveFeature,
     catalogFeature(platform),
     cartFeature(platform),
-    paymentsFeature(platform, services.safePay),
-    ordersFeature(platform),
+    ordersFeature(platform, services.safePay),
     deliveriesFeature(platform),
     dashboardFeature(platform),
     notificationsFeature(platform),

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { refreshCart, syncCart } from '@/services/cartService';
-import { orderService } from '@/services/orderService';
+import { purchaseService } from '@/services/purchaseService';
 import { wasPaid } from '@/utils/orders';
 import type { PageEnding } from '@/utils/paymentPage';
 import { useAddresses } from '@/hooks/profile/use-addresses';
@@ -35,13 +35,13 @@ export const useCheckOut = () =>
   useMutation({
     mutationFn: async (input: CheckoutInput) => {
       await syncCart();
-      return orderService.checkOut(input);
+      return purchaseService.checkOut(input);
     },
     // A refusal over a price or stock is then shown on the line that it is about.
     onError: () => void refreshCart(),
   });
 
-export const useResumePayment = () => useMutation({ mutationFn: orderService.openPayment });
+export const useResumePayment = () => useMutation({ mutationFn: purchaseService.openPayment });
 
 export type PaymentPhase = 'paying' | 'confirming' | 'failed' | 'paid' | 'cancelled';
 
@@ -54,7 +54,7 @@ export function usePayment({ orders: [first] }: Checkout) {
 
   const { data: order = first } = useQuery({
     queryKey: orderKeys.one(first.id),
-    queryFn: () => orderService.order(first.id),
+    queryFn: () => purchaseService.order(first.id),
     refetchInterval: ({ state }) => focused && state.data?.openPayment !== null && ORDER.pollMs,
     // In a browser, SafePay's page may be in front, in a window of its own.
     refetchIntervalInBackground: true,

@@ -2,7 +2,7 @@ import { type Order, type OrderStatus, reasonSchema } from '@ar-clothing/contrac
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { object } from 'yup';
-import { orderService } from '@/services/orderService';
+import { purchaseService } from '@/services/purchaseService';
 import { keptOffline } from '@/services/queryClient';
 import { mayStillChange } from '@/utils/orders';
 import { contractRule } from '@/utils/validation';
@@ -19,10 +19,10 @@ export const orderKeys = {
   one: (id: string) => ['orders', 'one', id],
 };
 
-export const useOrders = (statuses?: readonly OrderStatus[]) =>
+export const useOrderList = (statuses?: readonly OrderStatus[]) =>
   usePagedQuery({
     queryKey: orderKeys.list(statuses),
-    fetchPage: (cursor) => orderService.orders(statuses, cursor),
+    fetchPage: (cursor) => purchaseService.orders(statuses, cursor),
     refetchInterval: useIsFocused() && LIST_POLL_MS,
     ...keptOffline,
   });
@@ -31,7 +31,7 @@ export function useOrder(id: string) {
   const focused = useIsFocused();
   return useQuery({
     queryKey: orderKeys.one(id),
-    queryFn: () => orderService.order(id),
+    queryFn: () => purchaseService.order(id),
     refetchInterval: ({ state }) =>
       focused && !!state.data && mayStillChange(state.data) && DETAIL_POLL_MS,
     ...keptOffline,
@@ -41,7 +41,7 @@ export function useOrder(id: string) {
 export const useDashboard = () =>
   useQuery({
     queryKey: ['dashboard'],
-    queryFn: orderService.dashboard,
+    queryFn: purchaseService.dashboard,
     refetchInterval: useIsFocused() && DASHBOARD_POLL_MS,
     ...keptOffline,
   });
@@ -55,7 +55,7 @@ function useRefreshOrders() {
 export function useOrderAction(action: 'accept' | 'ready' | 'cancel', { id }: Order) {
   const refresh = useRefreshOrders();
   return useMutation({
-    mutationFn: () => orderService[action](id),
+    mutationFn: () => purchaseService[action](id),
     onSuccess: refresh,
     onError: () => void refresh(),
   });
@@ -68,7 +68,7 @@ export function useRejectForm({ id }: Order, onSaved: () => void) {
   return useForm({
     initialValues: { reason: '' },
     schema,
-    save: ({ reason }) => orderService.reject(id, reason).finally(() => void refresh()),
+    save: ({ reason }) => purchaseService.reject(id, reason).finally(() => void refresh()),
     onSaved,
   });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { needsRetailer, RetailerActions } from '@/components/orders/RetailerActions';
 import { ChipRow, PagedList, Screen } from '@/components/ui';
-import { useOrders } from '@/hooks/orders/use-orders';
+import { useOrderList } from '@/hooks/orders/use-orders';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useUser } from '@/hooks/auth/use-session';
 import { useAppNavigation } from '@/navigation/routes';
@@ -31,7 +31,7 @@ export function OrdersScreen() {
   const navigation = useAppNavigation();
   const isRetailer = useUser()?.role === 'retailer';
   const [statuses, setStatuses] = useState(ALL.value);
-  const orders = useOrders(statuses);
+  const orders = useOrderList(statuses);
   useRefetchOnFocus(orders.refetch);
 
   const firstOrder = isRetailer

@@ -6,8 +6,7 @@ import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
-import { orderLines, orders } from '../orders/tables.ts';
-import { isOpen, payments } from '../payments/tables.ts';
+import { isOpen, orderLines, orders, payments } from '../orders/tables.ts';
 import { garments } from '../tryon/garments/tables.ts';
 import { cartLines } from './tables.ts';
 

@@ -4,12 +4,10 @@ import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { UserRow } from '../accounts/tables.ts';
 import { openDelivery } from '../deliveries/order-hooks.ts';
-import { lockPayments } from '../payments/lock.ts';
-import { isOpen, payments } from '../payments/tables.ts';
 import { callOff, cancelPayment } from './cancel.ts';
 import { moveStock } from './stock.ts';
-import { orders } from './tables.ts';
-import { lockOrder, moveOrder, wrongStatus } from './transition.ts';
+import { isOpen, orders, payments } from './tables.ts';
+import { lockOrder, lockPayments, moveOrder, wrongStatus } from './transition.ts';
 import { isSeenBy } from './view.ts';
 
 const BY_CUSTOMER = 'Cancelled by the customer';

@@ -3,10 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { closeDelivery } from '../deliveries/order-hooks.ts';
-import { oweRefund } from '../payments/refunds.ts';
-import { payments, type PaymentRow } from '../payments/tables.ts';
+import { oweRefund } from './refunds.ts';
 import { moveStock } from './stock.ts';
-import { orders, type OrderRow } from './tables.ts';
+import { orders, payments, type OrderRow, type PaymentRow } from './tables.ts';
 import { lockOrder, lockOrders, moveOrder, wrongStatus } from './transition.ts';
 
 /** Ends a locked, paid order and owes its refund. The caller moves the stock. */

@@ -1,12 +1,10 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
-import { lockPayments } from '../payments/lock.ts';
-import { isOpen, payments } from '../payments/tables.ts';
 import { callOff, cancelPayment } from './cancel.ts';
 import { moveStock } from './stock.ts';
-import { orders, type OrderRow } from './tables.ts';
-import { lockOrders } from './transition.ts';
+import { isOpen, orders, payments, type OrderRow } from './tables.ts';
+import { lockOrders, lockPayments } from './transition.ts';
 
 const involves = (userId: string) =>
   or(eq(orders.customerId, userId), eq(orders.retailerId, userId));

@@ -10,10 +10,16 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { beforeCursor, toPage } from '../../platform/paging.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { worker } from '../../platform/queue.ts';
 import { signedIn } from '../accounts/access.ts';
 import { acceptOrder, cancelOrder, readyOrder, rejectOrder } from './actions.ts';
+import { addPaymentRoutes } from './payment-routes.ts';
+import { SEND_REFUND, sendRefund, sweepRefunds } from './refunds.ts';
+import type { SafePay } from './safepay.ts';
+import { CHECK_PAYMENT, checkPayment, expirePayments, queueDueChecks } from './settle.ts';
 import { orders } from './tables.ts';
 import { loadOrders, viewOrder } from './view.ts';
+import { addWebhookRoute } from './webhook.ts';
 
 const schema = { params: idParamsSchema, response: { 200: orderSchema } };
 
@@ -60,9 +66,17 @@ function addActions(api: Api, platform: Platform): void {
   );
 }
 
-export const ordersFeature = (platform: Platform): Feature => ({
-  routes(api) {
+export const ordersFeature = (platform: Platform, safePay: SafePay): Feature => ({
+  workers: [
+    worker(SEND_REFUND, ({ orderId }) => sendRefund(platform, safePay, orderId)),
+    worker(CHECK_PAYMENT, ({ ref }) => checkPayment(platform, safePay, ref)),
+  ],
+  sweeps: [expirePayments, queueDueChecks, sweepRefunds].map((sweep) => () => sweep(platform)),
+
+  async routes(api) {
     addReading(api, platform);
     addActions(api, platform);
+    addPaymentRoutes(api, platform, safePay);
+    await addWebhookRoute(api, platform, safePay);
   },
 });

@@ -6,8 +6,7 @@ import {
   type CartLine,
 } from '@ar-clothing/contract';
 import type { Db } from '../../platform/database.ts';
-import type { PaymentRow } from '../payments/tables.ts';
-import { orderEvents, orderLines, orders } from './tables.ts';
+import { orderEvents, orderLines, orders, type PaymentRow } from './tables.ts';
 
 const status = 'pending_payment' as const;
 

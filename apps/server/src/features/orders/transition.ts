@@ -4,7 +4,7 @@ import type { Db } from '../../platform/database.ts';
 import { ApiError, notFound } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { announceStatus } from './announce.ts';
-import { orderEvents, orders, type OrderRow } from './tables.ts';
+import { orderEvents, orders, payments, type OrderRow, type PaymentRow } from './tables.ts';
 
 /** An order's whole life: the statuses that may follow each one. */
 const NEXT: Record<OrderStatus, readonly OrderStatus[]> = {
@@ -31,6 +31,10 @@ const STANDING: Record<OrderStatus, string> = {
 
 export const wrongStatus = ({ status }: OrderRow) =>
   new ApiError('conflict', `This order ${STANDING[status]}`);
+
+/** Holds the matching payments until `tx` ends. Their unpaid orders change only under this lock. */
+export const lockPayments = (tx: Db, where: SQL | undefined): Promise<PaymentRow[]> =>
+  tx.select().from(payments).where(where).orderBy(asc(payments.ref)).for('no key update');
 
 /** Holds the matching orders until `tx` ends. */
 export const lockOrders = (tx: Db, where: SQL | undefined): Promise<OrderRow[]> =>

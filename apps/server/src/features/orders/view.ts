@@ -6,8 +6,15 @@ import { PAGE_FETCH } from '../../platform/paging.ts';
 import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users, type UserRow } from '../accounts/tables.ts';
 import { deliveries } from '../deliveries/tables.ts';
-import { isOpen, payments, refunds, type PaymentRow } from '../payments/tables.ts';
-import { orderEvents, orderLines, orders } from './tables.ts';
+import {
+  isOpen,
+  orderEvents,
+  orderLines,
+  orders,
+  payments,
+  refunds,
+  type PaymentRow,
+} from './tables.ts';
 
 export type Party = Pick<UserRow, 'id' | 'role'>;
 

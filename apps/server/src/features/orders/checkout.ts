@@ -16,12 +16,12 @@ import { ownAddress } from '../accounts/addresses.ts';
 import { users, type UserRow } from '../accounts/tables.ts';
 import { lockUser } from '../accounts/users.ts';
 import { loadCartLines } from '../cart/cart.ts';
-import { cancelPayment } from '../orders/cancel.ts';
-import { placeOrders } from '../orders/place.ts';
-import { moveStock, outOfStock } from '../orders/stock.ts';
-import { lockPayments } from './lock.ts';
+import { cancelPayment } from './cancel.ts';
+import { placeOrders } from './place.ts';
 import type { SafePay } from './safepay.ts';
+import { moveStock, outOfStock } from './stock.ts';
 import { isOpen, payments, type PaymentRow } from './tables.ts';
+import { lockPayments } from './transition.ts';
 
 interface Attempt extends CheckoutInput {
   customer: UserRow;

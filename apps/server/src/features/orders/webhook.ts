@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { ApiError } from '../../platform/errors.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { lockPayments } from './lock.ts';
 import { SIGNATURE_HEADER, type SafePay } from './safepay.ts';
 import { acceptCharge, isExactly, returnLateCharge } from './settle.ts';
 import { isOpen, payments } from './tables.ts';
+import { lockPayments } from './transition.ts';
 
 const envelopeSchema = z.looseObject({ type: z.string() });
 const paymentEventSchema = z.object({

@@ -3,10 +3,9 @@ import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
-import { refundSent, tellCustomer } from '../orders/announce.ts';
-import { orders } from '../orders/tables.ts';
+import { refundSent, tellCustomer } from './announce.ts';
 import { REFUND_TIMEOUT_MS, SafePayError, type SafePay } from './safepay.ts';
-import { isUnsettled, refunds } from './tables.ts';
+import { isUnsettled, orders, refunds } from './tables.ts';
 
 export const SEND_REFUND: JobKind<{ orderId: string }> = { name: 'send-refund' };
 

@@ -8,7 +8,7 @@ import type {
 } from '@ar-clothing/contract';
 import { api } from './client';
 
-export const orderService = {
+export const purchaseService = {
   /** Safe to repeat: the same cart resumes its open payment. */
   checkOut: (input: CheckoutInput) => api.post<Checkout>('/checkout', input),
   openPayment: (orderId: string) => api.get<Checkout>(`/orders/${orderId}/payment`),

@@ -5,15 +5,13 @@ import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
 import { settleEach } from '../../platform/sweeper.ts';
 import { removeBought } from '../cart/cart.ts';
-import { EXPIRED, PAID_TOO_LATE, tellCustomer } from '../orders/announce.ts';
-import { cancelPayment } from '../orders/cancel.ts';
-import { moveStock } from '../orders/stock.ts';
-import { orders } from '../orders/tables.ts';
-import { moveOrder } from '../orders/transition.ts';
-import { lockPayments } from './lock.ts';
+import { EXPIRED, PAID_TOO_LATE, tellCustomer } from './announce.ts';
+import { cancelPayment } from './cancel.ts';
 import { oweRefund } from './refunds.ts';
 import { SafePayError, type Money, type SafePay, type Tracker } from './safepay.ts';
-import { isOpen, payments, type PaymentRow } from './tables.ts';
+import { moveStock } from './stock.ts';
+import { isOpen, orders, payments, type PaymentRow } from './tables.ts';
+import { lockPayments, moveOrder } from './transition.ts';
 
 export const CHECK_PAYMENT: JobKind<{ ref: string }> = { name: 'check-payment' };
 

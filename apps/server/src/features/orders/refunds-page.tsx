@@ -3,9 +3,8 @@ import { and, asc, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Action, ROWS_SHOWN, shopTime, Table, type OfficePage } from '../admin/office-page.tsx';
-import { orders } from '../orders/tables.ts';
 import { queueRefunds, recordRefunded } from './refunds.ts';
-import { isUnsettled, payments, refunds } from './tables.ts';
+import { isUnsettled, orders, payments, refunds } from './tables.ts';
 
 const isInReview = sql`${isUnsettled} and ${refunds.status} = 'in_review'`;
 const dealtWith = () => new ApiError('conflict', 'That refund has already been dealt with');
