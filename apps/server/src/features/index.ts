@@ -12,6 +12,9 @@ import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
 import { dashboardFeature } from './dashboard/feature.ts';
 import { deliveriesPage } from './deliveries/back-office.tsx';
 import { deliveriesDeletion, deliveriesFeature } from './deliveries/feature.ts';
+import { garmentsFeature } from './garments/feature.ts';
+import type { TryOnService } from './garments/service.ts';
+import { openWorkshop } from './garments/workshop.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
@@ -21,8 +24,7 @@ import { ordersPage } from './orders/orders-page.tsx';
 import { refundsPage } from './orders/refunds-page.tsx';
 import type { SafePay } from './orders/safepay.ts';
 import { statusFeature } from './status/feature.ts';
-import { tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
-import type { TryOnService } from './tryon/service.ts';
+import { shoppersAreWaiting, tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
 
 /** What differs between a sandbox and a live shop, beyond the platform. */
 export interface Services {
@@ -49,6 +51,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     refundsPage(platform),
     deletionsPage(platform),
   ];
+  const workshop = openWorkshop(platform, services.tryOn);
 
   return [
     statusFeature(platform, services.googleStandIn),
@@ -59,7 +62,8 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     deliveriesFeature(platform),
     dashboardFeature(platform),
     notificationsFeature(platform),
-    tryOnFeature(platform, services.tryOn),
+    tryOnFeature(platform, services.tryOn, workshop),
+    garmentsFeature(platform, workshop, () => shoppersAreWaiting(platform)),
     accountsFeature(platform, services.google, deletionParts),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.

@@ -7,7 +7,7 @@ import { shopNameSql, users } from '../accounts/tables.ts';
 import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
 import { isOpen, orderLines, orders, payments } from '../orders/tables.ts';
-import { garments } from '../tryon/garments/tables.ts';
+import { garments } from '../garments/tables.ts';
 import { cartLines } from './tables.ts';
 
 const isOnSale = sql`${isListed} and not ${variants.archived}`;

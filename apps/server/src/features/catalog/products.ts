@@ -10,7 +10,7 @@ import type { Db } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
 import { beforeCursor, PAGE_FETCH, toPage } from '../../platform/paging.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
-import { garments } from '../tryon/garments/tables.ts';
+import { garments } from '../garments/tables.ts';
 import { searchPage } from './search.ts';
 import { isListed, products, variants } from './tables.ts';
 

@@ -8,7 +8,7 @@ import { digest } from '../../platform/tokens.ts';
 import { lockUser } from '../accounts/users.ts';
 import { claimMedia } from '../media/store.ts';
 import { queueDeal, queueNewArrival } from '../notifications/announcements.ts';
-import { attachGarment } from '../tryon/garments/attach.ts';
+import { attachGarment } from '../garments/attach.ts';
 import { viewProduct } from './products.ts';
 import { saveVariants } from './save-variants.ts';
 import { searchTermsOf } from './search.ts';

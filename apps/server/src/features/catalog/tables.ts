@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { idColumn, seqColumn, timeColumn } from '../../platform/columns.ts';
 import { userIdColumn } from '../accounts/tables.ts';
-import { garments } from '../tryon/garments/tables.ts';
+import { garments } from '../garments/tables.ts';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 

@@ -9,7 +9,7 @@ import { signedIn } from '../accounts/access.ts';
 import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
 import { orders } from '../orders/tables.ts';
-import { garments } from '../tryon/garments/tables.ts';
+import { garments } from '../garments/tables.ts';
 
 const NO_SALES: Sales = { revenueMinor: 0, orderCount: 0 };
 

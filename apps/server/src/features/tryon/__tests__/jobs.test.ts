@@ -11,7 +11,7 @@ import {
   untilEnded,
   untilStatus,
 } from '../../../__tests__/support/tryon.ts';
-import { gate, useFakeEngineShop } from './fake-engine.ts';
+import { gate, useFakeEngineShop } from '../../garments/__tests__/fake-engine.ts';
 
 const { shop, engine } = useFakeEngineShop({ restarts: true });
 const DAY = 24 * 3600;

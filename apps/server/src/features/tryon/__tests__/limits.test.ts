@@ -11,7 +11,7 @@ import {
   untilEnded,
 } from '../../../__tests__/support/tryon.ts';
 import { tryOnJobs, tryOnWorkers } from '../jobs/tables.ts';
-import { gate, useFakeEngineShop } from './fake-engine.ts';
+import { gate, useFakeEngineShop } from '../../garments/__tests__/fake-engine.ts';
 
 const times = (count, make) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));

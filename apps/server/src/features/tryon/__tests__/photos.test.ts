@@ -5,7 +5,7 @@ import { plainPicture, upload } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import { publishWearable, sendPhoto, untilEnded } from '../../../__tests__/support/tryon.ts';
 import { cleanPicture } from '../../media/clean-picture.ts';
-import { useFakeEngineShop } from './fake-engine.ts';
+import { useFakeEngineShop } from '../../garments/__tests__/fake-engine.ts';
 
 const { shop } = useFakeEngineShop();
 const [WIDTH, HEIGHT] = [1200, 1600];

@@ -7,7 +7,7 @@ import {
   untilEnded,
   untilStatus,
 } from '../../../__tests__/support/tryon.ts';
-import { useFakeEngineShop } from './fake-engine.ts';
+import { useFakeEngineShop } from '../../garments/__tests__/fake-engine.ts';
 
 const { shop, engine } = useFakeEngineShop();
 

@@ -4,7 +4,7 @@ import { addDays, startOfDay } from 'date-fns';
 import { and, desc, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import type { TryOnService } from '../service.ts';
+import type { TryOnService } from '../../garments/service.ts';
 import { isKept, tryOnJobs } from './tables.ts';
 
 /** Deleted jobs count too; those that failed through no fault of the shopper's do not. */

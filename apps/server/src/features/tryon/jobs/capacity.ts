@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { Db } from '../../../platform/database.ts';
 import { ApiError } from '../../../platform/errors.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import { LEAST_PATIENCE_MS } from '../patience.ts';
+import { LEAST_PATIENCE_MS } from '../../garments/patience.ts';
 import { isOpen, tryOnJobs, tryOnWorkers } from './tables.ts';
 
 const BEAT_EVERY_MS = 5000;

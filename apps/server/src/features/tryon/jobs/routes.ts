@@ -15,7 +15,7 @@ import type { Platform } from '../../../platform/platform.ts';
 import { enforceRateLimit } from '../../../platform/rate-limit.ts';
 import { signedIn } from '../../accounts/access.ts';
 import { UPLOAD_LIMIT } from '../../media/feature.ts';
-import type { TryOnService } from '../service.ts';
+import type { TryOnService } from '../../garments/service.ts';
 import { countTries, lastPhotoKey } from './allowance.ts';
 import { deleteJob, listJobs, toJob, viewJob } from './records.ts';
 import { createSubmitter } from './submit.ts';

@@ -5,7 +5,7 @@ import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-or
 import { idColumn, seqColumn, timeColumn } from '../../../platform/columns.ts';
 import { userIdColumn } from '../../accounts/tables.ts';
 import { productIdColumn } from '../../catalog/tables.ts';
-import { garments } from '../garments/tables.ts';
+import { garments } from '../../garments/tables.ts';
 
 export const isUnfinished = sql`status in ('queued', 'processing')`;
 

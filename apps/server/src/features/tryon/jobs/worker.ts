@@ -5,7 +5,7 @@ import type { Db } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import { worker, type JobKind, type Worker } from '../../../platform/queue.ts';
 import { discardKeys, keepMedia, storeBriefly } from '../../media/store.ts';
-import type { Workshop } from '../workshop.ts';
+import type { Workshop } from '../../garments/workshop.ts';
 import type { Presence } from './capacity.ts';
 import { isOpen, tryOnJobs, type TryOnJobRow } from './tables.ts';
 

@@ -1,9 +1,9 @@
 import { ENGINE_VERSION } from '@ar-clothing/tryon';
 import { addMinutes } from 'date-fns';
 import { and, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../../platform/database.ts';
-import type { Platform } from '../../../platform/platform.ts';
-import type { JobKind } from '../../../platform/queue.ts';
+import type { Db } from '../../platform/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { JobKind } from '../../platform/queue.ts';
 import { garments, type GarmentRow } from './tables.ts';
 
 /** Reads a garment and draws its preview. */

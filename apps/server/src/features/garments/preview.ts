@@ -1,8 +1,8 @@
 import { ENGINE_VERSION } from '@ar-clothing/tryon';
 import { drawFigure, type DrawnFigure } from '@ar-clothing/tryon/drawn';
 import { and, eq } from 'drizzle-orm';
-import type { Platform } from '../../../platform/platform.ts';
-import type { EngineHost } from '../engine-host.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { EngineHost } from './engine-host.ts';
 import { garments } from './tables.ts';
 
 let figure: DrawnFigure | undefined;

@@ -1,7 +1,7 @@
 import { ENGINE_VERSION, TryOnFailure } from '@ar-clothing/tryon';
-import type { Platform } from '../../../platform/platform.ts';
-import { storeBriefly } from '../../media/store.ts';
-import type { EngineHost } from '../engine-host.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { storeBriefly } from '../media/store.ts';
+import type { EngineHost } from './engine-host.ts';
 import { findGarment, saveOutcome, type OwnedGarment } from './outcome.ts';
 
 /** Gives a garment as this version of the engine reads it, reading it first where that is due. */

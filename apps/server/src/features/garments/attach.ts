@@ -7,10 +7,10 @@ import {
   type GarmentInput,
 } from '@ar-clothing/contract';
 import { eq } from 'drizzle-orm';
-import type { Db } from '../../../platform/database.ts';
-import { invalidField } from '../../../platform/errors.ts';
-import type { Platform } from '../../../platform/platform.ts';
-import { claimMedia, holdMedia, keepMedia } from '../../media/store.ts';
+import type { Db } from '../../platform/database.ts';
+import { invalidField } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { claimMedia, holdMedia, keepMedia } from '../media/store.ts';
 import { queueChecks } from './check.ts';
 import { filesMadeFor } from './outcome.ts';
 import { garments, type GarmentRow } from './tables.ts';

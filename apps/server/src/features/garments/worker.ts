@@ -1,11 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { TryOnFailure } from '@ar-clothing/tryon';
 import { eq } from 'drizzle-orm';
-import type { Platform } from '../../../platform/platform.ts';
-import { worker, type Worker } from '../../../platform/queue.ts';
-import { storeBriefly } from '../../media/store.ts';
-import { isOpen, tryOnJobs } from '../jobs/tables.ts';
-import type { Workshop } from '../workshop.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { worker, type Worker } from '../../platform/queue.ts';
+import { storeBriefly } from '../media/store.ts';
+import type { Workshop } from './workshop.ts';
 import { CHECK_GARMENT, endChecks } from './check.ts';
 import { saveOutcome } from './outcome.ts';
 import { renderOnFigure } from './preview.ts';
@@ -18,12 +17,13 @@ const MAX_YIELD_MS = 20_000;
 export function checkGarmentWorker(
   platform: Platform,
   { host, readGarment, standIn }: Workshop,
+  shoppersAreWaiting: () => Promise<boolean>,
 ): Worker {
-  const { db, clock, queue } = platform;
+  const { db, queue } = platform;
 
   async function yieldToShoppers() {
     for (let waited = 0; waited < MAX_YIELD_MS; waited += LOOK_EVERY_MS) {
-      if ((await db.$count(tryOnJobs, isOpen(clock.now()))) === 0) return;
+      if (!(await shoppersAreWaiting())) return;
       await pause(LOOK_EVERY_MS, undefined, { signal: host.stopping });
     }
   }

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Platform } from '../../../platform/platform.ts';
-import { discardKeys, isReadable, keepMedia } from '../../media/store.ts';
-import { media } from '../../media/tables.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { discardKeys, isReadable, keepMedia } from '../media/store.ts';
+import { media } from '../media/tables.ts';
 import { garments, type GarmentRow } from './tables.ts';
 
 type Outcome = Partial<GarmentRow>;

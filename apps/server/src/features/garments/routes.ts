@@ -1,9 +1,9 @@
 import { garmentCheckInputSchema, garmentCheckSchema, idParamsSchema } from '@ar-clothing/contract';
-import { notFound } from '../../../platform/errors.ts';
-import type { Api } from '../../../platform/http/api.ts';
-import type { Platform } from '../../../platform/platform.ts';
-import { enforceRateLimit, type RateLimit } from '../../../platform/rate-limit.ts';
-import { signedIn } from '../../accounts/access.ts';
+import { notFound } from '../../platform/errors.ts';
+import type { Api } from '../../platform/http/api.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
+import { signedIn } from '../accounts/access.ts';
 import { draftGarment } from './attach.ts';
 import { findGarment } from './outcome.ts';
 import type { GarmentRow } from './tables.ts';

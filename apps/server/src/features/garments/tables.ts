@@ -7,8 +7,8 @@ import type {
 } from '@ar-clothing/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { idColumn, timeColumn } from '../../../platform/columns.ts';
-import { media } from '../../media/tables.ts';
+import { idColumn, timeColumn } from '../../platform/columns.ts';
+import { media } from '../media/tables.ts';
 
 /** One try-on image, read as one cut. */
 export const garments = pgTable(

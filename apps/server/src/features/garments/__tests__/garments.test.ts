@@ -11,7 +11,7 @@ import {
   untilEnded,
   untilStatus,
 } from '../../../__tests__/support/tryon.ts';
-import { garments } from '../garments/tables.ts';
+import { garments } from '../tables.ts';
 import { COLLAR, gate, useFakeEngineShop } from './fake-engine.ts';
 
 const { shop, engine } = useFakeEngineShop({ restarts: true });
