@@ -8,7 +8,7 @@ export type GarmentKind = (typeof GARMENT_KINDS)[number];
 export type Sleeve = (typeof SLEEVES)[number];
 export type GarmentLength = (typeof LENGTHS)[number];
 
-/** What the retailer says about a try-on image; length cannot be read from a flat-lay. */
+/** The three choices that come with a try-on image. The engine suggests them. */
 export const garmentCutSchema = z.object({
   kind: z.enum(GARMENT_KINDS),
   sleeve: z.enum(SLEEVES),
@@ -45,3 +45,79 @@ export const collarPointsSchema = z.object({
   shoulderRight: pixelSchema,
 });
 export type CollarPoints = z.infer<typeof collarPointsSchema>;
+
+/** Left and right are as seen once the garment is upright. A trouser leg ends at `hem` and `cuffInner`. */
+export const GARMENT_POINTS = [
+  'neckFront',
+  'neckLeft',
+  'neckRight',
+  'shoulderLeft',
+  'shoulderRight',
+  'armpitLeft',
+  'armpitRight',
+  'cuffOuterLeft',
+  'cuffOuterRight',
+  'cuffInnerLeft',
+  'cuffInnerRight',
+  'hemLeft',
+  'hemRight',
+  'waistLeft',
+  'waistRight',
+  'crotch',
+] as const;
+export type GarmentPoint = (typeof GARMENT_POINTS)[number];
+
+export const CORRECTIONS = {
+  edits: 60,
+  strokePoints: 120,
+  /** Shares of the image's longer side. */
+  brushRadius: { least: 0.002, most: 0.15 },
+  /** The least share of the width, and of the height, that a crop keeps. */
+  leastCrop: 0.1,
+} as const;
+
+const share = z.number().min(0).max(1);
+
+/** A place in the uploaded image, as shares of its width and height, before any crop or turn. */
+export const imageSpotSchema = z.object({ x: share, y: share });
+export type ImageSpot = z.infer<typeof imageSpotSchema>;
+
+export const garmentPointsSchema = z.partialRecord(z.enum(GARMENT_POINTS), imageSpotSchema);
+export type GarmentPoints = z.infer<typeof garmentPointsSchema>;
+
+const cropSide = share.min(CORRECTIONS.leastCrop);
+
+/** A tap keeps or removes the whole part under it; a brush stroke, just what it covers. */
+export const cutoutEditSchema = z.discriminatedUnion('tool', [
+  z.object({ tool: z.literal('tap'), keep: z.boolean(), at: imageSpotSchema }),
+  z.object({
+    tool: z.literal('brush'),
+    keep: z.boolean(),
+    radius: z.number().min(CORRECTIONS.brushRadius.least).max(CORRECTIONS.brushRadius.most),
+    path: z.array(imageSpotSchema).min(1).max(CORRECTIONS.strokePoints),
+  }),
+]);
+export type CutoutEdit = z.infer<typeof cutoutEditSchema>;
+
+/** What a retailer put right. It refers to the uploaded image alone, so any engine can apply it. */
+export const garmentCorrectionsSchema = z.object({
+  crop: z.object({ left: share, top: share, width: cropSide, height: cropSide }).optional(),
+  /** Degrees clockwise that stand the garment upright. The engine evens out a slight tilt itself. */
+  turn: z.number().min(-180).max(180).optional(),
+  /** Applied in order. */
+  edits: z.array(cutoutEditSchema).max(CORRECTIONS.edits).optional(),
+  /** Only those that were moved. */
+  points: garmentPointsSchema.optional(),
+});
+export type GarmentCorrections = z.infer<typeof garmentCorrectionsSchema>;
+
+/** What puts a doubtful or refused try-on image right: one of its three choices, a correction, or a new picture. */
+export const GARMENT_REMEDIES = ['kind', 'sleeve', 'length', 'cutout', 'picture'] as const;
+export type GarmentRemedy = (typeof GARMENT_REMEDIES)[number];
+
+/** Why a reading is doubtful or was refused, in words for the retailer. */
+export const garmentConcernSchema = z.object({
+  remedy: z.enum(GARMENT_REMEDIES),
+  message: z.string(),
+});
+export type GarmentConcern = z.infer<typeof garmentConcernSchema>;

@@ -1,4 +1,5 @@
 export { TryOnFailure, type FailureCode } from './failure.ts';
+export { GarmentRefusal, type GarmentRequest, type GarmentTracing } from './garment/tracing.ts';
 export { openPicture } from './picture/open.ts';
 export type {
   Engine,

@@ -1,4 +1,4 @@
-import { TryOnFailure } from '../failure.ts';
+import { GarmentRefusal } from './tracing.ts';
 
 const RETAKE =
   'Lay the garment flat and upright, front up, on a plain ground of another colour, and photograph all of it from above.';
@@ -17,5 +17,5 @@ const REASONS = {
   worn: `This picture shows a person. Try-on needs the garment alone. ${RETAKE}`,
 } as const;
 
-export const unusable = (reason: keyof typeof REASONS): TryOnFailure =>
-  new TryOnFailure('garment_unusable', REASONS[reason]);
+export const unusable = (reason: keyof typeof REASONS): GarmentRefusal =>
+  new GarmentRefusal({ remedy: 'picture', message: REASONS[reason] });

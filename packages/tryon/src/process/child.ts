@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { TryOnFailure } from '../failure.ts';
+import { GarmentRefusal } from '../garment/tracing.ts';
 import { THREADS } from '../models/threads.ts';
 import type { EngineOptions } from './engine.ts';
 import type { Call, CallName, Calls, Reply } from './protocol.ts';
@@ -65,6 +66,8 @@ export function forkChild({ weightsDir }: EngineOptions): Child {
         throw gone.signal.reason;
       })) as [Reply<Name>];
       if ('output' in reply) return reply.output;
+      if ('refusal' in reply)
+        throw new GarmentRefusal(reply.refusal.concern, reply.refusal.tracing);
       const { code, message, reason } = reply.error;
       throw code ? new TryOnFailure(code, message, reason) : new Error(message);
     },

@@ -1,4 +1,5 @@
 import { TryOnFailure } from '../failure.ts';
+import { GarmentRefusal } from '../garment/tracing.ts';
 import { createHandlers, type Handlers } from './handlers.ts';
 import type { Call, CallName, Reply } from './protocol.ts';
 
@@ -10,6 +11,8 @@ async function answer<Name extends CallName>({ name, input }: Call<Name>): Promi
     const handler: Handlers[Name] = handlers[name];
     return { output: await handler(input) };
   } catch (error) {
+    if (error instanceof GarmentRefusal)
+      return { refusal: { concern: error.concern, tracing: error.tracing } };
     const { code, reason }: Partial<TryOnFailure> = error instanceof TryOnFailure ? error : {};
     return {
       error: { code, reason, message: error instanceof Error ? error.message : String(error) },

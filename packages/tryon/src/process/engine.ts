@@ -1,4 +1,5 @@
-import type { Advice, CollarPoints, GarmentCut } from '@ar-clothing/contract';
+import type { Advice, CollarPoints, GarmentConcern } from '@ar-clothing/contract';
+import type { GarmentRequest, GarmentTracing } from '../garment/tracing.ts';
 
 export interface GarmentReading {
   /** What `render` needs. Opaque, and valid for one `ENGINE_VERSION`. */
@@ -7,6 +8,9 @@ export interface GarmentReading {
   cutout: Uint8Array;
   /** In the cut-out's pixels; null for trousers and skirts. */
   collar: CollarPoints | null;
+  tracing: GarmentTracing;
+  /** Null when the reading is confident. */
+  doubt: GarmentConcern | null;
 }
 
 export interface RenderRequest {
@@ -41,7 +45,12 @@ export interface EngineUsage {
  * `TryOnFailure`. Aborting a running call kills the child; the next call starts a new one.
  */
 export interface Engine {
-  readGarment(image: Uint8Array, cut: GarmentCut, signal?: AbortSignal): Promise<GarmentReading>;
+  /** Rejects with a `GarmentRefusal`. Reading a recent image again, with the same crop and turn, is quick. */
+  readGarment(
+    image: Uint8Array,
+    request: GarmentRequest,
+    signal?: AbortSignal,
+  ): Promise<GarmentReading>;
   render(request: RenderRequest, signal?: AbortSignal): Promise<Rendering>;
   forgetPhoto(photoId: string): void;
   usage(): Promise<EngineUsage>;

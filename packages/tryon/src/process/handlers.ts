@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { USUAL_CUT } from '@ar-clothing/contract';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { readBody } from '../body/read-body.ts';
@@ -49,9 +50,15 @@ export function createHandlers(options: EngineOptions): Handlers {
     );
 
   return {
-    async readGarment({ image, cut }) {
+    async readGarment({ image, request }) {
+      const usual = USUAL_CUT[request.kind ?? 'top'];
+      const { sleeve = usual.sleeve, length = usual.length } = request;
+      const cut = { kind: usual.kind, sleeve, length };
       const garment = await readGarment(await loading, image, cut);
-      return { stored: storeGarment(garment), ...(await cutoutOf(garment)) };
+      const { cutout, collar } = await cutoutOf(garment);
+      const { width, height } = garment.texture;
+      const tracing = { cut, suggested: usual, width, height, mask: cutout, points: {} };
+      return { stored: storeGarment(garment), cutout, collar, tracing, doubt: null };
     },
 
     async render({ photoId, photo, garment, withGarment, bare = false }) {

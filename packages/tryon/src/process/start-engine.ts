@@ -31,8 +31,8 @@ export function startEngine(options: EngineOptions = {}): Engine {
   }
 
   return {
-    readGarment: (image, cut, signal) =>
-      enqueue({ name: 'readGarment', input: { image, cut } }, signal),
+    readGarment: (image, request, signal) =>
+      enqueue({ name: 'readGarment', input: { image, request } }, signal),
     render: (request, signal) => enqueue({ name: 'render', input: request }, signal),
     usage: () => enqueue({ name: 'usage', input: null }),
     forgetPhoto(photoId) {
