@@ -9,7 +9,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { bearerToken } from './access.ts';
 import { googleAccount, type GoogleTrust } from './google.ts';
-import { checkPassword, hashPassword } from './passwords.ts';
+import { checkPassword, hashPassword } from '../../platform/passwords.ts';
 import { endSession, startSession } from './sessions.ts';
 import { createUser, findUserByEmail } from './users.ts';
 

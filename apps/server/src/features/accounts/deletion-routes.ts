@@ -5,7 +5,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { signedIn } from './access.ts';
 import { requestDeletion, type DeletionPart } from './deletion.ts';
 import { verifyIdToken, type GoogleTrust } from './google.ts';
-import { checkPassword } from './passwords.ts';
+import { checkPassword } from '../../platform/passwords.ts';
 
 export function addDeletionRoute(
   api: Api,

@@ -4,7 +4,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jos
 import { z } from 'zod';
 import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { checkPassword } from './passwords.ts';
+import { checkPassword } from '../../platform/passwords.ts';
 import { users, type UserRow } from './tables.ts';
 import { createUser, findUserByEmail } from './users.ts';
 

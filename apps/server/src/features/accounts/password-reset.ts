@@ -5,7 +5,7 @@ import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { digest, newToken } from '../../platform/tokens.ts';
-import { forgetGuesses, hashPassword } from './passwords.ts';
+import { forgetGuesses, hashPassword } from '../../platform/passwords.ts';
 import { revokeTokens } from './sessions.ts';
 import { resetLinks, users } from './tables.ts';
 import { findUserByEmail } from './users.ts';

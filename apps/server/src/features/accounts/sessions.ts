@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { prepared } from '../../platform/prepared.ts';
 import { digest, newToken } from '../../platform/tokens.ts';
-import { wrongPassword } from './passwords.ts';
+import { wrongPassword } from '../../platform/passwords.ts';
 import { resetLinks, sessions, users, type UserRow } from './tables.ts';
 import { lockUser, toUser } from './users.ts';
 

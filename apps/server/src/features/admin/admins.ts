@@ -3,7 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { digest, newToken } from '../../platform/tokens.ts';
-import { checkPassword, hashPassword } from '../accounts/passwords.ts';
+import { checkPassword, hashPassword } from '../../platform/passwords.ts';
 import { admins, adminSessions } from './tables.ts';
 
 const SESSION_HOURS = 12;

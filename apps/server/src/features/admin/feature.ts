@@ -6,7 +6,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { addPages } from '../../platform/http/forms.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { wrongPassword } from '../accounts/passwords.ts';
+import { wrongPassword } from '../../platform/passwords.ts';
 import { isAdminSession, signInAdmin, signOutAdmin } from './admins.ts';
 import type { OfficePage } from './office-page.tsx';
 import { sendOfficePage, sendSignIn } from './views.tsx';

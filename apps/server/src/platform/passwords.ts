@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
-import { ApiError } from '../../platform/errors.ts';
-import type { Platform } from '../../platform/platform.ts';
-import { clearRateLimit, enforceRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
+import { ApiError } from './errors.ts';
+import type { Platform } from './platform.ts';
+import { clearRateLimit, enforceRateLimit, type RateLimit } from './rate-limit.ts';
 
 const GUESS_LIMIT: RateLimit = {
   name: 'password',
