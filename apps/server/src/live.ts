@@ -5,7 +5,7 @@ import { createFeatures } from './features/index.ts';
 import { SAFEPAY_ADDRESSES, safePayClient } from './features/orders/safepay.ts';
 import { systemClock } from './platform/clock.ts';
 import { openPostgres } from './platform/database.ts';
-import type { LiveEnvironment } from './platform/environment.ts';
+import { termsOf, type LiveEnvironment } from './platform/environment.ts';
 import { folderStore } from './platform/files.ts';
 import { createLog } from './platform/log.ts';
 import { smtpSender } from './platform/mail.ts';
@@ -40,8 +40,7 @@ export async function startLive(env: LiveEnvironment, { serves, works }: Duties)
     files: folderStore(env.MEDIA_DIR),
     sendMail: smtpSender(env.SMTP_URL, env.MAIL_FROM),
     settings: {
-      currency: env.CURRENCY,
-      timeZone: env.SHOP_TIME_ZONE,
+      ...termsOf(env),
       publicUrl: () => env.PUBLIC_URL,
       trustedProxies: env.TRUSTED_PROXIES,
       limitsLoopback: true,

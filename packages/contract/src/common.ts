@@ -16,7 +16,13 @@ export const optionalText = (max: number) =>
     .max(max, `Use at most ${max} characters`)
     .refine((text) => !UNPRINTABLE.test(text), 'Remove the characters that cannot be shown');
 
-export const requiredText = (max: number) => optionalText(max).min(1, 'This cannot be empty');
+// Spaces, joiners, fillers and the blank Braille cell show nothing, nor does a mark on its own.
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{M}\u2800]/u;
+
+export const requiredText = (max: number) =>
+  optionalText(max)
+    .min(1, { error: 'This cannot be empty', abort: true })
+    .refine((text) => VISIBLE.test(text), 'Type at least one character that can be seen');
 
 export const pageQuerySchema = z.object({
   cursor: z

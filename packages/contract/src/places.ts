@@ -11,9 +11,20 @@ export interface Position {
   lng: number;
 }
 
+export type MaybePosition = { [Axis in keyof Position]?: number | null };
+
+/** Null for an address that was saved without a position. */
+export const positionOf = ({ lat, lng }: MaybePosition): Position | null =>
+  typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+
 /** 0,0 is open sea, and what a failed location fix looks like. */
-export const isRealPosition = ({ lat, lng }: Partial<Position>) => lat !== 0 || lng !== 0;
+export const isRealPosition = ({ lat, lng }: MaybePosition) => lat !== 0 || lng !== 0;
 export const NO_POSITION = { error: '0, 0 is not a real location', path: ['lat'] };
+
+export function addressPositionProblem({ lat = null, lng = null }: MaybePosition) {
+  if ((lat === null) !== (lng === null)) return 'Give both lat and lng, or neither';
+  return isRealPosition({ lat, lng }) ? undefined : NO_POSITION.error;
+}
 
 const placeShape = {
   line1: requiredText(PLACE.maxLine),
@@ -25,12 +36,17 @@ export type Place = z.infer<z.ZodObject<typeof placeShape>>;
 const addressFields = z.object({
   label: requiredText(PLACE.maxLabel),
   ...placeShape,
+  lat: positionShape.lat.nullish(),
+  lng: positionShape.lng.nullish(),
   postcode: optionalText(PLACE.maxPostcode).nullish(),
   isDefault: z.boolean().optional(),
 });
 
 /** `POST /addresses`. `PATCH /addresses/:id` takes any of its fields; `DELETE` removes one. */
-export const addressInputSchema = addressFields.refine(isRealPosition, NO_POSITION);
+export const addressInputSchema = addressFields.superRefine((address, context) => {
+  const message = addressPositionProblem(address);
+  if (message) context.addIssue({ code: 'custom', path: ['lat'], message });
+});
 export const addressPatchSchema = addressFields.partial();
 export type AddressInput = z.infer<typeof addressInputSchema>;
 
@@ -38,6 +54,8 @@ export const addressSchema = addressFields.extend({
   id: idSchema,
   userId: idSchema,
   postcode: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
   isDefault: z.boolean(),
 });
 export type Address = z.infer<typeof addressSchema>;

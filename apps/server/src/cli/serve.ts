@@ -7,6 +7,7 @@ import {
   readEnvironment,
   sandboxEnvironment,
   SetupError,
+  termsOf,
 } from '../platform/environment.ts';
 import { createLog } from '../platform/log.ts';
 import { DEMO_PASSWORD, demoEmail } from '../sandbox/demo/seed.ts';
@@ -46,8 +47,7 @@ async function serveSandbox({ port = DEFAULT_PORT, data, memory, lan, demo }: Se
     demo,
     dataDir,
     databaseUrl: memory ? undefined : env.DATABASE_URL,
-    currency: env.CURRENCY,
-    timeZone: env.SHOP_TIME_ZONE,
+    terms: termsOf(env),
     weightsDir: env.TRYON_WEIGHTS_DIR,
     log: createLog(env.LOG_LEVEL ?? 'warn'),
   });

@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@ar-clothing/contract';
+import { CURRENCIES, ORDER, type ShopTerms } from '@ar-clothing/contract';
 import { z } from 'zod';
 
 /** A fault in how a command was set up or called; shown without a stack trace. */
@@ -33,8 +33,23 @@ export const sandboxEnvironment = z.object({
     .string()
     .refine(isTimeZone, 'must be a time zone such as Asia/Karachi')
     .default('Asia/Karachi'),
+  DELIVERY_FEE_MINOR: z
+    .string()
+    .regex(/^\d{1,9}$/, 'must be a whole number of minor units, such as 25000 for 250.00')
+    .transform(Number)
+    .default(ORDER.deliveryFeeMinor),
+  PRIVACY_POLICY_URL: urlWith(/^https$/, 'https://shop.example.com/privacy').optional(),
+  SUPPORT_EMAIL: z.email('must look like help@example.com').optional(),
   TRYON_WEIGHTS_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+});
+
+export const termsOf = (env: z.infer<typeof sandboxEnvironment>): ShopTerms => ({
+  currency: env.CURRENCY,
+  timeZone: env.SHOP_TIME_ZONE,
+  deliveryFeeMinor: env.DELIVERY_FEE_MINOR,
+  privacyPolicyUrl: env.PRIVACY_POLICY_URL ?? null,
+  supportEmail: env.SUPPORT_EMAIL ?? null,
 });
 
 export const liveEnvironment = sandboxEnvironment.extend({

@@ -1,4 +1,4 @@
-import type { Currency } from '@ar-clothing/contract';
+import type { ShopTerms } from '@ar-clothing/contract';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Db } from './database.ts';
@@ -6,10 +6,7 @@ import type { FileStore } from './files.ts';
 import type { SendMail } from './mail.ts';
 import type { Queue } from './queue.ts';
 
-export interface ShopSettings {
-  currency: Currency;
-  /** The shop's day, for the try-on limit and the dashboard, starts at midnight here. */
-  timeZone: string;
+export interface ShopSettings extends ShopTerms {
   /** The origin at which phones reach the shop. A sandbox knows it only once it listens. */
   publicUrl(): string;
   /** The addresses of proxies whose forwarding headers are believed. */

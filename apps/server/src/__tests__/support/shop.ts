@@ -3,24 +3,27 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TRYON } from '@ar-clothing/contract';
 import { afterAll, beforeAll, expect } from 'vitest';
+import { sandboxEnvironment, termsOf } from '../../platform/environment.ts';
 import { createLog } from '../../platform/log.ts';
 import { untilIdle } from '../../sandbox/idle.ts';
 import { startSandbox } from '../../sandbox/start.ts';
 import { backOffice, sandboxClient } from './client.ts';
 import { createDatabase, onPostgres } from './database.ts';
 
+const DEFAULT_TERMS = termsOf(sandboxEnvironment.parse({}));
+
 /**
  * Runs a sandbox for the tests of one file or block: on PostgreSQL where TEST_DATABASE_URL is set,
- * and otherwise on PGlite. `restart` needs `{ restarts: true }`. A logged error fails the file,
- * unless a test takes it out of `errors`.
+ * and otherwise on PGlite. `terms` replace default settings, and `restart` needs
+ * `{ restarts: true }`. A logged error fails the file, unless a test takes it out of `errors`.
  */
-export function useShop({ restarts = false, ...options } = {}) {
+export function useShop({ restarts = false, terms, ...options } = {}) {
   let sandbox, database, dataDir;
   const errors = [];
   const log = createLog('error', { write: (line) => errors.push(JSON.parse(line)) });
 
   async function start() {
-    const settings = { port: 0, currency: 'PKR', timeZone: 'Asia/Karachi', log };
+    const settings = { port: 0, terms: { ...DEFAULT_TERMS, ...terms }, log };
     // A call that a test holds open is not taken for a hang, however slow the machine.
     const leastPatienceMs = TRYON.timeoutMs;
     const storage = { dataDir, databaseUrl: database?.url };

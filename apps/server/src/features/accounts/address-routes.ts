@@ -2,6 +2,7 @@ import {
   addressInputSchema,
   addressPatchSchema,
   addressSchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   pageSchema,
   ROLES,
@@ -23,9 +24,19 @@ export function addAddressRoutes(api: Api, { db }: Platform): void {
 
   api.post(
     '/addresses',
-    { config, schema: { body: addressInputSchema, response: { 201: addressSchema } } },
-    async (request, reply) =>
-      reply.status(201).send(await addAddress(db, signedIn(request).id, request.body)),
+    {
+      config,
+      schema: {
+        headers: idempotencyHeadersSchema,
+        body: addressInputSchema,
+        response: { 201: addressSchema },
+      },
+    },
+    async (request, reply) => {
+      const saveKey = request.headers['idempotency-key'];
+      const address = await addAddress(db, signedIn(request).id, request.body, saveKey);
+      return reply.status(201).send(address);
+    },
   );
 
   api.patch(

@@ -1,7 +1,7 @@
 import {
   ACCOUNT,
-  isRealPosition,
-  NO_POSITION,
+  addressPositionProblem,
+  positionOf,
   type Address,
   type AddressInput,
 } from '@ar-clothing/contract';
@@ -19,13 +19,20 @@ export const listAddresses = (db: Db, userId: string): Promise<Address[]> =>
     .where(eq(addresses.userId, userId))
     .orderBy(desc(addresses.isDefault), desc(addresses.seq));
 
-export async function ownAddress(db: Db, userId: string, id: string): Promise<Address> {
+export async function savedAddress(db: Db, userId: string, id: string): Promise<Address> {
   const [address] = await db
     .select()
     .from(addresses)
     .where(and(eq(addresses.id, id), eq(addresses.userId, userId)));
   if (!address) throw notFound('address');
   return address;
+}
+
+export async function ownAddress(db: Db, userId: string, id: string) {
+  const address = await savedAddress(db, userId, id);
+  const position = positionOf(address);
+  if (!position) throw invalidField('addressId', 'Add a location to this address');
+  return { ...address, ...position };
 }
 
 /** Leaves exactly one default: the chosen address, or else the first of the list. */
@@ -38,37 +45,47 @@ async function settleDefault(tx: Db, userId: string, chosenId?: string): Promise
     .where(eq(addresses.userId, userId));
 }
 
-export const addAddress = (db: Db, userId: string, input: AddressInput) =>
+async function applyPatch(tx: Db, before: Address, patch: Partial<AddressInput>) {
+  const { id, userId } = before;
+  const { lat, lng, postcode } = { ...before, ...patch };
+  const problem = addressPositionProblem({ lat, lng });
+  if (problem) throw invalidField('lat', problem);
+  await tx
+    .update(addresses)
+    .set({ ...patch, postcode: postcode || null })
+    .where(eq(addresses.id, id));
+  await settleDefault(tx, userId, patch.isDefault ? id : undefined);
+  return savedAddress(tx, userId, id);
+}
+
+/** A repeat under the same `saveKey` saves over the first, since it may have been edited since. */
+export const addAddress = (db: Db, userId: string, input: AddressInput, saveKey?: string) =>
   db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    if ((await tx.$count(addresses, eq(addresses.userId, userId))) >= ACCOUNT.maxAddresses) {
+    const saved = await tx.select().from(addresses).where(eq(addresses.userId, userId));
+    const first = saved.find((address) => address.saveKey === saveKey);
+    if (first) return applyPatch(tx, first, input);
+    if (saved.length >= ACCOUNT.maxAddresses) {
       throw new ApiError('conflict', `You can save up to ${ACCOUNT.maxAddresses} addresses`);
     }
     const [{ id }] = await tx
       .insert(addresses)
-      .values({ ...input, postcode: input.postcode || null, userId })
+      .values({ ...input, postcode: input.postcode || null, userId, saveKey })
       .returning();
     await settleDefault(tx, userId, input.isDefault ? id : undefined);
-    return ownAddress(tx, userId, id);
+    return savedAddress(tx, userId, id);
   });
 
 export const changeAddress = (db: Db, userId: string, id: string, patch: Partial<AddressInput>) =>
   db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    const { lat, lng, postcode } = { ...(await ownAddress(tx, userId, id)), ...patch };
-    if (!isRealPosition({ lat, lng })) throw invalidField('lat', NO_POSITION.error);
-    await tx
-      .update(addresses)
-      .set({ ...patch, postcode: postcode || null })
-      .where(eq(addresses.id, id));
-    await settleDefault(tx, userId, patch.isDefault ? id : undefined);
-    return ownAddress(tx, userId, id);
+    return applyPatch(tx, await savedAddress(tx, userId, id), patch);
   });
 
 export const removeAddress = (db: Db, userId: string, id: string) =>
   db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    await ownAddress(tx, userId, id);
+    await savedAddress(tx, userId, id);
     await tx.delete(addresses).where(eq(addresses.id, id));
     await settleDefault(tx, userId);
   });

@@ -64,9 +64,11 @@ export const addresses = pgTable(
     line1: text().notNull(),
     city: text().notNull(),
     postcode: text(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
     isDefault: boolean().notNull().default(false),
+    /** The `Idempotency-Key` that it was added under. */
+    saveKey: text(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -5,7 +5,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 export const statusFeature = (
-  { db, settings: { currency, timeZone } }: Platform,
+  { db, settings }: Platform,
   googleStandIn: ShopConfig['googleStandIn'],
 ): Feature => ({
   routes(api) {
@@ -19,8 +19,7 @@ export const statusFeature = (
     });
 
     api.get('/config', { config, schema: { response: { 200: shopConfigSchema } } }, () => ({
-      currency,
-      timeZone,
+      ...settings,
       googleStandIn,
     }));
   },

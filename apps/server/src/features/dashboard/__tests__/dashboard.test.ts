@@ -8,7 +8,7 @@ import { useShop } from '../../../__tests__/support/shop.ts';
 
 // Half an hour off UTC's hours, with daylight saving.
 const timeZone = 'Australia/Adelaide';
-const shop = useShop({ timeZone });
+const shop = useShop({ terms: { timeZone } });
 
 const now = () => shop.sandbox.platform.clock.now();
 const midnightIn = (days) => startOfDay(addDays(now(), days, { in: tz(timeZone) }));

@@ -1,0 +1,3 @@
+import { openPage, writeMail } from '@/services/device/links';
+
+export const useLinks = () => ({ openPage, writeMail });

@@ -1,0 +1,3 @@
+ALTER TABLE "addresses" ALTER COLUMN "lat" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "addresses" ALTER COLUMN "lng" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "addresses" ADD COLUMN "save_key" text;
