@@ -12,7 +12,7 @@ import { useForm } from '@/hooks/ui/use-form';
 import { useGoogleIdToken } from '@/hooks/auth/use-google';
 import { ACCOUNT_KEY } from '@/hooks/auth/use-session';
 
-function useSaveProfile() {
+export function useSaveProfile() {
   const client = useQueryClient();
   return async (patch: ProfilePatch) => {
     const user = await accountService.update(patch);
