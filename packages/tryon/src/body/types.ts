@@ -37,6 +37,20 @@ export const Region = {
   RightArm: 7,
   LegSkin: 8,
   Shoes: 9,
+  /** A headscarf, hat, scarf, dupatta or shawl. */
+  Scarf: 10,
+  /** A bag and its strap, a phone, or anything else that is held. */
+  Carried: 11,
+} as const;
+
+/** Which garment a pixel of `Region.UpperCloth` belongs to. */
+export const Layer = {
+  None: 0,
+  Top: 1,
+  /** A coat, jacket or cardigan. */
+  Coat: 2,
+  /** A dress, kameez or abaya, all the way down. */
+  Dress: 3,
 } as const;
 
 export const ARM_REGION: Pair<number> = { left: Region.LeftArm, right: Region.RightArm };
@@ -52,6 +66,10 @@ export interface Body {
   span: number;
   /** The `Region` of each pixel. */
   regions: Mask;
+  /** The `Layer` of each pixel. */
+  layers: Mask;
+  /** How sure each pixel's region is, from 0 to 255. */
+  confidence: Mask;
   /** Soft coverage of hair, strands included. */
   hair: Mask;
   /** The person's skin in this light, as sRGB. */

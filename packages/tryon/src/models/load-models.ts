@@ -1,8 +1,10 @@
 import { freeDecoderWidth, freeEncoderWidth } from './any-width.ts';
+import { freeEncoderSize } from './any-size.ts';
 import { editGraph } from './edit-graph.ts';
+import { type Embed, embedWith } from './embed.ts';
 import { splitWideBlocks } from './lean-encoder.ts';
 import { type ImageModel, loadImageModel } from './litert.ts';
-import { loadOnnxModel } from './onnx.ts';
+import { loadOnnxModel, type OnnxModel } from './onnx.ts';
 import { keepPicturePart, keepPromptPart } from './quick-decoder.ts';
 import { createSam, type Sam } from './sam.ts';
 import { THREADS } from './threads.ts';
@@ -15,6 +17,7 @@ export interface Models {
   poseLandmarks: ImageModel;
   personMask: ImageModel;
   sam: Sam;
+  embed: Embed;
   /** Wall time spent inside model runs so far. */
   elapsedMs(): number;
 }
@@ -46,6 +49,12 @@ async function loadSam(timed: Timer, weightsDir?: string): Promise<Sam> {
   });
 }
 
+export const loadEncoder = async (weightsDir?: string): Promise<OnnxModel> =>
+  loadOnnxModel(
+    editGraph(await readWeights(WEIGHTS.samEncoder, weightsDir), freeEncoderSize),
+    true,
+  );
+
 export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): Promise<Models> {
   let elapsed = 0;
   const timed: Timer = (run) => (input) => {
@@ -61,6 +70,7 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
     poseLandmarks: await load(WEIGHTS.poseLandmarks, THREADS),
     personMask: await load(WEIGHTS.personMask),
     sam: await loadSam(timed, weightsDir),
+    embed: embedWith(timed(await loadEncoder(weightsDir))),
     elapsedMs: () => elapsed,
   };
 }

@@ -2,7 +2,7 @@ import type { Picture } from '../../raster/types.ts';
 import { matteHair, openGapsInHair } from '../hair-matte.ts';
 import { headAxes, spanOf } from '../skeleton.ts';
 import { skinToneOf } from '../skin-tone.ts';
-import type { Body, Pose } from '../types.ts';
+import { type Body, Layer, type Pose, Region } from '../types.ts';
 import { decideMaterials } from './decide-materials.ts';
 import { dropSpecks } from './drop-specks.ts';
 import type { Evidence } from './gather-evidence.ts';
@@ -34,6 +34,11 @@ export function labelBody(photo: Picture, pose: Pose, scene: Scene, evidence: Ev
     pose,
     span,
     regions,
+    layers: {
+      ...regions,
+      data: regions.data.map((k) => (k === Region.UpperCloth ? Layer.Top : 0)),
+    },
+    confidence: { ...regions, data: new Uint8Array(regions.data.length).fill(255) },
     hair,
     skinTone,
     wornSleeve: wornSleeves(scene, coarse),
