@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { launchSandbox } from '../../apps/server/src/__tests__/support/command.ts';
 import { createDatabase, onPostgres } from '../../apps/server/src/__tests__/support/database.ts';
-import { signIn } from './sign-in.ts';
+import { storedSession } from './sign-in.ts';
 
 export const test = base.extend({
   /** An empty shop of the test's own, with the API helpers of the server's tests. */
@@ -22,12 +22,19 @@ export const test = base.extend({
     const contexts = [];
     const crashes = [];
     await use(async (account, contextOptions) => {
-      const context = await browser.newContext({ baseURL: shop.url, ...contextOptions });
+      const storageState = account && {
+        cookies: [],
+        origins: [{ origin: shop.url, localStorage: storedSession(account) }],
+      };
+      const context = await browser.newContext({
+        baseURL: shop.url,
+        storageState,
+        ...contextOptions,
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
       await page.goto('/');
-      if (account) await signIn(page, account);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -1,13 +1,15 @@
 import { PASSWORD } from '../../apps/server/src/__tests__/support/client.ts';
 
+export const storedSession = ({ token, user }) => [
+  { name: 'session-token', value: token },
+  { name: 'session-user', value: JSON.stringify(user) },
+];
+
 /** Restarts the app with the account's session stored, as if it had signed in earlier. */
-export async function signIn(page, { token, user }) {
+export async function signIn(page, account) {
   await page.evaluate(
-    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-    [
-      ['session-token', token],
-      ['session-user', JSON.stringify(user)],
-    ],
+    (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    storedSession(account),
   );
   await page.reload();
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, OfflineBanner, ToastHost } from '@/components/ui';
+import { EmptyState, OfflineBanner, SecondTapShield, ToastHost } from '@/components/ui';
 import { settings } from '@/constants/settings';
 import { useAppReady } from '@/hooks/app/use-app-ready';
 import { useOnline } from '@/hooks/device/use-online';
@@ -29,6 +29,7 @@ function Shell() {
           <ToastHost />
         </View>
       </OfflineBanner>
+      <SecondTapShield />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const colors = {
   page: '#F9FAFC',
   card: '#FFFFFF',
@@ -70,3 +72,6 @@ export const size = { touch: 44, button: 48, field: 52, maxContent: 640 } as con
 export const PHOTO_ASPECT = 3 / 4;
 
 export const shadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' } as const;
+
+/** Keeps a layout from being mirrored on a phone set to Urdu. The browser page never is. */
+export const leftToRight = Platform.OS === 'web' ? {} : ({ direction: 'ltr' } as const);

@@ -50,6 +50,13 @@ export async function press(name) {
   await act(async () => fireEvent.press(button));
 }
 
+/** A press with a place and a time, as a finger makes it. `press` has neither, and always acts. */
+export async function tap(name, { at = 0, x = 200, y = 700 } = {}) {
+  const [button] = await screen.findAllByRole('button', { name });
+  const nativeEvent = { pageX: x, pageY: y, timestamp: at };
+  await act(async () => fireEvent.press(button, { nativeEvent }));
+}
+
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
+import { forgetLastTap } from '@/components/ui/secondTap';
 import { queryClient } from '@/services/queryClient';
 import { endSession } from '@/stores/session';
 import { fakeApi } from './fakeApi';
@@ -60,6 +61,7 @@ beforeEach(() => void fakeApi());
 
 afterEach(async () => {
   cleanup();
+  forgetLastTap();
   Toast.hide();
   await endSession();
   await AsyncStorage.clear();

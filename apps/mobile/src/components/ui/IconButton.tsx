@@ -11,14 +11,26 @@ type Props = {
   /** Draws a white disc behind the icon, for use over a picture. */
   disc?: boolean;
   disabled?: boolean;
+  /** See `Touchable`. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function IconButton({ icon, label, onPress, color, disc, disabled, style }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  disc,
+  disabled,
+  repeatable,
+  style,
+}: Props) {
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[styles.centre, disabled && styles.disabled, style]}
     >

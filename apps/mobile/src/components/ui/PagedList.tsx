@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
+import { useMovedRows } from '@/hooks/ui/use-moved-rows';
 import type { PagedQuery } from '@/hooks/ui/use-paged-query';
 import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { Button } from './Button';
@@ -16,7 +17,11 @@ type Props<T> = {
   columns?: number;
 };
 
-/** A list with its loading, empty and error states, pull to refresh and further pages. */
+/**
+ * A list with its loading, empty and error states, pull to refresh and further pages. A row that
+ * has just moved takes no tap, since that was aimed at the one before. A grid's tiles only open
+ * something, and always do.
+ */
 export function PagedList<T extends { id: string }>({
   query,
   renderItem,
@@ -26,6 +31,7 @@ export function PagedList<T extends { id: string }>({
   columns = 1,
 }: Props<T>) {
   const refresh = usePullToRefresh(query.refetch);
+  const { movedFrom, watchHeight } = useMovedRows(query.data);
   const isGrid = columns > 1;
   const loadMore = () => void query.fetchNextPage?.({ cancelRefetch: false });
   const canLoadMore = query.hasNextPage && !query.isFetching;
@@ -35,11 +41,18 @@ export function PagedList<T extends { id: string }>({
       data={query.data}
       numColumns={columns}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => (
-        <View style={isGrid ? [styles.cell, { width: `${100 / columns}%` }] : styles.row}>
-          {renderItem(item)}
-        </View>
-      )}
+      renderItem={({ item, index }) =>
+        isGrid ? (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>
+        ) : (
+          <View onLayout={watchHeight(item.id, index)} style={styles.row}>
+            {renderItem(item)}
+            {index >= movedFrom && (
+              <View testID="moved-row" collapsable={false} style={StyleSheet.absoluteFill} />
+            )}
+          </View>
+        )
+      }
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
@@ -47,7 +60,7 @@ export function PagedList<T extends { id: string }>({
       refreshControl={<RefreshControl {...refresh} />}
       onEndReached={canLoadMore && !query.isFetchNextPageError ? loadMore : undefined}
       onEndReachedThreshold={1}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header && <View onLayout={watchHeight('header', 0)}>{header}</View>}
       ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={
         query.data ? <EmptyState {...empty} /> : <Unloaded query={query} skeleton={skeleton} />

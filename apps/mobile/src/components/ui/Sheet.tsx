@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
+import { admitTap, SecondTapShield } from './secondTap';
 import { Text } from './Text';
 
 export type SheetProps = {
@@ -51,7 +52,12 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       onDismiss={onClosed}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => admitTap(event) && onClose()}
+          style={styles.outside}
+        />
         <Animated.View
           style={[
             styles.panel,
@@ -69,6 +75,7 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      <SecondTapShield />
     </Modal>
   );
 }

@@ -6,15 +6,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/constants/theme';
+import { admitTap } from './secondTap';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** Lets every quick tap count, as on a stepper. Only for a control that stays as it is. */
+  repeatable?: boolean;
+};
 
-/** The base of everything that can be tapped: thumb-sized, and dimmed while pressed. */
-export function Touchable({ role = 'button', style, ...rest }: Props) {
+/** The base of everything that can be tapped: thumb-sized, dimmed while pressed, and acting once. */
+export function Touchable({ role = 'button', style, repeatable, onPress, ...rest }: Props) {
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={(event) => admitTap(event, repeatable) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

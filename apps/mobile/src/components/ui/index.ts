@@ -18,6 +18,7 @@ export { Picture } from './Picture';
 export { PictureSourceSheet } from './PictureSourceSheet';
 export { AmountRow, MenuRow, RowGroup, SwitchRow } from './Rows';
 export { Screen } from './Screen';
+export { SecondTapShield } from './secondTap';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
