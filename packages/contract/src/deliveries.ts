@@ -38,8 +38,8 @@ export const deliverySchema = z.object({
   feeMinor: z.int(),
   pickup: stopSchema,
   dropoff: stopSchema,
-  /** From pickup to drop-off. */
-  distanceKm: z.number(),
+  /** From pickup to drop-off. Null when the customer's address has no position. */
+  distanceKm: z.number().nullable(),
   /** From the partner to the pickup; given with an offer. */
   pickupDistanceKm: z.number().nullable(),
   lastLat: z.number().nullable(),

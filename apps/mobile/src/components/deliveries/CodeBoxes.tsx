@@ -1,7 +1,7 @@
 import { DELIVERY } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, leftToRight, radius, space } from '@/constants/theme';
 
 type Props = { digits: string; showsCaret?: boolean; dimmed?: boolean };
 
@@ -31,7 +31,7 @@ export function CodeBoxes({ digits, showsCaret, dimmed }: Props) {
 const BOX = 62;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: space.md },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.md, ...leftToRight },
   box: {
     width: BOX,
     minHeight: BOX,

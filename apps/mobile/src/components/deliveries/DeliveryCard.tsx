@@ -20,7 +20,9 @@ export function DeliveryCard({ delivery, children }: { delivery: Delivery; child
       </View>
       <Route delivery={delivery} />
       <View style={styles.figures}>
-        <AmountRow label="Distance" amount={formatDistance(delivery.distanceKm)} />
+        {delivery.distanceKm !== null && (
+          <AmountRow label="Distance" amount={formatDistance(delivery.distanceKm)} />
+        )}
         <AmountRow total label="Your fee" amount={money(delivery.feeMinor)} />
       </View>
       {children}

@@ -22,7 +22,8 @@ function EndedJob({ job }: { job: Delivery }) {
       {!!failReason && <Text color="muted">{failReason}</Text>}
       <View style={styles.row}>
         <Text variant="caption" color="muted">
-          {formatMoment(updatedAt)} · {formatDistance(distanceKm)}
+          {formatMoment(updatedAt)}
+          {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
         </Text>
         {status === 'delivered' && <Text variant="strong">{money(feeMinor)}</Text>}
       </View>

@@ -41,11 +41,17 @@ export async function signInAdmin(
   return token;
 }
 
-export const isAdminSession = async ({ db, clock }: Platform, token: string): Promise<boolean> =>
-  (await db.$count(
-    adminSessions,
-    and(eq(adminSessions.tokenHash, digest(token)), gt(adminSessions.expiresAt, clock.now())),
-  )) > 0;
+/** The e-mail of the admin whose session this is. */
+export async function adminOf({ db, clock }: Platform, token: string): Promise<string | undefined> {
+  const found = await db
+    .select({ email: admins.email })
+    .from(adminSessions)
+    .innerJoin(admins, eq(admins.id, adminSessions.adminId))
+    .where(
+      and(eq(adminSessions.tokenHash, digest(token)), gt(adminSessions.expiresAt, clock.now())),
+    );
+  return found.at(0)?.email;
+}
 
 export async function signOutAdmin({ db }: Platform, token: string): Promise<void> {
   await db.delete(adminSessions).where(eq(adminSessions.tokenHash, digest(token)));

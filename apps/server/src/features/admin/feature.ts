@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { idSchema, optionalText, signInSchema } from '@ar-clothing/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -7,18 +8,22 @@ import type { Api } from '../../platform/http/api.ts';
 import { addPages } from '../../platform/http/forms.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { wrongPassword } from '../../platform/passwords.ts';
-import { isAdminSession, signInAdmin, signOutAdmin } from './admins.ts';
+import { adminOf, signInAdmin, signOutAdmin } from './admins.ts';
+import { decideOnce, decisionsPage, describeDecision } from './decisions.tsx';
 import type { OfficePage } from './office-page.tsx';
 import { sendOfficePage, sendSignIn } from './views.tsx';
 
 const COOKIE = 'office_session';
 const HOME = '/admin';
+const ADMIN = 'adminEmail';
 
 // The back office has its own sign-in, by cookie; the app's tokens mean nothing here.
 const config = { access: 'public' } as const;
 const field = optionalText(1000);
 const fieldsSchema = z.record(z.string(), field);
-const actionSchema = z.object({ action: z.string(), id: idSchema }).catchall(field);
+const actionSchema = z
+  .object({ action: z.string(), id: idSchema, formId: idSchema.default(randomUUID) })
+  .catchall(field);
 
 const tokenOf = (request: FastifyRequest) => request.cookies[COOKIE] ?? '';
 
@@ -37,9 +42,7 @@ function messageOf(error: unknown): string {
 
 function addSignIn(pages: Api, platform: Platform, firstPage: string): void {
   pages.get(HOME, { config }, async (request, reply) =>
-    (await isAdminSession(platform, tokenOf(request)))
-      ? reply.redirect(firstPage)
-      : sendSignIn(reply),
+    (await adminOf(platform, tokenOf(request))) ? reply.redirect(firstPage) : sendSignIn(reply),
   );
 
   pages.post(
@@ -68,8 +71,11 @@ function addSignIn(pages: Api, platform: Platform, firstPage: string): void {
 function addOfficePages(pages: Api, platform: Platform, menu: OfficePage[]): void {
   const schema = { params: z.object({ slug: z.string() }), querystring: fieldsSchema };
 
+  pages.decorateRequest(ADMIN, '');
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {
-    if (!(await isAdminSession(platform, tokenOf(request)))) return reply.redirect(HOME, 303);
+    const email = await adminOf(platform, tokenOf(request));
+    if (!email) return reply.redirect(HOME, 303);
+    request.setDecorator(ADMIN, email);
   }
 
   function pageAt(slug: string): OfficePage {
@@ -78,23 +84,26 @@ function addOfficePages(pages: Api, platform: Platform, menu: OfficePage[]): voi
     return page;
   }
 
-  pages.get(`${HOME}/:slug`, { config, onRequest, schema }, ({ params, query }, reply) =>
-    sendOfficePage(reply, { menu, page: pageAt(params.slug), query }),
-  );
+  pages.get(`${HOME}/:slug`, { config, onRequest, schema }, async ({ params, query }, reply) => {
+    const done = await describeDecision(platform.db, query.done);
+    return sendOfficePage(reply, { menu, page: pageAt(params.slug), query, done });
+  });
 
   pages.post(
     `${HOME}/:slug`,
     { config, onRequest, schema: { ...schema, body: actionSchema } },
-    async ({ params, query, body }, reply) => {
+    async (request, reply) => {
+      const { params, query, body } = request;
       const page = pageAt(params.slug);
       const act = new Map(Object.entries(page.actions ?? {})).get(body.action);
       if (!act) throw notFound('action');
       try {
-        await act(body.id, body);
+        const form = { id: body.formId, adminEmail: request.getDecorator<string>(ADMIN) };
+        await decideOnce(platform, form, () => act(body.id, body));
       } catch (error) {
         return sendOfficePage(reply, { menu, page, query, problem: messageOf(error) });
       }
-      return reply.redirect(`${HOME}/${page.slug}`, 303);
+      return reply.redirect(`${HOME}/${page.slug}?done=${body.formId}`, 303);
     },
   );
 }
@@ -106,6 +115,6 @@ export const adminFeature = (platform: Platform, menu: OfficePage[]): Feature =>
         refuseForeignForms(request, platform.settings.publicUrl()),
       );
       addSignIn(pages, platform, `${HOME}/${menu[0].slug}`);
-      addOfficePages(pages, platform, menu);
+      addOfficePages(pages, platform, [...menu, decisionsPage(platform)]);
     }),
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns';
 import type { ComponentChildren } from 'preact';
@@ -5,6 +6,13 @@ import type { ShopSettings } from '../../platform/platform.ts';
 
 /** Fields of a posted form, or of the page's query string. */
 export type Fields = Partial<Record<string, string>>;
+
+/** What an action did, in the past tense and without a full stop. */
+export interface Decision {
+  did: string;
+  /** Named after `did`. Kept apart from it, so that the name goes when the account is deleted. */
+  person?: { id: string; name: string };
+}
 
 /** A feature's page in the back office, at /admin/<slug>. */
 export interface OfficePage {
@@ -14,7 +22,7 @@ export interface OfficePage {
   waiting?(): PromiseLike<number>;
   render(query: Fields): Promise<ComponentChildren>;
   /** What the page's `Action` forms do. The message of an `ApiError` is shown on the page. */
-  actions?: Record<string, (id: string, fields: Fields) => Promise<void>>;
+  actions?: Record<string, (id: string, fields: Fields) => Promise<Decision | void>>;
 }
 
 export const ROWS_SHOWN = 200;
@@ -61,11 +69,12 @@ interface ActionProps {
   children?: ComponentChildren;
 }
 
-/** A button that posts to its own page. */
+/** A button that posts to its own page. However often it is sent, it acts once. */
 export const Action = ({ name, id, label, secondary, children }: ActionProps) => (
   <form method="post">
     <input type="hidden" name="action" value={name} />
     <input type="hidden" name="id" value={id} />
+    <input type="hidden" name="formId" value={randomUUID()} />
     {children}
     <button class={secondary ? 'secondary' : undefined}>{label}</button>
   </form>

@@ -21,15 +21,23 @@ export const sendSignIn = (reply: FastifyReply, email = '', problem?: string) =>
     </form>,
   );
 
+// After an action the next row stands where the last one did, so for a moment nothing takes a tap.
+const AFTER_ACTION = `
+[role=status] { padding: 12px 16px; border-radius: 8px; background: #e3f6ec; color: #11603a; overflow-wrap: anywhere }
+body::after { content: ''; position: fixed; inset: 0; visibility: hidden; animation: shield 0.7s }
+@keyframes shield { from, to { visibility: visible } }
+`;
+
 interface OfficeView {
   menu: OfficePage[];
   page: OfficePage;
   query: Fields;
+  done?: string;
   problem?: string;
 }
 
 export async function sendOfficePage(reply: FastifyReply, view: OfficeView) {
-  const { menu, page, query, problem } = view;
+  const { menu, page, query, done, problem } = view;
   const waiting = await Promise.all(menu.map((entry) => entry.waiting?.()));
   return sendPage(
     reply,
@@ -46,6 +54,8 @@ export async function sendOfficePage(reply: FastifyReply, view: OfficeView) {
         </form>
       </nav>
       <h1>{page.title}</h1>
+      {(done ?? problem) && <style dangerouslySetInnerHTML={{ __html: AFTER_ACTION }} />}
+      {done && <p role="status">{done}.</p>}
       <Problem text={problem} />
       {await page.render(query)}
     </>,

@@ -120,7 +120,8 @@ export function deliveriesPage(platform: Platform): OfficePage {
       async assign(id, fields) {
         const { data: partnerId } = idSchema.safeParse(fields.partnerId);
         if (!partnerId) throw invalidField('partnerId', 'Choose a partner');
-        await assignByOffice(platform, partnerId, id);
+        const { orderId, partner } = await assignByOffice(platform, partnerId, id);
+        return { did: `Assigned order ${orderLabel(orderId)} to`, person: partner };
       },
     },
 
@@ -138,8 +139,8 @@ export function deliveriesPage(platform: Platform): OfficePage {
             </>,
             <>
               <div>{row.shop}</div>
-              {row.delivery.pickup?.city} to {row.order.addressSnapshot?.city},{' '}
-              {formatDistance(row.delivery.distanceKm)}
+              {row.delivery.pickup?.city} to {row.order.addressSnapshot?.city}
+              {row.delivery.distanceKm !== null && `, ${formatDistance(row.delivery.distanceKm)}`}
             </>,
             <Problem {...row} />,
             <NextStep row={row} choices={choicesFor(row, free, clock.now())} />,

@@ -94,7 +94,7 @@ async function takeFromSilentPartner(tx: Db, now: Date, delivery: DeliveryRow) {
 export const assignByOffice = ({ db, clock }: Platform, partnerId: string, id: string) =>
   db.transaction(async (tx) => {
     const now = clock.now();
-    const { role, approval } = await lockUser(tx, partnerId);
+    const { role, approval, name } = await lockUser(tx, partnerId);
     if (role !== 'partner' || approval !== 'approved') throw notFound('partner');
     const { order, delivery } = await lockParcel(tx, id);
     if (order.status !== 'ready' || !delivery.alertedAt) {
@@ -103,4 +103,5 @@ export const assignByOffice = ({ db, clock }: Platform, partnerId: string, id: s
     const waiting = await takeFromSilentPartner(tx, now, delivery);
     await assign(tx, now, waiting, partnerId, 'That partner already has a delivery');
     await tellPartner(tx, now, partnerId, delivery, 'assigned');
+    return { orderId: order.id, partner: { id: partnerId, name } };
   });

@@ -29,9 +29,10 @@ export const deliveries = pgTable(
     partnerId: uuid().references(() => users.id),
     status: text().$type<DeliveryStatus>().notNull(),
     feeMinor: amountColumn(),
-    /** Where the parcel was packed. Null once the retailer's account is erased. */
+    /** The shop's pickup point, followed until pickup. Null once the retailer's account is erased. */
     pickup: jsonb().$type<Place>(),
-    distanceKm: doublePrecision().notNull(),
+    /** Null when the customer's address has no position. */
+    distanceKm: doublePrecision(),
     /** Kept only while a partner holds the job. */
     lastPosition: jsonb().$type<Position>(),
     lastSeenAt: timeColumn(),

@@ -57,7 +57,7 @@ const outline = ({ delivery, address, shopName }: ParcelRow): Delivery => ({
   feeMinor: delivery.feeMinor,
   pickup: { ...UNTOLD, name: shopName, city: delivery.pickup?.city ?? null },
   dropoff: { ...UNTOLD, city: address?.city ?? null },
-  distanceKm: roughly(delivery.distanceKm),
+  distanceKm: delivery.distanceKm && roughly(delivery.distanceKm),
   pickupDistanceKm: null,
   lastLat: null,
   lastLng: null,

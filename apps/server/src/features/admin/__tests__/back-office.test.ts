@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { ok, PASSWORD } from '../../../__tests__/support/client.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
@@ -16,6 +17,18 @@ test('an account is approved or rejected once', async () => {
   );
   expect((await ok(retailer.get('/me'))).approval).toBe('approved');
   expect((await ok(partner.get('/me'))).approval).toBe('rejected');
+});
+
+test('a form sent several times at once acts once, and each answer says what it did', async () => {
+  const office = await shop.office();
+  const { user } = await shop.signUp('retailer');
+  const formId = randomUUID();
+  const send = () => office.act('approvals', 'approve', user.id, { formId });
+  const answers = await Promise.all([send(), send(), send()]);
+  expect(answers.map(({ headers }) => headers.get('location'))).toEqual(
+    Array(3).fill(`/admin/approvals?done=${formId}`),
+  );
+  expect(await office.read(`approvals?done=${formId}`)).toContain('role="status"');
 });
 
 test("a user's name stays text", async () => {
