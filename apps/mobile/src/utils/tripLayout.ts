@@ -1,6 +1,7 @@
 import { distanceKm, type Position, toRadians } from '@ar-clothing/contract';
 
-export type Trip = { partner: Position; destination: Position };
+/** An address typed without a position has no `destination`; the partner is then the centre. */
+export type Trip = { partner: Position; destination: Position | null };
 
 /** Degrees east from one longitude to another, the short way round. */
 const eastward = (from: number, to: number) => ((to - from + 540) % 360) - 180;
@@ -9,7 +10,9 @@ const MARGIN = 1.8;
 const MIN_SPAN_DEGREES = 0.005;
 
 /** The part of a map that shows both ends of a trip, with room around them. */
-export function tripRegion({ partner, destination }: Trip) {
+export function tripRegion(trip: Trip) {
+  const { partner } = trip;
+  const destination = trip.destination ?? partner;
   const north = partner.lat - destination.lat;
   const east = eastward(destination.lng, partner.lng);
   const span = (degrees: number, max: number) =>
@@ -31,6 +34,7 @@ const FULL_SPREAD_KM = 3;
  */
 export function sketchOffset(trip: Trip, reach: { x: number; y: number; min: number }) {
   const { partner, destination } = trip;
+  if (!destination) return { x: 0, y: 0 };
   const east = eastward(destination.lng, partner.lng) * Math.cos(toRadians(destination.lat));
   const angle = Math.atan2(destination.lat - partner.lat, east);
   const [x, y] = [Math.cos(angle), Math.sin(angle)];

@@ -25,7 +25,14 @@ export const page = (items, nextCursor = null) => ({ items, nextCursor });
  */
 export function fakeApi(table = {}) {
   const routes = {
-    'GET /config': { currency: 'PKR', timeZone: 'Asia/Karachi', googleStandIn: null },
+    'GET /config': {
+      currency: 'PKR',
+      timeZone: 'Asia/Karachi',
+      googleStandIn: null,
+      deliveryFeeMinor: 200,
+      privacyPolicyUrl: null,
+      supportEmail: null,
+    },
     ...table,
   };
   const requests = [];

@@ -4,6 +4,7 @@ import {
   formatDistance,
   type Order,
   type Position,
+  positionOf,
   UNDER_WAY_STATUSES,
 } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,9 @@ import { formatMoment } from '@/utils/time';
 import { CodeBoxes } from './CodeBoxes';
 import { TripMap } from './TripMap';
 
-function LastPosition({ delivery, destination }: { delivery: Delivery; destination: Position }) {
+type TripProps = { delivery: Delivery; destination: Position | null };
+
+function LastPosition({ delivery, destination }: TripProps) {
   const { lastLat, lastLng, lastSeenAt } = delivery;
   if (lastLat === null || lastLng === null || lastSeenAt === null) {
     return <Text color="body">Your delivery partner has not shared a location yet.</Text>;
@@ -28,7 +31,9 @@ function LastPosition({ delivery, destination }: { delivery: Delivery; destinati
       </View>
       <View>
         <Text variant="strong">
-          Your parcel is {formatDistance(distanceKm(partner, destination))} away
+          {destination
+            ? `Your parcel is ${formatDistance(distanceKm(partner, destination))} away`
+            : 'Your parcel is with your delivery partner'}
         </Text>
         <Text color="muted">Last seen: {formatMoment(lastSeenAt)}</Text>
       </View>
@@ -72,7 +77,7 @@ export function OrderTracking({ order }: { order: Order }) {
       {status === 'picked_up' && addressSnapshot && (
         <Card title="On its way">
           {delivery ? (
-            <LastPosition delivery={delivery} destination={addressSnapshot} />
+            <LastPosition delivery={delivery} destination={positionOf(addressSnapshot)} />
           ) : error ? (
             <Notice message={messageOf(error)}>
               <Button variant="outline" label="Retry" onPress={() => void refetch()} />

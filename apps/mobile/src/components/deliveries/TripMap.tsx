@@ -23,11 +23,14 @@ export function TripMap(trip: Trip) {
       moveOnMarkerPress={false}
       style={StyleSheet.absoluteFill}
     >
-      {(['destination', 'partner'] as const).map((end) => (
-        <Marker key={end} coordinate={toCoordinate(trip[end])} anchor={CENTRE}>
-          <MapPin of={end} />
-        </Marker>
-      ))}
+      {(['destination', 'partner'] as const).map(
+        (end) =>
+          trip[end] && (
+            <Marker key={end} coordinate={toCoordinate(trip[end])} anchor={CENTRE}>
+              <MapPin of={end} />
+            </Marker>
+          ),
+      )}
     </MapView>
   );
 }

@@ -37,7 +37,7 @@ export function TripSketch(trip: Trip) {
           strokeDasharray="1 8"
         />
       </Svg>
-      <MapPin of="destination" style={[styles.pin, movedBy(-1)]} />
+      {trip.destination && <MapPin of="destination" style={[styles.pin, movedBy(-1)]} />}
       <MapPin of="partner" style={[styles.pin, movedBy(1)]} />
       <Text variant="caption" color="body" style={styles.note}>
         Sketch, not to scale

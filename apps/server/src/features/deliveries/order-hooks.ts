@@ -1,4 +1,4 @@
-import { distanceKm, isActiveJob } from '@ar-clothing/contract';
+import { distanceKm, isActiveJob, positionOf, type Position } from '@ar-clothing/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { users } from '../accounts/tables.ts';
@@ -7,6 +7,11 @@ import { offerNext } from './dispatch.ts';
 import { tellPartner } from './messages.ts';
 import { deliveries, deliveryEvents } from './tables.ts';
 import { moveDelivery } from './transition.ts';
+
+function tripKm(pickup: Position, { addressSnapshot }: OrderRow): number | null {
+  const dropoff = addressSnapshot && positionOf(addressSnapshot);
+  return dropoff && distanceKm(pickup, dropoff);
+}
 
 /** For a locked order that has just become ready, from a shop with a pickup point. */
 export async function openDelivery(tx: Db, now: Date, order: OrderRow): Promise<void> {
@@ -19,7 +24,7 @@ export async function openDelivery(tx: Db, now: Date, order: OrderRow): Promise<
       status: 'offered',
       feeMinor: order.deliveryFeeMinor,
       pickup,
-      distanceKm: distanceKm(pickup, order.addressSnapshot),
+      distanceKm: tripKm(pickup, order),
       createdAt: now,
       updatedAt: now,
     })
