@@ -1,6 +1,6 @@
 import { DELIVERY, distanceKm, type Position } from '@ar-clothing/contract';
 import { addMilliseconds, subMilliseconds } from 'date-fns';
-import { and, asc, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull, lte, notInArray, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { settleEach } from '../../platform/sweeper.ts';
@@ -36,6 +36,21 @@ export async function offerNext(tx: Db, now: Date, delivery: DeliveryRow, dueAt:
   const nextOfferAt =
     chosen.length === turns ? addMilliseconds(dueAt, turns * DELIVERY.nextOfferMs) : null;
   await tx.update(deliveries).set({ nextOfferAt }).where(eq(deliveries.id, id));
+}
+
+/** For a locked delivery whose pickup has moved: offers out of reach go, and the nearest is asked. */
+export async function offerAfresh(tx: Db, now: Date, delivery: DeliveryRow) {
+  const inReach = nextInLine(await activePartners(tx, now), delivery.pickup, []);
+  await tx
+    .delete(offers)
+    .where(
+      and(
+        eq(offers.deliveryId, delivery.id),
+        isNull(offers.declinedAt),
+        notInArray(offers.partnerId, inReach),
+      ),
+    );
+  await offerNext(tx, now, delivery);
 }
 
 export async function makeDueOffers({ db, clock, log }: Platform): Promise<void> {

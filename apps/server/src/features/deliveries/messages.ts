@@ -8,6 +8,7 @@ const TO_PARTNER = {
   offered: ['New delivery offer', 'is ready for pickup near you.'],
   assigned: ['Delivery assigned to you', 'is waiting for you at the shop.'],
   reassigned: ['Delivery reassigned', 'went to another partner, as we had not heard from you.'],
+  moved: ['Pickup point changed', 'has a new pickup point. Check it before you go on.'],
   cancelled: ['Delivery cancelled', 'was cancelled. If you have it, take it back to the shop.'],
 } as const;
 

@@ -1,9 +1,19 @@
-import { distanceKm, isActiveJob, positionOf, type Position } from '@ar-clothing/contract';
-import { eq } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  distanceKm,
+  isActiveJob,
+  positionOf,
+  UNDER_WAY_STATUSES,
+  type Place,
+  type Position,
+} from '@ar-clothing/contract';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
+import type { Platform } from '../../platform/platform.ts';
 import { users } from '../accounts/tables.ts';
-import type { OrderRow } from '../orders/tables.ts';
-import { offerNext } from './dispatch.ts';
+import { orders, type OrderRow } from '../orders/tables.ts';
+import { lockOrders } from '../orders/transition.ts';
+import { offerAfresh, offerNext } from './dispatch.ts';
 import { tellPartner } from './messages.ts';
 import { deliveries, deliveryEvents } from './tables.ts';
 import { moveDelivery } from './transition.ts';
@@ -31,6 +41,30 @@ export async function openDelivery(tx: Db, now: Date, order: OrderRow): Promise<
     .returning();
   await tx.insert(deliveryEvents).values({ deliveryId: delivery.id, status: 'offered', at: now });
   await offerNext(tx, now, delivery);
+}
+
+/** Sends partners to a shop's corrected pickup point, for every parcel that is still there. */
+export async function movePickup({ clock }: Platform, tx: Db, retailerId: string, pickup: Place) {
+  const now = clock.now();
+  // Not only the ready ones: an order that is being marked so would read the old point.
+  const underWay = await lockOrders(
+    tx,
+    and(eq(orders.retailerId, retailerId), inArray(orders.status, UNDER_WAY_STATUSES)),
+  );
+  for (const order of underWay.filter(({ status }) => status === 'ready')) {
+    const ofOrder = eq(deliveries.orderId, order.id);
+    const [before] = await tx.select().from(deliveries).where(ofOrder);
+    if (isDeepStrictEqual(before.pickup, pickup)) continue;
+    const [delivery] = await tx
+      .update(deliveries)
+      .set({ pickup, distanceKm: tripKm(pickup, order) })
+      .where(ofOrder)
+      .returning();
+    if (delivery.status === 'offered') await offerAfresh(tx, now, delivery);
+    if (delivery.status === 'assigned' && delivery.partnerId) {
+      await tellPartner(tx, now, delivery.partnerId, delivery, 'moved');
+    }
+  }
 }
 
 /** For a locked order that has just been cancelled. Does nothing if it had no delivery. */
