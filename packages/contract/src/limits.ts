@@ -8,7 +8,8 @@ export const PAGE_SIZE = 20;
 
 export const PICTURE = {
   maxBytes: 10 * 1024 * 1024,
-  maxPixels: 64_000_000,
+  /** A phone's 64 megapixels are a little over 64 million, such as 9248 by 6936. */
+  maxPixels: 64 * 2 ** 20,
   longSide: 1024,
   uploadsPerMinute: 60,
 } as const;
@@ -18,6 +19,7 @@ export const TRYON = {
   timeoutMs: 90 * SECOND,
   firstPollMs: 1 * SECOND,
   pollMs: 2 * SECOND,
+  maxWaitSeconds: 10,
   keepDays: 30,
 } as const;
 

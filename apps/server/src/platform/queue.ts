@@ -32,6 +32,8 @@ export interface Queue {
     priority?: number,
   ): Promise<void>;
   work(worker: Worker): Promise<void>;
+  /** Hears what `pg_notify` sends on a channel, from any process. `onGap`: some may have been missed. */
+  listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
   /** How many jobs, of one kind or of all, are running or ready to run. */
   unfinished(kind?: JobKind<object>): Promise<number>;
   close(): Promise<void>;
@@ -58,6 +60,7 @@ export async function openQueue({ db, queueConnection }: Database, log: Logger):
   });
   boss.on('error', (err) => log.error({ err }, 'queue error'));
   await boss.start();
+  const listeners: { close(): Promise<void> }[] = [];
 
   return {
     declare: ({ name, options }) =>
@@ -83,12 +86,20 @@ export async function openQueue({ db, queueConnection }: Database, log: Logger):
       });
     },
 
+    async listen(...listening) {
+      const listener = await boss.getDb().listen?.(...listening);
+      if (listener) listeners.push(listener);
+    },
+
     unfinished: (kind) =>
       db.$count(
         sql`pgboss.job`,
         sql`state in ('created', 'active') and ${kind ? sql`name = ${kind.name}` : sql`true`}`,
       ),
 
-    close: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+    async close() {
+      await Promise.all(listeners.splice(0).map((listener) => listener.close()));
+      await boss.stop({ timeout: STOP_TIMEOUT_MS });
+    },
   };
 }

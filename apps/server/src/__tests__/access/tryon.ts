@@ -24,6 +24,7 @@ export const tryOnRules = {
   'GET /tryon': { who: ['customer'] },
   'GET /tryon/allowance': { who: ['customer'] },
   'GET /tryon/:id': { who: ['customer'], owned: job },
+  'DELETE /tryon/sending': { who: ['customer'] },
   'DELETE /tryon/:id': { who: ['customer'], owned: job },
   'POST /garments': { who: ['retailer'] },
   'GET /garments/:id': { who: ['retailer'], owned: garment },

@@ -32,7 +32,12 @@ async function getUntil(client, path, isReached) {
 export const untilStatus = (customer, { id }, ...statuses) =>
   getUntil(customer, `/tryon/${id}`, ({ status }) => statuses.includes(status));
 
-export const untilEnded = (customer, job) => untilStatus(customer, job, 'done', 'failed');
+export const untilEnded = (customer, { id }) =>
+  getUntil(customer, `/tryon/${id}?wait=2`, ({ status }) => ['done', 'failed'].includes(status));
+
+/** A look (`productId`, and perhaps `withProductId` and `bare`) on an earlier job's photo. */
+export const sendLook = (customer, look, { inputPhotoKey }, headers) =>
+  customer.post('/tryon', { ...look, inputPhotoKey }, headers);
 
 /** What the worker makes of a try-on image. */
 export async function untilChecked(retailer, { imageKey, kind, sleeve, length }) {

@@ -48,7 +48,10 @@ async function inspect(bytes: Buffer): Promise<Metadata> {
     .catch(damaged);
   const { width, height, space } = metadata;
   if (width * height > PICTURE.maxPixels) {
-    throw new ApiError('too_large', `The picture has over ${PICTURE.maxPixels / 1e6} megapixels`);
+    throw new ApiError(
+      'too_large',
+      `The picture has over ${PICTURE.maxPixels / 2 ** 20} megapixels`,
+    );
   }
   if (Math.max(width, height) > MAX_ASPECT * Math.min(width, height)) {
     throw new ApiError(

@@ -3,11 +3,11 @@ import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
 import type { TryOnService } from '../garments/service.ts';
 import type { Workshop } from '../garments/workshop.ts';
-import { createPresence } from './jobs/capacity.ts';
-import { deleteAllJobs, dropExpiredJobs, timeOutJobs } from './jobs/records.ts';
-import { addJobRoutes } from './jobs/routes.ts';
-import { isOpen, tryOnJobs } from './jobs/tables.ts';
-import { renderWorker } from './jobs/worker.ts';
+import { createPresence } from './presence.ts';
+import { deleteAllJobs, dropExpiredJobs, timeOutJobs } from './records.ts';
+import { addJobRoutes } from './routes.ts';
+import { isOpen, tryOnJobs } from './tables.ts';
+import { renderWorker } from './worker.ts';
 
 export function tryOnFeature(
   platform: Platform,

@@ -79,7 +79,15 @@ describe('a job', () => {
     await shop.idle();
     expect(shop.errors.splice(0)).toHaveLength(1);
     engine.reset();
-    expect((await tryOn(customer, reusePhoto(customer, product, failed))).status).toBe('done');
+    const retried = await tryOn(customer, reusePhoto(customer, product, failed));
+    expect(retried.status).toBe('done');
+
+    // The retry stands in the failed job's place, and takes it along when it is deleted.
+    expect(await listed(customer)).toEqual([retried]);
+    expect((await untilEnded(customer, failed)).status).toBe('failed');
+    await ok(customer.delete(`/tryon/${retried.id}`));
+    expect(await listed(customer)).toEqual([]);
+    expect(await statusOf(customer, failed.inputPhotoKey)).toBe(404);
   });
 
   test('times out 90 seconds after it was made, queue time included, and late output is thrown away', async () => {
@@ -87,7 +95,7 @@ describe('a job', () => {
     engine.onRender = held.render;
     const customer = await shop.as('customer');
     const running = await ok(sendPhoto(customer, product));
-    const waiting = await ok(reusePhoto(customer, product, running));
+    const waiting = await ok(reusePhoto(customer, other, running));
     await expect.poll(() => held.calls, EVENTUALLY).toHaveLength(1);
     const before = await storedFiles(shop);
 
@@ -236,7 +244,7 @@ describe('privacy', () => {
       const customer = await shop.as('customer');
       const first = await tryOn(customer);
       const [reuse] = await Promise.all([
-        reusePhoto(customer, product, first),
+        reusePhoto(customer, other, first),
         customer.delete(`/tryon/${first.id}`),
       ]);
       const outcome =
@@ -259,13 +267,53 @@ describe('privacy', () => {
     await shop.idle();
     expect(held.calls.map(({ signal }) => signal.aborted)).toEqual([true]);
     expect(await storedFiles(shop)).toEqual(before);
+    expect((await allowance(customer)).triesLeft).toBe(20);
   });
 
-  test('the last photo is the newest one that showed a person', async () => {
+  test.each(['before', 'with', 'after'])(
+    'cancelling by key %s the sending leaves no job, no file and no try used',
+    async (when) => {
+      const held = gate();
+      engine.onRender = held.render;
+      const before = await storedFiles(shop);
+      const customer = await shop.as('customer');
+      const key = { 'idempotency-key': randomUUID() };
+      const cancel = () => ok(customer.delete('/tryon/sending', undefined, key));
+      if (when === 'before') await cancel();
+      await Promise.all([
+        sendPhoto(customer, product, undefined, key),
+        when === 'with' && cancel(),
+      ]);
+      if (when === 'after') await cancel();
+      held.release();
+      await shop.idle();
+      await shop.advanceClock(0);
+
+      const { status, body } = await sendPhoto(customer, product, undefined, key);
+      expect([status, body.fields]).toEqual([404, undefined]);
+      expect(await listed(customer)).toEqual([]);
+      expect(await storedFiles(shop)).toEqual(before);
+      expect((await allowance(customer)).triesLeft).toBe(20);
+    },
+  );
+
+  test('a key cancels nobody else’s job', async () => {
+    const [customer, stranger] = [await shop.as('customer'), await shop.as('customer')];
+    const key = { 'idempotency-key': randomUUID() };
+    await tryOn(customer, sendPhoto(customer, product, undefined, key));
+    await ok(stranger.delete('/tryon/sending', undefined, key));
+    expect(await listed(customer)).toHaveLength(1);
+    expect(answer(await customer.delete('/tryon/sending'))).toBe('400 invalid_request');
+  });
+
+  test('the last photo is the newest one that showed a person from the front', async () => {
     const customer = await shop.as('customer');
     const good = await tryOn(customer);
     engine.onRender = () => Promise.reject(new TryOnFailure('no_person', 'Nobody'));
     await tryOn(customer, sendPhoto(customer, product, await plainPicture('#eee')));
+    engine.onRender = () =>
+      Promise.reject(new TryOnFailure('body_not_visible', 'A back', 'back_view'));
+    await tryOn(customer);
     expect((await allowance(customer)).lastPhotoKey).toBe(good.inputPhotoKey);
   });
 
@@ -286,7 +334,7 @@ describe('privacy', () => {
     const customer = shop.withSession(
       await ok(shop.nobody.post('/auth/login', { email: account.user.email, password: PASSWORD })),
     );
-    const late = await tryOn(customer, reusePhoto(customer, product, first));
+    const late = await tryOn(customer, reusePhoto(customer, other, first));
     expect(late.expiresAt).toBe(first.expiresAt);
 
     await shop.advanceClock(DAY);

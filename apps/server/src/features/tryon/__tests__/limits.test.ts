@@ -10,7 +10,7 @@ import {
   sendPhoto,
   untilEnded,
 } from '../../../__tests__/support/tryon.ts';
-import { tryOnJobs, tryOnWorkers } from '../jobs/tables.ts';
+import { tryOnJobs, tryOnWorkers } from '../tables.ts';
 import { gate, useFakeEngineShop } from '../../garments/__tests__/fake-engine.ts';
 
 const times = (count, make) =>
@@ -98,24 +98,24 @@ describe('the daily limit', () => {
 
 describe('a long queue', () => {
   const { shop, engine } = useFakeEngineShop();
-  const product = useWearable(shop);
+  const [product, other] = [useWearable(shop), useWearable(shop)];
   const sendNew = async () => sendPhoto(await shop.as('customer'), product);
 
   test('takes what the running workers can finish, refuses the rest at once, and loses none', async () => {
     const held = gate();
     engine.onRender = held.render;
-    const customers = await times(32, () => shop.as('customer'));
-    const answers = await times(32, (index) => sendPhoto(customers[index], product));
-    // The 52 seconds that are planned, at the 2.5 seconds a job that a new worker assumes.
-    expect([count(answers, 201), count(answers, 503)]).toEqual([20, 12]);
+    const customers = await times(58, () => shop.as('customer'));
+    const answers = await times(58, (index) => sendPhoto(customers[index], product));
+    // The 65 seconds that are planned, at the 1.2 seconds a job that a new worker assumes.
+    expect([count(answers, 201), count(answers, 503)]).toEqual([54, 4]);
     expect(answers.find(({ status }) => status === 503).body.code).toBe('busy');
 
     // The first in the queue, whose photo the engine will have forgotten by the end of it.
     const [first] = await shop.db.select().from(tryOnJobs).orderBy(tryOnJobs.seq).limit(1);
     const early = answers.findIndex(({ body }) => body.id === first.id);
-    expect((await reusePhoto(customers[early], product, answers[early].body)).status).toBe(503);
+    expect((await reusePhoto(customers[early], other, answers[early].body)).status).toBe(503);
 
-    const second = { id: randomUUID(), newPhotoMs: 2500, reusedPhotoMs: 1000 };
+    const second = { id: randomUUID(), newPhotoMs: 1200, reusedPhotoMs: 300 };
     await shop.db
       .insert(tryOnWorkers)
       .values({ ...second, seenAt: sql`now() - interval '1 minute'` });
@@ -133,11 +133,33 @@ describe('a long queue', () => {
     const customer = await shop.as('customer');
     await untilEnded(
       customer,
-      await ok(reusePhoto(customer, product, await ok(sendPhoto(customer, product)))),
+      await ok(reusePhoto(customer, other, await ok(sendPhoto(customer, product)))),
     );
     const fastest = async (pace) =>
       Math.min(...(await shop.db.select().from(tryOnWorkers)).map((row) => row[pace]));
-    await expect.poll(() => fastest('newPhotoMs'), { timeout: 60_000 }).toBeLessThan(2500);
-    await expect.poll(() => fastest('reusedPhotoMs'), { timeout: 60_000 }).toBeLessThan(1000);
+    await expect.poll(() => fastest('newPhotoMs'), { timeout: 60_000 }).toBeLessThan(1200);
+    await expect.poll(() => fastest('reusedPhotoMs'), { timeout: 60_000 }).toBeLessThan(300);
+  });
+});
+
+describe('shoppers are served in turn', () => {
+  const { shop, engine } = useFakeEngineShop();
+  const product = useWearable(shop);
+
+  test('behind three accounts that have filled the queue, the next eight wait one round', async () => {
+    const held = gate();
+    engine.onRender = held.render;
+    const greedy = await times(3, () => shop.as('customer'));
+    const flood = await times(57, (index) => sendPhoto(greedy[index % 3], product));
+    expect(count(flood, 201)).toBeGreaterThanOrEqual(54);
+    const others = await times(8, async () => ok(sendPhoto(await shop.as('customer'), product)));
+
+    held.release();
+    await shop.idle();
+    const served = held.calls.map(({ input }) => input.photoId);
+    const places = others.map(({ inputPhotoKey }) => served.indexOf(inputPhotoKey));
+    // The job in hand, and one more for each of the three.
+    expect(places.sort((a, b) => a - b)).toEqual([4, 5, 6, 7, 8, 9, 10, 11]);
+    expect(served).toHaveLength(count(flood, 201) + 8);
   });
 });

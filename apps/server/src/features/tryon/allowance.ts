@@ -1,13 +1,13 @@
 import { PHOTO_ERRORS, TRYON } from '@ar-clothing/contract';
 import { tz } from '@date-fns/tz';
 import { addDays, startOfDay } from 'date-fns';
-import { and, desc, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
-import type { Db } from '../../../platform/database.ts';
-import type { Platform } from '../../../platform/platform.ts';
-import type { TryOnService } from '../../garments/service.ts';
-import { isKept, tryOnJobs } from './tables.ts';
+import { and, desc, eq, gte, inArray, or, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { TryOnService } from '../garments/service.ts';
+import { isKept, isOpen, tryOnJobs } from './tables.ts';
 
-/** Deleted jobs count too; those that failed through no fault of the shopper's do not. */
+/** A job counts, deleted or not, unless it was cancelled or failed through no fault of the photo. */
 export async function countTries(
   { clock, settings }: Platform,
   service: TryOnService,
@@ -21,7 +21,7 @@ export async function countTries(
     and(
       eq(tryOnJobs.userId, userId),
       gte(tryOnJobs.createdAt, new Date(startOfDay(now, inShop))),
-      or(isNull(tryOnJobs.error), inArray(tryOnJobs.error, PHOTO_ERRORS)),
+      or(isOpen(now), eq(tryOnJobs.status, 'done'), inArray(tryOnJobs.error, PHOTO_ERRORS)),
     ),
   );
   return {
@@ -42,7 +42,9 @@ export async function lastPhotoKey(
     .from(tryOnJobs)
     .where(and(eq(tryOnJobs.userId, userId), isReusable(clock.now())))
     .groupBy(tryOnJobs.inputPhotoKey)
-    .having(sql`bool_and(${tryOnJobs.error} is distinct from 'no_person')`)
+    .having(
+      sql`bool_and(${tryOnJobs.error} is distinct from 'no_person' and ${tryOnJobs.reason} is distinct from 'back_view')`,
+    )
     .orderBy(desc(sql`max(${tryOnJobs.seq})`))
     .limit(1);
   return photo?.key ?? null;
