@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { cartLineSchema } from './cart.ts';
 import { idSchema, pageQuerySchema, requiredText, timeSchema } from './common.ts';
+import { DELIVERY_STATUSES } from './deliveries.ts';
 import { ORDER } from './limits.ts';
 import { positionShape } from './places.ts';
 
@@ -40,7 +42,8 @@ export const addressSnapshotSchema = z.object({
   line1: z.string(),
   city: z.string(),
   postcode: z.string().nullable(),
-  ...positionShape,
+  lat: positionShape.lat.nullable(),
+  lng: positionShape.lng.nullable(),
 });
 export type AddressSnapshot = z.infer<typeof addressSnapshotSchema>;
 
@@ -49,6 +52,7 @@ export const orderLineSchema = z.object({
   variantId: idSchema,
   nameSnapshot: z.string(),
   size: z.string(),
+  colour: z.string(),
   unitMinor: z.int(),
   qty: z.int(),
   coverKey: z.string().nullable(),
@@ -82,6 +86,10 @@ export const orderSchema = z.object({
     .nullable(),
   refund: z.object({ status: z.enum(REFUND_STATUSES), amountMinor: z.int() }).nullable(),
   deliveryId: idSchema.nullable(),
+  /** Set once it is `ready`. The partner is named only while they hold the job. */
+  delivery: z
+    .object({ status: z.enum(DELIVERY_STATUSES), partnerName: z.string().nullable() })
+    .nullable(),
   /** Sent to the customer alone. */
   deliveryCode: z.string().optional(),
   createdAt: timeSchema,
@@ -104,6 +112,11 @@ export const checkoutInputSchema = z.object({
   addressId: idSchema,
   /** The total that the customer agreed to. No other amount is ever charged. */
   expectedTotalMinor: z.int().min(0),
+  /** The lines that the customer saw. If given, no others are ever ordered. */
+  expectedLines: z
+    .array(cartLineSchema.pick({ variantId: true, qty: true, unitMinor: true }))
+    .max(ORDER.maxCartLines)
+    .optional(),
 });
 export type CheckoutInput = z.infer<typeof checkoutInputSchema>;
 

@@ -25,6 +25,8 @@ export const withOneMore = (product: Product, variant: Variant, inCart?: CartIte
   shopName: product.shopName,
   name: product.name,
   size: variant.size,
+  colour: product.colour,
+  hold: inCart?.hold ?? null,
   coverKey: product.coverKey,
   unitMinor: product.priceMinor,
   seenUnitMinor: product.priceMinor,

@@ -11,6 +11,7 @@ import { cartDeletion, cartFeature } from './cart/feature.ts';
 import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
 import { dashboardFeature } from './dashboard/feature.ts';
 import { deliveriesPage } from './deliveries/back-office.tsx';
+import { carrier } from './deliveries/carrier.ts';
 import { deliveriesDeletion, deliveriesFeature } from './deliveries/feature.ts';
 import { garmentsFeature } from './garments/feature.ts';
 import type { TryOnService } from './garments/service.ts';
@@ -23,6 +24,7 @@ import { ordersFeature } from './orders/feature.ts';
 import { ordersPage } from './orders/orders-page.tsx';
 import { refundsPage } from './orders/refunds-page.tsx';
 import type { SafePay } from './orders/safepay.ts';
+import { uncheckedPaymentsPage } from './orders/unchecked-page.tsx';
 import { statusFeature } from './status/feature.ts';
 import { shoppersAreWaiting, tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
 
@@ -36,10 +38,11 @@ export interface Services {
 
 /** Every feature of the shop. Sweeps run in this order. */
 export function createFeatures(platform: Platform, services: Services): Feature[] {
+  const desk = { ...platform, carrier };
   const deletionParts: DeletionPart[] = [
     catalogDeletion,
     cartDeletion,
-    ordersDeletion(platform),
+    ordersDeletion(desk),
     deliveriesDeletion(platform),
     notificationsDeletion,
     tryOnDeletion,
@@ -47,8 +50,9 @@ export function createFeatures(platform: Platform, services: Services): Feature[
   const officePages: OfficePage[] = [
     approvalsPage(platform),
     deliveriesPage(platform),
-    ordersPage(platform),
+    ordersPage(desk),
     refundsPage(platform),
+    uncheckedPaymentsPage(platform),
     deletionsPage(platform),
   ];
   const workshop = openWorkshop(platform, services.tryOn);
@@ -58,7 +62,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     liveFeature,
     catalogFeature(platform),
     cartFeature(platform),
-    ordersFeature(platform, services.safePay),
+    ordersFeature(desk, services.safePay),
     deliveriesFeature(platform),
     dashboardFeature(platform),
     notificationsFeature(platform),

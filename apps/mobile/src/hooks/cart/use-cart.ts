@@ -1,4 +1,4 @@
-import { priceCart, type Product } from '@ar-clothing/contract';
+import { ORDER, priceCart, type Product } from '@ar-clothing/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAppNavigation } from '@/navigation/routes';
@@ -20,7 +20,13 @@ export function useCart() {
     ...cartQuery,
     refetchInterval: unsent && RETRY_SYNC_MS,
   });
-  const cart = data || unsent ? priceCart(applyEdits(data?.lines ?? [], edits)) : undefined;
+  const cart =
+    data || unsent
+      ? priceCart(
+          applyEdits(data?.lines ?? [], edits),
+          data?.parcelFeeMinor ?? ORDER.deliveryFeeMinor,
+        )
+      : undefined;
   return { data: cart, error, refetch, unsent };
 }
 

@@ -19,6 +19,7 @@ async function acceptedOrder(shop) {
 export const orderRules = {
   'GET /cart': { who: ['customer'] },
   'PUT /cart/lines/:variantId': { who: ['customer'], shared: true },
+  'POST /cart/lines/:variantId/changes': { who: ['customer'], shared: true },
   'POST /checkout': { who: ['customer'] },
   'GET /orders': { who: ['customer', 'retailer'] },
   'GET /orders/:id': { who: ['customer', 'retailer'], owned: own(paidOrder, 'customer') },

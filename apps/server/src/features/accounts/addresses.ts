@@ -1,7 +1,6 @@
 import {
   ACCOUNT,
   addressPositionProblem,
-  positionOf,
   type Address,
   type AddressInput,
 } from '@ar-clothing/contract';
@@ -26,13 +25,6 @@ export async function savedAddress(db: Db, userId: string, id: string): Promise<
     .where(and(eq(addresses.id, id), eq(addresses.userId, userId)));
   if (!address) throw notFound('address');
   return address;
-}
-
-export async function ownAddress(db: Db, userId: string, id: string) {
-  const address = await savedAddress(db, userId, id);
-  const position = positionOf(address);
-  if (!position) throw invalidField('addressId', 'Add a location to this address');
-  return { ...address, ...position };
 }
 
 /** Leaves exactly one default: the chosen address, or else the first of the list. */

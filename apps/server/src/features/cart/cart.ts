@@ -1,23 +1,18 @@
-import { ORDER, type CartEdit, type CartLine } from '@ar-clothing/contract';
+import { ORDER, priceCart, type CartEdit, type CartLine } from '@ar-clothing/contract';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError, notFound } from '../../platform/errors.ts';
+import type { Platform } from '../../platform/platform.ts';
 import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
+import { endHolds } from '../catalog/holds/holds.ts';
+import { stockHolds } from '../catalog/holds/tables.ts';
 import { coverKeySql } from '../catalog/products.ts';
 import { isListed, products, variants } from '../catalog/tables.ts';
-import { isOpen, orderLines, orders, payments } from '../orders/tables.ts';
 import { garments } from '../garments/tables.ts';
 import { cartLines } from './tables.ts';
 
-const isOnSale = sql`${isListed} and not ${variants.archived}`;
-
-const heldByOwnPayment = sql`coalesce((
-  select ${orderLines.qty} from ${payments}
-  join ${orders} on ${orders.paymentRef} = ${payments.ref}
-  join ${orderLines} on ${orderLines.orderId} = ${orders.id}
-  where ${payments.customerId} = ${cartLines.userId} and ${isOpen}
-    and ${orderLines.variantId} = ${cartLines.variantId}), 0)`;
+export const isOnSale = sql`${isListed} and not ${variants.archived}`;
 
 const isOwn = eq(cartLines.userId, sql.placeholder('userId'));
 const isThisLine = and(isOwn, eq(cartLines.variantId, sql.placeholder('variantId')));
@@ -34,23 +29,29 @@ const linesQuery = prepared((db) =>
       shopName: shopNameSql,
       name: products.name,
       size: variants.size,
+      colour: products.colour,
       coverKey: coverKeySql,
       unitMinor: products.priceMinor,
       seenUnitMinor: cartLines.seenUnitMinor,
-      available: sql<number>`case when ${isOnSale} then ${variants.stock} + ${heldByOwnPayment} else 0 end`,
+      available: sql<number>`case when ${isOnSale} then ${variants.stock} + coalesce(${stockHolds.qty}, 0) else 0 end`,
+      hold: { paymentRef: stockHolds.paymentRef, qty: stockHolds.qty },
     })
     .from(cartLines)
     .innerJoin(variants, eq(variants.id, cartLines.variantId))
     .innerJoin(products, eq(products.id, variants.productId))
     .innerJoin(users, eq(users.id, products.retailerId))
     .leftJoin(garments, eq(garments.id, products.garmentId))
+    .leftJoin(
+      stockHolds,
+      and(eq(stockHolds.variantId, variants.id), eq(stockHolds.customerId, cartLines.userId)),
+    )
     .where(isOwn)
     .orderBy(asc(cartLines.seq))
     .prepare('cart_lines'),
 );
 
-export const loadCartLines = (db: Db, userId: string): Promise<CartLine[]> =>
-  linesQuery(db).execute({ userId });
+export const loadCart = async ({ settings }: Platform, db: Db, userId: string) =>
+  priceCart<CartLine>(await linesQuery(db).execute({ userId }), settings.deliveryFeeMinor);
 
 const offerQuery = prepared((db) =>
   db
@@ -89,17 +90,16 @@ export async function setCartLine(db: Db, userId: string, variantId: string, edi
     .onConflictDoUpdate({ target: [cartLines.userId, cartLines.variantId], set: edit });
 }
 
-/** Takes a paid checkout's units out of the cart; any added since it began stay. */
-export async function removeBought(tx: Db, userId: string, paymentRef: string): Promise<void> {
-  const isBought = sql`user_id = ${userId} and cart_lines.variant_id = bought.variant_id`;
+/** Ends a paid checkout's holds, and takes their units out of the cart; any added since stay. */
+export async function removeBought(tx: Db, paymentRef: string): Promise<void> {
+  // Locking the lines makes `rest` count an edit that commits meanwhile.
   await tx.execute(sql`
-    with bought as (
-      select variant_id, qty from ${orderLines}
-      join ${orders} on ${orders.id} = ${orderLines.orderId}
-      where ${orders.paymentRef} = ${paymentRef}
+    with bought as ${endHolds(tx, [paymentRef])}, counted as (
+      select line.id, line.qty - bought.qty as rest from ${cartLines} line
+      join bought on bought.customer_id = line.user_id and bought.variant_id = line.variant_id
+      for update of line
     ), emptied as (
-      delete from ${cartLines} using bought where ${isBought} and cart_lines.qty <= bought.qty
+      delete from ${cartLines} using counted where cart_lines.id = counted.id and rest <= 0
     )
-    update ${cartLines} set qty = cart_lines.qty - bought.qty
-    from bought where ${isBought} and cart_lines.qty > bought.qty`);
+    update ${cartLines} set qty = rest from counted where cart_lines.id = counted.id and rest > 0`);
 }

@@ -1,19 +1,21 @@
-import { cartEditSchema, cartSchema, idSchema, priceCart } from '@ar-clothing/contract';
+import { cartChangesSchema, cartEditSchema, cartSchema, idSchema } from '@ar-clothing/contract';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { signedIn } from '../accounts/access.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
-import { loadCartLines, setCartLine } from './cart.ts';
-import { cartLines } from './tables.ts';
+import { loadCart, setCartLine } from './cart.ts';
+import { changeCartLine } from './changes.ts';
+import { cartChanges, cartLines } from './tables.ts';
 
-export const cartFeature = ({ db }: Platform): Feature => ({
+export const cartFeature = (platform: Platform): Feature => ({
   routes(api) {
+    const { db } = platform;
     const config = { access: ['customer'] } as const;
     const response = { 200: cartSchema };
     const params = z.object({ variantId: idSchema });
-    const cartOf = async (userId: string) => priceCart(await loadCartLines(db, userId));
+    const cartOf = (userId: string) => loadCart(platform, db, userId);
 
     api.get('/cart', { config, schema: { response } }, (request) => cartOf(signedIn(request).id));
 
@@ -26,11 +28,22 @@ export const cartFeature = ({ db }: Platform): Feature => ({
         return cartOf(id);
       },
     );
+
+    api.post(
+      '/cart/lines/:variantId/changes',
+      { config, schema: { params, body: cartChangesSchema, response } },
+      async (request) => {
+        const { id } = signedIn(request);
+        await changeCartLine(db, id, request.params.variantId, request.body.changes);
+        return cartOf(id);
+      },
+    );
   },
 });
 
 export const cartDeletion: DeletionPart = {
   async onErase(tx, { id }) {
     await tx.delete(cartLines).where(eq(cartLines.userId, id));
+    await tx.delete(cartChanges).where(eq(cartChanges.userId, id));
   },
 };

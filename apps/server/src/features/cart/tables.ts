@@ -11,10 +11,16 @@ export const cartLines = pgTable(
     userId: userIdColumn(),
     variantId: uuid()
       .notNull()
-      .references(() => variants.id),
+      .references(() => variants.id, { onDelete: 'cascade' }),
     qty: integer().notNull(),
     /** The unit price that the customer last saw or confirmed. */
     seenUnitMinor: integer().notNull(),
   },
   (table) => [unique().on(table.userId, table.variantId)],
 );
+
+/** The ids of each customer's latest changes, newest first, by which a resent one is known. */
+export const cartChanges = pgTable('cart_changes', {
+  userId: userIdColumn().primaryKey(),
+  ids: uuid().array().notNull().default([]),
+});

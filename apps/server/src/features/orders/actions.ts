@@ -1,10 +1,9 @@
 import { CANCELLABLE_STATUSES } from '@ar-clothing/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError } from '../../platform/errors.ts';
-import type { Platform } from '../../platform/platform.ts';
 import type { UserRow } from '../accounts/tables.ts';
-import { openDelivery } from '../deliveries/order-hooks.ts';
 import { callOff, cancelPayment } from './cancel.ts';
+import type { OrderDesk } from './desk.ts';
 import { moveStock } from './stock.ts';
 import { isOpen, orders, payments } from './tables.ts';
 import { lockOrder, lockPayments, moveOrder, wrongStatus } from './transition.ts';
@@ -12,41 +11,41 @@ import { isSeenBy } from './view.ts';
 
 const BY_CUSTOMER = 'Cancelled by the customer';
 
-export const acceptOrder = (platform: Platform, retailer: UserRow, id: string) =>
-  platform.db.transaction(async (tx) => {
+export const acceptOrder = (desk: OrderDesk, retailer: UserRow, id: string) =>
+  desk.db.transaction(async (tx) => {
     await lockOrder(tx, id, isSeenBy(retailer));
-    await moveOrder(platform, tx, id, 'accepted');
+    await moveOrder(desk, tx, id, 'accepted');
   });
 
-export const rejectOrder = (platform: Platform, retailer: UserRow, id: string, reason: string) =>
-  platform.db.transaction(async (tx) => {
+export const rejectOrder = (desk: OrderDesk, retailer: UserRow, id: string, reason: string) =>
+  desk.db.transaction(async (tx) => {
     const order = await lockOrder(tx, id, isSeenBy(retailer));
-    await callOff(platform, tx, order, 'rejected', reason);
+    await callOff(desk, tx, order, 'rejected', reason);
     await moveStock(tx, [order]);
   });
 
-export const readyOrder = (platform: Platform, retailer: UserRow, id: string) =>
-  platform.db.transaction(async (tx) => {
+export const readyOrder = (desk: OrderDesk, retailer: UserRow, id: string) =>
+  desk.db.transaction(async (tx) => {
     await lockOrder(tx, id, isSeenBy(retailer));
-    const order = await moveOrder(platform, tx, id, 'ready');
+    const order = await moveOrder(desk, tx, id, 'ready');
     if (!retailer.pickup) {
       throw new ApiError('pickup_required', 'Add your pickup point, so that a partner can find it');
     }
-    await openDelivery(tx, platform.clock.now(), order);
+    await desk.carrier.open(tx, desk.clock.now(), order);
   });
 
 /** An unpaid order takes the others of its checkout with it, as they share one payment. */
-export const cancelOrder = (platform: Platform, customer: UserRow, id: string) =>
-  platform.db.transaction(async (tx) => {
+export const cancelOrder = (desk: OrderDesk, customer: UserRow, id: string) =>
+  desk.db.transaction(async (tx) => {
     const paymentRef = tx
       .select({ ref: orders.paymentRef })
       .from(orders)
       .where(and(eq(orders.id, id), isSeenBy(customer)));
     const [unpaid] = await lockPayments(tx, and(inArray(payments.ref, paymentRef), isOpen));
-    if (unpaid) return moveStock(tx, await cancelPayment(platform, tx, unpaid, BY_CUSTOMER));
+    if (unpaid) return moveStock(tx, await cancelPayment(desk, tx, unpaid, BY_CUSTOMER));
 
     const order = await lockOrder(tx, id, isSeenBy(customer));
     if (!CANCELLABLE_STATUSES.includes(order.status)) throw wrongStatus(order);
-    await callOff(platform, tx, order, 'cancelled', BY_CUSTOMER);
+    await callOff(desk, tx, order, 'cancelled', BY_CUSTOMER);
     await moveStock(tx, [order]);
   });

@@ -38,11 +38,14 @@ async function tell({ clock }: Platform, tx: Db, userId: string, order: OrderRow
 export const tellCustomer = (platform: Platform, tx: Db, order: OrderRow, words?: Wording) =>
   tell(platform, tx, order.customerId, order, words);
 
+export const tellRetailer = (platform: Platform, tx: Db, order: OrderRow, words?: Wording) =>
+  tell(platform, tx, order.retailerId, order, words);
+
 /** Says nothing of an unpaid order: its customer may only have changed the cart. */
 export async function announceStatus(platform: Platform, tx: Db, order: OrderRow): Promise<void> {
   if (!order.paidAt) return;
   await tellCustomer(platform, tx, order, TO_CUSTOMER[order.status]);
-  await tell(platform, tx, order.retailerId, order, TO_RETAILER[order.status]);
+  await tellRetailer(platform, tx, order, TO_RETAILER[order.status]);
 }
 
 export const EXPIRED: Wording = ['Order cancelled', 'was cancelled, as it was not paid in time.'];

@@ -2,7 +2,7 @@ import { UNDER_WAY_STATUSES } from '@ar-clothing/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { closeDelivery } from '../deliveries/order-hooks.ts';
+import type { OrderDesk } from './desk.ts';
 import { oweRefund } from './refunds.ts';
 import { moveStock } from './stock.ts';
 import { orders, payments, type OrderRow, type PaymentRow } from './tables.ts';
@@ -10,15 +10,15 @@ import { lockOrder, lockOrders, moveOrder, wrongStatus } from './transition.ts';
 
 /** Ends a locked, paid order and owes its refund. The caller moves the stock. */
 export async function callOff(
-  platform: Platform,
+  desk: OrderDesk,
   tx: Db,
   order: OrderRow,
   to: 'rejected' | 'cancelled',
   reason: string,
 ): Promise<void> {
-  await moveOrder(platform, tx, order.id, to, reason);
-  await closeDelivery(tx, platform.clock.now(), order.id);
-  await oweRefund(platform, tx, order.id);
+  await moveOrder(desk, tx, order.id, to, reason);
+  await desk.carrier.close(tx, desk.clock.now(), order.id);
+  await oweRefund(desk, tx, order.id);
 }
 
 /** Cancels a locked, open payment and gives its orders, whose stock the caller puts back. */
@@ -41,10 +41,10 @@ export async function cancelPayment(
 }
 
 /** For the back office: ends any paid order that is not delivered. */
-export async function cancelAndRefund(platform: Platform, tx: Db, id: string, reason: string) {
+export async function cancelAndRefund(desk: OrderDesk, tx: Db, id: string, reason: string) {
   const order = await lockOrder(tx, id);
   if (!UNDER_WAY_STATUSES.includes(order.status)) throw wrongStatus(order);
-  await callOff(platform, tx, order, 'cancelled', reason);
+  await callOff(desk, tx, order, 'cancelled', reason);
   // Goods that have left the shop are not on its shelves.
   if (order.status !== 'picked_up') await moveStock(tx, [order]);
 }

@@ -2,7 +2,6 @@ import {
   formatMoney,
   isShort,
   ORDER,
-  priceCart,
   type AddressSnapshot,
   type CheckoutInput,
 } from '@ar-clothing/contract';
@@ -12,10 +11,10 @@ import type { Db } from '../../platform/database.ts';
 import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { digest } from '../../platform/tokens.ts';
-import { ownAddress } from '../accounts/addresses.ts';
+import { savedAddress } from '../accounts/addresses.ts';
 import { users, type UserRow } from '../accounts/tables.ts';
 import { lockUser } from '../accounts/users.ts';
-import { loadCartLines } from '../cart/cart.ts';
+import { loadCart } from '../cart/cart.ts';
 import { cancelPayment } from './cancel.ts';
 import { placeOrders } from './place.ts';
 import type { SafePay } from './safepay.ts';
@@ -53,35 +52,41 @@ const findRepeated = (earlier: PaymentRow[], { keys }: Attempt) =>
   earlier.find(({ requestKeys }) => keys.some((key) => requestKeys.includes(key)));
 
 async function snapshotAddress(db: Db, { customer, addressId }: Attempt): Promise<AddressSnapshot> {
-  const { label, line1, city, postcode, lat, lng } = await ownAddress(db, customer.id, addressId);
+  const { label, line1, city, postcode, lat, lng } = await savedAddress(db, customer.id, addressId);
   return { name: customer.name, phone: customer.phone, label, line1, city, postcode, lat, lng };
 }
 
+const cartChanged = () =>
+  new ApiError('price_changed', 'Your cart has changed. Look it over, then pay.');
+
+const itemsOf = (lines: NonNullable<CheckoutInput['expectedLines']>) =>
+  lines.map(({ variantId, qty, unitMinor }) => [variantId, qty, unitMinor]).sort();
+
 /** The cart as it can be bought now for the agreed total, or the reason why it cannot. */
-async function quoteCart(
-  { settings }: Platform,
-  db: Db,
-  attempt: Attempt,
-  address: AddressSnapshot,
-) {
-  const cart = priceCart(await loadCartLines(db, attempt.customer.id));
+async function quoteCart(platform: Platform, db: Db, attempt: Attempt, address: AddressSnapshot) {
+  const cart = await loadCart(platform, db, attempt.customer.id);
   if (cart.lines.length === 0) throw new ApiError('cart_empty', 'Your cart is empty');
+  const items = itemsOf(cart.lines);
+  const expected = attempt.expectedLines && itemsOf(attempt.expectedLines);
+  if (expected && expected.join() !== items.join()) throw cartChanged();
   if (cart.lines.some(isShort)) throw outOfStock(cart.lines.filter(isShort));
   if (cart.totalMinor !== attempt.expectedTotalMinor) {
-    const total = formatMoney(cart.totalMinor, settings.currency);
+    const total = formatMoney(cart.totalMinor, platform.settings.currency);
     throw new ApiError('price_changed', `Price updated: the total is now ${total}`);
   }
-  const items = cart.lines.map(({ variantId, qty, unitMinor }) => [variantId, qty, unitMinor]);
   // The address's random id keeps its details from being guessed back out of the digest.
-  const basket = digest(JSON.stringify([items.sort(), attempt.addressId, address]));
+  const basket = digest(JSON.stringify([items, attempt.addressId, address]));
   return { ...cart, address, basket };
 }
 
 /** The open payment, if it is for this same cart. It then answers this attempt's key too. */
 async function resume(db: Db, now: Date, earlier: PaymentRow[], { keys }: Attempt, quote: Quote) {
   const same = earlier.find(
-    ({ status, basket, expiresAt }) =>
-      status === 'open' && basket === quote.basket && expiresAt > now,
+    ({ status, basket, amountMinor, expiresAt }) =>
+      status === 'open' &&
+      basket === quote.basket &&
+      amountMinor === quote.totalMinor &&
+      expiresAt > now,
   );
   if (!same) return undefined;
   for (const key of keys) {
@@ -121,9 +126,7 @@ const reserve = (
     if (repeated) return repeated;
 
     const quote = await quoteCart(platform, tx, attempt, quoted.address);
-    if (quote.basket !== quoted.basket) {
-      throw new ApiError('price_changed', 'Your cart has changed. Look it over, then pay.');
-    }
+    if (quote.basket !== quoted.basket) throw cartChanged();
     const resumed = await resume(tx, now, earlier, attempt, quote);
     if (resumed) return resumed;
 
@@ -145,7 +148,7 @@ const reserve = (
       })
       .returning();
     await placeOrders(tx, now, payment, quote.groups, quote.address);
-    await moveStock(tx, replaced, quote.lines);
+    await moveStock(tx, replaced, { payment, lines: quote.lines });
     return payment;
   });
 

@@ -9,10 +9,10 @@ import { subHours } from 'date-fns';
 import { and, asc, desc, eq, inArray, lte, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { invalidField } from '../../platform/errors.ts';
-import type { Platform } from '../../platform/platform.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { Action, ROWS_SHOWN, shopTime, Table, type OfficePage } from '../admin/office-page.tsx';
 import { cancelAndRefund } from './cancel.ts';
+import type { OrderDesk } from './desk.ts';
 import { orders } from './tables.ts';
 
 const customers = alias(users, 'customers');
@@ -33,8 +33,8 @@ const matches = (typed: string) =>
   sql`starts_with(${orders.id}::text, ${typed.replace('#', '').toLowerCase()})
     or ${customers.email} = ${typed.toLowerCase()}`;
 
-export function ordersPage(platform: Platform): OfficePage {
-  const { db, clock, settings } = platform;
+export function ordersPage(desk: OrderDesk): OfficePage {
+  const { db, clock, settings } = desk;
   return {
     slug: 'orders',
     title: 'Orders',
@@ -49,7 +49,8 @@ export function ordersPage(platform: Platform): OfficePage {
         const { data } = reasonSchema.safeParse(fields);
         if (!data)
           throw invalidField('reason', `Give a reason, up to ${ORDER.maxReason} characters`);
-        await db.transaction((tx) => cancelAndRefund(platform, tx, id, data.reason));
+        await db.transaction((tx) => cancelAndRefund(desk, tx, id, data.reason));
+        return { did: `Cancelled order ${orderLabel(id)} and started its refund` };
       },
     },
 

@@ -25,9 +25,11 @@ export function refundsPage(platform: Platform): OfficePage {
       async send(orderId) {
         const isThis = and(eq(refunds.orderId, orderId), isInReview);
         if ((await queueRefunds(platform, isThis)) === 0) throw dealtWith();
+        return { did: `Asked for the refund of order ${orderLabel(orderId)} to be sent again` };
       },
       async done(orderId) {
         if (!(await recordRefunded(platform, orderId, isInReview))) throw dealtWith();
+        return { did: `Marked the refund of order ${orderLabel(orderId)} as made` };
       },
     },
 

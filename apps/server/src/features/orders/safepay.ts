@@ -59,12 +59,13 @@ const answerSchema = z.object({
   message: z.string().optional().catch(undefined),
 });
 
+const moneySchema = z.object({ amount: z.number(), currency: z.string() });
+
 const trackerSchema = z.object({
   state: z.string(),
-  purchase_totals: z
-    .object({ quote_amount: z.object({ amount: z.number(), currency: z.string() }) })
-    .optional()
-    .catch(undefined),
+  purchase_totals: z.object({ quote_amount: moneySchema }).optional().catch(undefined),
+  /** The balance is what is left of the charge after its refunds. */
+  charge: z.object({ balance: moneySchema }).optional().catch(undefined),
 });
 export type Tracker = z.infer<typeof trackerSchema>;
 
@@ -135,8 +136,14 @@ export function safePayClient(settings: SafePaySettings) {
       return `${new URL(pageUrl, shopOrigin)}?${new URLSearchParams(query)}`;
     },
 
-    readTracker: (ref: string): Promise<Tracker> =>
-      call(`/reporter/api/v1/payments/${encodeURIComponent(ref)}`, trackerAnswerSchema),
+    /** SafePay's PHP SDK has moved this call to v2, while its Node SDK still asks v1. */
+    readTracker(ref: string): Promise<Tracker> {
+      const read = (version: string) =>
+        call(`/reporter/api/${version}/payments/${encodeURIComponent(ref)}`, trackerAnswerSchema);
+      return read('v2').catch((error: SafePayError) =>
+        error.status === 404 ? read('v1') : Promise.reject(error),
+      );
+    },
 
     /** Has no idempotency key: sent twice, it pays twice. */
     async refund(ref: string, money: Money): Promise<void> {
@@ -153,3 +160,9 @@ export function safePayClient(settings: SafePaySettings) {
 }
 
 export type SafePay = ReturnType<typeof safePayClient>;
+
+/** For the `catch` of a call: gives SafePay's failure as a value, and throws any other. */
+export function asFailure(error: unknown): SafePayError {
+  if (error instanceof SafePayError) return error;
+  throw error;
+}

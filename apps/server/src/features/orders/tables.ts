@@ -12,11 +12,10 @@ import {
 } from 'drizzle-orm/pg-core';
 import { amountColumn, idColumn, seqColumn, timeColumn } from '../../platform/columns.ts';
 import { userIdColumn } from '../accounts/tables.ts';
-import { variants } from '../catalog/tables.ts';
 
 /**
  * To rule out deadlocks, a transaction takes its locks in this order, and several of one kind in
- * order of id: its own user, other users, payments, orders, deliveries, variants.
+ * order of id: its own user, other users, payments, orders, deliveries, variants, holds, cart lines.
  */
 export const orders = pgTable(
   'orders',
@@ -59,12 +58,12 @@ export const orderLines = pgTable(
   'order_lines',
   {
     orderId: orderIdColumn(),
-    variantId: uuid()
-      .notNull()
-      .references(() => variants.id),
+    /** No foreign key: the line outlives an erased retailer's listings. */
+    variantId: uuid().notNull(),
     sort: integer().notNull(),
     nameSnapshot: text().notNull(),
     size: text().notNull(),
+    colour: text().notNull().default(''),
     coverKey: text(),
     unitMinor: integer().notNull(),
     qty: integer().notNull(),
@@ -86,6 +85,7 @@ export const orderEvents = pgTable(
 
 /** Spelled out, not parameters, so that the planner sees that the partial indexes apply. */
 export const isOpen = sql`"payments"."status" = 'open'`;
+export const isUnchecked = sql`"payments"."problem" is not null`;
 export const isUnsettled = sql`"refunds"."status" <> 'refunded'`;
 
 /** One payment covers all orders of one checkout; they are paid or cancelled together. */
@@ -111,6 +111,8 @@ export const payments = pgTable(
     chargedAt: timeColumn(),
     /** When to ask SafePay whether this cancelled payment was charged after all. */
     checkAt: timeColumn(),
+    /** Why the last such look-up left that unknown. It then waits for a person too. */
+    problem: text(),
   },
   (table) => [
     index().on(table.customerId, table.expiresAt),
@@ -118,6 +120,7 @@ export const payments = pgTable(
     index()
       .on(table.checkAt)
       .where(sql`check_at is not null`),
+    index().on(table.expiresAt).where(isUnchecked),
   ],
 );
 export type PaymentRow = typeof payments.$inferSelect;
@@ -135,6 +138,8 @@ export const refunds = pgTable(
     attempts: integer().notNull().default(0),
     /** Why it needs a person. */
     problem: text(),
+    /** What last kept it from being sent. A person who sends it again overrules that, and no other. */
+    doubt: text(),
     createdAt: timeColumn().notNull(),
   },
   (table) => [index().on(table.status, table.dueAt).where(isUnsettled)],

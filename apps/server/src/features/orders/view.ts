@@ -1,11 +1,9 @@
 import type { Order, OrderEvent, OrderLine } from '@ar-clothing/contract';
 import { and, asc, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
 import { PAGE_FETCH } from '../../platform/paging.ts';
-import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users, type UserRow } from '../accounts/tables.ts';
-import { deliveries } from '../deliveries/tables.ts';
+import type { OrderDesk } from './desk.ts';
 import {
   isOpen,
   orderEvents,
@@ -27,7 +25,7 @@ export const isSeenBy = ({ id, role }: Party): SQL | undefined =>
 const linesSql = sql<OrderLine[]>`(
   select json_agg(json_build_object(
     'orderId', order_id, 'variantId', variant_id, 'nameSnapshot', name_snapshot, 'size', size,
-    'unitMinor', unit_minor, 'qty', qty, 'coverKey', cover_key) order by sort)
+    'colour', colour, 'unitMinor', unit_minor, 'qty', qty, 'coverKey', cover_key) order by sort)
   from ${orderLines} where order_id = ${orders.id})`;
 
 const timelineSql = sql<OrderEvent[]>`(
@@ -35,7 +33,7 @@ const timelineSql = sql<OrderEvent[]>`(
   from ${orderEvents} where order_id = ${orders.id})`;
 
 /** One statement, so that each order agrees with itself. */
-const selectOrders = (db: Db) =>
+const selectOrders = ({ db, carrier }: OrderDesk) =>
   db
     .select({
       ...getTableColumns(orders),
@@ -48,13 +46,12 @@ const selectOrders = (db: Db) =>
         refusals: payments.refusals,
       },
       refundStatus: refunds.status,
-      deliveryId: deliveries.id,
+      delivery: carrier.deliverySql,
     })
     .from(orders)
     .innerJoin(users, eq(users.id, orders.retailerId))
     .leftJoin(payments, and(eq(payments.ref, orders.paymentRef), isOpen))
-    .leftJoin(refunds, eq(refunds.orderId, orders.id))
-    .leftJoin(deliveries, eq(deliveries.orderId, orders.id));
+    .leftJoin(refunds, eq(refunds.orderId, orders.id));
 
 type Selected = Awaited<ReturnType<typeof selectOrders>>[number];
 
@@ -70,35 +67,33 @@ const toOrder = (
     refusals: payment.refusals.length,
   },
   refund: refundStatus && { status: refundStatus, amountMinor: row.totalMinor },
+  deliveryId: row.delivery?.id ?? null,
   deliveryCode: viewer.role === 'customer' ? deliveryCode : undefined,
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),
 });
 
 /** A page's worth of the viewer's newest orders that match. */
-export async function loadOrders(db: Db, viewer: Party, where: SQL | undefined) {
-  const rows = await selectOrders(db)
+export async function loadOrders(desk: OrderDesk, viewer: Party, where: SQL | undefined) {
+  const rows = await selectOrders(desk)
     .where(and(isSeenBy(viewer), where))
     .orderBy(desc(orders.seq))
     .limit(PAGE_FETCH);
   return rows.map((row) => toOrder(row, viewer));
 }
 
-const checkoutQuery = prepared((db) =>
-  selectOrders(db)
+/** Makes the reader of all that a payment covers, as its customer sees it. */
+export function prepareOrdersOf(desk: OrderDesk) {
+  const query = selectOrders(desk)
     .where(eq(orders.paymentRef, sql.placeholder('ref')))
     .orderBy(asc(orders.seq))
-    .prepare('checkout_orders'),
-);
-
-/** All that a payment covers, as its customer sees it. */
-export async function loadOrdersOf(db: Db, { ref, customerId }: PaymentRow): Promise<Order[]> {
-  const rows = await checkoutQuery(db).execute({ ref });
-  return rows.map((row) => toOrder(row, { id: customerId, role: 'customer' }));
+    .prepare('checkout_orders');
+  return async ({ ref, customerId }: PaymentRow): Promise<Order[]> =>
+    (await query.execute({ ref })).map((row) => toOrder(row, { id: customerId, role: 'customer' }));
 }
 
-export async function viewOrder(db: Db, viewer: Party, id: string): Promise<Order> {
-  const [order] = await loadOrders(db, viewer, eq(orders.id, id));
+export async function viewOrder(desk: OrderDesk, viewer: Party, id: string): Promise<Order> {
+  const [order] = await loadOrders(desk, viewer, eq(orders.id, id));
   if (!order) throw notFound('order');
   return order;
 }

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { ApiError } from '../../platform/errors.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { returnLateCharge } from './late-charges.ts';
 import { SIGNATURE_HEADER, type SafePay } from './safepay.ts';
-import { acceptCharge, isExactly, returnLateCharge } from './settle.ts';
+import { acceptCharge, isExactly } from './settle.ts';
 import { isOpen, payments } from './tables.ts';
 import { lockPayments } from './transition.ts';
 

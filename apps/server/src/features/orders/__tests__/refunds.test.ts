@@ -95,7 +95,11 @@ test("SafePay's refusal is shown to the back office", async () => {
   const { customer, order } = await paidOrder(shop);
   shop.sandbox.safePay.trackers.save({ ...trackerOf(shop, order), refunded: 1 });
   await cancel(customer, order);
-  expect(await (await shop.office()).read('refunds')).toContain('more than is left to refund');
+  const office = await shop.office();
+  expect(await office.read('refunds')).toContain('has already refunded PKR\u00a00.01');
+  await ok(office.act('refunds', 'send', order.id));
+  await shop.idle();
+  expect(await office.read('refunds')).toContain('more than is left to refund');
 });
 
 test('a refund that a crash cut short goes to the back office', async () => {

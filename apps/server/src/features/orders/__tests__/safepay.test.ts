@@ -56,7 +56,7 @@ test('a tracker is read from either place in the answer', async () => {
     answer = () => [200, { data }];
     expect(await client.readTracker('track_1')).toEqual(tracker);
   }
-  expect(calls.at(-1)).toMatchObject({ method: 'GET', url: '/reporter/api/v1/payments/track_1' });
+  expect(calls.at(-1)).toMatchObject({ method: 'GET', url: '/reporter/api/v2/payments/track_1' });
 });
 
 const REFUNDED = { tracker: { state: 'TRACKER_REFUNDED' } };
