@@ -1,15 +1,30 @@
 import { z } from 'zod';
-import { idSchema, optionalText, pageQuerySchema, requiredText, timeSchema } from './common.ts';
-import { collarPointsSchema, garmentCutSchema } from './garments.ts';
+import {
+  idSchema,
+  optionalText,
+  pageQuerySchema,
+  pageSchema,
+  requiredText,
+  timeSchema,
+} from './common.ts';
+import { collarPointsSchema, garmentCorrectionsSchema, garmentCutSchema } from './garments.ts';
 import { PRODUCT } from './limits.ts';
 import { mediaKeySchema } from './media.ts';
 
 export const PRODUCT_STATUSES = ['draft', 'active', 'archived'] as const;
 export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
 
-/** `unchecked`: the reading broke off through no fault of the image; the first try-on redoes it. */
-export const GARMENT_STATUSES = ['reading', 'ready', 'unusable', 'unchecked'] as const;
+/**
+ * `doubtful`: read with doubt, and waiting for its retailer's confirmation. `unchecked`: the reading
+ * broke off through no fault of the image; the first try-on redoes it.
+ */
+export const GARMENT_STATUSES = ['reading', 'ready', 'doubtful', 'unusable', 'unchecked'] as const;
+export const NO_TRY_ON_STATUSES: readonly Garment['status'][] = ['unusable', 'doubtful'];
 
+export const CATEGORY = { maxName: 40, maxCount: 100 } as const;
+export const MAX_TAKEDOWN_REASON = 300;
+
+/** `GET /categories` lists those that are not hidden, in order. */
 export const categorySchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -52,21 +67,23 @@ export const productSchema = z.object({
   photoKeys: z.array(z.string()),
   /** The first photo or, without one, the try-on image. */
   coverKey: z.string().nullable(),
-  /** Null when the product offers no try-on: it has no such image, or the image is unusable. */
+  /** Null when the product offers no try-on: it has no such image, or the image is unusable or doubtful. */
   tryOnImageUrl: z.string().nullable(),
   tryOn: garmentSchema.nullable(),
   status: z.enum(PRODUCT_STATUSES),
+  /** Why the back office took it off sale. While this is set, it cannot be published. */
+  takenDownReason: z.string().nullable(),
   variants: z.array(variantSchema),
   createdAt: timeSchema,
 });
 export type Product = z.infer<typeof productSchema>;
 
-/** `GET /products`: active products, newest first. */
+/** `GET /products`: active products, newest first; a search gives whole-word matches first. */
 export const productQuerySchema = pageQuerySchema.extend({
   categoryId: idSchema.optional(),
   q: optionalText(PRODUCT.maxSearch).optional(),
-  /** Only products that offer try-on. */
-  tryOn: z.literal('true').optional(),
+  /** Only products that offer try-on: any, or only tops, or only trousers and skirts. */
+  tryOn: z.enum(['true', 'top', 'lower']).optional(),
 });
 export type ProductQuery = z.infer<typeof productQuerySchema>;
 
@@ -86,7 +103,12 @@ const variantInputSchema = z.object({
 });
 export type VariantInput = z.infer<typeof variantInputSchema>;
 
-export const garmentInputSchema = garmentCutSchema.partial().extend({ imageKey: mediaKeySchema });
+export const garmentInputSchema = garmentCutSchema.partial().extend({
+  imageKey: mediaKeySchema,
+  corrections: garmentCorrectionsSchema.optional(),
+  /** The retailer has looked at this reading, so it goes live even if doubtful. */
+  confirmed: z.boolean().optional(),
+});
 export type GarmentInput = z.infer<typeof garmentInputSchema>;
 
 /** `PATCH /products/:id`. `variants` is the whole list: a size left out is archived. */
@@ -105,6 +127,8 @@ export const productPatchSchema = z
         (rows) => new Set(rows.map(({ size }) => size.toLowerCase())).size === rows.length,
         'Each size can be listed only once',
       ),
+    /** The sizes that the editor opened with; those added or removed since then stay so. */
+    sizesSeen: z.array(requiredText(PRODUCT.maxSizeLabel)).max(PRODUCT.maxSizes),
     photoKeys: z.array(mediaKeySchema).max(PRODUCT.maxPhotos),
     tryOn: garmentInputSchema.nullable(),
   })
@@ -119,10 +143,26 @@ export const productInputSchema = productPatchSchema.required({
 });
 export type ProductInput = z.infer<typeof productInputSchema>;
 
-/** `GET /wishlist` lists them all; `PUT` and `DELETE /wishlist/:productId` add and remove one. */
+/** `PUT` and `DELETE /wishlist/:productId` add and remove one. */
 export const wishlistItemSchema = z.object({
   productId: idSchema,
   addedAt: timeSchema,
   product: productSchema,
 });
 export type WishlistItem = z.infer<typeof wishlistItemSchema>;
+
+/** `GET /wishlist`: the last saved first, and all of them unless `limit` or `cursor` is given. */
+export const wishlistQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(PRODUCT.maxWishlisted).optional(),
+  cursor: z
+    .string()
+    .regex(/^(\d{1,14}_[\da-f]{32})?$/, 'Send the nextCursor of the previous page')
+    .optional(),
+});
+export type WishlistQuery = z.infer<typeof wishlistQuerySchema>;
+
+export const wishlistSchema = pageSchema(wishlistItemSchema).extend({
+  /** On the first of a paged list: every product on the list, for drawing hearts. */
+  productIds: z.array(idSchema).optional(),
+});
+export type Wishlist = z.infer<typeof wishlistSchema>;

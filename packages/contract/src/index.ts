@@ -16,4 +16,5 @@ export * from './money.ts';
 export * from './notifications.ts';
 export * from './orders.ts';
 export * from './places.ts';
+export * from './search.ts';
 export * from './tryon.ts';

@@ -12,7 +12,8 @@ export type NotificationData = z.infer<typeof notificationDataSchema>;
 export const notificationSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  kind: z.enum(NOTIFICATION_KINDS),
+  /** A `listing` message tells a retailer what happened to a product, and has no toggle. */
+  kind: z.enum([...NOTIFICATION_KINDS, 'listing']),
   title: z.string(),
   body: z.string(),
   data: notificationDataSchema,

@@ -8,7 +8,11 @@ import type { GoogleTrust } from './accounts/google.ts';
 import { adminFeature } from './admin/feature.ts';
 import type { OfficePage } from './admin/office-page.tsx';
 import { cartDeletion, cartFeature } from './cart/feature.ts';
-import { catalogDeletion, catalogFeature } from './catalog/feature.ts';
+import { categoriesPage } from './catalog/categories-page.tsx';
+import { catalogDeletion } from './catalog/deletion.ts';
+import { catalogFeature } from './catalog/feature.ts';
+import { listingsPage } from './catalog/listings-page.tsx';
+import { shopWindow } from './catalog/pictures.ts';
 import { dashboardFeature } from './dashboard/feature.ts';
 import { deliveriesPage } from './deliveries/back-office.tsx';
 import { carrier } from './deliveries/carrier.ts';
@@ -40,10 +44,11 @@ export interface Services {
 export function createFeatures(platform: Platform, services: Services): Feature[] {
   const desk = { ...platform, carrier };
   const deletionParts: DeletionPart[] = [
-    catalogDeletion,
     cartDeletion,
     ordersDeletion(desk),
     deliveriesDeletion(platform),
+    // After orders and deliveries, since variants are always locked last.
+    catalogDeletion,
     notificationsDeletion,
     tryOnDeletion,
   ];
@@ -53,6 +58,8 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     ordersPage(desk),
     refundsPage(platform),
     uncheckedPaymentsPage(platform),
+    listingsPage(platform),
+    categoriesPage(platform),
     deletionsPage(platform),
   ];
   const workshop = openWorkshop(platform, services.tryOn);
@@ -71,6 +78,6 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     accountsFeature(platform, services.google, deletionParts),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.
-    mediaFeature(platform),
+    mediaFeature(platform, shopWindow(platform)),
   ];
 }

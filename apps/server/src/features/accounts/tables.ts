@@ -31,6 +31,9 @@ export const users = pgTable(
     index()
       .on(table.createdAt)
       .where(sql`approval = 'pending'`),
+    index('users_retailers_index')
+      .on(table.id)
+      .where(sql`role = 'retailer'`),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
-import type { DeletionPart } from '../accounts/deletion.ts';
+import { announcers } from './announcements.ts';
 import { addProductRoutes } from './product-routes.ts';
 import { dropOldSaveKeys } from './save-product.ts';
-import { products, wishlistItems } from './tables.ts';
+import { refreshStaleTerms } from './search-terms.ts';
 import { addWishlistRoutes } from './wishlist-routes.ts';
 
 export const catalogFeature = (platform: Platform): Feature => ({
@@ -12,14 +11,6 @@ export const catalogFeature = (platform: Platform): Feature => ({
     addProductRoutes(api, platform);
     addWishlistRoutes(api, platform);
   },
-  sweeps: [() => dropOldSaveKeys(platform)],
+  workers: announcers(platform),
+  sweeps: [() => dropOldSaveKeys(platform), () => refreshStaleTerms(platform.db)],
 });
-
-export const catalogDeletion: DeletionPart = {
-  async onRequest(tx, { id }) {
-    await tx.update(products).set({ status: 'archived' }).where(eq(products.retailerId, id));
-  },
-  async onErase(tx, { id }) {
-    await tx.delete(wishlistItems).where(eq(wishlistItems.userId, id));
-  },
-};

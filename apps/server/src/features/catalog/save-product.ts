@@ -7,23 +7,19 @@ import type { Platform } from '../../platform/platform.ts';
 import { digest } from '../../platform/tokens.ts';
 import { lockUser } from '../accounts/users.ts';
 import { claimMedia } from '../media/store.ts';
-import { queueDeal, queueNewArrival } from '../notifications/announcements.ts';
 import { attachGarment } from '../garments/attach.ts';
+import { announceListing } from './announcements.ts';
+import { categoryFor } from './categories.ts';
 import { viewProduct } from './products.ts';
 import { saveVariants } from './save-variants.ts';
-import { searchTermsOf } from './search.ts';
-import { categories, products, productSaves, type ProductRow } from './tables.ts';
+import { searchTermsOf } from './search-terms.ts';
+import { products, productSaves, type ProductRow } from './tables.ts';
+import { checkNotTakenDown } from './takedown.ts';
 
 export interface Saver {
   retailerId: string;
   /** The request's Idempotency-Key. */
   saveKey?: string;
-}
-
-async function categoryById(tx: Db, id: string) {
-  const [category] = await tx.select().from(categories).where(eq(categories.id, id));
-  if (!category) throw invalidField('categoryId', 'Choose one of the categories');
-  return category;
 }
 
 function checkPublishable({ variants, coverKey }: Product): void {
@@ -35,34 +31,32 @@ async function applyPatch(
   platform: Platform,
   tx: Db,
   before: ProductRow,
-  { variants, tryOn, ...fields }: ProductPatch,
+  { variants, sizesSeen: _, tryOn, ...fields }: ProductPatch,
 ): Promise<Product> {
   const now = platform.clock.now();
   const { id, retailerId } = before;
   const wanted = { ...before, ...fields };
-  const { defaultCut } = await categoryById(tx, wanted.categoryId);
+  if (wanted.status === 'active') checkNotTakenDown(before);
+  const { defaultCut } = await categoryFor(tx, wanted.categoryId, before.categoryId);
 
   const photos = { keys: fields.photoKeys ?? [], ownerId: retailerId, field: 'photoKeys' };
   await claimMedia(tx, now, { ...photos, purpose: 'product' });
   const garment = tryOn && (await attachGarment(platform, tx, retailerId, tryOn, defaultCut));
   if (variants) await saveVariants(tx, id, variants);
 
-  const isFirstPublish = wanted.status === 'active' && !before.firstPublishedAt;
   await tx
     .update(products)
     .set({
       ...fields,
       garmentId: garment && garment.id,
       searchTerms: searchTermsOf(wanted),
-      firstPublishedAt: isFirstPublish ? now : undefined,
     })
     .where(eq(products.id, id));
 
   const product = await viewProduct(tx, id, retailerId);
   if (product.status === 'active') {
     checkPublishable(product);
-    if (isFirstPublish) await queueNewArrival(platform, tx, id);
-    else if (product.priceMinor < before.priceMinor) await queueDeal(platform, tx, before);
+    await announceListing(platform, tx, before, product.priceMinor);
   }
   return product;
 }
@@ -95,7 +89,7 @@ export const createProduct = (platform: Platform, saver: Saver, input: ProductIn
       .insert(products)
       .values({
         retailerId: saver.retailerId,
-        categoryId: (await categoryById(tx, input.categoryId)).id,
+        categoryId: (await categoryFor(tx, input.categoryId)).id,
         name: input.name,
         priceMinor: input.priceMinor,
         currency: platform.settings.currency,

@@ -1,68 +1,65 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import {
+  matchLabel,
+  readSearch,
+  stemsOf,
+  type Match,
+  type SearchWord,
+} from '@ar-clothing/contract';
+import { and, desc, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
-import { PAGE_FETCH } from '../../platform/paging.ts';
-import { products } from './tables.ts';
-
-// Every part of every word is indexed, so a search looks up exact terms: a match by prefix would
-// first gather all the products of each word. Unlike trigrams, this needs no extension, does not
-// depend on the database's locale, and serves the one- and two-letter words of Chinese and Japanese.
-
-/** Longer than any real word; it bounds the index for scripts that are written without spaces. */
-const MAX_TERM_LETTERS = 24;
+import { beforeCursor, PAGE_FETCH } from '../../platform/paging.ts';
+import { prepared } from '../../platform/prepared.ts';
+import { shopNameSql, users } from '../accounts/tables.ts';
+import { labelTerm, partTerm, wordTerm } from './search-terms.ts';
+import { categories, products } from './tables.ts';
 
 /** A word that is in fewer than a page of this many products is rare enough for the index. */
 const NEWEST_SCANNED = 1000;
 
-/** Accents, Arabic vowel marks and invisible joiners, which people leave out when they search. */
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|\p{Cf}/gu;
-const NOT_A_LETTER = /[^\p{L}\p{N}\p{M}]+/gu;
+/** Begins the cursor of a page that ended among the partial matches. No `seq` begins so. */
+const PAST_WHOLE_MATCHES = '0';
 
-/** Dropped from a search, so that "dresses" finds "dress" and "tees" finds "tee". */
-const PLURAL_ENDING = /(?<=ss|ch|sh|x)es$|(?<=[a-z]{2}[a-rt-z])s$/;
+const categoriesAndShops = prepared((db) =>
+  db
+    .select({ id: categories.id, name: categories.name })
+    .from(categories)
+    .where(not(categories.hidden))
+    .unionAll(
+      db
+        .select({ id: users.id, name: shopNameSql })
+        .from(users)
+        .where(sql`${users.role} = 'retailer' and ${users.approval} = 'approved'`),
+    )
+    .prepare('categories_and_shops'),
+);
 
-/** Letters that look alike but differ by position, or between Arabic and Urdu keyboards. */
-const TWINS: Record<string, string> = { ς: 'σ', ي: 'ی', ك: 'ک', ه: 'ہ' };
-
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toUpperCase()
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(/[ςيكه]/g, (letter) => TWINS[letter])
-    .normalize('NFC');
-
-const toTerm = (word: string) => [...word].slice(0, MAX_TERM_LETTERS).join('');
-
-function partsOf(word: string): string[] {
-  const letters = [...word];
-  return letters.flatMap((_, start) => {
-    const longest = letters.slice(start, start + MAX_TERM_LETTERS);
-    return longest.map((_, last) => longest.slice(0, last + 1).join(''));
-  });
-}
-
-/** A tsvector literal. Punctuation is dropped inside a word, so "tshirt" finds "T-shirt". */
-export function searchTermsOf({ name, colour = '' }: { name: string; colour?: string }): string {
-  const words = fold(`${name} ${colour}`).split(/\s+/);
-  const parts = words.flatMap((word) => partsOf(word.replace(NOT_A_LETTER, '')));
-  return [...new Set(parts)].map((part) => `'${part}'`).join(' ');
-}
-
-/** Matches products whose name or colour holds every word of the search. */
-function matchesSearch(search: string): SQL {
-  const words = fold(search).split(NOT_A_LETTER).filter(Boolean);
-  if (words.length === 0) return sql`false`;
-  const query = words.map((word) => `'${toTerm(word.replace(PLURAL_ENDING, ''))}'`).join(' & ');
-  return sql`${products.searchTerms} @@ ${query}::tsquery`;
+/** A tsquery for each kind of match. No product meets both. */
+async function queriesFor(db: Db, words: SearchWord[]): Promise<Record<Match, string>> {
+  const named = await categoriesAndShops(db).execute();
+  const labels = named.map(({ id, name }) => ({ id, stems: stemsOf(name) }));
+  const labelTerms = (word: SearchWord, match: Match) =>
+    labels.filter(({ stems }) => matchLabel(word, stems) === match).map(({ id }) => labelTerm(id));
+  const wholeTerms = (word: SearchWord) => [
+    ...word.stems.map(wordTerm),
+    ...labelTerms(word, 'whole'),
+  ];
+  const anyTerms = (word: SearchWord) => [
+    ...wholeTerms(word),
+    ...(word.part ? [partTerm(word.part)] : []),
+    ...labelTerms(word, 'part'),
+  ];
+  const everyWord = (termsOf: typeof wholeTerms) =>
+    words.map((word) => `(${termsOf(word).join(' | ')})`).join(' & ');
+  const whole = everyWord(wholeTerms);
+  return { whole, part: `${everyWord(anyTerms)} & !(${whole})` };
 }
 
 /**
- * The ids for one page of a search. A common word fills it soonest from the newest products, and a
- * rare one from the index. The planner cannot tell which a part of a word is, so this tries both.
+ * A common word fills a page soonest from the newest products, and a rare one from the index. The
+ * planner cannot tell which a term is, so this tries both.
  */
-export async function searchPage(db: Db, search: string, among?: SQL): Promise<string[]> {
-  const matches = matchesSearch(search);
+async function newestMatches(db: Db, query: string, among: SQL | undefined, limit: number) {
+  const matches = sql`${products.searchTerms} @@ ${query}::tsquery`;
   const newest = db
     .select({ id: products.id, seq: products.seq, isMatch: matches.as('is_match') })
     .from(products)
@@ -70,20 +67,44 @@ export async function searchPage(db: Db, search: string, among?: SQL): Promise<s
     .orderBy(desc(products.seq))
     .limit(NEWEST_SCANNED)
     .as('newest');
-  let found = await db
-    .select({ id: newest.id })
+  const found = await db
+    .select({ id: newest.id, seq: newest.seq })
     .from(newest)
     .where(sql`${newest.isMatch}`)
     .orderBy(desc(newest.seq))
-    .limit(PAGE_FETCH);
-  if (found.length < PAGE_FETCH) {
-    found = await db
-      .select({ id: products.id })
+    .limit(limit);
+  if (found.length === limit) return found;
+  return (
+    db
+      .select({ id: products.id, seq: products.seq })
       .from(products)
       .where(and(among, matches))
       // As a sum, so that the planner cannot walk the whole list in order instead.
       .orderBy(sql`${products.seq} + 0 desc`)
-      .limit(PAGE_FETCH);
-  }
-  return found.map(({ id }) => id);
+      .limit(limit)
+  );
+}
+
+interface Hit {
+  id: string;
+  /** Leads to the hits after this one. */
+  cursor: string;
+}
+
+/** One page and one more: whole-word matches from the newest, then the others from the newest. */
+export async function searchHits(db: Db, search: string, among?: SQL, cursor = ''): Promise<Hit[]> {
+  const words = readSearch(search);
+  if (words.length === 0) return [];
+  const queries = await queriesFor(db, words);
+  const afterCursor = and(among, beforeCursor(products.seq, cursor));
+  const isPastWhole = cursor.startsWith(PAST_WHOLE_MATCHES);
+
+  const whole = isPastWhole ? [] : await newestMatches(db, queries.whole, afterCursor, PAGE_FETCH);
+  const room = PAGE_FETCH - whole.length;
+  const part =
+    room > 0 ? await newestMatches(db, queries.part, isPastWhole ? afterCursor : among, room) : [];
+  return [
+    ...whole.map(({ id, seq }) => ({ id, cursor: `${seq}` })),
+    ...part.map(({ id, seq }) => ({ id, cursor: PAST_WHOLE_MATCHES + seq })),
+  ];
 }

@@ -23,6 +23,8 @@ export const categories = pgTable('categories', {
   name: text().notNull().unique(),
   sort: integer().notNull(),
   defaultCut: jsonb().$type<GarmentCut>().notNull(),
+  /** It has no chip and takes no more products. Those already in it stay on sale. */
+  hidden: boolean().notNull().default(false),
 });
 
 /** Spelled out, not a parameter, so that the planner sees that the partial indexes apply. */
@@ -45,7 +47,12 @@ export const products = pgTable(
     photoKeys: text().array().notNull().default([]),
     garmentId: uuid().references(() => garments.id),
     status: text().$type<ProductStatus>().notNull().default('draft'),
+    takenDownReason: text(),
     searchTerms: tsvector().notNull(),
+    /** Set by a migration that changes what the terms are; the sweep then writes them anew. */
+    hasStaleTerms: boolean().notNull().default(false),
+    /** The last price that customers could see. */
+    listedPriceMinor: integer(),
     firstPublishedAt: timeColumn(),
     createdAt: timeColumn().notNull(),
   },
@@ -54,6 +61,13 @@ export const products = pgTable(
     index().on(table.categoryId, table.seq).where(isListed),
     index().on(table.retailerId, table.seq),
     index().on(table.garmentId),
+    index().using('gin', table.photoKeys).with({ fastupdate: false }),
+    index('products_stale_terms_index')
+      .on(table.id)
+      .where(sql`has_stale_terms`),
+    index('products_taken_down_index')
+      .on(table.seq)
+      .where(sql`taken_down_reason is not null`),
     // Without the pending list, a search costs the same right after many saves.
     index().using('gin', table.searchTerms).with({ fastupdate: false }).where(isListed),
   ],

@@ -1,7 +1,6 @@
-import { idSchema, pageSchema, wishlistItemSchema } from '@ar-clothing/contract';
+import { idSchema, wishlistQuerySchema, wishlistSchema } from '@ar-clothing/contract';
 import { z } from 'zod';
 import type { Api } from '../../platform/http/api.ts';
-import { wholeList } from '../../platform/paging.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { signedIn } from '../accounts/access.ts';
 import { addToWishlist, listWishlist, removeFromWishlist } from './wishlist.ts';
@@ -12,8 +11,8 @@ export function addWishlistRoutes(api: Api, platform: Platform): void {
 
   api.get(
     '/wishlist',
-    { config, schema: { response: { 200: pageSchema(wishlistItemSchema) } } },
-    async (request) => wholeList(await listWishlist(platform.db, signedIn(request).id)),
+    { config, schema: { querystring: wishlistQuerySchema, response: { 200: wishlistSchema } } },
+    (request) => listWishlist(platform.db, signedIn(request).id, request.query),
   );
 
   api.put('/wishlist/:productId', { config, schema }, async (request, reply) => {

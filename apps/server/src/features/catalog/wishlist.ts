@@ -1,9 +1,9 @@
-import { PRODUCT, type WishlistItem } from '@ar-clothing/contract';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { PAGE_SIZE, PRODUCT, type Wishlist, type WishlistQuery } from '@ar-clothing/contract';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { loadProducts, viewProduct } from './products.ts';
+import { loadInOrder, viewProduct } from './products.ts';
 import { isListed, products, wishlistItems } from './tables.ts';
 
 /** Newest first. A product that is off sale is left out until it is back. */
@@ -13,17 +13,33 @@ const savedItems = (db: Db, userId: string) =>
     .from(wishlistItems)
     .innerJoin(products, eq(products.id, wishlistItems.productId))
     .where(and(eq(wishlistItems.userId, userId), isListed))
-    .orderBy(desc(wishlistItems.addedAt));
+    .orderBy(desc(wishlistItems.addedAt), desc(wishlistItems.productId));
 
-export async function listWishlist(db: Db, userId: string): Promise<WishlistItem[]> {
+type Saved = Awaited<ReturnType<typeof savedItems>>[number];
+
+/** Sorts as the list does, so it leads on even when its own product has since been removed. */
+const cursorOf = ({ addedAt, productId }: Saved) =>
+  `${addedAt.getTime()}_${productId.replaceAll('-', '')}`;
+
+export async function listWishlist(
+  db: Db,
+  userId: string,
+  { cursor, limit = cursor === undefined ? undefined : PAGE_SIZE }: WishlistQuery,
+): Promise<Wishlist> {
   const saved = await savedItems(db, userId);
-  const ids = saved.map(({ productId }) => productId);
-  const loaded = await loadProducts(db, inArray(products.id, ids), ids.length);
-  const byId = new Map(loaded.map((product) => [product.id, product]));
-  return saved.flatMap(({ productId, addedAt }) => {
-    const product = byId.get(productId);
-    return product ? [{ productId, addedAt: addedAt.toISOString(), product }] : [];
-  });
+  const rest = cursor ? saved.filter((item) => cursorOf(item) < cursor) : saved;
+  const page = rest.slice(0, limit);
+  const addedAt = new Map(page.map((item) => [item.productId, item.addedAt.toISOString()]));
+  const loaded = await loadInOrder(db, [...addedAt.keys()]);
+  return {
+    items: loaded.map((product) => ({
+      productId: product.id,
+      addedAt: addedAt.get(product.id)!,
+      product,
+    })),
+    nextCursor: rest.length > page.length ? cursorOf(page[page.length - 1]) : null,
+    productIds: limit && !cursor ? saved.map(({ productId }) => productId) : undefined,
+  };
 }
 
 export async function addToWishlist({ db, clock }: Platform, userId: string, productId: string) {

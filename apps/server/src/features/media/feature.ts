@@ -7,6 +7,7 @@ import {
   uploadedSchema,
 } from '@ar-clothing/contract';
 import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError, invalidField, notFound } from '../../platform/errors.ts';
 import type { Feature } from '../../platform/feature.ts';
@@ -25,18 +26,24 @@ export const UPLOAD_LIMIT: RateLimit = {
   perAddress: 10 * PICTURE.uploadsPerMinute,
 };
 
-const READERS: Record<MediaPurpose, 'anyone' | 'owner' | 'nobody'> = {
-  product: 'anyone',
-  garment: 'anyone',
-  garment_cutout: 'anyone',
-  garment_preview: 'anyone',
+/** Who besides its owner may see a product's picture just now: anyone, this viewer, or nobody. */
+export type ShopWindow = (
+  file: typeof media.$inferSelect,
+  viewer: FastifyRequest['user'],
+) => Promise<'anyone' | 'viewer' | undefined>;
+
+const READERS: Record<MediaPurpose, 'shoppers' | 'owner' | 'nobody'> = {
+  product: 'shoppers',
+  garment: 'shoppers',
+  garment_cutout: 'shoppers',
+  garment_preview: 'owner',
   garment_reading: 'nobody',
   avatar: 'owner',
   tryon_photo: 'owner',
   tryon_result: 'owner',
 };
 
-export const mediaFeature = (platform: Platform): Feature => ({
+export const mediaFeature = (platform: Platform, shopWindow: ShopWindow): Feature => ({
   sweeps: [() => purgeMedia(platform)],
 
   routes(api) {
@@ -77,7 +84,8 @@ export const mediaFeature = (platform: Platform): Feature => ({
           .from(media)
           .where(and(eq(media.key, key), isReadable(platform.clock.now())));
         const readers = file ? READERS[file.purpose] : 'nobody';
-        if (readers === 'nobody' || (readers === 'owner' && file.ownerId !== user?.id)) {
+        const shownTo = readers === 'shoppers' ? await shopWindow(file, user) : undefined;
+        if (readers === 'nobody' || (!shownTo && file.ownerId !== user?.id)) {
           throw notFound('picture');
         }
         const bytes = await platform.files.read(query.size ? thumbnailName(key) : key);
@@ -86,7 +94,7 @@ export const mediaFeature = (platform: Platform): Feature => ({
           .type(query.size ? 'image/webp' : fullType)
           .header(
             'cache-control',
-            readers === 'anyone' ? 'public, max-age=31536000, immutable' : 'private, no-store',
+            shownTo === 'anyone' ? 'public, max-age=31536000, immutable' : 'private, no-store',
           )
           .send(bytes);
       },

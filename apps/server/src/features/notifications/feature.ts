@@ -2,14 +2,12 @@ import { eq, or } from 'drizzle-orm';
 import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
-import { announcers } from './announcements.ts';
 import { dropOldNotifications } from './inbox.ts';
 import { addNotificationRoutes } from './routes.ts';
 import { notifications } from './tables.ts';
 
 export const notificationsFeature = (platform: Platform): Feature => ({
   routes: (api) => addNotificationRoutes(api, platform),
-  workers: announcers(platform),
   sweeps: [() => dropOldNotifications(platform)],
 });
 

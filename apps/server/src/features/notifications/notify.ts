@@ -13,7 +13,7 @@ interface Announcement extends Message {
 
 /**
  * Writes to each of the `audience` among the users whose toggle for this kind is on. One who has
- * had this kind from this shop on this day is passed over.
+ * heard of this shop's arrivals, or of this product's deal, on this day is passed over.
  */
 export async function notifyAll(
   tx: Db,
@@ -21,7 +21,8 @@ export async function notifyAll(
   audience: SQL,
   { kind, title, body, data, retailerId, day }: Announcement,
 ): Promise<void> {
-  const wantsIt = sql`(${users.notifications} ->> ${kind}::text)::boolean`;
+  const wantsIt =
+    kind === 'listing' ? undefined : sql`(${users.notifications} ->> ${kind}::text)::boolean`;
   // Rows go in by user, so that two announcements at once wait for each other in one order.
   await tx.execute(sql`
     insert into ${notifications} (user_id, kind, title, body, data, retailer_id, day, created_at)

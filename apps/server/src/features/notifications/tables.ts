@@ -1,4 +1,4 @@
-import type { NotificationData, NotificationKind } from '@ar-clothing/contract';
+import type { Notification, NotificationData } from '@ar-clothing/contract';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, seqColumn, timeColumn } from '../../platform/columns.ts';
@@ -10,7 +10,7 @@ export const notifications = pgTable(
     id: idColumn(),
     seq: seqColumn(),
     userId: userIdColumn(),
-    kind: text().$type<NotificationKind>().notNull(),
+    kind: text().$type<Notification['kind']>().notNull(),
     title: text().notNull(),
     body: text().notNull(),
     data: jsonb().$type<NotificationData>().notNull(),
@@ -27,7 +27,13 @@ export const notifications = pgTable(
       .where(sql`read_at is null`),
     index().on(table.createdAt),
     uniqueIndex('one_announcement_a_day')
-      .on(table.retailerId, table.day, table.kind, table.userId)
+      .on(
+        table.retailerId,
+        table.day,
+        table.userId,
+        // Each product's deal is a subject of its own; a shop's arrivals share one.
+        sql`(case kind when 'deal' then data ->> 'productId' else kind end)`,
+      )
       .where(sql`retailer_id is not null`),
   ],
 );

@@ -20,7 +20,7 @@ const EVENTUALLY = { timeout: 60_000 };
 const WEEK = 7 * 24 * 3600;
 
 const reload = (product) => ok(shop.nobody.get(`/products/${product.id}`));
-const isServed = async (key) => (await shop.nobody.get(`/media/${key}`)).status === 200;
+const isServed = async (key, to = shop.nobody) => (await to.get(`/media/${key}`)).status === 200;
 const thisGarment = ({ tryOn }) => eq(garments.imageKey, tryOn.imageKey);
 
 async function tryOn(product) {
@@ -53,7 +53,7 @@ test('a preview comes before the product is saved, and lasts only if it then is'
     imageKey: await upload(retailer, 'garment'),
   });
   const droppedFiles = (await storedFiles(shop)).filter((name) => !before.includes(name));
-  expect(await isServed(dropped.previewKey)).toBe(true);
+  expect(await isServed(dropped.previewKey, retailer)).toBe(true);
 
   const kept = await untilChecked(retailer, {
     ...TEE,
@@ -66,7 +66,10 @@ test('a preview comes before the product is saved, and lasts only if it then is'
   await shop.advanceClock(WEEK + 1);
 
   expect((await storedFiles(shop)).filter((name) => droppedFiles.includes(name))).toEqual([]);
-  expect([await isServed(kept.previewKey), await isServed(kept.cutoutKey)]).toEqual([true, true]);
+  expect([await isServed(kept.previewKey, retailer), await isServed(kept.cutoutKey)]).toEqual([
+    true,
+    true,
+  ]);
   expect((await tryOn(product)).status).toBe('done');
   expect(engine.calls.filter((call) => call === 'read')).toHaveLength(2);
 });

@@ -1,17 +1,15 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { plainPicture, upload } from '../../../__tests__/support/catalog.ts';
+import { plainPicture, publish, upload } from '../../../__tests__/support/catalog.ts';
 import { form, ok } from '../../../__tests__/support/client.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
 const shop = useShop();
 
-test('a product picture is public, at full size and as a thumbnail', async () => {
-  const key = await upload(
-    await shop.as('retailer'),
-    'product',
-    await plainPicture('red', 3000, 4000),
-  );
+test('a listed picture is public, at full size and as a thumbnail', async () => {
+  const retailer = await shop.as('retailer');
+  const key = await upload(retailer, 'product', await plainPicture('red', 3000, 4000));
+  await publish(retailer, { photoKeys: [key] });
   const sizeOf = async (path) => sharp(await ok(shop.nobody.get(path))).metadata();
   expect(await sizeOf(`/media/${key}`)).toMatchObject({ width: 768, height: 1024 });
   expect(await sizeOf(`/media/${key}?size=thumb`)).toMatchObject({ width: 384, height: 512 });

@@ -82,7 +82,7 @@ function secondsUntilShopMorning() {
 }
 
 describe('a deal', () => {
-  test('is a price cut, for those who wishlisted the product, once per shop and day', async () => {
+  test('is a price cut, for those who wishlisted the product, once per product and day', async () => {
     await shop.advanceClock(secondsUntilShopMorning());
     const retailer = await shop.as('retailer');
     const [tee, skirt] = [await publish(retailer), await publish(retailer)];
@@ -98,19 +98,35 @@ describe('a deal', () => {
 
     await change(retailer, tee, { priceMinor: 1200 });
     await shop.idle();
+    await change(retailer, tee, { priceMinor: 1100 });
     await change(retailer, skirt, { priceMinor: 900 });
     expect(await received(both, 'deal')).toMatchObject([
+      { data: { productId: skirt.id } },
       { body: 'Tee is now PKR\u00a012, was PKR\u00a020', data: { productId: tee.id } },
     ]);
     expect(await received(skirtOnly, 'deal')).toMatchObject([{ data: { productId: skirt.id } }]);
     expect(await received(neither, 'deal')).toEqual([]);
   });
 
-  test('is not made of a product that is off sale', async () => {
+  test('made while off sale is told when the product is back', async () => {
     const retailer = await shop.as('retailer');
     const product = await publish(retailer);
     const customer = await wisher(product);
     await change(retailer, product, { priceMinor: 100, status: 'draft' });
+    await change(retailer, product, { priceMinor: 250 });
+    expect(await received(customer, 'deal')).toEqual([]);
+    await change(retailer, product, { status: 'active' });
+    expect(await received(customer, 'deal')).toMatchObject([
+      { body: 'Plain tee is now PKR\u00a02.50, was PKR\u00a015' },
+    ]);
+  });
+
+  test('is not made from a price that nobody saw', async () => {
+    const retailer = await shop.as('retailer');
+    const product = await publish(retailer);
+    const customer = await wisher(product);
+    await change(retailer, product, { priceMinor: 9000, status: 'draft' });
+    await change(retailer, product, { priceMinor: 2000, status: 'active' });
     expect(await received(customer, 'deal')).toEqual([]);
   });
 });

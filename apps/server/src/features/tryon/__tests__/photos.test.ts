@@ -126,8 +126,9 @@ describe('gives the same picture as a clean photo', () => {
   ])('a transparent %s-bit PNG, on white; as a garment it keeps its alpha', async (_, how) => {
     const file = await saved(how, { clear: true });
     await expectChart(file);
-    const key = await upload(await shop.as('retailer'), 'garment', file);
-    const quarters = await quartersOf(await ok(shop.nobody.get(`/media/${key}`)));
+    const retailer = await shop.as('retailer');
+    const key = await upload(retailer, 'garment', file);
+    const quarters = await quartersOf(await ok(retailer.get(`/media/${key}`)));
     expect(quarters.map(([, , , alpha]) => alpha)).toEqual([255, 255, 255, 0]);
     expect(Math.abs(quarters[0][0] - QUARTERS[0][0])).toBeLessThanOrEqual(1);
   });

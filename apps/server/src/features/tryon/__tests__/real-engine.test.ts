@@ -18,13 +18,13 @@ const redTee = () =>
 
 describe('with the real engine', () => {
   const shop = useShop();
-  let customer, product, check;
+  let customer, retailer, product, check;
   const tryOn = async (photo) =>
     untilEnded(customer, await ok(sendPhoto(customer, product, photo)));
 
-  async function expectRedChest(key, { points: { chest } }) {
+  async function expectRedChest(key, { points: { chest } }, viewer = customer) {
     const spot = { left: Math.round(chest.x), top: Math.round(chest.y), width: 1, height: 1 };
-    const [red, green, blue] = await sharp(await ok(customer.get(`/media/${key}`)))
+    const [red, green, blue] = await sharp(await ok(viewer.get(`/media/${key}`)))
       .extract(spot)
       .raw()
       .toBuffer();
@@ -32,14 +32,14 @@ describe('with the real engine', () => {
   }
 
   beforeAll(async () => {
-    const retailer = await shop.as('retailer');
+    retailer = await shop.as('retailer');
     customer = await shop.as('customer');
     product = await publishWearable(retailer, await redTee());
     check = await untilChecked(retailer, product.tryOn);
   });
 
   test('a garment gets a preview, and a cut-out that its collar points lie in', async () => {
-    await expectRedChest(check.previewKey, await drawFigure());
+    await expectRedChest(check.previewKey, await drawFigure(), retailer);
     const { width, height, hasAlpha } = await sharp(
       await ok(customer.get(`/media/${check.cutoutKey}`)),
     ).metadata();

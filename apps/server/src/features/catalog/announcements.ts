@@ -6,9 +6,9 @@ import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { worker, type JobKind, type Worker } from '../../platform/queue.ts';
 import { users } from '../accounts/tables.ts';
-import { loadProducts } from '../catalog/products.ts';
-import { isListed, products, wishlistItems, type ProductRow } from '../catalog/tables.ts';
-import { notifyAll } from './notify.ts';
+import { notifyAll } from '../notifications/notify.ts';
+import { loadProducts } from './products.ts';
+import { isListed, products, wishlistItems, type ProductRow } from './tables.ts';
 
 /** `day` is fixed when the job is queued, so that a retry after midnight tells nobody twice. */
 interface News {
@@ -28,11 +28,27 @@ const newsOf = ({ clock, settings }: Platform, productId: string): News => ({
   day: format(clock.now(), 'yyyy-MM-dd', { in: tz(settings.timeZone) }),
 });
 
-export const queueNewArrival = (platform: Platform, tx: Db, productId: string) =>
-  platform.queue.send(tx, NEW_ARRIVAL, newsOf(platform, productId));
-
-export const queueDeal = (platform: Platform, tx: Db, before: ProductRow) =>
-  platform.queue.send(tx, DEAL, { ...newsOf(platform, before.id), wasMinor: before.priceMinor });
+/** Call when a change leaves a product on sale. A cut counts from the last price that was on show. */
+export async function announceListing(
+  platform: Platform,
+  tx: Db,
+  { id, firstPublishedAt, listedPriceMinor: wasMinor }: ProductRow,
+  priceMinor: number,
+): Promise<void> {
+  if (priceMinor === wasMinor) return;
+  await tx
+    .update(products)
+    .set({
+      listedPriceMinor: priceMinor,
+      firstPublishedAt: firstPublishedAt ?? platform.clock.now(),
+    })
+    .where(eq(products.id, id));
+  const news = newsOf(platform, id);
+  if (!firstPublishedAt) await platform.queue.send(tx, NEW_ARRIVAL, news);
+  else if (wasMinor && priceMinor < wasMinor) {
+    await platform.queue.send(tx, DEAL, { ...news, wasMinor });
+  }
+}
 
 const stillListed = async (db: Db, id: string) =>
   (await loadProducts(db, and(eq(products.id, id), isListed), 1)).at(0);
