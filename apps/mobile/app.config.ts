@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withNativeCorrections } from './config-plugins';
 import firebaseFiles from './firebase-files';
 import { version } from './package.json';
 
@@ -28,6 +29,7 @@ const config: ExpoConfig = {
   // Google's sign-in returns to a scheme named after the application id.
   scheme: ['arclothing', APP_ID],
   orientation: 'portrait',
+  // Android honours this only through expo-system-ui.
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
@@ -58,7 +60,11 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE },
     ],
-    ['expo-build-properties', firebaseFiles.ios ? { ios: { useFrameworks: 'static' } } : {}],
+    [
+      'expo-build-properties',
+      // Built with the iOS 27 SDK, an app without scenes is ended at launch.
+      { ios: { enableSceneSupport: true, ...(firebaseFiles.ios && { useFrameworks: 'static' }) } },
+    ],
     [
       'expo-camera',
       {
@@ -92,4 +98,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withNativeCorrections(config);

@@ -11,12 +11,14 @@ const MODULES = join(APP, '../../node_modules');
 const CONFIG = [
   'package.json',
   'app.config.ts',
+  'config-plugins.js',
   'firebase-files.js',
   'react-native.config.js',
   'assets',
 ];
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const INFO_PLIST = 'ios/ArClothing/Info.plist';
+const APP_DELEGATE = 'ios/ArClothing/AppDelegate.swift';
 const FIREBASE_FILES = {
   'google-services.json': '{}',
   'GoogleService-Info.plist': '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
@@ -44,6 +46,11 @@ function prebuild(files, env) {
   runTool(folder, 'cli', ['prebuild', '--no-install'], env);
   return {
     read: (path) => fs.readFileSync(join(folder, path), 'utf8'),
+    expoModules(platform) {
+      const args = ['resolve', '--json', '--platform', platform];
+      const { modules } = JSON.parse(runTool(folder, 'autolinking', args));
+      return modules.map(({ packageName }) => packageName);
+    },
     linked(platform) {
       const args = ['react-native-config', '--json', '--platform', platform];
       return Object.keys(JSON.parse(runTool(folder, 'autolinking', args)).dependencies);
@@ -54,9 +61,24 @@ function prebuild(files, env) {
 const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
 const firebaseIn = (packages) => packages.filter((name) => name.includes('firebase'));
 
+/** Firebase's plugin rewrites the same files, so these hold with and without it. */
+function testIosLaunchAndSigning(getProject) {
+  test('iOS starts through a scene', () => {
+    const { read } = getProject();
+    assert.match(read(INFO_PLIST), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppScene/);
+    assert.match(read(APP_DELEGATE), /AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(read(APP_DELEGATE), /UIWindow\(frame|startReactNative/);
+  });
+
+  test('iOS asks for no entitlement, so a free Apple ID can sign it', () => {
+    assert.doesNotMatch(getProject().read('ios/ArClothing/ArClothing.entitlements'), /<key>/);
+  });
+}
+
 describe('without Firebase files or keys', () => {
   let project;
   before(() => void (project = prebuild({})));
+  testIosLaunchAndSigning(() => project);
 
   test('Android asks only for the permissions that the app uses', () => {
     const asked = /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g;
@@ -68,6 +90,32 @@ describe('without Firebase files or keys', () => {
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('Android needs the storage permission only up to version 10, whatever libraries say', () => {
+    const [storage, ...others] = project
+      .read(MANIFEST)
+      .match(/<[^>]*WRITE_EXTERNAL_STORAGE[^>]*>/g);
+    assert.match(storage, /android:maxSdkVersion="29"/);
+    assert.match(storage, /tools:replace="android:maxSdkVersion"/);
+    assert.deepEqual(others, []);
+  });
+
+  test('Android keeps its activity when the text or display size changes', () => {
+    const [changes] = matches(
+      project.read(MANIFEST),
+      /MainActivity" android:configChanges="(.*?)"/g,
+    );
+    for (const change of ['fontScale', 'density', 'uiMode']) {
+      assert.ok(changes.split('|').includes(change), change);
+    }
+  });
+
+  test('both platforms stay light in dark mode', () => {
+    const strings = project.read('android/app/src/main/res/values/strings.xml');
+    assert.match(strings, /"expo_system_ui_user_interface_style"[^>]*>light</);
+    assert.ok(project.expoModules('android').includes('expo-system-ui'));
+    assert.match(project.read(INFO_PLIST), /UIUserInterfaceStyle<\/key>\s*<string>Light/);
   });
 
   test('iOS explains each permission in our own words', () => {
@@ -94,7 +142,7 @@ describe('without Firebase files or keys', () => {
       assert.deepEqual(firebaseIn(packages), []);
     }
     assert.doesNotMatch(project.read('android/app/build.gradle'), /google-services|crashlytics/);
-    assert.doesNotMatch(project.read('ios/ArClothing/AppDelegate.swift'), /Firebase/);
+    assert.doesNotMatch(project.read(APP_DELEGATE), /Firebase/);
   });
 });
 
@@ -102,13 +150,14 @@ describe('with Firebase files and settings', () => {
   const env = { APP_ID: 'com.example.shop', EXPO_PUBLIC_GOOGLE_MAPS_KEY: 'maps-key' };
   let project;
   before(() => void (project = prebuild(FIREBASE_FILES, env)));
+  testIosLaunchAndSigning(() => project);
 
   test('Crashlytics is linked and started on both platforms', () => {
     for (const packages of ['android', 'ios'].map(project.linked)) {
       assert.equal(firebaseIn(packages).length, 2);
     }
     assert.match(project.read('android/app/build.gradle'), /com\.google\.firebase\.crashlytics/);
-    assert.match(project.read('ios/ArClothing/AppDelegate.swift'), /FirebaseApp\.configure/);
+    assert.match(project.read(APP_DELEGATE), /FirebaseApp\.configure/);
     assert.match(project.read('ios/Podfile'), /\$RNFirebaseDisableSPM = true/);
     assert.match(project.read('ios/Podfile.properties.json'), /"ios.useFrameworks": "static"/);
   });
@@ -134,5 +183,7 @@ for (const platform of ['android', 'ios']) {
     const bundle = fs.readFileSync(join(output, fileMetadata[platform].bundle));
     assert.ok(bundle.includes('@react-native-ml-kit/face-detection'));
     assert.ok(!bundle.includes('/live/pose/'));
+    // React Native's own call is for development only, and is left out of this bundle.
+    assert.ok(bundle.includes('enablePromiseRejectionTracker'));
   });
 }

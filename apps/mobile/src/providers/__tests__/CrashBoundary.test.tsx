@@ -53,16 +53,32 @@ it('reports where a screen failed but not what it said, and starts again', async
   expect(screen.getByText('Shop')).toBeTruthy();
 });
 
-it.each([new Error(PERSONAL), PERSONAL])(
-  'cleans an uncaught error in a release build',
-  (thrown) => {
-    const send = jest.fn();
+describe.each([new Error(PERSONAL), PERSONAL])('in a release build', (thrown) => {
+  const send = jest.fn();
+  const track = jest.fn();
+  let install;
+
+  beforeEach(() => {
     jest.replaceProperty(globalThis, '__DEV__', false);
+    globalThis.HermesInternal = { enablePromiseRejectionTracker: track };
     jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(send);
-    const install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation(() => undefined);
+    install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation(() => undefined);
+    recordError.mockClear();
     startCrashReports();
+  });
+  afterEach(() => void delete globalThis.HermesInternal);
+
+  it('cleans an uncaught error', () => {
     install.mock.lastCall[0](thrown, true);
     expect(send).toHaveBeenCalledWith(expect.any(Error), true);
     expect(textOf(send.mock.lastCall[0])).not.toMatch(/example\.com|Canal/);
-  },
-);
+  });
+
+  it('reports a rejection that nothing handled, cleaned too', () => {
+    const [{ allRejections, onUnhandled }] = track.mock.lastCall;
+    onUnhandled(1, thrown);
+    expect(allRejections).toBe(true);
+    expect(recordError).toHaveBeenCalledTimes(1);
+    expect(textOf(recordError.mock.lastCall[1])).not.toMatch(/example\.com|Canal/);
+  });
+});

@@ -1,5 +1,13 @@
 import { withoutPersonalData } from '@/utils/crashes';
 
+/** React Native's types leave out what Hermes offers. */
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }): void;
+};
+
 let record: ((error: Error) => void) | undefined;
 
 /** Sends crashes to Crashlytics, in a build that has Firebase. No user is ever named to it. */
@@ -13,11 +21,15 @@ export function startCrashReports() {
   } catch {
     return;
   }
+  if (__DEV__) return;
   // Crashlytics has just installed its handler for uncaught errors, which sends their messages.
   const send = ErrorUtils.getGlobalHandler();
-  if (!__DEV__) {
-    ErrorUtils.setGlobalHandler((error, isFatal) => send(withoutPersonalData(error), isFatal));
-  }
+  ErrorUtils.setGlobalHandler((error, isFatal) => send(withoutPersonalData(error), isFatal));
+  // Crashlytics watches only the `promise` package, and Hermes has promises of its own.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reportCrash(reason),
+  });
 }
 
 export const reportCrash = (error: unknown) => record?.(withoutPersonalData(error));

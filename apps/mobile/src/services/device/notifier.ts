@@ -32,7 +32,7 @@ export async function prepareNotifier(): Promise<string | undefined> {
   // Not by `status`: Android says "denied" even before it has asked.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
-  // An Android build without Firebase's file is refused a token.
+  // iOS refuses a token without the push entitlement, and Android without Firebase's file.
   return Notifications.getDevicePushTokenAsync().then(
     ({ data }) => String(data),
     () => undefined,
