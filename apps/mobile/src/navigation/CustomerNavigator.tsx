@@ -14,7 +14,8 @@ import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { MyTryOnsScreen } from '@/screens/tryOn/MyTryOnsScreen';
 import { PhotoTryOnScreen } from '@/screens/tryOn/PhotoTryOnScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { Stack, stackOptions, Tab } from './navigators';
+import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 import { useAppNavigation } from './routes';
 
@@ -26,13 +27,13 @@ function CustomerTabs() {
     navigation.navigate('PhotoTryOn', { productId, picture });
   });
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
+    <RoleTabs>
       <Tab.Screen name="Shop" component={ShopScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />
       <Tab.Screen name="Cart" component={CartScreen} options={{ tabBarBadge: inCart }} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    </RoleTabs>
   );
 }
 

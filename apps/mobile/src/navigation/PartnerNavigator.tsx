@@ -4,16 +4,17 @@ import { DeliveriesScreen } from '@/screens/deliveries/DeliveriesScreen';
 import { HistoryScreen } from '@/screens/deliveries/HistoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { Stack, stackOptions, Tab } from './navigators';
+import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 
 function PartnerTabs() {
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
+    <RoleTabs>
       <Tab.Screen name="Deliveries" component={DeliveriesScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    </RoleTabs>
   );
 }
 

@@ -7,17 +7,18 @@ import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab, useTabOptions } from './navigators';
+import { Stack, stackOptions, Tab } from './navigators';
+import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 
 function RetailerTabs() {
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
+    <RoleTabs>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Products" component={ProductsScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    </RoleTabs>
   );
 }
 

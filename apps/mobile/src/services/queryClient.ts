@@ -1,14 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { onUserDataCleared } from '@/stores/userData';
 import { hasCode } from '@/utils/errors';
+import { packForOffline, unpackFromOffline } from './offlineCache';
 
 const KEEP_OFFLINE_MS = 7 * 24 * 60 * 60 * 1000;
-// Android cannot read back a stored value of more than 2 MB.
-const MAX_KEPT_QUERIES = 40;
-const MAX_KEPT_PAGES = 3;
 
 /** Spread into a query's options to keep its data on the phone, for use offline. */
 export const keptOffline = { gcTime: KEEP_OFFLINE_MS, meta: { keptOffline: true } };
@@ -26,25 +23,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-function firstPages(data: unknown) {
-  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
-  if (!pages || !pageParams) return data;
-  return { pages: pages.slice(0, MAX_KEPT_PAGES), pageParams: pageParams.slice(0, MAX_KEPT_PAGES) };
-}
-
-/** The newest queries, each as its last good answer. */
-function serialize(client: PersistedClient) {
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MAX_KEPT_QUERIES)
-    .map(({ state, ...query }) => ({
-      ...query,
-      state: { ...state, data: firstPages(state.data), status: 'success', error: null },
-    }));
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
-}
-
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, serialize });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  serialize: packForOffline,
+  deserialize: unpackFromOffline,
+});
 
 export const persistOptions = {
   persister,

@@ -39,9 +39,11 @@ export function ProductCard({ product, onPress, note, corner }: Props) {
           </Text>
         )}
         {product.tryOnImageUrl !== null && (
-          <View style={styles.badge}>
-            <Icon name="sparkles" size={12} color="accent" />
-            <Text variant="badge">Try-on</Text>
+          <View style={styles.overPicture}>
+            <View style={styles.badge}>
+              <Icon name="sparkles" size={12} color="accent" />
+              <Text variant="badge">Try-on</Text>
+            </View>
           </View>
         )}
       </Touchable>
@@ -52,10 +54,17 @@ export function ProductCard({ product, onPress, note, corner }: Props) {
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: PHOTO_ASPECT, marginBottom: space.sm, borderRadius: radius.photo },
-  badge: {
+  // At the picture's foot, clear of the neckline.
+  overPicture: {
     position: 'absolute',
-    top: 10,
-    left: space.sm,
+    top: 0,
+    width: '100%',
+    aspectRatio: PHOTO_ASPECT,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
+  badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

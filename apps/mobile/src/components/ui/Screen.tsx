@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
+import { createContext, type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -13,6 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { Header } from './Header';
+
+/** What every tab's header shows at its far end. */
+export const TabHeaderCorner = createContext<ReactNode>(null);
 
 type Props = {
   /** Without a title there is no header. Outside the tabs, the header has a Back button. */
@@ -41,6 +44,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const corner = useContext(TabHeaderCorner);
   const refresh = usePullToRefresh(onRefresh);
   const onBack = !inTabs && navigation.canGoBack() ? () => navigation.goBack() : undefined;
 
@@ -60,7 +64,18 @@ export function Screen({
     >
       <View style={[styles.statusBar, { height: insets.top }]} />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
-        {title !== undefined && <Header title={title} onBack={onBack} right={headerRight} />}
+        {title !== undefined && (
+          <Header
+            title={title}
+            onBack={onBack}
+            right={
+              <>
+                {headerRight}
+                {corner}
+              </>
+            }
+          />
+        )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}

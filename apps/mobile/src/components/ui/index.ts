@@ -17,7 +17,7 @@ export { Picker, PickerField } from './Picker';
 export { Picture } from './Picture';
 export { PictureSourceSheet } from './PictureSourceSheet';
 export { AmountRow, MenuRow, RowGroup, SwitchRow } from './Rows';
-export { Screen } from './Screen';
+export { Screen, TabHeaderCorner } from './Screen';
 export { SecondTapShield } from './secondTap';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';

@@ -13,6 +13,7 @@ import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 export const catalogKeys = {
   /** Every paged list of products, the retailer's own included. */
   lists: ['products'],
+  details: ['product'],
   product: (id: string) => ['product', id],
 };
 
@@ -32,8 +33,8 @@ export const useProducts = (filter: Omit<ProductQuery, 'cursor'>) =>
   });
 
 /** The products that offer try-on, for a strip that asks for more as it nears its end. */
-export function useTryOnProducts() {
-  const { data = [], hasNextPage, fetchNextPage } = useProducts({ tryOn: 'true' });
+export function useTryOnProducts(tryOn: NonNullable<ProductQuery['tryOn']> = 'true') {
+  const { data = [], hasNextPage, fetchNextPage } = useProducts({ tryOn });
   return {
     products: data,
     loadMore() {
@@ -43,11 +44,18 @@ export function useTryOnProducts() {
 }
 
 /** Every product that a list has already brought to this phone. */
-export function listedProducts(client: QueryClient) {
-  const lists = client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey: catalogKeys.lists });
-  return lists
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .concat(client.getQueryData<Product[]>(wishlistKey) ?? []);
+const listedProducts = (client: QueryClient) =>
+  [catalogKeys.lists, wishlistKey]
+    .flatMap((queryKey) => client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey }))
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
+
+/** Each product on this phone once, from the newest; a copy that was opened beats a list's. */
+export function heldProducts(client: QueryClient): Product[] {
+  const opened = client
+    .getQueriesData<Product>({ queryKey: catalogKeys.details })
+    .flatMap(([, product]) => product ?? []);
+  const byId = new Map([...listedProducts(client), ...opened].map((held) => [held.id, held]));
+  return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
 
 /** Opens at once, and offline, with a list's copy of the product while a fresh one is fetched. */

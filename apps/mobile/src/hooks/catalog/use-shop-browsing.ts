@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { hasCode } from '@/utils/errors';
-import { listedProducts, useCategories, useProducts } from './use-catalog';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
+import { hasCode } from '@/utils/errors';
+import { searchAmong } from '@/utils/search';
+import { heldProducts, useCategories, useProducts } from './use-catalog';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -10,27 +11,26 @@ export function useShopBrowsing() {
   const client = useQueryClient();
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
-  const [categoryId, setCategoryId] = useState<string>();
+  const [chosenId, setCategoryId] = useState<string>();
 
   useEffect(() => {
     const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const categories = useCategories();
+  const { data: categories = [], refetch: refetchCategories } = useCategories();
+  // The back office may have hidden the chosen one since.
+  const categoryId = categories.find(({ id }) => id === chosenId)?.id;
   const products = useProducts({ categoryId, q: search || undefined });
   useRefetchOnFocus(products.refetch);
 
-  /** Without a connection, the filter runs over the products that the phone already holds. */
+  const isFromPhone = !products.data && hasCode(products.error, 'network', 'timed_out');
   function heldMatches() {
-    const words = search.toLowerCase().split(/\s+/);
-    const matches = listedProducts(client).filter(
-      (product) =>
-        (!categoryId || product.categoryId === categoryId) &&
-        words.every((word) => `${product.name} ${product.colour}`.toLowerCase().includes(word)),
+    const held = heldProducts(client).filter(
+      (product) => !categoryId || product.categoryId === categoryId,
     );
-    const distinct = [...new Map(matches.map((product) => [product.id, product])).values()];
-    return distinct.length > 0 ? distinct : undefined;
+    if (search) return searchAmong(held, search, categories);
+    return held.length > 0 ? held : undefined;
   }
 
   return {
@@ -39,11 +39,13 @@ export function useShopBrowsing() {
     search,
     categoryId,
     setCategoryId,
-    categories: categories.data ?? [],
+    categories,
+    /** The server is out of reach, so only the products that the phone holds were looked at. */
+    isFromPhone,
     products: {
       ...products,
-      data: products.data ?? (hasCode(products.error, 'network') ? heldMatches() : undefined),
-      refetch: () => Promise.all([products.refetch(), categories.refetch()]),
+      data: isFromPhone ? heldMatches() : products.data,
+      refetch: () => Promise.all([products.refetch(), refetchCategories()]),
     },
   };
 }

@@ -1,7 +1,12 @@
 import type { Product } from '@ar-clothing/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { keptOffline } from '@/services/queryClient';
-import { wishlistKey as queryKey, wishlistService, without } from '@/services/wishlistService';
+import {
+  showAsSaved,
+  wishlistKey as queryKey,
+  wishlistService,
+  withoutProducts,
+} from '@/services/wishlistService';
 import { recordMove, useWishlistMoves } from '@/stores/wishlistMoves';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
@@ -11,13 +16,24 @@ const FRESH_MS = 60_000;
 /** The server's list, less what was moved to the cart since. Fetching it also sends those moves. */
 export function useWishlist() {
   const moved = useWishlistMoves((state) => state.productIds);
-  return useQuery({
+  const query = useInfiniteQuery({
     queryKey,
-    queryFn: wishlistService.sync,
-    select: (saved) => without(saved, moved),
+    queryFn: ({ pageParam }) => wishlistService.sync(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (list) => withoutProducts(list, moved).pages,
     staleTime: moved.length > 0 ? 0 : FRESH_MS,
     ...keptOffline,
   });
+  const change = useChangeWishlist();
+  return {
+    products: { ...query, data: query.data?.flatMap(({ items }) => items) },
+    /** Props for a WishlistHeart. */
+    heartOf(product: Product) {
+      const saved = query.data?.[0].productIds?.includes(product.id) ?? false;
+      return { saved, onPress: () => change({ product, saved: !saved }) };
+    },
+  };
 }
 
 /** Takes a product that is now in the cart off the list, offline too. */
@@ -32,27 +48,21 @@ export function useMovedToCart() {
 type Change = { product: Product; saved: boolean };
 
 /** Changes the list at once, and changes it back if the server cannot be told. */
-export function useChangeWishlist() {
+function useChangeWishlist() {
   const client = useQueryClient();
-  const apply = ({ product, saved }: Change) =>
-    client.setQueryData<Product[]>(queryKey, (products = []) => [
-      ...(saved ? [product] : []),
-      ...without(products, [product.id]),
-    ]);
-
   return useMutation({
     mutationKey: queryKey,
     scope: { id: 'wishlist' },
     mutationFn: ({ product, saved }: Change) =>
       (saved ? wishlistService.add : wishlistService.remove)(product.id),
-    onMutate: async (change) => {
+    onMutate: async ({ product, saved }) => {
       await client.cancelQueries({ queryKey });
-      apply(change);
+      showAsSaved(product, saved);
     },
-    onError: (error, change) => {
+    onError: (error, { product, saved }) => {
       // The list is by now another user's.
       if (hasCode(error, 'aborted')) return;
-      apply({ ...change, saved: !change.saved });
+      showAsSaved(product, !saved);
       toast.error(error);
     },
     onSettled: () => {

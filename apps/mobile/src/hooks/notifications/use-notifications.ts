@@ -15,7 +15,9 @@ import {
 } from '@/services/notificationService';
 import { localPushChannel } from '@/services/pushChannel';
 import { keptOffline } from '@/services/queryClient';
+import { wishlistKey } from '@/services/wishlistService';
 import { toast } from '@/utils/toast';
+import { catalogKeys } from '@/hooks/catalog/use-catalog';
 import { DELIVERIES_KEY } from '@/hooks/deliveries/use-deliveries';
 import { orderKeys } from '@/hooks/orders/use-orders';
 import { usePagedQuery } from '@/hooks/ui/use-paged-query';
@@ -43,6 +45,12 @@ export const useMarkAllRead = () =>
     onError: toast.error,
   });
 
+/** What is on screen must not contradict the message that has just arrived. */
+const outdatedBy = ({ data: { productId } }: Notification) =>
+  productId
+    ? [INBOX_KEY, catalogKeys.lists, catalogKeys.product(productId), wishlistKey]
+    : [INBOX_KEY, DELIVERIES_KEY, orderKeys.all];
+
 /** Registers this phone, and announces each message that arrives. Call once, when signed in. */
 export function usePush(open: (tapped: Tapped) => void) {
   const client = useQueryClient();
@@ -61,9 +69,7 @@ export function usePush(open: (tapped: Tapped) => void) {
 
   const onTap = useEffectEvent(open);
   const onMessage = useEffectEvent(async (message: Notification) => {
-    for (const queryKey of [INBOX_KEY, DELIVERIES_KEY, orderKeys.all]) {
-      void client.invalidateQueries({ queryKey });
-    }
+    for (const queryKey of outdatedBy(message)) void client.invalidateQueries({ queryKey });
     if (await showOnDevice(message).catch(() => false)) return;
     toast.info(message.title, { detail: message.body, onPress: () => open(message) });
   });

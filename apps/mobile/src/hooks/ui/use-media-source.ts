@@ -5,18 +5,19 @@ import { mediaUrl } from '@/services/mediaService';
 import { useSessionStore } from '@/stores/session';
 import { onUserDataCleared } from '@/stores/userData';
 
-// The memory cache goes by address alone, and would show a personal picture without its token.
-onUserDataCleared(() => Image.clearMemoryCache());
+// The caches go by address alone, and would show a private picture without its token.
+onUserDataCleared(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
 export type MediaOptions = {
   thumbnail?: boolean;
-  /** An avatar or a try-on picture: sent with the owner's token and never cached on disk. */
+  /** An avatar or a try-on picture: never cached on disk. */
   personal?: boolean;
 };
 
+/** Carries the token, since a product's pictures are public only while it is on sale. */
 export function useMediaSource(key: string | null | undefined, options: MediaOptions = {}) {
-  const { thumbnail, personal } = options;
-  const token = useSessionStore((session) => (personal ? session.token : null));
+  const { thumbnail } = options;
+  const token = useSessionStore((session) => session.token);
   // In a browser, each new source object with headers is downloaded again.
   return useMemo(() => {
     if (!key) return undefined;

@@ -18,6 +18,7 @@ import {
 import { radius, space } from '@/constants/theme';
 import { useAddToCart } from '@/hooks/cart/use-cart';
 import { useProduct } from '@/hooks/catalog/use-catalog';
+import { useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useOnline } from '@/hooks/device/use-online';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
@@ -55,6 +56,7 @@ function TryOnButtons({ productId }: { productId: string }) {
 
 function ProductDetail({ product }: { product: Product }) {
   const { add, busy, size } = useAddToCart(product);
+  const { heartOf } = useWishlist();
   const scroller = useRef<ScrollView>(null);
   const bodyTop = useRef(0);
   const showSizes = () => scroller.current?.scrollTo({ y: bodyTop.current });
@@ -63,7 +65,7 @@ function ProductDetail({ product }: { product: Product }) {
     <Screen
       title={TITLE}
       padded={false}
-      headerRight={<WishlistHeart product={product} />}
+      headerRight={<WishlistHeart {...heartOf(product)} />}
       scrollRef={scroller}
       footer={
         <>
@@ -118,7 +120,7 @@ export function ProductDetailScreen({ navigation, route }: ScreenProps<'ProductD
         <EmptyState
           icon="shirt-outline"
           title="No longer available"
-          message="The retailer has taken this product out of the shop."
+          message="This product has been taken off sale."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       ) : (

@@ -2,32 +2,50 @@ import { ProductCard } from '@/components/catalog/ProductCard';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { CategoryChips, SearchBox } from '@/components/catalog/ShopFilters';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
-import { type EmptyStateProps, Screen } from '@/components/ui';
+import { type EmptyStateProps, IconButton, Screen } from '@/components/ui';
 import { useShopBrowsing } from '@/hooks/catalog/use-shop-browsing';
+import { useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
+
+function whenEmpty(shop: ReturnType<typeof useShopBrowsing>): EmptyStateProps {
+  if (!shop.search) {
+    return {
+      icon: 'shirt-outline',
+      title: 'No products yet',
+      message: shop.categoryId
+        ? 'Nothing is listed in this category. Try another one.'
+        : 'New arrivals will show up here. Check back soon.',
+    };
+  }
+  const advice = shop.categoryId
+    ? 'Try other words, or look in all categories.'
+    : 'Check the spelling, or try fewer words.';
+  return {
+    icon: 'search-outline',
+    title: 'No matches',
+    message: shop.isFromPhone
+      ? 'Only the products saved on this phone were searched. Reconnect to search them all.'
+      : advice,
+  };
+}
 
 export function ShopScreen() {
   const navigation = useAppNavigation();
   const shop = useShopBrowsing();
-
-  const empty: EmptyStateProps = shop.search
-    ? {
-        icon: 'search-outline',
-        title: 'No matches',
-        message: shop.categoryId
-          ? 'Try other words, or look in all categories.'
-          : 'Check the spelling, or try fewer words.',
-      }
-    : {
-        icon: 'shirt-outline',
-        title: 'No products yet',
-        message: shop.categoryId
-          ? 'Nothing is listed in this category. Try another one.'
-          : 'New arrivals will show up here. Check back soon.',
-      };
+  const { heartOf } = useWishlist();
 
   return (
-    <Screen title="Shop" scroll={false}>
+    <Screen
+      title="Shop"
+      scroll={false}
+      headerRight={
+        <IconButton
+          icon="sparkles-outline"
+          label="My try-ons"
+          onPress={() => navigation.navigate('MyTryOns')}
+        />
+      }
+    >
       <SearchBox value={shop.typed} onChange={shop.setTyped} />
       <CategoryChips
         categories={shop.categories}
@@ -37,11 +55,11 @@ export function ShopScreen() {
       <ProductGrid
         key={`${shop.categoryId} ${shop.search}`}
         query={shop.products}
-        empty={empty}
+        empty={whenEmpty(shop)}
         renderItem={(product) => (
           <ProductCard
             product={product}
-            corner={<WishlistHeart disc product={product} />}
+            corner={<WishlistHeart disc {...heartOf(product)} />}
             onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
           />
         )}

@@ -14,14 +14,14 @@ import { unitsInStock } from '@/utils/stock';
 
 export function WishlistScreen() {
   const navigation = useAppNavigation();
-  const wishlist = useWishlist();
+  const { products, heartOf } = useWishlist();
   const movedToCart = useMovedToCart();
   const [moving, setMoving] = useState<Product>();
-  useRefetchOnFocus(wishlist.refetch);
+  useRefetchOnFocus(products.refetch);
   return (
     <Screen title="Wishlist" scroll={false}>
       <ProductGrid
-        query={wishlist}
+        query={products}
         empty={{
           icon: 'heart-outline',
           title: 'Nothing saved yet',
@@ -35,7 +35,7 @@ export function WishlistScreen() {
           <>
             <ProductCard
               product={product}
-              corner={<WishlistHeart disc product={product} />}
+              corner={<WishlistHeart disc {...heartOf(product)} />}
               onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
             />
             {unitsInStock(product) > 0 && (

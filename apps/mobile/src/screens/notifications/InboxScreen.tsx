@@ -1,4 +1,4 @@
-import type { Notification, NotificationKind } from '@ar-clothing/contract';
+import type { Notification } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, IconButton, type IconName, PagedList, Screen, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
@@ -6,10 +6,11 @@ import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/notifications/
 import { useOpenNotification } from '@/navigation/use-open-notification';
 import { formatMoment } from '@/utils/time';
 
-const ICONS: Record<NotificationKind, IconName> = {
+const ICONS: Record<Notification['kind'], IconName> = {
   order_status: 'cube-outline',
   new_arrival: 'sparkles-outline',
   deal: 'pricetag-outline',
+  listing: 'shirt-outline',
 };
 
 function Message({ message, onPress }: { message: Notification; onPress: () => void }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { InboxRow } from '@/components/notifications/InboxRow';
 import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
 import { NotificationToggles } from '@/components/profile/NotificationToggles';
 import { ProfileCard } from '@/components/profile/ProfileCard';
@@ -18,7 +17,6 @@ export function ProfileScreen() {
     <Screen title="Profile">
       <ProfileCard user={user} />
       <RowGroup title="Account">
-        <InboxRow onPress={() => navigation.navigate('Inbox')} />
         <MenuRow
           icon="person-outline"
           label="Name and phone"

@@ -3,9 +3,11 @@ import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeA
 import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
 import { sampleCategory, sampleProduct, sampleUser } from '@/__tests__/support/samples';
 import { queryClient } from '@/services/queryClient';
+import { wishlistKey } from '@/services/wishlistService';
 import { startSession } from '@/stores/session';
 import { ProductDetailScreen } from '../ProductDetailScreen';
 import { ShopScreen } from '../ShopScreen';
+import { WishlistScreen } from '../WishlistScreen';
 
 const tee = sampleProduct();
 const dress = sampleProduct({ id: 'product-2', name: 'Red dress', tryOnImageUrl: null });
@@ -43,6 +45,54 @@ test('without a connection, search looks through the products already held', asy
   expect(await screen.findByText('Red dress')).toBeOnTheScreen();
 });
 
+test('without a connection, search knows everyday words, and no match is not a failure', async () => {
+  const sweatshirt = sampleProduct({ id: 'product-3', name: 'Sweatshirt', shopName: 'Loom' });
+  const shirt = sampleProduct({ id: 'product-4', name: 'Linen shirt', categoryId: 'hidden' });
+  const api = shopApi({ 'GET /products': page([sweatshirt, tee, shirt]) });
+  renderScreen(ShopScreen);
+  await screen.findByText('Striped tee');
+  api.routes['GET /products'] = NO_CONNECTION;
+  const shown = () =>
+    screen
+      .queryAllByText(/^(Sweatshirt|Striped tee|Linen shirt)$/)
+      .map(({ children }) => children[0]);
+  for (const [search, names] of [
+    ['T-shirts', ['Striped tee']],
+    ['shirt', ['Linen shirt', 'Sweatshirt']],
+    ['tops', ['Sweatshirt', 'Striped tee']],
+    ['loom', ['Sweatshirt']],
+  ]) {
+    await type('Search products', search);
+    await waitFor(() => expect(shown()).toEqual(names));
+  }
+  await type('Search products', 'silk');
+  await screen.findByText(/Only the products saved on this phone/);
+  expect(screen.queryByText("Couldn't load")).toBeNull();
+});
+
+test('the wishlist comes a page at a time, and hearts know all of it', async () => {
+  const first = { ...page([{ product: tee }], 'next'), productIds: [tee.id, dress.id] };
+  const api = shopApi({
+    'GET /products': page([dress]),
+    'GET /wishlist': ({ params }) => (params.cursor ? page([{ product: dress }]) : first),
+  });
+  renderScreen(ShopScreen);
+  await screen.findByRole('button', { name: 'Remove from wishlist' });
+  expect(api.sent('GET /wishlist').map(({ params }) => params)).toEqual([{ limit: 20 }]);
+
+  renderScreen(WishlistScreen);
+  await press('Show more');
+  await screen.findByText('Red dress');
+  expect(screen.getByText('Striped tee')).toBeOnTheScreen();
+});
+
+test("Shop's header opens My try-ons", async () => {
+  shopApi({ 'GET /products': page([]) });
+  const { currentRoute } = renderScreen(ShopScreen, { routes: ['MyTryOns'] });
+  await press('My try-ons');
+  expect(currentRoute().name).toBe('MyTryOns');
+});
+
 test('a heart that could not be saved empties again', async () => {
   const api = shopApi({ 'GET /products': page([tee]), 'PUT /wishlist/product-1': NO_CONNECTION });
   renderScreen(ShopScreen);
@@ -56,7 +106,7 @@ test('a heart that could not be saved empties again', async () => {
 test("a removal that fails after its user has left stays out of the next one's wishlist", async () => {
   const api = shopApi({
     'GET /products': page([tee]),
-    'GET /wishlist': page([{ product: tee }]),
+    'GET /wishlist': { ...page([{ product: tee }]), productIds: [tee.id] },
     'DELETE /wishlist/product-1': async () => {
       api.routes['GET /wishlist'] = NO_CONNECTION;
       await startSession({ token: 'second', user: sampleUser({ id: 'another' }) });
@@ -70,7 +120,7 @@ test("a removal that fails after its user has left stays out of the next one's w
   );
   await press('Remove from wishlist');
   await act(() => failed);
-  expect(queryClient.getQueryData(['wishlist'])).toBeUndefined();
+  expect(queryClient.getQueryData(wishlistKey)).toBeUndefined();
 });
 
 function openDetail(answer) {

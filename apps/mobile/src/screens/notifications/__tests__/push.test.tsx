@@ -3,8 +3,10 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { fakeApi, NO_CONNECTION, page } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline } from '@/__tests__/support/render';
+import { sampleProduct, sampleUser } from '@/__tests__/support/samples';
 import { usePush } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/navigation/use-open-notification';
+import { ShopScreen } from '@/screens/catalog/ShopScreen';
 import { endSession } from '@/stores/session';
 import { InboxScreen } from '../InboxScreen';
 
@@ -35,14 +37,17 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-function SignedIn() {
+function SignedIn({ children }) {
   usePush(useOpenNotification());
-  return <InboxScreen />;
+  return children;
 }
 
-async function start(routes) {
+async function start(routes, { content = <InboxScreen />, user } = {}) {
   const api = fakeApi({ 'GET /notifications': inbox(), 'POST /push-tokens': '', ...routes });
-  const view = renderScreen(SignedIn, { routes: ['OrderDetail', 'ProductDetail'] });
+  const view = renderScreen(() => <SignedIn>{content}</SignedIn>, {
+    user,
+    routes: ['OrderDetail', 'ProductDetail', 'ProductEditor'],
+  });
   await pass(0);
   async function receive(...items) {
     api.routes['GET /notifications'] = inbox(...items);
@@ -113,6 +118,22 @@ test('without permission, a message is a toast', async () => {
   await waitFor(() => expect(screen.getAllByText('Title 1')).toHaveLength(2));
   expect(shown()).toEqual([]);
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a new arrival is in Shop as it is announced', async () => {
+  const { api, receive } = await start({ 'GET /products': page([]) }, { content: <ShopScreen /> });
+  await screen.findByText('No products yet');
+  api.routes['GET /products'] = page([sampleProduct()]);
+  await receive(message(1, { kind: 'new_arrival', data: { productId: 'product-1' } }));
+  expect(await screen.findByText('Striped tee')).toBeOnTheScreen();
+});
+
+test("a retailer's message about a listing opens its editor", async () => {
+  const about = message(1, { kind: 'listing', data: { productId: uuid(5) } });
+  const user = sampleUser({ role: 'retailer' });
+  const { currentRoute } = await start({ 'GET /notifications': inbox(about) }, { user });
+  await press(/Title 1/);
+  expect(currentRoute()).toMatchObject({ name: 'ProductEditor', params: { productId: uuid(5) } });
 });
 
 test('all can be marked read', async () => {
