@@ -5,6 +5,7 @@ import { approvalsPage, deletionsPage } from './accounts/back-office.tsx';
 import type { DeletionPart } from './accounts/deletion.ts';
 import { accountsFeature } from './accounts/feature.ts';
 import type { GoogleTrust } from './accounts/google.ts';
+import { decisionsDeletion } from './admin/decisions.tsx';
 import { adminFeature } from './admin/feature.ts';
 import type { OfficePage } from './admin/office-page.tsx';
 import { cartDeletion, cartFeature } from './cart/feature.ts';
@@ -51,6 +52,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     catalogDeletion,
     notificationsDeletion,
     tryOnDeletion,
+    decisionsDeletion,
   ];
   const officePages: OfficePage[] = [
     approvalsPage(platform),
