@@ -75,3 +75,6 @@ export const shadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' } as const;
 
 /** Keeps a layout from being mirrored on a phone set to Urdu. The browser page never is. */
 export const leftToRight = Platform.OS === 'web' ? {} : ({ direction: 'ltr' } as const);
+
+/** Laid over what a cut-out leaves out. Few garments are near both. */
+export const CUTOUT_GROUNDS = ['#E81E9C', '#10C9A7'] as const;

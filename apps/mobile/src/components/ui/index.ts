@@ -6,6 +6,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
 export { Field, useFieldError } from './Field';
 export { FormScreen } from './FormScreen';
+export { Header } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Labelled } from './Labelled';
