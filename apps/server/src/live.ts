@@ -5,10 +5,12 @@ import { createFeatures } from './features/index.ts';
 import { SAFEPAY_ADDRESSES, safePayClient } from './features/orders/safepay.ts';
 import { systemClock } from './platform/clock.ts';
 import { openPostgres } from './platform/database.ts';
+import { deletionLogIn } from './platform/deletion-log.ts';
 import { termsOf, type LiveEnvironment } from './platform/environment.ts';
 import { folderStore } from './platform/files.ts';
 import { createLog } from './platform/log.ts';
-import { smtpSender } from './platform/mail.ts';
+import { smtpOptions, smtpSender } from './platform/mail.ts';
+import { describeDatabase } from './platform/mode.ts';
 import type { Platform } from './platform/platform.ts';
 import { openQueue } from './platform/queue.ts';
 import { openShop } from './shop.ts';
@@ -32,13 +34,14 @@ const safePayOf = (env: LiveEnvironment) =>
 export async function startLive(env: LiveEnvironment, { serves, works }: Duties) {
   const log = createLog(env.LOG_LEVEL ?? 'info');
   await mkdir(env.MEDIA_DIR, { recursive: true, mode: 0o700 });
-  const database = await openPostgres(env.DATABASE_URL, log);
+  const database = await openPostgres(env.DATABASE_URL, log, 'live');
   const platform: Platform = {
     db: database.db,
     clock: systemClock,
     queue: await openQueue(database, log),
     files: folderStore(env.MEDIA_DIR),
-    sendMail: smtpSender(env.SMTP_URL, env.MAIL_FROM),
+    deletionLog: deletionLogIn(env.MEDIA_DIR),
+    sendMail: smtpSender(smtpOptions(env.SMTP_URL), env.MAIL_FROM, log),
     settings: {
       ...termsOf(env),
       publicUrl: () => env.PUBLIC_URL,
@@ -49,14 +52,14 @@ export async function startLive(env: LiveEnvironment, { serves, works }: Duties)
   };
   const features = createFeatures(platform, {
     google: trustGoogle(env.GOOGLE_CLIENT_IDS),
-    googleStandIn: null,
+    googleStandInFor: () => null,
     safePay: safePayOf(env),
     tryOn: { startEngine: () => startEngine({ weightsDir: env.TRYON_WEIGHTS_DIR }) },
   });
   const shop = await openShop(platform, features);
   if (works) await shop.work();
   if (serves) await shop.api.listen({ host: env.HOST, port: env.PORT });
-  log.info({ serves, works }, 'ready');
+  log.info({ serves, works, database: describeDatabase(env.DATABASE_URL) }, 'ready');
 
   return {
     async close() {

@@ -29,6 +29,7 @@ export async function openShop(platform: Platform, features: Feature[]): Promise
 
   await seedCategories(db);
   for (const { kind } of workers) await queue.declare(kind);
+  for (const feature of features) await feature.open?.();
 
   const api = await createApi(platform);
   await serveOpenApi(api);

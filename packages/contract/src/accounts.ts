@@ -113,3 +113,7 @@ export const deletionRequestSchema = z.object({
   status: z.enum(['open', 'done']),
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** `GET /auth/deleted/:id`: whether a phone should forget what it holds for that user. */
+export const accountFateSchema = z.object({ deleted: z.boolean() });
+export type AccountFate = z.infer<typeof accountFateSchema>;

@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -17,7 +17,14 @@ test.each(['serve', 'worker', 'tryon', 'admin'])('%s has --help', async (name) =
 });
 
 test('live mode names every setting that is missing or wrong', async () => {
-  const env = { PUBLIC_URL: 'http://shop.example.com', SHOP_TIME_ZONE: 'Lahore', MEDIA_DIR: '' };
+  const env = {
+    PUBLIC_URL: 'http://shop.example.com',
+    SHOP_TIME_ZONE: 'Lahore',
+    MEDIA_DIR: '',
+    DELIVERY_FEE_MINOR: '2.50',
+    SUPPORT_EMAIL: 'help',
+    PRIVACY_POLICY_URL: 'javascript:0',
+  };
   const { status, output } = await runCommand(['serve'], env);
   expect(status).toBe(1);
   for (const fault of [
@@ -26,6 +33,9 @@ test('live mode names every setting that is missing or wrong', async () => {
     'SAFEPAY_WEBHOOK_SECRET is required',
     'PUBLIC_URL must look like https://',
     'SHOP_TIME_ZONE must be a time zone',
+    'DELIVERY_FEE_MINOR must be a whole number',
+    'SUPPORT_EMAIL must look like',
+    'PRIVACY_POLICY_URL must look like https://',
   ]) {
     expect(output).toContain(fault);
   }
@@ -48,23 +58,36 @@ test('a sandbox is refused in production', async () => {
   });
 });
 
-test('a data folder takes one sandbox at a time, and outlives a killed one', async () => {
+test('a data folder takes one sandbox at a time, even a suspended one, and outlives a kill and a full disk', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'ar-test-'));
-  const flags = ['--data', join(folder, 'not', 'yet', 'there')];
+  const dataDir = join(folder, 'not', 'yet', 'there');
+  const flags = ['--data', dataDir];
+  const env = {
+    NODE_OPTIONS: `--import ${new URL('support/full-disk.js', import.meta.url)}`,
+    FULL_DISK_FLAG: join(folder, 'full'),
+  };
+  const ageLock = () => utimes(join(dataDir, 'in-use.lock'), 0, 0);
   let sandbox = await launchSandbox(flags);
   onTestFinished(async () => {
-    await sandbox.stop();
+    await sandbox.stop('SIGKILL');
     await rm(folder, { recursive: true });
   });
   const customer = await sandbox.signUp('customer');
 
-  const second = await runCommand(['serve', '--sandbox', '--port', '0', ...flags]);
-  expect(second).toEqual({
+  process.kill(sandbox.pid, 'SIGSTOP');
+  await ageLock();
+  expect(await runCommand(['serve', '--sandbox', '--port', '0', ...flags])).toEqual({
     status: 1,
     output: expect.stringContaining('Another sandbox is using'),
   });
 
   await sandbox.stop('SIGKILL');
+  sandbox = await launchSandbox(flags, { env });
+  await writeFile(env.FULL_DISK_FLAG, '');
+  await expect(sandbox.signUp('customer')).rejects.toThrow();
+  expect(await sandbox.exited).toBe(1);
+  expect(sandbox.output()).toMatch(/database has stopped: .*No space left on device/);
+
   sandbox = await launchSandbox(flags);
   expect(await ok(sandbox.withSession(customer).get('/me'))).toEqual(customer.user);
 });
@@ -87,12 +110,23 @@ test('the demo starts, with its pictures, over a database that was left half unp
   expect(formats).toEqual(['jpeg', 'jpeg', 'png', 'webp']);
 });
 
-test('a sandbox serves the app and its API page, and keeps its controls from other host names', async () => {
-  const sandbox = await launchSandbox();
+test('a sandbox serves the app and its API page, with its settings, and keeps its controls from other host names', async () => {
+  const env = {
+    DELIVERY_FEE_MINOR: '0',
+    PRIVACY_POLICY_URL: 'https://example.com/privacy',
+    SUPPORT_EMAIL: 'help@example.com',
+  };
+  const sandbox = await launchSandbox(['--memory'], { env });
   onTestFinished(() => sandbox.stop());
   expect(await ok(sandbox.nobody.get('/'))).toContain('<title>Ar Clothing</title>');
   const { paths } = await ok(sandbox.nobody.get('/docs/json'));
   expect(Object.keys(paths)).toEqual(expect.arrayContaining(['/tryon', '/checkout', '/me']));
+
+  expect(await ok(sandbox.nobody.get('/config'))).toMatchObject({
+    deliveryFeeMinor: 0,
+    privacyPolicyUrl: env.PRIVACY_POLICY_URL,
+    supportEmail: env.SUPPORT_EMAIL,
+  });
 
   const statusUnder = (host) =>
     new Promise((resolve) =>

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ADDRESS, publish } from './support/catalog.ts';
 import { ok, PASSWORD } from './support/client.ts';
-import { onPostgres } from './support/database.ts';
+import { onPostgres, query } from './support/database.ts';
 import { liveSite } from './support/live.ts';
 import { reread, stockOf, unpaidOrder } from './support/orders.ts';
 
@@ -36,7 +36,8 @@ describe.runIf(onPostgres)('a live shop', () => {
       .toEqual([customer.user.email]);
     const link = new URL(/https:\S+/.exec(site.mails[0].body)[0]);
     expect(link.origin).toBe(site.env.PUBLIC_URL);
-    await ok(api.nobody.get(link.pathname + link.search));
+    const token = new URLSearchParams(link.hash.slice(1)).get('token');
+    await ok(api.nobody.post(link.pathname, new URLSearchParams({ token })));
 
     expect(await api.stop()).toBe(0);
     const log = api
@@ -54,7 +55,7 @@ describe.runIf(onPostgres)('a live shop', () => {
       ADDRESS.line1,
       'private',
       `"${order.deliveryCode}"`,
-      link.searchParams.get('token'),
+      token,
       site.env.SAFEPAY_SECRET_KEY,
     ]) {
       expect(api.output()).not.toContain(secret);
@@ -78,11 +79,13 @@ describe.runIf(onPostgres)('a live shop', () => {
     expect((await forgot(0, 'other@example.com', '203.0.113.2')).status).toBe(200);
   });
 
-  test('a backup of the database and the media folder restores the shop', async () => {
+  test('a backup of the database and the media folder restores the shop, and no deleted account', async () => {
     const [site, restored] = [await liveSite(), await liveSite()];
     const api = await site.serve();
     const { customer, retailer, product, order } = await sell(site, api);
     const picture = await ok(customer.get(product.photos[0]));
+
+    const leaver = await api.signUp('customer');
 
     const backup = await mkdtemp(join(tmpdir(), 'ar-backup-'));
     onTestFinished(() => rm(backup, { recursive: true }));
@@ -90,10 +93,19 @@ describe.runIf(onPostgres)('a live shop', () => {
     const run = promisify(execFile);
     await run('pg_dump', ['--format', 'custom', '--file', dump, site.env.DATABASE_URL]);
     await cp(site.env.MEDIA_DIR, restored.env.MEDIA_DIR, { recursive: true });
+    const request = await ok(leaver.post('/auth/delete-request', { password: PASSWORD }));
     await api.stop();
     await run('pg_restore', ['--no-owner', '--dbname', restored.env.DATABASE_URL, dump]);
+    await run('cp', ['-a', join(site.env.MEDIA_DIR, 'deleted-accounts'), restored.env.MEDIA_DIR]);
 
     const again = await restored.serve();
+    expect((await again.withSession(leaver).get('/me')).status).toBe(401);
+    const signIn = { email: leaver.user.email, password: PASSWORD };
+    expect((await again.nobody.post('/auth/login', signIn)).body.code).toBe('account_closed');
+    expect(
+      await query(restored.env.DATABASE_URL, 'select requested_at from deletion_requests'),
+    ).toEqual([{ requested_at: new Date(request.requestedAt) }]);
+
     const returning = again.withSession(customer);
     expect(await reread(returning, order)).toEqual(order);
     expect(await stockOf(returning, product)).toBe(3);

@@ -1,8 +1,8 @@
-import type { ShopConfig } from '@ar-clothing/contract';
 import type { Feature } from '../platform/feature.ts';
 import type { Platform } from '../platform/platform.ts';
-import { approvalsPage, deletionsPage } from './accounts/back-office.tsx';
+import { accountsPage, approvalsPage } from './accounts/approval-pages.tsx';
 import type { DeletionPart } from './accounts/deletion.ts';
+import { deletionsPage } from './accounts/deletions-page.tsx';
 import { accountsFeature } from './accounts/feature.ts';
 import type { GoogleTrust } from './accounts/google.ts';
 import { decisionsDeletion } from './admin/decisions.tsx';
@@ -18,6 +18,7 @@ import { dashboardFeature } from './dashboard/feature.ts';
 import { deliveriesPage } from './deliveries/back-office.tsx';
 import { carrier } from './deliveries/carrier.ts';
 import { deliveriesDeletion, deliveriesFeature } from './deliveries/feature.ts';
+import { movePickup } from './deliveries/order-hooks.ts';
 import { garmentsFeature } from './garments/feature.ts';
 import type { TryOnService } from './garments/service.ts';
 import { openWorkshop } from './garments/workshop.ts';
@@ -30,7 +31,7 @@ import { ordersPage } from './orders/orders-page.tsx';
 import { refundsPage } from './orders/refunds-page.tsx';
 import type { SafePay } from './orders/safepay.ts';
 import { uncheckedPaymentsPage } from './orders/unchecked-page.tsx';
-import { statusFeature } from './status/feature.ts';
+import { statusFeature, type GoogleStandInFor } from './status/feature.ts';
 import { shoppersAreWaiting, tryOnDeletion, tryOnFeature } from './tryon/feature.ts';
 
 /** What differs between a sandbox and a live shop, beyond the platform. */
@@ -38,18 +39,17 @@ export interface Services {
   google: GoogleTrust;
   safePay: SafePay;
   tryOn: TryOnService;
-  googleStandIn: ShopConfig['googleStandIn'];
+  googleStandInFor: GoogleStandInFor;
 }
 
 /** Every feature of the shop. Sweeps run in this order. */
 export function createFeatures(platform: Platform, services: Services): Feature[] {
   const desk = { ...platform, carrier };
+  // The catalogue comes last, since variants are always locked last.
+  const trade = [ordersDeletion(desk), deliveriesDeletion(platform), catalogDeletion];
   const deletionParts: DeletionPart[] = [
     cartDeletion,
-    ordersDeletion(desk),
-    deliveriesDeletion(platform),
-    // After orders and deliveries, since variants are always locked last.
-    catalogDeletion,
+    ...trade,
     notificationsDeletion,
     tryOnDeletion,
     decisionsDeletion,
@@ -62,12 +62,13 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     uncheckedPaymentsPage(platform),
     listingsPage(platform),
     categoriesPage(platform),
+    accountsPage(platform, trade),
     deletionsPage(platform),
   ];
   const workshop = openWorkshop(platform, services.tryOn);
 
   return [
-    statusFeature(platform, services.googleStandIn),
+    statusFeature(platform, services.googleStandInFor),
     liveFeature,
     catalogFeature(platform),
     cartFeature(platform),
@@ -77,7 +78,9 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     notificationsFeature(platform),
     tryOnFeature(platform, services.tryOn, workshop),
     garmentsFeature(platform, workshop, () => shoppersAreWaiting(platform)),
-    accountsFeature(platform, services.google, deletionParts),
+    accountsFeature(platform, services.google, deletionParts, (...saved) =>
+      movePickup(platform, ...saved),
+    ),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.
     mediaFeature(platform, shopWindow(platform)),

@@ -3,6 +3,8 @@ import type { Worker } from './queue.ts';
 
 /** What a feature adds to a running shop. */
 export interface Feature {
+  /** In every process, before it serves or works. Throwing stops the start. */
+  open?(): Promise<void>;
   routes?(api: Api): void | Promise<void>;
   workers?: Worker[];
   /** Each settles what is due by the clock. Several processes may run one at the same moment. */

@@ -16,8 +16,11 @@ const normalised = (password: string) => password.normalize('NFKC');
 /** Argon2id, which is the library's default. */
 export const hashPassword = (password: string): Promise<string> => hash(normalised(password));
 
-export const wrongPassword = () =>
-  new ApiError('invalid_credentials', 'The e-mail or password is not right');
+export const wrongPassword = (message = 'The e-mail or password is not right') =>
+  new ApiError('invalid_credentials', message);
+
+/** The refusal for a form that asks for no e-mail address. */
+export const PASSWORD_ALONE = 'That password is not right';
 
 interface Attempt {
   /** Names the account for the limit on guesses, whether or not it exists. */
@@ -31,13 +34,15 @@ export async function checkPassword<Holder extends { passwordHash: string | null
   platform: Platform,
   holder: Holder | undefined,
   attempt: Attempt,
+  refusal?: string,
 ): Promise<Holder> {
   await enforceRateLimit(platform, GUESS_LIMIT, attempt);
   if (!holder?.passwordHash) {
     await hashPassword(attempt.password);
-    throw wrongPassword();
+    throw wrongPassword(refusal);
   }
-  if (!(await verify(holder.passwordHash, normalised(attempt.password)))) throw wrongPassword();
+  if (!(await verify(holder.passwordHash, normalised(attempt.password))))
+    throw wrongPassword(refusal);
   await forgetGuesses(platform, attempt.account);
   return holder;
 }

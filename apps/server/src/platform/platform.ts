@@ -2,6 +2,7 @@ import type { ShopTerms } from '@ar-clothing/contract';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Db } from './database.ts';
+import type { DeletionLog } from './deletion-log.ts';
 import type { FileStore } from './files.ts';
 import type { SendMail } from './mail.ts';
 import type { Queue } from './queue.ts';
@@ -20,6 +21,7 @@ export interface Platform {
   clock: Clock;
   queue: Queue;
   files: FileStore;
+  deletionLog: DeletionLog;
   sendMail: SendMail;
   settings: ShopSettings;
   log: Logger;

@@ -63,8 +63,12 @@ export async function openQueue({ db, queueConnection }: Database, log: Logger):
   const listeners: { close(): Promise<void> }[] = [];
 
   return {
-    declare: ({ name, options }) =>
-      boss.createQueue(name, { ...DEFAULTS, ...options, notify: true }),
+    async declare({ name, options }) {
+      const settings = { ...DEFAULTS, ...options, notify: true };
+      await boss.createQueue(name, settings);
+      // A queue that an earlier release made keeps its old settings otherwise.
+      await boss.updateQueue(name, settings);
+    },
 
     async send(tx, { name }, data, priority = 0) {
       await boss.send(name, data, { db: fromDrizzle(tx, sql), priority });

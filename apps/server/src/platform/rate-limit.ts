@@ -1,6 +1,7 @@
 import { addMilliseconds } from 'date-fns';
 import { eq, lte, sql } from 'drizzle-orm';
 import { ApiError } from './errors.ts';
+import { isLoopback } from './loopback.ts';
 import type { Platform } from './platform.ts';
 import { rateCounters } from './tables.ts';
 import { digest } from './tokens.ts';
@@ -11,21 +12,20 @@ export interface RateLimit {
   perAccount: number;
   /** Higher, because a mobile network puts many phones behind one address. */
   perAddress: number;
+  /** In place of "Too many tries". */
+  message?: string;
 }
-
-const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
-export const isLoopback = (address: string): boolean => LOOPBACK.test(address);
 
 const accountKey = (limit: RateLimit, account: string) =>
   digest(`${limit.name} account ${account}`);
 
 /** Counts in the database, so that a limit holds across processes and restarts. */
-async function spend({ db, clock }: Platform, key: string, max: number, windowMs: number) {
+async function spend({ db, clock }: Platform, limit: RateLimit, key: string, max: number) {
   const now = clock.now();
   const isOver = lte(rateCounters.resetsAt, now);
   const [counter] = await db
     .insert(rateCounters)
-    .values({ key, count: 1, resetsAt: addMilliseconds(now, windowMs) })
+    .values({ key, count: 1, resetsAt: addMilliseconds(now, limit.windowMs) })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
@@ -36,9 +36,13 @@ async function spend({ db, clock }: Platform, key: string, max: number, windowMs
     .returning();
   if (counter.count <= max) return;
   const minutes = Math.ceil((counter.resetsAt.getTime() - now.getTime()) / 60_000);
-  throw new ApiError('rate_limited', `Too many tries. Try again in ${minutes} min.`, {
-    resetsAt: counter.resetsAt.toISOString(),
-  });
+  throw new ApiError(
+    'rate_limited',
+    limit.message ?? `Too many tries. Try again in ${minutes} min.`,
+    {
+      resetsAt: counter.resetsAt.toISOString(),
+    },
+  );
 }
 
 export async function enforceRateLimit(
@@ -48,9 +52,9 @@ export async function enforceRateLimit(
 ): Promise<void> {
   if (platform.settings.limitsLoopback || !isLoopback(address)) {
     const key = digest(`${limit.name} address ${address}`);
-    await spend(platform, key, limit.perAddress, limit.windowMs);
+    await spend(platform, limit, key, limit.perAddress);
   }
-  await spend(platform, accountKey(limit, account), limit.perAccount, limit.windowMs);
+  await spend(platform, limit, accountKey(limit, account), limit.perAccount);
 }
 
 export async function clearRateLimit({ db }: Platform, limit: RateLimit, account: string) {

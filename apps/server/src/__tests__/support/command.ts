@@ -35,6 +35,7 @@ export async function startCommand(args, ready, { env, command = BUILT_COMMAND, 
   });
   return {
     pid: child.pid,
+    exited: exited.then(([status]) => status),
     output: () => output,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

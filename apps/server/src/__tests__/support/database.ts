@@ -6,11 +6,13 @@ const serverUrl = process.env.TEST_DATABASE_URL;
 /** Races need PostgreSQL: the embedded database has one connection. */
 export const onPostgres = Boolean(serverUrl);
 
-async function onServer(statement) {
-  const client = new pg.Client(serverUrl);
+export async function query(url, statement) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
+
+const onServer = (statement) => query(serverUrl, statement);
 
 /** A new, empty database on the PostgreSQL server that TEST_DATABASE_URL names. */
 export async function createDatabase() {

@@ -1,31 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 import { startSafePayStandIn } from '../../sandbox/safepay/stand-in.ts';
 import { backOffice, sandboxClient } from './client.ts';
 import { runCommand, startCommand } from './command.ts';
 import { createDatabase } from './database.ts';
+import { startMailServer } from './mail-server.ts';
 
 const READY = /"msg":"ready"/;
-
-async function startMailServer() {
-  const mails = [];
-  const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      // Undoes quoted-printable's soft line breaks and its escaped equals sign.
-      const body = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
-      mails.push({ to: envelope.rcptTo[0].address, body });
-      done();
-    },
-  });
-  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return { mails, port: server.server.address().port, close: () => server.close() };
-}
 
 /**
  * All that a live shop needs around it, for one test: a database, a media folder, a mail server
@@ -43,7 +26,7 @@ export async function liveSite() {
     DATABASE_URL: database.url,
     MEDIA_DIR: mediaDir,
     PUBLIC_URL: 'https://shop.example.com',
-    SMTP_URL: `smtp://127.0.0.1:${mail.port}`,
+    SMTP_URL: mail.url,
     MAIL_FROM: 'shop@example.com',
     SAFEPAY_ENVIRONMENT: 'sandbox',
     SAFEPAY_API_KEY: safePay.settings.apiKey,
@@ -55,7 +38,7 @@ export async function liveSite() {
 
   onTestFinished(async () => {
     await Promise.all(running.map((command) => command.stop('SIGKILL')));
-    mail.close();
+    await mail.close();
     await safePay.close();
     await database.drop();
     await rm(mediaDir, { recursive: true, force: true, maxRetries: 3 });

@@ -12,22 +12,33 @@ import { createDatabase, onPostgres } from './database.ts';
 
 const DEFAULT_TERMS = termsOf(sandboxEnvironment.parse({}));
 
+const startTestSandbox = ({ terms, ...options }) =>
+  startSandbox({
+    port: 0,
+    terms: { ...DEFAULT_TERMS, ...terms },
+    // A call that a test holds open is not taken for a hang, however slow the machine.
+    leastPatienceMs: TRYON.timeoutMs,
+    ...options,
+  });
+
+/** A sandbox for a test of starting and stopping, which closes it itself. */
+export async function startShop(options) {
+  const sandbox = await startTestSandbox({ log: createLog('silent'), ...options });
+  return { ...sandboxClient(() => sandbox.url), sandbox };
+}
+
 /**
  * Runs a sandbox for the tests of one file or block: on PostgreSQL where TEST_DATABASE_URL is set,
  * and otherwise on PGlite. `terms` replace default settings, and `restart` needs
  * `{ restarts: true }`. A logged error fails the file, unless a test takes it out of `errors`.
  */
-export function useShop({ restarts = false, terms, ...options } = {}) {
+export function useShop({ restarts = false, ...options } = {}) {
   let sandbox, database, dataDir;
   const errors = [];
   const log = createLog('error', { write: (line) => errors.push(JSON.parse(line)) });
 
   async function start() {
-    const settings = { port: 0, terms: { ...DEFAULT_TERMS, ...terms }, log };
-    // A call that a test holds open is not taken for a hang, however slow the machine.
-    const leastPatienceMs = TRYON.timeoutMs;
-    const storage = { dataDir, databaseUrl: database?.url };
-    sandbox = await startSandbox({ ...settings, ...storage, leastPatienceMs, ...options });
+    sandbox = await startTestSandbox({ dataDir, databaseUrl: database?.url, log, ...options });
   }
 
   beforeAll(async () => {

@@ -25,8 +25,8 @@ export async function requestDeletion(
   platform: Platform,
   parts: DeletionPart[],
   userId: string,
+  requestedAt = platform.clock.now(),
 ): Promise<DeletionRequest> {
-  const requestedAt = platform.clock.now();
   const request = await platform.db.transaction(async (tx) => {
     const user = await lockUser(tx, userId);
     await tx.update(users).set({ closedAt: requestedAt }).where(eq(users.id, userId));
@@ -38,7 +38,11 @@ export async function requestDeletion(
       .returning();
     return row;
   });
-  await purgeMedia(platform);
+  // The account is closed whatever becomes of these: the next start or sweep makes up for them.
+  await platform.deletionLog
+    .add(userId, requestedAt)
+    .then(() => purgeMedia(platform))
+    .catch((err: unknown) => platform.log.error({ err, userId }, 'deletion left work undone'));
   return { ...request, requestedAt: requestedAt.toISOString() };
 }
 

@@ -3,11 +3,12 @@ import type { Platform } from '../../platform/platform.ts';
 import { worker } from '../../platform/queue.ts';
 import { addAddressRoutes } from './address-routes.ts';
 import { addAuthRoutes } from './auth-routes.ts';
-import { addDeletionRoute } from './deletion-routes.ts';
+import { addDeletionRoutes } from './deletion-routes.ts';
 import { finishDueDeletions, type DeletionPart } from './deletion.ts';
 import type { GoogleTrust } from './google.ts';
 import { mailResetLink, RESET_MAIL } from './password-reset.ts';
-import { addProfileRoutes } from './profile-routes.ts';
+import { addProfileRoutes, type OnPickupSaved } from './profile-routes.ts';
+import { reapplyDeletions } from './reapply-deletions.ts';
 import { addResetRoutes } from './reset-routes.tsx';
 import { dropExpiredTokens } from './sessions.ts';
 
@@ -15,15 +16,17 @@ export const accountsFeature = (
   platform: Platform,
   google: GoogleTrust,
   deletionParts: DeletionPart[],
+  onPickupSaved: OnPickupSaved,
 ): Feature => ({
+  open: () => reapplyDeletions(platform, deletionParts),
   workers: [worker(RESET_MAIL, ({ userId }) => mailResetLink(platform, userId))],
   sweeps: [() => dropExpiredTokens(platform), () => finishDueDeletions(platform, deletionParts)],
 
   async routes(api) {
     addAuthRoutes(api, platform, google);
-    addProfileRoutes(api, platform);
+    addProfileRoutes(api, platform, onPickupSaved);
     addAddressRoutes(api, platform);
-    addDeletionRoute(api, platform, google, deletionParts);
+    addDeletionRoutes(api, platform, google, deletionParts);
     await addResetRoutes(api, platform);
   },
 });

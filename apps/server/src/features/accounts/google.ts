@@ -4,7 +4,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jos
 import { z } from 'zod';
 import { ApiError } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { checkPassword } from '../../platform/passwords.ts';
+import { checkPassword, PASSWORD_ALONE } from '../../platform/passwords.ts';
 import { users, type UserRow } from './tables.ts';
 import { createUser, findUserByEmail } from './users.ts';
 
@@ -41,7 +41,7 @@ export async function verifyIdToken(
   idToken: string,
   maxAgeMs?: number,
 ) {
-  if (clientIds.length === 0) throw notAccepted('This shop has not set up Google sign-in');
+  if (clientIds.length === 0) throw notAccepted('Google sign-in is not set up here');
   const { payload } = await jwtVerify(idToken, keys, {
     algorithms: ['RS256'],
     issuer: issuers,
@@ -74,7 +74,7 @@ export async function googleAccount(
 
   const namesake = await findUserByEmail(db, email);
   if (!namesake) {
-    if (!role) throw new ApiError('role_required', 'Choose how you will use the shop');
+    if (!role) throw new ApiError('role_required', 'Choose how you will use the app');
     const fromEmail = email.split('@')[0].slice(0, ACCOUNT.maxName);
     return createUser(platform, { email, name: name ?? fromEmail, role, googleSub });
   }
@@ -85,7 +85,7 @@ export async function googleAccount(
   if (password === undefined) {
     throw new ApiError('password_required', 'Enter your password once to link Google');
   }
-  await checkPassword(platform, namesake, { account: email, address, password });
+  await checkPassword(platform, namesake, { account: email, address, password }, PASSWORD_ALONE);
   await db.update(users).set({ googleSub }).where(eq(users.id, namesake.id));
   return namesake;
 }

@@ -1,6 +1,7 @@
-import { ACCOUNT } from '@ar-clothing/contract';
+import { ACCOUNT, FORGOT_PASSWORD_MESSAGE } from '@ar-clothing/contract';
 import { addMilliseconds } from 'date-fns';
 import { and, eq, gt, isNull } from 'drizzle-orm';
+import { MAIL_JOB_SECONDS } from '../../platform/mail.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { JobKind } from '../../platform/queue.ts';
 import { enforceRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
@@ -12,13 +13,17 @@ import { findUserByEmail } from './users.ts';
 
 export const RESET_PATH = '/auth/reset';
 
-export const RESET_MAIL: JobKind<{ userId: string | null }> = { name: 'reset-mail' };
+export const RESET_MAIL: JobKind<{ userId: string | null }> = {
+  name: 'reset-mail',
+  options: { expireInSeconds: MAIL_JOB_SECONDS },
+};
 
 const FORGOT_LIMIT: RateLimit = {
   name: 'forgot',
   windowMs: 60 * 60_000,
   perAccount: 5,
   perAddress: 100,
+  message: FORGOT_PASSWORD_MESSAGE,
 };
 
 /** Queues a job for any address, so that not even the time taken shows whether it has an account. */
@@ -44,7 +49,8 @@ export async function mailResetLink(platform: Platform, userId: string | null): 
     subject: 'Reset your Ar Clothing password',
     text: [
       'Open this link to choose a new password. It works once, within an hour.',
-      `${settings.publicUrl()}${RESET_PATH}?token=${token}`,
+      // A browser never sends what follows the #, so no proxy can log it.
+      `${settings.publicUrl()}${RESET_PATH}#token=${token}`,
       'If you did not ask for this, ignore it; your password stays as it is.',
     ].join('\n\n'),
   });

@@ -1,13 +1,17 @@
 import {
+  positionOf,
   profilePatchSchema,
   ROLES,
   shopInputSchema,
   shopSchema,
   userSchema,
+  type Place,
   type ProfilePatch,
   type Shop,
+  type ShopInput,
 } from '@ar-clothing/contract';
 import { eq } from 'drizzle-orm';
+import type { Db } from '../../platform/database.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { claimMedia, discardMedia } from '../media/store.ts';
@@ -43,7 +47,25 @@ const updateProfile = ({ db, clock }: Platform, userId: string, patch: ProfilePa
     return after;
   });
 
-export function addProfileRoutes(api: Api, platform: Platform): void {
+/** Runs in the transaction that saves a retailer's pickup point. */
+export type OnPickupSaved = (tx: Db, retailerId: string, pickup: Place) => Promise<void>;
+
+const saveShop = (db: Db, retailerId: string, input: ShopInput, onPickupSaved: OnPickupSaved) =>
+  db.transaction(async (tx) => {
+    const { name, line1, city } = input;
+    const position = positionOf(input);
+    const pickup = line1 && city && position ? { line1, city, ...position } : undefined;
+    await lockUser(tx, retailerId);
+    const [retailer] = await tx
+      .update(users)
+      .set({ shopName: name, pickup })
+      .where(eq(users.id, retailerId))
+      .returning();
+    if (pickup) await onPickupSaved(tx, retailerId, pickup);
+    return retailer;
+  });
+
+export function addProfileRoutes(api: Api, platform: Platform, onPickupSaved: OnPickupSaved): void {
   api.get(
     '/me',
     { config: { access: 'account' }, schema: { response: { 200: userSchema } } },
@@ -71,15 +93,7 @@ export function addProfileRoutes(api: Api, platform: Platform): void {
       config: { access: ['retailer'] },
       schema: { body: shopInputSchema, response: { 200: shopSchema } },
     },
-    async (request) => {
-      const { name, line1, city, lat, lng } = request.body;
-      const isWhole = line1 && city && lat !== undefined && lng !== undefined;
-      const [retailer] = await platform.db
-        .update(users)
-        .set({ shopName: name, pickup: isWhole ? { line1, city, lat, lng } : undefined })
-        .where(eq(users.id, signedIn(request).id))
-        .returning();
-      return toShop(retailer);
-    },
+    async (request) =>
+      toShop(await saveShop(platform.db, signedIn(request).id, request.body, onPickupSaved)),
   );
 }

@@ -13,6 +13,25 @@ import { Problem, sendPage } from '../../platform/http/page.tsx';
 import type { Platform } from '../../platform/platform.ts';
 import { isUsableResetLink, requestReset, RESET_PATH, resetPassword } from './password-reset.ts';
 
+const SCRIPT_PATH = `${RESET_PATH}.js`;
+
+/** Posts the token from the link's fragment, which only the browser has. */
+const SCRIPT = `const [form] = document.forms;
+form.token.value = new URLSearchParams(location.hash.slice(1)).get('token');
+history.replaceState(null, '', location.pathname);
+form.submit();`;
+
+const sendOpening = (reply: FastifyReply) =>
+  sendPage(
+    reply,
+    { title: 'Choose a new password', narrow: true },
+    <form method="post" action={RESET_PATH}>
+      <input type="hidden" name="token" />
+      <noscript>Turn JavaScript on, and open the link again.</noscript>
+      <script src={SCRIPT_PATH} />
+    </form>,
+  );
+
 const sendForm = (reply: FastifyReply, token: string, problem?: string) =>
   sendPage(
     reply,
@@ -44,30 +63,30 @@ const sendExpired = (reply: FastifyReply) =>
 
 export async function addResetRoutes(api: Api, platform: Platform): Promise<void> {
   const config = { access: 'public' } as const;
-  const link = z.object({ token: z.string().default('') });
+  const body = z.object({ token: z.string().default(''), password: z.string().optional() });
 
   api.post(
     '/auth/forgot',
     { config, schema: { body: forgotPasswordSchema, response: { 200: messageSchema } } },
-    async ({ body, ip }) => {
-      await requestReset(platform, body.email, ip);
+    async ({ body: { email }, ip }) => {
+      await requestReset(platform, email, ip);
       return { message: FORGOT_PASSWORD_MESSAGE };
     },
   );
 
   await addPages(api, (pages) => {
-    // Opening the link does not use it up: mail scanners open links too.
-    pages.get(RESET_PATH, { config, schema: { querystring: link } }, async ({ query }, reply) =>
-      (await isUsableResetLink(platform, query.token))
-        ? sendForm(reply, query.token)
-        : sendExpired(reply),
+    pages.get(RESET_PATH, { config }, (_request, reply) => sendOpening(reply));
+    pages.get(SCRIPT_PATH, { config }, (_request, reply) =>
+      reply.type('text/javascript').send(SCRIPT),
     );
 
     pages.post(
       RESET_PATH,
-      { config, schema: { body: link.extend({ password: z.string() }) } },
+      { config, schema: { body } },
       async ({ body: { token, password } }, reply) => {
         if (!(await isUsableResetLink(platform, token))) return sendExpired(reply);
+        // Opening the link does not use it up: mail scanners open links too.
+        if (password === undefined) return sendForm(reply, token);
         const { error } = newPasswordSchema.safeParse(password);
         if (error) return sendForm(reply, token, error.issues[0].message);
         if (!(await resetPassword(platform, token, password))) return sendExpired(reply);

@@ -52,7 +52,29 @@ describe('the profile', () => {
     expect(await defaults()).toEqual(['Home']);
   });
 
-  test('a place needs a real position', async () => {
+  test('an address needs no position, and can gain and lose one', async () => {
+    const account = await shop.as('customer');
+    const { lat, lng, ...written } = ADDRESS;
+    const saved = await ok(account.post('/addresses', written));
+    expect(saved).toMatchObject({ ...written, lat: null, lng: null });
+    const change = (patch) => account.patch(`/addresses/${saved.id}`, patch);
+    expect((await change({ lat })).status).toBe(400);
+    expect(await ok(change({ lat, lng }))).toMatchObject({ lat, lng });
+    expect(await ok(change({ lat: null, lng: null }))).toEqual(saved);
+  });
+
+  test('a save sent again under its key, at once or corrected, makes one address', async () => {
+    const [account, other] = [await shop.as('customer'), await shop.as('customer')];
+    const save = (client, fields) =>
+      ok(client.post('/addresses', { ...ADDRESS, ...fields }, { 'idempotency-key': 'one' }));
+    await Promise.all([save(account), save(account), save(other, { label: 'Theirs' })]);
+    await save(account, { label: 'Corrected' });
+    expect((await ok(account.get('/addresses'))).items).toMatchObject([
+      { label: 'Corrected', isDefault: true },
+    ]);
+  });
+
+  test('a position must be whole and real', async () => {
     const retailer = await shop.as('retailer');
     for (const position of [{ lat: 0, lng: 0 }, { lat: 91 }, { lng: undefined }]) {
       expect((await retailer.post('/addresses', { ...ADDRESS, ...position })).status).toBe(400);
@@ -72,7 +94,13 @@ describe('the profile', () => {
 describe('deleting an account', () => {
   test('a wrong password changes nothing and is not a 401', async () => {
     const account = await shop.signUp('partner');
-    expect((await account.post('/auth/delete-request', { password: 'not it' })).status).toBe(400);
+    expect(await account.post('/auth/delete-request', { password: 'not it' })).toMatchObject({
+      status: 400,
+      body: { message: 'That password is not right' },
+    });
+    expect(await ok(shop.nobody.get(`/auth/deleted/${account.user.id}`))).toEqual({
+      deleted: false,
+    });
     expect((await account.get('/me')).status).toBe(200);
   });
 
@@ -110,6 +138,7 @@ describe('deleting an account', () => {
     expect((await findTraces(shop, details)).length).toBeGreaterThanOrEqual(details.length);
     await shop.advanceClock(DAY);
     expect(await findTraces(shop, details)).toEqual([]);
+    expect(await ok(shop.nobody.get(`/auth/deleted/${id}`))).toEqual({ deleted: true });
     expect(await (await shop.office()).read('deletions')).toContain('>done</td>');
     expect((await shop.signUp('customer', { email })).user.id).not.toBe(id);
   });

@@ -36,6 +36,20 @@ describe('signing up and in', () => {
     expect(Object.keys(body.fields)).toEqual(['name', 'email', 'password', 'role']);
   });
 
+  test.each(['\u200b', '\u3164\u3164', '\u2800', '\u200d \ufe0f', '\u0301', '\u{e0041}', '\u0085'])(
+    'the invisible name %j is refused',
+    async (name) => {
+      const fields = { name, email: 'unseen@example.com', password: PASSWORD, role: 'customer' };
+      expect((await nobody.post('/auth/signup', fields)).body.fields).toEqual({
+        name: 'Type at least one character that can be seen',
+      });
+    },
+  );
+
+  test.each(['عائشہ\u200cبی', 'प्रिया', '李'])('the name %j is kept', async (name) => {
+    expect((await shop.signUp('customer', { name })).user.name).toBe(name);
+  });
+
   test('a password matches however its accents are composed', async () => {
     const { user } = await shop.signUp('customer', { password: 'caf\u00e9 au lait' });
     expect((await signIn(user.email, 'cafe\u0301 au lait')).status).toBe(200);
@@ -88,6 +102,12 @@ describe('signing up and in', () => {
 describe('Google', () => {
   const withGoogle = (body) => nobody.post('/auth/google', body);
 
+  test('the stand-in is offered only to callers whom it answers', async () => {
+    const offered = async (headers) => (await ok(nobody.get('/config', headers))).googleStandIn;
+    expect((await nobody.get((await offered()).authorizationPath)).status).toBe(200);
+    expect(await offered({ 'x-forwarded-for': '192.0.2.1' })).toBeNull();
+  });
+
   test('a new user picks a role, and is known by subject after their address changes', async () => {
     const idToken = await googleToken({ email: 'first@example.com', sub: '1', name: 'Retailer' });
     expect((await withGoogle({ idToken })).body.code).toBe('role_required');
@@ -104,7 +124,10 @@ describe('Google', () => {
     const { user } = await shop.signUp('customer');
     const idToken = await googleToken({ email: user.email });
     expect((await withGoogle({ idToken, role: 'customer' })).body.code).toBe('password_required');
-    expect((await withGoogle({ idToken, password: 'no' })).body.code).toBe('invalid_credentials');
+    expect((await withGoogle({ idToken, password: 'no' })).body).toEqual({
+      code: 'invalid_credentials',
+      message: 'That password is not right',
+    });
     await ok(withGoogle({ idToken, password: PASSWORD }));
     expect((await ok(withGoogle({ idToken }))).user).toMatchObject({
       id: user.id,
@@ -154,7 +177,7 @@ describe('a forgotten password', () => {
   const submit = (link, password) =>
     nobody.post(
       link.pathname,
-      new URLSearchParams({ token: link.searchParams.get('token'), password }),
+      new URLSearchParams(`${link.hash.slice(1)}${password ? `&password=${password}` : ''}`),
     );
 
   test('the answer is the same for any address, and only an account gets mail', async () => {
@@ -170,7 +193,8 @@ describe('a forgotten password', () => {
   test('the link works once, survives a short password, and ends all sessions', async () => {
     const account = await shop.signUp('customer');
     const link = await resetLink(account.user.email);
-    expect(await ok(nobody.get(link))).toContain('Choose a new password');
+    expect(link.pathname + link.search).toBe('/auth/reset');
+    expect(await ok(submit(link))).toContain('New password');
     expect((await submit(link, 'short')).body).toContain('at least 8');
     expect(await ok(submit(link, 'a new password'))).toContain('Password changed');
 
@@ -183,13 +207,16 @@ describe('a forgotten password', () => {
   test('the link ends after an hour', async () => {
     const link = await resetLink((await shop.signUp('customer')).user.email);
     await shop.advanceClock(3600);
-    expect((await nobody.get(link)).status).toBe(410);
+    expect((await submit(link)).status).toBe(410);
     expect((await submit(link, 'a new password')).status).toBe(410);
   });
 
   test('one address cannot be flooded', async () => {
     const ask = () => nobody.post('/auth/forgot', { email: 'flooded@example.com' });
     for (let i = 0; i < 5; i++) await ok(ask());
-    expect((await ask()).status).toBe(429);
+    expect(await ask()).toMatchObject({
+      status: 429,
+      body: { message: 'If the account exists, a link was sent' },
+    });
   });
 });
