@@ -10,3 +10,4 @@ export type {
 } from './process/engine.ts';
 export { startEngine } from './process/start-engine.ts';
 export { ENGINE_VERSION } from './process/version.ts';
+export { nativeRuntimeProblem } from './models/native-runtime.ts';
