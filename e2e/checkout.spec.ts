@@ -1,6 +1,11 @@
 import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
 import { ok } from '../apps/server/src/__tests__/support/client.ts';
-import { putInCart, shopper, stockOf } from '../apps/server/src/__tests__/support/orders.ts';
+import {
+  putInCart,
+  shopper,
+  stockOf,
+  withPhone,
+} from '../apps/server/src/__tests__/support/orders.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   answerAsBank,
@@ -21,7 +26,7 @@ const chooseSize = (page) => field(page, 'Size').selectOption({ index: 1 });
 async function start({ shop, phone }, qty = 0) {
   const retailer = await shop.as('retailer');
   const product = await publish(retailer);
-  const customer = await shopper(shop);
+  const customer = await withPhone(await shopper(shop));
   await putInCart(customer, product, qty);
   return { retailer, product, customer, page: await phone(customer) };
 }
@@ -113,7 +118,7 @@ test('an edit whose answer is lost survives a restart, and counts once', async (
 }) => {
   const { customer, page } = await start({ shop, phone }, 1);
   await tab(page, 'Cart').click();
-  await page.route('**/cart/lines/*', (route) => route.fetch().then(() => route.abort()));
+  await page.route('**/cart/lines/**', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'More of Plain tee, size M').click();
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await page.reload();

@@ -20,14 +20,14 @@ export const cartLineSchema = z.object({
   seenUnitMinor: z.int(),
   /** Units that this customer can buy now, those held by their own open payment included. */
   available: z.int(),
-  /** What the customer's open payment holds of this size. Paying takes it out of the cart. */
-  hold: z.object({ paymentRef: z.string(), qty: z.int() }).nullable(),
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
 /** The answer of `GET /cart` and of every edit. Oldest line first. */
 export const cartSchema = z.object({
   lines: z.array(cartLineSchema),
+  /** What the customer's open payment holds. Paying takes these units out of the cart. */
+  holds: z.array(z.object({ paymentRef: z.string(), variantId: idSchema, qty: z.int() })),
   /** The delivery fee of each retailer's parcel. */
   parcelFeeMinor: z.int(),
   itemsMinor: z.int(),

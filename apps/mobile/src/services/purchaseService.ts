@@ -6,7 +6,23 @@ import type {
   OrderStatus,
   Page,
 } from '@ar-clothing/contract';
+import { hasCode } from '@/utils/errors';
+import { hasReached } from '@/utils/orders';
 import { api } from './client';
+
+const order = (id: string) => api.get<Order>(`/orders/${id}`);
+
+/** A step that the order has taken is a success, even if this call, or an earlier one, lost its answer. */
+async function takeStep(id: string, action: string, step: OrderStatus, body?: object) {
+  try {
+    return await api.post<Order>(`/orders/${id}/${action}`, body);
+  } catch (error) {
+    if (!hasCode(error, 'conflict', 'network', 'timed_out', 'unavailable')) throw error;
+    const now = await order(id).catch(() => undefined);
+    if (now && hasReached(now, step)) return now;
+    throw error;
+  }
+}
 
 export const purchaseService = {
   /** Safe to repeat: the same cart resumes its open payment. */
@@ -14,10 +30,10 @@ export const purchaseService = {
   openPayment: (orderId: string) => api.get<Checkout>(`/orders/${orderId}/payment`),
   orders: (statuses: readonly OrderStatus[] | undefined, cursor?: string) =>
     api.get<Page<Order>>('/orders', { params: { status: statuses?.join(), cursor } }),
-  order: (id: string) => api.get<Order>(`/orders/${id}`),
-  accept: (id: string) => api.post<Order>(`/orders/${id}/accept`),
-  reject: (id: string, reason: string) => api.post<Order>(`/orders/${id}/reject`, { reason }),
-  ready: (id: string) => api.post<Order>(`/orders/${id}/ready`),
-  cancel: (id: string) => api.post<Order>(`/orders/${id}/cancel`),
+  order,
+  accept: (id: string) => takeStep(id, 'accept', 'accepted'),
+  reject: (id: string, reason: string) => takeStep(id, 'reject', 'rejected', { reason }),
+  ready: (id: string) => takeStep(id, 'ready', 'ready'),
+  cancel: (id: string) => takeStep(id, 'cancel', 'cancelled'),
   dashboard: () => api.get<Dashboard>('/dashboard'),
 };

@@ -1,16 +1,22 @@
-import type { CartItem } from '@/utils/cart';
+import type { PendingEdit } from '@/utils/cart';
 import { createUserStore } from './userData';
 
-/** Lines as the customer wants them, one per variant, until the server has them too. */
-export const useCartEdits = createUserStore<{ edits: CartItem[] }>('cart-edits', { edits: [] });
+type CartEdits = {
+  /** Oldest first, until the server has them too. */
+  edits: PendingEdit[];
+  /** What became of edits that could not be made, until the customer has read it. */
+  notices: string[];
+};
 
-export const recordEdit = (edit: CartItem) =>
-  useCartEdits.setState(({ edits }) => ({
-    edits: edits.some(({ variantId }) => variantId === edit.variantId)
-      ? edits.map((old) => (old.variantId === edit.variantId ? edit : old))
-      : [...edits, edit],
+export const useCartEdits = createUserStore<CartEdits>('cart-edits', { edits: [], notices: [] });
+
+export const recordEdit = (edit: PendingEdit) =>
+  useCartEdits.setState(({ edits }) => ({ edits: [...edits, edit] }));
+
+export const forgetEdits = (sent: PendingEdit[], notice?: string) =>
+  useCartEdits.setState(({ edits, notices }) => ({
+    edits: edits.filter((edit) => !sent.includes(edit)),
+    notices: notice && !notices.includes(notice) ? [...notices, notice] : notices,
   }));
 
-/** Leaves a newer edit of the same line, made while this one was on its way. */
-export const forgetEdit = (edit: CartItem) =>
-  useCartEdits.setState(({ edits }) => ({ edits: edits.filter((kept) => kept !== edit) }));
+export const dismissCartNotices = () => useCartEdits.setState({ notices: [] });

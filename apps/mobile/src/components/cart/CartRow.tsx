@@ -3,14 +3,22 @@ import { Icon, type IconName, Picture, StatusChip, Text, Touchable } from '@/com
 import { colors, radius, space } from '@/constants/theme';
 import { useMoney } from '@/hooks/app/use-shop-config';
 import { type CartItem, hasNewPrice, mostUnits, shortage } from '@/utils/cart';
+import { colourAndSize } from '@/utils/orders';
 
-type StepProps = { icon: IconName; label: string; disabled?: boolean; onPress: () => void };
+type StepProps = {
+  icon: IconName;
+  label: string;
+  disabled?: boolean;
+  repeatable?: boolean;
+  onPress: () => void;
+};
 
-function Step({ icon, label, disabled, onPress }: StepProps) {
+function Step({ icon, label, disabled, repeatable, onPress }: StepProps) {
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[styles.step, disabled && styles.disabled]}
     >
@@ -38,7 +46,7 @@ export function CartRow({ item, onChange, onOpen }: Props) {
               {name}
             </Text>
             <Text variant="caption" color="muted">
-              Size {size} · {money(unitMinor)} each
+              {colourAndSize(item)} · {money(unitMinor)} each
             </Text>
           </View>
           <View style={styles.remove}>
@@ -53,6 +61,7 @@ export function CartRow({ item, onChange, onOpen }: Props) {
           <View style={styles.stepper}>
             <View style={styles.outline} />
             <Step
+              repeatable
               icon="remove"
               label={`Fewer of ${what}`}
               disabled={qty <= 1 || item.available === 0}
@@ -62,6 +71,7 @@ export function CartRow({ item, onChange, onOpen }: Props) {
               {qty}
             </Text>
             <Step
+              repeatable
               icon="add"
               label={`More of ${what}`}
               disabled={qty >= mostUnits(item)}

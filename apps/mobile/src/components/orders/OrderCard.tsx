@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, StatusChip, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { counted, STATUS_LOOK } from '@/utils/orders';
+import { counted, lineDetail, parcelNews, type Standpoint, statusLook } from '@/utils/orders';
 import { formatMoment } from '@/utils/time';
 import { ItemRow } from './ItemRow';
 
 const LINES_SHOWN = 3;
 
-export function OrderHeading({ order }: { order: Order }) {
+type HeadingProps = { order: Order; standpoint: Standpoint };
+
+export function OrderHeading({ order, standpoint }: HeadingProps) {
   return (
     <View style={styles.spread}>
       <View>
@@ -20,31 +22,31 @@ export function OrderHeading({ order }: { order: Order }) {
           {formatMoment(order.createdAt)}
         </Text>
       </View>
-      <StatusChip {...STATUS_LOOK[order.status]} />
+      <StatusChip {...statusLook(order, standpoint)} />
     </View>
   );
 }
 
-type Props = {
-  order: Order;
-  /** Who is on the other side: the shop, or the customer. */
-  party: string;
+type Props = HeadingProps & {
   onPress: () => void;
   children?: ReactNode;
 };
 
-export function OrderCard({ order, party, onPress, children }: Props) {
+export function OrderCard({ order, standpoint, onPress, children }: Props) {
   const { lines, refund } = order;
+  const { isRetailer } = standpoint;
+  const party = isRetailer ? (order.addressSnapshot?.name ?? 'Deleted account') : order.shopName;
+  const news = isRetailer && parcelNews(order);
   return (
     <Card>
       <Touchable onPress={() => onPress()} style={styles.body}>
-        <OrderHeading order={order} />
-        {lines.slice(0, LINES_SHOWN).map(({ variantId, coverKey, nameSnapshot, size, qty }) => (
+        <OrderHeading order={order} standpoint={standpoint} />
+        {lines.slice(0, LINES_SHOWN).map((line) => (
           <ItemRow
-            key={variantId}
-            coverKey={coverKey}
-            name={nameSnapshot}
-            detail={`Size ${size} · Qty ${qty}`}
+            key={line.variantId}
+            coverKey={line.coverKey}
+            name={line.nameSnapshot}
+            detail={lineDetail(line)}
           />
         ))}
         {lines.length > LINES_SHOWN && (
@@ -61,6 +63,7 @@ export function OrderCard({ order, party, onPress, children }: Props) {
             {refund.status === 'refunded' ? 'Refunded' : 'Refund in progress'}
           </Text>
         )}
+        {!!news && <Text color="body">{news}</Text>}
       </Touchable>
       {children}
     </Card>

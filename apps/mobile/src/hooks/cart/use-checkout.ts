@@ -1,13 +1,19 @@
-import { type Address, type Checkout, type CheckoutInput, ORDER } from '@ar-clothing/contract';
+import { type Address, type Checkout, ORDER, phoneSchema } from '@ar-clothing/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { object } from 'yup';
 import { refreshCart, syncCart } from '@/services/cartService';
 import { purchaseService } from '@/services/purchaseService';
-import { wasPaid } from '@/utils/orders';
+import { useSentPayment } from '@/stores/sentPayment';
+import { hasReached } from '@/utils/orders';
 import type { PageEnding } from '@/utils/paymentPage';
+import { contractRule } from '@/utils/validation';
+import { useSaveProfile } from '@/hooks/profile/use-profile';
+import { useForm } from '@/hooks/ui/use-form';
 import { useAddresses } from '@/hooks/profile/use-addresses';
 import { orderKeys } from '@/hooks/orders/use-orders';
+import type { PricedCart } from './use-cart';
 
 /** The default address, until the customer picks another or adds one for this order. */
 export function useDeliveryAddress() {
@@ -31,22 +37,46 @@ export function useDeliveryAddress() {
   };
 }
 
+/** Orders the cart as it is shown, or nothing. */
 export const useCheckOut = () =>
   useMutation({
-    mutationFn: async (input: CheckoutInput) => {
+    mutationFn: async ({ addressId, cart }: { addressId: string; cart: PricedCart }) => {
       await syncCart();
-      return purchaseService.checkOut(input);
+      return purchaseService.checkOut({
+        addressId,
+        expectedTotalMinor: cart.totalMinor,
+        expectedLines: cart.lines.map(({ variantId, qty, unitMinor }) => ({
+          variantId,
+          qty,
+          unitMinor,
+        })),
+      });
     },
-    // A refusal over a price or stock is then shown on the line that it is about.
-    onError: () => void refreshCart(),
+    // The cart then knows of its holds, or shows a refusal on the line that it is about.
+    onSettled: () => void refreshCart(),
   });
+
+const phoneFormSchema = object({ phone: contractRule(phoneSchema, 'Enter your phone number') });
+
+/** Saves a phone number to the profile, and goes on to `next`. */
+export function usePhoneForm(next: () => void) {
+  const saveProfile = useSaveProfile();
+  return useForm({
+    initialValues: { phone: '' },
+    schema: phoneFormSchema,
+    save: (values) => saveProfile(values).then(next),
+  });
+}
 
 export const useResumePayment = () => useMutation({ mutationFn: purchaseService.openPayment });
 
 export type PaymentPhase = 'paying' | 'confirming' | 'failed' | 'paid' | 'cancelled';
 
-/** Follows a payment by polling its order. The page's own ending is only a hint. */
-export function usePayment({ orders: [first] }: Checkout) {
+/**
+ * Follows a payment by polling its order. The page's own ending is only a hint, and a refusal's
+ * webhook leaves the page open, as the payer may be trying another card on it.
+ */
+export function usePayment({ orders: [first], paymentRef }: Checkout) {
   const client = useQueryClient();
   const focused = useIsFocused();
   const [ending, setEnding] = useState<PageEnding>();
@@ -60,7 +90,7 @@ export function usePayment({ orders: [first] }: Checkout) {
     refetchIntervalInBackground: true,
   });
   const refusals = order.openPayment?.refusals ?? 0;
-  const paid = wasPaid(order);
+  const paid = hasReached(order, 'paid');
 
   useEffect(() => {
     if (paid) void refreshCart();
@@ -70,18 +100,20 @@ export function usePayment({ orders: [first] }: Checkout) {
     if (paid) return 'paid';
     if (order.status === 'cancelled') return 'cancelled';
     if (ending === 'complete') return 'confirming';
-    return ending === 'error' || refusals > refusalsSeen ? 'failed' : 'paying';
+    return ending === 'error' ? 'failed' : 'paying';
   }
 
   return {
     order,
     phase: phase(),
+    wasRefused: refusals > refusalsSeen,
     onPageEnded: (reached: PageEnding) => {
       setEnding(reached);
+      if (reached === 'complete') useSentPayment.setState({ ref: paymentRef });
       void client.invalidateQueries({ queryKey: orderKeys.one(first.id) });
     },
     tryAgain: () => {
-      // The refusal's webhook may still be on its way, and must not end the next attempt.
+      // The refusal's webhook may still be on its way, and is no news of the next attempt.
       setRefusalsSeen(Math.max(refusals, refusalsSeen + 1));
       setEnding(undefined);
     },

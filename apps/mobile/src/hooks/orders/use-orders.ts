@@ -1,11 +1,20 @@
-import { type Order, type OrderStatus, reasonSchema } from '@ar-clothing/contract';
+import { type Order, type OrderStatus, type Page, reasonSchema } from '@ar-clothing/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { object } from 'yup';
 import { purchaseService } from '@/services/purchaseService';
 import { keptOffline } from '@/services/queryClient';
-import { mayStillChange } from '@/utils/orders';
+import { useSentPayment } from '@/stores/sentPayment';
+import { hasCode, UserError } from '@/utils/errors';
+import { mayStillChange, type Standpoint } from '@/utils/orders';
 import { contractRule } from '@/utils/validation';
+import { useUser } from '@/hooks/auth/use-session';
 import { useForm } from '@/hooks/ui/use-form';
 import { usePagedQuery } from '@/hooks/ui/use-paged-query';
 
@@ -15,6 +24,7 @@ const DASHBOARD_POLL_MS = 30_000;
 
 export const orderKeys = {
   all: ['orders'],
+  lists: ['orders', 'list'],
   list: (statuses?: readonly OrderStatus[]) => ['orders', 'list', statuses],
   one: (id: string) => ['orders', 'one', id],
 };
@@ -27,14 +37,40 @@ export const useOrderList = (statuses?: readonly OrderStatus[]) =>
     ...keptOffline,
   });
 
+/** The order from the list that was fetched last, if that was after `since`. */
+function findListed(client: QueryClient, id: string, since: number): Order | undefined {
+  return client
+    .getQueryCache()
+    .findAll({ queryKey: orderKeys.lists })
+    .filter(({ state }) => state.dataUpdatedAt > since)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(
+      ({ queryKey }) => client.getQueryData<InfiniteData<Page<Order>>>(queryKey)?.pages ?? [],
+    )
+    .flatMap(({ items }) => items)
+    .find((order) => order.id === id);
+}
+
+/** An order that is in a list opens at once, and offline too. */
 export function useOrder(id: string) {
+  const client = useQueryClient();
   const focused = useIsFocused();
-  return useQuery({
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: orderKeys.one(id),
     queryFn: () => purchaseService.order(id),
     refetchInterval: ({ state }) =>
       focused && !!state.data && mayStillChange(state.data) && DETAIL_POLL_MS,
     ...keptOffline,
+  });
+  return { data: findListed(client, id, dataUpdatedAt) ?? data, error, refetch };
+}
+
+export function useStandpoint(): (order: Order) => Standpoint {
+  const isRetailer = useUser()?.role === 'retailer';
+  const sentRef = useSentPayment((state) => state.ref);
+  return ({ openPayment, paymentRef }) => ({
+    isRetailer,
+    isConfirming: !!openPayment && paymentRef === sentRef,
   });
 }
 
@@ -68,7 +104,15 @@ export function useRejectForm({ id }: Order, onSaved: () => void) {
   return useForm({
     initialValues: { reason: '' },
     schema,
-    save: ({ reason }) => purchaseService.reject(id, reason).finally(() => void refresh()),
+    save: ({ reason }) =>
+      purchaseService
+        .reject(id, reason)
+        .catch((error) => {
+          throw hasCode(error, 'conflict')
+            ? new UserError(`Not rejected. ${error.message}.`)
+            : error;
+        })
+        .finally(() => void refresh()),
     onSaved,
   });
 }

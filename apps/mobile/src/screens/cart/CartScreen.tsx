@@ -1,14 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { CartRow } from '@/components/cart/CartRow';
-import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
+import { CartWarnings } from '@/components/cart/CartWarnings';
 import { Sums } from '@/components/orders/Sums';
 import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { type PricedCart, setQuantity, useCart } from '@/hooks/cart/use-cart';
+import {
+  confirmPrices,
+  type PricedCart,
+  setQuantity,
+  useCart,
+  useCartNotices,
+} from '@/hooks/cart/use-cart';
 import { useOnline } from '@/hooks/device/use-online';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAppNavigation } from '@/navigation/routes';
+import { blocksPayment } from '@/utils/cart';
 
 function Groups({ cart }: { cart: PricedCart }) {
   const navigation = useAppNavigation();
@@ -40,14 +47,14 @@ function Groups({ cart }: { cart: PricedCart }) {
   ));
 }
 
-function TotalBar({ cart }: { cart: PricedCart }) {
+function TotalBar({ cart, isConfirming }: { cart: PricedCart; isConfirming: boolean }) {
   const navigation = useAppNavigation();
   const online = useOnline();
   const money = useMoney();
   const { lines, totalMinor } = cart;
   return (
     <>
-      <CartWarnings lines={lines} />
+      <CartWarnings lines={lines} onConfirmPrices={confirmPrices} />
       <View style={styles.bar}>
         <View>
           <Text variant="caption" color="muted">
@@ -59,7 +66,7 @@ function TotalBar({ cart }: { cart: PricedCart }) {
         </View>
         <Button
           label="Checkout"
-          disabled={!online || lines.length === 0 || lines.some(blocksPayment)}
+          disabled={!online || isConfirming || lines.length === 0 || lines.some(blocksPayment)}
           onPress={() => navigation.navigate('Checkout')}
           style={styles.checkout}
         />
@@ -71,18 +78,34 @@ function TotalBar({ cart }: { cart: PricedCart }) {
 export function CartScreen() {
   const cart = useCart();
   const online = useOnline();
+  const { notices, dismiss } = useCartNotices();
   useRefetchOnFocus(cart.refetch);
   const isWaiting = cart.unsent && (!online || !!cart.error);
   return (
     <Screen
       title="Cart"
       onRefresh={cart.refetch}
-      footer={cart.data && <TotalBar cart={cart.data} />}
+      footer={cart.data && <TotalBar cart={cart.data} isConfirming={cart.isConfirming} />}
     >
       {isWaiting && (
         <Notice
           tone="info"
           message="Saved on this phone. Your cart syncs once the shop can be reached."
+        />
+      )}
+      <Notice tone="warning" message={notices.join('\n')}>
+        <Button variant="outline" label="Got it" onPress={dismiss} />
+      </Notice>
+      {cart.isConfirming && (
+        <Notice
+          tone="info"
+          message="We are confirming your payment. What you paid for is in Orders, and you can check out again once it is confirmed."
+        />
+      )}
+      {cart.hasOpenPayment && (
+        <Notice
+          tone="info"
+          message="A payment of yours is still open. If you have paid, those items leave the cart once SafePay confirms it."
         />
       )}
       <Loaded query={cart}>{(data) => <Groups cart={data} />}</Loaded>

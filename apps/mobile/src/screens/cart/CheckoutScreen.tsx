@@ -1,8 +1,9 @@
 import { isShort } from '@ar-clothing/contract';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FormikProvider } from 'formik';
+import { useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { AddressChoice } from '@/components/cart/AddressChoice';
-import { blocksPayment, CartWarnings } from '@/components/cart/CartWarnings';
+import { CartWarnings } from '@/components/cart/CartWarnings';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { Sums } from '@/components/orders/Sums';
 import {
@@ -10,6 +11,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Field,
   Loaded,
   Notice,
   Screen,
@@ -18,13 +20,15 @@ import {
   Unloaded,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { type PricedCart, useCart } from '@/hooks/cart/use-cart';
-import { useCheckOut, useDeliveryAddress } from '@/hooks/cart/use-checkout';
+import { useUser } from '@/hooks/auth/use-session';
+import { confirmPrices, type PricedCart, useCart } from '@/hooks/cart/use-cart';
+import { useCheckOut, useDeliveryAddress, usePhoneForm } from '@/hooks/cart/use-checkout';
 import { useOnline } from '@/hooks/device/use-online';
 import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAppNavigation } from '@/navigation/routes';
-import { hasNewPrice, shortage } from '@/utils/cart';
+import { blocksPayment, hasNewPrice, shortage } from '@/utils/cart';
 import { hasCode, messageOf } from '@/utils/errors';
+import { lineDetail } from '@/utils/orders';
 
 const TITLE = 'Checkout';
 
@@ -37,7 +41,7 @@ function Summary({ cart }: { cart: PricedCart }) {
           key={item.variantId}
           coverKey={item.coverKey}
           name={item.name}
-          detail={`Size ${item.size} · Qty ${item.qty}`}
+          detail={lineDetail(item)}
           warning={
             shortage(item) ??
             (hasNewPrice(item) ? `Was ${money(item.seenUnitMinor * item.qty)}` : undefined)
@@ -66,18 +70,29 @@ function Checkout({ cart }: { cart: PricedCart }) {
     setShownOnLines(error);
   }
 
-  const pay = (addressId: string) =>
+  const pay = () =>
+    address &&
     checkOut.mutate(
-      { addressId, expectedTotalMinor: cart.totalMinor },
+      { addressId: address.id, cart },
       { onSuccess: (checkout) => navigation.replace('Payment', { checkout }) },
     );
+  const needsPhone = !useUser()?.phone;
+  const phoneForm = usePhoneForm(pay);
+  const scroller = useRef<ScrollView>(null);
+  function savePhoneAndPay() {
+    // Its error shows beside the field, at the top.
+    scroller.current?.scrollTo({ y: 0 });
+    phoneForm.submit();
+  }
 
   return (
     <Screen
       title={TITLE}
+      scrollRef={scroller}
       footer={
         <>
-          <CartWarnings lines={cart.lines} />
+          <CartWarnings lines={cart.lines} onConfirmPrices={confirmPrices} />
+          <Notice message={phoneForm.failure} />
           {!!error && error !== shownOnLines && <Notice message={messageOf(error)} />}
           <AmountRow total label="Total" amount={money(cart.totalMinor)} />
           {cart.lines.some(isShort) ? (
@@ -87,13 +102,26 @@ function Checkout({ cart }: { cart: PricedCart }) {
               label="Pay"
               icon="lock-closed"
               disabled={!online || !address || blocked}
-              busy={checkOut.isPending}
-              onPress={() => address && pay(address.id)}
+              busy={checkOut.isPending || phoneForm.isSubmitting}
+              onPress={needsPhone ? savePhoneAndPay : pay}
             />
           )}
         </>
       }
     >
+      {needsPhone && (
+        <Card>
+          <FormikProvider value={phoneForm}>
+            <Field
+              name="phone"
+              label="Phone"
+              hint="So that your delivery partner can call you. It is saved to your profile."
+              inputMode="tel"
+              autoComplete="tel"
+            />
+          </FormikProvider>
+        </Card>
+      )}
       <Card title="Deliver to">
         <Loaded query={addresses} skeleton={<Skeleton />}>
           {(list) =>

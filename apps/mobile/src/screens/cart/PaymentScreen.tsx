@@ -1,7 +1,7 @@
 import { formatMoney, type Order } from '@ar-clothing/contract';
 import { Outcome } from '@/components/payment/Outcome';
 import { PaymentPage } from '@/components/payment/PaymentPage';
-import { Button, Screen } from '@/components/ui';
+import { Button, Notice, Screen } from '@/components/ui';
 import { type PaymentPhase, usePayment } from '@/hooks/cart/use-checkout';
 import { useOnline } from '@/hooks/device/use-online';
 import type { ScreenProps } from '@/navigation/routes';
@@ -39,12 +39,15 @@ function describe(phase: Exclude<PaymentPhase, 'paying'>, order: Order, orders: 
 
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const { checkout } = route.params;
-  const { order, phase, onPageEnded, tryAgain } = usePayment(checkout);
+  const { order, phase, wasRefused, onPageEnded, tryAgain } = usePayment(checkout);
   const online = useOnline();
 
   if (phase === 'paying') {
+    const refusal = wasRefused && (
+      <Notice message="Payment failed. Your items are still held, so you can try again on SafePay's page." />
+    );
     return (
-      <Screen title={TITLE} scroll={false}>
+      <Screen title={TITLE} scroll={false} footer={refusal}>
         <PaymentPage url={checkout.paymentUrl} onEnded={onPageEnded} />
       </Screen>
     );

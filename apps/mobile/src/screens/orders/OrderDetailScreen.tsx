@@ -1,41 +1,42 @@
 import { CANCELLABLE_STATUSES, formatMoney, type Order } from '@ar-clothing/contract';
 import { View } from 'react-native';
 import { OrderTracking } from '@/components/deliveries/OrderTracking';
-import { CustomerActions } from '@/components/orders/CustomerActions';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { OrderHeading } from '@/components/orders/OrderCard';
 import { OrderNotices } from '@/components/orders/OrderNotices';
-import { needsRetailer, RetailerActions } from '@/components/orders/RetailerActions';
 import { Sums } from '@/components/orders/Sums';
 import { Timeline } from '@/components/orders/Timeline';
 import { Card, Loaded, Screen, Text } from '@/components/ui';
-import { useOrder } from '@/hooks/orders/use-orders';
+import { useOrder, useStandpoint } from '@/hooks/orders/use-orders';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
-import { useUser } from '@/hooks/auth/use-session';
 import type { ScreenProps } from '@/navigation/routes';
+import { lineDetail, needsRetailer, type Standpoint } from '@/utils/orders';
 import { addressLine } from '@/utils/placeForm';
+import { CustomerActions } from './CustomerActions';
+import { useRejectSheet } from './RejectSheet';
+import { RetailerActions } from './RetailerActions';
 
-function Details({ order }: { order: Order }) {
+function Details({ order, standpoint }: { order: Order; standpoint: Standpoint }) {
   const address = order.addressSnapshot;
   return (
     <>
       <Card>
-        <OrderHeading order={order} />
-        <OrderNotices order={order} />
+        <OrderHeading order={order} standpoint={standpoint} />
+        <OrderNotices order={order} standpoint={standpoint} />
       </Card>
       <OrderTracking order={order} />
       <Card title="Progress">
         <Timeline order={order} />
       </Card>
       <Card title={order.shopName}>
-        {order.lines.map(({ variantId, coverKey, nameSnapshot, size, qty, unitMinor }) => (
+        {order.lines.map((line) => (
           <ItemRow
-            key={variantId}
-            coverKey={coverKey}
-            name={nameSnapshot}
-            detail={`Size ${size} · Qty ${qty}`}
+            key={line.variantId}
+            coverKey={line.coverKey}
+            name={line.nameSnapshot}
+            detail={lineDetail(line)}
           >
-            <Text variant="label">{formatMoney(unitMinor * qty, order.currency)}</Text>
+            <Text variant="label">{formatMoney(line.unitMinor * line.qty, order.currency)}</Text>
           </ItemRow>
         ))}
         <Sums amounts={order} withTotal />
@@ -55,22 +56,27 @@ function Details({ order }: { order: Order }) {
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const query = useOrder(route.params.orderId);
-  const isRetailer = useUser()?.role === 'retailer';
+  const standpointOn = useStandpoint();
+  const rejection = useRejectSheet();
   useRefetchOnFocus(query.refetch);
 
   const actionsFor = (order: Order) =>
-    isRetailer
-      ? needsRetailer(order) && <RetailerActions order={order} />
+    standpointOn(order).isRetailer
+      ? needsRetailer(order) && <RetailerActions order={order} onReject={rejection.ask} />
       : CANCELLABLE_STATUSES.includes(order.status) && (
           <CustomerActions
             order={order}
+            isConfirming={standpointOn(order).isConfirming}
             onPay={(checkout) => navigation.navigate('Payment', { checkout })}
           />
         );
 
   return (
     <Screen title="Order" onRefresh={query.refetch} footer={query.data && actionsFor(query.data)}>
-      <Loaded query={query}>{(order) => <Details order={order} />}</Loaded>
+      <Loaded query={query}>
+        {(order) => <Details order={order} standpoint={standpointOn(order)} />}
+      </Loaded>
+      {rejection.sheet}
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 import { type OrderStatus, UNDER_WAY_STATUSES } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { needsRetailer, RetailerActions } from '@/components/orders/RetailerActions';
 import { ChipRow, PagedList, Screen } from '@/components/ui';
-import { useOrderList } from '@/hooks/orders/use-orders';
+import { useOrderList, useStandpoint } from '@/hooks/orders/use-orders';
+import { useSteadyList } from '@/hooks/orders/use-steady-list';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useUser } from '@/hooks/auth/use-session';
 import { useAppNavigation } from '@/navigation/routes';
+import { needsRetailer } from '@/utils/orders';
+import { useRejectSheet } from './RejectSheet';
+import { RetailerActions } from './RetailerActions';
 
 type Filter = { label: string; value: readonly OrderStatus[] | undefined };
 
@@ -32,6 +35,9 @@ export function OrdersScreen() {
   const isRetailer = useUser()?.role === 'retailer';
   const [statuses, setStatuses] = useState(ALL.value);
   const orders = useOrderList(statuses);
+  const steady = useSteadyList(orders, statuses);
+  const standpointOn = useStandpoint();
+  const rejection = useRejectSheet();
   useRefetchOnFocus(orders.refetch);
 
   const firstOrder = isRetailer
@@ -46,7 +52,7 @@ export function OrdersScreen() {
         onChange={setStatuses}
       />
       <PagedList
-        query={orders}
+        query={isRetailer ? steady : orders}
         empty={{
           icon: 'receipt-outline',
           title: statuses ? 'No such orders' : 'No orders yet',
@@ -55,13 +61,16 @@ export function OrdersScreen() {
         renderItem={(order) => (
           <OrderCard
             order={order}
-            party={isRetailer ? (order.addressSnapshot?.name ?? 'Deleted account') : order.shopName}
+            standpoint={standpointOn(order)}
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           >
-            {isRetailer && needsRetailer(order) && <RetailerActions order={order} />}
+            {isRetailer && needsRetailer(order) && (
+              <RetailerActions order={order} onReject={rejection.ask} />
+            )}
           </OrderCard>
         )}
       />
+      {rejection.sheet}
     </Screen>
   );
 }

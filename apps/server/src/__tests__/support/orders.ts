@@ -7,6 +7,12 @@ export async function shopper(shop, customer, address = ADDRESS) {
   return { ...customer, addressId: (await ok(customer.post('/addresses', address))).id };
 }
 
+/** The app asks any other customer for a number before they pay. */
+export const withPhone = async (customer) => ({
+  ...customer,
+  user: await ok(customer.patch('/me', { phone: '+92 300 1234567' })),
+});
+
 export const putInCart = (customer, product, qty = 1) =>
   ok(customer.put(`/cart/lines/${product.variants[0].id}`, { qty }));
 

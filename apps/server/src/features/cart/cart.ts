@@ -1,4 +1,4 @@
-import { ORDER, priceCart, type CartEdit, type CartLine } from '@ar-clothing/contract';
+import { ORDER, priceCart, type Cart, type CartEdit, type CartLine } from '@ar-clothing/contract';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError, notFound } from '../../platform/errors.ts';
@@ -34,7 +34,6 @@ const linesQuery = prepared((db) =>
       unitMinor: products.priceMinor,
       seenUnitMinor: cartLines.seenUnitMinor,
       available: sql<number>`case when ${isOnSale} then ${variants.stock} + coalesce(${stockHolds.qty}, 0) else 0 end`,
-      hold: { paymentRef: stockHolds.paymentRef, qty: stockHolds.qty },
     })
     .from(cartLines)
     .innerJoin(variants, eq(variants.id, cartLines.variantId))
@@ -52,6 +51,20 @@ const linesQuery = prepared((db) =>
 
 export const loadCart = async ({ settings }: Platform, db: Db, userId: string) =>
   priceCart<CartLine>(await linesQuery(db).execute({ userId }), settings.deliveryFeeMinor);
+
+const holdsQuery = prepared((db) =>
+  db
+    .select()
+    .from(stockHolds)
+    .where(eq(stockHolds.customerId, sql.placeholder('userId')))
+    .prepare('cart_holds'),
+);
+
+export async function viewCart(platform: Platform, userId: string): Promise<Cart> {
+  // Holds first: a payment that lands in between then leaves no bought unit looking unbought.
+  const holds = await holdsQuery(platform.db).execute({ userId });
+  return { ...(await loadCart(platform, platform.db, userId)), holds };
+}
 
 const offerQuery = prepared((db) =>
   db

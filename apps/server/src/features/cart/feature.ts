@@ -5,7 +5,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { signedIn } from '../accounts/access.ts';
 import type { DeletionPart } from '../accounts/deletion.ts';
-import { loadCart, setCartLine } from './cart.ts';
+import { setCartLine, viewCart } from './cart.ts';
 import { changeCartLine } from './changes.ts';
 import { cartChanges, cartLines } from './tables.ts';
 
@@ -15,9 +15,10 @@ export const cartFeature = (platform: Platform): Feature => ({
     const config = { access: ['customer'] } as const;
     const response = { 200: cartSchema };
     const params = z.object({ variantId: idSchema });
-    const cartOf = (userId: string) => loadCart(platform, db, userId);
 
-    api.get('/cart', { config, schema: { response } }, (request) => cartOf(signedIn(request).id));
+    api.get('/cart', { config, schema: { response } }, (request) =>
+      viewCart(platform, signedIn(request).id),
+    );
 
     api.put(
       '/cart/lines/:variantId',
@@ -25,7 +26,7 @@ export const cartFeature = (platform: Platform): Feature => ({
       async (request) => {
         const { id } = signedIn(request);
         await setCartLine(db, id, request.params.variantId, request.body);
-        return cartOf(id);
+        return viewCart(platform, id);
       },
     );
 
@@ -35,7 +36,7 @@ export const cartFeature = (platform: Platform): Feature => ({
       async (request) => {
         const { id } = signedIn(request);
         await changeCartLine(db, id, request.params.variantId, request.body.changes);
-        return cartOf(id);
+        return viewCart(platform, id);
       },
     );
   },

@@ -1,21 +1,24 @@
 import { type Checkout, formatMoney, type Order } from '@ar-clothing/contract';
 import { useState } from 'react';
-import { Button, ConfirmSheet } from '@/components/ui';
+import { Button, ConfirmSheet, Notice } from '@/components/ui';
 import { useResumePayment } from '@/hooks/cart/use-checkout';
 import { useOnline } from '@/hooks/device/use-online';
 import { useOrderAction } from '@/hooks/orders/use-orders';
+import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 
-function whatCancellingDoes({ openPayment, totalMinor, currency }: Order) {
+function whatCancellingDoes({ openPayment, totalMinor, currency }: Order, isConfirming: boolean) {
+  if (isConfirming)
+    return 'Every order of this checkout is cancelled, and what you paid is refunded.';
   if (!openPayment) return `You get ${formatMoney(totalMinor, currency)} back, the way you paid.`;
   return openPayment.amountMinor > totalMinor
     ? 'The other orders of this checkout share its payment, and are cancelled too. The items stay in your cart.'
     : 'The items stay in your cart, but are no longer held for you.';
 }
 
-type Props = { order: Order; onPay: (checkout: Checkout) => void };
+type Props = { order: Order; isConfirming: boolean; onPay: (checkout: Checkout) => void };
 
-export function CustomerActions({ order, onPay }: Props) {
+export function CustomerActions({ order, isConfirming, onPay }: Props) {
   const offline = !useOnline();
   const [asking, setAsking] = useState(false);
   const resume = useResumePayment();
@@ -30,12 +33,22 @@ export function CustomerActions({ order, onPay }: Props) {
 
   return (
     <>
-      {order.openPayment && (
+      {order.openPayment && hasCode(resume.error, 'out_of_stock') && (
+        <Notice
+          message={`${resume.error.message}. Remove it from your cart, and check out again.`}
+        />
+      )}
+      {order.openPayment && !isConfirming && (
         <Button
           label={`Pay ${formatMoney(order.openPayment.amountMinor, order.currency)}`}
           disabled={offline}
           busy={resume.isPending}
-          onPress={() => resume.mutate(order.id, { onSuccess: onPay, onError: toast.error })}
+          onPress={() =>
+            resume.mutate(order.id, {
+              onSuccess: onPay,
+              onError: (error) => hasCode(error, 'out_of_stock') || toast.error(error),
+            })
+          }
         />
       )}
       <Button
@@ -47,7 +60,7 @@ export function CustomerActions({ order, onPay }: Props) {
       <ConfirmSheet
         visible={asking}
         title="Cancel this order?"
-        message={whatCancellingDoes(order)}
+        message={whatCancellingDoes(order, isConfirming)}
         cancelLabel="Keep order"
         confirmLabel="Yes, cancel"
         busy={cancel.isPending}

@@ -1,30 +1,27 @@
-import { formatMoney, type Order, orderLabel, type Shop } from '@ar-clothing/contract';
+import type { Order, Shop } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShopDetailsFields } from '@/components/profile/ShopDetailsFields';
-import { Button, ConfirmSheet, Field, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/device/use-online';
-import { useOrderAction, useRejectForm } from '@/hooks/orders/use-orders';
+import { useOrderAction } from '@/hooks/orders/use-orders';
 import { useShopDetails, useShopDetailsForm } from '@/hooks/profile/use-shop-details';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 
-type Props = { order: Order };
+type Props = { order: Order; onReject: (order: Order) => void };
 
-function AcceptOrReject({ order }: Props) {
+function AcceptOrReject({ order, onReject }: Props) {
   const offline = !useOnline();
-  const [rejecting, setRejecting] = useState(false);
   const accept = useOrderAction('accept', order);
-  const form = useRejectForm(order, () => setRejecting(false));
   return (
     <View style={styles.pair}>
       <Button
         variant="outline"
         label="Reject"
         disabled={offline || accept.isPending}
-        onPress={() => setRejecting(true)}
+        onPress={() => onReject(order)}
         style={styles.half}
       />
       <Button
@@ -34,21 +31,6 @@ function AcceptOrReject({ order }: Props) {
         onPress={() => accept.mutateAsync().catch(toast.error)}
         style={styles.half}
       />
-      <ConfirmSheet
-        visible={rejecting}
-        title={`Reject order ${orderLabel(order.id)}?`}
-        message={`The customer reads your reason and gets ${formatMoney(order.totalMinor, order.currency)} back. The items return to your stock.`}
-        cancelLabel="Keep order"
-        confirmLabel="Reject order"
-        busy={form.isSubmitting}
-        error={form.failure}
-        onConfirm={form.submit}
-        onClose={() => setRejecting(false)}
-      >
-        <FormikProvider value={form}>
-          <Field name="reason" label="Reason" multiline />
-        </FormikProvider>
-      </ConfirmSheet>
     </View>
   );
 }
@@ -70,7 +52,7 @@ function PickupSheet({ shop, onSaved, ...sheet }: PickupProps) {
   );
 }
 
-function MarkReady({ order }: Props) {
+function MarkReady({ order }: { order: Order }) {
   const shop = useShopDetails();
   const ready = useOrderAction('ready', order);
   const markReady = () =>
@@ -99,11 +81,13 @@ function MarkReady({ order }: Props) {
   );
 }
 
-export const needsRetailer = ({ status }: Order) => status === 'paid' || status === 'accepted';
-
 /** The next step of an order that `needsRetailer`. */
-export function RetailerActions({ order }: Props) {
-  return order.status === 'paid' ? <AcceptOrReject order={order} /> : <MarkReady order={order} />;
+export function RetailerActions({ order, onReject }: Props) {
+  return order.status === 'paid' ? (
+    <AcceptOrReject order={order} onReject={onReject} />
+  ) : (
+    <MarkReady order={order} />
+  );
 }
 
 const styles = StyleSheet.create({
