@@ -1,4 +1,4 @@
-import { plainPicture } from '../apps/server/src/__tests__/support/catalog.ts';
+import { ADDRESS, plainPicture } from '../apps/server/src/__tests__/support/catalog.ts';
 import { ok, PASSWORD } from '../apps/server/src/__tests__/support/client.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -11,6 +11,8 @@ import {
   text,
 } from './support/screen.ts';
 import { signInWithPassword } from './support/sign-in.ts';
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function signUp(page, role, email) {
   await button(page, 'Sign up').click();
@@ -62,6 +64,12 @@ test('check 2: Retailer approval', async ({ shop, phone, page: office }) => {
 test('check 12: Data deletion', async ({ shop, phone }) => {
   const customer = await shop.signUp('customer');
   const page = await phone(customer);
+  await ok(customer.post('/addresses', ADDRESS));
+  const otherPhone = await phone(customer);
+  await tab(otherPhone, 'Profile').click();
+  await button(otherPhone, 'Addresses').click();
+  await expect.poll(() => stored(otherPhone)).toContain(ADDRESS.line1);
+
   await tab(page, 'Profile').click();
   await button(page, 'Delete my account and data').click();
   await field(page, 'Password').fill('not the password');
@@ -80,7 +88,11 @@ test('check 12: Data deletion', async ({ shop, phone }) => {
   expect((await customer.get('/me')).status).toBe(401);
   const requests = await (await shop.office()).read('deletions');
   expect(requests).toMatch(new RegExp(`${customer.user.email}.*>open<`));
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(customer.user.id);
+  expect(await stored(page)).not.toContain(customer.user.id);
+
+  await otherPhone.reload();
+  await expect(text(otherPhone, 'This account has been deleted.')).toBeVisible();
+  await expect.poll(() => stored(otherPhone)).not.toContain(ADDRESS.line1);
 });
 
 test('a forgotten password is reset from the mailed link', async ({ shop, phone, page: mail }) => {
@@ -126,7 +138,7 @@ test('Google is linked to a password account only with its password', async ({ s
   expect((await ok(customer.get('/me'))).hasGoogle).toBe(true);
 });
 
-test('a session that has ended leads to sign-in, and signing out revokes the next', async ({
+test('a session that has ended leads to sign-in, and signing out offline revokes the next', async ({
   shop,
   phone,
 }) => {
@@ -140,8 +152,10 @@ test('a session that has ended leads to sign-in, and signing out revokes the nex
   await signInWithPassword(page, customer.user.email);
   await tab(page, 'Profile').click();
   const token = await page.evaluate(() => localStorage.getItem('session-token'));
+  await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await page.context().setOffline(false);
   await expect.poll(async () => (await shop.withSession({ token }).get('/me')).status).toBe(401);
 });
 
@@ -170,7 +184,7 @@ test('the profile saves a name, phone, avatar, toggle and address', async ({ sho
   await field(page, 'Street address').fill('2 Canal Road');
   await field(page, 'City').fill('Lahore');
   await button(page, 'Use my current location').click();
-  await expect(field(page, 'Latitude')).toHaveValue('31.520400');
+  await expect(field(page, 'Location')).toHaveValue('31.520400, 74.358700');
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(text(page, '2 Canal Road, Lahore')).toBeVisible();

@@ -100,7 +100,7 @@ test('a save whose answer is lost changes the stock once', async ({ shop, phone 
     times: 1,
   });
   await button(page, 'Save changes').click();
-  await expect(page.getByText("Can't reach the shop")).toBeVisible();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
   await button(page, 'Save changes').click();
   await expect(card(page, 'Plain tee')).toContainText('12 in stock');
 });

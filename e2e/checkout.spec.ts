@@ -180,8 +180,7 @@ test('an address added at checkout is the one that the order goes to', async ({ 
     Label: 'Work',
     'Street address': '5 Office Row',
     City: 'Lahore',
-    Latitude: '31.5',
-    Longitude: '74.3',
+    Location: '31.5, 74.3',
   };
   for (const [label, value] of Object.entries(work)) await field(page, label).fill(value);
   await button(page, 'Save').click();

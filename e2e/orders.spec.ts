@@ -30,8 +30,7 @@ test('a retailer sees the sale, accepts it, and is asked for a pickup point', as
   const place = {
     'Street address': '1 Mall Road',
     City: 'Lahore',
-    Latitude: '31.55',
-    Longitude: '74.34',
+    Location: '31.55, 74.34',
   };
   for (const [label, value] of Object.entries(place)) await field(page, label).fill(value);
   await button(page, 'Save and mark ready').click();

@@ -14,6 +14,7 @@ import { describeDatabase } from './platform/mode.ts';
 import type { Platform } from './platform/platform.ts';
 import { openQueue } from './platform/queue.ts';
 import { openShop } from './shop.ts';
+import { slowRuntimeWarning } from './slow-runtime.ts';
 
 export interface Duties {
   serves: boolean;
@@ -57,7 +58,11 @@ export async function startLive(env: LiveEnvironment, { serves, works }: Duties)
     tryOn: { startEngine: () => startEngine({ weightsDir: env.TRYON_WEIGHTS_DIR }) },
   });
   const shop = await openShop(platform, features);
-  if (works) await shop.work();
+  if (works) {
+    const warning = await slowRuntimeWarning();
+    if (warning) log.warn(warning);
+    await shop.work();
+  }
   if (serves) await shop.api.listen({ host: env.HOST, port: env.PORT });
   log.info({ serves, works, database: describeDatabase(env.DATABASE_URL) }, 'ready');
 

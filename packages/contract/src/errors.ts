@@ -32,10 +32,10 @@ export const ERROR_STATUS = {
   busy: 503,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUS;
+export type RefusalCode = keyof typeof ERROR_STATUS;
 
 export const errorBodySchema = z.object({
-  code: z.enum(Object.keys(ERROR_STATUS) as [ErrorCode]),
+  code: z.enum(Object.keys(ERROR_STATUS) as [RefusalCode]),
   message: z.string(),
   /** What is wrong with each field, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),

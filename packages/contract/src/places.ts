@@ -60,11 +60,10 @@ export const addressSchema = addressFields.extend({
 });
 export type Address = z.infer<typeof addressSchema>;
 
-/** `PUT /shop`. The pickup point comes whole, or is left out and stays as it was. */
+/** `PUT /shop`. What is left out stays as it was; the pickup point comes whole or not at all. */
 export const shopInputSchema = z
-  .object(placeShape)
+  .object({ name: requiredText(ACCOUNT.maxName), ...placeShape })
   .partial()
-  .extend({ name: requiredText(ACCOUNT.maxName) })
   .refine(isRealPosition, NO_POSITION)
   .refine(
     ({ line1, city, lat, lng }) =>

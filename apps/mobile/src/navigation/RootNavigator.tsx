@@ -2,7 +2,7 @@ import type { Role } from '@ar-clothing/contract';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { colors } from '@/constants/theme';
-import { useAccountRefresh, useUser } from '@/hooks/auth/use-session';
+import { useAccountRefresh, useEndedSessions, useUser } from '@/hooks/auth/use-session';
 import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { AuthNavigator, PendingNavigator } from './AuthNavigator';
 import { browserHistory } from './browserHistory';
@@ -26,6 +26,7 @@ const theme = {
 export function RootNavigator() {
   const user = useUser();
   useAccountRefresh();
+  useEndedSessions();
   useShopConfig();
 
   const area = !user ? 'signedOut' : user.approval === 'approved' ? user.role : 'unapproved';

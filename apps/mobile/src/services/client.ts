@@ -1,7 +1,7 @@
 import { type ErrorBody, REQUEST_TIMEOUT_MS } from '@ar-clothing/contract';
 import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
 import { settings } from '@/constants/settings';
-import { expireSession, updateUser, useSessionStore } from '@/stores/session';
+import { expireSession, refreshStoredUser, useSessionStore } from '@/stores/session';
 import { ApiError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { reportReachable, reportUnreachable } from './device/connectivity';
@@ -13,7 +13,7 @@ export const http = axios.create({ baseURL: settings.apiUrl, timeout: REQUEST_TI
 export const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
 
 const aborted = () => new ApiError('aborted', 'Cancelled.');
-const timedOut = () => new ApiError('timed_out', 'The shop took too long to answer. Try again.');
+const timedOut = () => new ApiError('timed_out', 'The server took too long to answer. Try again.');
 
 function toApiError({ code, response }: AxiosError<ErrorBody | undefined>) {
   if (response?.data?.code && response.data.message) {
@@ -21,11 +21,11 @@ function toApiError({ code, response }: AxiosError<ErrorBody | undefined>) {
   }
   // An answer that is not ours comes from a proxy in front of the shop.
   if (response) {
-    return new ApiError('unavailable', 'The shop is not available right now.', response.status);
+    return new ApiError('unavailable', 'The service is not available right now.', response.status);
   }
   if (code === AxiosError.ERR_CANCELED) return aborted();
   if (code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT) return timedOut();
-  return new ApiError('network', "Can't reach the shop. Check your connection and try again.");
+  return new ApiError('network', "Can't reach the server. Check your connection and try again.");
 }
 
 function applyToSession(error: ApiError, sentToken: string | null) {
@@ -36,7 +36,7 @@ function applyToSession(error: ApiError, sentToken: string | null) {
     void expireSession();
     toast.info('Your session has ended. Please sign in again.');
   } else if (error.code === 'approval_required' && user?.approval === 'approved') {
-    updateUser({ ...user, approval: 'pending' });
+    refreshStoredUser({ ...user, approval: 'pending' });
   }
 }
 

@@ -3,8 +3,9 @@ import { api } from './client';
 
 export const placeService = {
   addresses: async () => (await api.get<Page<Address>>('/addresses')).items,
-  addAddress: (address: AddressInput) => api.post<Address>('/addresses', address),
-  changeAddress: (id: string, address: AddressInput) =>
+  addAddress: (address: AddressInput, saveKey: string) =>
+    api.post<Address>('/addresses', address, { headers: { 'Idempotency-Key': saveKey } }),
+  changeAddress: (id: string, address: Partial<AddressInput>) =>
     api.patch<Address>(`/addresses/${id}`, address),
   removeAddress: (id: string) => api.delete(`/addresses/${id}`),
   shop: () => api.get<Shop>('/shop'),

@@ -48,7 +48,7 @@ export async function startSession({ token, user }: Session) {
 }
 
 /** Ignores a late answer about someone who has signed out since. */
-export function updateUser(user: User) {
+export function refreshStoredUser(user: User) {
   if (getState().user?.id !== user.id) return;
   setState({ user });
   // The next refresh of the account stores it again.

@@ -9,6 +9,8 @@ import { liveEnvironment, readEnvironment } from '../platform/environment.ts';
 import { ok } from './support/client.ts';
 import { launchSandbox, runCommand } from './support/command.ts';
 
+const preload = (name) => `--import ${new URL(`support/${name}.js`, import.meta.url)}`;
+
 test.each(['serve', 'worker', 'tryon', 'admin'])('%s has --help', async (name) => {
   expect(await runCommand([name, '--help'])).toEqual({
     status: 0,
@@ -63,7 +65,7 @@ test('a data folder takes one sandbox at a time, even a suspended one, and outli
   const dataDir = join(folder, 'not', 'yet', 'there');
   const flags = ['--data', dataDir];
   const env = {
-    NODE_OPTIONS: `--import ${new URL('support/full-disk.js', import.meta.url)}`,
+    NODE_OPTIONS: preload('full-disk'),
     FULL_DISK_FLAG: join(folder, 'full'),
   };
   const ageLock = () => utimes(join(dataDir, 'in-use.lock'), 0, 0);
@@ -92,12 +94,14 @@ test('a data folder takes one sandbox at a time, even a suspended one, and outli
   expect(await ok(sandbox.withSession(customer).get('/me'))).toEqual(customer.user);
 });
 
-test('the demo starts, with its pictures, over a database that was left half unpacked', async () => {
+test('the demo starts over a half-unpacked database, with its pictures, and says when try-on is slow', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'ar-test-'));
   await mkdir(join(folder, 'database'));
   await writeFile(join(folder, 'database', 'PG_VERSION'), '');
   await writeFile(join(folder, 'database.unfinished'), '');
-  const sandbox = await launchSandbox(['--demo', '--data', folder]);
+  const sandbox = await launchSandbox(['--demo', '--data', folder], {
+    env: { NODE_OPTIONS: preload('no-native-runtime') },
+  });
   onTestFinished(async () => {
     await sandbox.stop();
     await rm(folder, { recursive: true });
@@ -108,6 +112,7 @@ test('the demo starts, with its pictures, over a database that was left half unp
     formats.push((await sharp(await ok(sandbox.nobody.get(path))).metadata()).format);
   }
   expect(formats).toEqual(['jpeg', 'jpeg', 'png', 'webp']);
+  expect(sandbox.output()).toMatch(/Try-ons will be slow: .*onnxruntime-node does not load/);
 });
 
 test('a sandbox serves the app and its API page, with its settings, and keeps its controls from other host names', async () => {

@@ -13,6 +13,7 @@ import { createLog } from '../platform/log.ts';
 import { describeDatabase } from '../platform/mode.ts';
 import { DEMO_PASSWORD, demoEmail } from '../sandbox/demo/seed.ts';
 import { startSandbox } from '../sandbox/start.ts';
+import { slowRuntimeWarning } from '../slow-runtime.ts';
 import { print, report } from './output.ts';
 import { closeOnSignal } from './shutdown.ts';
 
@@ -43,6 +44,7 @@ async function serveSandbox({ port = DEFAULT_PORT, data, memory, lan, demo }: Se
   const dataDir = memory ? undefined : resolve(data ?? `.data/${demo ? 'demo' : 'sandbox'}`);
   const databaseUrl = memory ? undefined : env.DATABASE_URL;
   report(demo ? 'Opening the database and stocking the demo shop…' : 'Opening the database…');
+  const probing = slowRuntimeWarning();
   const sandbox = await startSandbox({
     port,
     lan,
@@ -55,6 +57,8 @@ async function serveSandbox({ port = DEFAULT_PORT, data, memory, lan, demo }: Se
   });
   closeOnSignal(sandbox);
 
+  const warning = await probing;
+  if (warning) report(warning);
   const { url, admin, platform } = sandbox;
   print(
     '',

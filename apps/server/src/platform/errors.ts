@@ -1,9 +1,9 @@
-import type { ErrorCode, ErrorDetails } from '@ar-clothing/contract';
+import type { RefusalCode, ErrorDetails } from '@ar-clothing/contract';
 
 /** A refusal. Its message is shown to the user as it is. */
 export class ApiError extends Error {
   constructor(
-    readonly code: ErrorCode,
+    readonly code: RefusalCode,
     message: string,
     readonly details: ErrorDetails = {},
   ) {

@@ -1,6 +1,5 @@
-import { NOTIFICATION_KINDS, type NotificationKind, type User } from '@ar-clothing/contract';
+import { NOTIFICATION_KINDS, type NotificationKind, type Role } from '@ar-clothing/contract';
 import { RowGroup, SwitchRow } from '@/components/ui';
-import { useNotificationToggles } from '@/hooks/profile/use-profile';
 
 const LABELS: Record<NotificationKind, string> = {
   order_status: 'Order updates',
@@ -8,9 +7,11 @@ const LABELS: Record<NotificationKind, string> = {
   deal: 'Deals on your wishlist',
 };
 
-export function NotificationToggles({ user }: { user: User }) {
-  const { toggles, change } = useNotificationToggles(user.notifications);
-  const kinds = user.role === 'customer' ? NOTIFICATION_KINDS : (['order_status'] as const);
+type Toggles = Record<NotificationKind, boolean>;
+type Props = { role: Role; toggles: Toggles; onChange: (changed: Partial<Toggles>) => void };
+
+export function NotificationToggles({ role, toggles, onChange }: Props) {
+  const kinds = role === 'customer' ? NOTIFICATION_KINDS : (['order_status'] as const);
   return (
     <RowGroup title="Notify me about">
       {kinds.map((kind) => (
@@ -18,7 +19,7 @@ export function NotificationToggles({ user }: { user: User }) {
           key={kind}
           label={LABELS[kind]}
           value={toggles[kind]}
-          onChange={(on) => change({ [kind]: on })}
+          onChange={(on) => onChange({ [kind]: on })}
         />
       ))}
     </RowGroup>

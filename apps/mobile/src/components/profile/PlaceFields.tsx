@@ -1,25 +1,23 @@
+import type { Position } from '@ar-clothing/contract';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Field, Notice } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useCurrentLocation } from '@/hooks/device/use-current-location';
 import { useOpenSettings } from '@/hooks/device/use-system-settings';
 import type { PlaceValues } from '@/utils/placeForm';
+import { readPosition, writePosition } from '@/utils/readPosition';
+import { PinPicker } from './PinPicker';
 
-// The decimal pad of iOS has no minus sign.
-const SIGNED_KEYPAD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'numeric',
-} as const);
+type Props = { besideCity?: ReactNode; locationHint: string };
 
 /** Street, city and position, in a form whose values include `PlaceValues`. */
-export function PlaceFields({ besideCity }: { besideCity?: ReactNode }) {
-  const { setValues } = useFormikContext<PlaceValues>();
+export function PlaceFields({ besideCity, locationHint }: Props) {
+  const { values, setFieldValue } = useFormikContext<PlaceValues>();
   const openSettings = useOpenSettings();
-  const { locate, locating, status } = useCurrentLocation(({ lat, lng }) =>
-    setValues((values) => ({ ...values, lat: lat.toFixed(6), lng: lng.toFixed(6) })),
-  );
+  const place = (position: Position) => void setFieldValue('location', writePosition(position));
+  const { locate, locating, status } = useCurrentLocation(place);
   return (
     <>
       <Field name="line1" label="Street address" autoComplete="street-address" />
@@ -35,20 +33,25 @@ export function PlaceFields({ besideCity }: { besideCity?: ReactNode }) {
         onPress={locate}
       />
       {status === 'denied' && (
-        <Notice tone="warning" message="Location access is off. Allow it, or type the coordinates.">
+        <Notice tone="warning" message="Location access is off. Allow it, or paste a map link.">
           <Button variant="outline" label="Open settings" onPress={openSettings} />
         </Notice>
       )}
       {status === 'unavailable' && (
         <Notice
           tone="warning"
-          message="Couldn't find your location. Try again, or type the coordinates."
+          message="Couldn't find your location. Try again, or paste a map link."
         />
       )}
-      <View style={styles.pair}>
-        <Field name="lat" label="Latitude" keyboardType={SIGNED_KEYPAD} style={styles.half} />
-        <Field name="lng" label="Longitude" keyboardType={SIGNED_KEYPAD} style={styles.half} />
-      </View>
+      <PinPicker position={readPosition(values.location).position} onPick={place} />
+      <Field
+        name="location"
+        label="Location"
+        placeholder="Or paste a map link or coordinates"
+        hint={locationHint}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
     </>
   );
 }

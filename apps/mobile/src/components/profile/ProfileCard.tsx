@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import { useChangeAvatar } from '@/hooks/profile/use-profile';
+import type { useChangeAvatar } from '@/hooks/profile/use-profile';
 
 const initialsOf = (name: string) =>
   name
@@ -13,21 +13,26 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-export function ProfileCard({ user }: { user: User }) {
-  const avatar = useChangeAvatar();
+type Props = {
+  user: User;
+  avatarBusy: boolean;
+  onChangeAvatar: ReturnType<typeof useChangeAvatar>['mutate'];
+};
+
+export function ProfileCard({ user, avatarBusy, onChangeAvatar }: Props) {
   const [choosing, setChoosing] = useState(false);
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label="Change profile photo"
-        disabled={avatar.isPending}
+        disabled={avatarBusy}
         onPress={() => setChoosing(true)}
       >
-        {user.avatarKey && !avatar.isPending ? (
+        {user.avatarKey && !avatarBusy ? (
           <Picture personal thumbnail mediaKey={user.avatarKey} label="" style={styles.avatar} />
         ) : (
           <View aria-hidden style={[styles.avatar, styles.centre]}>
-            {avatar.isPending ? (
+            {avatarBusy ? (
               <ActivityIndicator color={colors.accent} />
             ) : (
               <Text variant="display" color="accentDeep">
@@ -55,7 +60,7 @@ export function ProfileCard({ user }: { user: User }) {
         visible={choosing}
         title="Profile photo"
         onClose={() => setChoosing(false)}
-        onPicked={([picture]) => avatar.mutate(picture)}
+        onPicked={([picture]) => onChangeAvatar(picture)}
       >
         {user.avatarKey !== null && (
           <MenuRow
@@ -64,7 +69,7 @@ export function ProfileCard({ user }: { user: User }) {
             label="Remove photo"
             onPress={() => {
               setChoosing(false);
-              avatar.mutate(null);
+              onChangeAvatar(null);
             }}
           />
         )}

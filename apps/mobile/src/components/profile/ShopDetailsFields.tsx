@@ -14,7 +14,7 @@ export function ShopDetailsFields() {
       <Text role="heading" variant="heading" color="heading">
         Pickup point
       </Text>
-      <PlaceFields />
+      <PlaceFields locationHint="Parcels are offered to the partners nearest to it." />
     </>
   );
 }

@@ -51,9 +51,9 @@ export function useGoogleSignIn() {
   };
 }
 
-export const useGoogleStepForm = ({ idToken, needs }: GoogleStep) =>
+export const useGoogleStepForm = ({ idToken, needs }: GoogleStep, chosenRole: Role) =>
   useForm({
-    initialValues: { role: 'customer' as Role, password: '' },
+    initialValues: { role: chosenRole, password: '' },
     schema: object(needs === 'password' ? { password: passwordRule } : {}),
     save: ({ role, password }) =>
       signIn(needs === 'role' ? { idToken, role } : { idToken, password }),

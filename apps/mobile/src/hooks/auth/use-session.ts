@@ -1,8 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useOnline } from '@/hooks/device/use-online';
 import { accountService } from '@/services/accountService';
-import { endSession, updateUser, useSessionStore } from '@/stores/session';
+import { settleEndedSessions, signOut } from '@/services/endedSessions';
+import { refreshStoredUser, useSessionStore } from '@/stores/session';
 
 const APPROVAL_POLL_MS = 10_000;
+const SETTLE_EVERY_MS = 60_000;
 
 export const ACCOUNT_KEY = ['account'];
 
@@ -16,7 +20,7 @@ export function useAccountRefresh() {
     queryKey: ACCOUNT_KEY,
     queryFn: async ({ signal }) => {
       const fresh = await accountService.me();
-      if (!signal.aborted) updateUser(fresh);
+      if (!signal.aborted) refreshStoredUser(fresh);
       return fresh;
     },
     enabled: user !== null,
@@ -24,10 +28,15 @@ export function useAccountRefresh() {
   });
 }
 
-function signOut() {
-  // The phone forgets the session at once, whether or not the server can be told.
-  accountService.signOut().catch(() => undefined);
-  void endSession();
+export function useEndedSessions() {
+  const online = useOnline();
+  const hasExpired = useSessionStore(({ token, user }) => !token && user !== null);
+  useEffect(() => {
+    if (!online) return;
+    void settleEndedSessions();
+    const timer = setInterval(settleEndedSessions, SETTLE_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [online, hasExpired]);
 }
 
-export const useSignOut = () => signOut;
+export const useSignOut = () => () => void signOut();

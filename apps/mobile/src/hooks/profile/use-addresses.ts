@@ -1,9 +1,14 @@
 import { type Address, addressInputSchema } from '@ar-clothing/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { object } from 'yup';
 import { placeService } from '@/services/placeService';
 import { keptOffline } from '@/services/queryClient';
-import { placeRules, toPlace, toPlaceValues } from '@/utils/placeForm';
+import { changedFields } from '@/utils/changedFields';
+import { hasCode } from '@/utils/errors';
+import { placeRules, toPlaceValues } from '@/utils/placeForm';
+import { readPosition } from '@/utils/readPosition';
 import { contractRule } from '@/utils/validation';
 import { useForm } from '@/hooks/ui/use-form';
 
@@ -12,30 +17,42 @@ const queryKey = ['addresses'];
 const schema = object({
   label: contractRule(addressInputSchema.shape.label, 'Name this address, like Home'),
   postcode: contractRule(addressInputSchema.shape.postcode),
-  ...placeRules,
+  ...placeRules(),
 });
 
 export const useAddresses = () =>
   useQuery({ queryKey, queryFn: placeService.addresses, ...keptOffline });
 
+const toValues = (address?: Address) => ({
+  label: address?.label ?? '',
+  postcode: address?.postcode ?? '',
+  isDefault: address?.isDefault ?? false,
+  ...toPlaceValues(address),
+});
+
+const toPosition = (location: string) =>
+  readPosition(location).position ?? { lat: null, lng: null };
+
 export function useAddressForm(address: Address | undefined, onSaved: (saved: Address) => void) {
   const client = useQueryClient();
+  const [saveKey] = useState(randomUUID);
+  const opened = toValues(address);
+
+  function send(values: typeof opened) {
+    if (address) {
+      const { location, ...changed } = changedFields(opened, values);
+      const moved = location === undefined ? {} : toPosition(location);
+      return placeService.changeAddress(address.id, { ...changed, ...moved });
+    }
+    const { location, ...written } = values;
+    return placeService.addAddress({ ...written, ...toPosition(location) }, saveKey);
+  }
+
   return useForm({
-    initialValues: {
-      label: address?.label ?? '',
-      postcode: address?.postcode ?? '',
-      isDefault: address?.isDefault ?? false,
-      ...toPlaceValues(address),
-    },
+    initialValues: opened,
     schema,
-    save: async (values) => {
-      const input = { ...values, ...toPlace(values), postcode: values.postcode.trim() || null };
-      const saved = await (address
-        ? placeService.changeAddress(address.id, input)
-        : placeService.addAddress(input));
-      await client.invalidateQueries({ queryKey });
-      return saved;
-    },
+    // Also after a failure, since a save whose answer was lost has changed the list.
+    save: (values) => send(values).finally(() => client.invalidateQueries({ queryKey })),
     onSaved,
   });
 }
@@ -43,7 +60,11 @@ export function useAddressForm(address: Address | undefined, onSaved: (saved: Ad
 export function useRemoveAddress() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: placeService.removeAddress,
+    // One that is not found is gone already, perhaps by a try whose answer was lost.
+    mutationFn: (id: string) =>
+      placeService.removeAddress(id).catch((error: unknown) => {
+        if (!hasCode(error, 'not_found')) throw error;
+      }),
     onSuccess: () => client.invalidateQueries({ queryKey }),
   });
 }

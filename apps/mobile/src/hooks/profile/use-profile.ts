@@ -1,10 +1,13 @@
 import { phoneSchema, type ProfilePatch, type Reauth, type User } from '@ar-clothing/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { object } from 'yup';
 import { accountService } from '@/services/accountService';
 import type { PickedPicture } from '@/services/device/imagePicker';
 import { uploadPicture } from '@/services/mediaService';
-import { endSession, updateUser } from '@/stores/session';
+import { endSession, refreshStoredUser } from '@/stores/session';
+import { changedFields } from '@/utils/changedFields';
+import { hasCode, isUnanswered } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { contractRule } from '@/utils/validation';
 import { nameRule, passwordRule } from '@/hooks/auth/use-auth-forms';
@@ -18,15 +21,17 @@ export function useSaveProfile() {
     const user = await accountService.update(patch);
     // A refresh that set out before the change would undo it on screen.
     await client.cancelQueries({ queryKey: ACCOUNT_KEY });
-    updateUser(user);
+    refreshStoredUser(user);
   };
 }
 
 export function useProfileForm(user: User | null, onSaved: () => void) {
+  const save = useSaveProfile();
+  const [opened] = useState({ name: user?.name ?? '', phone: user?.phone ?? '' });
   return useForm({
-    initialValues: { name: user?.name ?? '', phone: user?.phone ?? '' },
+    initialValues: opened,
     schema: object({ name: nameRule, phone: contractRule(phoneSchema) }),
-    save: useSaveProfile(),
+    save: (values) => save(changedFields(opened, values)),
     onSaved,
   });
 }
@@ -41,26 +46,36 @@ export function useChangeAvatar() {
   });
 }
 
-/** A switch moves at once, and moves back if the change cannot be saved. */
-export function useNotificationToggles(saved: User['notifications']) {
+type ToggleChange = Partial<User['notifications']>;
+const TOGGLES_KEY = ['notification-toggles'];
+
+/** A switch moves at once, and moves back if the change cannot be saved. It is sent alone. */
+export function useNotificationToggles() {
   const save = useSaveProfile();
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (notifications: User['notifications']) => save({ notifications }),
-    scope: { id: 'notification-toggles' },
+  const { mutate } = useMutation({
+    mutationKey: TOGGLES_KEY,
+    mutationFn: (notifications: ToggleChange) => save({ notifications }),
+    scope: { id: TOGGLES_KEY[0] },
     onError: toast.error,
   });
-  const toggles = isPending ? variables : saved;
-  return {
-    toggles,
-    change: (changed: Partial<User['notifications']>) => mutate({ ...toggles, ...changed }),
-  };
+  const waiting = useMutationState({
+    filters: { mutationKey: TOGGLES_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as ToggleChange,
+  });
+  const unsaved: ToggleChange = Object.assign({}, ...waiting);
+  return { unsaved, change: (changed: ToggleChange) => mutate(changed) };
 }
 
 export function useDeletionForm(user: User) {
   const requestIdToken = useGoogleIdToken();
 
   async function requestDeletion(proof: Reauth) {
-    await accountService.requestDeletion(proof);
+    try {
+      await accountService.requestDeletion(proof);
+    } catch (error) {
+      const mayBeDone = isUnanswered(error) || hasCode(error, 'account_closed');
+      if (!mayBeDone || !(await accountService.isDeleted(user.id).catch(() => false))) throw error;
+    }
     await endSession();
     toast.success('Deletion requested. You have been signed out.');
   }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { fakeApi, NO_CONNECTION, refusal } from '@/__tests__/support/fakeApi';
 import { choose, press, Providers, signInAs, type } from '@/__tests__/support/render';
@@ -64,14 +64,14 @@ test('a refused sign-in shows why and keeps what was typed', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('customer@example.com');
 });
 
-test('forgot password claims no link was sent until the server has answered', async () => {
+test('forgot password claims no link was sent until the server has answered, even with a limit', async () => {
   const api = fakeApi({ 'POST /auth/forgot': NO_CONNECTION });
   open(AuthNavigator);
   await type('E-mail', 'customer@example.com');
   await press('Forgot password?');
   await press('Send reset link');
-  await screen.findByText(/Can't reach the shop/);
-  api.routes['POST /auth/forgot'] = {};
+  await screen.findByText(/Can't reach the server/);
+  api.routes['POST /auth/forgot'] = refusal('rate_limited');
   await press('Send reset link');
   await screen.findByText('If the account exists, a link was sent');
   expect(api.sent('POST /auth/forgot')[1].body).toEqual({ email: 'customer@example.com' });
@@ -92,6 +92,35 @@ test('a new Google user picks a role', async () => {
   });
 });
 
+test('the role chosen on Sign up stays chosen after Google', async () => {
+  const api = fakeApi({
+    'POST /auth/google': ({ body }) => (body.role ? session() : refusal('role_required')),
+  });
+  open(AuthNavigator);
+  await press('Sign up');
+  await choose('Role', 'retailer');
+  await press('Continue with Google');
+  await screen.findByText('Choose your role');
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Create account' }).at(-1)),
+  );
+  await waitFor(() => expect(api.sent('POST /auth/google')[1]?.body.role).toBe('retailer'));
+});
+
+test('a sign-up whose answer was lost signs in at the next try', async () => {
+  const api = fakeApi({ 'POST /auth/signup': NO_CONNECTION, 'POST /auth/login': session() });
+  open(AuthNavigator);
+  await press('Sign up');
+  await type('Name', 'Test Customer');
+  await type('E-mail', 'customer@example.com');
+  await type('Password', 'long enough');
+  await press('Create account');
+  await screen.findByText(/Can't reach the server/);
+  api.routes['POST /auth/signup'] = refusal('email_taken');
+  await press('Create account');
+  await waitFor(() => expect(token()).toBe('new-token'));
+});
+
 test('backing out of Google calls nothing', async () => {
   const api = fakeApi();
   requestGoogleIdToken.mockResolvedValueOnce(null);
@@ -110,6 +139,9 @@ test('Pending shows a rejection, and a wrong password leaves the user signed in'
   signInAs(user);
   open(PendingNavigator);
   await screen.findByText('Application rejected');
+  await press('Check again');
+  await screen.findByText('Check again');
+  expect(screen.queryByText('No change yet')).toBeNull();
   await press('Delete my account and data');
   await type('Password', 'a wrong one');
   await press('Delete account');
@@ -128,4 +160,20 @@ test('a Google account confirms its deletion with a fresh token', async () => {
   await screen.findByText(/Deletion requested/);
   expect(token()).toBeNull();
   expect(api.sent('POST /auth/delete-request')[0].body).toEqual({ idToken: 'google-token' });
+});
+
+test('a deletion whose answer was lost is reported as done', async () => {
+  const user = sampleUser({ approval: 'pending' });
+  fakeApi({
+    'GET /me': user,
+    'POST /auth/delete-request': NO_CONNECTION,
+    [`GET /auth/deleted/${user.id}`]: { deleted: true },
+  });
+  signInAs(user);
+  open(PendingNavigator);
+  await press('Delete my account and data');
+  await type('Password', 'the right one');
+  await press('Delete account');
+  await screen.findByText(/Deletion requested/);
+  expect(useSessionStore.getState().user).toBeNull();
 });

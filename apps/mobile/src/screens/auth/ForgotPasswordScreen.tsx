@@ -13,7 +13,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
         <EmptyState
           icon="mail-outline"
           title={FORGOT_PASSWORD_MESSAGE}
-          message="Open it within an hour to choose a new password. It may be in your spam folder."
+          message="Open it within an hour to choose a new password. It may be in your spam folder. Only a few links are sent each hour."
           action={{ label: 'Back to sign in', onPress: () => navigation.goBack() }}
         />
       ) : (

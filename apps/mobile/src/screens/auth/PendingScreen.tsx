@@ -1,13 +1,16 @@
 import { useState } from 'react';
-import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
+import { ShopLinks } from '@/components/profile/ShopLinks';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
+import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useAccountRefresh, useSignOut, useUser } from '@/hooks/auth/use-session';
+import { DeleteAccountSheet } from '@/screens/profile/DeleteAccountSheet';
 import { toast } from '@/utils/toast';
 
 export function PendingScreen() {
   const user = useUser();
   const { refetch } = useAccountRefresh();
+  const config = useShopConfig();
   const signOut = useSignOut();
   const [checking, setChecking] = useState(false);
   const [deleting, setDeleting] = useState(false);
@@ -18,7 +21,7 @@ export function PendingScreen() {
     const { data, error } = await refetch();
     setChecking(false);
     if (error) toast.error(error);
-    else if (data?.approval !== 'approved') toast.info('No change yet');
+    else if (data?.approval === 'pending') toast.info('No change yet');
   }
 
   const account = `${ROLE_LABELS[user.role].toLowerCase()} account for ${user.email}`;
@@ -49,6 +52,7 @@ export function PendingScreen() {
           message={`We are reviewing the ${account}. The app opens here as soon as it is approved.`}
         />
       )}
+      <ShopLinks config={config} />
       {deleting && <DeleteAccountSheet user={user} onClose={() => setDeleting(false)} />}
     </Screen>
   );

@@ -1,12 +1,12 @@
 import { FormikProvider } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { EmailField, PasswordField } from '@/components/auth/AuthFields';
-import { GoogleSignIn } from '@/components/auth/GoogleSignIn';
 import { WelcomeArt } from '@/components/auth/WelcomeArt';
 import { Button, Notice, Screen, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useSignInForm } from '@/hooks/auth/use-auth-forms';
 import type { ScreenProps } from '@/navigation/routes';
+import { GoogleSignIn } from './GoogleSignIn';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const form = useSignInForm();

@@ -1,12 +1,15 @@
 import { ACCOUNT } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { EmailField, PasswordField, RoleField } from '@/components/auth/AuthFields';
-import { GoogleSignIn } from '@/components/auth/GoogleSignIn';
+import { ShopLinks } from '@/components/profile/ShopLinks';
 import { Button, DiscardGuard, Field, Notice, Screen } from '@/components/ui';
+import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useSignUpForm } from '@/hooks/auth/use-auth-forms';
+import { GoogleSignIn } from './GoogleSignIn';
 
 export function SignUpScreen() {
   const form = useSignUpForm();
+  const config = useShopConfig();
   return (
     <Screen title="Sign up">
       <FormikProvider value={form}>
@@ -17,7 +20,8 @@ export function SignUpScreen() {
       </FormikProvider>
       <Notice message={form.failure} />
       <Button label="Create account" busy={form.isSubmitting} onPress={form.submit} />
-      <GoogleSignIn />
+      <GoogleSignIn role={form.values.role} />
+      <ShopLinks config={config} />
       <DiscardGuard unsaved={form.dirty} />
     </Screen>
   );

@@ -10,6 +10,7 @@ export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressE
     <FormScreen title={address ? 'Edit address' : 'New address'} form={form}>
       <Field name="label" label="Label" placeholder="Home, Work…" autoCapitalize="words" />
       <PlaceFields
+        locationHint="Optional. It helps the delivery partner to find you."
         besideCity={
           <Field
             name="postcode"

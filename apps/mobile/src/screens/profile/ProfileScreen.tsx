@@ -1,21 +1,27 @@
 import { useState } from 'react';
-import { DeleteAccountSheet } from '@/components/profile/DeleteAccountSheet';
 import { NotificationToggles } from '@/components/profile/NotificationToggles';
 import { ProfileCard } from '@/components/profile/ProfileCard';
+import { ShopLinks } from '@/components/profile/ShopLinks';
 import { MenuRow, RowGroup, Screen } from '@/components/ui';
+import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useSignOut, useUser } from '@/hooks/auth/use-session';
+import { useChangeAvatar, useNotificationToggles } from '@/hooks/profile/use-profile';
 import { useAppNavigation } from '@/navigation/routes';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function ProfileScreen() {
   const navigation = useAppNavigation();
   const user = useUser();
   const signOut = useSignOut();
+  const config = useShopConfig();
+  const avatar = useChangeAvatar();
+  const toggles = useNotificationToggles();
   const [deleting, setDeleting] = useState(false);
   if (!user) return null;
 
   return (
     <Screen title="Profile">
-      <ProfileCard user={user} />
+      <ProfileCard user={user} avatarBusy={avatar.isPending} onChangeAvatar={avatar.mutate} />
       <RowGroup title="Account">
         <MenuRow
           icon="person-outline"
@@ -42,7 +48,11 @@ export function ProfileScreen() {
           />
         )}
       </RowGroup>
-      <NotificationToggles user={user} />
+      <NotificationToggles
+        role={user.role}
+        toggles={{ ...user.notifications, ...toggles.unsaved }}
+        onChange={toggles.change}
+      />
       <RowGroup>
         <MenuRow icon="log-out-outline" label="Sign out" onPress={signOut} />
         <MenuRow
@@ -52,6 +62,7 @@ export function ProfileScreen() {
           onPress={() => setDeleting(true)}
         />
       </RowGroup>
+      <ShopLinks config={config} />
       {deleting && <DeleteAccountSheet user={user} onClose={() => setDeleting(false)} />}
     </Screen>
   );

@@ -63,7 +63,7 @@ export const isUsableResetLink = async ({ db, clock }: Platform, token: string) 
   (await db.$count(resetLinks, usableLink(token, clock.now()))) > 0;
 
 /** False if the link has expired or was used. */
-export async function resetPassword(platform: Platform, token: string, password: string) {
+export async function redeemResetLink(platform: Platform, token: string, password: string) {
   const passwordHash = await hashPassword(password);
   const user = await platform.db.transaction(async (tx) => {
     const [link] = await tx

@@ -55,10 +55,10 @@ const saveShop = (db: Db, retailerId: string, input: ShopInput, onPickupSaved: O
     const { name, line1, city } = input;
     const position = positionOf(input);
     const pickup = line1 && city && position ? { line1, city, ...position } : undefined;
-    await lockUser(tx, retailerId);
+    const before = await lockUser(tx, retailerId);
     const [retailer] = await tx
       .update(users)
-      .set({ shopName: name, pickup })
+      .set({ shopName: name ?? before.shopName, pickup })
       .where(eq(users.id, retailerId))
       .returning();
     if (pickup) await onPickupSaved(tx, retailerId, pickup);

@@ -11,7 +11,7 @@ import type { Api } from '../../platform/http/api.ts';
 import { addPages } from '../../platform/http/forms.ts';
 import { Problem, sendPage } from '../../platform/http/page.tsx';
 import type { Platform } from '../../platform/platform.ts';
-import { isUsableResetLink, requestReset, RESET_PATH, resetPassword } from './password-reset.ts';
+import { isUsableResetLink, requestReset, RESET_PATH, redeemResetLink } from './password-reset.ts';
 
 const SCRIPT_PATH = `${RESET_PATH}.js`;
 
@@ -89,7 +89,7 @@ export async function addResetRoutes(api: Api, platform: Platform): Promise<void
         if (password === undefined) return sendForm(reply, token);
         const { error } = newPasswordSchema.safeParse(password);
         if (error) return sendForm(reply, token, error.issues[0].message);
-        if (!(await resetPassword(platform, token, password))) return sendExpired(reply);
+        if (!(await redeemResetLink(platform, token, password))) return sendExpired(reply);
         return sendNotice(reply, 200, 'Password changed', 'Sign in with it in the app.');
       },
     );

@@ -68,7 +68,7 @@ test('a failed upload keeps the form, blocks the save and can be retried', async
   const { api } = openEditor({ 'POST /media': NO_CONNECTION, [PATCH]: product }, product.id);
   await type('Name', 'Renamed tee');
   await addPhotos(1);
-  await screen.findByText(/Can't reach the shop/);
+  await screen.findByText(/Can't reach the server/);
   await press('Save changes');
   expect(api.sent(PATCH)).toEqual([]);
 
@@ -108,7 +108,7 @@ test('a save that got no answer is repeated under its key, and later edits build
   const { api } = openEditor({ [PATCH]: NO_CONNECTION }, product.id);
   await type('Stock 1', '12');
   await press('Save changes');
-  await screen.findByText(/Can't reach the shop/);
+  await screen.findByText(/Can't reach the server/);
   api.routes[PATCH] = product;
   await type('Stock 1', '15');
   await press('Save changes');

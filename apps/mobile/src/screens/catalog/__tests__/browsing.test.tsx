@@ -99,7 +99,7 @@ test('a heart that could not be saved empties again', async () => {
   await screen.findByText('Striped tee');
   api.routes['GET /wishlist'] = NO_CONNECTION;
   await press('Add to wishlist');
-  await screen.findByText(/Can't reach the shop/);
+  await screen.findByText(/Can't reach the server/);
   expect(await screen.findByRole('button', { name: 'Add to wishlist' })).toBeOnTheScreen();
 });
 

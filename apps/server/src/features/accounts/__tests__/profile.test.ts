@@ -88,6 +88,7 @@ describe('the profile', () => {
       ...SHOP,
       name: 'Renamed',
     });
+    expect((await ok(retailer.put('/shop', { ...SHOP, name: undefined }))).name).toBe('Renamed');
   });
 });
 

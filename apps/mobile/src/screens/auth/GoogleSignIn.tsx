@@ -1,12 +1,15 @@
+import type { Role } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { StyleSheet, View } from 'react-native';
+import { PasswordField, RoleField } from '@/components/auth/AuthFields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { type GoogleStep, useGoogleSignIn, useGoogleStepForm } from '@/hooks/auth/use-google';
-import { PasswordField, RoleField } from './AuthFields';
 
-function StepSheet({ step, onClose }: { step: GoogleStep; onClose: () => void }) {
-  const form = useGoogleStepForm(step);
+type StepProps = { step: GoogleStep; role: Role; onClose: () => void };
+
+function StepSheet({ step, role, onClose }: StepProps) {
+  const form = useGoogleStepForm(step, role);
   const isNew = step.needs === 'role';
   return (
     <Sheet visible title={isNew ? 'Choose your role' : 'Link your account'} onClose={onClose}>
@@ -28,7 +31,8 @@ function StepSheet({ step, onClose }: { step: GoogleStep; onClose: () => void })
   );
 }
 
-export function GoogleSignIn() {
+/** `role` is what a new user has already chosen, if anything. */
+export function GoogleSignIn({ role = 'customer' }: { role?: Role }) {
   const google = useGoogleSignIn();
   if (!google.offered) return null;
   return (
@@ -47,7 +51,7 @@ export function GoogleSignIn() {
         busy={google.busy}
         onPress={google.start}
       />
-      {google.step && <StepSheet step={google.step} onClose={google.cancel} />}
+      {google.step && <StepSheet step={google.step} role={role} onClose={google.cancel} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ const OPEN_ORDERS =
 
 const AT_ONCE: Record<Role, string> = {
   customer: `Your try-on photos are deleted at once. ${OPEN_ORDERS}`,
-  retailer: `Your products are hidden at once. ${OPEN_ORDERS}`,
+  retailer: `Your products are hidden at once, and erased with your details. ${OPEN_ORDERS}`,
   partner: 'Our team takes over any delivery that you hold.',
 };
 

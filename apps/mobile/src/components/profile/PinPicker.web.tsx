@@ -1,0 +1,2 @@
+// react-native-maps has no browser version.
+export const PinPicker = () => null;
