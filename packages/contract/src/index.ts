@@ -11,6 +11,7 @@ export * from './distance.ts';
 export * from './errors.ts';
 export * from './garments.ts';
 export * from './limits.ts';
+export * from './listing.ts';
 export * from './media.ts';
 export * from './money.ts';
 export * from './notifications.ts';

@@ -1,11 +1,12 @@
 import {
+  type EditableProduct,
   type GarmentInput,
   parsePrice,
   priceToText,
-  type Product,
   PRODUCT,
   type ProductInput,
   productInputSchema,
+  type ProductStatus,
   requiredText,
   toAsciiDigits,
 } from '@ar-clothing/contract';
@@ -14,10 +15,14 @@ import { contractRule, textRule } from './validation';
 
 export type SizeRow = {
   rowKey: number;
-  id?: string;
   size: string;
   stock: string;
-  stockSeen?: number;
+  /** The size as the editor opened with it. */
+  opened?: EditableProduct['variants'][number];
+  /** Takes the held units of a sold-out size off sale too. */
+  staysAtZero?: boolean;
+  /** Has the first size's stock until it is given its own. */
+  followsFirst?: boolean;
 };
 
 export type ProductValues = {
@@ -27,7 +32,7 @@ export type ProductValues = {
   price: string;
   colour: string;
   /** What the pressed button asks for. */
-  status: 'draft' | 'active';
+  status: ProductStatus;
   variants: SizeRow[];
   photoKeys: string[];
   tryOn: GarmentInput | null;
@@ -41,7 +46,24 @@ export const blankSizeRow = (rows: SizeRow[]): SizeRow => ({
 
 const isFilled = ({ size, stock }: Partial<SizeRow>) => Boolean(size?.trim() || stock?.trim());
 
-const sizeKey = (size = '') => size.trim().toLowerCase();
+export const sizeKey = (size = '') => size.trim().toLowerCase();
+
+const USUAL_SIZES = ['S', 'M', 'L', 'XL'];
+
+export const hasNoSizes = (rows: SizeRow[]) => !rows.some(isFilled);
+
+export const usualSizeRows = (): SizeRow[] =>
+  USUAL_SIZES.map((size, rowKey) => ({ rowKey, size, stock: '', followsFirst: rowKey > 0 }));
+
+export const withStock = (rows: SizeRow[], typedIn: number, stock: string): SizeRow[] =>
+  rows.map((row, index) => {
+    if (index === typedIn) return { ...row, stock, followsFirst: false };
+    return typedIn === 0 && row.followsFirst ? { ...row, stock } : row;
+  });
+
+/** A row whose label was typed over is a new size. */
+export const openedSize = ({ size, opened }: SizeRow) =>
+  sizeKey(size) === sizeKey(opened?.size) ? opened : undefined;
 
 /** NaN unless the text is a whole number, with or without grouped thousands. */
 function parseStock(typed: string) {
@@ -76,7 +98,7 @@ export const productFormSchema = lazy(({ status, variants, tryOn }: ProductValue
       return 'problem' in price ? price.problem : undefined;
     }),
     variants:
-      status === 'active' && !variants.some(isFilled)
+      status === 'active' && hasNoSizes(variants)
         ? array().test('some', 'Add at least one size to publish', () => false)
         : array(lazy((row) => (isFilled(row) ? sizeRowSchema(variants) : object()))),
     photoKeys: array().min(
@@ -86,13 +108,12 @@ export const productFormSchema = lazy(({ status, variants, tryOn }: ProductValue
   }),
 );
 
-export function toProductValues(product?: Product): ProductValues {
-  const rows = (product?.variants ?? []).map(({ id, size, stock }, rowKey) => ({
+export function toProductValues(product?: EditableProduct): ProductValues {
+  const rows = (product?.variants ?? []).map((opened, rowKey) => ({
     rowKey,
-    id,
-    size,
-    stock: String(stock),
-    stockSeen: stock,
+    size: opened.size,
+    stock: String(opened.stock),
+    opened,
   }));
   const garment = product?.tryOn;
   return {
@@ -101,7 +122,7 @@ export function toProductValues(product?: Product): ProductValues {
     description: product?.description ?? '',
     price: product ? priceToText(product.priceMinor) : '',
     colour: product?.colour ?? '',
-    status: product?.status === 'active' ? 'active' : 'draft',
+    status: product?.status ?? 'draft',
     variants: rows.length > 0 ? rows : [blankSizeRow([])],
     photoKeys: product?.photoKeys ?? [],
     tryOn: garment
@@ -110,9 +131,17 @@ export function toProductValues(product?: Product): ProductValues {
           kind: garment.kind,
           sleeve: garment.sleeve,
           length: garment.length,
+          corrections: garment.corrections,
+          confirmed: garment.confirmed,
         }
       : null,
   };
+}
+
+function toVariantInput(row: SizeRow) {
+  const [opened, stock] = [openedSize(row), parseStock(row.stock)];
+  const stockSeen = row.staysAtZero && stock === 0 ? undefined : opened?.stock;
+  return { id: opened?.id, size: row.size, stock, stockSeen };
 }
 
 /** For values that have passed `productFormSchema`. */
@@ -122,8 +151,6 @@ export function toProductInput({ price, variants, ...fields }: ProductValues): P
   return {
     ...fields,
     priceMinor: parsed.minor,
-    variants: variants
-      .filter(isFilled)
-      .map(({ id, size, stock, stockSeen }) => ({ id, size, stock: parseStock(stock), stockSeen })),
+    variants: variants.filter(isFilled).map(toVariantInput),
   };
 }

@@ -22,6 +22,8 @@ import { movePickup } from './deliveries/order-hooks.ts';
 import { garmentsFeature } from './garments/feature.ts';
 import type { TryOnService } from './garments/service.ts';
 import { openWorkshop } from './garments/workshop.ts';
+import { listingFeature } from './listing/feature.ts';
+import { tellRetailer } from './listing/notices.ts';
 import { liveFeature } from './live/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
@@ -65,12 +67,13 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     accountsPage(platform, trade),
     deletionsPage(platform),
   ];
-  const workshop = openWorkshop(platform, services.tryOn);
+  const workshop = openWorkshop(platform, services.tryOn, tellRetailer(platform));
 
   return [
     statusFeature(platform, services.googleStandInFor),
     liveFeature,
     catalogFeature(platform),
+    listingFeature(platform),
     cartFeature(platform),
     ordersFeature(desk, services.safePay),
     deliveriesFeature(platform),

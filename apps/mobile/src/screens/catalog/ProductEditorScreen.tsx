@@ -1,19 +1,32 @@
-import type { Category, Product } from '@ar-clothing/contract';
+import type { Category, EditableProduct } from '@ar-clothing/contract';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArchiveButton } from '@/components/catalog/editor/ArchiveButton';
+import { NoTryOnSheet } from '@/components/catalog/editor/NoTryOnSheet';
 import { PhotosField } from '@/components/catalog/editor/PhotosField';
 import { SizeRowsField } from '@/components/catalog/editor/SizeRowsField';
 import { TryOnImageField } from '@/components/catalog/editor/TryOnImageField';
-import { Button, Field, FormScreen, PickerField, Screen, Unloaded } from '@/components/ui';
+import { Button, Field, FormScreen, Notice, PickerField, Screen, Unloaded } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useCategories } from '@/hooks/catalog/use-catalog';
-import { useProductEditor, useProductToEdit } from '@/hooks/listing/use-own-products';
+import { useArchiveProduct, useProductToEdit } from '@/hooks/listing/use-own-products';
+import { useProductEditor } from '@/hooks/listing/use-product-editor';
 import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 import { toast } from '@/utils/toast';
 
-type EditorProps = { title: string; product?: Product; categories: Category[] };
+type EditorProps = { title: string; product?: EditableProduct; categories: Category[] };
+
+const SAVED_AS = { active: 'Published', draft: 'Draft saved', archived: 'Changes saved' };
+
+/** A product may stay in a category that is no longer offered. */
+function categoryOptions(categories: Category[], product?: EditableProduct) {
+  const options = categories.map(({ id, name }) => ({ value: id, label: name }));
+  const isOffered = !product || categories.some(({ id }) => id === product.categoryId);
+  return isOffered
+    ? options
+    : [{ value: product.categoryId, label: 'Its present category' }, ...options];
+}
 
 function Editor({ title, product, categories }: EditorProps) {
   const navigation = useAppNavigation();
@@ -21,12 +34,19 @@ function Editor({ title, product, categories }: EditorProps) {
   const currency = product?.currency ?? shopCurrency;
   const wasActive = product?.status === 'active';
 
-  const { form, queue, uploading, saveAs } = useProductEditor(product, (saved) => {
-    const status = saved.status === 'active' ? 'active' : 'draft';
-    toast.success(status === 'draft' ? 'Draft saved' : wasActive ? 'Changes saved' : 'Published');
+  const editor = useProductEditor(product, categories, ({ status }) => {
+    toast.success(wasActive && status !== 'draft' ? 'Changes saved' : SAVED_AS[status]);
     if (status === product?.status) navigation.goBack();
     else navigation.popTo('Tabs', { screen: 'Products', params: { status } });
   });
+  const { form, queue, tryOn, uploading, saveAs } = editor;
+  const archive = useArchiveProduct();
+
+  const [askingAboutTryOn, setAskingAboutTryOn] = useState(false);
+  const isTryOnOff = ['doubtful', 'unusable'].includes(tryOn.verdict.state);
+  const goesOnSaleWithout =
+    isTryOnOff &&
+    (!wasActive || form.values.tryOn?.imageKey !== product.tryOn?.imageKey || tryOn.canUndo);
 
   // Leaving waits for a render in which unsaved edits no longer hold the screen.
   const [archived, setArchived] = useState(false);
@@ -39,7 +59,8 @@ function Editor({ title, product, categories }: EditorProps) {
   const saveButton = (status: 'draft' | 'active') => ({
     busy: form.isSubmitting && form.values.status === status,
     disabled: uploading || (form.isSubmitting && form.values.status !== status),
-    onPress: () => saveAs(status),
+    onPress: () =>
+      status === 'active' && goesOnSaleWithout ? setAskingAboutTryOn(true) : saveAs(status),
     style: styles.half,
   });
 
@@ -51,7 +72,11 @@ function Editor({ title, product, categories }: EditorProps) {
       headerRight={
         product &&
         product.status !== 'archived' && (
-          <ArchiveButton productId={product.id} onArchived={() => setArchived(true)} />
+          <ArchiveButton
+            productId={product.id}
+            archive={archive}
+            onArchived={() => setArchived(true)}
+          />
         )
       }
       actions={
@@ -61,17 +86,23 @@ function Editor({ title, product, categories }: EditorProps) {
             label={wasActive ? 'Move to drafts' : 'Save draft'}
             {...saveButton('draft')}
           />
-          <Button label={wasActive ? 'Save changes' : 'Publish'} {...saveButton('active')} />
+          {!product?.takenDownReason && (
+            <Button label={wasActive ? 'Save changes' : 'Publish'} {...saveButton('active')} />
+          )}
         </View>
       }
     >
-      <PhotosField queue={queue} />
+      {product?.takenDownReason && <Notice message={`Taken down: ${product.takenDownReason}`} />}
+      <PhotosField
+        queue={queue}
+        onUseForTryOn={tryOn.imageKey || uploading ? undefined : tryOn.beginFromPhoto}
+      />
       <Field name="name" label="Name" />
       <PickerField
         name="categoryId"
         label="Category"
         placeholder="Choose a category"
-        options={categories.map(({ id, name }) => ({ value: id, label: name }))}
+        options={categoryOptions(categories, product)}
       />
       <View style={styles.pair}>
         <Field
@@ -84,7 +115,14 @@ function Editor({ title, product, categories }: EditorProps) {
       </View>
       <Field name="description" label="Description" placeholder="Fabric, fit and care" multiline />
       <SizeRowsField />
-      <TryOnImageField queue={queue} />
+      <TryOnImageField queue={queue} image={tryOn} />
+      <NoTryOnSheet
+        visible={askingAboutTryOn}
+        reason={tryOn.verdict.message}
+        onCheck={tryOn.check}
+        onPublish={() => saveAs('active')}
+        onClose={() => setAskingAboutTryOn(false)}
+      />
     </FormScreen>
   );
 }

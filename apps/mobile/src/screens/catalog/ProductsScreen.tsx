@@ -1,4 +1,4 @@
-import type { Product } from '@ar-clothing/contract';
+import type { Garment, Product } from '@ar-clothing/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { ProductCard } from '@/components/catalog/ProductCard';
@@ -25,9 +25,16 @@ const EMPTY = {
   },
 };
 
+const TRY_ON_NOTES: Partial<Record<Garment['status'], string>> = {
+  unusable: 'Try-on is off: open to see why',
+  doubtful: 'Try-on waits: check the cut-out',
+};
+
 function noteFor(product: Product) {
   const stock = product.variants.length > 0 ? stockLabel(unitsInStock(product)) : 'No sizes yet';
-  return product.tryOn?.status === 'unusable' ? `${stock}\nRetake the try-on image` : stock;
+  if (product.takenDownReason) return `${stock}\nTaken down`;
+  const tryOn = product.tryOn && TRY_ON_NOTES[product.tryOn.status];
+  return tryOn ? `${stock}\n${tryOn}` : stock;
 }
 
 export function ProductsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Products'>) {

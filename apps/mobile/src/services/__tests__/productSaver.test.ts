@@ -21,7 +21,8 @@ test('whatever is lost on the way, stock ends as last typed, less what was sold'
             shop.stock--;
             shop.sold++;
             if (outcome === 'limited') return refusal('rate_limited');
-            if (outcome !== 'request lost' && headers['Idempotency-Key'] !== shop.lastKey) {
+            const isNew = headers['Idempotency-Key'] !== shop.lastKey;
+            if (outcome !== 'request lost' && isNew && body.variants) {
               shop.lastKey = headers['Idempotency-Key'];
               shop.stock += body.variants[0].stock - body.variants[0].stockSeen;
             }
@@ -29,7 +30,7 @@ test('whatever is lost on the way, stock ends as last typed, less what was sold'
           },
         });
 
-        const save = createProductSaver('p');
+        const save = createProductSaver({ id: 'p', input: { variants: [] } });
         let typed;
         let saved = false;
         for (let press = 0; !saved; press++) {

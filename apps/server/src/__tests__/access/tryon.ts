@@ -1,4 +1,4 @@
-import { upload } from '../support/catalog.ts';
+import { publish, upload } from '../support/catalog.ts';
 import { ok } from '../support/client.ts';
 import { publishWearable, sendPhoto, setTryOnMode } from '../support/tryon.ts';
 
@@ -19,6 +19,11 @@ async function garment(shop) {
   return { owner, path: `/garments/${id}` };
 }
 
+async function ownProduct(shop) {
+  const owner = await shop.as('retailer');
+  return { owner, path: `/shop/products/${(await publish(owner)).id}` };
+}
+
 export const tryOnRules = {
   'POST /tryon': { who: ['customer'] },
   'GET /tryon': { who: ['customer'] },
@@ -28,5 +33,7 @@ export const tryOnRules = {
   'DELETE /tryon/:id': { who: ['customer'], owned: job },
   'POST /garments': { who: ['retailer'] },
   'GET /garments/:id': { who: ['retailer'], owned: garment },
+  'POST /garment-images': { who: ['retailer'] },
+  'GET /shop/products/:id': { who: ['retailer'], owned: ownProduct },
   'POST /sandbox/tryon': { who: 'loopback' },
 };

@@ -31,7 +31,7 @@ async function applyPatch(
   platform: Platform,
   tx: Db,
   before: ProductRow,
-  { variants, sizesSeen: _, tryOn, ...fields }: ProductPatch,
+  { variants, sizesSeen, tryOn, ...fields }: ProductPatch,
 ): Promise<Product> {
   const now = platform.clock.now();
   const { id, retailerId } = before;
@@ -41,14 +41,16 @@ async function applyPatch(
 
   const photos = { keys: fields.photoKeys ?? [], ownerId: retailerId, field: 'photoKeys' };
   await claimMedia(tx, now, { ...photos, purpose: 'product' });
-  const garment = tryOn && (await attachGarment(platform, tx, retailerId, tryOn, defaultCut));
-  if (variants) await saveVariants(tx, id, variants);
+  const hasNewCategory = wanted.categoryId !== before.categoryId;
+  const listing = { ...before, categoryCut: defaultCut, hasNewCategory };
+  const garmentId = tryOn && (await attachGarment(platform, tx, tryOn, listing));
+  if (variants) await saveVariants(tx, id, variants, sizesSeen);
 
   await tx
     .update(products)
     .set({
       ...fields,
-      garmentId: garment && garment.id,
+      garmentId,
       searchTerms: searchTermsOf(wanted),
     })
     .where(eq(products.id, id));

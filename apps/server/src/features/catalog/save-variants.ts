@@ -1,48 +1,74 @@
-import type { VariantInput } from '@ar-clothing/contract';
+import { PRODUCT, type VariantInput } from '@ar-clothing/contract';
 import { asc, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { invalidField } from '../../platform/errors.ts';
+import { withdrawHolds } from './holds/holds.ts';
 import { variants } from './tables.ts';
 
-/** Applies the retailer's change to today's stock, so that sales made meanwhile stay sold. */
-const stockAfterEdit = (current: number, { stock, stockSeen }: VariantInput): number =>
-  stockSeen === undefined ? stock : Math.max(0, current + stock - stockSeen);
+const isSameSize = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
 
-/** Makes the product's sizes those given. One left out is archived, as orders point at it. */
-export async function saveVariants(tx: Db, productId: string, rows: VariantInput[]) {
+/**
+ * Applies the retailer's change to today's stock, so that sales made meanwhile stay sold. A size
+ * that is set to 0, or lowered by more than is left, is taken off sale with its held units too.
+ */
+function stockAfterEdit(current: number, { stock, stockSeen }: VariantInput) {
+  const left = stockSeen === undefined ? stock : current + stock - stockSeen;
+  const isWithdrawn = left < 0 || (stock === 0 && stockSeen !== 0);
+  return { stock: isWithdrawn ? 0 : left, isWithdrawn };
+}
+
+/**
+ * Makes the product's sizes those given. A size is its label: carts and orders point at it, so one
+ * that is left out or typed over is archived, and comes back as itself. With `sizesSeen`, those
+ * that another device has added or removed since stay so.
+ */
+export async function saveVariants(
+  tx: Db,
+  productId: string,
+  rows: VariantInput[],
+  sizesSeen?: string[],
+) {
   const stored = await tx
     .select()
     .from(variants)
     .where(eq(variants.productId, productId))
     .orderBy(asc(variants.id))
     .for('no key update');
-  const unused = new Map(stored.map((variant) => [variant.id, variant]));
-  const namedIds = new Set(rows.map(({ id }) => id));
+  const wasSeen = (size: string) => sizesSeen?.some((seen) => isSameSize(seen, size));
+  const unlisted = stored.filter(
+    ({ size, archived }) => !archived && !rows.some((row) => isSameSize(row.size, size)),
+  );
+  const removed = unlisted.filter(({ size }) => wasSeen(size) ?? true).map(({ id }) => id);
+  if (rows.length + unlisted.length - removed.length > PRODUCT.maxSizes) {
+    throw invalidField(
+      'variants',
+      `With those added elsewhere, that is over ${PRODUCT.maxSizes} sizes`,
+    );
+  }
 
+  const withdrawn = [...removed];
   for (const [sort, row] of rows.entries()) {
     const { size } = row;
-    // A size sent again without its id is still the same size, in carts and orders too.
-    const current = row.id
-      ? unused.get(row.id)
-      : [...unused.values()].find(
-          (old) => !namedIds.has(old.id) && old.size.toLowerCase() === size.toLowerCase(),
-        );
-    if (current) {
-      unused.delete(current.id);
+    if (row.id && !stored.some(({ id }) => id === row.id)) {
+      throw invalidField(`variants.${sort}.id`, `Size ${size} is not one of this product's`);
+    }
+    const namesakes = stored.filter((old) => isSameSize(old.size, size));
+    const current = namesakes.find(({ archived }) => !archived) ?? namesakes.at(0);
+    if (!current) {
+      await tx.insert(variants).values({ productId, size, sort, stock: row.stock });
+    } else if (!(current.archived && wasSeen(size) && row.stock === row.stockSeen)) {
+      const isTypedOver = row.id && row.id !== current.id;
+      const edit = isTypedOver ? { size, stock: row.stock } : row;
+      const { stock, isWithdrawn } = stockAfterEdit(current.stock, edit);
+      if (isWithdrawn) withdrawn.push(current.id);
       await tx
         .update(variants)
-        .set({ size, sort, stock: stockAfterEdit(current.stock, row), archived: false })
+        .set({ size, sort, stock, archived: false })
         .where(eq(variants.id, current.id));
-    } else if (row.id) {
-      throw invalidField(`variants.${sort}.id`, `Size ${size} is not one of this product's`);
-    } else {
-      await tx.insert(variants).values({ productId, size, sort, stock: row.stock });
     }
   }
-  if (unused.size > 0) {
-    await tx
-      .update(variants)
-      .set({ archived: true })
-      .where(inArray(variants.id, [...unused.keys()]));
+  if (removed.length > 0) {
+    await tx.update(variants).set({ archived: true }).where(inArray(variants.id, removed));
   }
+  await withdrawHolds(tx, withdrawn);
 }

@@ -1,8 +1,8 @@
-import type { GarmentCut } from '@ar-clothing/contract';
 import {
   TryOnFailure,
   type Engine,
   type GarmentReading,
+  type GarmentRequest,
   type Rendering,
   type RenderRequest,
 } from '@ar-clothing/tryon';
@@ -25,7 +25,7 @@ type EngineCall<Output> = (signal: AbortSignal) => Promise<Output>;
 export interface EngineHost {
   /** Aborted once the process is stopping. */
   stopping: AbortSignal;
-  readGarment(image: Uint8Array, cut: GarmentCut): Promise<GarmentReading>;
+  readGarment(image: Uint8Array, request: GarmentRequest): Promise<GarmentReading>;
   /** Renders on a picture of nobody real. */
   renderPreview(request: RenderRequest): Promise<Uint8Array>;
   /** Renders on a shopper's photo, whose media key is the `photoId`. */
@@ -77,8 +77,8 @@ export function hostEngine({ db, clock }: Platform, service: TryOnService): Engi
 
   return {
     stopping: stop.signal,
-    readGarment: (image, cut) =>
-      guarded('read', (signal) => engine().readGarment(image, cut, signal)),
+    readGarment: (image, request) =>
+      guarded('read', (signal) => engine().readGarment(image, request, signal)),
     renderPreview: (request) =>
       guarded('render', async (signal) => (await engine().render(request, signal)).picture),
 

@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { endOverdueChecks, queueAllChecks } from './check.ts';
+import { dropOldDrafts } from './drafts.ts';
 import { warmUp } from './preview.ts';
 import { addGarmentRoutes } from './routes.ts';
 import { checkGarmentWorker } from './worker.ts';
@@ -15,7 +16,11 @@ export function garmentsFeature(
   return {
     routes: (api) => addGarmentRoutes(api, platform),
     workers: [checkGarmentWorker(platform, workshop, shoppersAreWaiting)],
-    sweeps: [() => endOverdueChecks(platform), host.forgetDeletedPhotos],
+    sweeps: [
+      () => endOverdueChecks(platform),
+      () => dropOldDrafts(platform),
+      host.forgetDeletedPhotos,
+    ],
     async start() {
       await queueAllChecks(platform);
       await warmUp(platform, host);

@@ -10,7 +10,7 @@ let figure: DrawnFigure | undefined;
 export async function renderOnFigure({ files }: Platform, host: EngineHost, readingKey: string) {
   figure ??= await drawFigure();
   const garment = await files.read(readingKey);
-  return host.renderPreview({ photoId: 'figure', photo: figure.image, garment });
+  return host.renderPreview({ photoId: 'figure', photo: figure.image, garment, bare: true });
 }
 
 /**

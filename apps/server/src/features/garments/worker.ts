@@ -4,19 +4,27 @@ import { eq } from 'drizzle-orm';
 import type { Platform } from '../../platform/platform.ts';
 import { worker, type Worker } from '../../platform/queue.ts';
 import { storeBriefly } from '../media/store.ts';
-import type { Workshop } from './workshop.ts';
 import { CHECK_GARMENT, endChecks } from './check.ts';
-import { saveOutcome } from './outcome.ts';
+import { findGarment, saveOutcome, type Outcome } from './outcome.ts';
 import { renderOnFigure } from './preview.ts';
 import { garments } from './tables.ts';
+import type { Workshop } from './workshop.ts';
 
 const LOOK_EVERY_MS = 250;
 /** So that a shop that is never idle still gets its garments checked. */
 const MAX_YIELD_MS = 20_000;
 
+/** The engine's own words for a failed render are meant for a shopper, about their photo. */
+const FITS_NOBODY = {
+  status: 'unusable',
+  remedy: 'cutout',
+  problem:
+    'This cut-out could not be fitted on the figure. Check that the whole garment is kept, and that each point is in its place.',
+} as const;
+
 export function checkGarmentWorker(
   platform: Platform,
-  { host, readGarment, standIn }: Workshop,
+  { host, readAnyGarment, onWithdrawn, standIn }: Workshop,
   shoppersAreWaiting: () => Promise<boolean>,
 ): Worker {
   const { db, queue } = platform;
@@ -28,23 +36,27 @@ export function checkGarmentWorker(
     }
   }
 
-  async function drawPreview(readingKey: string, ownerId: string) {
-    await yieldToShoppers();
+  async function drawPreview(readingKey: string, ownerId: string): Promise<Outcome> {
     try {
       const bytes = await renderOnFigure(platform, host, readingKey);
       const preview = { bytes, extension: 'jpg' } as const;
       return { previewKey: await storeBriefly(platform, preview, ownerId, 'garment_preview') };
     } catch (error) {
-      if (!(error instanceof TryOnFailure && error.code === 'garment_unusable')) throw error;
-      return { problem: error.message };
+      if (error instanceof TryOnFailure) return FITS_NOBODY;
+      throw error;
     }
   }
 
   async function check(garmentId: string) {
-    await yieldToShoppers();
-    const garment = await readGarment(garmentId);
-    if (!garment?.readingKey || garment.previewKey || garment.problem) return;
-    await saveOutcome(platform, garment, await drawPreview(garment.readingKey, garment.ownerId));
+    const asked = await findGarment(platform, garmentId);
+    // A retailer is watching a correction, which is quick, so it takes turns with shoppers.
+    const isWatched = asked?.draftUntil && Object.keys(asked.corrections).length > 0;
+    if (!isWatched) await yieldToShoppers();
+    const garment = await readAnyGarment(garmentId);
+    if (!garment?.readingKey || garment.previewKey || garment.status === 'unusable') return;
+    if (!isWatched) await yieldToShoppers();
+    const outcome = await drawPreview(garment.readingKey, garment.ownerId);
+    await saveOutcome(platform, onWithdrawn, garment, outcome);
   }
 
   return worker(CHECK_GARMENT, async ({ garmentId }) => {

@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { ConfirmSheet, IconButton } from '@/components/ui';
-import { useArchiveProduct } from '@/hooks/listing/use-own-products';
+import type { Archiving } from '@/hooks/listing/use-own-products';
 import { messageOf } from '@/utils/errors';
 
-type Props = { productId: string; onArchived: () => void };
+type Props = { productId: string; archive: Archiving; onArchived: () => void };
 
-export function ArchiveButton({ productId, onArchived }: Props) {
+export function ArchiveButton({ productId, archive, onArchived }: Props) {
   const [asking, setAsking] = useState(false);
-  const archive = useArchiveProduct();
   return (
     <>
       <IconButton icon="archive-outline" label="Archive product" onPress={() => setAsking(true)} />
       <ConfirmSheet
-        visible={asking}
+        visible={asking && !archive.isSuccess}
         title="Archive this product?"
         message="It leaves the shop, and orders already placed are not affected. You can publish it again from Archived."
         confirmLabel="Archive"
         busy={archive.isPending}
         error={archive.error ? messageOf(archive.error) : undefined}
-        onConfirm={() => archive.mutate(productId, { onSuccess: () => setAsking(false) })}
+        onConfirm={() => archive.mutate(productId)}
         onClose={() => !archive.isPending && setAsking(false)}
         onClosed={() => archive.isSuccess && onArchived()}
       />

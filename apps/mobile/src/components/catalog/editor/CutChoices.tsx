@@ -4,41 +4,31 @@ import {
   hangsFromShoulders,
   LENGTHS_BY_KIND,
   SLEEVES,
-  USUAL_CUT,
 } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Labelled } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { CUT_LABELS } from '@/utils/listing/cut';
+import type { Verdict } from '@/utils/listing/verdict';
 
 type Choice = GarmentCut[keyof GarmentCut];
 
-const LABELS: Record<Choice, string> = {
-  top: 'Top',
-  dress: 'Dress',
-  trousers: 'Trousers',
-  skirt: 'Skirt',
-  none: 'None',
-  short: 'Short',
-  three_quarter: '¾',
-  long: 'Long',
-  waist: 'Waist',
-  hip: 'Hip',
-  thigh: 'Thigh',
-  knee: 'Knee',
-  calf: 'Calf',
-  ankle: 'Ankle',
+type RowProps<T> = {
+  label: string;
+  error?: string;
+  choices: readonly T[];
+  value: T;
+  onChange: (value: T) => void;
 };
 
-type RowProps<T> = { label: string; choices: readonly T[]; value: T; onChange: (value: T) => void };
-
-function ChoiceRow<T extends Choice>({ label, choices, value, onChange }: RowProps<T>) {
+function ChoiceRow<T extends Choice>({ label, error, choices, value, onChange }: RowProps<T>) {
   return (
-    <Labelled label={label} style={styles.group}>
+    <Labelled label={label} error={error} style={styles.group}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {choices.map((choice) => (
           <Chip
             key={choice}
-            label={LABELS[choice]}
+            label={CUT_LABELS[choice]}
             selected={choice === value}
             onPress={() => choice !== value && onChange(choice)}
           />
@@ -48,34 +38,35 @@ function ChoiceRow<T extends Choice>({ label, choices, value, onChange }: RowPro
   );
 }
 
-export function CutChoices({
-  cut,
-  onChange,
-}: {
-  cut: GarmentCut;
-  onChange: (cut: GarmentCut) => void;
-}) {
+type Props = { cut: GarmentCut; verdict: Verdict; onChange: (choice: Partial<GarmentCut>) => void };
+
+export function CutChoices({ cut, verdict, onChange }: Props) {
+  const errorOf = (choice: keyof GarmentCut) =>
+    verdict.remedy === choice ? 'Check this choice' : undefined;
   return (
     <>
       <ChoiceRow
         label="Kind of garment"
         choices={GARMENT_KINDS}
         value={cut.kind}
-        onChange={(kind) => onChange(USUAL_CUT[kind])}
+        error={errorOf('kind')}
+        onChange={(kind) => onChange({ kind })}
       />
       {hangsFromShoulders(cut.kind) && (
         <ChoiceRow
           label="Sleeves"
           choices={SLEEVES}
           value={cut.sleeve}
-          onChange={(sleeve) => onChange({ ...cut, sleeve })}
+          error={errorOf('sleeve')}
+          onChange={(sleeve) => onChange({ sleeve })}
         />
       )}
       <ChoiceRow
-        label="Hem reaches"
+        label="Length"
         choices={LENGTHS_BY_KIND[cut.kind]}
         value={cut.length}
-        onChange={(length) => onChange({ ...cut, length })}
+        error={errorOf('length')}
+        onChange={(length) => onChange({ length })}
       />
     </>
   );

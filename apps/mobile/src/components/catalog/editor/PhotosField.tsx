@@ -2,13 +2,19 @@ import { PRODUCT } from '@ar-clothing/contract';
 import { useField } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Labelled, PictureSourceSheet, useFieldError } from '@/components/ui';
+import { Labelled, PictureSourceSheet, Text, Touchable, useFieldError } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { UploadQueue } from '@/hooks/listing/use-upload-queue';
 import { toast } from '@/utils/toast';
-import { AddTile, PictureTile, UploadTile } from './PictureTiles';
+import { AddTile, PictureTile, TILE_WIDTH, UploadTile } from './PictureTiles';
 
-export function PhotosField({ queue }: { queue: UploadQueue }) {
+type Props = {
+  queue: UploadQueue;
+  /** Offered on each photo while the product has no try-on image. */
+  onUseForTryOn?: (photoKey: string) => void;
+};
+
+export function PhotosField({ queue, onUseForTryOn }: Props) {
   const [{ value: keys }, , { setValue }] = useField<string[]>('photoKeys');
   const error = useFieldError('photoKeys');
   const [choosing, setChoosing] = useState(false);
@@ -22,12 +28,24 @@ export function PhotosField({ queue }: { queue: UploadQueue }) {
     >
       <View style={styles.tiles}>
         {keys.map((key, index) => (
-          <PictureTile
-            key={key}
-            name={`photo ${index + 1}`}
-            mediaKey={key}
-            onRemove={() => void setValue(keys.filter((other) => other !== key))}
-          />
+          <View key={key} style={styles.photo}>
+            <PictureTile
+              name={`photo ${index + 1}`}
+              mediaKey={key}
+              onRemove={() => void setValue(keys.filter((other) => other !== key))}
+            />
+            {onUseForTryOn && (
+              <Touchable
+                aria-label={`Use this photo for try-on: photo ${index + 1}`}
+                onPress={() => onUseForTryOn(key)}
+                style={styles.use}
+              >
+                <Text variant="badge" color="accent" centered>
+                  Use this photo for try-on
+                </Text>
+              </Touchable>
+            )}
+          </View>
         ))}
         {uploads.map((upload) => (
           <UploadTile key={upload.id} upload={upload} />
@@ -50,4 +68,6 @@ export function PhotosField({ queue }: { queue: UploadQueue }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  photo: { width: TILE_WIDTH },
+  use: { justifyContent: 'center', paddingHorizontal: space.xs },
 });

@@ -3,6 +3,8 @@ import { Button, Icon, IconButton, Picture, Text, Touchable } from '@/components
 import { colors, PHOTO_ASPECT, radius, space } from '@/constants/theme';
 import type { Upload } from '@/hooks/listing/use-upload-queue';
 
+export const TILE_WIDTH = 108;
+
 type TileProps = { name: string; mediaKey?: string; uri?: string; onRemove: () => void };
 
 export function PictureTile({ name, onRemove, ...source }: TileProps) {
@@ -22,7 +24,7 @@ export function PictureTile({ name, onRemove, ...source }: TileProps) {
 
 export function UploadTile({ upload }: { upload: Upload }) {
   return (
-    <View>
+    <View style={styles.tile}>
       <PictureTile name="upload" uri={upload.picture.uri} onRemove={upload.remove} />
       <View style={styles.status}>
         {upload.problem ? (
@@ -50,7 +52,7 @@ export function AddTile({ label, onPress }: { label: string; onPress: () => void
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 108, height: 108 / PHOTO_ASPECT },
+  tile: { width: TILE_WIDTH, height: TILE_WIDTH / PHOTO_ASPECT },
   picture: {
     flex: 1,
     borderRadius: radius.photo,

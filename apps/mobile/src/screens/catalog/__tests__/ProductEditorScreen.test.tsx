@@ -17,7 +17,7 @@ const PATCH = 'PATCH /products/product-1';
 function openEditor(routes, productId) {
   const api = fakeApi({
     'GET /categories': page([sampleCategory]),
-    'GET /products/product-1': product,
+    'GET /shop/products/product-1': product,
     ...routes,
   });
   const user = sampleUser({ role: 'retailer' });
@@ -147,4 +147,66 @@ test('a denied camera is explained', async () => {
   await press('Add photos');
   await press('Take a photo');
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('a save carries only what was changed here, so another device’s edits stand', async () => {
+  const { api } = openEditor({ [PATCH]: product }, product.id);
+  await type('Name', 'Renamed tee');
+  await press('Save changes');
+  await screen.findByText('Changes saved');
+  expect(api.sent(PATCH)[0].body).toEqual({ name: 'Renamed tee' });
+});
+
+test('a change that is taken back after a lost answer is taken back in the shop too', async () => {
+  const { api } = openEditor({ [PATCH]: NO_CONNECTION }, product.id);
+  await type('Name', 'Renamed tee');
+  await press('Save changes');
+  await screen.findByText(/Can't reach the server/);
+  api.routes[PATCH] = product;
+  await type('Name', product.name);
+  await press('Save changes');
+  await screen.findByText('Changes saved');
+  expect(api.sent(PATCH).at(-1).body).toEqual({ name: product.name });
+});
+
+test('a size that is typed over is sent as a new one', async () => {
+  const { api } = openEditor({ [PATCH]: product }, product.id);
+  await type('Size 1', 'XL');
+  await press('Save changes');
+  await screen.findByText('Changes saved');
+  expect(api.sent(PATCH)[0].body).toEqual({
+    variants: [{ size: 'XL', stock: 2 }],
+    sizesSeen: ['M'],
+  });
+});
+
+test('held units are shown, and can be kept off sale', async () => {
+  const variants = [{ ...product.variants[0], stock: 0, held: 2 }];
+  const { api } = openEditor(
+    { 'GET /shop/products/product-1': { ...product, variants }, [PATCH]: product },
+    product.id,
+  );
+  await screen.findByText(/^2 more held .* go back on sale/);
+  await press('Keep at 0');
+  expect(screen.getByText(/the stock stays at 0/)).toBeOnTheScreen();
+  await press('Save changes');
+  await screen.findByText('Changes saved');
+  expect(api.sent(PATCH)[0].body.variants).toEqual([{ id: 'variant-1', size: 'M', stock: 0 }]);
+});
+
+test('one tap adds S to XL, which share the first stock until given their own', async () => {
+  const { api } = openEditor({ 'POST /products': { ...product, status: 'draft' } });
+  await fillBasics();
+  await press('Add S to XL');
+  await type('Stock 4', '1');
+  await type('Stock 1', '6');
+  await press('Save draft');
+  await screen.findByText('Draft saved');
+  const { variants } = api.sent('POST /products')[0].body;
+  expect(variants.map(({ size, stock }) => `${size} ${stock}`)).toEqual([
+    'S 6',
+    'M 6',
+    'L 6',
+    'XL 1',
+  ]);
 });

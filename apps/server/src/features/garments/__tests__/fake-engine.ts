@@ -1,3 +1,5 @@
+import { USUAL_CUT } from '@ar-clothing/contract';
+import sharp from 'sharp';
 import { afterEach } from 'vitest';
 import { plainPicture } from '../../../__tests__/support/catalog.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
@@ -11,12 +13,25 @@ export const COLLAR = {
   shoulderRight: { x: 55, y: 10 },
 };
 
-const USUAL = {
-  onRead: async () => ({
+const KEEPS_ALL = await sharp({ create: { width: 6, height: 8, channels: 4, background: '#fff' } })
+  .png()
+  .toBuffer();
+
+/** A confident reading, which suggests the usual cut unless given another. */
+export async function reading({ cut: chosen }, suggestion) {
+  const suggested = suggestion ?? USUAL_CUT[chosen.kind ?? 'top'];
+  const cut = { ...suggested, ...chosen };
+  return {
     stored: Buffer.from('reading'),
     cutout: await plainPicture(),
     collar: COLLAR,
-  }),
+    tracing: { cut, suggested, width: 6, height: 8, mask: KEEPS_ALL, points: {} },
+    doubt: null,
+  };
+}
+
+const USUAL = {
+  onRead: (input) => reading(input),
   onPreview: () => plainPicture(),
   // The result is the photo as the engine was given it.
   onRender: async ({ photo }) => photo,
@@ -42,9 +57,9 @@ export function fakeEngine() {
   const untilClosed = (signal) => AbortSignal.any([signal, closing.signal]);
   const engine = {
     reset: () => Object.assign(engine, USUAL, { calls: [], forgotten: [] }),
-    readGarment(image, cut, signal) {
+    readGarment(image, { corrections, ...cut }, signal) {
       engine.calls.push('read');
-      return engine.onRead({ image, cut }, untilClosed(signal));
+      return engine.onRead({ image, cut, corrections }, untilClosed(signal));
     },
     async render(request, signal) {
       const isPreview = request.photoId === 'figure';

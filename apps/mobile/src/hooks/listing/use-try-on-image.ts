@@ -1,0 +1,76 @@
+import type {
+  GarmentCorrections,
+  GarmentCut,
+  GarmentInput,
+  GarmentKind,
+} from '@ar-clothing/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { listingService } from '@/services/listingService';
+import { messageOf } from '@/utils/errors';
+import { cutOnShow, withChoice } from '@/utils/listing/cut';
+import { verdictOn } from '@/utils/listing/verdict';
+import { toast } from '@/utils/toast';
+import { useGarmentReview } from './use-garment-review';
+
+const toQuery = ({ confirmed: _, ...query }: GarmentInput) => query;
+
+/** The editor's try-on image: its choices and corrections, their undoing, and what the engine says. */
+export function useTryOnImage(
+  value: GarmentInput | null,
+  setValue: (value: GarmentInput | null) => void,
+  categoryKind: GarmentKind | undefined,
+) {
+  const [isChecking, setChecking] = useState(false);
+  const [earlier, setEarlier] = useState<GarmentInput[]>([]);
+  const kind = value?.kind ?? categoryKind;
+  const review = useGarmentReview(value ? toQuery({ ...value, kind }) : undefined);
+  const cut = cutOnShow({ ...value, kind }, review.traced);
+
+  function replace(imageKey: string | undefined) {
+    setValue(imageKey ? { imageKey, corrections: {} } : null);
+    setEarlier([]);
+    setChecking(imageKey !== undefined);
+  }
+
+  function change(next: (value: GarmentInput) => GarmentInput) {
+    if (!value) return;
+    setEarlier([...earlier, value]);
+    setValue({ ...next(value), confirmed: false });
+  }
+
+  const copy = useMutation({
+    mutationFn: listingService.copyForTryOn,
+    onSuccess: (imageKey) => replace(imageKey),
+    onError: (error) => toast.error(messageOf(error)),
+  });
+
+  return {
+    ...review,
+    imageKey: value?.imageKey,
+    corrections: value?.corrections ?? {},
+    cut,
+    verdict: verdictOn(review, value?.confirmed === true),
+    isChecking,
+    isCopying: copy.isPending,
+    canUndo: earlier.length > 0,
+    begin: (imageKey: string) => replace(imageKey),
+    beginFromPhoto: (photoKey: string) => copy.mutate(photoKey),
+    remove: () => replace(undefined),
+    check: () => setChecking(true),
+    leave: () => setChecking(false),
+    choose: (choice: Partial<GarmentCut>) => change((before) => withChoice(before, cut, choice)),
+    correct: (corrections: GarmentCorrections) => change((before) => ({ ...before, corrections })),
+    undo() {
+      setValue(earlier.at(-1) ?? value);
+      setEarlier(earlier.slice(0, -1));
+    },
+    /** Fixes the choices as they were seen, so that a later change of category leaves them alone. */
+    confirm() {
+      if (value) setValue({ ...value, ...cut, confirmed: true });
+      setChecking(false);
+    },
+  };
+}
+
+export type TryOnImage = ReturnType<typeof useTryOnImage>;
