@@ -1,7 +1,7 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 
 export type Fabric = 'jersey' | 'woven' | 'knit' | 'denim';
-export type Neckline = 'crew' | 'scoop' | 'v' | 'collar';
+export type Neckline = 'crew' | 'scoop' | 'v' | 'collar' | 'band' | 'open';
 
 export type Print =
   | { kind: 'stripes' | 'check' | 'dots' | 'floral' | 'blockprint'; ink: string }
@@ -12,7 +12,7 @@ export type Print =
 export interface GarmentDesign extends GarmentCut {
   colour: string;
   fabric?: Fabric;
-  /** `collar` makes a buttoned shirt. */
+  /** `collar` makes a buttoned shirt, `band` a kurta, and `open` a jacket that shows its lining. */
   neckline?: Neckline;
   /** Ribbed cuffs and hem, as on a sweatshirt. */
   ribbed?: boolean;

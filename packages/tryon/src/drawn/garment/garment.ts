@@ -3,6 +3,7 @@ import { point, type Pair, type Point } from '../../geometry/point.ts';
 import { backdrop, CANVAS, flip, group, toPng } from '../svg.ts';
 import type { GarmentDesign } from './design.ts';
 import { photographed } from './ground.ts';
+import { HANGER_HEIGHT, onHanger } from './hanger.ts';
 import { skirtPattern, trouserPattern } from './lower.ts';
 import type { PairedPoints, Pattern, SinglePoints } from './pattern.ts';
 import { upperPattern } from './upper.ts';
@@ -24,6 +25,8 @@ export interface Staging {
   shadow?: boolean;
   /** Shows the neck or waistband from close by. */
   closeUp?: boolean;
+  /** Hangs it on a wooden hanger. */
+  hanger?: boolean;
 }
 
 export interface DrawnGarment {
@@ -47,16 +50,25 @@ export async function drawGarment(
   design: GarmentDesign,
   staging: Staging = {},
 ): Promise<DrawnGarment> {
-  const pattern = PATTERNS[design.kind](design);
+  const laid = PATTERNS[design.kind](design);
+  const pattern = staging.hanger ? onHanger(laid) : laid;
+  const headroom = staging.hanger ? HANGER_HEIGHT : 0;
+  const height = headroom + pattern.height;
   const fitted =
-    SHARE_OF_FRAME * Math.min(CANVAS.width / 2 / pattern.halfWidth, CANVAS.height / pattern.height);
+    SHARE_OF_FRAME * Math.min(CANVAS.width / 2 / pattern.halfWidth, CANVAS.height / height);
   // In half pixels to the centimetre, so that print tiles meet on whole pixels.
   const zoom = staging.closeUp
     ? CLOSE_UP_PIXELS_PER_CM
     : Math.min(MOST_PIXELS_PER_CM, Math.floor(fitted * 2) / 2);
-  const top = staging.closeUp ? 150 : Math.round((CANVAS.height - pattern.height * zoom) / 2);
+  const top = staging.closeUp
+    ? 150
+    : Math.round((CANVAS.height - height * zoom) / 2 + headroom * zoom);
   const place = (p: Point) => point(CANVAS.width / 2 + p.x * zoom, top + p.y * zoom);
-  const garment = group(`translate(${CANVAS.width / 2} ${top}) scale(${zoom})`, pattern.svg);
+  const garment = group(
+    `translate(${CANVAS.width / 2} ${top}) scale(${zoom})`,
+    pattern.back ?? '',
+    pattern.svg,
+  );
   const { ground, shadow } = staging;
   const image =
     ground && shadow

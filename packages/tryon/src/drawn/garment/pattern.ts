@@ -8,6 +8,8 @@ export interface SinglePoints {
   /** On the inside of the back, seen through the neck opening. */
   insideBack?: Point;
   crotch?: Point;
+  /** On the hanger, above the garment. */
+  hanger?: Point;
 }
 
 /** Points that occur on both sides. Cuffs belong to sleeves or to trouser legs. */
@@ -17,6 +19,8 @@ export type PairedPoints<T> = { hem: T } & Partial<
 
 /** A flat garment in centimetres, centred on x = 0 with its top at y = 0. */
 export interface Pattern {
+  /** What shows of the inside. A hanger goes between it and the front. */
+  back?: string;
   svg: string;
   halfWidth: number;
   height: number;

@@ -1,13 +1,19 @@
 import type { GarmentLength, Sleeve } from '@ar-clothing/contract';
 import { between, point, type Point } from '../../geometry/point.ts';
 import { across, blurred, clipped, curve, darker, fill, mirrored, onBothSides } from '../svg.ts';
-import { outline, points, shifted, stroke, times } from '../svg.ts';
+import { dashed, lighter, outline, points, shifted, stroke, times } from '../svg.ts';
 import { button, drape, fold, piece, ribbing, seam, SHADOW, stitching } from './cloth.ts';
 import type { GarmentDesign, Neckline } from './design.ts';
 import type { Pattern } from './pattern.ts';
 import { chestMotif } from './prints.ts';
 
-const TOP_LENGTHS: Partial<Record<GarmentLength, number>> = { waist: 46, hip: 64, thigh: 78 };
+const TOP_LENGTHS: Partial<Record<GarmentLength, number>> = {
+  waist: 46,
+  hip: 64,
+  thigh: 78,
+  knee: 99,
+  calf: 115,
+};
 const DRESS_LENGTHS: Partial<Record<GarmentLength, number>> = {
   thigh: 84,
   knee: 99,
@@ -21,6 +27,8 @@ const NECKLINES: Record<Neckline, Point[]> = {
   scoop: points(0, 11.5, 6.8, 8.4, 9.6, 0),
   v: points(0, 13, 5.2, 7, 8.8, 0),
   collar: points(0, 8, 4.4, 4.4, 7.6, 0),
+  band: points(0, 7, 5.4, 4.8, 7.8, 0),
+  open: points(0, 12, 5, 6, 8, 0),
 };
 
 /** Each edge as offsets: the outer from the shoulder, the inner from the armpit. */
@@ -42,6 +50,7 @@ function sideSeam({ kind, length, sleeve, ribbed }: GarmentDesign): Point[] {
     return points(20.5, 22, 18.8, 31, 17.5, 39, 21.8, 55, 22 + (hem - 55) * 0.2, hem);
   }
   const hem = TOP_LENGTHS[length] ?? 64;
+  if (hem > 90) return points(22, 23, 20.6, 40, 23, 60, 25, hem);
   if (sleeve === 'none') return points(20.5, 23, 19.2, hem * 0.66, 21, hem);
   return ribbed
     ? points(23, 23, 22.8, hem * 0.66, 22.4, hem - 7, 21, hem - 4, 20.6, hem)
@@ -93,6 +102,39 @@ function shirtFront(design: GarmentDesign, hem: number): string {
   ].join('');
 }
 
+function kurtaFront({ colour, print }: GarmentDesign): string {
+  const thread = print?.ink ?? lighter(colour, 0.6);
+  return [
+    fill('M-2 7H2V29L0 31L-2 29Z', darker(colour, 0.14)),
+    dashed('M-2.8 7.6V29.4L0 32.2L2.8 29.4V7.6', thread, 0.45, [0.7, 0.45]),
+    times(4, (i) => button(0, 11 + i * 5, thread, 0.5)),
+  ].join('');
+}
+
+function jacketFront(design: GarmentDesign, hem: number): string {
+  const edge = points(7, 0.4, 5.2, 12, 4, 30, 5, hem + 0.8);
+  const gap = outline(mirrored(edge), points(-7, 0.4, 0, 1.6, 7, 0.4), edge);
+  const lapel = 'M7 -.2L5.2 12L4 30L13 12.5L10.6 10.6L12.6 8.6L9.6 .6Z';
+  return [
+    fill(gap, darker(design.colour, 0.5)),
+    clipped(
+      gap,
+      seam(`M0 2V${hem}`),
+      blurred(0.8, onBothSides(stroke(curve(edge), SHADOW, 2.4, 0.6))),
+    ),
+    onBothSides(stitching(`M10 ${hem - 19}h9v2.6h-9Z`, design)),
+    blurred(0.4, onBothSides(stroke('M4.4 30.4L13.4 13L11 11', SHADOW, 0.8, 0.45))),
+    onBothSides(piece(lapel, design, stroke(lapel, SHADOW, 0.35, 0.3), '')),
+    times(2, (i) => button(-6, 35 + i * 9, darker(design.colour, 0.5), 0.9)),
+  ].join('');
+}
+
+const FRONTS: Partial<Record<Neckline, (design: GarmentDesign, hem: number) => string>> = {
+  collar: shirtFront,
+  band: kurtaFront,
+  open: jacketFront,
+};
+
 function cables(hem: number): string {
   const twist = (x: number) =>
     times(Math.floor(hem / 4), (i) =>
@@ -118,7 +160,7 @@ export function upperPattern(design: GarmentDesign): Pattern {
   const armhole = [shoulder, bare ? point(16, 14.5) : point(shoulder.x - 0.2, 14), armpit];
   const sag = design.kind === 'dress' ? 3.4 : 0.8;
   const hemline = across([point(0, hem.y + sag), point(hem.x * 0.55, hem.y + sag * 0.7), hem]);
-  const rounded = style === 'crew' || style === 'scoop';
+  const rounded = ['crew', 'scoop', 'band'].includes(style);
   const opening = rounded ? [across(neckline)] : [mirrored(neckline), neckline];
   const body = outline(
     ...opening,
@@ -136,7 +178,7 @@ export function upperPattern(design: GarmentDesign): Pattern {
     design.ribbed
       ? ribbing(curve(hemline), design.colour, 10)
       : stitching(curve(shifted(hemline, 0, -2)), design),
-    style === 'collar' ? '' : neckEdge,
+    style === 'collar' || style === 'open' ? '' : neckEdge,
     onBothSides(bare ? ribbing(curve(armhole), design.colour, 2) : seam(curve(armhole))),
     design.kind === 'dress' ? stroke('M-19 39Q0 40.5 19 39', darker(design.colour, 0.2), 2.4) : '',
   ];
@@ -150,11 +192,11 @@ export function upperPattern(design: GarmentDesign): Pattern {
   ];
   const sleeve = sleeveOf(design, armhole);
   return {
+    back: insideBack(neckline, design.colour),
     svg: [
-      insideBack(neckline, design.colour),
       onBothSides(sleeve?.svg ?? ''),
       piece(body, design, marks.join(''), folds.join('')),
-      style === 'collar' ? shirtFront(design, hem.y) : '',
+      FRONTS[style]?.(design, hem.y) ?? '',
     ].join(''),
     halfWidth: Math.max(hem.x, armpit.x, sleeve?.cuff[0].x ?? 0),
     height: Math.max(hem.y + sag, sleeve?.cuff[1].y ?? 0),
