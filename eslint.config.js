@@ -10,11 +10,39 @@ const APP = 'apps/mobile/src';
 const SERVER = 'apps/server/src';
 
 /** Forbids the given import patterns in the given files. A later entry replaces an earlier one. */
-const forbid = (files, group, message) => ({
+const forbid = (files, group, message, ...more) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }, ...more] }] },
 });
+
+/** A server feature imports only those before it. `features/index.ts` hands it what it needs of the rest. */
+const FEATURES = [
+  'admin',
+  'accounts',
+  'media',
+  'notifications',
+  'garments',
+  'catalog',
+  'listing',
+  'tryon',
+  'cart',
+  'orders',
+  'deliveries',
+  'dashboard',
+  'live',
+  'status',
+];
+const featureLayer = (folder, later) =>
+  forbid(
+    [`${SERVER}/features/${folder}/**/*`],
+    ['**/sandbox/**'],
+    'Only start-up code imports the sandbox.',
+    {
+      regex: String.raw`^(\.\./)+(features/)?(${[...later.map((name) => `${name}/`), 'index.ts'].join('|')})`,
+      message: 'Features import one way, in the order of FEATURES in eslint.config.js.',
+    },
+  );
 
 const BACKEND = ['@ar-clothing/server', '@ar-clothing/tryon', '@ar-clothing/tryon/*'];
 const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `../**/${name}/**`]);
@@ -72,6 +100,8 @@ export default defineConfig(
     'The platform knows no feature.',
   ),
   forbid([`${SERVER}/features/**`], ['**/sandbox/**'], 'Only start-up code imports the sandbox.'),
+  featureLayer('*', FEATURES),
+  FEATURES.map((name, place) => featureLayer(name, FEATURES.slice(place + 1))),
 
   forbid([`${APP}/**`], BACKEND, 'The app reaches the server over HTTP alone.'),
   appLayer('screens', ['services'], ['axios']),

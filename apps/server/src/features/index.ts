@@ -25,6 +25,7 @@ import { openWorkshop } from './garments/workshop.ts';
 import { listingFeature } from './listing/feature.ts';
 import { tellRetailer } from './listing/notices.ts';
 import { liveFeature } from './live/feature.ts';
+import { mediaDeletion, swapAvatar } from './media/avatars.ts';
 import { mediaFeature } from './media/feature.ts';
 import { notificationsDeletion, notificationsFeature } from './notifications/feature.ts';
 import { ordersDeletion } from './orders/deletion.ts';
@@ -55,6 +56,7 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     notificationsDeletion,
     tryOnDeletion,
     decisionsDeletion,
+    mediaDeletion(platform),
   ];
   const officePages: OfficePage[] = [
     approvalsPage(platform),
@@ -81,9 +83,10 @@ export function createFeatures(platform: Platform, services: Services): Feature[
     notificationsFeature(platform),
     tryOnFeature(platform, services.tryOn, workshop),
     garmentsFeature(platform, workshop, () => shoppersAreWaiting(platform)),
-    accountsFeature(platform, services.google, deletionParts, (...saved) =>
-      movePickup(platform, ...saved),
-    ),
+    accountsFeature(platform, services.google, deletionParts, {
+      onAvatarChosen: swapAvatar(platform),
+      onPickupSaved: (...saved) => movePickup(platform, ...saved),
+    }),
     adminFeature(platform, officePages),
     // Last, so that its sweep removes the files that the others have just let go of.
     mediaFeature(platform, shopWindow(platform)),

@@ -1,19 +1,18 @@
 import { ACCOUNT, type DeletionRequest } from '@ar-clothing/contract';
 import { subHours } from 'date-fns';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { settleEach } from '../../platform/sweeper.ts';
-import { discardMedia, purgeMedia } from '../media/store.ts';
-import { media } from '../media/tables.ts';
 import { revokeTokens } from './sessions.ts';
 import { addresses, deletionRequests, users, type UserRow } from './tables.ts';
 import { lockUser } from './users.ts';
 
-/** One feature's part in deleting an account. Each step runs in the deletion's transaction. */
+/** One feature's part in deleting an account. A step with a `tx` runs in the deletion's transaction. */
 export interface DeletionPart {
   /** As soon as deletion is asked for. */
   onRequest?(tx: Db, user: UserRow): Promise<void>;
+  afterRequest?(): Promise<void>;
   /** True puts the erasure off, until its last day. */
   isUnderWay?(tx: Db, user: UserRow): Promise<boolean>;
   onErase?(tx: Db, user: UserRow): Promise<void>;
@@ -39,16 +38,17 @@ export async function requestDeletion(
     return row;
   });
   // The account is closed whatever becomes of these: the next start or sweep makes up for them.
-  await platform.deletionLog
-    .add(userId, requestedAt)
-    .then(() => purgeMedia(platform))
-    .catch((err: unknown) => platform.log.error({ err, userId }, 'deletion left work undone'));
+  try {
+    await platform.deletionLog.add(userId, requestedAt);
+    for (const part of parts) await part.afterRequest?.();
+  } catch (err) {
+    platform.log.error({ err, userId }, 'deletion left work undone');
+  }
   return { ...request, requestedAt: requestedAt.toISOString() };
 }
 
 async function eraseAccount(tx: Db, { id }: UserRow): Promise<void> {
   await tx.delete(addresses).where(eq(addresses.userId, id));
-  await discardMedia(tx, sql`${media.ownerId} = ${id} and ${media.purpose} = 'avatar'`);
   await tx
     .update(users)
     .set({

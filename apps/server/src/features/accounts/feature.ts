@@ -7,7 +7,7 @@ import { addDeletionRoutes } from './deletion-routes.ts';
 import { finishDueDeletions, type DeletionPart } from './deletion.ts';
 import type { GoogleTrust } from './google.ts';
 import { mailResetLink, RESET_MAIL } from './password-reset.ts';
-import { addProfileRoutes, type OnPickupSaved } from './profile-routes.ts';
+import { addProfileRoutes, type ProfileHooks } from './profile-routes.ts';
 import { reapplyDeletions } from './reapply-deletions.ts';
 import { addResetRoutes } from './reset-routes.tsx';
 import { dropExpiredTokens } from './sessions.ts';
@@ -16,7 +16,7 @@ export const accountsFeature = (
   platform: Platform,
   google: GoogleTrust,
   deletionParts: DeletionPart[],
-  onPickupSaved: OnPickupSaved,
+  profileHooks: ProfileHooks,
 ): Feature => ({
   open: () => reapplyDeletions(platform, deletionParts),
   workers: [worker(RESET_MAIL, ({ userId }) => mailResetLink(platform, userId))],
@@ -24,7 +24,7 @@ export const accountsFeature = (
 
   async routes(api) {
     addAuthRoutes(api, platform, google);
-    addProfileRoutes(api, platform, onPickupSaved);
+    addProfileRoutes(api, platform, profileHooks);
     addAddressRoutes(api, platform);
     addDeletionRoutes(api, platform, google, deletionParts);
     await addResetRoutes(api, platform);

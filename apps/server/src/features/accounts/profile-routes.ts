@@ -14,11 +14,15 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { claimMedia, discardMedia } from '../media/store.ts';
-import { media } from '../media/tables.ts';
 import { signedIn } from './access.ts';
 import { users, type UserRow } from './tables.ts';
 import { lockUser, toUser } from './users.ts';
+
+/** What other features do in the transaction that saves a change. */
+export interface ProfileHooks {
+  onAvatarChosen(tx: Db, before: UserRow, avatarKey: string | null): Promise<void>;
+  onPickupSaved(tx: Db, retailerId: string, pickup: Place): Promise<void>;
+}
 
 const NO_PICKUP = { line1: null, city: null, lat: null, lng: null };
 
@@ -27,17 +31,11 @@ const toShop = ({ shopName, name, pickup }: UserRow): Shop => ({
   ...(pickup ?? NO_PICKUP),
 });
 
-const updateProfile = ({ db, clock }: Platform, userId: string, patch: ProfilePatch) =>
+const updateProfile = (db: Db, userId: string, patch: ProfilePatch, hooks: ProfileHooks) =>
   db.transaction(async (tx) => {
     const before = await lockUser(tx, userId);
     const { name, phone, avatarKey } = patch;
-    if (avatarKey) {
-      const claim = { keys: [avatarKey], ownerId: userId, field: 'avatarKey' };
-      await claimMedia(tx, clock.now(), { ...claim, purpose: 'avatar' });
-    }
-    if (before.avatarKey && avatarKey !== undefined && avatarKey !== before.avatarKey) {
-      await discardMedia(tx, eq(media.key, before.avatarKey));
-    }
+    if (avatarKey !== undefined) await hooks.onAvatarChosen(tx, before, avatarKey);
     const notifications = { ...before.notifications, ...patch.notifications };
     const [after] = await tx
       .update(users)
@@ -47,10 +45,7 @@ const updateProfile = ({ db, clock }: Platform, userId: string, patch: ProfilePa
     return after;
   });
 
-/** Runs in the transaction that saves a retailer's pickup point. */
-export type OnPickupSaved = (tx: Db, retailerId: string, pickup: Place) => Promise<void>;
-
-const saveShop = (db: Db, retailerId: string, input: ShopInput, onPickupSaved: OnPickupSaved) =>
+const saveShop = (db: Db, retailerId: string, input: ShopInput, hooks: ProfileHooks) =>
   db.transaction(async (tx) => {
     const { name, line1, city } = input;
     const position = positionOf(input);
@@ -61,11 +56,11 @@ const saveShop = (db: Db, retailerId: string, input: ShopInput, onPickupSaved: O
       .set({ shopName: name ?? before.shopName, pickup })
       .where(eq(users.id, retailerId))
       .returning();
-    if (pickup) await onPickupSaved(tx, retailerId, pickup);
+    if (pickup) await hooks.onPickupSaved(tx, retailerId, pickup);
     return retailer;
   });
 
-export function addProfileRoutes(api: Api, platform: Platform, onPickupSaved: OnPickupSaved): void {
+export function addProfileRoutes(api: Api, { db }: Platform, hooks: ProfileHooks): void {
   api.get(
     '/me',
     { config: { access: 'account' }, schema: { response: { 200: userSchema } } },
@@ -78,7 +73,7 @@ export function addProfileRoutes(api: Api, platform: Platform, onPickupSaved: On
       config: { access: ROLES },
       schema: { body: profilePatchSchema, response: { 200: userSchema } },
     },
-    async (request) => toUser(await updateProfile(platform, signedIn(request).id, request.body)),
+    async (request) => toUser(await updateProfile(db, signedIn(request).id, request.body, hooks)),
   );
 
   api.get(
@@ -93,7 +88,6 @@ export function addProfileRoutes(api: Api, platform: Platform, onPickupSaved: On
       config: { access: ['retailer'] },
       schema: { body: shopInputSchema, response: { 200: shopSchema } },
     },
-    async (request) =>
-      toShop(await saveShop(platform.db, signedIn(request).id, request.body, onPickupSaved)),
+    async (request) => toShop(await saveShop(db, signedIn(request).id, request.body, hooks)),
   );
 }
