@@ -3,6 +3,7 @@ import { and, eq, or, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError, invalidField } from '../../platform/errors.ts';
 import { isListed, products } from '../catalog/tables.ts';
+import { isOffered } from '../garments/outcome.ts';
 import { garments } from '../garments/tables.ts';
 import { tryOnJobs } from './tables.ts';
 
@@ -21,7 +22,7 @@ async function findWearable(db: Db, id: string, field: keyof Look) {
     .where(and(eq(products.id, id), isListed));
   if (!product) throw refuse('not_found', 'That product was not found');
   const { garment } = product;
-  if (!garment || garment.status === 'unusable') {
+  if (!garment || !isOffered(garment)) {
     throw refuse('garment_unusable', 'This product cannot be tried on');
   }
   return { ...product, garment };
