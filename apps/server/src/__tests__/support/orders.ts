@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ADDRESS, publish, SHOP } from './catalog.ts';
 import { ok } from './client.ts';
 
@@ -15,6 +16,11 @@ export const withPhone = async (customer) => ({
 
 export const putInCart = (customer, product, qty = 1) =>
   ok(customer.put(`/cart/lines/${product.variants[0].id}`, { qty }));
+
+export const newChange = (by, seenUnitMinor = 1500) => ({ id: randomUUID(), by, seenUnitMinor });
+
+export const sendChanges = (customer, product, changes) =>
+  customer.post(`/cart/lines/${product.variants[0].id}/changes`, { changes });
 
 /** Checks the cart out for the total that it shows. Gives the whole response. */
 export async function checkOut(customer, headers) {

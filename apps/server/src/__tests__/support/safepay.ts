@@ -30,3 +30,15 @@ export function loseRefundAnswer(shop) {
     response.end = () => request.socket.destroy();
   });
 }
+
+/** Runs `work` while SafePay answers every look-up of a tracker with `status`. */
+export async function whileLookUpsFail(shop, status, work) {
+  const { server } = shop.sandbox.safePay.server;
+  function spoil({ url }, response) {
+    if (!url.startsWith('/reporter/')) return;
+    const writeHead = response.writeHead.bind(response);
+    response.writeHead = (_status, ...rest) => writeHead(status, ...rest);
+  }
+  server.prependListener('request', spoil);
+  return work().finally(() => server.off('request', spoil));
+}

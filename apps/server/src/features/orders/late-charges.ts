@@ -23,7 +23,7 @@ const CHARGED_STATES = ['TRACKER_ENDED', 'TRACKER_PARTIAL_REFUND', 'TRACKER_DISP
 /** The states of one that holds no money yet. */
 const UNPAID_STATES = ['TRACKER_STARTED', 'TRACKER_ENROLLED', 'TRACKER_AUTHORIZED'];
 /** The states of one that holds no money and can take none. */
-const CLOSED_STATES = [
+export const CLOSED_STATES = [
   'TRACKER_CANCELLED',
   'TRACKER_EXPIRED',
   'TRACKER_REVERSED',

@@ -2,7 +2,14 @@ import { ORDER } from '@ar-clothing/contract';
 import { expect, test } from 'vitest';
 import { publish } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
-import { pay, putInCart, unpaidOrder } from '../../../__tests__/support/orders.ts';
+import {
+  newChange,
+  paidOrder,
+  pay,
+  putInCart,
+  sendChanges,
+  unpaidOrder,
+} from '../../../__tests__/support/orders.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
 
 const shop = useShop();
@@ -29,6 +36,41 @@ test('a quantity is absolute, however often it is sent, and 0 removes the line',
   expect((await ok(customer.get('/cart'))).lines).toMatchObject([{ qty: 3, available: 5 }]);
   await putInCart(customer, product, 0);
   expect((await putInCart(customer, product, 0)).lines).toEqual([]);
+});
+
+test("a change adds to another device's units, once however often it is sent", async () => {
+  const { customer, product } = await start();
+  await putInCart(customer, product, 3);
+  const first = newChange(1);
+  await Promise.all([1, 2, 3].map(() => ok(sendChanges(customer, product, [first, first]))));
+  expect((await ok(customer.get('/cart'))).lines).toMatchObject([{ qty: 4 }]);
+  const cart = await ok(sendChanges(customer, product, [first, newChange(-2)]));
+  expect(cart.lines).toMatchObject([{ qty: 2 }]);
+  expect((await ok(sendChanges(customer, product, [newChange(10)]))).lines[0].qty).toBe(10);
+});
+
+test('changes made to a stale cart put back nothing that was bought', async () => {
+  const { customer, product } = await paidOrder(shop);
+  const cart = await ok(sendChanges(customer, product, [newChange(-1), newChange(1)]));
+  expect(cart).toMatchObject({ lines: [], holds: [] });
+});
+
+test('one more unit does not confirm a new price, and a change of 0 does', async () => {
+  const { customer, retailer, product } = await start();
+  await putInCart(customer, product);
+  await ok(retailer.patch(`/products/${product.id}`, { priceMinor: 1800 }));
+  const seenAfter = async (by) =>
+    (await ok(sendChanges(customer, product, [newChange(by, 1800)]))).lines[0].seenUnitMinor;
+  expect([await seenAfter(1), await seenAfter(0)]).toEqual([1500, 1800]);
+});
+
+test('a refused change is not used up', async () => {
+  const { customer, retailer, product } = await start();
+  const changes = [newChange(2)];
+  await ok(retailer.patch(`/products/${product.id}`, { status: 'draft' }));
+  expect((await sendChanges(customer, product, changes)).status).toBe(404);
+  await ok(retailer.patch(`/products/${product.id}`, { status: 'active' }));
+  expect((await ok(sendChanges(customer, product, changes))).lines).toMatchObject([{ qty: 2 }]);
 });
 
 test.each([11, -1, 1.5, '2', null])('the quantity %o is refused', async (qty) => {
@@ -69,8 +111,11 @@ test.each([{ status: 'archived' }, { status: 'draft' }, { variants: [{ size: 'L'
 );
 
 test("units held by a customer's open payment are available to them alone", async () => {
-  const { customer, product } = await unpaidOrder(shop, { qty: 5 });
-  expect((await ok(customer.get('/cart'))).lines).toMatchObject([{ qty: 5, available: 5 }]);
+  const { customer, product, order } = await unpaidOrder(shop, { qty: 5 });
+  expect(await ok(customer.get('/cart'))).toMatchObject({
+    lines: [{ qty: 5, available: 5 }],
+    holds: [{ paymentRef: order.paymentRef, variantId: product.variants[0].id, qty: 5 }],
+  });
   const other = await putInCart(await shop.as('customer'), product);
   expect(other.lines).toMatchObject([{ qty: 1, available: 0 }]);
 });

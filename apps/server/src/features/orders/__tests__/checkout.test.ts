@@ -1,5 +1,5 @@
 import { ORDER, PRODUCT } from '@ar-clothing/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { ADDRESS, publish } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import {
@@ -125,6 +125,56 @@ test('a changed price is refused until the new total is sent', async () => {
   expect(await stockOf(customer, product)).toBe(5);
   const { orders } = await ok(customer.post('/checkout', { addressId, expectedTotalMinor: 3400 }));
   expect(orders).toMatchObject([{ totalMinor: 3400 }]);
+});
+
+test('a size swapped elsewhere is refused, though the total is the same', async () => {
+  const variants = ['M', 'L'].map((size) => ({ size, stock: 5 }));
+  const { customer, product } = await withCart(1, { variants, colour: 'Navy' });
+  const payFor = ({ totalMinor, lines }) =>
+    customer.post('/checkout', {
+      addressId: customer.addressId,
+      expectedTotalMinor: totalMinor,
+      expectedLines: lines,
+    });
+  const seen = await ok(customer.get('/cart'));
+  await putInCart(customer, product, 0);
+  const swapped = await ok(customer.put(`/cart/lines/${product.variants[1].id}`, { qty: 1 }));
+  expect((await payFor(seen)).body.message).toMatch(/^Your cart has changed/);
+  expect(await ordersOf(customer)).toEqual([]);
+  expect((await ok(payFor(swapped))).orders).toMatchObject([
+    { lines: [{ size: 'L', colour: 'Navy' }] },
+  ]);
+});
+
+test.each([{ status: 'draft' }, { variants: [{ size: 'L', stock: 1 }] }])(
+  'after %j an unpaid order no longer opens its payment',
+  async (patch) => {
+    const { customer, retailer, product, order } = await unpaidOrder(shop);
+    await ok(retailer.patch(`/products/${product.id}`, patch));
+    expect((await customer.get(`/orders/${order.id}/payment`)).body).toMatchObject({
+      code: 'out_of_stock',
+      message: 'Plain tee (M) is no longer available',
+    });
+  },
+);
+
+test('an address without a position, and a customer without a phone, can order', async () => {
+  const { order } = await unpaidOrder(shop, {
+    address: { ...ADDRESS, lat: undefined, lng: undefined },
+  });
+  expect(order.addressSnapshot).toMatchObject({ lat: null, lng: null, phone: null });
+});
+
+test("the fee is the shop's setting, and an open payment with an older one is replaced", async () => {
+  const { customer, order } = await unpaidOrder(shop);
+  const { settings } = shop.sandbox.platform;
+  onTestFinished(() => void (settings.deliveryFeeMinor = ORDER.deliveryFeeMinor));
+  settings.deliveryFeeMinor = 0;
+  expect(await ok(customer.get('/cart'))).toMatchObject({ parcelFeeMinor: 0, totalMinor: 3000 });
+  const checkout = await ok(checkOut(customer));
+  expect(checkout.orders).toMatchObject([{ deliveryFeeMinor: 0, totalMinor: 3000 }]);
+  expect(trackerOf(shop, checkout).amount).toBe(3000);
+  expect(await reread(customer, order)).toMatchObject({ status: 'cancelled', totalMinor: 3200 });
 });
 
 test('stock is taken all or nothing, and the refusal names the short lines', async () => {

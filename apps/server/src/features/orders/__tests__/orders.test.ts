@@ -159,3 +159,13 @@ describe('an order that its shop leaves for a day', () => {
     expect(await alerts()).toBe(0);
   });
 });
+
+test('a retailer is told who will collect, until that partner gives up', async () => {
+  const { retailer, order, partner, path } = await jobAfter(shop, ['accept']);
+  expect((await reread(retailer, order)).delivery).toEqual({
+    status: 'assigned',
+    partnerName: partner.user.name,
+  });
+  await ok(partner.post(`${path}/fail`, { reason: 'Flat tyre' }));
+  expect((await reread(retailer, order)).delivery).toEqual({ status: 'failed', partnerName: null });
+});

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { orderLabel } from '@ar-clothing/contract';
+import { eq, sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
 import { publish } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import {
@@ -15,6 +16,7 @@ import {
 import {
   loseRefundAnswer,
   trackerOf,
+  whileLookUpsFail,
   whileSafePayIsDown,
 } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
@@ -71,6 +73,9 @@ test('a refund whose answer was lost is never sent again, but goes to the back o
   expect(page).toContain('It may have been made');
   expect((await office.act('refunds', 'done', order.id)).status).toBe(303);
   expect((await office.act('refunds', 'send', order.id)).status).toBe(409);
+  expect(await office.read('decisions')).toContain(
+    `Marked the refund of order ${orderLabel(order.id)}`,
+  );
   await shop.idle();
   expect(await refundStatus(customer, order)).toBe('refunded');
   expect(trackerOf(shop, order).refunded).toBe(1700);
@@ -109,6 +114,60 @@ test('a refund that a crash cut short goes to the back office', async () => {
   await shop.advanceClock(120);
   expect(await refundStatus(customer, order)).toBe('in_review');
   expect(trackerOf(shop, order).refunded).toBe(0);
+  expect(await (await shop.office()).read('refunds')).not.toContain('server stopped');
+});
+
+test('a refund that the database failed to record is found at SafePay, and recorded', async () => {
+  const { customer, orders } = await twoPaidOrders();
+  const repair = () => shop.db.execute(sql`alter table refunds drop constraint if exists failing`);
+  onTestFinished(async () => void (await repair()));
+  await shop.db.execute(
+    sql`alter table refunds add constraint failing check (status <> 'refunded') not valid`,
+  );
+  await cancel(customer, orders[0]);
+  expect(shop.errors.splice(0)).toMatchObject([{ msg: 'job failed' }]);
+  await repair();
+  await shop.advanceClock(120);
+  expect(await refundStatus(customer, orders[0])).toBe('refunded');
+  expect(trackerOf(shop, orders[0]).refunded).toBe(1700);
+});
+
+/** As after a restore from a backup: SafePay has made refunds that the shop knows nothing of. */
+const refundUnseen = (order, refunded) =>
+  shop.sandbox.safePay.trackers.save({ ...trackerOf(shop, order), refunded });
+
+test.each([1700, 3400])(
+  'a refund that SafePay has made (%i of 3400) is not sent again',
+  async (made) => {
+    const { customer, orders } = await twoPaidOrders();
+    refundUnseen(orders[0], made);
+    await cancel(customer, orders[0]);
+    expect(await refundStatus(customer, orders[0])).toBe('refunded');
+    expect(trackerOf(shop, orders[0]).refunded).toBe(made);
+  },
+);
+
+test('Send again pays nothing more if the lost answer was a yes', async () => {
+  const { customer, orders } = await twoPaidOrders();
+  loseRefundAnswer(shop);
+  await cancel(customer, orders[0]);
+  await ok((await shop.office()).act('refunds', 'send', orders[0].id));
+  await shop.idle();
+  expect(await refundStatus(customer, orders[0])).toBe('refunded');
+  expect(trackerOf(shop, orders[0]).refunded).toBe(1700);
+});
+
+test('a refund that cannot be checked waits for a person, who can send it all the same', async () => {
+  const { customer, order } = await paidOrder(shop);
+  const office = await shop.office();
+  await whileLookUpsFail(shop, 404, async () => {
+    await cancel(customer, order);
+    expect(await office.read('refunds')).toContain('Earlier refunds could not be looked up');
+    expect(trackerOf(shop, order).refunded).toBe(0);
+    await ok(office.act('refunds', 'send', order.id));
+    await shop.idle();
+  });
+  expect(trackerOf(shop, order).refunded).toBe(3200);
 });
 
 test('a restart strands no payment, refund or held stock', async () => {

@@ -59,6 +59,12 @@ test('a tracker is read from either place in the answer', async () => {
   expect(calls.at(-1)).toMatchObject({ method: 'GET', url: '/reporter/api/v2/payments/track_1' });
 });
 
+test('a tracker that v2 does not find is asked of v1', async () => {
+  answer = (url) =>
+    url.includes('/v2/') ? [404, {}] : [200, { data: { state: 'TRACKER_ENDED' } }];
+  expect(await client.readTracker('track_1')).toEqual({ state: 'TRACKER_ENDED' });
+});
+
 const REFUNDED = { tracker: { state: 'TRACKER_REFUNDED' } };
 
 test.each([

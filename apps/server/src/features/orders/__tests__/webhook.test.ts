@@ -4,6 +4,7 @@ import { orderNews, pay, reread, stockOf, unpaidOrder } from '../../../__tests__
 import {
   chargeSilently,
   trackerOf,
+  whileLookUpsFail,
   whileSafePayIsDown,
 } from '../../../__tests__/support/safepay.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
@@ -154,5 +155,41 @@ test.each([{ amount: 99 }, { refunded: 100 }])(
     await shop.advanceClock(15 * 60);
     expect((await reread(customer, order)).refund.status).toBe('in_review');
     expect(trackerOf(shop, order).refunded).toBe(change.refunded ?? 0);
+  },
+);
+
+test.each([404, 401, 500])(
+  'a look-up answered %i is put before a person, until one succeeds',
+  async (status) => {
+    const { order } = await unpaidOrder(shop);
+    const office = await shop.office();
+    await whileLookUpsFail(shop, status, () => shop.advanceClock(15 * 60));
+    expect(await office.read('payments')).toMatch(
+      RegExp(`${order.paymentRef}.*SafePay answered ${status}`),
+    );
+    await shop.advanceClock(3600);
+    expect(await office.read('payments')).not.toContain(order.paymentRef);
+  },
+);
+
+test.each([
+  ['charged', 3200],
+  ['uncharged', 0],
+])(
+  'a person who finds a payment in an unknown state %s has %i refunded',
+  async (decision, refunded) => {
+    const { order } = await unpaidOrder(shop);
+    const { trackers } = shop.sandbox.safePay;
+    const tracker = { ...trackerOf(shop, order), charged: true };
+    trackers.save({ ...tracker, state: 'TRACKER_NEW' });
+    await shop.advanceClock(15 * 60);
+    const office = await shop.office();
+    expect(await office.read('payments')).toContain('TRACKER_NEW');
+
+    trackers.save(tracker);
+    const answers = await Promise.all([1, 2].map(() => office.act('payments', decision, order.id)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([303, 409]);
+    await shop.advanceClock(3600);
+    expect(trackerOf(shop, order).refunded).toBe(refunded);
   },
 );
