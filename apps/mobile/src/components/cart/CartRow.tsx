@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Picture, StatusChip, Text, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/app/use-shop-config';
 import { type CartItem, hasNewPrice, mostUnits, shortage } from '@/utils/cart';
 import { colourAndSize } from '@/utils/orders';
 
@@ -27,10 +26,14 @@ function Step({ icon, label, disabled, repeatable, onPress }: StepProps) {
   );
 }
 
-type Props = { item: CartItem; onChange: (qty: number) => void; onOpen: () => void };
+type Props = {
+  item: CartItem;
+  money: (minor: number) => string;
+  onChange: (qty: number) => void;
+  onOpen: () => void;
+};
 
-export function CartRow({ item, onChange, onOpen }: Props) {
-  const money = useMoney();
+export function CartRow({ item, money, onChange, onOpen }: Props) {
   const { name, size, qty, unitMinor } = item;
   const what = `${name}, size ${size}`;
   const problem = shortage(item);

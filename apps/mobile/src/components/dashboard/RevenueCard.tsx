@@ -2,11 +2,11 @@ import { type Dashboard, ORDER } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/app/use-shop-config';
 import { counted } from '@/utils/orders';
 
-export function RevenueCard({ today, last30Days }: Pick<Dashboard, 'today' | 'last30Days'>) {
-  const money = useMoney();
+type Props = Pick<Dashboard, 'today' | 'last30Days'> & { money: (minor: number) => string };
+
+export function RevenueCard({ today, last30Days, money }: Props) {
   return (
     <View style={styles.card}>
       <View accessible style={styles.today}>

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/app/use-shop-config';
 
 const HEIGHT = 120;
 const BAR_SHARE = 0.64;
@@ -15,8 +14,10 @@ const STUB = 3;
 const dayName = (date: string) => format(parseISO(date), 'd MMM');
 
 /** One bar a day. The dashed line is the best day's figure, which the caption states. */
-export function RevenueChart({ daily }: Pick<Dashboard, 'daily'>) {
-  const money = useMoney();
+export function RevenueChart({
+  daily,
+  money,
+}: Pick<Dashboard, 'daily'> & { money: (minor: number) => string }) {
   const [width, setWidth] = useState(0);
   const best = daily.reduce((top, day) => (day.revenueMinor >= top.revenueMinor ? day : top));
   const slot = width / daily.length;

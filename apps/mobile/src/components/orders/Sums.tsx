@@ -2,19 +2,17 @@ import type { Amounts } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/app/use-shop-config';
 
-type Props = { amounts: Amounts & { currency?: string }; withTotal?: boolean };
+type Props = { amounts: Amounts; money: (minor: number) => string; withTotal?: boolean };
 
 /** What the lines above it come to. */
-export function Sums({ amounts, withTotal }: Props) {
-  const money = useMoney();
-  const { itemsMinor, deliveryFeeMinor, totalMinor, currency } = amounts;
+export function Sums({ amounts, money, withTotal }: Props) {
+  const { itemsMinor, deliveryFeeMinor, totalMinor } = amounts;
   return (
     <View style={styles.sums}>
-      <AmountRow label="Subtotal" amount={money(itemsMinor, currency)} />
-      <AmountRow label="Delivery" amount={money(deliveryFeeMinor, currency)} />
-      {withTotal && <AmountRow total label="Total" amount={money(totalMinor, currency)} />}
+      <AmountRow label="Subtotal" amount={money(itemsMinor)} />
+      <AmountRow label="Delivery" amount={money(deliveryFeeMinor)} />
+      {withTotal && <AmountRow total label="Total" amount={money(totalMinor)} />}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { blocksPayment } from '@/utils/cart';
 
 function Groups({ cart }: { cart: PricedCart }) {
   const navigation = useAppNavigation();
+  const money = useMoney();
   if (cart.lines.length === 0) {
     return (
       <EmptyState
@@ -38,11 +39,12 @@ function Groups({ cart }: { cart: PricedCart }) {
         <CartRow
           key={item.variantId}
           item={item}
+          money={money}
           onChange={(qty) => setQuantity(item, qty)}
           onOpen={() => navigation.navigate('ProductDetail', { productId: item.productId })}
         />
       ))}
-      <Sums amounts={group} />
+      <Sums amounts={group} money={money} />
     </Card>
   ));
 }

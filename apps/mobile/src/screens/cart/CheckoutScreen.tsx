@@ -50,7 +50,7 @@ function Summary({ cart }: { cart: PricedCart }) {
           <Text variant="label">{money(item.unitMinor * item.qty)}</Text>
         </ItemRow>
       ))}
-      <Sums amounts={group} />
+      <Sums amounts={group} money={money} />
     </Card>
   ));
 }

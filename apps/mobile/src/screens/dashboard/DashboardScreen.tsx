@@ -5,6 +5,7 @@ import { RevenueChart } from '@/components/dashboard/RevenueChart';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { Card, Loaded, Screen, Skeleton, StatusChip, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { useDashboard } from '@/hooks/orders/use-orders';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useAppNavigation } from '@/navigation/routes';
@@ -40,6 +41,7 @@ function LowStock({ lowStock, lowStockCount }: Dashboard) {
 
 export function DashboardScreen() {
   const query = useDashboard();
+  const money = useMoney();
   useRefetchOnFocus(query.refetch);
   return (
     <Screen title="Dashboard" onRefresh={query.refetch}>
@@ -54,9 +56,9 @@ export function DashboardScreen() {
       >
         {(dashboard) => (
           <>
-            <RevenueCard {...dashboard} />
+            <RevenueCard {...dashboard} money={money} />
             <Card title="Daily revenue">
-              <RevenueChart daily={dashboard.daily} />
+              <RevenueChart daily={dashboard.daily} money={money} />
             </Card>
             <LowStock {...dashboard} />
           </>

@@ -17,6 +17,7 @@ import { useRejectSheet } from './RejectSheet';
 import { RetailerActions } from './RetailerActions';
 
 function Details({ order, standpoint }: { order: Order; standpoint: Standpoint }) {
+  const money = (minor: number) => formatMoney(minor, order.currency);
   const address = order.addressSnapshot;
   return (
     <>
@@ -36,10 +37,10 @@ function Details({ order, standpoint }: { order: Order; standpoint: Standpoint }
             name={line.nameSnapshot}
             detail={lineDetail(line)}
           >
-            <Text variant="label">{formatMoney(line.unitMinor * line.qty, order.currency)}</Text>
+            <Text variant="label">{money(line.unitMinor * line.qty)}</Text>
           </ItemRow>
         ))}
-        <Sums amounts={order} withTotal />
+        <Sums amounts={order} money={money} withTotal />
       </Card>
       {address && (
         <Card title="Deliver to">
