@@ -18,5 +18,6 @@ export const stockHolds = pgTable(
   (table) => [
     primaryKey({ columns: [table.paymentRef, table.variantId] }),
     index().on(table.variantId, table.customerId),
+    index().on(table.customerId),
   ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "stock_holds_customer_id_index" ON "stock_holds" USING btree ("customer_id");
