@@ -1,6 +1,7 @@
 import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
 import { ok } from '../apps/server/src/__tests__/support/client.ts';
 import {
+  pay,
   putInCart,
   shopper,
   stockOf,
@@ -79,6 +80,7 @@ test('check 5: Successful checkout', async ({ shop, phone }) => {
 
 test('check 6: Failed payment', async ({ shop, phone }) => {
   const { customer, product, page } = await start({ shop, phone }, 2);
+  await page.clock.install();
   await openCheckout(page);
   await button(page, 'Pay').click();
   await answerAsBank(page, 'Refuse');
@@ -89,9 +91,37 @@ test('check 6: Failed payment', async ({ shop, phone }) => {
   expect(await stockOf(customer, product)).toBe(3);
 
   await shop.advanceClock(15 * 60);
+  await page.clock.fastForward(5000);
   await expect(text(page, 'Reason: It was not paid in time')).toBeVisible();
   expect(await ordersOf(customer)).toMatchObject([{ status: 'cancelled' }]);
   expect(await stockOf(customer, product)).toBe(5);
+});
+
+test('a payment whose webhook is late is not offered again, nor left in the cart', async ({
+  shop,
+  phone,
+}) => {
+  const { customer, page } = await start({ shop, phone }, 2);
+  await page.clock.install();
+  await page.route('**/embedded/?*', (route) =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 303, headers: { location: 'external/complete' } })
+      : route.continue(),
+  );
+  await openCheckout(page);
+  await button(page, 'Pay').click();
+  await answerAsBank(page, 'Approve');
+  await button(page, 'View order').click();
+  await expect(text(page, 'Confirming payment').last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Pay/ })).toBeHidden();
+  await button(page, 'Back').click();
+  await tab(page, 'Cart').click();
+  await expect(text(page, 'Your cart is empty')).toBeVisible();
+
+  await pay(shop, (await ordersOf(customer))[0]);
+  await page.clock.fastForward(5000);
+  await expect(page.getByText('We are confirming your payment')).toBeHidden();
+  await expect(text(page, 'Your cart is empty')).toBeVisible();
 });
 
 test('check 11: Offline cart', async ({ shop, phone }) => {
@@ -121,12 +151,14 @@ test('an edit whose answer is lost survives a restart, and counts once', async (
   await page.route('**/cart/lines/**', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'More of Plain tee, size M').click();
   await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await page.clock.install();
   await page.reload();
   await tab(page, 'Cart').click();
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await expect(text(page, 'PKR 32')).toBeVisible();
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.clock.fastForward(10_000);
   await expect(page.getByText('Saved on this phone')).toBeHidden();
   expect(await linesOf(customer)).toMatchObject([{ qty: 2 }]);
 });

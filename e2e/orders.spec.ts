@@ -44,6 +44,7 @@ test('a rejection needs a reason, which the customer reads beside the refund', a
 }) => {
   const { customer, retailer } = await paidOrder(shop);
   const [buyer, seller] = [await phone(customer), await phone(retailer)];
+  await buyer.clock.install();
   await openOnlyOrder(buyer);
   await tab(seller, 'Orders').click();
   await button(seller, 'Reject').click();
@@ -53,6 +54,7 @@ test('a rejection needs a reason, which the customer reads beside the refund', a
   await button(seller, 'Reject order').click();
   await expect(text(seller, 'Rejected')).toBeVisible();
 
+  await buyer.clock.fastForward(5000);
   await expect(text(buyer, 'Reason: The last one was torn')).toBeVisible();
   await expect(buyer.getByText('PKR 32 has been refunded')).toBeVisible();
   await expect(button(buyer, 'Cancel order')).toBeHidden();

@@ -43,7 +43,9 @@ async function openRealService() {
     },
     oldTracker: env.CONTRACT_SAFEPAY_OLD_TRACKER,
     async usePage(url, outcome) {
-      console.log(`In the browser, ${outcome === 'approve' ? 'pay with a test card' : 'cancel'}.`);
+      process.stdout.write(
+        `In the browser, ${outcome === 'approve' ? 'pay with a test card' : 'cancel'}.\n`,
+      );
       const page = await browser.newPage();
       await page.goto(url);
       await page.waitForURL(({ pathname }) => pathname.includes('/external/'), FOR_A_PERSON);
