@@ -12,6 +12,8 @@ export default defineConfig({
     globalSetup: 'scripts/vitest-setup.js',
     // The engine's child process inherits these, so it runs from source too.
     execArgv: ['--import', 'tsx'],
+    // Through Vite, every call between the engine's modules is a property look-up, which doubles its time.
+    server: { deps: { external: [/packages\/tryon\/src\/(?!.*__tests__)/] } },
     maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -6,7 +6,7 @@ import {
   LENGTHS_BY_KIND,
   USUAL_CUT,
 } from '@ar-clothing/contract';
-import type { Engine } from '@ar-clothing/tryon';
+import type { Engine, Rendering } from '@ar-clothing/tryon';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
@@ -14,11 +14,11 @@ const REMEMBERED_GARMENT_BYTES = 96 * 1024 * 1024;
 
 const path = z.string().min(1);
 
-export const tryonJobSchema = garmentCutSchema
+const wornSchema = garmentCutSchema
   .partial()
-  .extend({ person: path, garment: path, out: path })
-  .transform(({ kind = 'top', sleeve = 'short', length, ...files }) => ({
-    ...files,
+  .extend({ garment: path })
+  .transform(({ garment, kind = 'top', sleeve = 'short', length }) => ({
+    garment,
     kind,
     sleeve: hangsFromShoulders(kind) ? sleeve : ('none' as const),
     length: length ?? USUAL_CUT[kind].length,
@@ -27,22 +27,44 @@ export const tryonJobSchema = garmentCutSchema
     if (LENGTHS_BY_KIND[kind].includes(length)) return;
     context.addIssue(`the length for kind ${kind} is one of ${LENGTHS_BY_KIND[kind].join(', ')}`);
   });
+type Worn = z.infer<typeof wornSchema>;
+
+const isOutfit = (kinds: string[]) =>
+  kinds.includes('top') && (kinds.includes('trousers') || kinds.includes('skirt'));
+
+export const tryonJobSchema = z
+  .object({
+    person: path,
+    out: path,
+    bare: z.boolean().default(false),
+    with: wornSchema.optional(),
+  })
+  .and(wornSchema)
+  .refine(
+    (job) => !job.with || isOutfit([job.kind, job.with.kind]),
+    'an outfit is a top with trousers or a skirt',
+  );
 export type TryonJob = z.infer<typeof tryonJobSchema>;
 
 const digest = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
-/** Renders jobs to JPEG. As in the shop, each garment and each photo is read only once. */
-export function createJobRunner(engine: Engine): (job: TryonJob) => Promise<Uint8Array> {
+/** Renders jobs. As in the shop, each garment and each photo is read only once. */
+export function createJobRunner(engine: Engine): (job: TryonJob) => Promise<Rendering> {
   const garments = new LRUCache<string, Uint8Array>({
     maxSize: REMEMBERED_GARMENT_BYTES,
     sizeCalculation: (stored) => stored.length,
   });
-  return async ({ person, garment, kind, sleeve, length }) => {
-    const [photo, image] = await Promise.all([readFile(person), readFile(garment)]);
+  async function read({ garment, kind, sleeve, length }: Worn): Promise<Uint8Array> {
+    const image = await readFile(garment);
     const key = [digest(image), kind, sleeve, length].join();
     const stored =
       garments.get(key) ?? (await engine.readGarment(image, { kind, sleeve, length })).stored;
     garments.set(key, stored);
-    return (await engine.render({ photoId: digest(photo), photo, garment: stored })).picture;
+    return stored;
+  }
+  return async (job) => {
+    const photo = await readFile(job.person);
+    const [garment, withGarment] = [await read(job), job.with && (await read(job.with))];
+    return engine.render({ photoId: digest(photo), photo, garment, withGarment, bare: job.bare });
   };
 }

@@ -5,6 +5,7 @@ import { GARMENT_KINDS, LENGTHS, SLEEVES } from '@ar-clothing/contract';
 import { startEngine, TryOnFailure, type Engine } from '@ar-clothing/tryon';
 import { Command, Option } from 'commander';
 import { z } from 'zod';
+import { slowRuntimeWarning } from '../slow-runtime.ts';
 import { print, report } from './output.ts';
 import { createJobRunner, tryonJobSchema, type TryonJob } from './tryon-job.ts';
 
@@ -32,7 +33,9 @@ async function readJobs({ batch, ...single }: Options): Promise<TryonJob[]> {
 
 async function runSingle(engine: Engine, job: TryonJob): Promise<void> {
   report('Loading the models and rendering…');
-  await writeFile(job.out, await createJobRunner(engine)(job));
+  const { picture, advice } = await createJobRunner(engine)(job);
+  await writeFile(job.out, picture);
+  if (advice.length > 0) report(`Advice: ${advice.join(', ')}`);
   print(job.out);
 }
 
@@ -44,9 +47,9 @@ async function runBatch(engine: Engine, jobs: TryonJob[]): Promise<void> {
     if (process.stderr.isTTY) process.stderr.write(`${index + 1}/${jobs.length}\r`);
     const start = performance.now();
     const outcome = await render(job)
-      .then((picture) => writeFile(job.out, picture))
+      .then(({ picture, advice }) => writeFile(job.out, picture).then(() => advice))
       .then(
-        () => ({ out: job.out }),
+        (advice) => ({ out: job.out, advice }),
         (error: unknown) => ({ error: codeOf(error), message: messageOf(error) }),
       );
     const ms = Math.round(performance.now() - start);
@@ -65,6 +68,7 @@ async function runBatch(engine: Engine, jobs: TryonJob[]): Promise<void> {
 async function tryOn(options: Options): Promise<void> {
   const jobs = await readJobs(options);
   const engine = startEngine({ weightsDir: options.weights });
+  void slowRuntimeWarning().then((warning) => warning && report(warning));
   try {
     await (options.batch ? runBatch(engine, jobs) : runSingle(engine, jobs[0]));
   } finally {
@@ -83,12 +87,13 @@ export const tryonCommand = (): Command =>
     .addOption(choice('--kind <kind>', 'top unless given', GARMENT_KINDS))
     .addOption(choice('--sleeve <sleeve>', 'short for a top or dress unless given', SLEEVES))
     .addOption(choice('--length <length>', 'usual for the kind unless given', LENGTHS))
+    .option('--bare', 'show arms and legs that the photo covers and the garment would not')
     .option('--out <file>', 'JPEG to write', 'tryon.jpg')
     .addOption(
       new Option(
         '--batch <file>',
-        'JSON array of {person, garment, kind, sleeve, length, out}; prints a JSON line for each',
-      ).conflicts(['person', 'garment', 'kind', 'sleeve', 'length', 'out']),
+        'JSON array of {person, garment, kind, sleeve, length, bare, with, out}; prints a JSON line for each',
+      ).conflicts(['person', 'garment', 'kind', 'sleeve', 'length', 'bare', 'out']),
     )
     .option('--weights <dir>', 'folder whose weight files replace the packaged ones')
     .action((options: Options, command: Command) =>

@@ -1,58 +1,87 @@
-import { hangsFromShoulders, type GarmentCut } from '@ar-clothing/contract';
-import type { Body } from '../body/types.ts';
+import { type GarmentKind, hangsFromShoulders } from '@ar-clothing/contract';
+import { middle } from '../body/skeleton.ts';
+import { type Body, Region } from '../body/types.ts';
 import { TryOnFailure } from '../failure.ts';
-import { between } from '../geometry/point.ts';
+import { distance } from '../geometry/point.ts';
 import { steps } from '../geometry/series.ts';
 import { indexAt, inFrame } from '../raster/resample.ts';
-import type { Mask } from '../raster/types.ts';
 import { areaOf, trianglesOf } from './cloth/mesh.ts';
+import { regionAt } from './figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from './figure/trunk.ts';
 import type { Figure } from './figure/types.ts';
 import type { Fit } from './types.ts';
 
 /** In spans: this much of the body must show below the joints that a garment hangs from. */
 const LEAST_SHOWN = 0.08;
-/** The levels that each kind must cover, and how much of them. A deep neckline leaves some bare. */
-const CHEST = { from: -0.66, to: -0.48, share: 0.8 };
-const HIPS = { from: -0.06, to: 0.06, share: 0.8 };
+/** The levels that a garment must cover, and how much of them. A deep neckline leaves some bare. */
+const CHEST = { from: -0.66, to: -0.48 };
+const HIPS = { from: -0.06, to: 0.06 };
+const COVERED = 0.8;
+/** In spans: a place is covered if there is cloth on a vertex this near it. */
+const NEAR_VERTEX = 0.09;
+/** A jacket may leave this share of the trunk's width open, over a worn top. */
+const OPEN_FRONT = 0.45;
 /** A fit in which more of the cloth than this is folded over is broken. */
 const MOST_FOLDED = 0.25;
 
-export function checkVisible({ pose, photo, span }: Body, { kind }: GarmentCut): void {
-  const [joints, name] = hangsFromShoulders(kind)
-    ? [pose.shoulder, 'shoulders']
-    : [pose.hip, 'hips'];
-  const middle = between(joints.left, joints.right);
-  if (inFrame(photo, middle) && middle.y + LEAST_SHOWN * span < photo.height) return;
-  throw new TryOnFailure('body_not_visible', `Use a photo that shows your ${name}.`);
+/** Whether the photo shows the joints that this kind of garment hangs from. */
+export function canWear({ pose, photo, span }: Body, kind: GarmentKind): boolean {
+  const hanger = middle(hangsFromShoulders(kind) ? pose.shoulder : pose.hip);
+  return inFrame(photo, hanger) && hanger.y + LEAST_SHOWN * span < photo.height;
 }
 
-function covers(cover: Mask, { trunk }: Figure, band: typeof CHEST): boolean {
-  const points = steps(band.from, band.to, 8).flatMap((level) => {
-    const depth = depthOfLevel(trunk, level);
-    const { reach } = sliceAt(trunk, depth);
-    return steps(-0.75 * reach.left, 0.75 * reach.right, 16).map((x) => onTrunk(trunk, x, depth));
-  });
-  const seen = points.filter((p) => inFrame(cover, p));
-  return seen.filter((p) => cover.data[indexAt(cover, p)] > 127).length >= band.share * seen.length;
+export function checkVisible(body: Body, kind: GarmentKind): void {
+  if (canWear(body, kind)) return;
+  const part = hangsFromShoulders(kind) ? 'shoulders' : 'hips';
+  throw new TryOnFailure('body_not_visible', `Use a photo that shows your ${part}.`, `no_${part}`);
+}
+
+/** Judged on the meshes, so that a part of the body that is out of frame is no excuse. */
+function covers(body: Body, { trunk }: Figure, { garment, pieces }: Fit, band: typeof CHEST) {
+  const { texture, cut } = garment;
+  const vertices = pieces.flatMap(({ mesh, isSleeve }) => (isSleeve ? [] : mesh.flat()));
+  const [top, bottom] = [band.from, band.to].map((level) => depthOfLevel(trunk, level));
+  const centre = onTrunk(trunk, 0, (top + bottom) / 2);
+  const near = vertices.filter(({ to }) => Math.abs(to.y - centre.y) < 0.6 * body.span);
+  const isCovered = (share: number, depth: number) => {
+    const p = onTrunk(
+      trunk,
+      share * sliceAt(trunk, depth).reach[share < 0 ? 'left' : 'right'],
+      depth,
+    );
+    const isOpening = cut.sleeve !== 'none' && Math.abs(share) < OPEN_FRONT;
+    if (isOpening && regionAt(body, p) === Region.UpperCloth) return true;
+    const { from, to } = near.reduce((best, each) =>
+      distance(each.to, p) < distance(best.to, p) ? each : best,
+    );
+    return (
+      distance(to, p) < NEAR_VERTEX * body.span &&
+      texture.data[4 * indexAt(texture, from) + 3] > 127
+    );
+  };
+  if (near.length === 0) return false;
+  const samples = steps(top, bottom, 4).flatMap((depth) =>
+    steps(-0.75, 0.75, 12).map((share) => isCovered(share, depth)),
+  );
+  return samples.filter(Boolean).length >= COVERED * samples.length;
 }
 
 /** Runs before any worn cloth is erased, so that a misread garment cannot undress anyone. */
-export function guardCoverage(cover: Mask, figure: Figure, { kind }: GarmentCut): void {
-  const bands = { top: [CHEST], dress: [CHEST, HIPS], trousers: [HIPS], skirt: [HIPS] }[kind];
-  if (bands.every((band) => covers(cover, figure, band))) return;
-  throw new TryOnFailure('garment_unusable', 'This garment could not be fitted to your photo.');
+export function guardCoverage(body: Body, figure: Figure, fit: Fit): void {
+  const bands = { top: [CHEST], dress: [CHEST, HIPS], trousers: [HIPS], skirt: [HIPS] };
+  if (bands[fit.garment.cut.kind].every((band) => covers(body, figure, fit, band))) return;
+  throw new TryOnFailure('garment_unusable', 'This garment would not cover the chest or hips.');
 }
 
 /** Refuses a fit that would draw as a spike or a smear. */
-export function checkFit({ pieces }: Fit): void {
-  const triangles = pieces.flatMap(({ mesh }) => trianglesOf(mesh));
+export function checkFolds({ pieces }: Fit): void {
   let [total, folded] = [0, 0];
-  for (const triangle of triangles) {
+  for (const triangle of pieces.flatMap(({ mesh }) => trianglesOf(mesh))) {
     const area = areaOf(triangle, 'to');
     total += Math.abs(area);
     if (area * areaOf(triangle, 'from') < 0) folded += Math.abs(area);
   }
   if (folded < MOST_FOLDED * total) return;
-  throw new TryOnFailure('body_not_visible', 'Face the camera, with your arms by your sides.');
+  const message = 'Face the camera, with your arms by your sides.';
+  throw new TryOnFailure('body_not_visible', message, 'hard_pose');
 }

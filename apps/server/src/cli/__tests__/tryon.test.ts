@@ -62,6 +62,35 @@ describe('the tryon command', () => {
     });
   });
 
+  it('puts on an outfit, and bares covered legs only when asked', async () => {
+    const shorts = await drawGarment({
+      kind: 'trousers',
+      sleeve: 'none',
+      length: 'thigh',
+      colour: '#d02020',
+    });
+    await writeFile(file('shorts.png'), shorts.image);
+    await writeFile(file('standing.png'), (await drawFigure({ framing: 'full' })).image);
+    const half = { garment: file('shorts.png'), kind: 'trousers', length: 'thigh' };
+    const job = { person: file('standing.png'), garment: file('top.png'), with: half };
+    const jobs = [
+      { ...job, out: file('kept.jpg') },
+      { ...job, bare: true, out: file('bare.jpg') },
+    ];
+    await writeFile(file('outfit.json'), JSON.stringify(jobs));
+
+    const [kept, bared] = (await run('--batch', file('outfit.json'))).map((line) =>
+      JSON.parse(line),
+    );
+
+    expect(kept.advice).toContain('covered_legs');
+    expect(bared.advice).not.toContain('covered_legs');
+    await writeFile(file('outfit.json'), JSON.stringify([{ ...jobs[0], kind: 'dress' }]));
+    await expect(run('--batch', file('outfit.json'))).rejects.toThrow(
+      'a top with trousers or a skirt',
+    );
+  });
+
   it.each([
     [[], '--person and --garment'],
     [['--person', 'a', '--garment', 'b', '--kind', 'hat'], 'top, dress, trousers, skirt'],

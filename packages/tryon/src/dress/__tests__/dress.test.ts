@@ -5,8 +5,7 @@ import { median } from '../../geometry/series.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { colourDistance, rgbToLab } from '../../raster/lab.ts';
-import { putOn as dress } from '../dress.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, isPrint } from './dummy.ts';
+import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, isPrint, tryOn } from './dummy.ts';
 
 const onArm = ({ pose }, side, position) =>
   atIndex([pose.shoulder[side], pose.elbow[side], pose.wrist[side], pose.knuckles[side]], position);
@@ -16,7 +15,7 @@ const refusal = (code) => expect.objectContaining({ code });
 
 describe('dressing a body', () => {
   const body = dummyBody();
-  const picture = dress(body, dummyGarment());
+  const picture = tryOn(body, dummyGarment());
 
   it('leaves face, hair, hands, legs and background exactly as they were', () => {
     const hands = SIDES.map((side) => onArm(body, side, 2.8));
@@ -39,7 +38,7 @@ describe('dressing a body', () => {
 
   it.each([40, 52, 64])('keeps a print round and unmirrored on a body %i wide', (halfWidth) => {
     const disc = boundsOf(
-      where(dress(dummyBody({ halfWidth, raise: 1 }), dummyGarment()), isPrint),
+      where(tryOn(dummyBody({ halfWidth, raise: 1 }), dummyGarment()), isPrint),
     );
     expect(disc.width / disc.height).toBeGreaterThan(0.87);
     expect(disc.width / disc.height).toBeLessThan(1.15);
@@ -51,7 +50,7 @@ describe('dressing a body', () => {
     ['three_quarter', 1.2, 1.8],
     ['long', 1.85, 2.7],
   ])('ends a %s sleeve where the retailer said', (sleeve, covered, bare) => {
-    const result = dress(body, dummyGarment({ sleeve }));
+    const result = tryOn(body, dummyGarment({ sleeve }));
     for (const side of SIDES) {
       expect(isCloth(colourAt(result, onArm(body, side, covered)))).toBe(true);
       expect(colourAt(result, onArm(body, side, bare))).toEqual(COLOURS.skin);
@@ -60,12 +59,12 @@ describe('dressing a body', () => {
 
   it('keeps bare forearms in front of the cloth that they cross', () => {
     const crossed = dummyBody({ raise: 0.1, bend: -1.3 });
-    const result = dress(crossed, dummyGarment({ sleeve: 'short' }));
+    const result = tryOn(crossed, dummyGarment({ sleeve: 'short' }));
     expect(colourAt(result, onArm(crossed, 'left', 1.5))).toEqual(COLOURS.skin);
   });
 
   it('hangs a dress to its declared length', () => {
-    const result = dress(body, dummyGarment({ kind: 'dress', length: 'knee', hemY: 330 }));
+    const result = tryOn(body, dummyGarment({ kind: 'dress', length: 'knee', hemY: 330 }));
     const { hip, knee, ankle } = body.pose;
     expect(isCloth(colourAt(result, between(hip.left, knee.left, 0.85)))).toBe(true);
     expect(isCloth(colourAt(result, between(knee.left, ankle.left, 0.3)))).toBe(false);
@@ -74,24 +73,27 @@ describe('dressing a body', () => {
   it('puts the middle of the garment near the front of a body seen from the side', () => {
     const turned = dummyBody({ raise: 1, halfWidth: 60 });
     turned.pose.shoulder.left.z = 600;
-    const disc = boundsOf(where(dress(turned, dummyGarment()), isPrint));
+    const disc = boundsOf(where(tryOn(turned, dummyGarment()), isPrint));
     expect(disc.left + disc.width / 2).toBeLessThan(180 + 0.25 * 120);
   });
 
   it('clips the garment at the frame of a close selfie', () => {
-    const result = dress(dummyBody({ height: 200 }), dummyGarment());
+    const result = tryOn(dummyBody({ height: 200 }), dummyGarment());
     expect(isCloth(colourAt(result, point(270, 199)))).toBe(true);
   });
 
   it('refuses a top when the shoulders are out of frame', () => {
-    expect(() => dress(dummyBody({ height: 120 }), dummyGarment())).toThrow(
+    expect(() => tryOn(dummyBody({ height: 120 }), dummyGarment())).toThrow(
       refusal('body_not_visible'),
     );
   });
 
-  it('refuses a garment that would leave the chest bare', () => {
-    expect(() => dress(body, dummyGarment({ neckDepth: 190 }))).toThrow(
-      refusal('garment_unusable'),
-    );
-  });
+  it.each([560, 160])(
+    'refuses a garment that would leave the chest bare, in a frame %i high',
+    (height) => {
+      expect(() =>
+        tryOn(dummyBody({ height }), dummyGarment({ sleeve: 'none', neckDepth: 190 })),
+      ).toThrow(refusal('garment_unusable'));
+    },
+  );
 });

@@ -1,10 +1,12 @@
 // A body and a garment painted straight from their measurements, so that no model has to run.
-import { ARM_REGION, Region } from '../../body/types.ts';
+import { ARM_REGION, Layer, Region } from '../../body/types.ts';
 import { Panel } from '../../garment/types.ts';
 import { add, between, forBothSides, point, SIDES } from '../../geometry/point.ts';
-import { nearestOn } from '../../geometry/polyline.ts';
+import { nearestOn, resample } from '../../geometry/polyline.ts';
+import { interpolate } from '../../geometry/series.ts';
 import { newMask, newPicture } from '../../raster/create.ts';
-import { indexAt } from '../../raster/resample.ts';
+import { indexAt, pointOf } from '../../raster/resample.ts';
+import { dress } from '../dress.ts';
 import { SIGN } from '../figure/probe.ts';
 
 export const SPAN = 100;
@@ -16,6 +18,8 @@ export const COLOURS = {
   trousers: [50, 50, 60],
   cloth: [0, 160, 80],
   print: [224, 32, 192],
+  denim: [20, 190, 230],
+  coat: [150, 140, 20],
 };
 
 export const colourAt = (picture, p) => {
@@ -23,14 +27,19 @@ export const colourAt = (picture, p) => {
   return [...picture.data.subarray(at, at + 3)];
 };
 export const isCloth = ([r, g, b]) => g > 2 * r + 20 && g > 1.3 * b;
+export const isDenim = ([r, g, b]) => g > 2 * r + 20 && b > g;
+export const isSkin = ([r, g, b]) => r > g + 15 && g > b + 8 && r > 110;
+export const isWornTop = ([r, g, b]) => b > r + 35 && b > g + 25;
+export const isCoat = ([r, g, b]) => r > 2 * b + 20 && g > 2 * b + 20;
 export const isPrint = ([r, g, b]) => r > 2 * g + 20 && b > 2 * g;
 
 function paint(size, paintAt) {
   const [picture, labels] = [newPicture(size), newMask(size)];
   for (let i = 0; i < labels.data.length; i++) {
-    const [label, colour, alpha = 255] = paintAt(point(i % size.width, Math.floor(i / size.width)));
-    labels.data[i] = label;
-    picture.data.set([...colour, alpha], 4 * i);
+    const painted = paintAt(pointOf(size, i));
+    labels.data[i] = painted[0];
+    for (let k = 0; k < 3; k++) picture.data[4 * i + k] = painted[1][k];
+    picture.data[4 * i + 3] = painted[2] ?? 255;
   }
   return { picture, labels };
 }
@@ -71,13 +80,15 @@ export function dummyBody({
   };
 
   const size = { width: 480, height };
+  const arms = forBothSides((side) =>
+    [shoulder, elbow, wrist, pose.knuckles].map((joints) => joints[side]),
+  );
   const { picture: photo, labels: regions } = paint(size, (p) => {
     const across = Math.abs(p.x - 240);
     if (Math.hypot(across, 0.8 * (p.y - 74)) < 24) return [Region.Face, COLOURS.skin];
     if (p.x > 260 && p.x < 276 && p.y > 60 && p.y < 170) return [Region.Hair, COLOURS.hair];
     for (const side of SIDES) {
-      const bones = [shoulder, elbow, wrist, pose.knuckles].map((joints) => joints[side]);
-      const { index, distance } = nearestOn(bones, p);
+      const { index, distance } = nearestOn(arms[side], p);
       if (distance > 16 - 3 * index) continue;
       return index < wornSleeve
         ? [Region.UpperCloth, COLOURS.top]
@@ -95,6 +106,11 @@ export function dummyBody({
     span: SPAN,
     regions,
     hair: { ...size, data: regions.data.map((region) => (region === Region.Hair ? 255 : 0)) },
+    layers: {
+      ...size,
+      data: regions.data.map((region) => (region === Region.UpperCloth ? Layer.Top : Layer.None)),
+    },
+    confidence: { ...size, data: regions.data.map(() => 255) },
     skinTone: COLOURS.skin,
     wornSleeve: forBothSides(() => wornSleeve),
     wornHem: forBothSides(() => 2),
@@ -147,3 +163,92 @@ export function dummyGarment({
     shape: { hangsFrom: 'shoulders', torso, sleeves: sleeveLength ? sleeves : undefined },
   };
 }
+
+/** Trousers, or with no inseam a skirt, from one half's lines of [across, down]. */
+export function dummyLower({ seam, inseam, length = 'ankle' }) {
+  const line = (half, side) =>
+    resample(
+      half.map(([x, y]) => point(300 + SIGN[side] * x, y + 4)),
+      16,
+    );
+  const reach = (half, y) =>
+    interpolate(
+      half.map(([, down]) => down + 4),
+      half.map(([across]) => across),
+      y,
+    );
+  const crotch = inseam ? inseam[0][1] + 4 : Infinity;
+  const hem = seam.at(-1)[1] + 4;
+  const { picture: texture, labels: panels } = paint(
+    { width: 600, height: hem + 8 },
+    ({ x, y }) => {
+      const across = Math.abs(x - 300);
+      const isCloth =
+        y >= 4 &&
+        y <= hem &&
+        across <= reach(seam, y) &&
+        (y < crotch || across >= reach(inseam, y));
+      const panel = y < crotch ? Panel.Body : x < 300 ? Panel.LeftLimb : Panel.RightLimb;
+      return isCloth ? [panel, COLOURS.denim] : [Panel.None, COLOURS.denim, 0];
+    },
+  );
+  const legs =
+    inseam &&
+    forBothSides((side) => ({
+      outer: line([[reach(seam, crotch), crotch - 4], ...seam.filter(([, y]) => y > crotch)], side),
+      inner: line([[0, crotch - 4], ...inseam.slice(1)], side),
+    }));
+  return {
+    cut: { kind: inseam ? 'trousers' : 'skirt', sleeve: 'none', length },
+    texture,
+    panels,
+    shape: { hangsFrom: 'waist', seam: forBothSides((side) => line(seam, side)), legs },
+  };
+}
+
+export const dummyTrousers = () =>
+  dummyLower({
+    seam: [
+      [97, 0],
+      [122, 160],
+      [110, 820],
+    ],
+    inseam: [
+      [7, 190],
+      [25, 820],
+    ],
+  });
+export const dummyShorts = () =>
+  dummyLower({
+    seam: [
+      [177, 0],
+      [247, 380],
+    ],
+    inseam: [
+      [5, 290],
+      [27, 380],
+    ],
+    length: 'thigh',
+  });
+export const dummySkirt = () =>
+  dummyLower({
+    seam: [
+      [97, 0],
+      [257, 650],
+    ],
+    length: 'calf',
+  });
+
+/** Changes the body's pixels for which `change` gives a region, a colour and perhaps a layer. */
+export function repainted(body, change) {
+  body.regions.data.forEach((region, i) => {
+    const [label, colour, layer = Layer.Top] = change(region, pointOf(body.regions, i)) ?? [];
+    if (!colour) return;
+    body.regions.data[i] = label;
+    body.layers.data[i] = label === Region.UpperCloth ? layer : Layer.None;
+    body.photo.data.set(colour, 4 * i);
+  });
+  return body;
+}
+
+export const tryOn = (body, garment, wishes) => dress(body, [garment].flat(), wishes).picture;

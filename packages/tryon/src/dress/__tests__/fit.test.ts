@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Panel } from '../../garment/types.ts';
 import { distance, point, SIDES } from '../../geometry/point.ts';
@@ -10,8 +9,9 @@ import { areaOf, trianglesOf } from '../cloth/mesh.ts';
 import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { sliceAt } from '../figure/trunk.ts';
-import { fitUpper } from '../upper/fit-upper.ts';
+import { fitUpper } from '../fit/upper/fit-upper.ts';
 import { dummyBody, dummyGarment, SPAN } from './dummy.ts';
+import fc from 'fast-check';
 
 const range = (min, max) => fc.integer({ min: 100 * min, max: 100 * max }).map((n) => n / 100);
 const bodies = fc.record({

@@ -4,8 +4,8 @@ import { blurPicture } from '../../raster/blur.ts';
 import { coarseAt } from '../../raster/coarse.ts';
 import { maskWhere } from '../../raster/create.ts';
 import { pointOf } from '../../raster/resample.ts';
+import { readAmbience } from '../light/ambience.ts';
 import { bloomOver } from '../light/bloom.ts';
-import { readScene } from '../light/scene.ts';
 import { readWornLight } from '../light/worn-light.ts';
 import { COLOURS, dummyBody } from './dummy.ts';
 
@@ -55,11 +55,13 @@ describe('light borrowed from the worn top', () => {
   });
 });
 
-describe('the scene', () => {
+describe('the light in a photo', () => {
   it('tells a soft photo from a crisp one', () => {
     const body = dummyBody();
-    expect(readScene(body).softness).toBe(1);
-    expect(readScene({ ...body, photo: blurPicture(body.photo, 2) }).softness).toBeGreaterThan(2);
+    expect(readAmbience(body).softness).toBe(1);
+    expect(readAmbience({ ...body, photo: blurPicture(body.photo, 2) }).softness).toBeGreaterThan(
+      2,
+    );
   });
 
   it.each([-1, 1])('finds light from side %i on clothes, whatever their print', (side) => {
@@ -67,24 +69,24 @@ describe('the scene', () => {
       dummyBody({ topColourAt: stripes }),
       ({ x }) => 0.8 + (side * (x - 240)) / 200,
     );
-    expect(side * readScene(body).sideLight).toBeGreaterThan(0.5);
-    expect(Math.abs(readScene(dummyBody({ topColourAt: stripes })).sideLight)).toBeLessThan(0.1);
+    expect(side * readAmbience(body).sideLight).toBeGreaterThan(0.5);
+    expect(Math.abs(readAmbience(dummyBody({ topColourAt: stripes })).sideLight)).toBeLessThan(0.1);
   });
 
   it('takes deep shadows for hard light, but not stripes', () => {
-    expect(readScene(dummyBody({ topColourAt: stripes })).contrast).toBe(1);
+    expect(readAmbience(dummyBody({ topColourAt: stripes })).contrast).toBe(1);
     const dappled = relit(dummyBody(), ({ y }) => (y % 30 < 15 ? 1 : 0.4));
-    expect(readScene(dappled).contrast).toBeGreaterThan(1.3);
+    expect(readAmbience(dappled).contrast).toBeGreaterThan(1.3);
   });
 
   it('takes no cast from sunlit grass', () => {
-    const [red, , blue] = readScene(against(() => [200, 225, 90])).white;
+    const [red, , blue] = readAmbience(against(() => [200, 225, 90])).white;
     expect(red).toBe(blue);
   });
 
   it('keeps white bright before a grey backdrop', () => {
     const body = against(() => [150, 150, 150]);
-    expect(Math.max(...readScene(body).white)).toBeGreaterThan(230);
+    expect(Math.max(...readAmbience(body).white)).toBeGreaterThan(230);
   });
 
   it('dims cloth in a dim room, even with a lamp off to one side', () => {
@@ -92,35 +94,35 @@ describe('the scene', () => {
       against(({ x }) => (x > 400 ? [250, 250, 250] : [80, 80, 80])),
       () => 0.45,
     );
-    expect(Math.max(...readScene(body).white)).toBeLessThan(150);
+    expect(Math.max(...readAmbience(body).white)).toBeLessThan(150);
   });
 
   it('lifts black in a washed-out photo alone', () => {
-    expect(readScene(relit(dummyBody(), () => 0.5)).black).toBeLessThan(5);
+    expect(readAmbience(relit(dummyBody(), () => 0.5)).black).toBeLessThan(5);
     const washed = repainted(dummyBody(), (p, isGround, colour) =>
       colour.map((v) => 50 + 0.75 * v),
     );
-    expect(readScene(washed).black).toBeGreaterThan(20);
+    expect(readAmbience(washed).black).toBeGreaterThan(20);
   });
 
   it('veils the side that is against a bright window, and nothing in a white studio', () => {
     const body = against(({ x }) => (x > 300 ? [255, 255, 255] : [90, 90, 90]));
     const bloomAt = (clothEdge, x) => {
       const cover = maskWhere(body.photo, (i) => pointOf(body.photo, i).x < clothEdge);
-      return coarseAt(bloomOver(cover, readScene(body).dazzle), x, 400);
+      return coarseAt(bloomOver(cover, readAmbience(body).dazzle), x, 400);
     };
     expect(bloomAt(300, 298)).toBeGreaterThan(0.1);
     expect(bloomAt(300, 200)).toBe(0);
     // A wide skirt hides the window that was behind it.
     expect(bloomAt(400, 320)).toBeCloseTo(0, 3);
-    expect(readScene(dummyBody()).dazzle).toBeUndefined();
+    expect(readAmbience(dummyBody()).dazzle).toBeUndefined();
   });
 
   it('leaves white alone in a bright photo, and dims and warms it under a dim lamp', () => {
     const body = dummyBody();
-    expect(readScene(body).white).toEqual([255, 255, 255]);
+    expect(readAmbience(body).white).toEqual([255, 255, 255]);
     body.photo.data = body.photo.data.map((v, i) => v * [0.7, 0.6, 0.45, 1][i % 4]);
-    const [red, , blue] = readScene(body).white;
+    const [red, , blue] = readAmbience(body).white;
     expect(red).toBeLessThan(220);
     expect(blue).toBeLessThan(red);
   });

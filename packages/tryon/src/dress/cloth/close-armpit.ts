@@ -2,13 +2,13 @@ import type { Body } from '../../body/types.ts';
 import { Panel } from '../../garment/types.ts';
 import { point } from '../../geometry/point.ts';
 import { feather } from '../../raster/blur.ts';
-import { boundsOf, boxAround, crop, eachInBox, type Box } from '../../raster/box.ts';
+import { boundsOf, type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { area, maskWhere, newMask, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
 import { dilate, erode } from '../../raster/morphology.ts';
 import type { Mask } from '../../raster/types.ts';
 import { coverOf } from './cover.ts';
-import { indexIn, type Layer } from './draw-piece.ts';
+import { indexIn, type Ply } from './draw-piece.ts';
 
 /** In spans: how far round the armpit gaps are looked for, and half the widest that is closed. */
 const NEAR = 0.22;
@@ -20,8 +20,8 @@ const SMALLEST = 12;
 
 /** The slivers between a sleeve and the trunk, as a soft cover of a box of the photo. */
 function findGaps(
-  trunk: Layer,
-  sleeve: Layer,
+  trunk: Ply,
+  sleeve: Ply,
   { span, photo }: Body,
 ): { box: Box; gap: Mask } | undefined {
   const [seam] = sleeve.piece.mesh;
@@ -52,7 +52,7 @@ function findGaps(
 }
 
 /** Fills, in the body panel, any sliver that shows between it and a sleeve. */
-export function closeArmpit(trunk: Layer, sleeve: Layer, body: Body): void {
+export function closeArmpit(trunk: Ply, sleeve: Ply, body: Body): void {
   const found = findGaps(trunk, sleeve, body);
   if (!found) return;
   const { box, gap } = found;

@@ -1,5 +1,5 @@
 import { scatter } from '../../geometry/noise.ts';
-import { cross, subtract, type Point } from '../../geometry/point.ts';
+import { cross, type Point, subtract } from '../../geometry/point.ts';
 import { mix } from '../../geometry/scalar.ts';
 import type { Crease } from './relief.ts';
 

@@ -1,17 +1,17 @@
 import type { Body } from '../../body/types.ts';
 import type { Garment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
-import { boxAround, type Box } from '../../raster/box.ts';
+import { type Box, boxAround } from '../../raster/box.ts';
 import type { Run } from '../../raster/runs.ts';
 import type { Picture } from '../../raster/types.ts';
 import type { Piece } from '../types.ts';
-import { areaOf, trianglesOf, type Triangle, type Vertex } from './mesh.ts';
-import { paintRun, Plane, type Brush } from './paint-run.ts';
-import { reliefOf, type Relief } from './relief.ts';
+import { areaOf, type Triangle, trianglesOf, type Vertex } from './mesh.ts';
+import { type Brush, paintRun, Plane } from './paint-run.ts';
+import { type Relief, reliefOf } from './relief.ts';
 import { smoothOutline } from './smooth-outline.ts';
 
 /** A piece drawn into its own box of the photo. */
-export interface Layer extends Box, Relief {
+export interface Ply extends Box, Relief {
   piece: Piece;
   /** sRGB, three bytes a pixel. */
   colour: Uint8ClampedArray;
@@ -29,17 +29,17 @@ const WIDEST_TAP = 1.45;
 const MOST_EDGE_GAIN = 1.5;
 /** Pieces overlap by this many photo pixels where they are sewn, so that no crack shows. */
 const SEAM_OVERLAP = 3;
-/** In spans: the clear border that a layer keeps for its shadow. */
+/** In spans: the clear border that a ply keeps for its shadow. */
 const SHADOW_ROOM = { close: 0.07, long: 0.2 };
 
-/** The layer's index of a photo pixel, or -1 outside its box. */
+/** The ply's index of a photo pixel, or -1 outside its box. */
 export function indexIn({ left, top, width, height }: Box, x: number, y: number): number {
   const isInside = x >= left && y >= top && x < left + width && y < top + height;
   return isInside ? (y - top) * width + x - left : -1;
 }
 
-/** A layer's row from its first cloth to its last, which may be an empty run. */
-export function clothInRow({ alpha, width }: Layer, y: number): Run {
+/** A ply's row from its first cloth to its last, which may be an empty run. */
+export function clothInRow({ alpha, width }: Ply, y: number): Run {
   const row = y * width;
   let to = width;
   while (to > 0 && alpha[row + to - 1] === 0) to--;
@@ -98,19 +98,19 @@ function loadBrush(brush: Brush, a: number[], b: number[], c: number[]): void {
 const crossing = (upper: number[], lower: number[], y: number) =>
   upper[X] + ((lower[X] - upper[X]) * (y - upper[Y])) / (lower[Y] - upper[Y]);
 
-function drawTriangle(layer: Layer, brush: Brush, corners: number[][]): void {
+function drawTriangle(ply: Ply, brush: Brush, corners: number[][]): void {
   let [top, middle, bottom] = corners;
   if (top[Y] > middle[Y]) [top, middle] = [middle, top];
   if (middle[Y] > bottom[Y]) [middle, bottom] = [bottom, middle];
   if (top[Y] > middle[Y]) [top, middle] = [middle, top];
   loadBrush(brush, top, middle, bottom);
-  const end = Math.min(Math.ceil(bottom[Y]), layer.top + layer.height);
-  for (let y = Math.max(Math.ceil(top[Y]), layer.top) | 0; y < end; y++) {
+  const end = Math.min(Math.ceil(bottom[Y]), ply.top + ply.height);
+  for (let y = Math.max(Math.ceil(top[Y]), ply.top) | 0; y < end; y++) {
     const long = crossing(top, bottom, y);
     const short = y < middle[Y] ? crossing(top, middle, y) : crossing(middle, bottom, y);
-    const first = Math.max(Math.ceil(Math.min(long, short)), layer.left) | 0;
-    const last = (Math.min(Math.ceil(Math.max(long, short)), layer.left + layer.width) - 1) | 0;
-    if (first <= last) paintRun(layer, brush, y, first, last);
+    const first = Math.max(Math.ceil(Math.min(long, short)), ply.left) | 0;
+    const last = (Math.min(Math.ceil(Math.max(long, short)), ply.left + ply.width) - 1) | 0;
+    if (first <= last) paintRun(ply, brush, y, first, last);
   }
 }
 
@@ -137,7 +137,7 @@ export function drawPiece(
   piece: Piece,
   { photo, span }: Body,
   softness = 1,
-): Layer {
+): Ply {
   const vertices = piece.mesh.flat();
   const { left, top, width, height } = boxAround(
     vertices.map(({ to }) => to),
@@ -145,7 +145,7 @@ export function drawPiece(
     photo,
   );
   const pixels = width * height;
-  const layer: Layer = {
+  const ply: Ply = {
     left,
     top,
     width,
@@ -168,8 +168,8 @@ export function drawPiece(
   };
   const values = trianglesOf(piece.mesh.map((row) => row.map(valuesOf)));
   trianglesOf(piece.mesh).forEach((triangle, i) => {
-    if (facesCamera(triangle)) drawTriangle(layer, brush, values[i]);
+    if (facesCamera(triangle)) drawTriangle(ply, brush, values[i]);
   });
-  smoothOutline(layer, softness);
-  return layer;
+  smoothOutline(ply, softness);
+  return ply;
 }

@@ -1,7 +1,7 @@
 import { Panel } from '../../garment/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import type { Mask } from '../../raster/types.ts';
-import type { Layer } from './draw-piece.ts';
+import type { Ply } from './draw-piece.ts';
 
 /** Where each vertex value's plane starts in `Brush.planes`: its change in x, in y, and at the origin. */
 export const Plane = {
@@ -79,12 +79,12 @@ const valueAt = (planes: Float64Array, plane: number, x: number, y: number) =>
   planes[plane] * x + planes[plane + 1] * y + planes[plane + 2];
 
 /** Paints one row of a triangle. This is the engine's hottest loop, so it calls and allocates little. */
-export function paintRun(layer: Layer, brush: Brush, y: number, first: number, last: number): void {
-  const { colour, alpha, slope, rise } = layer;
+export function paintRun(ply: Ply, brush: Brush, y: number, first: number, last: number): void {
+  const { colour, alpha, slope, rise } = ply;
   const { texels, panels, planes, taps, tapCount, edgeGain, overlapStep } = brush;
   const { width, height, data: labels } = panels;
-  const { panel } = layer.piece;
-  const rowStart = (y - layer.top) * layer.width - layer.left;
+  const { panel } = ply.piece;
+  const rowStart = (y - ply.top) * ply.width - ply.left;
   const perTap = 1 / tapCount;
   // A sample also reads the pixels to its right and below.
   const lastU = ((width - 1) << 8) - 1;

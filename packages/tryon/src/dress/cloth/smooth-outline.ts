@@ -1,5 +1,5 @@
 import { clamp } from '../../geometry/scalar.ts';
-import type { Layer } from './draw-piece.ts';
+import type { Ply } from './draw-piece.ts';
 
 /** The weights of a pixel's neighbours, across and down alike. They add up to 1. */
 const KERNEL = Float32Array.of(1, 3, 4, 3, 1).map((weight) => weight / 12);
@@ -12,7 +12,7 @@ const SPECK = 0.25;
 const ROLLED_EDGE = 0.9;
 
 /** The pixels within the kernel's reach of the outline. */
-function findRim({ width, height, alpha }: Layer): number[] {
+function findRim({ width, height, alpha }: Ply): number[] {
   const rim: number[] = [];
   const down = (RADIUS * width) | 0;
   for (let y = RADIUS; y < height - RADIUS; y++) {
@@ -25,7 +25,7 @@ function findRim({ width, height, alpha }: Layer): number[] {
   return rim;
 }
 
-function coverAround({ width, alpha }: Layer, i: number): number {
+function coverAround({ width, alpha }: Ply, i: number): number {
   let cover = 0;
   for (let row = 0; row < KERNEL.length; row++) {
     const start = i + (row - RADIUS) * width - RADIUS;
@@ -35,7 +35,7 @@ function coverAround({ width, alpha }: Layer, i: number): number {
 }
 
 /** The most solid of a pixel and those near it; of equals, the nearest. */
-function solidNear({ width, alpha }: Layer, i: number): number {
+function solidNear({ width, alpha }: Ply, i: number): number {
   let best = i;
   for (let reach = 1; reach <= RADIUS && alpha[best] < 0.95; reach++) {
     for (let row = i - reach * width; row <= i + reach * width; row += reach * width) {
@@ -48,22 +48,22 @@ function solidNear({ width, alpha }: Layer, i: number): number {
 }
 
 /**
- * Rounds off, in place, the steps and specks that a cut-out leaves in a layer's outline. The rim
+ * Rounds off, in place, the steps and specks that a cut-out leaves in a ply's outline. The rim
  * takes its colour from the cloth inside, so that no halo of the flat-lay's ground shows.
  */
-export function smoothOutline(layer: Layer, softness: number): void {
-  const { alpha, colour, slope, hollow, piece } = layer;
+export function smoothOutline(ply: Ply, softness: number): void {
+  const { alpha, colour, slope, hollow, piece } = ply;
   const gain = Math.max(1, CRISPNESS / softness);
-  const rim = findRim(layer);
+  const rim = findRim(ply);
   const smoothed = new Float32Array(rim.length);
   for (let n = 0; n < rim.length; n++) {
     const i = rim[n];
-    const cover = coverAround(layer, i);
+    const cover = coverAround(ply, i);
     const isStrap = alpha[i - RADIUS] + alpha[i + RADIUS] < alpha[i] && cover > SPECK;
     smoothed[n] = isStrap ? alpha[i] : clamp(0.5 + gain * (cover - 0.5), 0, 1);
     if (smoothed[n] === 0) continue;
     if (!piece.isFlush) hollow[i] += ROLLED_EDGE * (1 - cover);
-    const solid = solidNear(layer, i);
+    const solid = solidNear(ply, i);
     if (solid === i) continue;
     for (let k = 0; k < 3; k++) colour[3 * i + k] = colour[3 * solid + k];
     for (let k = 0; k < 2; k++) slope[2 * i + k] = slope[2 * solid + k];

@@ -1,12 +1,9 @@
-import { dot, scale, subtract, turned, unit, type Point } from '../../geometry/point.ts';
+import { dot, type Point, scale, subtract, turned, unit } from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import { stepFrom } from './probe.ts';
-import type { Limb } from './types.ts';
-
-export type Edge = 'outer' | 'inner';
-export type Bones = Pick<Limb, 'joints' | 'outward'>;
+import type { Bones, Edge, Limb } from './types.ts';
 
 export interface LimbFrame {
   centre: Point;
@@ -45,6 +42,12 @@ export function innerEdgeAt(limb: Limb, position: number): Point {
 
 export const radiusAt = (limb: Limb, position: number): number =>
   (reachAt(limb, 'outer', position) + reachAt(limb, 'inner', position)) / 2;
+
+/** The middle of the flesh, which may lie off the bone. */
+export function middleAt(limb: Limb, position: number): Point {
+  const { centre, out } = frameAt(limb, position);
+  return stepFrom(centre, out, reachAt(limb, 'outer', position) - radiusAt(limb, position));
+}
 
 /** The position along the limb nearest to `p`, and the distance from there in limb radii. */
 export function locate(limb: Limb, p: Point): { position: number; radii: number } {

@@ -1,58 +1,132 @@
-import { Region, type Body } from '../../body/types.ts';
-import type { Pair, Side } from '../../geometry/point.ts';
-import { median, smoothSeries } from '../../geometry/series.ts';
-import { inFrame } from '../../raster/resample.ts';
-import { TRUNK_LEVEL, usualReach } from './build.ts';
-import { trimLooseTop } from './loose-top.ts';
-import { regionAt, SIGN, stepFrom } from './probe.ts';
-import { BENEATH_ARM, findEdge } from './trunk-edge.ts';
-import { SIDE_ON } from './turn.ts';
-import type { Arm, Row, Width } from './types.ts';
+import { type Body, Layer, Region } from '../../body/types.ts';
+import {
+  cross,
+  dot,
+  forBothSides,
+  OTHER_SIDE,
+  type Pair,
+  type Point,
+  type Side,
+  SIDES,
+  subtract,
+} from '../../geometry/point.ts';
+import { nearestOn } from '../../geometry/polyline.ts';
+import { bridge, median, smoothSeries } from '../../geometry/series.ts';
+import { ARM, CROTCH, POSITIONS, usualRadius, usualSide } from './anatomy.ts';
+import { middleAt, radiusAt } from './limb.ts';
+import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, wornLayerAt } from './probe.ts';
+import { levelOfDepth } from './trunk.ts';
+import type { ArmPose, Column, Limb, Rib, Trunk } from './types.ts';
 
-/** Each row takes the median of this many above and below. A wrist presses on only two. */
-const STEADYING = { reach: 2, room: 1 };
+/** In spans: no body's outline is further from its spine. */
+const FURTHEST = 1.05;
+/** Cloth within this many radii of an arm's bones is its sleeve. */
+const SLEEVE = 1.35;
+const BESIDE_SPINE = 0.3;
+const TRUNK_REGIONS: number[] = [Region.LowerCloth, Region.TorsoSkin, Region.LegSkin];
+/** The trunk runs on this many spans beneath an arm that hides its edge. */
+const BENEATH_ARM = 0.04;
+/** How many times wider than expected each kind of edge may show the trunk to be. */
+const MOST_WIDER = { close: 1.3, top: 1.16, dress: 1.08, coat: 1 };
+/** Above this level, any extra width is a sleeve. */
+const RIBS = -0.55;
+/** In spans: each slice must clear the legs this far above and below it. */
+const NEAR_SLICE = 0.08;
 
-const steady = (values: number[], rows: number) =>
-  values.map((_, i) => median(values.slice(Math.max(0, i - rows), i + rows + 1)));
-
-/** Widens the rows at and just above the lower garment's edge, or a belt or a hip would stick out. */
-function clearLower(
-  body: Body,
-  side: Side,
-  rows: Row[],
-  seen: Width[],
-  reaches: number[],
-): number[] {
-  const lower = rows.map(({ centre, across, level }, i) => {
-    const edge = stepFrom(centre, across, SIGN[side] * (seen[i].reach - 2));
-    const isAtHips = level > TRUNK_LEVEL.waist && level < TRUNK_LEVEL.crotch;
-    return isAtHips && regionAt(body, edge) === Region.LowerCloth ? seen[i].reach : 0;
-  });
-  // A row that an arm presses on keeps its own width.
-  const ahead = (i: number) => (seen[i].room < Infinity ? 0 : 2);
-  return reaches.map((reach, i) => Math.max(reach, ...lower.slice(i, i + 1 + ahead(i))));
+/** What the photo shows along one side of one slice, in pixels from the spine. */
+export interface Flank {
+  /** Where the person ends. */
+  outline: number;
+  /** The last that is seen of the trunk or its clothes, and what that is. */
+  last: number;
+  kind: keyof typeof MOST_WIDER;
+  /** No arm or other thing lies between that and the outline. */
+  isSeen: boolean;
 }
 
-/** For each row on one side: how far the trunk reaches, and how far cloth may. */
-export function measureWidths(body: Body, arms: Pair<Arm>, side: Side, rows: Row[], turn: number) {
-  const { span } = body;
-  const measured = rows.map((row) => findEdge(body, arms, side, row, turn));
-  const trimmed =
-    Math.abs(turn) > SIDE_ON ? measured : trimLooseTop(body, arms[side], side, rows, measured);
-  const lastSeen = rows.findLastIndex(({ centre }) => inFrame(body.photo, centre));
-  const continued = trimmed.map(({ reach }, i) =>
-    i < lastSeen || lastSeen < 1 ? reach : Math.max(reach, measured[lastSeen - 1].reach),
-  );
-  const reaches = steady(continued, STEADYING.reach);
-  // Above the ribs, any extra width is a sleeve.
-  const ribs = rows.findIndex(({ level }) => level > TRUNK_LEVEL.ribs);
-  const chest = Math.max(reaches[ribs] + (BENEATH_ARM * span) / 3, span * usualReach(-1, turn));
-  const bounded = reaches.map((reach, i) => (i < ribs ? Math.min(reach, chest) : reach));
+function kindAt(body: Body, p: Point): Flank['kind'] {
+  if (regionAt(body, p) !== Region.UpperCloth) return 'close';
+  const layer = wornLayerAt(body, p);
+  return layer === Layer.Coat ? 'coat' : layer === Layer.Dress ? 'dress' : 'top';
+}
+
+export function sightFlank(body: Body, arms: Pair<ArmPose>, side: Side, rib: Rib): Flank {
+  const { span, wornSleeve } = body;
+  const isSleeve = (p: Point) =>
+    SIDES.some((each) => {
+      const { index, distance } = nearestOn(arms[each].joints, p);
+      const isWorn = index < wornSleeve[each] + 0.1 && !(arms[each].isFar && index < 1);
+      return isWorn && distance < SLEEVE * span * usualRadius(ARM, index);
+    });
+  const pointAt = (length: number) => stepFrom(rib.centre, rib.across, SIGN[side] * length);
+  const stride = span / 80;
+  let [last, outline, isPastArm] = [0, 0, false];
+  for (; outline < FURTHEST * span; outline += stride) {
+    const p = pointAt(outline);
+    const region = regionAt(body, p);
+    if (region === OUT_OF_FRAME) outline = FURTHEST * span;
+    else if (region === Region.Background && last > 0) break;
+    else if (TRUNK_REGIONS.includes(region)) last = outline;
+    else if (region === Region.UpperCloth && !isPastArm) {
+      if (!isSleeve(p)) last = outline;
+      // Cloth beyond an arm at the trunk's side is its sleeve, however wide.
+      else isPastArm = outline > BESIDE_SPINE * span;
+    }
+  }
+  const isSeen = outline < FURTHEST * span && outline - last < 3 * stride;
   return {
-    reach: smoothSeries(clearLower(body, side, rows, trimmed, bounded), 3),
-    room: steady(
-      trimmed.map(({ room }) => room),
-      STEADYING.room,
-    ),
+    outline: outline - stride / 2,
+    last,
+    kind: kindAt(body, pointAt(last - stride)),
+    isSeen,
   };
+}
+
+/** The model where the outline is hidden or loose, and the outline where it is close. */
+function sideOf(span: number, own: Flank, other: Flank, model: number, level: number): number {
+  // A spine that is estimated off centre makes one side wide by as much as the other is narrow.
+  const offCentre = Math.max(0, model - other.outline);
+  const most = model * (level < RIBS ? MOST_WIDER.dress : MOST_WIDER[own.kind]) + offCentre;
+  const shown = own.isSeen ? own.outline : Math.max(model, own.last + BENEATH_ARM * span);
+  return Math.min(own.outline, shown, most);
+}
+
+function aroundLegs(span: number, legs: Pair<Limb>, side: Side, { centre, across }: Rib): number {
+  let furthest = 0;
+  for (const leg of Object.values(legs)) {
+    for (const position of POSITIONS) {
+      const offset = subtract(middleAt(leg, position), centre);
+      if (position < CROTCH || Math.abs(cross(across, offset)) > NEAR_SLICE * span) continue;
+      furthest = Math.max(furthest, SIGN[side] * dot(offset, across) + radiusAt(leg, position));
+    }
+  }
+  return furthest;
+}
+
+/** The column with the trunk's width on each slice, and below the crotch, that of both legs. */
+export function widenColumn(
+  { span }: Body,
+  column: Column,
+  flanks: Pair<Flank>[],
+  legs: Pair<Limb>,
+  girth: number,
+  breadth: number,
+): Trunk {
+  const reaches = forBothSides((side) => {
+    const seen = column.slices.map((rib, i) => {
+      const level = levelOfDepth(column, i * column.spacing);
+      const model = span * breadth * usualSide(level, girth);
+      if (i >= flanks.length) return aroundLegs(span, legs, side, rib) || undefined;
+      return sideOf(span, flanks[i][side], flanks[i][OTHER_SIDE[side]], model, level);
+    });
+    const whole = bridge(seen, span * breadth * usualSide(0, girth));
+    const steady = whole.map((_, i) => median(whole.slice(Math.max(0, i - 2), i + 3)));
+    return smoothSeries(steady, 6);
+  });
+  const slices = column.slices.map(({ centre, across }, i) => ({
+    centre,
+    across,
+    reach: forBothSides((side) => reaches[side][i]),
+  }));
+  return { ...column, slices };
 }

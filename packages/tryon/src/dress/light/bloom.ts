@@ -1,7 +1,7 @@
-import { Region, type Body } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
-import { asCoarse, coarsen, type Coarse } from '../../raster/coarse.ts';
+import { asCoarse, type Coarse, coarsen } from '../../raster/coarse.ts';
 import { fieldOf } from '../../raster/create.ts';
 import { lumaAt } from '../../raster/lab.ts';
 import type { Mask } from '../../raster/types.ts';

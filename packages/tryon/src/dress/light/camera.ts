@@ -1,4 +1,4 @@
-import { Region, type Body } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import { lumaAt } from '../../raster/lab.ts';
 import type { Sample } from './samples.ts';

@@ -1,4 +1,4 @@
-import { Region, type Body } from '../../body/types.ts';
+import { type Body, Region } from '../../body/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, steps } from '../../geometry/series.ts';
 import { lumaAt } from '../../raster/lab.ts';

@@ -1,7 +1,7 @@
 import { mix } from '../../geometry/scalar.ts';
 import type { Run } from '../../raster/runs.ts';
-import type { Layer } from '../cloth/draw-piece.ts';
-import type { Scene } from './scene.ts';
+import type { Ply } from '../cloth/draw-piece.ts';
+import type { Ambience } from './ambience.ts';
 
 /** How much darker cloth is where it turns away at the outline, at the least and for each unit of falloff. */
 const ROUNDNESS = { least: 0.3, more: 0.09 };
@@ -16,10 +16,10 @@ const FADE = 0.03;
 /** Cloth is matt: a ridge gains this share of the light that a valley loses. More looks like satin. */
 const MATT = 0.65;
 
-/** The scene's light, as the weights that `shadeRun` needs. */
+/** The ambience's light, as the weights that `shadeRun` needs. */
 export type Lamp = ReturnType<typeof lampOf>;
 
-export const lampOf = ({ sideLight, falloff, contrast }: Scene, span: number) => ({
+export const lampOf = ({ sideLight, falloff, contrast }: Ambience, span: number) => ({
   contrast,
   fade: (FADE * contrast) / span,
   side: FORM_LIGHT.side * sideLight,
@@ -33,14 +33,14 @@ export interface Shading {
   folds: Float32Array;
 }
 
-export const newShading = ({ width }: Layer): Shading => ({
+export const newShading = ({ width }: Ply): Shading => ({
   form: new Float32Array(width),
   folds: new Float32Array(width),
 });
 
-/** Writes the shading of a part of a layer's row. */
+/** Writes the shading of a part of a ply's row. */
 export function shadeRun(
-  { slope, rise, hollow, top, width, height }: Layer,
+  { slope, rise, hollow, top, width, height }: Ply,
   { contrast, fade, side, raking, roundness }: Lamp,
   { y, from, to }: Run,
   { form, folds }: Shading,

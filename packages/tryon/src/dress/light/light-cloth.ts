@@ -1,15 +1,14 @@
 import { scatter } from '../../geometry/noise.ts';
 import { mix } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
-import { coarseAt, readRow, type Coarse } from '../../raster/coarse.ts';
+import { type Coarse, coarseAt, readRow } from '../../raster/coarse.ts';
 import { pointOf } from '../../raster/resample.ts';
 import type { Run } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
-import { clothInRow, type Layer } from '../cloth/draw-piece.ts';
+import { clothInRow, type Ply } from '../cloth/draw-piece.ts';
+import type { Ambience } from './ambience.ts';
 import { bloomOver } from './bloom.ts';
-import { lampOf, newShading, shadeRun, type Lamp, type Shading } from './lamp.ts';
-import { liftShadows } from './lift-shadows.ts';
-import type { Scene } from './scene.ts';
+import { type Lamp, lampOf, newShading, shadeRun, type Shading } from './lamp.ts';
 
 /** Shading is centred on its median, taken from every this-many-th pixel, so that colour stays true. */
 const STRIDE = 149;
@@ -43,38 +42,38 @@ const EASING = Float32Array.from({ length: 256 }, (_, level) =>
 
 /** All the light on one picture's cloth. */
 interface Lighting {
-  scene: Scene;
+  ambience: Ambience;
   lamp: Lamp;
   /** The broad light on the worn cloth. */
   worn?: Coarse;
   bloom?: Coarse;
 }
 
-function usualShading(layers: Layer[], { lamp, worn }: Lighting): number {
+function usualShading(plies: Ply[], { lamp, worn }: Lighting): number {
   const samples: number[] = [];
-  for (const layer of layers) {
-    const { alpha, left, top } = layer;
-    const shading = newShading(layer);
+  for (const ply of plies) {
+    const { alpha, left, top } = ply;
+    const shading = newShading(ply);
     for (let i = 0; i < alpha.length; i += STRIDE) {
       if (alpha[i] < 0.5) continue;
-      const { x, y } = pointOf(layer, i);
+      const { x, y } = pointOf(ply, i);
       const borrowed = worn ? coarseAt(worn, left + x, top + y) : 0;
-      shadeRun(layer, lamp, { y, from: x, to: x + 1 }, shading);
+      shadeRun(ply, lamp, { y, from: x, to: x + 1 }, shading);
       samples.push(shading.form[x] + shading.folds[x] + borrowed);
     }
   }
   return median(samples) || 0;
 }
 
-/** The light on one row of a layer. */
+/** The light on one row of a ply. */
 interface RowLight extends Shading {
   borrowed: Float32Array;
   veil: Float32Array;
 }
 
 function lightRun(
-  { colour, alpha, width }: Layer,
-  { black, grain, white, contrast }: Scene,
+  { colour, alpha, width }: Ply,
+  { black, grain, white, contrast }: Ambience,
   { y, from, to }: Run,
   { form, folds, borrowed, veil }: RowLight,
   usual: number,
@@ -119,9 +118,9 @@ function lightRun(
   }
 }
 
-function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual: number): void {
-  const { left, top, width, height } = layer;
-  const { form, folds } = newShading(layer);
+function lightPly(ply: Ply, { ambience, lamp, worn, bloom }: Lighting, usual: number): void {
+  const { left, top, width, height } = ply;
+  const { form, folds } = newShading(ply);
   const row = {
     form,
     folds,
@@ -129,25 +128,25 @@ function lightLayer(layer: Layer, { scene, lamp, worn, bloom }: Lighting, usual:
     veil: new Float32Array(width),
   };
   for (let y = 0; y < height; y++) {
-    const run = clothInRow(layer, y);
+    const run = clothInRow(ply, y);
     if (worn) readRow(worn, left, top + y, row.borrowed, run.from, run.to);
     if (bloom) readRow(bloom, left, top + y, row.veil, run.from, run.to);
-    shadeRun(layer, lamp, run, row);
-    lightRun(layer, scene, run, row, usual);
+    shadeRun(ply, lamp, run, row);
+    lightRun(ply, ambience, run, row, usual);
   }
 }
 
-/** Shades the layers in place: roundness, folds, the light on the worn cloth, and the photo's cast and grain. */
+/** Shades the plies in place: roundness, folds, the light on the worn cloth, and the photo's cast and grain. */
 export function lightCloth(
-  layers: Layer[],
+  plies: Ply[],
   cover: Mask,
-  scene: Scene,
+  ambience: Ambience,
   span: number,
   worn: Coarse | undefined,
 ): void {
-  const bloom = scene.dazzle && bloomOver(cover, scene.dazzle);
-  const lighting = { scene, lamp: lampOf(scene, span), worn, bloom };
-  liftShadows(layers);
-  const usual = usualShading(layers, lighting);
-  for (const layer of layers) lightLayer(layer, lighting, usual);
+  const bloom = ambience.dazzle && bloomOver(cover, ambience.dazzle);
+  const lighting = { ambience, lamp: lampOf(ambience, span), worn, bloom };
+
+  const usual = usualShading(plies, lighting);
+  for (const ply of plies) lightPly(ply, lighting, usual);
 }

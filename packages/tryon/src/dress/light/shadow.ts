@@ -2,7 +2,7 @@ import { boundsOf, type Box, crop } from '../../raster/box.ts';
 import { type Coarse, coarseBlur, readRow } from '../../raster/coarse.ts';
 import type { Run } from '../../raster/runs.ts';
 import type { Field, Mask } from '../../raster/types.ts';
-import type { Scene } from './scene.ts';
+import type { Ambience } from './ambience.ts';
 
 /**
  * Each is a wide, faint shadow of some `depth`, with a darker `core` close to its caster. The rest
@@ -40,7 +40,7 @@ export function shadowOf(
   box: Box,
   { depth, core, softness, drop, thrown }: ShadowKind,
   span: number,
-  { sideLight, contrast }: Scene,
+  { sideLight, contrast }: Ambience,
 ): Shadow {
   const darkness = coarseBlur(caster, softness * span, SAMPLES);
   const full = caster.data instanceof Float32Array ? 1 : 255;
@@ -53,17 +53,22 @@ export function shadowOf(
 }
 
 /** The shadow of what a mask of the whole photo covers. */
-export function shadowOfMask(mask: Mask, kind: ShadowKind, span: number, scene: Scene): Shadow {
+export function shadowOfMask(
+  mask: Mask,
+  kind: ShadowKind,
+  span: number,
+  ambience: Ambience,
+): Shadow {
   const box = boundsOf(mask, REACH * kind.softness * span) ?? {
     left: 0,
     top: 0,
     width: 1,
     height: 1,
   };
-  return shadowOf(crop(mask, box), box, kind, span, scene);
+  return shadowOf(crop(mask, box), box, kind, span, ambience);
 }
 
-/** Fills `row`, along a run of a layer's box, with the shadow's darkness. */
+/** Fills `row`, along a run of a ply's box, with the shadow's darkness. */
 export function readShadow(
   shadow: Shadow,
   box: Box,
@@ -74,7 +79,7 @@ export function readShadow(
 }
 
 /** Darkens the colour that starts at an index, in place. */
-export function shade(colours: Uint8ClampedArray, at: number, dark: number): void {
+export function shade(colours: Uint8ClampedArray | Uint8Array, at: number, dark: number): void {
   const weakest = (1 - dark) * Math.max(0, 1 - RICHNESS * dark);
   const perLevel =
     (1 - dark - weakest) / Math.max(colours[at], colours[at + 1], colours[at + 2], 1);

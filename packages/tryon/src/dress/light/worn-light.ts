@@ -1,10 +1,13 @@
-import type { Body } from '../../body/types.ts';
+import { type GarmentKind, hangsFromShoulders } from '@ar-clothing/contract';
+import { type Body, Region } from '../../body/types.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { blur, boxBlur } from '../../raster/blur.ts';
-import { asCoarse, coarsen, type Coarse } from '../../raster/coarse.ts';
+import { asCoarse, type Coarse, coarsen } from '../../raster/coarse.ts';
 import { fieldOf, maskOfLabels } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
+import { oncePerBody } from '../once-per-body.ts';
+import type { Ambience } from './ambience.ts';
 import { BLACK_LEVEL } from './surfaces.ts';
 
 /** The worn cloth is read at about this many cells to a span, from this many pixels of each, each way. */
@@ -90,4 +93,22 @@ export function readWornLight(
       trust * most * Math.tanh((form[i] - whole[i]) / most) * smoothstep(0.1, 0.9, presence[i]),
   );
   return asCoarse(shade, step);
+}
+
+const onTop = oncePerBody((body: Body, contrast: number) =>
+  readWornLight(body, Region.UpperCloth, contrast),
+);
+const onTrousers = oncePerBody((body: Body, contrast: number) =>
+  readWornLight(body, Region.LowerCloth, contrast),
+);
+
+/** The light that a kind of garment borrows. A skirt must not show the shape of trousers, nor trousers the hem of shorts. */
+export function wornLightFor(
+  body: Body,
+  kind: GarmentKind,
+  { contrast }: Ambience,
+): Coarse | undefined {
+  if (hangsFromShoulders(kind)) return onTop(body, contrast);
+  const isLong = Math.min(body.wornHem.left, body.wornHem.right) > 1.6;
+  return kind === 'trousers' && isLong ? onTrousers(body, contrast) : undefined;
 }

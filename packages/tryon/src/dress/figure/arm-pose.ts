@@ -1,0 +1,74 @@
+import { armBones } from '../../body/skeleton.ts';
+import { ARM_REGION, type Body, Region } from '../../body/types.ts';
+import { add, between, point, type Point, type Side } from '../../geometry/point.ts';
+import { mix, smoothstep } from '../../geometry/scalar.ts';
+import { steps } from '../../geometry/series.ts';
+import { ARM, usualRadius } from './anatomy.ts';
+import { frameAt } from './limb.ts';
+import { cutAcross, OUT_OF_FRAME, shareOn, SIGN, stepFrom } from './probe.ts';
+import { fromShoulders, onTrunk } from './trunk.ts';
+import { SIDE_ON } from './turn.ts';
+import type { ArmPose, Bones, Column } from './types.ts';
+
+/** The far upper arm is behind the chest once the body is turned this much. */
+const FAR_TURN = 0.35;
+/** A hand is looked for within this many spans of the palm, and shows if this share of that is skin. */
+const PALM = { radius: 0.17, share: 0.1 };
+/** A forearm that points down less steeply than this lies across the body. */
+const HANGING_FOREARM = 0.45;
+/** A sleeve that ends past this position hides where its forearm really lies. */
+const TO_WRIST = 1.6;
+/** A hand in a pocket is put behind the hip, this many spans from the spine and above the joint. */
+const BEHIND_HIP = { across: 0.3, above: 0.12 };
+
+function showsHand(body: Body, side: Side): boolean {
+  const { wrist, knuckles } = body.pose;
+  const palm = between(wrist[side], knuckles[side], 0.9);
+  const grid = steps(-PALM.radius * body.span, PALM.radius * body.span, 7);
+  const points = grid.flatMap((x) => grid.map((y) => add(palm, point(x, y))));
+  const inFront = [Region.Carried, Region.Hair, Region.Face, OUT_OF_FRAME];
+  return (
+    shareOn(body, points, [ARM_REGION[side]]) > PALM.share || shareOn(body, points, inFront) > 0.6
+  );
+}
+
+/** The wrist, moved across the forearm so that a sleeve leads into the middle of the hand. */
+function aimAtHand(body: Body, side: Side, bones: Bones): Point {
+  const [, elbow, wrist] = bones.joints;
+  const position = Math.max(2, body.wornSleeve[side] + 0.08);
+  const frame = frameAt(bones, position);
+  const radius = 1.6 * usualRadius(ARM, 2) * body.span;
+  const cut = cutAcross(body, frame, [ARM_REGION[side]], radius);
+  if (!cut || cut.outer.length + cut.inner.length > 2.6 * radius) return wrist;
+  const middle = stepFrom(frame.centre, frame.out, (cut.outer.length - cut.inner.length) / 2);
+  return between(elbow, middle, 1 / (position - 1));
+}
+
+/** Where an arm's bones lie, and what becomes of its hand. */
+export function poseArm(body: Body, column: Column, side: Side, turn: number): ArmPose {
+  const { pose, span } = body;
+  // Hot loops run faster when every point has the same fields.
+  const [shoulder, elbow, wrist] = armBones(pose, side).map(({ x, y }) => point(x, y));
+  const seen: Bones = { joints: [shoulder, elbow, wrist], outward: side === 'left' ? 1 : -1 };
+  const isFar = SIGN[side] * turn > FAR_TURN;
+  const ending = (hand: ArmPose['hand'], end: Point): ArmPose => ({
+    joints: [shoulder, elbow, end],
+    outward: seen.outward,
+    hand,
+    isFar,
+  });
+  if (showsHand(body, side)) return ending('shown', aimAtHand(body, side, seen));
+  const hasCrossed = SIGN[side] * fromShoulders(column, wrist).across < 0;
+  const isFolded = frameAt(seen, 2).along.y < HANGING_FOREARM;
+  // Seen from the side, the near arm lies over the trunk all the way to its pocket.
+  const isNearest = -SIGN[side] * turn > SIDE_ON;
+  if (isNearest || (isFolded && (hasCrossed || !isFar))) return ending('tucked', wrist);
+  if (body.wornSleeve[side] < TO_WRIST) return ending('behind', wrist);
+  // The pocket goes with the worn coat, and would leave a sleeve that ends in the air.
+  const depth = column.depth.hip - BEHIND_HIP.above * span;
+  return ending('behind', onTrunk(column, SIGN[side] * BEHIND_HIP.across * span, depth));
+}
+
+/** From 0 to 1: how far the arm is behind the trunk at a position along it. */
+export const behindTrunk = ({ isFar, hand }: ArmPose, position: number): number =>
+  mix(Number(isFar), Number(hand === 'behind'), smoothstep(0.75, 1, position));
