@@ -2,6 +2,7 @@ import { freeDecoderWidth, freeEncoderWidth } from './any-width.ts';
 import { freeEncoderSize } from './any-size.ts';
 import { editGraph } from './edit-graph.ts';
 import { type Embed, embedWith } from './embed.ts';
+import { type Head, headOf } from './head.ts';
 import { splitWideBlocks } from './lean-encoder.ts';
 import { type ImageModel, loadImageModel } from './litert.ts';
 import { loadOnnxModel, type OnnxModel } from './onnx.ts';
@@ -18,6 +19,7 @@ export interface Models {
   personMask: ImageModel;
   sam: Sam;
   embed: Embed;
+  bodyParser: Head;
   /** Wall time spent inside model runs so far. */
   elapsedMs(): number;
 }
@@ -63,6 +65,8 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
   };
   const load = async (file: WeightsFile, threads?: number) =>
     timed(await loadImageModel(await readWeights(file, weightsDir), threads));
+  const loadHead = async (file: WeightsFile) =>
+    headOf(timed(await loadOnnxModel(await readWeights(file, weightsDir), false)));
 
   return {
     poseDetector: await load(WEIGHTS.poseDetector),
@@ -71,6 +75,7 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
     personMask: await load(WEIGHTS.personMask),
     sam: await loadSam(timed, weightsDir),
     embed: embedWith(timed(await loadEncoder(weightsDir))),
+    bodyParser: await loadHead(WEIGHTS.bodyParser),
     elapsedMs: () => elapsed,
   };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { OWN_WEIGHTS } from '../weights-folder.ts';
 
 /** Each model's file, the package that ships it, and the SHA-256 of the pinned version. */
 export const WEIGHTS = {
@@ -35,10 +36,15 @@ export const WEIGHTS = {
     file: 'sam.onnx',
     sha256: '800b1500d3e4422f9499706b75544b3604031e182f7f5f0f69f778e3512c4131',
   },
+  bodyParser: {
+    file: 'body.onnx',
+    sha256: 'fb0e3c2e6c4b37d169048594cab8bd87ad34296a1b23b1c1465e8b670ff0ac49',
+  },
 } as const;
 
 export interface WeightsFile {
-  from: string;
+  /** Left out for the project's own. */
+  from?: string;
   file: string;
   sha256: string;
 }
@@ -54,9 +60,11 @@ export const isReplaced = async ({ file }: WeightsFile, weightsDir = ''): Promis
 export async function readWeights(weights: WeightsFile, weightsDir = ''): Promise<Uint8Array> {
   const { from, file, sha256 } = weights;
   if (await isReplaced(weights, weightsDir)) return readFile(path.join(weightsDir, file));
-  const bytes = await readFile(path.join(packageFolder(from), file));
+  const bytes = await readFile(path.join(from ? packageFolder(from) : OWN_WEIGHTS, file));
   if (createHash('sha256').update(bytes).digest('hex') !== sha256) {
-    throw new Error(`${file} in ${from} is not the pinned file. Run "npm ci" to restore it.`);
+    throw new Error(
+      `${file} in ${from ?? OWN_WEIGHTS} is not the pinned file. Install the shop again to restore it.`,
+    );
   }
   return bytes;
 }

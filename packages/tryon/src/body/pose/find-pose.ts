@@ -40,6 +40,13 @@ export interface Silhouette {
   logits: Field;
 }
 
+export interface Posed {
+  pose: Pose;
+  /** Whether the joints are those of a person seen from the front. */
+  facesCamera: boolean;
+  silhouette: Silhouette;
+}
+
 function followHeat(heat: Float32Array, mark: number, across: number, down: number) {
   const [column, row] = [Math.floor(across * HEAT_SIDE), Math.floor(down * HEAT_SIDE)];
   const within = (cell: number) =>
@@ -73,10 +80,13 @@ async function readLandmarks(model: ImageModel, photo: Picture, view: View) {
   return { joints, logits: { width: INPUT_SIDE, height: INPUT_SIDE, data: mask } };
 }
 
-function nameJoints(joints: Joint[]): Pose {
+function isFront(joints: Joint[]): boolean {
   const [shoulders, hips] = [Mark.shoulder, Mark.hip].map((pair) => pair.map((k) => joints[k]));
   const spine = subtract(between(hips[0], hips[1]), between(shoulders[0], shoulders[1]));
-  const facesCamera = cross(subtract(shoulders[1], shoulders[0]), spine) >= 0;
+  return cross(subtract(shoulders[1], shoulders[0]), spine) >= 0;
+}
+
+function nameJoints(joints: Joint[], facesCamera: boolean): Pose {
   const pair = ([a, b]: readonly [number, number]): Pair<Joint> =>
     facesCamera ? { left: joints[a], right: joints[b] } : { left: joints[b], right: joints[a] };
   const [little, index] = [pair(Mark.littleFinger), pair(Mark.indexFinger)];
@@ -99,10 +109,16 @@ function nameJoints(joints: Joint[]): Pose {
   };
 }
 
+export async function poseInView(model: ImageModel, photo: Picture, view: View): Promise<Posed> {
+  const { joints, logits } = await readLandmarks(model, photo, view);
+  const facesCamera = isFront(joints);
+  return { pose: nameJoints(joints, facesCamera), facesCamera, silhouette: { view, logits } };
+}
+
 export async function findPose(
-  models: Models,
+  models: Pick<Models, 'poseDetector' | 'roughLandmarks' | 'poseLandmarks'>,
   photo: Picture,
-): Promise<{ pose: Pose; silhouette: Silhouette }> {
+): Promise<Posed> {
   const firstView = await detectPerson(models.poseDetector, photo);
   if (!firstView) {
     throw new TryOnFailure(
@@ -112,6 +128,5 @@ export async function findPose(
   }
   const rough = await readLandmarks(models.roughLandmarks, photo, firstView);
   const view = viewOfBody(rough.joints[Mark.viewCentre], rough.joints[Mark.viewCrown]);
-  const { joints, logits } = await readLandmarks(models.poseLandmarks, photo, view);
-  return { pose: nameJoints(joints), silhouette: { view, logits } };
+  return poseInView(models.poseLandmarks, photo, view);
 }
