@@ -8,10 +8,10 @@ import {
   type Product,
   type ProductQuery,
   type ProductStatus,
+  type Variant,
 } from '@ar-clothing/contract';
 import {
   and,
-  asc,
   desc,
   eq,
   getTableColumns,
@@ -25,9 +25,10 @@ import {
 import type { Db } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
 import { beforeCursor, PAGE_FETCH, toPage } from '../../platform/paging.ts';
+import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { garments } from '../garments/tables.ts';
-import { searchHits } from './search.ts';
+import { cursorAfter, searchHits } from './search.ts';
 import { isListed, products, variants } from './tables.ts';
 
 const { searchTerms: _, ...productColumns } = getTableColumns(products);
@@ -39,49 +40,51 @@ export const coverKeySql = sql<
   string | null
 >`coalesce(${products.photoKeys}[1], ${garments.imageKey})`;
 
-/** The newest products that match, each with its sizes. */
-export async function loadProducts(
-  db: Db,
-  where: SQL | undefined,
-  limit: number,
-): Promise<(Product & { seq: number })[]> {
-  const rows = await db
+const sizesSql = sql<Variant[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', v.id, 'productId', v.product_id, 'size', v.size, 'stock', v.stock) order by v.sort), '[]')
+  from ${variants} v where v.product_id = ${products.id} and not v.archived)`;
+
+const selectProducts = (db: Db, where: SQL | undefined) =>
+  db
     .select({
       ...productColumns,
       shopName: shopNameSql,
       coverKey: coverKeySql,
       tryOn: garmentColumns,
+      variants: sizesSql,
     })
     .from(products)
     .innerJoin(users, eq(users.id, products.retailerId))
     .leftJoin(garments, eq(garments.id, products.garmentId))
-    .where(where)
-    .orderBy(desc(products.seq))
-    .limit(limit);
-  if (rows.length === 0) return [];
+    .where(where);
 
-  const ids = rows.map(({ id }) => id);
-  const sizes = await db
-    .select()
-    .from(variants)
-    .where(and(inArray(variants.productId, ids), eq(variants.archived, false)))
-    .orderBy(asc(variants.sort));
+type Selected = Awaited<ReturnType<typeof selectProducts>>[number];
 
-  return rows.map(({ tryOn, ...row }) => ({
-    ...row,
-    tryOn,
-    tryOnImageUrl:
-      tryOn && !NO_TRY_ON_STATUSES.includes(tryOn.status) ? mediaPath(tryOn.imageKey) : null,
-    photos: row.photoKeys.map((key) => mediaPath(key)),
-    variants: sizes.filter(({ productId }) => productId === row.id),
-    createdAt: row.createdAt.toISOString(),
-  }));
-}
+const toProduct = (row: Selected): Product & { seq: number } => ({
+  ...row,
+  tryOnImageUrl:
+    row.tryOn && !NO_TRY_ON_STATUSES.includes(row.tryOn.status)
+      ? mediaPath(row.tryOn.imageKey)
+      : null,
+  photos: row.photoKeys.map((key) => mediaPath(key)),
+  createdAt: row.createdAt.toISOString(),
+});
+
+/** The newest products that match. */
+export const loadProducts = async (db: Db, where: SQL | undefined, limit: number) =>
+  (await selectProducts(db, where).orderBy(desc(products.seq)).limit(limit)).map(toProduct);
+
+const productsById = prepared((db) =>
+  selectProducts(db, sql`${products.id} = any(${sql.placeholder('ids')})`).prepare(
+    'products_by_id',
+  ),
+);
 
 export async function loadInOrder(db: Db, ids: string[]): Promise<Product[]> {
   if (ids.length === 0) return [];
-  const loaded = await loadProducts(db, inArray(products.id, ids), ids.length);
-  const byId = new Map(loaded.map((product) => [product.id, product]));
+  const rows = await productsById(db).execute({ ids });
+  const byId = new Map(rows.map((row) => [row.id, toProduct(row)]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
@@ -100,16 +103,15 @@ const offersTryOn = (kinds: readonly GarmentKind[]) => sql`exists (select from $
 
 export async function browseProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {
   const { cursor, categoryId, tryOn, q } = query;
-  const among = and(
-    isListed,
-    categoryId ? eq(products.categoryId, categoryId) : undefined,
-    tryOn && offersTryOn(TRY_ON_KINDS[tryOn]),
-  );
-  if (!q) return loadPage(db, and(among, beforeCursor(products.seq, cursor)));
+  const wearable = tryOn && offersTryOn(TRY_ON_KINDS[tryOn]);
+  if (!q) {
+    const inCategory = categoryId ? eq(products.categoryId, categoryId) : undefined;
+    return loadPage(db, and(isListed, inCategory, wearable, beforeCursor(products.seq, cursor)));
+  }
 
-  const hits = await searchHits(db, q, among, cursor);
+  const hits = await searchHits(db, query, wearable);
   const ids = hits.slice(0, PAGE_SIZE).map(({ id }) => id);
-  const nextCursor = hits.length > PAGE_SIZE ? hits[PAGE_SIZE - 1].cursor : null;
+  const nextCursor = hits.length > PAGE_SIZE ? cursorAfter(hits[PAGE_SIZE - 1]) : null;
   return { items: await loadInOrder(db, ids), nextCursor };
 }
 

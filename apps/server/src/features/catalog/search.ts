@@ -3,15 +3,16 @@ import {
   readSearch,
   stemsOf,
   type Match,
+  type ProductQuery,
   type SearchWord,
 } from '@ar-clothing/contract';
-import { and, desc, not, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { beforeCursor, PAGE_FETCH } from '../../platform/paging.ts';
 import { prepared } from '../../platform/prepared.ts';
 import { shopNameSql, users } from '../accounts/tables.ts';
 import { labelTerm, partTerm, wordTerm } from './search-terms.ts';
-import { categories, products } from './tables.ts';
+import { categories, isListed, products } from './tables.ts';
 
 /** A word that is in fewer than a page of this many products is rare enough for the index. */
 const NEWEST_SCANNED = 1000;
@@ -33,10 +34,22 @@ const categoriesAndShops = prepared((db) =>
     .prepare('categories_and_shops'),
 );
 
-/** A tsquery for each kind of match. No product meets both. */
-async function queriesFor(db: Db, words: SearchWord[]): Promise<Record<Match, string>> {
-  const named = await categoriesAndShops(db).execute();
-  const labels = named.map(({ id, name }) => ({ id, stems: stemsOf(name) }));
+let stemsByName = new Map<string, string[]>();
+
+/** Read for each search, so that a new name counts at once. Only the stemming is remembered. */
+async function loadLabels(db: Db) {
+  const labels = (await categoriesAndShops(db).execute()).map(({ id, name }) => ({
+    id,
+    name,
+    stems: stemsByName.get(name) ?? stemsOf(name),
+  }));
+  stemsByName = new Map(labels.map(({ name, stems }) => [name, stems]));
+  return labels;
+}
+
+/** Tsqueries for the products that hold every word whole, and for all that match. */
+async function queriesFor(db: Db, words: SearchWord[], categoryId?: string) {
+  const labels = await loadLabels(db);
   const labelTerms = (word: SearchWord, match: Match) =>
     labels.filter(({ stems }) => matchLabel(word, stems) === match).map(({ id }) => labelTerm(id));
   const wholeTerms = (word: SearchWord) => [
@@ -48,63 +61,62 @@ async function queriesFor(db: Db, words: SearchWord[]): Promise<Record<Match, st
     ...(word.part ? [partTerm(word.part)] : []),
     ...labelTerms(word, 'part'),
   ];
+  const within = categoryId ? [[labelTerm(categoryId.toLowerCase())]] : [];
   const everyWord = (termsOf: typeof wholeTerms) =>
-    words.map((word) => `(${termsOf(word).join(' | ')})`).join(' & ');
-  const whole = everyWord(wholeTerms);
-  return { whole, part: `${everyWord(anyTerms)} & !(${whole})` };
+    [...within, ...words.map(termsOf)].map((terms) => `(${terms.join(' | ')})`).join(' & ');
+  return { whole: everyWord(wholeTerms), any: everyWord(anyTerms) };
 }
+
+/** As a subquery, so that the planner never takes it for common and reads the whole table. */
+const holds = (query: string) => sql`${products.searchTerms} @@ (select ${query}::tsquery)`;
+
+type Hit = { id: string; seq: number | string; isWhole: boolean };
 
 /**
  * A common word fills a page soonest from the newest products, and a rare one from the index. The
- * planner cannot tell which a term is, so this tries both.
+ * planner cannot tell which a term is, so this tries one and then the other. The sum keeps it from
+ * walking the whole list in order the second time.
  */
-async function newestMatches(db: Db, query: string, among: SQL | undefined, limit: number) {
-  const matches = sql`${products.searchTerms} @@ ${query}::tsquery`;
-  const newest = db
-    .select({ id: products.id, seq: products.seq, isMatch: matches.as('is_match') })
-    .from(products)
-    .where(among)
-    .orderBy(desc(products.seq))
-    .limit(NEWEST_SCANNED)
-    .as('newest');
-  const found = await db
-    .select({ id: newest.id, seq: newest.seq })
-    .from(newest)
-    .where(sql`${newest.isMatch}`)
-    .orderBy(desc(newest.seq))
-    .limit(limit);
-  if (found.length === limit) return found;
-  return (
-    db
-      .select({ id: products.id, seq: products.seq })
-      .from(products)
-      .where(and(among, matches))
-      // As a sum, so that the planner cannot walk the whole list in order instead.
-      .orderBy(sql`${products.seq} + 0 desc`)
-      .limit(limit)
-  );
+async function newestHits(db: Db, matches: SQL | undefined, isWhole: SQL, cursor?: string) {
+  const among = and(isListed, beforeCursor(products.seq, cursor));
+  const hit = sql`id, seq, ${isWhole} as "isWhole"`;
+  const { rows } = await db.execute<Hit>(sql`
+    with recent as (
+      select ${hit}
+      from (select * from ${products} where ${among} order by seq desc limit ${NEWEST_SCANNED}) products
+      where ${matches} order by seq desc limit ${PAGE_FETCH})
+    select * from recent where (select count(*) from recent) = ${PAGE_FETCH}
+    union all (
+      select ${hit} from ${products}
+      where (select count(*) from recent) < ${PAGE_FETCH} and ${among} and ${matches}
+      order by seq + 0 desc limit ${PAGE_FETCH})
+    order by seq desc`);
+  return rows;
 }
 
-interface Hit {
-  id: string;
-  /** Leads to the hits after this one. */
-  cursor: string;
-}
+export const cursorAfter = ({ seq, isWhole }: Hit) => `${isWhole ? '' : PAST_WHOLE_MATCHES}${seq}`;
 
-/** One page and one more: whole-word matches from the newest, then the others from the newest. */
-export async function searchHits(db: Db, search: string, among?: SQL, cursor = ''): Promise<Hit[]> {
-  const words = readSearch(search);
+/** More than a page, if there is more: whole-word matches from the newest, then the others. */
+export async function searchHits(
+  db: Db,
+  { q = '', categoryId, cursor }: ProductQuery,
+  filter?: SQL,
+): Promise<Hit[]> {
+  const words = readSearch(q);
   if (words.length === 0) return [];
-  const queries = await queriesFor(db, words);
-  const afterCursor = and(among, beforeCursor(products.seq, cursor));
-  const isPastWhole = cursor.startsWith(PAST_WHOLE_MATCHES);
+  const { whole, any } = await queriesFor(db, words, categoryId);
+  const find = (query: string, after?: string) =>
+    newestHits(db, and(holds(query), filter), holds(whole), after);
+  const inPart = `${any} & !(${whole})`;
+  if (cursor?.startsWith(PAST_WHOLE_MATCHES)) return find(inPart, cursor);
 
-  const whole = isPastWhole ? [] : await newestMatches(db, queries.whole, afterCursor, PAGE_FETCH);
-  const room = PAGE_FETCH - whole.length;
-  const part =
-    room > 0 ? await newestMatches(db, queries.part, isPastWhole ? afterCursor : among, room) : [];
-  return [
-    ...whole.map(({ id, seq }) => ({ id, cursor: `${seq}` })),
-    ...part.map(({ id, seq }) => ({ id, cursor: PAST_WHOLE_MATCHES + seq })),
-  ];
+  // Most searches end here: they match little, or only whole words.
+  const newest = cursor ? [] : await find(any);
+  const partial = newest.filter(({ isWhole }) => !isWhole);
+  if (!cursor && (newest.length < PAGE_FETCH || partial.length === 0)) {
+    return [...newest.filter(({ isWhole }) => isWhole), ...partial];
+  }
+
+  const hits = await find(whole, cursor);
+  return hits.concat(hits.length + partial.length < PAGE_FETCH ? await find(inPart) : partial);
 }

@@ -1,8 +1,11 @@
 import { matchProduct, readSearch } from '@ar-clothing/contract';
+import { like } from 'drizzle-orm';
+import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { categoryNamed, publish, SHOP, upload } from '../../../__tests__/support/catalog.ts';
+import { categoryNamed, publish, SHOP } from '../../../__tests__/support/catalog.ts';
 import { ok } from '../../../__tests__/support/client.ts';
 import { useShop } from '../../../__tests__/support/shop.ts';
+import { searchTermsOf } from '../search-terms.ts';
 import { products } from '../tables.ts';
 
 const shop = useShop();
@@ -68,24 +71,42 @@ test.each([
   expect(foundOffline(q)).toEqual(names);
 });
 
+test('a search within a category keeps to it', async () => {
+  const { id: categoryId } = await categoryNamed(shop.nobody, 'Knitwear');
+  expect((await search({ q: 'shirt', categoryId })).items).toMatchObject([{ name: RANGE[0][0] }]);
+});
+
 test('a shop is found by its new name at once, and no longer by the old', async () => {
   await ok(retailers['Amina’s Studio'].put('/shop', { ...SHOP, name: 'Zari' }));
   expect([(await found('zari')).length, await found('studio')]).toEqual([4, []]);
 });
 
 test('pages run through the whole words and then the rest, each product once', async () => {
-  const retailer = retailers['Loom & Co'];
-  const photoKeys = [await upload(retailer, 'product')];
-  const names = Array.from({ length: 45 }, (_, n) => `${n % 2 ? 'Cap' : 'Cape'} ${n}`);
-  for (const name of names) await publish(retailer, { name, photoKeys });
-  const seen = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await search({ q: 'cap', cursor });
-    seen.push(...page.items.map(({ name }) => name));
-    cursor = page.nextCursor;
-  }
-  const newest = (word) => names.filter((name) => name.startsWith(word)).reverse();
-  expect(seen).toEqual([...newest('Cap '), ...newest('Cape ')]);
+  const [model] = await shop.db.select().from(products).limit(1);
+  const wholeOrNot = fc.array(fc.boolean(), { maxLength: 65, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(wholeOrNot, fc.integer({ min: 0, max: 25 }), async (flags, newestPartial) => {
+      const names = [...flags, ...Array(newestPartial + 1).fill(false)].map(
+        (isWhole, n) => `${isWhole ? 'Cap' : 'Cape'} ${n}`,
+      );
+      await shop.db.delete(products).where(like(products.name, 'Cap%'));
+      await shop.db.insert(products).values(
+        names.map((name) => {
+          const row = { ...model, id: undefined, seq: undefined, name };
+          return { ...row, searchTerms: searchTermsOf(row) };
+        }),
+      );
+      const seen = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await search({ q: 'cap', cursor });
+        seen.push(...page.items.map(({ name }) => name));
+        cursor = page.nextCursor;
+      }
+      const newest = (word) => names.filter((name) => name.startsWith(word)).reverse();
+      expect(seen).toEqual([...newest('Cap '), ...newest('Cape ')]);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
 });
 
 test('terms that a migration marked as stale are written anew', async () => {
