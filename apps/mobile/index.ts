@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { App } from '@/App';
+import { ArClothing } from '@/ArClothing';
 import { startCrashReports } from '@/services/device/crashReports';
 
 startCrashReports();
-registerRootComponent(App);
+registerRootComponent(ArClothing);

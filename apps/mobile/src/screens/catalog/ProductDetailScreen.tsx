@@ -99,7 +99,7 @@ function ProductDetail({ product }: { product: Product }) {
         <Card title="Details">
           {!!product.description && <Text color="body">{product.description}</Text>}
           {!!product.colour && <AmountRow label="Colour" amount={product.colour} />}
-          {product.variants.map(({ id, size, stock }) => (
+          {size.variants.map(({ id, size, stock }) => (
             <AmountRow key={id} label={`Size ${size}`} amount={stockLabel(stock)} />
           ))}
         </Card>

@@ -3,6 +3,7 @@ import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { CategoryChips, SearchBox } from '@/components/catalog/ShopFilters';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import { type EmptyStateProps, IconButton, Screen } from '@/components/ui';
+import { useWithOwnHolds } from '@/hooks/cart/use-cart';
 import { useShopBrowsing } from '@/hooks/catalog/use-shop-browsing';
 import { useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
@@ -33,6 +34,7 @@ export function ShopScreen() {
   const navigation = useAppNavigation();
   const shop = useShopBrowsing();
   const { heartOf } = useWishlist();
+  const withOwnHolds = useWithOwnHolds();
 
   return (
     <Screen
@@ -58,7 +60,7 @@ export function ShopScreen() {
         empty={whenEmpty(shop)}
         renderItem={(product) => (
           <ProductCard
-            product={product}
+            product={withOwnHolds(product)}
             corner={<WishlistHeart disc {...heartOf(product)} />}
             onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
           />

@@ -7,6 +7,7 @@ import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import { Button, Screen } from '@/components/ui';
 import { size, space } from '@/constants/theme';
+import { useWithOwnHolds } from '@/hooks/cart/use-cart';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import { useMovedToCart, useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
@@ -15,6 +16,7 @@ import { unitsInStock } from '@/utils/stock';
 export function WishlistScreen() {
   const navigation = useAppNavigation();
   const { products, heartOf } = useWishlist();
+  const withOwnHolds = useWithOwnHolds();
   const movedToCart = useMovedToCart();
   const [moving, setMoving] = useState<Product>();
   useRefetchOnFocus(products.refetch);
@@ -34,11 +36,11 @@ export function WishlistScreen() {
         renderItem={(product) => (
           <>
             <ProductCard
-              product={product}
+              product={withOwnHolds(product)}
               corner={<WishlistHeart disc {...heartOf(product)} />}
               onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
             />
-            {unitsInStock(product) > 0 && (
+            {unitsInStock(withOwnHolds(product)) > 0 && (
               <Button
                 variant="outline"
                 label="Move to cart"

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
 import { sampleCategory, sampleProduct, sampleUser } from '@/__tests__/support/samples';
+import { cartQuery } from '@/services/cartService';
 import { queryClient } from '@/services/queryClient';
 import { wishlistKey } from '@/services/wishlistService';
 import { startSession } from '@/stores/session';
@@ -84,6 +85,16 @@ test('the wishlist comes a page at a time, and hearts know all of it', async () 
   await press('Show more');
   await screen.findByText('Red dress');
   expect(screen.getByText('Striped tee')).toBeOnTheScreen();
+});
+
+test("a product that only the customer's own checkout holds is not sold out", async () => {
+  const last = sampleProduct({ variants: [{ id: 'variant-1', size: 'M', stock: 0 }] });
+  shopApi({ 'GET /products': page([last]) });
+  renderScreen(ShopScreen);
+  await screen.findByText('Sold out');
+  const holds = [{ paymentRef: 'track_1', variantId: 'variant-1', qty: 1 }];
+  act(() => void queryClient.setQueryData(cartQuery.queryKey, { lines: [], holds }));
+  await waitFor(() => expect(screen.queryByText('Sold out')).toBeNull());
 });
 
 test("Shop's header opens My try-ons", async () => {

@@ -34,7 +34,7 @@ function Shell() {
   );
 }
 
-export function App() {
+export function ArClothing() {
   return (
     <CrashBoundary>
       <AppProviders>
