@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
@@ -7,9 +7,9 @@ import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { productSaves } from '../features/catalog/tables.ts';
-import { MIGRATIONS_DIR } from '../paths.ts';
 import { openTrackers } from '../sandbox/safepay/trackers.ts';
 import { ok } from './support/client.ts';
+import { firstMigrations } from './support/migrations.ts';
 import { trackerOf } from './support/safepay.ts';
 import { useShop } from './support/shop.ts';
 
@@ -32,29 +32,23 @@ const FIRST_RELEASE_ROWS = `
     values ('${customer}', '${retailer}', 1500, 200, 1700, 'PKR', 'cancelled', 'track_late', '0000', now(), now());`;
 
 beforeAll(async () => {
-  const migrationsFolder = join(dataDir, 'first-migration');
-  await cp(MIGRATIONS_DIR, migrationsFolder, { recursive: true });
-  const journalFile = join(migrationsFolder, 'meta/_journal.json');
-  const journal = JSON.parse(await readFile(journalFile, 'utf8'));
-  await writeFile(journalFile, JSON.stringify({ ...journal, entries: [journal.entries[0]] }));
-
   const database = await PGlite.create(join(dataDir, 'database'));
-  await migrate(drizzle(database), { migrationsFolder });
+  await migrate(drizzle(database), await firstMigrations(dataDir, 1));
   await database.exec(FIRST_RELEASE_ROWS);
   await database.close();
   const charge = { token: 'track_late', amount: 1700, currency: 'PKR', charged: true, refunded: 0 };
   openTrackers(join(dataDir, 'safepay.jsonl')).save(charge);
 });
 afterAll(() => rm(dataDir, { recursive: true }));
-const shop = useShop({ dataDir, databaseUrl: undefined });
+const shop = useShop({ dataDir });
 
-test("the first release's products are found, and their save keys kept", async () => {
+test("the first schema's products are found, and their save keys kept", async () => {
   await shop.advanceClock(0);
   expect((await ok(shop.nobody.get('/products?q=re+tee'))).items).toMatchObject([{ id: product }]);
   expect(await shop.db.$count(productSaves)).toBe(1);
 });
 
-test('a late charge that the first release had stopped looking for is refunded', async () => {
+test('a late charge that was given up on under the first schema is refunded', async () => {
   await shop.advanceClock(0);
   expect(trackerOf(shop, { paymentRef: 'track_late' }).refunded).toBe(1700);
 });

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { NotificationToggles } from '@/components/profile/NotificationToggles';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ShopLinks } from '@/components/profile/ShopLinks';
-import { MenuRow, RowGroup, Screen } from '@/components/ui';
+import { ConfirmSheet, MenuRow, RowGroup, Screen } from '@/components/ui';
 import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useSignOut, useUser } from '@/hooks/auth/use-session';
+import { useUnsentCartNotice } from '@/hooks/cart/use-cart';
 import { useChangeAvatar, useNotificationToggles } from '@/hooks/profile/use-profile';
 import { useAppNavigation } from '@/navigation/routes';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -16,6 +17,8 @@ export function ProfileScreen() {
   const config = useShopConfig();
   const avatar = useChangeAvatar();
   const toggles = useNotificationToggles();
+  const unsentCart = useUnsentCartNotice();
+  const [leaving, setLeaving] = useState(false);
   const [deleting, setDeleting] = useState(false);
   if (!user) return null;
 
@@ -54,7 +57,11 @@ export function ProfileScreen() {
         onChange={toggles.change}
       />
       <RowGroup>
-        <MenuRow icon="log-out-outline" label="Sign out" onPress={signOut} />
+        <MenuRow
+          icon="log-out-outline"
+          label="Sign out"
+          onPress={unsentCart ? () => setLeaving(true) : signOut}
+        />
         <MenuRow
           danger
           icon="trash-outline"
@@ -63,6 +70,15 @@ export function ProfileScreen() {
         />
       </RowGroup>
       <ShopLinks config={config} />
+      <ConfirmSheet
+        visible={leaving}
+        title="Sign out?"
+        message={unsentCart}
+        confirmLabel="Sign out"
+        cancelLabel="Stay"
+        onConfirm={signOut}
+        onClose={() => setLeaving(false)}
+      />
       {deleting && <DeleteAccountSheet user={user} onClose={() => setDeleting(false)} />}
     </Screen>
   );

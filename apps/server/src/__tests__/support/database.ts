@@ -20,5 +20,9 @@ export async function createDatabase() {
   await onServer(`create database ${name}`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => onServer(`drop database ${name} with (force)`) };
+  return {
+    url: url.href,
+    storage: { databaseUrl: url.href },
+    drop: () => onServer(`drop database ${name} with (force)`),
+  };
 }

@@ -9,6 +9,7 @@ import { untilIdle } from '../../sandbox/idle.ts';
 import { startSandbox } from '../../sandbox/start.ts';
 import { backOffice, sandboxClient } from './client.ts';
 import { createDatabase, onPostgres } from './database.ts';
+import { borrowEmbedded } from './embedded.ts';
 
 const DEFAULT_TERMS = termsOf(sandboxEnvironment.parse({}));
 
@@ -29,7 +30,7 @@ export async function startShop(options) {
 
 /**
  * Runs a sandbox for the tests of one file or block: on PostgreSQL where TEST_DATABASE_URL is set,
- * and otherwise on PGlite. `terms` replace default settings, and `restart` needs
+ * and otherwise on PGlite. `terms` replace default settings, a `dataDir` brings its own database, and `restart` needs
  * `{ restarts: true }`. A logged error fails the file, unless a test takes it out of `errors`.
  */
 export function useShop({ restarts = false, ...options } = {}) {
@@ -38,11 +39,11 @@ export function useShop({ restarts = false, ...options } = {}) {
   const log = createLog('error', { write: (line) => errors.push(JSON.parse(line)) });
 
   async function start() {
-    sandbox = await startTestSandbox({ dataDir, databaseUrl: database?.url, log, ...options });
+    sandbox = await startTestSandbox({ dataDir, ...database?.storage, log, ...options });
   }
 
   beforeAll(async () => {
-    if (onPostgres) database = await createDatabase();
+    if (!options.dataDir) database = await (onPostgres ? createDatabase() : borrowEmbedded());
     if (restarts) dataDir = await mkdtemp(join(tmpdir(), 'ar-test-'));
     await start();
   });

@@ -4,6 +4,8 @@ import { Linking } from 'react-native';
 import { fakeApi, NO_CONNECTION } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, type } from '@/__tests__/support/render';
 import { sampleUser } from '@/__tests__/support/samples';
+import { recordEdit } from '@/stores/cartEdits';
+import { useSessionStore } from '@/stores/session';
 import { AddressEditorScreen } from '../AddressEditorScreen';
 import { EditProfileScreen } from '../EditProfileScreen';
 import { ProfileScreen } from '../ProfileScreen';
@@ -134,4 +136,16 @@ test("Profile opens the shop's privacy policy and support address", async () => 
     [links.privacyPolicyUrl],
     ['mailto:help@example.com'],
   ]);
+});
+
+test('signing out asks first while the cart has changes that were never sent', async () => {
+  recordEdit({ variantId: 'variant-1' });
+  renderScreen(ProfileScreen);
+  await press('Sign out');
+  await screen.findByText(/signing out discards them/);
+  expect(useSessionStore.getState().token).not.toBeNull();
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
+  );
+  expect(useSessionStore.getState().token).toBeNull();
 });
