@@ -14,7 +14,7 @@ import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { MyTryOnsScreen } from '@/screens/tryOn/MyTryOnsScreen';
 import { PhotoTryOnScreen } from '@/screens/tryOn/PhotoTryOnScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab } from './navigators';
+import { Stack, stackOptions, BottomTab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 import { useAppNavigation } from './routes';
@@ -28,11 +28,11 @@ function CustomerTabs() {
   });
   return (
     <RoleTabs>
-      <Tab.Screen name="Shop" component={ShopScreen} />
-      <Tab.Screen name="Wishlist" component={WishlistScreen} />
-      <Tab.Screen name="Cart" component={CartScreen} options={{ tabBarBadge: inCart }} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <BottomTab.Screen name="Shop" component={ShopScreen} />
+      <BottomTab.Screen name="Wishlist" component={WishlistScreen} />
+      <BottomTab.Screen name="Cart" component={CartScreen} options={{ tabBarBadge: inCart }} />
+      <BottomTab.Screen name="Orders" component={OrdersScreen} />
+      <BottomTab.Screen name="Profile" component={ProfileScreen} />
     </RoleTabs>
   );
 }
@@ -43,14 +43,18 @@ export function CustomerNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
-      {/* Swiping back would take the drags meant for the crop and the slider. */}
+      {/* Swiping back would take the drags meant for the crop, the slider and the fit. */}
       <Stack.Screen
         name="PhotoTryOn"
         component={PhotoTryOnScreen}
         options={{ gestureEnabled: false }}
       />
+      <Stack.Screen
+        name="LiveTryOn"
+        component={LiveTryOnScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="MyTryOns" component={MyTryOnsScreen} />
-      <Stack.Screen name="LiveTryOn" component={LiveTryOnScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Payment" component={PaymentScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />

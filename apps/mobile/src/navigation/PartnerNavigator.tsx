@@ -1,30 +1,35 @@
+import { KeepAwake } from '@/components/ui';
 import { useLocationSharing } from '@/hooks/deliveries/use-availability';
 import { usePush } from '@/hooks/notifications/use-notifications';
 import { DeliveriesScreen } from '@/screens/deliveries/DeliveriesScreen';
 import { HistoryScreen } from '@/screens/deliveries/HistoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab } from './navigators';
+import { Stack, stackOptions, BottomTab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 
 function PartnerTabs() {
   return (
     <RoleTabs>
-      <Tab.Screen name="Deliveries" component={DeliveriesScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <BottomTab.Screen name="Deliveries" component={DeliveriesScreen} />
+      <BottomTab.Screen name="History" component={HistoryScreen} />
+      <BottomTab.Screen name="Profile" component={ProfileScreen} />
     </RoleTabs>
   );
 }
 
 export function PartnerNavigator() {
   usePush(useOpenNotification());
-  useLocationSharing();
+  const isOnDuty = useLocationSharing();
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Tabs" component={PartnerTabs} />
-      {accountScreens}
-    </Stack.Navigator>
+    <>
+      {/* Offers and position reports stop when the screen sleeps. */}
+      {isOnDuty && <KeepAwake />}
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Tabs" component={PartnerTabs} />
+        {accountScreens}
+      </Stack.Navigator>
+    </>
   );
 }

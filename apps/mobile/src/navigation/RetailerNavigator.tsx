@@ -7,17 +7,17 @@ import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ShopDetailsScreen } from '@/screens/profile/ShopDetailsScreen';
 import { accountScreens } from './accountScreens';
-import { Stack, stackOptions, Tab } from './navigators';
+import { Stack, stackOptions, BottomTab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { useOpenNotification } from './use-open-notification';
 
 function RetailerTabs() {
   return (
     <RoleTabs>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Products" component={ProductsScreen} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <BottomTab.Screen name="Dashboard" component={DashboardScreen} />
+      <BottomTab.Screen name="Products" component={ProductsScreen} />
+      <BottomTab.Screen name="Orders" component={OrdersScreen} />
+      <BottomTab.Screen name="Profile" component={ProfileScreen} />
     </RoleTabs>
   );
 }

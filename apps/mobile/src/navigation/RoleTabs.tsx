@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { InboxBell } from '@/components/notifications/InboxBell';
 import { TabHeaderCorner } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/notifications/use-notifications';
-import { Tab, useTabOptions } from './navigators';
+import { BottomTab, useTabOptions } from './navigators';
 import { useAppNavigation } from './routes';
 
 function InboxEntry() {
@@ -16,7 +16,7 @@ const corner = <InboxEntry />;
 export function RoleTabs({ children }: { children: ReactNode }) {
   return (
     <TabHeaderCorner value={corner}>
-      <Tab.Navigator screenOptions={useTabOptions()}>{children}</Tab.Navigator>
+      <BottomTab.Navigator screenOptions={useTabOptions()}>{children}</BottomTab.Navigator>
     </TabHeaderCorner>
   );
 }

@@ -9,7 +9,7 @@ import { colors, fonts } from '@/constants/theme';
 import type { StackRoutes, TabRoutes } from './routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
-export const Tab = createBottomTabNavigator<TabRoutes>();
+export const BottomTab = createBottomTabNavigator<TabRoutes>();
 
 /** Each screen draws its own header. */
 export const stackOptions = { headerShown: false };

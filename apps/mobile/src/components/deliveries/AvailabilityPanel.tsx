@@ -9,7 +9,8 @@ import { useOpenSettings } from '@/hooks/device/use-system-settings';
 const PROBLEMS = {
   denied:
     'Location access is off. It finds jobs near you and shows customers where their parcel is, so you cannot accept deliveries without it.',
-  unavailable: "Couldn't find your location. Check that location services are on.",
+  unavailable:
+    "Couldn't find your location, so you cannot accept deliveries. Check that location services are on.",
 };
 
 function describe({ available, problem }: Availability, hasJob: boolean) {

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow, Card, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMoney } from '@/hooks/app/use-shop-config';
 import { DeliveryChip } from './DeliveryChip';
 import { Route } from './Route';
 
+type Props = { delivery: Delivery; fee: string; children?: ReactNode };
+
 /** An offer or an active job. */
-export function DeliveryCard({ delivery, children }: { delivery: Delivery; children?: ReactNode }) {
-  const money = useMoney();
+export function DeliveryCard({ delivery, fee, children }: Props) {
   return (
     <Card>
       <View style={styles.head}>
@@ -23,7 +23,7 @@ export function DeliveryCard({ delivery, children }: { delivery: Delivery; child
         {delivery.distanceKm !== null && (
           <AmountRow label="Distance" amount={formatDistance(delivery.distanceKm)} />
         )}
-        <AmountRow total label="Your fee" amount={money(delivery.feeMinor)} />
+        <AmountRow total label="Your fee" amount={fee} />
       </View>
       {children}
     </Card>

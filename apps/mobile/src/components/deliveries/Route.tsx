@@ -2,7 +2,7 @@ import { type Delivery, formatDistance, type Stop } from '@ar-clothing/contract'
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, type IconName, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useCall } from '@/hooks/deliveries/use-deliveries';
+import { useCall } from '@/hooks/device/use-call';
 import { addressLine } from '@/utils/placeForm';
 
 type StopProps = { label: string; icon: IconName; stop: Stop; joined?: boolean };

@@ -9,6 +9,7 @@ export { FormScreen } from './FormScreen';
 export { Header } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { KeepAwake } from './KeepAwake';
 export { Labelled } from './Labelled';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';

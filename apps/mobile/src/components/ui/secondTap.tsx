@@ -3,17 +3,23 @@ import { create } from 'zustand';
 import { leftToRight } from '@/constants/theme';
 
 /** A tap this soon after another, and this near it, is the same finger bouncing. */
-export const SECOND_TAP_MS = 400;
+const SECOND_TAP_MS = 400;
 const REACH = 30;
 
 type Tap = { x: number; y: number; at: number };
 
-const useLastTap = create<{ tap?: Tap }>(() => ({}));
+const useShield = create<{ spot?: Tap }>(() => ({}));
+let lastTap: Tap | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function forgetLastTap() {
+function lowerShield() {
   clearTimeout(timer);
-  useLastTap.setState({ tap: undefined });
+  useShield.setState({ spot: undefined });
+}
+
+export function forgetLastTap() {
+  lastTap = undefined;
+  lowerShield();
 }
 
 /** Undefined for a press from a keyboard or a screen reader, which has no place. */
@@ -25,7 +31,7 @@ function tapOf(event: GestureResponderEvent | undefined): Tap | undefined {
 }
 
 const follows = (tap: Tap, last: Tap) =>
-  tap.at - last.at < SECOND_TAP_MS &&
+  Math.abs(tap.at - last.at) < SECOND_TAP_MS &&
   Math.max(Math.abs(tap.x - last.x), Math.abs(tap.y - last.y)) < REACH;
 
 /**
@@ -35,12 +41,12 @@ const follows = (tap: Tap, last: Tap) =>
 export function admitTap(event: GestureResponderEvent | undefined, repeatable = false): boolean {
   const tap = tapOf(event);
   if (!tap) return true;
-  const last = useLastTap.getState().tap;
-  if (last && follows(tap, last)) return false;
+  if (lastTap && follows(tap, lastTap)) return false;
   if (!repeatable) {
+    lastTap = tap;
     clearTimeout(timer);
-    timer = setTimeout(forgetLastTap, SECOND_TAP_MS);
-    useLastTap.setState({ tap });
+    timer = setTimeout(lowerShield, SECOND_TAP_MS);
+    useShield.setState({ spot: tap });
   }
   return true;
 }
@@ -50,7 +56,7 @@ export function admitTap(event: GestureResponderEvent | undefined, repeatable = 
  * It belongs last in a view that fills the window; a modal is a window of its own.
  */
 export function SecondTapShield() {
-  const tap = useLastTap((state) => state.tap);
+  const tap = useShield((state) => state.spot);
   if (!tap) return null;
   return (
     <View aria-hidden style={styles.window}>

@@ -13,7 +13,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { deliveryService } from '@/services/deliveryService';
-import { currentLocation, locationIfAllowed, mayUseLocation } from '@/services/device/location';
+import { currentLocation, locationIfAllowed } from '@/services/device/location';
 import { keptOffline } from '@/services/queryClient';
 import { toast } from '@/utils/toast';
 import { currentDeliveriesQuery, DELIVERIES_KEY, useDeliveryStep } from './use-deliveries';
@@ -61,7 +61,10 @@ function useDuty() {
   return { available, error, stage, isSharing: available === true || job !== undefined };
 }
 
-/** Call once, above the partner's screens. React Query stops the repeats in the background. */
+/**
+ * Call once, above the partner's screens; tells whether they are on duty. React Query stops the
+ * repeats in the background.
+ */
 export function useLocationSharing() {
   const { stage, isSharing } = useDuty();
   useQuery({
@@ -69,6 +72,7 @@ export function useLocationSharing() {
     enabled: isSharing,
     refetchInterval: DELIVERY.locationEveryMs,
   });
+  return isSharing;
 }
 
 function useAvailableSwitch() {
@@ -124,9 +128,9 @@ export function useAccept({ id }: Delivery) {
   const run = useDeliveryStep();
   return useMutation({
     mutationFn: async () => {
-      if (await mayUseLocation()) return run(() => deliveryService.accept(id));
-      // Permission went since the last report. A new report brings up the explanation.
-      return client.invalidateQueries({ queryKey: SHARING_KEY });
+      // The location may have gone since the last report. A new one then brings up the explanation.
+      const location = await client.fetchQuery(sharingQuery({}));
+      if (location === 'found') await run(() => deliveryService.accept(id));
     },
     onError: toast.error,
   });

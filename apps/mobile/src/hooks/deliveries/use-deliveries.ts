@@ -11,7 +11,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { object } from 'yup';
 import { deliveryService } from '@/services/deliveryService';
-import { startCall } from '@/services/device/phoneCall';
 import { keptOffline } from '@/services/queryClient';
 import { hasCode } from '@/utils/errors';
 import { toast } from '@/utils/toast';
@@ -143,5 +142,3 @@ export function useGiveUpForm({ id }: Delivery) {
     },
   });
 }
-
-export const useCall = () => startCall;

@@ -2,10 +2,11 @@ import { DELIVERY } from '@ar-clothing/contract';
 import { StyleSheet } from 'react-native';
 import { AvailabilityPanel } from '@/components/deliveries/AvailabilityPanel';
 import { DeliveryCard } from '@/components/deliveries/DeliveryCard';
-import { JobActions } from '@/components/deliveries/JobActions';
-import { OfferCard } from '@/components/deliveries/OfferCard';
+import { JobActions } from './JobActions';
+import { OfferCard } from './OfferCard';
 import { type EmptyStateProps, PagedList, Screen, Skeleton, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
+import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAvailability } from '@/hooks/deliveries/use-availability';
 import { useCurrentDeliveries } from '@/hooks/deliveries/use-deliveries';
 
@@ -24,6 +25,7 @@ const OFF_DUTY: EmptyStateProps = {
 export function DeliveriesScreen() {
   const { query, job, lockEndsAt } = useCurrentDeliveries();
   const availability = useAvailability();
+  const money = useMoney();
   const data = availability.available === undefined ? undefined : query.data;
   const refetch = () => Promise.all([query.refetch(), availability.refresh()]);
   return (
@@ -39,9 +41,13 @@ export function DeliveriesScreen() {
         empty={availability.available ? WAITING : OFF_DUTY}
         renderItem={(delivery) =>
           delivery.status === 'offered' ? (
-            <OfferCard offer={delivery} needsLocation={availability.problem === 'denied'} />
+            <OfferCard
+              offer={delivery}
+              fee={money(delivery.feeMinor)}
+              needsLocation={!!availability.problem}
+            />
           ) : (
-            <DeliveryCard delivery={delivery}>
+            <DeliveryCard delivery={delivery} fee={money(delivery.feeMinor)}>
               <Text variant="caption" color="muted">
                 Keep the app open. After pickup, the customer sees where you are.
               </Text>

@@ -1,6 +1,6 @@
 import { CANCELLABLE_STATUSES, formatMoney, type Order } from '@ar-clothing/contract';
 import { View } from 'react-native';
-import { OrderTracking } from '@/components/deliveries/OrderTracking';
+import { OrderTracking } from '@/screens/deliveries/OrderTracking';
 import { ItemRow } from '@/components/orders/ItemRow';
 import { OrderHeading } from '@/components/orders/OrderCard';
 import { OrderNotices } from '@/components/orders/OrderNotices';

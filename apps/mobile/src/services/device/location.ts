@@ -31,5 +31,3 @@ export const currentLocation = () => locate(true);
 
 /** The same for a repeating report, which must never put up a question. */
 export const locationIfAllowed = () => locate(false);
-
-export const mayUseLocation = async () => (await Location.getForegroundPermissionsAsync()).granted;

@@ -21,7 +21,7 @@ const findDecision = async (db: Db, id: string) =>
 export async function decideOnce(
   { db, clock }: Platform,
   form: Pick<DecisionRow, 'id' | 'adminEmail'>,
-  act: () => Promise<Decision | void>,
+  act: () => Promise<Decision>,
 ): Promise<void> {
   const isThis = eq(officeDecisions.id, form.id);
   for (let waited = 0; waited < WAIT_FOR_FIRST.times; waited++) {
@@ -31,11 +31,10 @@ export async function decideOnce(
       .onConflictDoNothing()
       .returning();
     if (claimed.length > 0) {
-      const decision = await act().catch(async (error: unknown) => {
+      const { did, person } = await act().catch(async (error: unknown) => {
         await db.delete(officeDecisions).where(isThis);
         throw error;
       });
-      const { did, person } = decision ?? { did: 'Done' };
       const record = { did, personId: person?.id, personName: person?.name };
       await db.update(officeDecisions).set(record).where(isThis);
       return;

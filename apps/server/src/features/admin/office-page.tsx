@@ -22,7 +22,7 @@ export interface OfficePage {
   waiting?(): PromiseLike<number>;
   render(query: Fields): Promise<ComponentChildren>;
   /** What the page's `Action` forms do. The message of an `ApiError` is shown on the page. */
-  actions?: Record<string, (id: string, fields: Fields) => Promise<Decision | void>>;
+  actions?: Record<string, (id: string, fields: Fields) => Promise<Decision>>;
 }
 
 export const ROWS_SHOWN = 200;

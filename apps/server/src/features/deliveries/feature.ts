@@ -21,7 +21,7 @@ export const deliveriesDeletion = (platform: Platform): DeletionPart => ({
     const parcel = job && (await lockParcel(tx, job.id));
     // It may have ended while the lock was awaited.
     if (parcel && (await tx.$count(deliveries, heldBy(id))) > 0) {
-      await handToOffice(platform, tx, parcel, 'The partner asked to delete their account');
+      await handToOffice(platform, tx, parcel, "The partner's account was closed");
     }
     await tx.delete(availablePartners).where(eq(availablePartners.partnerId, id));
   },

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import { ApiError, notFound } from '../../platform/errors.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { tellCustomer } from '../orders/announce.ts';
+import { tellCustomer, tellRetailer } from '../orders/announce.ts';
 import { moveOrder } from '../orders/transition.ts';
 import { availablePartners, deliveries, type DeliveryRow } from './tables.ts';
 import { lockParcel, moveDelivery, wrongStatus, type Parcel } from './transition.ts';
@@ -70,6 +70,11 @@ export async function handToOffice(platform: Platform, tx: Db, parcel: Parcel, r
   await tellCustomer(platform, tx, parcel.order, [
     'Delivery problem',
     'is held up. Our team is looking into it.',
+  ]);
+  if (parcel.order.status !== 'picked_up') return;
+  await tellRetailer(platform, tx, parcel.order, [
+    'Parcel coming back',
+    'could not be delivered, and is coming back to your shop.',
   ]);
 }
 

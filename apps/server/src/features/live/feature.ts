@@ -19,7 +19,7 @@ const POSE_FILES = new Set([
   'pose_web.binarypb',
 ]);
 
-/** Live try-on in a browser fetches its face detector from here, and so from no third party. */
+/** Live try-on in a browser fetches its pose detector from here, and so from no third party. */
 export const liveFeature: Feature = {
   routes(api) {
     api.get(

@@ -1,12 +1,17 @@
+import { isActiveJob } from '@ar-clothing/contract';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { sampleDelivery } from '@/__tests__/support/deliveries';
 import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
 import { press, renderScreen, setOnline, type } from '@/__tests__/support/render';
 import { sampleUser } from '@/__tests__/support/samples';
+import { CodeBoxes } from '@/components/deliveries/CodeBoxes';
 import { useLocationSharing } from '@/hooks/deliveries/use-availability';
+import { PartnerNavigator } from '@/navigation/PartnerNavigator';
+import { toast } from '@/utils/toast';
 import { DeliveriesScreen } from '../DeliveriesScreen';
 
 jest.mock('expo-location', () => ({
@@ -16,6 +21,8 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const HERE = { lat: 31.5, lng: 74.3 };
 const FIX = { coords: { latitude: HERE.lat, longitude: HERE.lng } };
@@ -44,7 +51,7 @@ function PartnerApp() {
   return <DeliveriesScreen />;
 }
 
-async function start({ available = true, items = [], routes = {} } = {}) {
+async function start({ available = true, items = [], routes = {}, App = PartnerApp } = {}) {
   const api = fakeApi({
     'GET /partner/status': { available },
     'PUT /partner/status': ({ body }) => ({ available: body.available }),
@@ -52,7 +59,7 @@ async function start({ available = true, items = [], routes = {} } = {}) {
     [`${STEP}/location`]: '',
     ...routes,
   });
-  renderScreen(PartnerApp, { user: sampleUser({ role: 'partner' }) });
+  renderScreen(App, { user: sampleUser({ role: 'partner' }) });
   await screen.findByLabelText('Available');
   await pass(0);
   return { ...api, bodies: (route) => api.sent(route).map(({ body }) => body) };
@@ -126,6 +133,82 @@ describe('location', () => {
     await act(async () => focusManager.setFocused(true));
     await waitFor(() => expect(button('Accept')).toBeEnabled());
   });
+
+  test('that can no longer be found blocks Accept, until it is found again', async () => {
+    const accepted = { [`${STEP}/accept`]: sampleDelivery({ status: 'assigned' }) };
+    const api = await start({ items: [sampleDelivery()], routes: accepted });
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are off'));
+    await press('Accept');
+    await screen.findByText(/^Couldn't find your location/);
+    expect(button('Accept')).toBeDisabled();
+    expect(api.sent(`${STEP}/accept`)).toEqual([]);
+
+    Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+    await press('Try again');
+    await waitFor(() => expect(button('Accept')).toBeEnabled());
+  });
+});
+
+test('the screen stays awake only on duty', async () => {
+  await start({ available: false, App: PartnerNavigator });
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await flip(true);
+  await waitFor(() => expect(useKeepAwake).toHaveBeenCalled());
+});
+
+describe('a lost answer', () => {
+  async function giveCode() {
+    await press('Delivered');
+    await type('Delivery code', '0421');
+    await press('Confirm delivery');
+  }
+  async function giveUp() {
+    await press("Can't deliver");
+    await type('Reason', 'Flat tyre');
+    await press('End job');
+  }
+  const STEPS = [
+    ['accept', 'offered', 'assigned', () => press('Accept'), 'To pick up'],
+    ['decline', 'offered', undefined, () => press('Decline'), 'No offers yet'],
+    ['pickup', 'assigned', 'picked_up', () => press('Picked up'), 'On the way'],
+    ['deliver', 'picked_up', 'delivered', giveCode, 'Delivery complete'],
+    ['fail', 'assigned', 'failed', giveUp, /^Our team has been told/],
+  ];
+
+  describe.each([
+    ['itself', NO_CONNECTION],
+    ['or its refused repeat', refusal('conflict')],
+  ])('%s', (_, answer) => {
+    test.each(STEPS)('is no failure of %s', async (name, before, after, take, outcome) => {
+      const failures = jest.spyOn(toast, 'error');
+      const api = await start({ items: [sampleDelivery({ status: before })] });
+      api.routes[`${STEP}/${name}`] = () => {
+        const moved = sampleDelivery({ status: after });
+        api.routes['GET /deliveries/delivery-1'] = moved;
+        api.routes['GET /deliveries'] = page([moved].filter(isActiveJob));
+        return answer;
+      };
+      await take();
+      await screen.findByText(outcome);
+      expect(failures).not.toHaveBeenCalled();
+    });
+  });
+
+  test('that cannot be checked is not called a failure', async () => {
+    const routes = {
+      [`${STEP}/accept`]: NO_CONNECTION,
+      'GET /deliveries/delivery-1': NO_CONNECTION,
+    };
+    await start({ items: [sampleDelivery()], routes });
+    await press('Accept');
+    await screen.findByText(/this may have gone through/);
+  });
+});
+
+test('a drop-off without a position shows no distance', async () => {
+  await start({ items: [sampleDelivery({ distanceKm: null })] });
+  expect(screen.getByText('Your fee')).toBeOnTheScreen();
+  expect(screen.queryByText('Distance')).toBeNull();
 });
 
 test('an offer that another partner took says so and goes', async () => {
@@ -152,6 +235,11 @@ test('offline, the job stays in view, its steps are off, and the customer can be
 describe('the code', () => {
   const carried = (changes) => sampleDelivery({ status: 'picked_up', ...changes });
   const typed = () => screen.getByLabelText('Delivery code').props.value;
+
+  test('reads from left to right in any language', () => {
+    const row = render(<CodeBoxes digits="0421" />).toJSON();
+    expect(StyleSheet.flatten(row.props.style).direction).toBe('ltr');
+  });
 
   test('is checked before it is sent, and kept when the call fails', async () => {
     const api = await start({ items: [carried()], routes: { [`${STEP}/deliver`]: NO_CONNECTION } });

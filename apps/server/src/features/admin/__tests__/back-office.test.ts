@@ -21,14 +21,31 @@ test('an account is approved or rejected once', async () => {
 
 test('a form sent several times at once acts once, and each answer says what it did', async () => {
   const office = await shop.office();
-  const { user } = await shop.signUp('retailer');
+  const { user } = await shop.signUp('retailer', { name: 'Once only' });
   const formId = randomUUID();
   const send = () => office.act('approvals', 'approve', user.id, { formId });
   const answers = await Promise.all([send(), send(), send()]);
   expect(answers.map(({ headers }) => headers.get('location'))).toEqual(
     Array(3).fill(`/admin/approvals?done=${formId}`),
   );
-  expect(await office.read(`approvals?done=${formId}`)).toContain('role="status"');
+  expect(await office.read(`approvals?done=${formId}`)).toMatch(
+    /role="status">Approved.*Once only/,
+  );
+  expect((await office.read('decisions')).match(/Once only/g)).toHaveLength(1);
+});
+
+test('past decisions keep no refused action, and no name of a deleted account', async () => {
+  const partner = await shop.signUp('partner', { name: 'Leaving soon' });
+  const office = await shop.office();
+  await office.act('approvals', 'approve', partner.user.id);
+  await office.act('approvals', 'approve', partner.user.id);
+  expect((await office.read('decisions')).match(/Leaving soon/g)).toHaveLength(1);
+
+  await ok(partner.post('/auth/delete-request', { password: PASSWORD }));
+  await shop.advanceClock(8 * 24 * 3600);
+  const decisions = await (await shop.office()).read('decisions');
+  expect(decisions).not.toContain('Leaving soon');
+  expect(decisions).toMatch(/Approved.*\(account deleted\)/);
 });
 
 test("a user's name stays text", async () => {

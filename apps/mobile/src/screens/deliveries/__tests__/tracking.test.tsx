@@ -13,13 +13,13 @@ const onTheWay = sampleDelivery({
   lastSeenAt: new Date(2026, 2, 5, 14, 7).toISOString(),
 });
 
-function show(delivery) {
+function show(delivery, addressSnapshot = { lat: 31.52, lng: 74.35 }) {
   const api = fakeApi({ [ROUTE]: delivery });
   const order = {
     status: 'picked_up',
     deliveryId: 'delivery-1',
     deliveryCode: '0042',
-    addressSnapshot: { lat: 31.52, lng: 74.35 },
+    addressSnapshot,
   };
   renderScreen(() => <OrderTracking order={order} />);
   return api;
@@ -36,6 +36,12 @@ test('a phone shows the partner and the door on a map, with the time', async () 
     { latitude: 31.52, longitude: 74.35 },
     { latitude: 31.53, longitude: 74.35 },
   ]);
+});
+
+test('an address without a position shows the partner alone, and no distance', async () => {
+  show(onTheWay, { lat: null, lng: null });
+  await screen.findByText('Your parcel is with your delivery partner');
+  expect(screen.UNSAFE_getByType('Marker').props.coordinate.latitude).toBe(31.53);
 });
 
 test('a build without a maps key draws the sketch and never mounts a map', async () => {

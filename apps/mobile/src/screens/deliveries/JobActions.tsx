@@ -6,7 +6,7 @@ import { usePickUp } from '@/hooks/deliveries/use-deliveries';
 import { useOnline } from '@/hooks/device/use-online';
 import { CodeSheet } from './CodeSheet';
 import { GiveUpSheet } from './GiveUpSheet';
-import { LockNotice } from './LockNotice';
+import { LockNotice } from '@/components/deliveries/LockNotice';
 
 /** The job's one next step, and the way out. */
 export function JobActions({ job, lockEndsAt }: { job: Delivery; lockEndsAt: number | undefined }) {

@@ -4,8 +4,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useCodeForm } from '@/hooks/deliveries/use-deliveries';
 import { useOnline } from '@/hooks/device/use-online';
-import { CodeBoxes } from './CodeBoxes';
-import { LockNotice } from './LockNotice';
+import { CodeBoxes } from '@/components/deliveries/CodeBoxes';
+import { LockNotice } from '@/components/deliveries/LockNotice';
 
 const digitsOf = (typed: string) =>
   toAsciiDigits(typed).replace(/\D/g, '').slice(0, DELIVERY.codeLength);

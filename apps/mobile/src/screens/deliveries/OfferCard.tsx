@@ -5,14 +5,16 @@ import { space } from '@/constants/theme';
 import { useAccept } from '@/hooks/deliveries/use-availability';
 import { useDecline } from '@/hooks/deliveries/use-deliveries';
 import { useOnline } from '@/hooks/device/use-online';
-import { DeliveryCard } from './DeliveryCard';
+import { DeliveryCard } from '@/components/deliveries/DeliveryCard';
 
-export function OfferCard({ offer, needsLocation }: { offer: Delivery; needsLocation: boolean }) {
+type Props = { offer: Delivery; fee: string; needsLocation: boolean };
+
+export function OfferCard({ offer, fee, needsLocation }: Props) {
   const online = useOnline();
   const accept = useAccept(offer);
   const decline = useDecline(offer);
   return (
-    <DeliveryCard delivery={offer}>
+    <DeliveryCard delivery={offer} fee={fee}>
       <View style={styles.actions}>
         <Button
           variant="outline"
@@ -32,7 +34,7 @@ export function OfferCard({ offer, needsLocation }: { offer: Delivery; needsLoca
       </View>
       {needsLocation && (
         <Text variant="caption" color="muted" centered>
-          Allow location access to accept this delivery.
+          You can accept once your location is found.
         </Text>
       )}
     </DeliveryCard>

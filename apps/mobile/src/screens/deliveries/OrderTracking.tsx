@@ -13,8 +13,8 @@ import { radius } from '@/constants/theme';
 import { useOrderDelivery } from '@/hooks/deliveries/use-deliveries';
 import { messageOf } from '@/utils/errors';
 import { formatMoment } from '@/utils/time';
-import { CodeBoxes } from './CodeBoxes';
-import { TripMap } from './TripMap';
+import { CodeBoxes } from '@/components/deliveries/CodeBoxes';
+import { TripMap } from '@/components/deliveries/TripMap';
 
 type TripProps = { delivery: Delivery; destination: Position | null };
 

@@ -1,0 +1,3 @@
+import { startCall } from '@/services/device/phoneCall';
+
+export const useCall = () => startCall;
