@@ -1,37 +1,58 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import { useMediaSource } from '@/hooks/ui/use-media-source';
-import type { Placement } from '@/utils/live/anchor';
+import { type Anchor, hang } from '@/utils/live/anchor';
+import { AS_GUESSED, type Fit } from '@/utils/live/fit';
 import type { Wearable } from '@/utils/live/wearable';
 
 /** The cut-out is laid out once at this width, and from then on only transformed. */
 const WIDTH = 400;
-/** Glides between sightings, which come only a few times a second. */
-const GLIDE = { duration: 140, easing: Easing.linear };
 
-type Props = { garment: Wearable; placement: Placement; onLoad: () => void; onError: () => void };
+type Props = {
+  garment: Wearable;
+  anchor: Anchor;
+  /** How long the garment takes to reach this anchor: until the next one is due. */
+  glideMs: number;
+  fit: SharedValue<Fit>;
+  onLoad: () => void;
+  onError: () => void;
+};
 
-export function GarmentOverlay({ garment, placement, onLoad, onError }: Props) {
-  const { x, y, width, tilt } = placement;
-  const height = Math.round((WIDTH * placement.height) / width);
-  const placed = useAnimatedStyle(
-    () => ({
+export function GarmentOverlay({ garment, anchor, glideMs, fit, onLoad, onError }: Props) {
+  const placement = hang(garment.collar, garment.sleeve);
+  const height = Math.round((WIDTH * placement.height) / placement.width);
+  // In the cut-out's own points, of which a span has this many.
+  const span = WIDTH / placement.width;
+  const placed = useAnimatedStyle(() => {
+    const glide = { duration: glideMs, easing: Easing.linear };
+    const own = anchor.guessed ? fit.get() : AS_GUESSED;
+    return {
       transform: [
-        { translateX: withTiming(x - WIDTH / 2, GLIDE) },
-        { translateY: withTiming(y - height / 2, GLIDE) },
-        { rotate: withTiming(`${tilt.toFixed(4)}rad`, GLIDE) },
-        { scale: withTiming(width / WIDTH, GLIDE) },
+        { translateX: withTiming(anchor.x, glide) },
+        { translateY: withTiming(anchor.y, glide) },
+        { rotate: withTiming(`${anchor.lean.toFixed(4)}rad`, glide) },
+        { skewY: withTiming(`${(anchor.tilt - anchor.lean).toFixed(4)}rad`, glide) },
+        { scale: withTiming(anchor.span / span, glide) },
+        // These follow the finger at once.
+        { translateX: (own.x + placement.x * own.scale) * span },
+        { translateY: (own.y + placement.y * own.scale) * span },
+        { scale: own.scale },
       ],
-    }),
-    [x, y, width, height, tilt],
-  );
+    };
+  });
   return (
-    <Animated.View style={[styles.cutout, { height }, placed]}>
+    <Animated.View style={[styles.cutout, { height, top: -height / 2 }, placed]}>
       <Image
         source={useMediaSource(garment.cutoutKey)}
         accessibilityLabel={`${garment.product.name} on you`}
         contentFit="fill"
+        draggable={false}
         onLoad={onLoad}
         onError={onError}
         style={StyleSheet.absoluteFill}
@@ -41,5 +62,5 @@ export function GarmentOverlay({ garment, placement, onLoad, onError }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cutout: { position: 'absolute', left: 0, top: 0, width: WIDTH },
+  cutout: { position: 'absolute', left: -WIDTH / 2, width: WIDTH },
 });

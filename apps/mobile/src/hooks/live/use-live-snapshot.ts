@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { discardStill } from '@/services/device/cameraStill';
 import { saveToGallery } from '@/services/device/gallery';
-import { takeSnapshot, type Snapshot } from '@/services/faceWatcher';
+import { takeSnapshot, type Snapshot } from '@/services/wearerWatcher';
 import { UserError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 

@@ -4,9 +4,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GarmentSwitcher } from '@/components/tryOn/GarmentSwitcher';
 import { LiveStage } from '@/components/live/LiveStage';
-import { Button, Icon, Screen, Text, Touchable } from '@/components/ui';
+import { Button, Icon, KeepAwake, Screen, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useFaceTracking } from '@/hooks/live/use-face-tracking';
+import { useTracking } from '@/hooks/live/use-tracking';
 import type { useLiveGarments } from '@/hooks/live/use-live-garments';
 import { useLiveSnapshot } from '@/hooks/live/use-live-snapshot';
 import { useAppNavigation } from '@/navigation/routes';
@@ -19,7 +19,7 @@ export function LiveMirror({ title, rack, onFailure }: Props) {
   const stage = useRef<View>(null);
   const [camera, setCamera] = useState<CameraView | null>(null);
   const { snapshot, take, save, retake } = useLiveSnapshot(stage);
-  const tracking = useFaceTracking(snapshot ? null : camera, onFailure);
+  const tracking = useTracking(snapshot ? null : camera, onFailure);
   const { id, name, priceMinor, currency } = rack.worn.product;
 
   const footer = (
@@ -72,6 +72,7 @@ export function LiveMirror({ title, rack, onFailure }: Props) {
 
   return (
     <Screen title={title} scroll={false} footer={footer}>
+      <KeepAwake />
       <LiveStage
         ref={stage}
         garment={rack.worn}

@@ -1,17 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import FaceDetection from '@react-native-ml-kit/face-detection';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { AppState, Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fakeApi, page } from '@/__tests__/support/fakeApi';
 import { press, renderScreen } from '@/__tests__/support/render';
 import { sampleProduct } from '@/__tests__/support/samples';
+import { GarmentOverlay } from '@/components/live/GarmentOverlay';
 import { LiveTryOnScreen } from '../LiveTryOnScreen';
 
 const mockFiles = new Set();
 let mockSaved = 0;
 
 jest.mock('@react-native-ml-kit/face-detection', () => ({ detect: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({
   captureRef: async () => 'file:///stage.jpg',
   releaseCapture: jest.fn(),
@@ -100,6 +105,49 @@ it('switches between tops and dresses only', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Dress' }));
   await screen.findByLabelText('Dress on you');
   expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+const overlay = () => screen.UNSAFE_getByType(GarmentOverlay).props;
+
+it('keeps the screen awake, and glides for as long as a sample takes', async () => {
+  FaceDetection.detect.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 500, [FACE])),
+  );
+  open(tee);
+  await screen.findByLabelText('Tee on you');
+  expect(overlay().glideMs).toBeGreaterThan(490);
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it('lets the shopper drag and pinch a garment hung from the face, and remembers that', async () => {
+  const storedFit = async () => JSON.parse(await AsyncStorage.getItem('live-fit')).state.fit;
+  open(tee);
+  const layout = { width: 480, height: 640 };
+  fireEvent(await screen.findByTestId('live-stage'), 'layout', { nativeEvent: { layout } });
+  await screen.findByText('Drag and pinch to fit it to your shoulders.');
+
+  const { span } = overlay().anchor;
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('fit-drag'), [
+      { translationX: 0 },
+      { translationX: 0 },
+      { translationX: span / 4 },
+    ]);
+    fireGestureHandler(getByGestureTestId('fit-pinch'), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale: 1.2 },
+    ]);
+  });
+  await waitFor(async () => expect(await storedFit()).toEqual({ x: 0.25, y: 0, scale: 1.2 }));
+  expect(screen.queryByText(/^Drag and pinch/)).toBeNull();
+
+  screen.unmount();
+  open(dress);
+  await screen.findByLabelText('Dress on you');
+  expect(overlay().fit.get()).toEqual({ x: 0.25, y: 0, scale: 1.2 });
+  await press('Reset fit');
+  await waitFor(async () => expect(await storedFit()).toBeNull());
 });
 
 it('takes the garment off and gives a hint when the face turns away', async () => {

@@ -2,10 +2,15 @@ import type { CameraView } from 'expo-camera';
 import pLimit from 'p-limit';
 import { anchorOf, smoothed, type Anchor, type Size } from '@/utils/live/anchor';
 import { discardStill, takeStill, type Still } from './device/cameraStill';
-import { loadFaceFinder } from './device/faceFinder';
+import { loadWearerFinder } from './device/wearerFinder';
 
-/** An anchor, and the size of the camera picture that it is measured in. */
-export type Sighting = { anchor: Anchor; picture: Size };
+export type Sighting = {
+  anchor: Anchor;
+  /** The size of the camera picture that the anchor is measured in. */
+  picture: Size;
+  /** The time since the sample before, and so about the time until the next. */
+  tookMs: number;
+};
 export type Snapshot = Sighting & { uri: string };
 
 const SAMPLE_WIDTH = 480;
@@ -15,6 +20,8 @@ const RETRY_MS = 250;
 const REFUSALS_ALLOWED = 40;
 /** A blink or a blurred picture must not take the garment off. */
 const MISSES_ALLOWED = 2;
+/** A longer wait was a stall, and says nothing of the next one. */
+const SLOWEST_SAMPLE_MS = 1000;
 
 const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -22,12 +29,12 @@ const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 const inTurn = pLimit(1);
 
 async function sightingIn({ uri, width, height }: Still): Promise<Sighting | undefined> {
-  const face = await (await loadFaceFinder())(uri);
-  return face && { anchor: anchorOf(face), picture: { width, height } };
+  const wearer = await (await loadWearerFinder())(uri);
+  return wearer && { anchor: anchorOf(wearer), picture: { width, height }, tookMs: 0 };
 }
 
 /** Reports where the wearer is, or that nobody is, until `signal` aborts. Keeps no picture. */
-export async function watchFace(
+export async function watchWearer(
   camera: CameraView,
   report: (sighting: Sighting | undefined) => void,
   signal: AbortSignal,
@@ -35,6 +42,7 @@ export async function watchFace(
   let anchor: Anchor | undefined;
   let refusals = 0;
   let misses = 0;
+  let sampledAt = performance.now();
 
   async function sample() {
     const still = await takeStill(camera, SAMPLE_WIDTH).catch((error: unknown) => {
@@ -43,10 +51,13 @@ export async function watchFace(
     if (!still) return;
     refusals = 0;
     const seen = await sightingIn(still).finally(() => discardStill(still.uri));
+    const now = performance.now();
+    const tookMs = Math.min(now - sampledAt, SLOWEST_SAMPLE_MS);
+    sampledAt = now;
     misses = seen ? 0 : misses + 1;
     if (signal.aborted || (!seen && misses <= MISSES_ALLOWED)) return;
-    anchor = seen && smoothed(anchor, seen.anchor);
-    report(seen && anchor && { ...seen, anchor });
+    anchor = seen && smoothed(anchor, seen.anchor, tookMs);
+    report(seen && anchor && { ...seen, anchor, tookMs });
   }
 
   while (!signal.aborted) {
