@@ -8,6 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listingService } from '@/services/listingService';
 import { messageOf } from '@/utils/errors';
+import { withOneLess } from '@/utils/listing/corrections';
 import { cutOnShow, withChoice } from '@/utils/listing/cut';
 import { verdictOn } from '@/utils/listing/verdict';
 import { toast } from '@/utils/toast';
@@ -26,6 +27,10 @@ export function useTryOnImage(
   const kind = value?.kind ?? categoryKind;
   const review = useGarmentReview(value ? toQuery({ ...value, kind }) : undefined);
   const cut = cutOnShow({ ...value, kind }, review.traced);
+
+  const corrections = value && withOneLess(value.corrections ?? {});
+  const undone =
+    earlier.at(-1) ?? (corrections ? { ...value, corrections, confirmed: false } : undefined);
 
   function replace(imageKey: string | undefined) {
     setValue(imageKey ? { imageKey, corrections: {} } : null);
@@ -53,7 +58,7 @@ export function useTryOnImage(
     verdict: verdictOn(review, value?.confirmed === true),
     isChecking,
     isCopying: copy.isPending,
-    canUndo: earlier.length > 0,
+    canUndo: undone !== undefined,
     begin: (imageKey: string) => replace(imageKey),
     beginFromPhoto: (photoKey: string) => copy.mutate(photoKey),
     remove: () => replace(undefined),
@@ -62,7 +67,7 @@ export function useTryOnImage(
     choose: (choice: Partial<GarmentCut>) => change((before) => withChoice(before, cut, choice)),
     correct: (corrections: GarmentCorrections) => change((before) => ({ ...before, corrections })),
     undo() {
-      setValue(earlier.at(-1) ?? value);
+      setValue(undone ?? value);
       setEarlier(earlier.slice(0, -1));
     },
     /** Fixes the choices as they were seen, so that a later change of category leaves them alone. */

@@ -45,8 +45,7 @@ function Editor({ title, product, categories }: EditorProps) {
   const [askingAboutTryOn, setAskingAboutTryOn] = useState(false);
   const isTryOnOff = ['doubtful', 'unusable'].includes(tryOn.verdict.state);
   const goesOnSaleWithout =
-    isTryOnOff &&
-    (!wasActive || form.values.tryOn?.imageKey !== product.tryOn?.imageKey || tryOn.canUndo);
+    isTryOnOff && (!wasActive || form.values.tryOn !== form.initialValues.tryOn);
 
   // Leaving waits for a render in which unsaved edits no longer hold the screen.
   const [archived, setArchived] = useState(false);

@@ -40,6 +40,15 @@ export const withEdit = (
   edits: [...(corrections.edits ?? []), edit],
 });
 
+/** For corrections that were saved, whose order is not known: strokes first, the frame last. */
+export function withOneLess({ edits = [], points, ...frame }: GarmentCorrections) {
+  if (edits.length > 0) {
+    return { ...frame, points, edits: edits.length > 1 ? edits.slice(0, -1) : undefined };
+  }
+  if (points) return frame;
+  return frame.crop || frame.turn ? {} : undefined;
+}
+
 /** A turn changes which side is left, so points that were moved are found afresh. */
 export function turnedClockwise({ turn = 0, ...rest }: GarmentCorrections): GarmentCorrections {
   const next = turn > 90 ? turn - 270 : turn + 90;
