@@ -128,6 +128,15 @@ function resized(start: number, length: number, movesEnd: boolean, to: number) {
   return [movesEnd ? start : round(Math.max(0, fixed - next)), next];
 }
 
+/** A crop between two opposite corners; none if it is too small to be meant. */
+export function withFrame(corrections: GarmentCorrections, ...corners: [ImageSpot, ImageSpot]) {
+  const [from, to] = corners.map(ontoImage);
+  const [width, height] = [round(Math.abs(to.x - from.x)), round(Math.abs(to.y - from.y))];
+  if (Math.min(width, height) < CORRECTIONS.leastCrop) return undefined;
+  const crop = { left: Math.min(from.x, to.x), top: Math.min(from.y, to.y), width, height };
+  return { ...corrections, crop };
+}
+
 export function cropHandles(corrections: GarmentCorrections): Handle[] {
   const { crop = WHOLE_IMAGE, turn = 0 } = corrections;
   return cornersOf(crop).map((at, corner) => ({

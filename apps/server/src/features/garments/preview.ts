@@ -1,3 +1,4 @@
+import type { GarmentCut } from '@ar-clothing/contract';
 import { ENGINE_VERSION } from '@ar-clothing/tryon';
 import { drawFigure, type DrawnFigure } from '@ar-clothing/tryon/drawn';
 import { and, eq } from 'drizzle-orm';
@@ -5,12 +6,19 @@ import type { Platform } from '../../platform/platform.ts';
 import type { EngineHost } from './engine-host.ts';
 import { garments } from './tables.ts';
 
-let figure: DrawnFigure | undefined;
+const figures: Partial<Record<'half' | 'full', DrawnFigure>> = {};
 
-export async function renderOnFigure({ files }: Platform, host: EngineHost, readingKey: string) {
-  figure ??= await drawFigure();
+export async function renderOnFigure(
+  { files }: Platform,
+  host: EngineHost,
+  readingKey: string,
+  { length }: GarmentCut,
+) {
+  // From as close as the garment allows, so that a fault shows.
+  const framing = length === 'waist' || length === 'hip' ? 'half' : 'full';
+  const { image } = (figures[framing] ??= await drawFigure({ framing }));
   const garment = await files.read(readingKey);
-  return host.renderPreview({ photoId: 'figure', photo: figure.image, garment, bare: true });
+  return host.renderPreview({ photoId: `figure-${framing}`, photo: image, garment, bare: true });
 }
 
 /**
@@ -24,7 +32,7 @@ export async function warmUp(platform: Platform, host: EngineHost): Promise<void
     .where(and(eq(garments.status, 'ready'), eq(garments.engineVersion, ENGINE_VERSION)))
     .limit(1);
   if (!garment?.readingKey) return;
-  renderOnFigure(platform, host, garment.readingKey).catch((err: unknown) => {
+  renderOnFigure(platform, host, garment.readingKey, garment).catch((err: unknown) => {
     if (!host.stopping.aborted) platform.log.warn({ err }, 'the try-on engine did not warm up');
   });
 }

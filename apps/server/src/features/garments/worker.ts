@@ -5,7 +5,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { worker, type Worker } from '../../platform/queue.ts';
 import { storeBriefly } from '../media/store.ts';
 import { CHECK_GARMENT, endChecks } from './check.ts';
-import { findGarment, saveOutcome, type Outcome } from './outcome.ts';
+import { findGarment, saveOutcome, type Outcome, type OwnedGarment } from './outcome.ts';
 import { renderOnFigure } from './preview.ts';
 import { garments } from './tables.ts';
 import type { Workshop } from './workshop.ts';
@@ -36,11 +36,13 @@ export function checkGarmentWorker(
     }
   }
 
-  async function drawPreview(readingKey: string, ownerId: string): Promise<Outcome> {
+  async function drawPreview(readingKey: string, garment: OwnedGarment): Promise<Outcome> {
     try {
-      const bytes = await renderOnFigure(platform, host, readingKey);
+      const bytes = await renderOnFigure(platform, host, readingKey, garment);
       const preview = { bytes, extension: 'jpg' } as const;
-      return { previewKey: await storeBriefly(platform, preview, ownerId, 'garment_preview') };
+      return {
+        previewKey: await storeBriefly(platform, preview, garment.ownerId, 'garment_preview'),
+      };
     } catch (error) {
       if (error instanceof TryOnFailure) return FITS_NOBODY;
       throw error;
@@ -55,7 +57,7 @@ export function checkGarmentWorker(
     const garment = await readAnyGarment(garmentId);
     if (!garment?.readingKey || garment.previewKey || garment.status === 'unusable') return;
     if (!isWatched) await yieldToShoppers();
-    const outcome = await drawPreview(garment.readingKey, garment.ownerId);
+    const outcome = await drawPreview(garment.readingKey, garment);
     await saveOutcome(platform, onWithdrawn, garment, outcome);
   }
 

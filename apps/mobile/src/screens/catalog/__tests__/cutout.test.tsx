@@ -127,6 +127,9 @@ test('points and the crop move by a drag, a tap or the arrows', async () => {
   await expectSent({ points: { hemLeft: { x: 0.7, y: 0.46 } } });
 
   await pickOption('Crop');
+  await touch([[60, 70]], [[40, 30]]);
+  await expectSent({ crop: { left: 0.4, top: 0.3, width: 0.2, height: 0.4 } });
+  await press('Undo');
   await touch([[30, 20]]);
   await press('Rotate');
   await expectSent({ crop: { left: 0.3, top: 0.2, width: 0.7, height: 0.8 }, turn: 90 });

@@ -62,7 +62,7 @@ export function fakeEngine() {
       return engine.onRead({ image, cut, corrections }, untilClosed(signal));
     },
     async render(request, signal) {
-      const isPreview = request.photoId === 'figure';
+      const isPreview = request.photoId.startsWith('figure');
       engine.calls.push(isPreview ? 'preview' : 'render');
       const draw = isPreview ? engine.onPreview : engine.onRender;
       return { picture: await draw(request, untilClosed(signal)), advice: [] };

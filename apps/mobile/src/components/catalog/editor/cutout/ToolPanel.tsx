@@ -28,7 +28,7 @@ function hintFor(tool: StageTool, { nib, paints, shown }: CutoutTools) {
     erase: `${verb} a hanger, tag or floor to remove it.`,
     keep: `${verb} missing cloth to bring it back.`,
     points: 'Drag a point, or pick it and tap its place.',
-    crop: 'Frame one garment, and stand it upright.',
+    crop: 'Drag a frame round one garment, and stand it upright.',
   }[tool];
 }
 

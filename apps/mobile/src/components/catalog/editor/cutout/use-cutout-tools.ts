@@ -1,5 +1,5 @@
 import type { GarmentCorrections, ImageSpot, Tracing } from '@ar-clothing/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   brushStroke,
   cropHandles,
@@ -8,6 +8,7 @@ import {
   ontoImage,
   pointHandles,
   withEdit,
+  withFrame,
 } from '@/utils/listing/corrections';
 import {
   AT_REST,
@@ -18,7 +19,7 @@ import {
   viewportOf,
   WHOLE_IMAGE,
 } from '@/utils/listing/viewport';
-import { gap, type TouchHandlers } from './use-stage-touches';
+import { gap, type Pinch, type TouchHandlers } from './use-stage-touches';
 
 export type StageTool = 'erase' | 'keep' | 'points' | 'crop';
 export type Nib = 'part' | 'brush' | 'wide';
@@ -44,6 +45,7 @@ export function useCutoutTools({ tool, stage, tracing, corrections, onCorrect }:
   const [cursor, setCursor] = useState<ImageSpot>(AT_REST.centre);
   /** As they would be if the finger lifted now. */
   const [dragged, setDragged] = useState<GarmentCorrections>();
+  const isPanning = useRef(false);
 
   const region = (tool !== 'crop' && corrections.crop) || WHOLE_IMAGE;
   const framing = { image: tracing, stage, region, turn: corrections.turn ?? 0 };
@@ -79,14 +81,18 @@ export function useCutoutTools({ tool, stage, tracing, corrections, onCorrect }:
   function afterDrag(path: StagePoint[]) {
     if (paints) return painted(path.map(toImage));
     const held = handles[handleNear(path[0])];
-    if (!held) return undefined;
-    const [{ x, y }, from, to] = [toStage(held.at), path[0], path[path.length - 1]];
+    const [from, to] = [path[0], path[path.length - 1]];
+    if (!held)
+      return tool === 'crop' ? withFrame(corrections, toImage(from), toImage(to)) : undefined;
+    const { x, y } = toStage(held.at);
     return held.movedTo(toImage({ x: x + to.x - from.x, y: y + to.y - from.y }));
   }
 
   const apply = (next: GarmentCorrections | undefined) => next && onCorrect(next);
   const lookAt = (centre: ImageSpot, factor = 1) =>
     setGaze({ zoom: viewport.zoom * factor, centre });
+
+  const pinch = (move: Pinch) => setGaze((before) => gazeMoved(framing, before, move));
 
   const touches: TouchHandlers = {
     onTap(point) {
@@ -98,15 +104,20 @@ export function useCutoutTools({ tool, stage, tracing, corrections, onCorrect }:
       else apply(handle?.movedTo(spot));
     },
     onDrag(path) {
-      const near = handleNear(path[0]);
-      if (near >= 0) pick(near);
-      if (paints || near >= 0) setDragged(afterDrag(path));
+      const [from, to] = path.slice(-2);
+      if (path.length === 2) {
+        const near = handleNear(from);
+        if (near >= 0) pick(near);
+        isPanning.current = tool === 'points' && near < 0;
+      }
+      if (isPanning.current) pinch({ from, to, factor: 1 });
+      else setDragged(afterDrag(path));
     },
     onDrop(path) {
       setDragged(undefined);
-      if (path) apply(afterDrag(path));
+      if (path && !isPanning.current) apply(afterDrag(path));
     },
-    onPinch: (pinch) => setGaze((before) => gazeMoved(framing, before, pinch)),
+    onPinch: pinch,
   };
 
   return {
