@@ -40,7 +40,8 @@ export const sendLook = (customer, look, { inputPhotoKey }, headers) =>
   customer.post('/tryon', { ...look, inputPhotoKey }, headers);
 
 /** What the worker makes of a try-on image. */
-export async function untilChecked(retailer, { imageKey, kind, sleeve, length }) {
-  const { id } = await ok(retailer.post('/garments', { imageKey, kind, sleeve, length }));
+export async function untilChecked(retailer, { imageKey, kind, sleeve, length, corrections }) {
+  const query = { imageKey, kind, sleeve, length, corrections };
+  const { id } = await ok(retailer.post('/garments', query));
   return getUntil(retailer, `/garments/${id}`, ({ pending }) => !pending);
 }
