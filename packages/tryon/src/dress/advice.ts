@@ -1,6 +1,5 @@
 import { type Advice, ADVICE } from '@ar-clothing/contract';
 import { isArm, Region } from '../body/types.ts';
-import { area } from '../raster/create.ts';
 import type { Mask } from '../raster/types.ts';
 import type { Fitting, Underlay } from './types.ts';
 import type { CoverPlan } from './underlay/plan.ts';
@@ -49,7 +48,7 @@ export function adviseOn(
   const holds: Record<Advice, boolean> = {
     side_on: Math.abs(figure.turn) > TURNED,
     in_the_way: hidden > MOST_HIDDEN,
-    loose_clothes: area(backdrop) > MOST_MADE_UP * span * span,
+    loose_clothes: backdrop.count() > MOST_MADE_UP * span * span,
     too_far: span < LEAST_SPAN * Math.max(photo.width, photo.height),
     unclear: unsure > MOST_UNSURE,
     covered_arms: hidesArms,

@@ -3,9 +3,9 @@ import { middle } from '../body/skeleton.ts';
 import { type Body, Region } from '../body/types.ts';
 import { TryOnFailure } from '../failure.ts';
 import { distance } from '../geometry/point.ts';
-import { steps } from '../geometry/series.ts';
+import { median, steps } from '../geometry/series.ts';
 import { indexAt, inFrame } from '../raster/resample.ts';
-import { areaOf, trianglesOf } from './cloth/mesh.ts';
+import { areaOf, trianglesOf, type Vertex } from './cloth/mesh.ts';
 import { regionAt } from './figure/probe.ts';
 import { depthOfLevel, onTrunk, sliceAt } from './figure/trunk.ts';
 import type { Figure } from './figure/types.ts';
@@ -39,10 +39,14 @@ export function checkVisible(body: Body, kind: GarmentKind): void {
 /** Judged on the meshes, so that a part of the body that is out of frame is no excuse. */
 function covers(body: Body, { trunk }: Figure, { garment, pieces }: Fit, band: typeof CHEST) {
   const { texture, cut } = garment;
-  const vertices = pieces.flatMap(({ mesh, isSleeve }) => (isSleeve ? [] : mesh.flat()));
-  const [top, bottom] = [band.from, band.to].map((level) => depthOfLevel(trunk, level));
-  const centre = onTrunk(trunk, 0, (top + bottom) / 2);
-  const near = vertices.filter(({ to }) => Math.abs(to.y - centre.y) < 0.6 * body.span);
+
+  const depths = steps(band.from, band.to, 4).map((level) => depthOfLevel(trunk, level));
+  const reach = NEAR_VERTEX * body.span;
+  const { y } = onTrunk(trunk, 0, median(depths));
+  const rows = pieces.flatMap(({ mesh, isSleeve }) => (isSleeve ? [] : mesh));
+  const vertices = rows
+    .filter((row) => Math.abs(row[row.length >> 1].to.y - y) < 0.5 * body.span)
+    .flat();
   const isCovered = (share: number, depth: number) => {
     const p = onTrunk(
       trunk,
@@ -51,16 +55,16 @@ function covers(body: Body, { trunk }: Figure, { garment, pieces }: Fit, band: t
     );
     const isOpening = cut.sleeve !== 'none' && Math.abs(share) < OPEN_FRONT;
     if (isOpening && regionAt(body, p) === Region.UpperCloth) return true;
-    const { from, to } = near.reduce((best, each) =>
-      distance(each.to, p) < distance(best.to, p) ? each : best,
-    );
-    return (
-      distance(to, p) < NEAR_VERTEX * body.span &&
-      texture.data[4 * indexAt(texture, from) + 3] > 127
-    );
+    let nearest: Vertex | undefined;
+    let least = reach;
+    for (const vertex of vertices) {
+      if (Math.abs(vertex.to.y - p.y) >= least || distance(vertex.to, p) >= least) continue;
+      nearest = vertex;
+      least = distance(vertex.to, p);
+    }
+    return nearest !== undefined && texture.data[4 * indexAt(texture, nearest.from) + 3] > 127;
   };
-  if (near.length === 0) return false;
-  const samples = steps(top, bottom, 4).flatMap((depth) =>
+  const samples = depths.flatMap((depth) =>
     steps(-0.75, 0.75, 12).map((share) => isCovered(share, depth)),
   );
   return samples.filter(Boolean).length >= COVERED * samples.length;

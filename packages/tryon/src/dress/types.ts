@@ -1,6 +1,7 @@
 import type { Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
 import type { Pair } from '../geometry/point.ts';
+import { PixelSet } from '../raster/pixel-set.ts';
 import type { Mask, Picture } from '../raster/types.ts';
 import type { Mesh } from './cloth/mesh.ts';
 import type { Crease } from './cloth/relief.ts';
@@ -58,5 +59,5 @@ export interface Underlay {
   /** The same for all cloth but sleeves. It adds the arms, and the worn top over new trousers or a skirt. */
   overTrunk: Mask;
   /** Where worn cloth has become backdrop, on which no contact shadow falls. */
-  backdrop: Mask;
+  backdrop: PixelSet;
 }

@@ -20,7 +20,7 @@ export interface Components {
 export const heightOf = ({ runs }: Component): number => runs[runs.length - 1].y - runs[0].y + 1;
 
 /** Joins each run to those that it meets in the row above (union-find). */
-function joinRuns(runs: Run[], { width, height }: Size): Component[] {
+export function joinRuns(runs: Run[], { width, height }: Size): Component[] {
   const parents = new Int32Array(runs.length);
   const rootOf = (start: number) => {
     let k = start;

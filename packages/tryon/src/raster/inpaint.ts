@@ -1,13 +1,13 @@
 import { scatter } from '../geometry/noise.ts';
 import { type Point, point } from '../geometry/point.ts';
 import { clamp } from '../geometry/scalar.ts';
-import { type Box, boundsOf } from './box.ts';
+import type { Box } from './box.ts';
 import { sampleColour } from './colour.ts';
 import { newMask, newPicture } from './create.ts';
 import { distanceTo } from './distance.ts';
 import { fillUnknown } from './fill.ts';
-import { runsOf } from './runs.ts';
-import type { Mask, Picture } from './types.ts';
+import type { PixelSet } from './pixel-set.ts';
+import type { Picture } from './types.ts';
 
 /** In cells: how far from a hole its patches are looked for. */
 const SEARCH = 16;
@@ -170,10 +170,16 @@ function layPatch(site: Site, at: Point, move: Point | undefined): void {
  * Fills a hole in place with patches of the picture's `source` part, from its rim inwards, each
  * chosen to match what lies round it. Lines run on, and leaves, bricks or weave keep their grain.
  */
-export function inpaint(picture: Picture, hole: Mask, source: Mask, patching: Patching): void {
+export function inpaint(
+  picture: Picture,
+  hole: PixelSet,
+  sourceSet: PixelSet,
+  patching: Patching,
+): void {
   const { cell } = patching;
-  const box = boundsOf(hole, SEARCH * cell);
+  const box = hole.bounds(SEARCH * cell);
   if (!box) return;
+  const source = sourceSet.toMask();
   const grid = { width: Math.ceil(box.width / cell) + 1, height: Math.ceil(box.height / cell) + 1 };
   const placeOf = (n: number) =>
     point(box.left + (n % grid.width) * cell, box.top + Math.floor(n / grid.width) * cell);
@@ -184,7 +190,7 @@ export function inpaint(picture: Picture, hole: Mask, source: Mask, patching: Pa
     known.data[n] = source.data[i];
     for (let k = 0; k < 3; k++) colours.data[4 * n + k] = picture.data[4 * i + k];
   }
-  for (const { y, from, to } of runsOf(hole)) {
+  for (const { y, from, to } of hole.runs()) {
     const [first, last] = [
       Math.floor((from - box.left) / cell),
       Math.ceil((to - 1 - box.left) / cell),
@@ -195,7 +201,7 @@ export function inpaint(picture: Picture, hole: Mask, source: Mask, patching: Pa
   const site: Site = {
     ...patching,
     picture,
-    hole: hole.data,
+    hole: hole.toMask().data,
     source: source.data,
     box,
     guess: fillUnknown(colours, known),

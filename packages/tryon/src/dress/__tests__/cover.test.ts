@@ -5,7 +5,18 @@ import { steps } from '../../geometry/series.ts';
 import { rgbGap } from '../../raster/colour.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, dummyShorts, isCloth, isSkin, isWornTop, repainted, tryOn } from './dummy.ts';
+import {
+  colourAt,
+  COLOURS,
+  dummyBody,
+  dummyGarment,
+  dummyShorts,
+  isCloth,
+  isSkin,
+  isWornTop,
+  repainted,
+  tryOn,
+} from './dummy.ts';
 import fc from 'fast-check';
 
 const along = (body, from, to, first, last) =>

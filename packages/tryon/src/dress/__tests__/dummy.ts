@@ -73,7 +73,7 @@ export function dummyBody({
     elbow,
     wrist,
     knuckles: reach(wrist, raise + bend, 22),
-    hip: pair(28, 290),
+    hip: pair(Math.max(28, halfWidth / 2), 290),
     knee: pair(28, 410),
     ankle: pair(28, 525),
     toe: pair(30, 545),

@@ -7,7 +7,16 @@ import { radiusAt } from '../figure/limb.ts';
 import { measureFigure } from '../figure/measure-figure.ts';
 import { drapeSide } from '../fit/drape.ts';
 import { fitUpper } from '../fit/upper/fit-upper.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, repainted, SPAN, tryOn } from './dummy.ts';
+import {
+  colourAt,
+  COLOURS,
+  dummyBody,
+  dummyGarment,
+  isCloth,
+  repainted,
+  SPAN,
+  tryOn,
+} from './dummy.ts';
 
 const fitOn = (body, garment) => fitUpper(body, measureFigure(body), garment, garment.shape);
 

@@ -5,7 +5,20 @@ import { steps } from '../../geometry/series.ts';
 import { rgbGap } from '../../raster/colour.ts';
 import { area, maskWhere } from '../../raster/create.ts';
 import { dress } from '../dress.ts';
-import { colourAt, COLOURS, dummyBody, dummyGarment, dummyTrousers, isCloth, isCoat, isDenim, isSkin, isWornTop, repainted, tryOn } from './dummy.ts';
+import {
+  colourAt,
+  COLOURS,
+  dummyBody,
+  dummyGarment,
+  dummyTrousers,
+  isCloth,
+  isCoat,
+  isDenim,
+  isSkin,
+  isWornTop,
+  repainted,
+  tryOn,
+} from './dummy.ts';
 
 const countOf = (picture, test) =>
   area(maskWhere(picture, (i) => test([...picture.data.subarray(4 * i, 4 * i + 3)])));

@@ -33,7 +33,13 @@ function hiddenBy(ply: Ply, x: number, y: number): number {
 
 /** Takes out of a sleeve the part of the arm that is behind the body panel or the figure. */
 function passBehind(sleeve: Ply, arm: Arm, panel: Ply, { span, photo }: Body, figure: Figure) {
-  const behindFigure = trunkShape(photo, figure, 0, depthOfLevel(figure.trunk, 1), -EASE * span);
+  const behindFigure = trunkShape(
+    photo,
+    figure,
+    0,
+    depthOfLevel(figure.trunk, 1),
+    -EASE * span,
+  ).toMask();
   const shade = coarseBlur(coverOf([panel], sleeve), TRUNK_SHADE.reach * span, 2);
   eachInBox(sleeve, photo, (i, at, x, y) => {
     if (sleeve.alpha[i] === 0) return;
@@ -78,7 +84,8 @@ export function drawGarment(
       (side) => figure.arms[side],
     );
     closeArmpit(plies[0], sleeve, body);
-    if (arm.isFar || arm.hand === 'behind') passBehind(sleeve, arm, plies[0], body, figure);
+    if (arm.isFar || arm.peepsOut || arm.hand === 'behind')
+      passBehind(sleeve, arm, plies[0], body, figure);
     if (arm.hand === 'tucked' && order > 0) tuckUnder(sleeve, arm, sleeves[0], otherArm, body);
   });
   return plies;

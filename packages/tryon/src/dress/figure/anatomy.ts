@@ -29,6 +29,9 @@ const TRUNK = {
 /** The level, and the position on a thigh, at which the legs part. */
 export const CROTCH = 0.24;
 
+/** A limb whose cloth ends before this position shows a bare forearm or shin. */
+export const BARE_FROM = 1.65;
+
 /** The lengths of the parts that a photo may leave out. */
 export const LENGTH = { trunk: 1.5, thigh: 1.2, shin: 1.15 };
 

@@ -3,8 +3,9 @@ import { ARM_REGION, type Body, Region } from '../../body/types.ts';
 import { add, between, point, type Point, type Side } from '../../geometry/point.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
-import { ARM, usualRadius } from './anatomy.ts';
-import { frameAt } from './limb.ts';
+import { inFrame } from '../../raster/resample.ts';
+import { ARM, BARE_FROM, usualRadius } from './anatomy.ts';
+import { frameAt, isHanging } from './limb.ts';
 import { cutAcross, OUT_OF_FRAME, shareOn, SIGN, stepFrom } from './probe.ts';
 import { fromShoulders, onTrunk } from './trunk.ts';
 import { SIDE_ON } from './turn.ts';
@@ -16,8 +17,8 @@ const FAR_TURN = 0.35;
 const PALM = { radius: 0.17, share: 0.1 };
 /** A forearm that points down less steeply than this lies across the body. */
 const HANGING_FOREARM = 0.45;
-/** A sleeve that ends past this position hides where its forearm really lies. */
-const TO_WRIST = 1.6;
+/** An arm that shows less than this share of its width is half hidden. */
+const SHOWN = 0.62;
 /** A hand in a pocket is put behind the hip, this many spans from the spine and above the joint. */
 const BEHIND_HIP = { across: 0.3, above: 0.12 };
 
@@ -44,6 +45,21 @@ function aimAtHand(body: Body, side: Side, bones: Bones): Point {
   return between(elbow, middle, 1 / (position - 1));
 }
 
+/** Whether the worn clothes hide much of a bare forearm's width. */
+function isHalfHidden(body: Body, side: Side, bones: Bones): boolean {
+  const start = Math.max(0.9, body.wornSleeve[side] + 0.15);
+  const positions = start < BARE_FROM ? steps(start, 1.9, 10) : [];
+  const hidden = positions.filter((position) => {
+    const frame = frameAt(bones, position);
+    const radius = body.span * usualRadius(ARM, position);
+    const cut = cutAcross(body, frame, [ARM_REGION[side]], radius);
+    return cut
+      ? cut.outer.length + cut.inner.length < 2 * SHOWN * radius
+      : inFrame(body.photo, frame.centre);
+  });
+  return hidden.length > 0.4 * positions.length;
+}
+
 /** Where an arm's bones lie, and what becomes of its hand. */
 export function poseArm(body: Body, column: Column, side: Side, turn: number): ArmPose {
   const { pose, span } = body;
@@ -56,6 +72,10 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): A
     outward: seen.outward,
     hand,
     isFar,
+    peepsOut:
+      isHanging(seen) &&
+      -SIGN[side] * turn < SIDE_ON &&
+      (isFar || hand === 'behind' || isHalfHidden(body, side, seen)),
   });
   if (showsHand(body, side)) return ending('shown', aimAtHand(body, side, seen));
   const hasCrossed = SIGN[side] * fromShoulders(column, wrist).across < 0;
@@ -63,12 +83,18 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): A
   // Seen from the side, the near arm lies over the trunk all the way to its pocket.
   const isNearest = -SIGN[side] * turn > SIDE_ON;
   if (isNearest || (isFolded && (hasCrossed || !isFar))) return ending('tucked', wrist);
-  if (body.wornSleeve[side] < TO_WRIST) return ending('behind', wrist);
+  if (body.wornSleeve[side] < BARE_FROM) return ending('behind', wrist);
   // The pocket goes with the worn coat, and would leave a sleeve that ends in the air.
   const depth = column.depth.hip - BEHIND_HIP.above * span;
   return ending('behind', onTrunk(column, SIGN[side] * BEHIND_HIP.across * span, depth));
 }
 
 /** From 0 to 1: how far the arm is behind the trunk at a position along it. */
-export const behindTrunk = ({ isFar, hand }: ArmPose, position: number): number =>
-  mix(Number(isFar), Number(hand === 'behind'), smoothstep(0.75, 1, position));
+export function behindTrunk({ isFar, hand, peepsOut }: ArmPose, position: number): number {
+  const elbow = peepsOut ? 0.75 : 1;
+  return mix(
+    Number(isFar),
+    Number(peepsOut || hand === 'behind'),
+    smoothstep(elbow - 0.25, elbow, position),
+  );
+}

@@ -26,9 +26,9 @@ const CLOTH = {
 };
 const USUAL = 1.05;
 /** The share of the narrowest close outline that is surely body. */
-const PROVEN = 0.92;
-/** How much the joints alone count, and the girth that goes with their distance over the spine's length. */
-const JOINTS = { say: 4, hips: [0.38, 0.52], girths: [USUAL, 1.35] };
+const PROVEN = 0.96;
+/** How much the joints alone count, and the girth that goes with the distance between the hips' in spans. */
+const JOINTS = { say: 5, hips: [0.53, 0.57, 0.7], girths: [0.97, USUAL, 1.36] };
 
 interface Clue {
   girth: number;
@@ -59,6 +59,11 @@ export function estimateGirth(
   bare: number[],
   breadth: number,
 ): number {
+  const byJoints = interpolate(
+    JOINTS.hips,
+    JOINTS.girths,
+    distance(pose.hip.left, pose.hip.right) / span,
+  );
   const slices = flanks.flatMap((flank, i) => {
     const level = levelOfDepth(column, i * column.spacing);
     const usual = span * breadth * usualSide(level);
@@ -71,13 +76,12 @@ export function estimateGirth(
     const { body, say } = CLOTH[seen[0].kind];
     return {
       isClose: seen[0].kind === 'close',
-      girth: Math.min(ratio, mix(USUAL, Math.min(ratio, GIRTH.most), body)),
+      girth: Math.min(ratio, mix(byJoints, Math.min(ratio, GIRTH.most), body)),
       say: (say * seen.length) / 2,
     };
   });
-  const hips = distance(pose.hip.left, pose.hip.right) / column.depth.hip;
   const clues: Clue[] = [
-    { girth: interpolate(JOINTS.hips, JOINTS.girths, hips), say: JOINTS.say },
+    { girth: byJoints, say: JOINTS.say },
     ...bare.map((girth) => ({ girth, say: Math.min(1, (2 * JOINTS.say) / bare.length) })),
     ...outlines,
   ];

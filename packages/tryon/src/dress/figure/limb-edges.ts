@@ -2,7 +2,7 @@ import { type Body, isArm, Layer, Region } from '../../body/types.ts';
 import { distance } from '../../geometry/point.ts';
 import { clamp, smoothstep } from '../../geometry/scalar.ts';
 import { bridge, smoothSeries } from '../../geometry/series.ts';
-import { type LimbShape, POSITIONS, usualEdge, usualRadius } from './anatomy.ts';
+import { BARE_FROM, type LimbShape, POSITIONS, usualEdge, usualRadius } from './anatomy.ts';
 import { bendOf, frameAt } from './limb.ts';
 import { cutAcross, OUT_OF_FRAME, wornLayerAt } from './probe.ts';
 import type { Bones, Edge } from './types.ts';
@@ -17,6 +17,8 @@ const SLANT = 0.12;
 const HALF_HIDDEN = 0.8;
 /** A wider stretch of skin than this, with cloth beside it, is both arms. */
 const MOST_OVER_CLOTH = 1.5;
+/** Up to this position the outline is the shoulder's or the hip's. */
+const ROOT = 0.15;
 /** In spans: the thickness of worn cloth. */
 const THICKNESS = 0.014;
 /** In radii: how much thicker than expected, and how far off its bone, skin and close cloth may show a limb to be. */
@@ -37,7 +39,7 @@ export interface WornLimb {
 /** From the bone to each edge that can be seen, in pixels. */
 export interface Sighting extends Partial<Record<Edge, number>> {
   isBare: boolean;
-  /** The cloth here is a coat's, or a short sleeve that hangs free. */
+  /** The cloth here is a coat's, or ends above bare skin, which tells more. */
   isLoose: boolean;
 }
 
@@ -45,7 +47,7 @@ function sightAt(body: Body, { bones, shape, skin, cloth, hem }: WornLimb, at: n
   const frame = frameAt(bones, at);
   const radius = body.span * usualRadius(shape, at);
   const isBare = at > hem + SLANT / 2;
-  const isLoose = hem < 1 || wornLayerAt(body, frame.centre) === Layer.Coat;
+  const isLoose = (hem < BARE_FROM && at > ROOT) || wornLayerAt(body, frame.centre) === Layer.Coat;
   const cut = cutAcross(body, frame, isBare ? [skin] : [skin, ...cloth], radius);
   if (!cut) return { isBare, isLoose };
   const { angle, inside } = bendOf(bones);
@@ -83,7 +85,7 @@ function departure({ outer, inner, isBare, isLoose }: Sighting, model: Record<Ed
         ? [0, out === undefined ? -only : only]
         : [only, 0];
   const closeness = isBare ? 1 : smoothstep(LOOSE.to, LOOSE.from, swell);
-  if (closeness === 0 || (isLoose && !isBare && swell > 0)) return undefined;
+  if (closeness === 0 || (isLoose && !isBare)) return undefined;
   return {
     swell: closeness * clamp(swell, -0.3, most.swell),
     shift: closeness * clamp(shift, -most.shift, most.shift),
@@ -93,7 +95,7 @@ function departure({ outer, inner, isBare, isLoose }: Sighting, model: Record<Ed
 /** An average limb of this girth, bent to follow its skin, and its cloth where that is close. */
 export function fleshOut(
   { span }: Body,
-  { shape }: WornLimb,
+  { shape, hem }: WornLimb,
   sightings: Sighting[],
   girth: number,
 ): Record<Edge, number[]> {
@@ -107,7 +109,7 @@ export function fleshOut(
       departures.map((each) => each?.[part]),
       0,
     );
-    const [close, broad] = [smoothSeries(seen, 4), smoothSeries(seen, 40)];
+    const [close, broad] = [smoothSeries(seen, 4), smoothSeries(seen, hem < BARE_FROM ? 4 : 40)];
     // A worn sleeve's wrinkles are not the limb's.
     return smoothSeries(
       sightings.map(({ isBare }, i) => (isBare ? close[i] : broad[i])),

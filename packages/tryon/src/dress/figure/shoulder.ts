@@ -24,7 +24,7 @@ const NECK_WIDTH = { least: 0.17, most: 0.23, flare: 0.015 };
 /** The neck's base lies this far from mid-shoulders towards the middle of the head. */
 const TOWARDS_HEAD = 0.4;
 /** From the shoulder joint to its tip, in radii of the arm: as a rule, and at most under cloth and when bare. */
-const TIP = { least: 0.6, usual: 0.85, clothed: 1.05, bare: 1.5 };
+const TIP = { least: 0.6, usual: 0.8, clothed: 0.95, bare: 1.3 };
 /** In spans: how far the seam of a worn sleeve stands off the shoulder. */
 const WORN_SEAM = 0.018;
 /** The tip lies this far round from straight up towards the arm's outer edge. */

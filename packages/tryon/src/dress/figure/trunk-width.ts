@@ -12,6 +12,7 @@ import {
 } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { bridge, median, smoothSeries } from '../../geometry/series.ts';
+import { indexAt } from '../../raster/resample.ts';
 import { ARM, CROTCH, POSITIONS, usualRadius, usualSide } from './anatomy.ts';
 import { middleAt, radiusAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, wornLayerAt } from './probe.ts';
@@ -26,10 +27,16 @@ const BESIDE_SPINE = 0.3;
 const TRUNK_REGIONS: number[] = [Region.LowerCloth, Region.TorsoSkin, Region.LegSkin];
 /** The trunk runs on this many spans beneath an arm that hides its edge. */
 const BENEATH_ARM = 0.04;
+/** In spans: at least this much of an arm that makes the outline shows beside the trunk. */
+const BESIDE_TRUNK = 0.16;
+/** The trunk gives way to that arm down to this share of its expected width. */
+const SLIMMEST = 0.85;
 /** How many times wider than expected each kind of edge may show the trunk to be. */
 const MOST_WIDER = { close: 1.3, top: 1.16, dress: 1.08, coat: 1 };
 /** Above this level, any extra width is a sleeve. */
-const RIBS = -0.55;
+const RIBS = -0.65;
+/** Out of 255: what is less surely skin or a lower garment may be any loose cloth. */
+const SURE = 200;
 /** In spans: each slice must clear the legs this far above and below it. */
 const NEAR_SLICE = 0.08;
 
@@ -45,7 +52,8 @@ export interface Flank {
 }
 
 function kindAt(body: Body, p: Point): Flank['kind'] {
-  if (regionAt(body, p) !== Region.UpperCloth) return 'close';
+  const isSure = body.confidence.data[indexAt(body.confidence, p)] > SURE;
+  if (regionAt(body, p) !== Region.UpperCloth) return isSure ? 'close' : 'dress';
   const layer = wornLayerAt(body, p);
   return layer === Layer.Coat ? 'coat' : layer === Layer.Dress ? 'dress' : 'top';
 }
@@ -55,7 +63,7 @@ export function sightFlank(body: Body, arms: Pair<ArmPose>, side: Side, rib: Rib
   const isSleeve = (p: Point) =>
     SIDES.some((each) => {
       const { index, distance } = nearestOn(arms[each].joints, p);
-      const isWorn = index < wornSleeve[each] + 0.1 && !(arms[each].isFar && index < 1);
+      const isWorn = index < wornSleeve[each] + 0.1;
       return isWorn && distance < SLEEVE * span * usualRadius(ARM, index);
     });
   const pointAt = (length: number) => stepFrom(rib.centre, rib.across, SIGN[side] * length);
@@ -77,7 +85,7 @@ export function sightFlank(body: Body, arms: Pair<ArmPose>, side: Side, rib: Rib
   return {
     outline: outline - stride / 2,
     last,
-    kind: kindAt(body, pointAt(last - stride)),
+    kind: kindAt(body, pointAt(last - 4 * stride)),
     isSeen,
   };
 }
@@ -88,7 +96,9 @@ function sideOf(span: number, own: Flank, other: Flank, model: number, level: nu
   const offCentre = Math.max(0, model - other.outline);
   const most = model * (level < RIBS ? MOST_WIDER.dress : MOST_WIDER[own.kind]) + offCentre;
   const shown = own.isSeen ? own.outline : Math.max(model, own.last + BENEATH_ARM * span);
-  return Math.min(own.outline, shown, most);
+  const least = own.kind === 'close' ? own.last : Math.min(own.last, SLIMMEST * model);
+  const room = own.isSeen ? own.outline : Math.max(least, own.outline - BESIDE_TRUNK * span);
+  return Math.min(room, shown, most);
 }
 
 function aroundLegs(span: number, legs: Pair<Limb>, side: Side, { centre, across }: Rib): number {

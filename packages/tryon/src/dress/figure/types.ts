@@ -42,6 +42,8 @@ export interface ArmPose extends Bones {
   hand: 'shown' | 'tucked' | 'behind';
   /** The upper arm is behind the trunk, on the far side of a turned body. */
   isFar: boolean;
+  /** It hangs behind the trunk's side, and only a part of its width shows. */
+  peepsOut: boolean;
 }
 
 export interface Arm extends Limb, ArmPose {}

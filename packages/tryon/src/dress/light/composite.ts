@@ -2,17 +2,25 @@ import { type Body, Region } from '../../body/types.ts';
 import { point } from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
-import { type Box, boxAround, crop, paste } from '../../raster/box.ts';
-import { invert, maskOfLabels, newMask } from '../../raster/create.ts';
+import { newMask } from '../../raster/create.ts';
 import { lumaAt } from '../../raster/lab.ts';
-import { paintRuns, runsOf } from '../../raster/runs.ts';
-import { without } from '../../raster/sets.ts';
+import { paintRuns } from '../../raster/runs.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { clothInRow, type Ply } from '../cloth/draw-piece.ts';
+import { pixelsOf } from '../figure/parts.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Underlay } from '../types.ts';
 import type { Ambience } from './ambience.ts';
-import { FAINTEST, readShadow, shade, type Shadow, type ShadowKind, shadowOf, shadowOfMask, SHADOWS } from './shadow.ts';
+import {
+  FAINTEST,
+  readShadow,
+  shade,
+  type Shadow,
+  type ShadowKind,
+  shadowOf,
+  shadowOfMask,
+  SHADOWS,
+} from './shadow.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.02, full: 0.14 };
@@ -93,23 +101,9 @@ function lay({ pixels, ground }: Stage, ply: Ply, { cover, shadows }: Front): vo
   }
 }
 
-const cornersOf = ({ left, top, width, height }: Box) => [
-  point(left, top),
-  point(left + width, top + height),
-];
-
-/** The `Ground` of each pixel, within the box that the cloth can touch. */
-function groundOf({ regions }: Body, { backdrop }: Underlay, box: Box): Uint8Array {
-  const person = without(
-    invert(maskOfLabels(crop(regions, box), Region.Background)),
-    crop(backdrop, box),
-  );
-  return paste(newMask(regions), paintRuns(newMask(box), runsOf(person), Ground.Person), box).data;
-}
-
 const chinShadowOf = oncePerBody((body: Body, ambience: Ambience) =>
   shadowOfMask(
-    maskOfLabels(body.regions, Region.Face, Region.Hair),
+    pixelsOf(body, Region.Face, Region.Hair).toMask(),
     SHADOWS.head,
     body.span,
     ambience,
@@ -124,7 +118,8 @@ export function composite(
   ambience: Ambience,
 ): Picture {
   const pixels = new Uint8ClampedArray(underlay.picture.data.buffer);
-  const ground = groundOf(body, underlay, boxAround(plies.flatMap(cornersOf), 0, body.photo));
+  const person = pixelsOf(body, Region.Background).or(underlay.backdrop).inverse();
+  const ground = paintRuns(newMask(body.photo), person.runs(), Ground.Person).data;
   const [overSleeves, overTrunk] = [underlay.overAll, underlay.overTrunk].map((cover) => ({
     cover,
     shadows: [shadowOfMask(cover, SHADOWS.body, body.span, ambience), chinShadowOf(body, ambience)],

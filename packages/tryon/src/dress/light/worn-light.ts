@@ -4,8 +4,9 @@ import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { median } from '../../geometry/series.ts';
 import { blur, boxBlur } from '../../raster/blur.ts';
 import { asCoarse, type Coarse, coarsen } from '../../raster/coarse.ts';
-import { fieldOf, maskOfLabels } from '../../raster/create.ts';
+import { fieldOf } from '../../raster/create.ts';
 import type { Field } from '../../raster/types.ts';
+import { pixelsOf } from '../figure/parts.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Ambience } from './ambience.ts';
 import { BLACK_LEVEL } from './surfaces.ts';
@@ -69,17 +70,14 @@ function findPlain([red, green, blue]: Field[], worn: Field, contrast: number) {
  * The broad light and shade on the worn cloth in one region, as the log of how much lighter than
  * usual it is. It shows this chest, belly or knee in this light. It is 0 where that cannot be told.
  */
-export function readWornLight(
-  { photo, regions, span }: Body,
-  region: number,
-  contrast = 1,
-): Coarse {
+export function readWornLight(body: Body, region: number, contrast = 1): Coarse {
+  const { photo, span } = body;
   const step = Math.max(1, Math.round(span / CELLS_PER_SPAN));
   const cells = span / step;
   const channels = [0, 1, 2].map((channel) => coarsen(photo, step, channel, SAMPLES));
   const { light, plain, trust } = findPlain(
     channels,
-    coarsen(maskOfLabels(regions, region), step, 0, SAMPLES),
+    coarsen(pixelsOf(body, region).toMask(), step, 0, SAMPLES),
     contrast,
   );
   const [form, whole] = [BAND.form, BAND.whole].map((sigma) =>

@@ -4,10 +4,10 @@ import { type Side, SIDES } from '../../geometry/point.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { coarseAt } from '../../raster/coarse.ts';
 import { mixRgb, scaleRgb } from '../../raster/colour.ts';
-import { newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import { SIGN } from '../figure/probe.ts';
-import { paintLimb } from '../figure/shapes.ts';
+import { addLimb } from '../figure/shapes.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Fit, Fitting } from '../types.ts';
 import { liningOf } from '../underlay/lining.ts';
@@ -70,7 +70,7 @@ export function legPainter(fitting: Fitting, { garment, hem }: Fit): Painter {
     liningOf(fitting, garment),
     shoeShadowOf(body),
   ];
-  const reach = newMask(body.photo);
+  const reach = new PixelSet(body.photo);
   const [near, far] = SIDES.toSorted((a, b) => pose.knee[a].z - pose.knee[b].z).map((side) => {
     const leg = figure.legs[side];
     const skin = {
@@ -79,7 +79,7 @@ export function legPainter(fitting: Fitting, { garment, hem }: Fit): Painter {
       marks: LEG_MARKS,
       reached: lightBelow(hem, side),
     };
-    paintLimb(reach, leg, 0, 2 + INTO_SHOE, () => 2);
+    addLimb(reach, leg, 0, 2 + INTO_SHOE, () => 2);
     return {
       placeOf: limbGauge(leg),
       formAt: limbForms(body, leg, skin, lamp),

@@ -1,12 +1,10 @@
-import { forBothSides, point, type Side, SIDES } from '../../geometry/point.ts';
+import { point, type Side, SIDES } from '../../geometry/point.ts';
 import { bump } from '../../geometry/scalar.ts';
 import { mixRgb, scaleRgb } from '../../raster/colour.ts';
-import { newMask } from '../../raster/create.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { indexAt } from '../../raster/resample.ts';
-import { union } from '../../raster/sets.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import { SIGN } from '../figure/probe.ts';
-import { paintBetween, paintLimb } from '../figure/shapes.ts';
+import { addLimb, shapeBetween } from '../figure/shapes.ts';
 import { onTrunk } from '../figure/trunk.ts';
 import type { Fitting, UpperFit } from '../types.ts';
 import { armsInFront } from '../underlay/kept-top.ts';
@@ -37,18 +35,13 @@ export function upperBodyPainter(fitting: Fitting, fit: UpperFit, plan: CoverPla
 
   // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
   const halfWidth = span * (isSleeveless ? 0.85 : WIDEST_NECKLINE);
-  const yoke = newMask(photo);
-  if (torso) {
-    const corners = (side: Side) =>
-      [YOKE.top, YOKE.bottom].map((depth) =>
-        onTrunk(figure.trunk, SIGN[side] * halfWidth, depth * span),
-      );
-    paintBetween(yoke, forBothSides(corners));
-  }
-  const reach = arms.reduce(
-    (mask, { arm, start, end }) => paintLimb(mask, arm, Math.max(0, start), end, () => 2),
-    union(yoke),
-  );
+  const corners = (side: Side) =>
+    [YOKE.top, YOKE.bottom].map((depth) =>
+      onTrunk(figure.trunk, SIGN[side] * halfWidth, depth * span),
+    );
+  const yoke = torso ? shapeBetween(photo, corners) : new PixelSet(photo);
+  const reach = yoke.or();
+  for (const { arm, start, end } of arms) addLimb(reach, arm, Math.max(0, start), end, () => 2);
 
   function colourOfPart(part: Torso): Rgb {
     const skin = colourOn(lamp, part.form);
@@ -63,7 +56,7 @@ export function upperBodyPainter(fitting: Fitting, fit: UpperFit, plan: CoverPla
     reach,
     front: arms.length > 0 ? armsInFront(fitting, (side) => fit.sleeveEnd[side]) : undefined,
     paintAt(x, y) {
-      let part = torso && yoke.data[indexAt(yoke, point(x, y))] ? torsoAt(torso, x, y) : undefined;
+      let part = torso && yoke.has(point(x, y)) ? torsoAt(torso, x, y) : undefined;
       let arm: number | undefined;
       for (const painted of arms) {
         const place = placeOnArm(painted, x, y);

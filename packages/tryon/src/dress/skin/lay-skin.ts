@@ -1,10 +1,7 @@
 import { Region } from '../../body/types.ts';
 import { clamp, mix, smoothstep } from '../../geometry/scalar.ts';
-import { boundsOf } from '../../raster/box.ts';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { dilate } from '../../raster/morphology.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { above, intersection, union, without } from '../../raster/sets.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
+import { pixelsOf } from '../figure/parts.ts';
 import type { Fitting } from '../types.ts';
 import { newLattice, paintOn } from './lattice.ts';
 import type { Canvas, Paint, Painter } from './painter.ts';
@@ -17,24 +14,16 @@ const UNDER_EDGE = 3;
 const CELL = 0.016;
 
 /** Paints a part of the body where its old cloth is gone, fading into the real skin beside it. */
-export function laySkin(
-  canvas: Canvas,
-  { body, ambience, sleeveCover }: Fitting,
-  painter: Painter,
-): void {
-  const { picture, gone, hidden, backdrop, painted } = canvas;
+export function laySkin(canvas: Canvas, { body, ambience }: Fitting, painter: Painter): void {
+  const { picture, gone, hidden } = canvas;
   const { regions, span } = body;
-  const front = painter.front ?? newMask(gone);
-  const showing = union(
-    without(gone, hidden),
-    without(intersection(gone, front), above(sleeveCover, 254)),
-  );
-  const bared = intersection(showing, painter.reach);
-  const box = boundsOf(bared, (SEAM.limb + 3 * CELL) * span);
+  const front = painter.front ?? new PixelSet(gone);
+  const bared = gone.minus(hidden.minus(front)).and(painter.reach);
+  const box = bared.bounds((SEAM.limb + 3 * CELL) * span);
   if (!box) return;
   const step = Math.ceil(CELL * span);
-  const away = measureAway(bared, box, step);
-  const lattice = newLattice(matchedToSkin(painter.paintAt, body, gone, away), box, step);
+  const away = measureAway(bared.toMask(), box, step);
+  const lattice = newLattice(matchedToSkin(painter.paintAt, body, gone.toMask(), away), box, step);
   const texture = textureOf(body);
   const { data } = picture;
   const lay = (i: number, x: number, y: number, { colour, depth }: Paint, share: number) => {
@@ -45,27 +34,28 @@ export function laySkin(
     return alpha;
   };
 
-  const erased = intersection(dilate(bared, UNDER_EDGE), union(gone, backdrop));
-  eachCovered(erased, (i, x, y) => {
-    const paint = paintOn(lattice, x, y);
-    if (!paint || lay(i, x, y, paint, 1) < 0.5) return;
-    backdrop.data[i] = 0;
-    painted.data[i] |= front.data[i];
-  });
+  const laid = new PixelSet(gone);
+  bared
+    .grown(UNDER_EDGE)
+    .and(gone.or(canvas.backdrop))
+    .each((i, x, y) => {
+      const paint = paintOn(lattice, x, y);
+      if (paint && lay(i, x, y, paint, 1) > 0.5) laid.addRun(y, x, x + 1);
+    });
+  canvas.backdrop = canvas.backdrop.minus(laid);
+  canvas.painted = canvas.painted.or(laid.and(front));
 
-  const skin = maskOfLabels(
-    regions,
-    Region.TorsoSkin,
-    Region.LeftArm,
-    Region.RightArm,
-    Region.LegSkin,
-  );
-  eachCovered(without(intersection(dilate(bared, SEAM.limb * span), skin), gone), (i, x, y) => {
-    const seam = seamOn(body, regions.data[i]);
-    const share = smoothstep(seam, SEAM.whole * seam, awayAt(away, x, y));
-    const paint = share > 0 && paintOn(lattice, x, y);
-    // Real skin is never covered by the lining.
-    if (paint && isSamePart(paint, regions.data[i]))
-      lay(i, x, y, paint, share * (1 - paint.clothed));
-  });
+  const skin = pixelsOf(body, Region.TorsoSkin, Region.LeftArm, Region.RightArm, Region.LegSkin);
+  bared
+    .grown(SEAM.limb * span)
+    .and(skin)
+    .minus(gone)
+    .each((i, x, y) => {
+      const seam = seamOn(body, regions.data[i]);
+      const share = smoothstep(seam, SEAM.whole * seam, awayAt(away, x, y));
+      const paint = share > 0 && paintOn(lattice, x, y);
+      // Real skin is never covered by the lining.
+      if (paint && isSamePart(paint, regions.data[i]))
+        lay(i, x, y, paint, share * (1 - paint.clothed));
+    });
 }

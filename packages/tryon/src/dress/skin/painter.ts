@@ -1,17 +1,18 @@
 import type { Rgb } from '../../raster/lab.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
+import type { Picture } from '../../raster/types.ts';
 
 /** The underlay while it is being made. */
 export interface Canvas {
   picture: Picture;
   /** What has been erased. */
-  gone: Mask;
+  gone: PixelSet;
   /** Where nothing shows through the new cloth. */
-  hidden: Mask;
+  hidden: PixelSet;
   /** What is erased and not yet painted over. */
-  backdrop: Mask;
+  backdrop: PixelSet;
   /** Painted limbs that lie in front of the new cloth. */
-  painted: Mask;
+  painted: PixelSet;
 }
 
 /** What a part of the body looks like at one pixel. */
@@ -31,8 +32,8 @@ export type PaintAt = (x: number, y: number) => Paint | undefined;
 /** A model of a part of the body without its clothes. */
 export interface Painter {
   /** It paints nothing outside this. */
-  reach: Mask;
+  reach: PixelSet;
   paintAt: PaintAt;
   /** Where the part lies in front of the new cloth. */
-  front?: Mask;
+  front?: PixelSet;
 }

@@ -1,64 +1,98 @@
 import { type Body, Region } from '../../body/types.ts';
-import { boundsOf, crop } from '../../raster/box.ts';
-import { coarseBlur, readRow } from '../../raster/coarse.ts';
-import { maskOfLabels } from '../../raster/create.ts';
+import { point, SIDES } from '../../geometry/point.ts';
+import { joinRuns } from '../../raster/components.ts';
 import { inpaint } from '../../raster/inpaint.ts';
-import { dilate, erode } from '../../raster/morphology.ts';
-import { eachCovered, runsOf } from '../../raster/runs.ts';
-import { intersection, union, without } from '../../raster/sets.ts';
-import type { Mask, Picture } from '../../raster/types.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
+import type { Run } from '../../raster/runs.ts';
+import type { Picture } from '../../raster/types.ts';
+import { pixelsOf } from '../figure/parts.ts';
+import { addLimb } from '../figure/shapes.ts';
 import { shade } from '../light/shadow.ts';
 import { oncePerBody } from '../once-per-body.ts';
+import type { Fitting } from '../types.ts';
 
 /** In spans: the backdrop this near worn cloth holds its fringe and its shadow, and goes with it. */
 const RIM = { spans: 0.03, leastPixels: 5 };
-/** In spans: the spacing of the patches that make up backdrop. */
-const PATCH = 0.05;
 /** Backdrops are mostly level (horizons, floors, benches), so a patch is better moved sideways. */
-const TOLL = { x: 2, y: 14 };
-/** Kept cloth darkens by this share towards an outline that it was given, over about `reach` spans. */
-const ROUNDING = { depth: 0.55, reach: 0.035 };
+const PATCH = { spans: 0.05, toll: { x: 2, y: 14 } };
+/** Kept cloth darkens towards an outline that it was given: by each `depth`, within that many `spans` of it. */
+const ROUNDING = [
+  { spans: 0.008, depth: 0.06 },
+  { spans: 0.018, depth: 0.05 },
+  { spans: 0.032, depth: 0.04 },
+  { spans: 0.05, depth: 0.03 },
+];
 
 const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
-const backdropOf = oncePerBody((body: Body) => {
-  const all = maskOfLabels(body.regions, Region.Background);
-  return { all, clear: erode(all, 0.8 * rimOf(body.span)) };
-});
+const clearBackdropOf = oncePerBody((body: Body) =>
+  pixelsOf(body, Region.Background).shrunk(0.8 * rimOf(body.span)),
+);
 
 /** Replaces what is gone, and the rim round it, with backdrop wherever that can show. In place. */
-export function eraseToBackdrop(picture: Picture, body: Body, gone: Mask, hidden: Mask): Mask {
-  const { all, clear } = backdropOf(body);
-  const rim = intersection(dilate(gone, rimOf(body.span)), all);
-  const hole = without(union(gone, rim), hidden);
-  const cell = Math.max(4, Math.round(PATCH * body.span));
-  inpaint(picture, hole, without(clear, hole), { cell, toll: TOLL });
+export function eraseToBackdrop(
+  picture: Picture,
+  body: Body,
+  gone: PixelSet,
+  hidden: PixelSet,
+): PixelSet {
+  const rim = gone.grown(rimOf(body.span)).and(pixelsOf(body, Region.Background));
+  const hole = gone.or(rim).minus(hidden);
+  const cell = Math.max(4, Math.round(PATCH.spans * body.span));
+  inpaint(picture, hole, clearBackdropOf(body).minus(hole), { cell, toll: PATCH.toll });
   return hole;
 }
 
 /** Shades cloth where it turns away at a new outline, in place, so that it does not look cut out. */
-export function roundOff(picture: Picture, { span }: Body, cloth: Mask, backdrop: Mask): void {
-  const box = boundsOf(backdrop, 3 * ROUNDING.reach * span);
-  if (!box) return;
-  const nearness = coarseBlur(crop(backdrop, box), ROUNDING.reach * span, 2);
-  const row = new Float32Array(box.width);
-  for (const { y, from, to } of runsOf(crop(cloth, box))) {
-    readRow(nearness, 0, y, row, from, to);
-    for (let x = from, i = (box.top + y) * picture.width + box.left + x; x < to; x++, i++)
-      if (row[x] > 3) shade(picture.data, 4 * i, (ROUNDING.depth * Math.min(row[x], 128)) / 255);
+export function roundOff(
+  { data }: Picture,
+  { span }: Body,
+  cloth: PixelSet,
+  backdrop: PixelSet,
+): void {
+  let [near, reach] = [backdrop, 0];
+  for (const { spans, depth } of ROUNDING) {
+    near = near.grown(spans * span - reach);
+    reach = spans * span;
+    near.and(cloth).each((i) => shade(data, 4 * i, depth));
   }
 }
 
 /** Blurs the steps out of the outline of what was filled, in place. */
-export function softenOutline({ width, height, data }: Picture, filled: Mask, hidden: Mask): void {
-  const edge = without(without(dilate(filled, 1.5), erode(filled, 1)), dilate(hidden, 1));
+export function softenOutline(
+  { width, height, data }: Picture,
+  filled: PixelSet,
+  hidden: PixelSet,
+): void {
   const blurred: number[] = [];
-  eachCovered(edge, (i, x, y) => {
+  const edge = filled.grown(1.5).minus(filled.or(hidden).shrunk(1)).minus(hidden);
+  const across = (at: number) => data[at - 4] + 2 * data[at] + data[at + 4];
+  edge.each((i, x, y) => {
     if (x === 0 || y === 0 || x === width - 1 || y === height - 1) return;
-    for (let at = 4 * i; at < 4 * i + 3; at++) {
-      const across = (from: number) => data[from - 4] + 2 * data[from] + data[from + 4];
+    for (let at = 4 * i; at < 4 * i + 3; at++)
       blurred.push(at, (across(at - 4 * width) + 2 * across(at) + across(at + 4 * width) + 8) >> 4);
-    }
   });
   for (let n = 0; n < blurred.length; n += 2) data[blurred[n]] = blurred[n + 1];
+}
+
+/** What is gone, and with it whatever hung from that alone and would be left in the air. */
+export function withStrays({ body, figure }: Fitting, gone: PixelSet, hidden: PixelSet): PixelSet {
+  const whole = hidden.or(pixelsOf(body, Region.Face));
+  for (const side of SIDES) {
+    addLimb(whole, figure.arms[side], 0, 2.4, () => 0);
+    addLimb(whole, figure.legs[side], 0, 2.3, () => 0);
+  }
+  const left = pixelsOf(body, Region.Background).or(gone).inverse();
+  const [held, loosened] = [whole.grown(2), gone.grown(2)];
+  const touches = (runs: Run[], set: PixelSet) =>
+    runs.some(({ y, from, to }) => set.has(point(from, y)) || set.has(point(to - 1, y)));
+  const strays = joinRuns(left.runs(), left).filter(
+    ({ runs }) => touches(runs, loosened) && !touches(runs, held),
+  );
+  return gone.or(
+    new PixelSet(
+      gone,
+      strays.flatMap(({ runs }) => runs),
+    ),
+  );
 }

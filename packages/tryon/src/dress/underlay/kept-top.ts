@@ -3,7 +3,6 @@ import { type Body, Region } from '../../body/types.ts';
 import {
   add,
   between,
-  forBothSides,
   type Pair,
   point,
   type Point,
@@ -13,19 +12,18 @@ import {
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
-import { area, maskOfLabels, newMask } from '../../raster/create.ts';
-import { intersection } from '../../raster/sets.ts';
-import { paintDisc } from '../../raster/shapes.ts';
-import type { Mask } from '../../raster/types.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import { frameAt, middleAt, radiusAt } from '../figure/limb.ts';
+import { pixelsOf } from '../figure/parts.ts';
 import { shareOn, SIGN, stepFrom } from '../figure/probe.ts';
-import { paintBetween, paintLimb, sideLine } from '../figure/shapes.ts';
+import { addLimb, shapeBetween, sideLine, trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel, onTrunk } from '../figure/trunk.ts';
 import { EASE } from '../fit/drape.ts';
+import { oncePerBody } from '../once-per-body.ts';
 import type { Fitting, UpperFit } from '../types.ts';
 
-/** In spans: how far a kept sleeve may stand off the arm at the new cuff and further down, and over the trunk. */
-const SLEEVE_ROOM = { atCuff: 0.012, most: 0.05, overTrunk: 0.018 };
+/** In spans: how far a kept sleeve stands off the arm at the new cuff and over the trunk, and elsewhere. */
+const SLEEVE_ROOM = { close: 0.014, most: 0.05 };
 /** A kept sleeve starts this far up inside the new one, and takes this far to reach its width. */
 const UNDER_CUFF = 0.1;
 const WIDENS_OVER = 0.5;
@@ -33,120 +31,114 @@ const WIDENS_OVER = 0.5;
 const ARMHOLE = { from: 0.05, to: 0.6 };
 /** In spans: the thickness of a kept yoke, and how far a collar stands off the neck. */
 const YOKE = { thickness: 0.012, collar: 0.035 };
-/** In the head's own units: cloth above the jaw, and this near the middle, is a hood. */
-const HOOD = { jaw: 1.5, halfWidth: 2.1, crown: -2.6 };
-/** The level at which a worn top is cut that would hide new trousers or a skirt, and the most that it may hide. */
+/** In the head's own units, across and down: the outline of a raised hood. */
+const HOOD = [
+  [2.1, -2.6],
+  [2.1, 0.6],
+  [1.05, 1.5],
+];
+/** In square spans: less cloth there than this is a collar. */
+const LEAST_HOOD = 0.06;
+/** A worn top that reaches the level of a `tunic`, or `hides` this share of new trousers or a skirt, is cut at a `level`. */
 const SHORTENED = { level: -0.1, hides: 0.6, tunic: 0.3 };
 
 const cuffOf = ({ wornSleeve }: Body, side: Side) => Math.min(wornSleeve[side] + 0.1, 2.4);
 
 /** The worn sleeves past the new cuffs, drawn in to the arms. */
-export function keptSleeves({ body, figure }: Fitting, sleeveEnd: Pair<number>): Mask {
-  const shape = newMask(body.photo);
+export function keptSleeves({ body, figure }: Fitting, sleeveEnd: Pair<number>): PixelSet {
+  const { span, photo } = body;
+  const [close, roomy] = [new PixelSet(photo), new PixelSet(photo)];
   for (const side of SIDES) {
-    const end = sleeveEnd[side];
-    paintLimb(
-      shape,
-      figure.arms[side],
-      Math.max(0.05, end - UNDER_CUFF),
-      cuffOf(body, side),
-      (position) =>
-        body.span *
-        mix(SLEEVE_ROOM.atCuff, SLEEVE_ROOM.most, smoothstep(end, end + WIDENS_OVER, position)),
+    const [arm, end] = [figure.arms[side], sleeveEnd[side]];
+    const [from, to] = [Math.max(ARMHOLE.from, end - UNDER_CUFF), cuffOf(body, side)];
+    addLimb(close, arm, from, to, () => SLEEVE_ROOM.close * span);
+    addLimb(
+      roomy,
+      arm,
+      from,
+      to,
+      (at) => SLEEVE_ROOM.most * span * smoothstep(end, end + WIDENS_OVER, at),
     );
   }
-  return shape;
+  // Between arm and trunk, what looks like a roomy sleeve is the worn top's side.
+  return close.or(
+    roomy.minus(trunkShape(photo, figure, 0, figure.trunk.depth.knee, SLEEVE_ROOM.most * span)),
+  );
 }
 
 /** The part of each arm, from a position to its wrist, that lies in front of the trunk. */
-export function armsInFront({ body, figure }: Fitting, startOf: (side: Side) => number): Mask {
-  const shape = newMask(body.photo);
+export function armsInFront({ body, figure }: Fitting, startOf: (side: Side) => number): PixelSet {
+  const shape = new PixelSet(body.photo);
+  const room = SLEEVE_ROOM.close * body.span;
   for (const side of SIDES) {
     const arm = figure.arms[side];
     const start = Math.max(startOf(side), arm.isFar ? 1.1 : 0);
+    if (arm.peepsOut) continue;
     const end = arm.hand === 'behind' ? 1 : Math.max(2, cuffOf(body, side));
-    const room = SLEEVE_ROOM.overTrunk * body.span;
-    paintLimb(shape, arm, start || ARMHOLE.to, end, () => room);
+    addLimb(shape, arm, start ? start + UNDER_CUFF : ARMHOLE.to, end, () => room);
     for (const share of start ? [] : steps(0, 1, 16)) {
       const position = mix(ARMHOLE.from, ARMHOLE.to, share);
       const radius = radiusAt(arm, position) + room;
-      const centre = stepFrom(middleAt(arm, position), frameAt(arm, 0).out, (1 - share) * radius);
-      paintDisc(shape, centre, share * radius);
+      shape.addDisc(
+        stepFrom(middleAt(arm, position), frameAt(arm, 0).out, (1 - share) * radius),
+        share * radius,
+      );
     }
   }
   return shape;
 }
 
-/** A raised hood, without which a head would have no outline. */
-export function hoodShape({ pose, photo }: Body): Mask {
-  const head = headAxes(pose);
-  const halves = forBothSides((side) =>
-    [
-      [HOOD.halfWidth, HOOD.crown],
-      [HOOD.halfWidth, 0.4 * HOOD.jaw],
-      [0.5 * HOOD.halfWidth, HOOD.jaw],
-    ].map(([across, down]) => head.at(SIGN[side] * across, down)),
-  );
-  return paintBetween(newMask(photo), halves);
-}
+/** The worn cloth round the face: a raised hood, without which the head would have no outline. */
+export const hoodOf = oncePerBody((body: Body): PixelSet => {
+  const head = headAxes(body.pose);
+  const outline = (side: Side) => HOOD.map(([across, down]) => head.at(SIGN[side] * across, down));
+  const cloth = shapeBetween(body.photo, outline).and(pixelsOf(body, Region.UpperCloth));
+  return cloth.count() > LEAST_HOOD * body.span ** 2 ? cloth : new PixelSet(cloth);
+});
 
 /** Neck, shoulders and trunk down to a hem. Under sleeves it stops short of the shoulders' tips. */
-export function yokeShape({ body, figure }: Fitting, { garment, hem }: UpperFit): Mask {
+export function yokeShape({ body, figure }: Fitting, { garment, hem }: UpperFit): PixelSet {
   const { span } = body;
-  const { trunk, shoulders } = figure;
   const head = headAxes(body.pose);
   const hasSleeves = garment.cut.sleeve !== 'none';
-  const raised = (p: Point) => point(p.x, p.y - (hasSleeves ? 0 : YOKE.thickness * span));
-  const halves = forBothSides((side) => {
-    const { neck, crest, tip } = shoulders[side];
-    const collar = point(neck.x + SIGN[side] * YOKE.collar * span, neck.y - YOKE.thickness * span);
-    const top = smoothLine(
-      resample(
-        [
-          head.at(SIGN[side] * 1.05, 0.9),
-          collar,
-          raised(crest),
-          ...(hasSleeves ? [] : [raised(tip)]),
-        ],
-        14,
-      ),
-      2,
-    );
-    const inset = hasSleeves ? -0.1 * span : -YOKE.thickness * span;
-    return [...top, ...sideLine(figure, side, 0.3 * span, depthOfLevel(trunk, hem), inset)];
+  const raised = ({ x, y }: Point) => point(x, y - YOKE.thickness * span);
+  return shapeBetween(body.photo, (side) => {
+    const { neck, crest, tip } = figure.shoulders[side];
+    const collar = raised(point(neck.x + SIGN[side] * YOKE.collar * span, neck.y));
+    const shoulder = hasSleeves ? [crest] : [raised(crest), raised(tip)];
+    const top = smoothLine(resample([head.at(SIGN[side] * 1.05, 0.9), collar, ...shoulder], 14), 2);
+    const inset = span * (hasSleeves ? 0.1 : YOKE.thickness);
+    return [...top, ...sideLine(figure, side, 0.3 * span, depthOfLevel(figure.trunk, hem), -inset)];
   });
-  return paintBetween(newMask(body.photo), halves);
 }
 
 /**
  * The worn top, to lie over new trousers or a skirt. An open coat stays whole; a tunic, a dress or a
  * closed coat would hide them, and ends at the hips.
  */
-export function topOverLower(fitting: Fitting): Mask {
-  const { body, figure, cover } = fitting;
+export function topOverLower(fitting: Fitting): PixelSet {
+  const { body, figure } = fitting;
   const { trunk } = figure;
-  const worn = maskOfLabels(body.regions, Region.UpperCloth);
+  const [worn, cloth] = [pixelsOf(body, Region.UpperCloth), PixelSet.of(fitting.cover)];
   const tunicLine = steps(-0.15, 0.15, 5).map((spans) =>
     onTrunk(trunk, spans * body.span, depthOfLevel(trunk, SHORTENED.tunic)),
   );
   const isTunic = shareOn(body, tunicLine, [Region.UpperCloth]) > 0.7;
-  if (!isTunic && area(intersection(worn, cover)) < SHORTENED.hides * area(cover)) return worn;
+  if (!isTunic && worn.and(cloth).count() < SHORTENED.hides * cloth.count()) return worn;
 
   const hem = depthOfLevel(trunk, SHORTENED.level);
-  const halves = forBothSides((side) => {
-    const corner = sideLine(figure, side, hem, hem, 2 * EASE * body.span)[0];
-    return [
-      onTrunk(trunk, SIGN[side] * 2 * body.span, -2 * body.span),
-      onTrunk(trunk, SIGN[side] * body.span, 0.1 * hem),
-      ...sideLine(figure, side, 0.55 * hem, hem, 3 * EASE * body.span).slice(0, -1),
-      ...steps(0, 1, 8).map((t) =>
-        add(between(corner, onTrunk(trunk, 0, hem), t), point(0, 0.04 * body.span * t * (2 - t))),
+  const shape = shapeBetween(worn, (side) => {
+    const flank = sideLine(figure, side, 0.55 * hem, hem, 3 * EASE * body.span);
+    const curve = steps(0, 1, 8).map((t) =>
+      add(
+        between(flank[flank.length - 1], onTrunk(trunk, 0, hem), t),
+        point(0, 0.04 * body.span * t * (2 - t)),
       ),
-    ];
+    );
+    const shoulder = [-2, 0.15].map((depth) =>
+      onTrunk(trunk, SIGN[side] * body.span, depth * body.span),
+    );
+    return [...shoulder, ...flank, ...curve];
   });
-  const shape = paintBetween(
-    keptSleeves(fitting, { left: -WIDENS_OVER, right: -WIDENS_OVER }),
-    halves,
-  );
-  return intersection(worn, shape);
+  return worn.and(shape.or(keptSleeves(fitting, { left: -WIDENS_OVER, right: -WIDENS_OVER })));
 }

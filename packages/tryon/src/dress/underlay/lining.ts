@@ -1,8 +1,6 @@
 import type { Garment } from '../../garment/types.ts';
 import { blendColour, colourOf, hueGap, medianRgb, scaleRgb } from '../../raster/colour.ts';
 import type { Rgb } from '../../raster/lab.ts';
-import { eachCovered } from '../../raster/runs.ts';
-import { intersection } from '../../raster/sets.ts';
 import { CROTCH } from '../figure/anatomy.ts';
 import { trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel } from '../figure/trunk.ts';
@@ -38,20 +36,15 @@ export function liningOf({ body: { skinTone }, ambience }: Fitting, { texture }:
 }
 
 /** Lines whatever was erased inside the trunk, so that no backdrop shows through the body. */
-export function lineTrunk(
-  { picture, gone, backdrop }: Canvas,
-  fitting: Fitting,
-  { garment, hem }: UpperFit,
-): void {
+export function lineTrunk(canvas: Canvas, fitting: Fitting, { garment, hem }: UpperFit): void {
   const {
     body: { span },
     figure,
   } = fitting;
   const lining = liningOf(fitting, garment);
   const end = depthOfLevel(figure.trunk, Math.min(hem, CROTCH));
-  const inside = trunkShape(picture, figure, LINED.from * span, end, -LINED.inset * span);
-  eachCovered(intersection(intersection(inside, backdrop), gone), (i) => {
-    blendColour(picture, i, lining, 1);
-    backdrop.data[i] = 0;
-  });
+  const inside = trunkShape(canvas.picture, figure, LINED.from * span, end, -LINED.inset * span);
+  const lined = inside.and(canvas.backdrop).and(canvas.gone);
+  lined.each((i) => blendColour(canvas.picture, i, lining, 1));
+  canvas.backdrop = canvas.backdrop.minus(lined);
 }

@@ -1,17 +1,17 @@
 import { Region } from '../../body/types.ts';
-import { maskOfLabels, newMask } from '../../raster/create.ts';
-import { above, intersection, union, without } from '../../raster/sets.ts';
-import type { Mask } from '../../raster/types.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
+import { above } from '../../raster/sets.ts';
+import { pixelsOf } from '../figure/parts.ts';
 import { legPainter } from '../skin/bare-legs.ts';
 import { upperBodyPainter } from '../skin/bare-upper.ts';
 import { laySkin } from '../skin/lay-skin.ts';
 import type { Canvas } from '../skin/painter.ts';
 import type { Fitting, Underlay } from '../types.ts';
-import { legSkinAbove, sortArmSkin } from './bare-parts.ts';
-import { eraseToBackdrop, roundOff, softenOutline } from './erase.ts';
+import { insideOfCuffs, legSkinAbove, sortArmSkin } from './bare-parts.ts';
+import { eraseToBackdrop, roundOff, softenOutline, withStrays } from './erase.ts';
 import { inFrontWith } from './in-front.ts';
-import { carryLowerUp, keptLowerOf } from './kept-lower.ts';
-import { armsInFront, hoodShape, keptSleeves, topOverLower, yokeShape } from './kept-top.ts';
+import { carryLowerUp, clothOnFeet, keptLowerOf } from './kept-lower.ts';
+import { armsInFront, hoodOf, keptSleeves, topOverLower, yokeShape } from './kept-top.ts';
 import { lineTrunk } from './lining.ts';
 import type { CoverPlan } from './plan.ts';
 import { restoreStrands } from './strands.ts';
@@ -21,68 +21,65 @@ const NO_SLEEVES = { left: 0, right: 0 };
 const CLEAR_OF_SLEEVE = 0.35;
 
 /** Which worn cloth stays on the upper body, and which of that lies in front of the new cloth. */
-function sortTop(fitting: Fitting, plan: CoverPlan): { stays: Mask; overTrunk: Mask } {
+function sortTop(fitting: Fitting, plan: CoverPlan): { stays: PixelSet; overTrunk: PixelSet } {
   const { body, upper } = fitting;
   if (!upper) {
     const stays = topOverLower(fitting);
     return { stays, overTrunk: stays };
   }
-  const worn = maskOfLabels(body.regions, Region.UpperCloth);
-  const none = newMask(worn);
+  const none = new PixelSet(body.photo);
   const sleeves = plan.hidesArms ? keptSleeves(fitting, upper.sleeveEnd) : none;
   const yoke = plan.keepsYoke ? yokeShape(fitting, upper) : none;
   const arms = plan.hidesArms ? armsInFront(fitting, (side) => upper.sleeveEnd[side]) : none;
-  const stays = intersection(worn, union(sleeves, yoke, hoodShape(body)));
-  return { stays, overTrunk: intersection(stays, arms) };
+  const stays = pixelsOf(body, Region.UpperCloth).and(sleeves.or(yoke, hoodOf(body)));
+  return { stays, overTrunk: stays.and(arms) };
 }
 
 /** The photo as it would be beneath the new clothes: each worn thing kept whole, or replaced whole. */
 export function makeUnderlay(fitting: Fitting, plan: CoverPlan): Underlay {
   const { body, upper, lower } = fitting;
-  const { photo, regions } = body;
-  const picture = { ...photo, data: new Uint8Array(photo.data) };
-  const hidden = above(fitting.cover, 254);
+  const picture = { ...body.photo, data: new Uint8Array(body.photo.data) };
+  const hidden = PixelSet.of(above(fitting.cover, 254));
   const sleeveEnd = upper?.sleeveEnd ?? NO_SLEEVES;
+  const hem = Math.max(upper?.hem ?? -1, lower?.hem ?? -1);
 
   const top = sortTop(fitting, plan);
-  const below = plan.baresLegs ? undefined : keptLowerOf(fitting);
+  const below = plan.baresLegs ? undefined : keptLowerOf(fitting, hem);
   const skin = sortArmSkin(fitting, sleeveEnd);
-  const stays = below ? union(top.stays, intersection(below.cloth, below.shape)) : top.stays;
-  const gone = union(
-    without(maskOfLabels(regions, Region.UpperCloth, Region.LowerCloth), stays),
-    skin.inSleeves,
-    legSkinAbove(fitting, Math.max(upper?.hem ?? -1, lower?.hem ?? -1)),
-  );
+  const stays = top.stays.or(clothOnFeet(body), below?.cloth.and(below.shape) ?? top.stays);
+  const unwanted = pixelsOf(body, Region.UpperCloth, Region.LowerCloth)
+    .minus(stays)
+    .or(
+      skin.inSleeves,
+      ...(upper && !plan.hidesArms ? [insideOfCuffs(fitting)] : []),
+      legSkinAbove(fitting, hem),
+    );
 
-  const carried = below
-    ? carryLowerUp(picture, fitting, below, without(gone, hidden))
-    : newMask(gone);
-  const erased = eraseToBackdrop(picture, body, without(gone, carried), union(hidden, carried));
+  const madeUp = below
+    ? carryLowerUp(picture, fitting, below, unwanted.minus(hidden))
+    : new PixelSet(picture);
+  const gone = withStrays(fitting, unwanted.minus(madeUp), hidden);
+  const erased = eraseToBackdrop(picture, body, gone, hidden.or(madeUp));
   const canvas: Canvas = {
     picture,
-    gone: without(gone, carried),
+    gone,
     hidden,
-    backdrop: union(erased),
-    painted: newMask(gone),
+    backdrop: erased,
+    painted: new PixelSet(picture),
   };
   if (upper) lineTrunk(canvas, fitting, upper);
   if (plan.baresLegs) laySkin(canvas, fitting, legPainter(fitting, plan.baresLegs));
   if (upper) laySkin(canvas, fitting, upperBodyPainter(fitting, upper, plan));
-  roundOff(
-    picture,
-    body,
-    without(union(stays, carried), hidden),
-    intersection(canvas.backdrop, gone),
-  );
-  softenOutline(picture, union(erased, carried), hidden);
+  roundOff(picture, body, stays.or(madeUp).minus(hidden), canvas.backdrop.and(gone));
+  softenOutline(picture, erased.or(madeUp), hidden);
   if (upper) restoreStrands(picture, fitting, gone);
 
-  const arms = union(canvas.painted, upper ? top.overTrunk : newMask(gone));
+  const arms = canvas.painted.or(top.overTrunk);
   const forearms = armsInFront(fitting, (side) => Math.max(1, sleeveEnd[side]) + CLEAR_OF_SLEEVE);
   return {
     picture,
-    overAll: inFrontWith(body, skin.overSleeves, intersection(arms, forearms)),
-    overTrunk: inFrontWith(body, skin.overTrunk, top.overTrunk, canvas.painted),
+    overAll: inFrontWith(body, skin.overSleeves.or(arms.and(forearms))),
+    overTrunk: inFrontWith(body, skin.overTrunk.or(arms)),
     backdrop: canvas.backdrop,
   };
 }

@@ -1,20 +1,25 @@
+import { headAxes } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
 import { type Pair, type Side, SIDES } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { area, maskOfLabels } from '../../raster/create.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
-import { above, intersection } from '../../raster/sets.ts';
+import { above } from '../../raster/sets.ts';
+import { BARE_FROM } from '../figure/anatomy.ts';
 import { middleAt } from '../figure/limb.ts';
+import { pixelsOf } from '../figure/parts.ts';
+import { SIGN } from '../figure/probe.ts';
+import { shapeBetween } from '../figure/shapes.ts';
 import { onTrunk } from '../figure/trunk.ts';
 import type { Limb } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Fit, Fitting, UpperFit } from '../types.ts';
-import { hoodShape } from './kept-top.ts';
+import { hoodOf } from './kept-top.ts';
 
-/** A limb whose cloth ends before this position shows a bare forearm or shin, which may be continued. */
-const BARE_FROM = 1.65;
 /** In square spans: less skin than this, read with confidence, may be a slip of the reading. */
 const LEAST_SKIN = { neck: 0.012, arms: 0.05, legs: 0.06 };
+/** In the head's own units: the throat, which is bare if its skin is this share of its cloth. */
+const THROAT = { across: 0.6, down: [1.4, 2.4], bare: 0.6 };
 /** Out of 255. */
 const CONFIDENT = 150;
 /** A garment that ends below this position shows none of a limb but its end. */
@@ -23,8 +28,6 @@ const FULL_LENGTH = 1.8;
 const UNCOVERS = 0.03;
 /** In spans below the shoulder joints: a sleeved garment that is open here is worn over a top. */
 const OPEN_FRONT = 0.23;
-/** In square spans: this much cloth beside the face is a raised hood. */
-const HOOD_AREA = 0.06;
 
 /** What becomes of the parts that the worn clothes cover and the new ones would not. */
 export interface CoverPlan {
@@ -37,18 +40,27 @@ export interface CoverPlan {
   hidesLegs: boolean;
 }
 
-/** The skin that surely shows on each part, in square spans, and whether a hood is up. */
+/** The skin that surely shows on each part, in square spans. */
 const skinShown = oncePerBody((body: Body) => {
-  const sure = above(body.confidence, CONFIDENT);
-  const areaOf = (...regions: number[]) =>
-    area(intersection(maskOfLabels(body.regions, ...regions), sure)) / body.span ** 2;
+  const sure = PixelSet.of(above(body.confidence, CONFIDENT));
+  const areaOf = (first: number, ...more: number[]) =>
+    pixelsOf(body, first, ...more)
+      .and(sure)
+      .count() /
+    body.span ** 2;
+  const head = headAxes(body.pose);
+  const throat = shapeBetween(sure, (side) =>
+    THROAT.down.map((down) => head.at(SIGN[side] * THROAT.across, down)),
+  );
+  const [skin, cloth] = [
+    pixelsOf(body, Region.TorsoSkin),
+    pixelsOf(body, Region.UpperCloth, Region.Scarf),
+  ];
+  const isCollared = THROAT.bare * cloth.and(throat).count() > skin.and(throat).count();
   return {
-    neck: areaOf(Region.TorsoSkin),
+    neck: isCollared ? 0 : areaOf(Region.TorsoSkin),
     arms: areaOf(Region.LeftArm, Region.RightArm),
     legs: areaOf(Region.LegSkin),
-    isHooded:
-      area(intersection(maskOfLabels(body.regions, Region.UpperCloth), hoodShape(body))) >
-      HOOD_AREA * body.span ** 2,
   };
 });
 
@@ -89,7 +101,7 @@ export function planCover(fitting: Fitting, bare: boolean): CoverPlan {
   const keepsYoke =
     !upper ||
     shown.neck < LEAST_SKIN.neck ||
-    shown.isHooded ||
+    hoodOf(body).count() > 0 ||
     (hidesArms && upper.garment.cut.sleeve === 'none') ||
     hasOpenFront(fitting, upper);
   return {

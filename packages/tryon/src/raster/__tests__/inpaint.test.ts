@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { invert, maskWhere, newPicture } from '../create.ts';
+import { maskWhere, newPicture } from '../create.ts';
 import { inpaint } from '../inpaint.ts';
+import { PixelSet } from '../pixel-set.ts';
 import { pointOf } from '../resample.ts';
 
 const SIZE = { width: 160, height: 120 };
@@ -11,7 +12,10 @@ function errorsOn(levelAt) {
   const truth = picture.data.map((_, i) => levelAt(pointOf(SIZE, i >> 2)));
   const hole = maskWhere(SIZE, (i) => Math.abs(pointOf(SIZE, i).x - 80) < 16);
   picture.data.set(truth.map((level, i) => (hole.data[i >> 2] ? 0 : level)));
-  inpaint(picture, hole, invert(hole), { cell: 6, toll: { x: 2, y: 14 } });
+  inpaint(picture, PixelSet.of(hole), PixelSet.of(hole).inverse(), {
+    cell: 6,
+    toll: { x: 2, y: 14 },
+  });
   return [...truth.keys()]
     .filter((i) => i % 4 === 0)
     .map((i) => Math.abs(picture.data[i] - truth[i]));

@@ -1,5 +1,5 @@
 import type { Body } from '../../../body/types.ts';
-import { between, forBothSides, point, type Point, type Side } from '../../../geometry/point.ts';
+import { between, forBothSides, type Point, type Side } from '../../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate } from '../../../geometry/series.ts';
 import { SIGN } from '../../figure/probe.ts';
@@ -12,8 +12,6 @@ import type { Hang } from './hang.ts';
 export const THICKNESS = 0.012;
 /** In spans: bare skin lies this far below the outline of the cloth that was worn over it. */
 const BARE_DROP = 0.014;
-/** A worn `sleeve` shorter than this bares the shoulder. That cannot be erased, so new sleeves clear it by `lift` spans. */
-const BARE_SHOULDER = { sleeve: 0.25, lift: 0.018 };
 /** In spans: the most that the collar is moved sideways, and the top edge upwards. */
 const MOST_SHIFT = 0.17;
 const MOST_LIFT = 0.25;
@@ -28,9 +26,9 @@ const MOST_LEAN = 0.45;
 
 /** The shoulder lines that a garment rests on, as distances across and down the trunk. */
 export function shoulderOutline(
-  { pose, span, wornSleeve }: Body,
+  { pose, wornSleeve }: Body,
   { trunk, shoulders }: Figure,
-  { hasStraps, hasSleeves }: FlatTorso,
+  { hasStraps }: FlatTorso,
 ) {
   // The shoulder that is painted under a strap has none of a worn sleeve's crown.
   const crestOf = (side: Side) => {
@@ -38,10 +36,12 @@ export function shoulderOutline(
     return hasStraps && wornSleeve[side] > 0 ? between(neck, tip) : crest;
   };
   const lines = forBothSides((side) => {
-    const lift = hasSleeves && wornSleeve[side] < BARE_SHOULDER.sleeve ? BARE_SHOULDER.lift : 0;
-    const lifted = (p: Point) => fromShoulders(trunk, point(p.x, p.y - lift * span));
     const { neck, tip } = shoulders[side];
-    return { neck: fromShoulders(trunk, neck), crest: lifted(crestOf(side)), tip: lifted(tip) };
+    return {
+      neck: fromShoulders(trunk, neck),
+      crest: fromShoulders(trunk, crestOf(side)),
+      tip: fromShoulders(trunk, tip),
+    };
   });
   const { left, right } = lines;
   const knots = [left.tip, left.crest, left.neck, right.neck, right.crest, right.tip];

@@ -1,9 +1,10 @@
 import type { GarmentCut } from '@ar-clothing/contract';
 import type { Side } from '../../../geometry/point.ts';
 import { mix } from '../../../geometry/scalar.ts';
-import { interpolate, steps, valueAt } from '../../../geometry/series.ts';
+import { interpolate, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';
+import { innerEdgeAt } from '../../figure/limb.ts';
 import { SIGN } from '../../figure/probe.ts';
-import { depthOfLevel, sliceAt } from '../../figure/trunk.ts';
+import { depthOfLevel, fromShoulders, sliceAt } from '../../figure/trunk.ts';
 import { SIDE_ON } from '../../figure/turn.ts';
 import type { Figure } from '../../figure/types.ts';
 import { drapeSide, EASE, type HangingRow, LOOSE_CUT } from '../drape.ts';
@@ -58,7 +59,21 @@ function belowArmpit({ span, figure, flat, hang, cut }: SideRequest, side: Side)
     };
   });
   if (cut.kind === 'top') limitFlare(rows, depthOfLevel(trunk, HIP_BONES));
-  return drapeSide(rows);
+  const hung = drapeSide(rows);
+  if (!figure.arms[side].peepsOut) return hung;
+  // An arm behind the trunk presses the cloth in, or nothing of it would show.
+  const crease = steps(0, 2, 13).map((position) =>
+    fromShoulders(trunk, innerEdgeAt(figure.arms[side], position)),
+  );
+  const [depths, edges] = [
+    crease.map(({ depth }) => depth),
+    crease.map(({ across }) => SIGN[side] * across),
+  ];
+  const pressed = rows.map(({ depth }, i) => {
+    const room = Math.max(sliceAt(trunk, depth).reach[side], interpolate(depths, edges, depth));
+    return Math.min(hung[i], room + MOST_FLARE * Math.max(0, depth - depths[depths.length - 1]));
+  });
+  return smoothSeries(pressed, 6);
 }
 
 /** How far from the spine the cloth ends on the shoulder, given how far it hangs at the armpit. */
