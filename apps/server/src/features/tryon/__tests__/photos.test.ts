@@ -147,6 +147,11 @@ describe('gives the same picture as a clean photo', () => {
     await expectChart(file);
   });
 
+  test('a whole frame from a 64-megapixel phone', async () => {
+    const photo = await plainPicture('#888', 9248, 6936);
+    expect((await sendPhoto(await shop.as('customer'), product, photo)).status).toBe(201);
+  });
+
   test('a PNG under a JPEG’s name and type', async () => {
     const data = new FormData();
     data.append(
