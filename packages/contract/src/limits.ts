@@ -17,7 +17,6 @@ export const PICTURE = {
 export const TRYON = {
   jobsPerDay: 20,
   timeoutMs: 90 * SECOND,
-  firstPollMs: 1 * SECOND,
   pollMs: 2 * SECOND,
   maxWaitSeconds: 10,
   keepDays: 30,

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { ADVICE, REFUSAL_REASONS } from './advice.ts';
-import { garmentSchema } from './catalog.ts';
 import { idSchema, pageQuerySchema, timeSchema } from './common.ts';
-import { GARMENT_KINDS, garmentCutSchema, type GarmentKind } from './garments.ts';
+import { GARMENT_KINDS, type GarmentKind } from './garments.ts';
 import { mediaKeySchema } from './media.ts';
 
 export const TRYON_STATUSES = ['queued', 'processing', 'done', 'failed'] as const;
@@ -93,17 +92,3 @@ export const tryOnAllowanceSchema = z.object({
   lastPhotoKey: z.string().nullable(),
 });
 export type TryOnAllowance = z.infer<typeof tryOnAllowanceSchema>;
-
-/** `POST /garments`: asks for a preview of an uploaded try-on image, saved in a product or not. */
-export const garmentCheckInputSchema = garmentCutSchema.extend({ imageKey: mediaKeySchema });
-export type GarmentCheckInput = z.infer<typeof garmentCheckInputSchema>;
-
-/** Also the answer to `GET /garments/:id`. */
-export const garmentCheckSchema = garmentSchema.extend({
-  id: idSchema,
-  /** The garment on the drawn figure. */
-  previewKey: z.string().nullable(),
-  /** While true, ask again. */
-  pending: z.boolean(),
-});
-export type GarmentCheck = z.infer<typeof garmentCheckSchema>;

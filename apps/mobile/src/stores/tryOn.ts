@@ -1,14 +1,26 @@
 import { create } from 'zustand';
 import type { Attempt } from '@/utils/tryOn/attempt';
+import type { BareChoice } from '@/utils/tryOn/looks';
 import { createUserStore, onUserDataCleared } from './userData';
 
 /** The open try-on screen. It is still here at a start only if the app was closed on it. */
 export type Visit = { productId: string; at: number; isPicking: boolean };
 
-type Kept = { attempts: Partial<Record<string, Attempt>>; visit: Visit | null };
+type Kept = {
+  /** The latest attempt for each product, by the product's id. */
+  attempts: Partial<Record<string, Attempt>>;
+  visit: Visit | null;
+  /** Those that the server has not confirmed yet. */
+  cancellations: { idempotencyKey: string; jobId?: string }[];
+  bareChoice: BareChoice;
+};
 
-/** The latest attempt for each product, by the product's id. */
-export const useTryOnStore = createUserStore<Kept>('try-on', { attempts: {}, visit: null });
+export const useTryOnStore = createUserStore<Kept>('try-on', {
+  attempts: {},
+  visit: null,
+  cancellations: [],
+  bareChoice: {},
+});
 
 type Passing = {
   /** How much of each photo on its way has been sent, by idempotency key. */
@@ -28,10 +40,12 @@ export const putAttempt = (attempt: Attempt) =>
     attempts: { ...attempts, [attempt.productId]: attempt },
   }));
 
-/** Does nothing if the attempt has since been dropped or replaced. */
-export function changeAttempt({ productId, idempotencyKey }: Attempt, change: Partial<Attempt>) {
-  const current = attemptFor(productId);
-  if (current?.idempotencyKey === idempotencyKey) putAttempt({ ...current, ...change });
+/** False once the attempt has been dropped or replaced. */
+export const isCurrent = ({ productId, idempotencyKey }: Attempt) =>
+  attemptFor(productId)?.idempotencyKey === idempotencyKey;
+
+export function changeAttempt(attempt: Attempt, change: Partial<Attempt>) {
+  if (isCurrent(attempt)) putAttempt({ ...attemptFor(attempt.productId)!, ...change });
 }
 
 export const keepAttempts = (isKept: (attempt: Attempt) => boolean) =>

@@ -3,13 +3,17 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { colors, radius } from '@/constants/theme';
-import { usePanZoom } from '@/hooks/tryOn/use-pan-zoom';
+import { colors } from '@/constants/theme';
+import { usePanZoom } from '@/hooks/ui/use-pan-zoom';
 import type { Draft } from '@/hooks/tryOn/use-portrait';
 import { type Crop, layoutSize, type Size } from '@/utils/tryOn/crop';
 import { BodyGuide } from './Silhouette';
 
-type Props = Draft & { frame: Size; kind: GarmentKind; onChange: (crop: Crop) => void };
+type Props = Pick<Draft, 'portrait' | 'crop'> & {
+  frame: Size;
+  kind: GarmentKind;
+  onChange: (crop: Crop) => void;
+};
 
 export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
   const { gesture, style } = usePanZoom({ picture: portrait, frame, crop, onChange });
@@ -18,7 +22,6 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.frame}>
-        <View style={styles.backdrop} />
         <Animated.View style={[styles.photo, size, centred, style]}>
           <Image
             source={portrait.uri}
@@ -40,7 +43,6 @@ export function CropFrame({ portrait, crop, frame, kind, onChange }: Props) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   // Shows through a transparent picture, as the try-on will have it.
-  backdrop: { flex: 1, margin: 1, borderRadius: radius.lg, backgroundColor: colors.photoGround },
-  photo: { position: 'absolute' },
+  photo: { position: 'absolute', backgroundColor: colors.photoGround },
   image: { flex: 1 },
 });

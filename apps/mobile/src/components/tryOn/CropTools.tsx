@@ -3,10 +3,11 @@ import { Button, IconButton, type IconName } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import {
   type Crop,
+  isSameCrop,
   panBy,
   type Size,
-  startingCrop,
   turnClockwise,
+  wholeCrop,
   zoomBy,
 } from '@/utils/tryOn/crop';
 
@@ -15,9 +16,6 @@ type Tool = { label: string; icon: IconName; next: Crop };
 
 const STEP = 0.06;
 const ZOOM_STEP = 1.25;
-
-const isSame = (a: Crop, b: Crop) =>
-  a.turns === b.turns && Math.hypot(a.zoom - b.zoom, a.x - b.x, a.y - b.y) < 1e-6;
 
 /** All that the gestures do, as buttons. */
 export function CropTools({ picture, crop, onChange }: Props) {
@@ -34,7 +32,7 @@ export function CropTools({ picture, crop, onChange }: Props) {
       { label: 'Zoom in', icon: 'add', next: zoomBy(picture, crop, ZOOM_STEP) },
     ],
   ];
-  const start = startingCrop(picture);
+  const start = wholeCrop(picture);
 
   return (
     <View style={styles.stack}>
@@ -45,7 +43,8 @@ export function CropTools({ picture, crop, onChange }: Props) {
               <IconButton
                 key={tool.label}
                 {...tool}
-                disabled={isSame(next, crop)}
+                repeatable
+                disabled={isSameCrop(next, crop)}
                 onPress={() => onChange(next)}
               />
             ))}
@@ -63,7 +62,7 @@ export function CropTools({ picture, crop, onChange }: Props) {
           variant="text"
           icon="scan-outline"
           label="Reset"
-          disabled={isSame(start, crop)}
+          disabled={isSameCrop(start, crop)}
           onPress={() => onChange(start)}
         />
       </View>

@@ -4,7 +4,7 @@ import { Card, Icon, type IconName, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import type { Ending, Halt } from '@/utils/tryOn/attempt';
-import { ENDING_TITLES, endingMessage } from '@/utils/tryOn/wording';
+import { endingWords } from '@/utils/tryOn/wording';
 
 const ICONS: Record<Ending, IconName> = {
   no_person: 'person-outline',
@@ -20,11 +20,11 @@ const ICONS: Record<Ending, IconName> = {
   photo_refused: 'image-outline',
   photo_gone: 'image-outline',
   product_gone: 'shirt-outline',
+  kept_gone: 'shirt-outline',
 };
 
 export function EndingCard({ halt, kind }: { halt: Halt; kind: GarmentKind }) {
-  const title = ENDING_TITLES[halt.ending];
-  const message = endingMessage(halt, kind);
+  const { title, message } = endingWords(halt, kind);
   useAnnouncement(`${title}. ${message}`);
   return (
     <Card>

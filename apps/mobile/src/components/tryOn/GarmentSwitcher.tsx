@@ -1,7 +1,14 @@
 import type { Product } from '@ar-clothing/contract';
-import { FlatList, StyleSheet } from 'react-native';
-import { Picture, Touchable } from '@/components/ui';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Icon, Picture, Text, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
+
+export type Offer = {
+  product: Product;
+  isTried?: boolean;
+  /** Why it cannot be worn now. It is dimmed, and still takes a tap, so that this can be said. */
+  obstacle?: string;
+};
 
 type Props<Garment> = {
   garments: Garment[];
@@ -9,14 +16,17 @@ type Props<Garment> = {
   wear: (garment: Garment) => void;
   loadMore: () => void;
   disabled?: boolean;
+  /** Writes each garment's name under it. */
+  named?: boolean;
 };
 
-export function GarmentSwitcher<Garment extends { product: Product }>({
+export function GarmentSwitcher<Garment extends Offer>({
   garments,
   worn,
   wear,
   loadMore,
   disabled,
+  named,
 }: Props<Garment>) {
   return (
     <FlatList
@@ -31,23 +41,43 @@ export function GarmentSwitcher<Garment extends { product: Product }>({
       style={styles.list}
       contentContainerStyle={styles.row}
       renderItem={({ item }) => {
-        const chosen = item.product.id === worn?.product.id;
+        const { product, isTried, obstacle } = item;
+        const chosen = product.id === worn?.product.id;
+        const isDim = obstacle !== undefined || (disabled && !chosen);
         return (
           <Touchable
             role="radio"
-            aria-label={item.product.name}
+            aria-label={[product.name, isTried && 'tried', obstacle].filter(Boolean).join(', ')}
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => wear(item)}
-            style={[styles.choice, chosen ? styles.chosen : disabled && styles.disabled]}
+            style={named ? styles.named : styles.plain}
           >
-            <Picture
-              thumbnail
-              mediaKey={item.product.tryOn?.cutoutKey ?? item.product.tryOn?.imageKey}
-              label=""
-              contentFit="contain"
-              style={styles.picture}
-            />
+            <View style={[styles.tile, chosen && styles.chosen, isDim && styles.dim]}>
+              <Picture
+                thumbnail
+                mediaKey={product.tryOn?.cutoutKey ?? product.tryOn?.imageKey}
+                label=""
+                contentFit="contain"
+                style={styles.picture}
+              />
+              {isTried && (
+                <View style={styles.tick}>
+                  <Icon name="checkmark" size={12} color="onAccent" />
+                </View>
+              )}
+            </View>
+            {named && (
+              <Text
+                variant="caption"
+                color={isDim ? 'muted' : 'text'}
+                numberOfLines={2}
+                centered
+                style={styles.name}
+              >
+                {product.name}
+              </Text>
+            )}
           </Touchable>
         );
       }}
@@ -58,8 +88,9 @@ export function GarmentSwitcher<Garment extends { product: Product }>({
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -space.lg },
   row: { gap: space.sm, paddingHorizontal: space.lg },
-  choice: {
-    width: 69,
+  plain: { width: 69 },
+  named: { width: 76, gap: space.xs },
+  tile: {
     height: 66,
     padding: space.xs,
     borderRadius: radius.md,
@@ -68,6 +99,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   chosen: { borderColor: colors.accentBright },
-  disabled: { opacity: 0.4 },
+  dim: { opacity: 0.35 },
   picture: { flex: 1 },
+  tick: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.success,
+  },
+  name: { lineHeight: 15, minHeight: 30 },
 });

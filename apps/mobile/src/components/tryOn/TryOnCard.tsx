@@ -3,6 +3,7 @@ import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Picture, StatusChip, Text, Touchable } from '@/components/ui';
 import { PHOTO_ASPECT, radius, space } from '@/constants/theme';
+import { outfitName } from '@/utils/tryOn/looks';
 
 type Props = { job: TryOnJob; onPress: () => void; onDelete: () => void };
 
@@ -18,25 +19,21 @@ export function TryOnCard({ job, onPress, onDelete }: Props) {
           style={[styles.picture, !job.resultKey && styles.faded]}
         />
         <Text variant="strong" numberOfLines={1}>
-          {job.productName}
+          {outfitName(job)}
         </Text>
         <Text variant="caption" color="muted">
           Kept until {format(job.expiresAt, 'd MMM')}
         </Text>
-        {!job.resultKey && (
-          <View style={styles.status}>
-            {isUnderWay(job) ? (
-              <StatusChip tone="info" label="In progress" />
-            ) : (
-              <StatusChip tone="danger" label="Failed" />
-            )}
-          </View>
-        )}
+        <View style={styles.status}>
+          {isUnderWay(job) && <StatusChip tone="info" label="In progress" />}
+          {job.status === 'failed' && <StatusChip tone="danger" label="Failed" />}
+          {job.advice.length > 0 && <StatusChip tone="warning" label="Rough" />}
+        </View>
       </Touchable>
       <IconButton
         disc
         icon="trash-outline"
-        label={`Delete try-on of ${job.productName}`}
+        label={`Delete try-on of ${outfitName(job)}`}
         onPress={onDelete}
         style={styles.corner}
       />

@@ -1,13 +1,13 @@
 import type { GarmentKind } from '@ar-clothing/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Button, IconButton, Notice, Picture } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
+import { Button, IconButton, Notice, Picture, StatusChip } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { usePanZoom } from '@/hooks/ui/use-pan-zoom';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { usePanZoom } from '@/hooks/tryOn/use-pan-zoom';
-import { type Size, WHOLE, zoomBy } from '@/utils/tryOn/crop';
+import { FILLED, type Size, zoomBy } from '@/utils/tryOn/crop';
 import { CompareSlider } from './CompareSlider';
 import { WaitOverlay } from './WaitOverlay';
 
@@ -15,8 +15,11 @@ type Props = {
   frame: Size;
   photo: { mediaKey?: string; uri?: string };
   resultKey?: string;
-  productName: string;
+  /** What the shopper is wearing in the result. */
+  name: string;
+  isRough: boolean;
   kind: GarmentKind;
+  onLoadError: () => void;
   /** Drawn over the photo while there is no result. */
   children?: ReactNode;
 };
@@ -31,10 +34,39 @@ function Ready({ words }: { words: string }) {
   return null;
 }
 
-/** The shopper's photo and, once there is one, the result sliding over it. Key it by attempt. */
-export function TryOnPicture({ frame, photo, resultKey, productName, kind, children }: Props) {
-  const [result, setResult] = useState<'loading' | 'shown' | 'failed'>('loading');
-  const [crop, setCrop] = useState(WHOLE);
+/** How the picture at an address fared. `again` loads one that failed afresh, through `key`. */
+function useLoad(address: string | undefined) {
+  const [last, setLast] = useState<{ address?: string; state: 'shown' | 'failed' }>();
+  const [key, setKey] = useState(0);
+  if (last && last.address !== address) setLast(undefined);
+  return {
+    key,
+    state: last?.state ?? 'loading',
+    onLoad: () => setLast({ address, state: 'shown' }),
+    onError: () => setLast({ address, state: 'failed' }),
+    again() {
+      if (last?.state !== 'failed') return;
+      setLast(undefined);
+      setKey(key + 1);
+    },
+  };
+}
+
+/** The shopper's photo and, once there is one, the result sliding over it. */
+export function TryOnPicture({
+  frame,
+  photo,
+  resultKey,
+  name,
+  isRough,
+  kind,
+  onLoadError,
+  children,
+}: Props) {
+  const before = useLoad(photo.uri ?? photo.mediaKey);
+  const after = useLoad(resultKey);
+  const isShown = after.state === 'shown';
+  const [crop, setCrop] = useState(FILLED);
   const isZoomed = crop.zoom > 1;
   const zoom = usePanZoom({ picture: frame, frame, crop, onChange: setCrop, canPan: isZoomed });
 
@@ -43,13 +75,18 @@ export function TryOnPicture({ frame, photo, resultKey, productName, kind, child
   const split = useSharedValue(1);
   const mask = useAnimatedStyle(() => ({ transform: [{ translateX: split.get() * width }] }));
   const content = useAnimatedStyle(() => ({ transform: [{ translateX: -split.get() * width }] }));
+  useEffect(
+    () => split.set(isShown ? withTiming(0, { duration: REVEAL_MS }) : 1),
+    [split, isShown],
+  );
 
-  function reveal() {
-    if (result === 'shown') return;
-    setResult('shown');
-    split.set(withTiming(0, { duration: REVEAL_MS }));
-  }
-  const label = `You, wearing ${productName}`;
+  const label = `You, wearing ${name}`;
+  const problem =
+    after.state === 'failed'
+      ? "Your picture is ready, but it didn't load."
+      : isShown && before.state === 'failed'
+        ? "The photo from before didn't load."
+        : undefined;
 
   return (
     <>
@@ -57,57 +94,74 @@ export function TryOnPicture({ frame, photo, resultKey, productName, kind, child
         <View collapsable={false} style={styles.layer}>
           <Animated.View style={[styles.layer, styles.inert, zoom.style]}>
             <Picture
+              key={before.key}
               personal
               {...photo}
               label="Your photo"
               contentFit="contain"
-              style={[styles.layer, photo.uri !== undefined && styles.ground]}
+              onLoad={before.onLoad}
+              onError={before.onError}
+              style={styles.layer}
             />
           </Animated.View>
-          {resultKey && result !== 'failed' && (
-            <Animated.View style={[styles.layer, styles.inert, styles.mask, mask]}>
-              <Animated.View style={[styles.layer, content]}>
-                <Animated.View style={[styles.layer, zoom.style]}>
+          <Animated.View style={[styles.layer, styles.inert, styles.mask, mask]}>
+            <Animated.View style={[styles.layer, content]}>
+              <Animated.View style={[styles.layer, zoom.style]}>
+                {resultKey && (
                   <Picture
+                    key={`${resultKey} ${after.key}`}
                     personal
                     mediaKey={resultKey}
                     label={label}
                     contentFit="contain"
-                    onLoad={reveal}
-                    onError={() => setResult('failed')}
+                    onLoad={after.onLoad}
+                    onError={() => {
+                      after.onError();
+                      onLoadError();
+                    }}
                     style={styles.layer}
                   />
-                </Animated.View>
+                )}
               </Animated.View>
             </Animated.View>
-          )}
+          </Animated.View>
         </View>
       </GestureDetector>
 
-      {!resultKey ? (
-        children
-      ) : result === 'loading' ? (
+      {!resultKey && children}
+      {resultKey && after.state === 'loading' && (
         <WaitOverlay phase="loading" frameHeight={frame.height} />
-      ) : result === 'failed' ? (
-        <View style={styles.problem}>
-          <Notice message="Your picture is ready, but it didn't load.">
-            <Button variant="outline" label="Load again" onPress={() => setResult('loading')} />
-          </Notice>
-        </View>
-      ) : (
+      )}
+      {isShown && (
         <>
-          <Ready words={`Your try-on is ready. ${label}.`} />
+          <Ready words={`Your ${isRough ? 'rough preview' : 'try-on'} is ready. ${label}.`} />
           <CompareSlider split={split} width={width} />
+          {isRough && (
+            <View style={styles.rough}>
+              <StatusChip tone="warning" label="Rough preview" />
+            </View>
+          )}
           <IconButton
             disc
             icon={isZoomed ? 'contract-outline' : 'expand-outline'}
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
             onPress={() =>
-              setCrop(isZoomed ? WHOLE : zoomBy(frame, WHOLE, CLOSE_UP, { x: 0, y: AIM[kind] }))
+              setCrop(isZoomed ? FILLED : zoomBy(frame, FILLED, CLOSE_UP, { x: 0, y: AIM[kind] }))
             }
             style={styles.zoom}
           />
         </>
+      )}
+      {problem && (
+        <View style={styles.problem}>
+          <Notice message={problem}>
+            <Button
+              variant="outline"
+              label="Load again"
+              onPress={() => [before, after].forEach(({ again }) => again())}
+            />
+          </Notice>
+        </View>
       )}
     </>
   );
@@ -115,9 +169,9 @@ export function TryOnPicture({ frame, photo, resultKey, productName, kind, child
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill },
-  ground: { backgroundColor: colors.photoGround },
   inert: { pointerEvents: 'none' },
   mask: { overflow: 'hidden' },
   problem: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
-  zoom: { position: 'absolute', right: 6, top: 6 },
+  rough: { position: 'absolute', left: space.sm, top: space.sm },
+  zoom: { position: 'absolute', right: 0, top: 0 },
 });

@@ -1,13 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
-import { Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 type WaitPhase = 'sending' | 'queued' | 'processing' | 'loading';
 
-type Props = { phase: WaitPhase; sent?: number; isUnanswered?: boolean; frameHeight: number };
+type Props = {
+  phase: WaitPhase;
+  sent?: number;
+  isUnanswered?: boolean;
+  frameHeight: number;
+  onCancel?: () => void;
+};
 
 const STEPS: Record<WaitPhase, { step: number; words: string }> = {
   sending: { step: 0, words: 'Sending your photo' },
@@ -41,8 +47,8 @@ function PassingLight({ frameHeight }: { frameHeight: number }) {
   );
 }
 
-/** How far the try-on has come, over the shopper's own photo. */
-export function WaitOverlay({ phase, sent, isUnanswered, frameHeight }: Props) {
+/** How far the try-on has come, over the shopper's own photo. Cancel lies clear of what started it. */
+export function WaitOverlay({ phase, sent, isUnanswered, frameHeight, onCancel }: Props) {
   const { step, words } = STEPS[phase];
   const status = isUnanswered ? 'Reconnecting. Your try-on carries on.' : words;
   const percent = phase === 'sending' && sent !== undefined ? Math.round(100 * sent) : undefined;
@@ -62,6 +68,9 @@ export function WaitOverlay({ phase, sent, isUnanswered, frameHeight }: Props) {
             <Text variant="label" color="muted">
               {percent}%
             </Text>
+          )}
+          {onCancel && (
+            <Button variant="text" label="Cancel" onPress={onCancel} style={styles.cancel} />
           )}
         </View>
         <View
@@ -91,6 +100,7 @@ const styles = StyleSheet.create({
   cover: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', padding: space.md },
   band: { position: 'absolute', top: -BAND_HEIGHT, left: 0, right: 0, height: BAND_HEIGHT },
   fill: { flex: 1 },
+  cancel: { marginVertical: -space.md },
   card: {
     gap: space.md,
     padding: space.md,

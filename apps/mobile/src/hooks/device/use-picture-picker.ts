@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  isPickerBroken,
   type PickedPicture,
   pickPictures,
   type PictureSource,
@@ -16,8 +17,12 @@ export function usePicturePicker(onPicked: (pictures: PickedPicture[]) => void, 
       const outcome = await pickPictures(source, limit);
       setCameraDenied(outcome.status === 'denied');
       if (outcome.status === 'picked') onPicked(outcome.pictures);
-    } catch {
-      toast.error("Couldn't open that picture. Try another one.");
+    } catch (error) {
+      toast.error(
+        isPickerBroken(error)
+          ? "Your phone didn't open its photo picker. Close this app fully, then open it again."
+          : "Couldn't open that picture. Try another one.",
+      );
     }
   }
 

@@ -2,16 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PickedPicture } from '@/services/device/imagePicker';
-import { discardPickedCopy, lastingAddress, measurePhoto } from '@/services/device/photoFiles';
+import { discardPickedCopy, measurePhoto } from '@/services/device/photoFiles';
 import { encodePortrait, type Portrait } from '@/services/device/portraitEncoder';
 import { UserError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
-import { type Crop, frameWithin, startingCrop } from '@/utils/tryOn/crop';
+import { type Crop, FILLED, frameWithin, wholeCrop } from '@/utils/tryOn/crop';
 
 export type { Portrait };
 
-/** A picked photo, and how it is framed. */
-export type Draft = { portrait: Portrait; crop: Crop };
+/** A photo that was picked or taken, and how it is framed. */
+export type Draft = { portrait: Portrait; crop: Crop; isTaken: boolean };
+
+type Opening = { picture: PickedPicture; isTaken: boolean };
 
 const MIN_FRAME_HEIGHT = 160;
 const SETTLED_MS = 500;
@@ -19,7 +21,7 @@ const SETTLED_MS = 500;
 /** One encoding at a time, because each holds the whole decoded photo in memory. */
 const inTurn = pLimit(1);
 
-async function openDraft(picture: PickedPicture): Promise<Draft> {
+async function openDraft({ picture, isTaken }: Opening): Promise<Draft> {
   const size = await measurePhoto(picture).catch(() => {
     throw new UserError("That file can't be read as a photo. Choose another one.");
   });
@@ -28,7 +30,9 @@ async function openDraft(picture: PickedPicture): Promise<Draft> {
   }
   return {
     portrait: { uri: picture.uri, mimeType: picture.mimeType, ...size },
-    crop: startingCrop(size),
+    // The camera's preview filled the frame.
+    crop: isTaken ? FILLED : wholeCrop(size),
+    isTaken,
   };
 }
 
@@ -37,13 +41,14 @@ export function useDraft(recovered: PickedPicture | undefined) {
   const [draft, setDraft] = useState<Draft>();
   const opening = useMutation({ mutationFn: openDraft, onSuccess: (opened) => setDraft(opened) });
   const { mutate: open } = opening;
-  useEffect(() => recovered && open(recovered), [recovered, open]);
+  useEffect(() => recovered && open({ picture: recovered, isTaken: false }), [recovered, open]);
   const uri = draft?.portrait.uri;
   useEffect(() => (uri ? () => discardPickedCopy(uri) : undefined), [uri]);
 
   return {
     draft,
-    open: (picture: PickedPicture) => open(picture),
+    openPicked: (picture: PickedPicture) => open({ picture, isTaken: false }),
+    openTaken: (picture: PickedPicture) => open({ picture, isTaken: true }),
     isOpening: opening.isPending,
     problem: opening.error?.message,
     setCrop: (crop: Crop) => setDraft((current) => current && { ...current, crop }),
@@ -59,7 +64,7 @@ export function useCroppedPhoto({ portrait, crop }: Draft, onCropped: (uri: stri
     if (latest.current?.crop === wanted) return latest.current.uri;
     const uri = inTurn(async () => {
       try {
-        return await lastingAddress(await encodePortrait(portrait, wanted));
+        return await encodePortrait(portrait, wanted);
       } catch (error) {
         latest.current = undefined;
         throw error;

@@ -5,7 +5,7 @@ import { PermissionDenied, UserError } from '@/utils/errors';
 import { toast } from '@/utils/toast';
 import { useMediaSource } from '@/hooks/ui/use-media-source';
 
-export function useSaveResult(resultKey: string) {
+export function useSaveResult(resultKey: string | undefined) {
   const source = useMediaSource(resultKey, { personal: true });
   const saving = useMutation({
     async mutationFn() {

@@ -1,6 +1,10 @@
+import { TRYON } from '@ar-clothing/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useOnline } from '@/hooks/device/use-online';
 import { type PickedPicture, recoverPicture } from '@/services/device/imagePicker';
 import { clearPhotoFiles } from '@/services/device/photoFiles';
+import { sendCancellations } from '@/services/tryOnAttempts';
 import { attemptFor, keepAttempts, useTryOnStore, useUploadStore } from '@/stores/tryOn';
 import { onUserDataCleared } from '@/stores/userData';
 import { toast } from '@/utils/toast';
@@ -28,10 +32,21 @@ function endVisit() {
   if (!Object.values(attempts).some((attempt) => attempt?.photo.uri)) clearPhotoFiles();
 }
 
+/** One can be opened above another, by way of a product or My try-ons. */
+let openScreens = 0;
+
 /** Notes that the try-on screen is open, and tidies up after it. Wrap the system picker in the result. */
 export function useTryOnVisit(productId: string) {
-  useEffect(() => void noteVisit(productId, false), [productId]);
-  useEffect(() => endVisit, []);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) noteVisit(productId, false);
+  }, [productId, isFocused]);
+  useEffect(() => {
+    openScreens++;
+    return () => {
+      if (--openScreens === 0) endVisit();
+    };
+  }, []);
 
   return async function whilePicking(pick: () => Promise<void>) {
     noteVisit(productId, true);
@@ -40,7 +55,10 @@ export function useTryOnVisit(productId: string) {
   };
 }
 
-/** At a start, reopens the try-on that the app was closed on: behind the camera, or while waiting. */
+/**
+ * At a start, reopens the try-on that the app was closed on: behind the picker, or while waiting.
+ * Also sends the cancellations that were made with no connection.
+ */
 export function useResumeTryOn(open: (productId: string, picture?: PickedPicture) => void) {
   const resume = useEffectEvent(async () => {
     const { visit } = useTryOnStore.getState();
@@ -57,4 +75,12 @@ export function useResumeTryOn(open: (productId: string, picture?: PickedPicture
     }
   });
   useEffect(() => void resume(), []);
+
+  const isOnline = useOnline();
+  const isOwed = useTryOnStore(({ cancellations }) => cancellations.length > 0);
+  useEffect(() => {
+    if (!isOnline || !isOwed) return;
+    const timer = setInterval(() => void sendCancellations().catch(() => undefined), TRYON.pollMs);
+    return () => clearInterval(timer);
+  }, [isOnline, isOwed]);
 }

@@ -1,7 +1,7 @@
 import type { Product } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
+import { AddToCartSheet } from '@/screens/cart/AddToCartSheet';
 import { ProductCard } from '@/components/catalog/ProductCard';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';

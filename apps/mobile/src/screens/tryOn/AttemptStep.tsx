@@ -1,117 +1,97 @@
-import { formatMoney, type Product } from '@ar-clothing/contract';
 import { useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
-import { ActionRow } from '@/components/tryOn/ActionRow';
 import { EndingCard } from '@/components/tryOn/EndingCard';
-import { GarmentSwitcher } from '@/components/tryOn/GarmentSwitcher';
-import { ResultActions } from '@/components/tryOn/ResultActions';
+import { GarmentStrip } from '@/components/tryOn/GarmentStrip';
+import { ResultNotes } from '@/components/tryOn/ResultNotes';
 import { Stage } from '@/components/tryOn/Stage';
 import { TryOnPicture } from '@/components/tryOn/TryOnPicture';
 import { WaitOverlay } from '@/components/tryOn/WaitOverlay';
-import { Button, IconButton, Screen, Text } from '@/components/ui';
+import { IconButton, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOnline } from '@/hooks/device/use-online';
-import { useAttempt } from '@/hooks/tryOn/use-try-on';
-import { useAppNavigation } from '@/navigation/routes';
-import { type Attempt, type Ending, isRetriable } from '@/utils/tryOn/attempt';
-import { TITLE } from '@/utils/tryOn/wording';
+import { useAttempt } from '@/hooks/tryOn/use-attempt';
+import type { Fitting } from '@/hooks/tryOn/use-fitting';
+import type { useGarmentStrip } from '@/hooks/tryOn/use-garment-strip';
+import { toast } from '@/utils/toast';
+import { type Attempt, isPhotoUnusable } from '@/utils/tryOn/attempt';
+import { cutsOf, limbsShownBy, namesOf, productsOf } from '@/utils/tryOn/looks';
+import { PREVIEW_NOTE, TITLE } from '@/utils/tryOn/wording';
+import { EndingActions } from './EndingActions';
+import { MyTryOnsButton } from './MyTryOnsButton';
+import { PieceList } from './PieceList';
+import { ResultActions } from './ResultActions';
 
 type Props = {
   attempt: Attempt;
-  /** Missing once it has left the shop. */
-  product: Product | undefined;
-  others: { garments: { product: Product }[]; loadMore: () => void };
-  onWear: (productId: string) => void;
-  onCancel: () => void;
+  fitting: Fitting;
+  strip: ReturnType<typeof useGarmentStrip>;
+  onCompare: () => void;
   onNewPhoto: () => void;
   /** Missing when the uncropped photo is no longer at hand. */
   onRecrop: (() => void) | undefined;
 };
 
 /** On a small screen the result pushes the strip down, while an ending's words must stay in view. */
-const MIN_HEIGHT = { result: 360, ending: 160 };
+const MIN_HEIGHT = { result: 320, ending: 160 };
 
-const PHOTO_AT_FAULT: Ending[] = ['no_person', 'body_not_visible', 'photo_refused', 'photo_gone'];
-const GARMENT_AT_FAULT: Ending[] = ['garment_unusable', 'product_gone'];
-
-export function AttemptStep({
-  attempt,
-  product,
-  others,
-  onWear,
-  onCancel,
-  onNewPhoto,
-  onRecrop,
-}: Props) {
-  const navigation = useAppNavigation();
+export function AttemptStep({ attempt, fitting, strip, onCompare, ...photoActions }: Props) {
   const isOnline = useOnline();
-  const { progress, photo, sent, isUnanswered, retry, isRetrying } = useAttempt(attempt);
-  const kind = product?.tryOn?.kind ?? 'top';
-  const productName = product?.name ?? attempt.job?.productName ?? 'this garment';
-  const ending = progress.phase === 'ended' ? progress.ending : undefined;
-  const resultKey = progress.phase === 'done' ? progress.resultKey : undefined;
+  const { progress, photo, sent, isUnanswered, retry, isRetrying, recheck } = useAttempt(attempt);
+  const { pieces, kept, lastResult, results } = fitting;
+  const cuts = cutsOf(productsOf(pieces));
+  const kind = cuts.at(0)?.kind ?? 'top';
+  const halt = progress.phase === 'ended' ? progress : undefined;
+  const result = progress.phase === 'done' ? progress.result : undefined;
   const waiting =
     progress.phase === 'ended' || progress.phase === 'done' ? undefined : progress.phase;
-
+  // The last result's notes hold their room while the next is drawn, so that nothing jumps.
+  const noted = result ?? lastResult;
   const scroller = useRef<ScrollView>(null);
-  function wear(other: { product: Product }) {
-    scroller.current?.scrollTo({ y: 0 });
-    onWear(other.product.id);
+
+  function compare() {
+    if (results.some(({ id }) => id !== result?.id)) onCompare();
+    else toast.info('Try another garment on this photo, then compare the two.');
   }
 
-  function actions() {
-    if (resultKey) return <ResultActions resultKey={resultKey} product={product} />;
-    if (!ending) return <Button variant="outline" label="Cancel" onPress={onCancel} />;
-    if (isRetriable(ending))
-      return <Button icon="refresh" label="Retry" busy={isRetrying} onPress={retry} />;
-    if (ending === 'daily_limit') {
-      return <Button label="See my try-ons" onPress={() => navigation.popTo('MyTryOns')} />;
-    }
-    if (GARMENT_AT_FAULT.includes(ending)) {
-      return (
-        <Button
-          variant="outline"
-          label="Back to the shop"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Shop' })}
-        />
-      );
-    }
-    return (
-      <ActionRow
-        actions={[
-          onRecrop && { variant: 'outline', label: 'Adjust crop', onPress: onRecrop },
-          { label: 'Another photo', onPress: onNewPhoto },
-        ]}
-      />
-    );
-  }
-
-  const offersNewPhoto =
-    !waiting && !(ending && [...PHOTO_AT_FAULT, 'daily_limit'].includes(ending));
   return (
     <Screen
       title={TITLE}
       headerRight={
-        offersNewPhoto && (
-          <IconButton
-            icon="camera-reverse-outline"
-            label="Use another photo"
-            onPress={onNewPhoto}
+        <>
+          {!waiting && (
+            <IconButton
+              icon="camera-outline"
+              label="Use another photo"
+              onPress={photoActions.onNewPhoto}
+            />
+          )}
+          <MyTryOnsButton />
+        </>
+      }
+      footer={
+        halt ? (
+          <EndingActions
+            ending={halt.ending}
+            fitting={fitting}
+            retry={{ busy: isRetrying, onPress: retry }}
+            {...photoActions}
           />
+        ) : (
+          <ResultActions resultKey={result?.resultKey} pieces={pieces} onCompare={compare} />
         )
       }
-      footer={actions()}
       scrollRef={scroller}
     >
-      <Stage minHeight={ending ? MIN_HEIGHT.ending : MIN_HEIGHT.result}>
+      <Stage minHeight={halt ? MIN_HEIGHT.ending : MIN_HEIGHT.result}>
         {(frame) => (
           <TryOnPicture
-            key={attempt.idempotencyKey}
             frame={frame}
             photo={photo}
-            resultKey={resultKey}
-            productName={productName}
+            resultKey={result?.resultKey}
+            name={namesOf(pieces)}
+            isRough={!!result?.advice.length}
             kind={kind}
+            onLoadError={recheck}
           >
             {waiting && (
               <WaitOverlay
@@ -119,61 +99,50 @@ export function AttemptStep({
                 sent={sent}
                 isUnanswered={isUnanswered}
                 frameHeight={frame.height}
+                onCancel={fitting.cancel}
               />
             )}
           </TryOnPicture>
         )}
       </Stage>
-      {progress.phase === 'ended' ? (
-        <EndingCard halt={progress} kind={kind} />
-      ) : (
-        <View>
-          <View style={styles.summary}>
-            <Text
-              role="heading"
-              variant="heading"
-              color="heading"
-              numberOfLines={2}
-              style={styles.name}
-            >
-              {productName}
+      <View style={styles.below}>
+        {halt ? (
+          <EndingCard halt={halt} kind={kind} />
+        ) : (
+          <>
+            <Text variant="caption" color="muted" centered>
+              {PREVIEW_NOTE}
             </Text>
-            {product && (
-              <Text variant="heading" color="accent">
-                {formatMoney(product.priceMinor, product.currency)}
-              </Text>
+            {noted && (
+              <View aria-hidden={!result} style={[styles.notes, !result && styles.unseen]}>
+                <ResultNotes
+                  result={noted}
+                  limbs={limbsShownBy(cuts)}
+                  onBare={cuts.length === pieces.length ? fitting.setBare : undefined}
+                  {...photoActions}
+                />
+              </View>
             )}
-          </View>
-          <Text variant="caption" color="muted">
-            A preview of colour and style, not of size.
-          </Text>
-        </View>
-      )}
-      {(!ending || GARMENT_AT_FAULT.includes(ending)) &&
-        others.garments.some((other) => other.product.id !== attempt.productId) && (
-          <View style={styles.strip}>
-            <Text role="heading" variant="strong">
-              Try more on this photo
-            </Text>
-            <GarmentSwitcher
-              {...others}
-              worn={product && { product }}
-              wear={wear}
-              disabled={waiting !== undefined || !isOnline}
-            />
-          </View>
+            <PieceList pieces={pieces} keptId={kept?.id} onKeep={fitting.keep} />
+          </>
         )}
+        {!(halt && isPhotoUnusable(halt)) && (
+          <GarmentStrip
+            {...strip}
+            wear={(garment) => {
+              scroller.current?.scrollTo({ y: 0 });
+              strip.wear(garment);
+            }}
+            disabled={waiting !== undefined || !isOnline}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
-  name: { flexShrink: 1 },
-  strip: { gap: space.sm },
+  below: { gap: space.xs, marginVertical: -space.sm },
+  notes: { gap: space.xs },
+  unseen: { opacity: 0, pointerEvents: 'none' },
 });

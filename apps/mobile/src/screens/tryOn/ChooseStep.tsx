@@ -1,18 +1,17 @@
 import { type Garment, TRYON } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
+import { ShopLinks } from '@/components/profile/ShopLinks';
 import { ActionRow } from '@/components/tryOn/ActionRow';
 import { Pairing } from '@/components/tryOn/Pairing';
-import { PhotoTips } from '@/components/tryOn/PhotoTips';
-import { PermissionSheet, Icon, type IconName, Notice, Screen, Text } from '@/components/ui';
+import { PoseHints } from '@/components/tryOn/PoseHints';
+import { Icon, type IconName, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useOnline } from '@/hooks/device/use-online';
-import {
-  type PickedPicture,
-  type PictureSource,
-  usePicturePicker,
-} from '@/hooks/device/use-picture-picker';
-import { useTryOnAllowance } from '@/hooks/tryOn/use-try-on';
+import { type PickedPicture, usePicturePicker } from '@/hooks/device/use-picture-picker';
+import { useTryOnAllowance } from '@/hooks/tryOn/use-past-try-ons';
 import { limitMessage, OFFLINE_MESSAGE, TITLE } from '@/utils/tryOn/wording';
+import { MyTryOnsButton } from './MyTryOnsButton';
 
 type Props = {
   productName: string;
@@ -22,6 +21,7 @@ type Props = {
   problem: string | undefined;
   whilePicking: (pick: () => Promise<void>) => Promise<void>;
   onPicked: (picture: PickedPicture) => void;
+  onCamera: () => void;
   onReuse: (photoKey: string) => void;
 };
 
@@ -43,11 +43,13 @@ export function ChooseStep({
   problem,
   whilePicking,
   onPicked,
+  onCamera,
   onReuse,
 }: Props) {
   const { data: allowance, isFetching } = useTryOnAllowance();
   const picker = usePicturePicker(([picture]) => onPicked(picture));
-  const pick = (source: PictureSource) => void whilePicking(() => picker.pick(source));
+  const pick = () => void whilePicking(() => picker.pick('library'));
+  const config = useShopConfig();
 
   const lastPhotoKey = allowance?.lastPhotoKey;
   const isOnline = useOnline();
@@ -61,6 +63,7 @@ export function ChooseStep({
   return (
     <Screen
       title={TITLE}
+      headerRight={<MyTryOnsButton />}
       footer={
         <>
           <Notice tone={obstacle ? 'warning' : 'danger'} message={obstacle ?? problem} />
@@ -70,13 +73,13 @@ export function ChooseStep({
                 variant: 'outline',
                 label: 'Take a photo',
                 disabled,
-                onPress: () => pick('camera'),
+                onPress: onCamera,
               },
               {
                 variant: lastPhotoKey ? 'outline' : 'filled',
                 label: 'Pick a photo',
                 disabled,
-                onPress: () => pick('library'),
+                onPress: pick,
               },
             ]}
           />
@@ -96,14 +99,15 @@ export function ChooseStep({
         name={productName}
         lastPhotoKey={lastPhotoKey}
         isBusy={isOpening || (isFetching && !allowance)}
-        disabled={obstacle !== undefined}
-        onPress={() => (lastPhotoKey ? onReuse(lastPhotoKey) : pick('library'))}
+        // With no tries left, the pictures that are stored can still be seen.
+        disabled={lastPhotoKey ? !isOnline : obstacle !== undefined}
+        onPress={() => (lastPhotoKey ? onReuse(lastPhotoKey) : pick())}
       />
       <View style={styles.section}>
         <Text role="heading" variant="strong">
           For the best result
         </Text>
-        <PhotoTips kind={garment.kind} />
+        <PoseHints kind={garment.kind} />
       </View>
       <View style={styles.section}>
         <Fact
@@ -116,12 +120,8 @@ export function ChooseStep({
             words={`${allowance.triesLeft} of ${TRYON.jobsPerDay} tries left today`}
           />
         )}
+        <ShopLinks config={config} />
       </View>
-      <PermissionSheet
-        permission="camera"
-        visible={picker.cameraDenied}
-        onClose={picker.dismissDenial}
-      />
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { GarmentKind } from '@ar-clothing/contract';
-import { usePreventRemove } from '@react-navigation/native';
+import { ActionRow } from '@/components/tryOn/ActionRow';
 import { CropFrame } from '@/components/tryOn/CropFrame';
 import { CropTools } from '@/components/tryOn/CropTools';
 import { Stage } from '@/components/tryOn/Stage';
-import { Button, Notice, Screen, Text } from '@/components/ui';
+import { Notice, Screen, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useOnline } from '@/hooks/device/use-online';
 import { type Draft, useCroppedPhoto } from '@/hooks/tryOn/use-portrait';
+import { useStepBack } from '@/hooks/tryOn/use-step-back';
 import type { Crop } from '@/utils/tryOn/crop';
 import { FRAMING, OFFLINE_MESSAGE } from '@/utils/tryOn/wording';
 
@@ -23,8 +24,7 @@ const TITLE = 'Frame your photo';
 export function CropStep({ draft, kind, onChange, onBack, onCropped }: Props) {
   const { submit, isBusy } = useCroppedPhoto(draft, onCropped);
   const isOnline = useOnline();
-  // Back is a step back, not a way out of the try-on.
-  usePreventRemove(true, onBack);
+  useStepBack(onBack);
   useAnnouncement(TITLE);
 
   return (
@@ -33,11 +33,16 @@ export function CropStep({ draft, kind, onChange, onBack, onCropped }: Props) {
       footer={
         <>
           <Notice tone="warning" message={isOnline ? undefined : OFFLINE_MESSAGE} />
-          <Button
-            label="Try it on"
-            busy={isBusy}
-            disabled={!isOnline}
-            onPress={() => submit(draft.crop)}
+          <ActionRow
+            actions={[
+              draft.isTaken ? { variant: 'outline', label: 'Retake', onPress: onBack } : undefined,
+              {
+                label: 'Try it on',
+                busy: isBusy,
+                disabled: !isOnline,
+                onPress: () => submit(draft.crop),
+              },
+            ]}
           />
         </>
       }

@@ -2,7 +2,7 @@ import { TRYON, type TryOnJob } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { TryOnCard } from '@/components/tryOn/TryOnCard';
 import { ConfirmSheet, PagedList, Screen } from '@/components/ui';
-import { useMyTryOns } from '@/hooks/tryOn/use-try-on';
+import { useMyTryOns } from '@/hooks/tryOn/use-past-try-ons';
 import type { ScreenProps } from '@/navigation/routes';
 import { messageOf } from '@/utils/errors';
 
@@ -34,7 +34,7 @@ export function MyTryOnsScreen({ navigation }: ScreenProps<'MyTryOns'>) {
             job={job}
             onPress={() => {
               open(job);
-              navigation.navigate('PhotoTryOn', { productId: job.productId });
+              navigation.push('PhotoTryOn', { productId: job.productId });
             }}
             onDelete={() => setDoomed(job)}
           />
@@ -47,7 +47,7 @@ export function MyTryOnsScreen({ navigation }: ScreenProps<'MyTryOns'>) {
         confirmLabel="Delete"
         busy={remove.isPending}
         error={remove.error ? messageOf(remove.error) : undefined}
-        onConfirm={() => doomed && remove.mutate(doomed.id, { onSuccess: close })}
+        onConfirm={() => doomed && remove.mutate(doomed, { onSuccess: close })}
         onClose={close}
       />
     </Screen>

@@ -1,7 +1,9 @@
 import { PICTURE } from '@ar-clothing/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { UserError } from '@/utils/errors';
+import { atLongSide } from '@/utils/tryOn/crop';
 import type { PickedPicture } from './imagePicker';
+import { resizePicture } from './imageResizer';
 
 /** A file on this device that the server accepts. */
 export type EncodedPicture = { uri: string; type: 'image/jpeg' | 'image/png' };
@@ -18,7 +20,7 @@ export async function encodePicture({ uri, mimeType }: PickedPicture): Promise<E
   try {
     let image = await context.renderAsync();
     if (Math.max(image.width, image.height) > PICTURE.longSide) {
-      context.resize({ [image.width > image.height ? 'width' : 'height']: PICTURE.longSide });
+      resizePicture(context, image, atLongSide(image));
       image.release();
       image = await context.renderAsync();
     }

@@ -24,6 +24,10 @@ export async function pickPictures(source: PictureSource, limit = 1): Promise<Pi
   return result.canceled ? { status: 'cancelled' } : { status: 'picked', pictures: result.assets };
 }
 
+/** Once Android has rebuilt the app's screen, as for a new language, Expo loses hold of the picker. */
+export const isPickerBroken = (error: unknown) =>
+  error instanceof Error && error.message.includes('unregistered ActivityResultLauncher');
+
 /** The picture that Android's picker came back with after the system had closed the app. */
 export async function recoverPicture(): Promise<PickedPicture | undefined> {
   const result = await ImagePicker.getPendingResultAsync().catch(() => null);

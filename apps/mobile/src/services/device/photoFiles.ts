@@ -4,8 +4,8 @@ import type { Size } from '@/utils/tryOn/crop';
 import type { PickedPicture } from './imagePicker';
 
 const DOWNLOADS = 'TryOn';
-/** Where the picker, the manipulator and `downloadPhoto` leave their copies. */
-const FOLDERS = ['ImagePicker', 'ImageManipulator', DOWNLOADS];
+/** Where the picker, the camera, the manipulator and `downloadPhoto` leave their copies. */
+const FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator', DOWNLOADS];
 
 /** On iOS the picker's copies can lie loose in the cache, each named by a UUID. */
 const LOOSE_COPY = /^[\dA-F-]{36}\.\w+$/;
@@ -22,9 +22,6 @@ export async function measurePhoto({ uri }: PickedPicture): Promise<Size> {
     context.release();
   }
 }
-
-/** An address for the photo that outlasts a restart, as a file's already does. */
-export const lastingAddress = async (uri: string) => uri;
 
 export async function downloadPhoto(url: string, headers: Record<string, string>) {
   const folder = new Directory(Paths.cache, DOWNLOADS);

@@ -7,17 +7,6 @@ export async function measurePhoto({ width, height }: PickedPicture): Promise<Si
   return { width, height };
 }
 
-/** A `blob:` address ends with its page. */
-export async function lastingAddress(uri: string) {
-  const blob = await (await fetch(uri)).blob();
-  return new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
-
 export async function downloadPhoto(url: string, headers: Record<string, string>) {
   const response = await fetch(url, { headers });
   if (!response.ok) throw new Error(`Answered ${response.status}`);

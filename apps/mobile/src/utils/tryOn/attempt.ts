@@ -1,5 +1,12 @@
-import { isUnderWay, type TryOnError, type TryOnJob } from '@ar-clothing/contract';
-import { ApiError, type ApiErrorCode } from '../errors';
+import {
+  isUnderWay,
+  type Look,
+  type RefusalReason,
+  type TryOnError,
+  type TryOnJob,
+} from '@ar-clothing/contract';
+import { ApiError, type ApiErrorCode, hasCode } from '../errors';
+import { isResult, type Result } from './looks';
 
 /** A cropped photo: on this device until the server has it. */
 export type TryOnPhoto = { uri: string; key?: undefined } | { key: string; uri?: undefined };
@@ -13,33 +20,38 @@ export type Ending =
   | 'daily_limit'
   | 'photo_refused'
   | 'photo_gone'
-  | 'product_gone';
+  | 'product_gone'
+  | 'kept_gone';
 
-/** Why an attempt stopped before its job could say. */
-export type Halt = { ending: Ending; resetsAt?: string };
+/** Why an attempt stopped with no picture. */
+export type Halt = { ending: Ending; reason?: RefusalReason | null; resetsAt?: string };
 
-/** One wish to see one product on one photo. However often it is sent, it makes one job. */
-export type Attempt = {
+/** One wish to see one look on one photo. However often it is sent, it makes one job. */
+export type Attempt = Look & {
   idempotencyKey: string;
-  productId: string;
   photo: TryOnPhoto;
   /** By this device's clock: when the job was accepted or, until then, when the attempt began. */
   since: number;
   job?: TryOnJob;
+  /** Set once a poll has come back with no ending. Every job is `queued` for a moment. */
+  isInLine?: boolean;
+  /** Set where the attempt stopped before its job could say why. */
   halt?: Halt;
 };
 
 export type Progress =
   | { phase: 'sending' | 'queued' | 'processing' }
-  | { phase: 'done'; resultKey: string }
+  | { phase: 'done'; result: Result }
   | ({ phase: 'ended' } & Halt);
 
-export function progressOf({ job, halt }: Attempt): Progress {
+export function progressOf({ job, isInLine, halt }: Attempt): Progress {
   if (halt) return { phase: 'ended', ...halt };
   if (!job) return { phase: 'sending' };
-  if (job.resultKey) return { phase: 'done', resultKey: job.resultKey };
-  if (job.status === 'queued' || job.status === 'processing') return { phase: job.status };
-  return { phase: 'ended', ending: job.error ?? 'service_failed' };
+  if (isResult(job)) return { phase: 'done', result: job };
+  if (isUnderWay(job)) {
+    return { phase: job.status === 'queued' && isInLine ? 'queued' : 'processing' };
+  }
+  return { phase: 'ended', ending: job.error ?? 'service_failed', reason: job.reason };
 }
 
 const RETRIABLE: Ending[] = [
@@ -53,6 +65,12 @@ const RETRIABLE: Ending[] = [
 
 /** Whether the same photo and garment may well succeed the next time. */
 export const isRetriable = (ending: Ending) => RETRIABLE.includes(ending);
+
+const UNUSABLE_PHOTO: Ending[] = ['no_person', 'photo_refused', 'photo_gone'];
+
+/** Whether no garment at all can go on the photo. */
+export const isPhotoUnusable = ({ ending, reason }: Halt) =>
+  UNUSABLE_PHOTO.includes(ending) || reason === 'back_view';
 
 /** Whether there is anything to come back to: a job under way, or a photo not sent yet. */
 export const isUnsettled = ({ job, halt }: Attempt) =>
@@ -72,9 +90,14 @@ const ENDING_BY_CODE: Partial<Record<ApiErrorCode, Ending>> = {
   not_found: 'product_gone',
 };
 
+/** A missing product or photo is named as a field. With none named, the try-on itself is gone. */
+export const isDeletedTryOn = (error: unknown) =>
+  hasCode(error, 'not_found') && !error.body?.fields;
+
 export function haltFor(error: unknown, isOnline: boolean): Halt {
   if (!(error instanceof ApiError)) return { ending: 'service_failed' };
   if (error.body?.fields?.inputPhotoKey) return { ending: 'photo_gone' };
+  if (error.body?.fields?.withProductId) return { ending: 'kept_gone' };
   if (error.code === 'timed_out' && !isOnline) return { ending: 'offline' };
   return { ending: ENDING_BY_CODE[error.code] ?? 'service_failed', resetsAt: error.body?.resetsAt };
 }

@@ -3,7 +3,7 @@ import { fakeApi, NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeA
 import { orderThrough, sampleCart, sampleLine } from '@/__tests__/support/purchases';
 import { choose, press, renderScreen, type } from '@/__tests__/support/render';
 import { sampleProduct, sampleUser } from '@/__tests__/support/samples';
-import { AddToCartSheet } from '@/components/cart/AddToCartSheet';
+import { AddToCartSheet } from '@/screens/cart/AddToCartSheet';
 import { CartScreen } from '../CartScreen';
 import { CheckoutScreen } from '../CheckoutScreen';
 

@@ -6,18 +6,17 @@ import { useResumeTryOn } from '@/hooks/tryOn/use-try-on-visit';
 import { useTryOnStore } from '@/stores/tryOn';
 import { fakeShop, openTryOn, pass, PICKED, product, shows } from './tryOnPhone';
 
-// Android may close the app while its camera is in front.
+// Android may close the app while its picker is in front.
 
 /** Gives what the next start opens. */
-async function restartDuringCamera(pending) {
+async function restartDuringPicker(pending) {
   let stored;
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockImplementation(
+  ImagePicker.launchImageLibraryAsync.mockImplementation(
     () => new Promise(() => (stored = useTryOnStore.getState())),
   );
   ImagePicker.getPendingResultAsync.mockResolvedValue(pending);
   openTryOn();
-  await press('Take a photo');
+  await press('Pick a photo');
   screen.unmount();
 
   useTryOnStore.setState(stored);
@@ -32,7 +31,7 @@ async function restartDuringCamera(pending) {
 }
 
 test('the photo is recovered for the same product', async () => {
-  expect(await restartDuringCamera({ canceled: false, assets: [PICKED] })).toEqual([
+  expect(await restartDuringPicker({ canceled: false, assets: [PICKED] })).toEqual([
     [product.id, PICKED],
   ]);
 });
@@ -40,7 +39,7 @@ test('the photo is recovered for the same product', async () => {
 test.each([null, { code: 'ERR', message: 'Lost' }])(
   'with %p it reopens and says so',
   async (pending) => {
-    expect(await restartDuringCamera(pending)).toEqual([[product.id, undefined]]);
+    expect(await restartDuringPicker(pending)).toEqual([[product.id, undefined]]);
     shows(/closed before your photo arrived/);
   },
 );

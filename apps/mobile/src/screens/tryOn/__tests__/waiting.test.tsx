@@ -2,7 +2,7 @@ import './deviceMocks';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { NO_CONNECTION, refusal } from '@/__tests__/support/fakeApi';
+import { NO_CONNECTION, page, refusal } from '@/__tests__/support/fakeApi';
 import { press, setOnline } from '@/__tests__/support/render';
 import {
   DONE,
@@ -41,15 +41,20 @@ async function startWaiting(routes) {
   return { ...opened, polls: () => opened.sent(POLL).length };
 }
 
-test('polls after 1 second, then every 2, through a failed poll, until the job ends', async () => {
+test('asks for a held answer at once, then every 2 seconds, through a failed poll, until the job ends', async () => {
   const { routes, polls, sent } = await startWaiting();
-  expect(sent(SUBMIT)[0].body).toEqual({ productId: product.id, inputPhotoKey: 'photo-1.jpg' });
+  expect(sent(SUBMIT)[0].body).toEqual({
+    productId: product.id,
+    bare: false,
+    inputPhotoKey: 'photo-1.jpg',
+  });
   const counts = [];
-  for (const ms of [999, 1, 1999, 1]) {
+  for (const ms of [0, 1999, 1]) {
     await pass(ms);
     counts.push(polls());
   }
-  expect(counts).toEqual([0, 1, 1, 2]);
+  expect(counts).toEqual([1, 1, 2]);
+  expect(sent(POLL)[0].params).toEqual({ wait: 2 });
 
   await layOut();
   routes[POLL] = NO_CONNECTION;
@@ -58,28 +63,31 @@ test('polls after 1 second, then every 2, through a failed poll, until the job e
   routes[POLL] = DONE;
   await pass(10_000);
   expect(polls()).toBe(4);
-  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
 test('does not poll behind another screen', async () => {
   const { navigation, polls } = await startWaiting();
   await act(async () => navigation.navigate('Other'));
+  const before = polls();
   await pass(10_000);
-  expect(polls()).toBe(0);
+  expect(polls()).toBe(before);
   await act(async () => navigation.goBack());
   await pass(0);
-  expect(polls()).toBe(1);
+  expect(polls()).toBe(before + 1);
 });
 
 test('does not poll in the background, and looks once before it speaks of a timeout', async () => {
-  const { polls } = await startWaiting({ [POLL]: DONE });
+  const { routes, polls } = await startWaiting();
   await setInFront(false);
+  const before = polls();
+  routes[POLL] = DONE;
   await pass(120_000);
-  expect(polls()).toBe(0);
+  expect(polls()).toBe(before);
   await setInFront(true);
   await pass(0);
   expect(screen.queryByText('That took too long')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
 test('after a timeout, Retry makes a new job only once the old one is known to have failed', async () => {
@@ -122,20 +130,40 @@ test('a slow upload may take any time, but one that stops for 20 seconds has sta
   expect(second).toBe(first);
 });
 
-test('Cancel stops an upload, or deletes the job of one that had already left', async () => {
+test('Cancel stops an upload and withdraws its key, however much of it had left', async () => {
   const upload = heldRequest();
-  const { sent } = openTryOn({ [SUBMIT]: upload.answer, 'DELETE /tryon/job-1': {} });
+  const { sent } = openTryOn({ [SUBMIT]: upload.answer, 'DELETE /tryon/sending': {} });
   await submitNewPhoto();
+  await layOut();
+  await upload.progress(0.4);
   await press('Cancel');
   expect(sent(SUBMIT)[0].config.signal.aborted).toBe(true);
-
-  await press('Try it on');
-  await pass(0);
-  await upload.progress(1);
-  await press('Cancel');
-  await upload.finish(job());
-  expect(sent('DELETE /tryon/job-1')).toHaveLength(1);
+  expect(keysOf(sent('DELETE /tryon/sending'))).toEqual(keysOf(sent(SUBMIT)));
   shows('Frame your photo');
+});
+
+test('a photo that never left is sent again by itself once the shop is back', async () => {
+  const { routes, sent } = await startWaiting({
+    [SUBMIT]: NO_CONNECTION,
+    'GET /tryon': NO_CONNECTION,
+    [POLL]: DONE,
+  });
+  await pass(10_000);
+  shows('No connection');
+  Object.assign(routes, { [SUBMIT]: job(), 'GET /tryon': page([]) });
+  await pass(2000);
+  await pass(0);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  const [first, ...later] = keysOf(sent(SUBMIT));
+  expect(later).toEqual([first]);
+});
+
+test('a back view is named as the reason', async () => {
+  await startWaiting({
+    [POLL]: job({ status: 'failed', error: 'body_not_visible', reason: 'back_view' }),
+  });
+  await pass(0);
+  shows('This photo shows your back');
 });
 
 test('a photo that was deleted elsewhere asks for another', async () => {
@@ -148,9 +176,11 @@ test('a photo that was deleted elsewhere asks for another', async () => {
 });
 
 test('each state is spoken', async () => {
-  const { routes } = await startWaiting();
+  const { routes } = await startWaiting({ [POLL]: job() });
+  await pass(0);
   await layOut();
-  await pass(1000);
+  routes[POLL] = job({ status: 'processing' });
+  await pass(2000);
   routes[POLL] = job({ status: 'failed', error: 'no_person' });
   await pass(2000);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([

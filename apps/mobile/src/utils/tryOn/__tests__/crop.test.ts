@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import {
-  beforeTurns,
   cropRect,
+  cutOf,
+  FILLED,
   layoutSize,
   MAX_ZOOM,
   panBy,
   placement,
-  startingCrop,
   turnClockwise,
   turnedSize,
-  WHOLE,
+  wholeCrop,
   zoomBy,
 } from '../crop';
 
@@ -31,7 +31,7 @@ const framed = fc
   .tuple(fc.record({ width: side, height: side }), fc.array(move, { maxLength: 12 }))
   .map(([picture, moves]) => ({
     picture,
-    crop: moves.reduce((crop, next) => next(picture, crop), startingCrop(picture)),
+    crop: moves.reduce((crop, next) => next(picture, crop), wholeCrop(picture)),
   }));
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 7, numRuns: 500 });
@@ -57,31 +57,31 @@ const centreOf = (picture, { turns, x, y }) => {
   return unturned(picture, turns, { x: x * width, y: y * height });
 };
 
-test('the cut is whole pixels, inside the turned picture, and 3:4', () =>
+test('the cut is whole pixels, inside the turned picture, and 3:4 unless it is padded', () =>
   holds(framed, ({ picture, crop }) => {
     const rect = cropRect(picture, crop);
     const turned = turnedSize(picture, crop.turns);
     expect(Object.values(rect).every((value) => Number.isInteger(value) && value >= 0)).toBe(true);
     expect(rect.originX + rect.width).toBeLessThanOrEqual(turned.width);
     expect(rect.originY + rect.height).toBeLessThanOrEqual(turned.height);
-    expect(Math.abs(rect.width - 0.75 * rect.height)).toBeLessThan(1);
-    expect(crop.zoom >= 1 && crop.zoom <= MAX_ZOOM).toBe(true);
+    if (crop.zoom >= 1) expect(Math.abs(rect.width - 0.75 * rect.height)).toBeLessThan(1);
+    else expect(rect.width === turned.width || rect.height === turned.height).toBe(true);
+    expect(crop.zoom).toBeLessThanOrEqual(MAX_ZOOM);
   }));
 
-test('the corners of the cut are drawn at the corners of the frame, to a pixel of the picture', () =>
+test('the cut is drawn in the middle of the frame and touches two of its sides, to a pixel', () =>
   holds(framed, ({ picture, crop }) => {
     const { originX, originY, width, height } = cropRect(picture, crop);
-    for (const [across, down] of [
-      [0, 0],
-      [1, 0],
-      [0, 1],
-      [1, 1],
-    ]) {
-      const corner = { x: originX + across * width, y: originY + down * height };
-      const { x, y } = drawnAt(picture, crop, unturned(picture, crop.turns, corner));
-      expect(Math.abs(x - (across - 0.5) * FRAME.width)).toBeLessThan(FRAME.height / height);
-      expect(Math.abs(y - (down - 0.5) * FRAME.height)).toBeLessThan(FRAME.height / height);
-    }
+    const [first, last] = [0, 1].map((end) => {
+      const corner = { x: originX + end * width, y: originY + end * height };
+      return drawnAt(picture, crop, unturned(picture, crop.turns, corner));
+    });
+    const pixel = (last.y - first.y) / height;
+    expect(Math.max(Math.abs(first.x + last.x), Math.abs(first.y + last.y))).toBeLessThan(
+      2 * pixel,
+    );
+    const room = Math.min(FRAME.width / 2 - last.x, FRAME.height / 2 - last.y);
+    expect(Math.abs(room)).toBeLessThan(pixel);
   }));
 
 test('the cut before the turns holds the same pixels', () =>
@@ -89,13 +89,14 @@ test('the cut before the turns holds the same pixels', () =>
     const cornersOf = ({ originX, originY, width, height }) =>
       [originX, originX + width].flatMap((x) => [originY, originY + height].map((y) => ({ x, y })));
     const rect = cropRect(picture, crop);
-    expect(new Set(cornersOf(beforeTurns(picture, crop.turns, rect)))).toEqual(
+    expect(new Set(cornersOf(cutOf(picture, crop).rect))).toEqual(
       new Set(cornersOf(rect).map((corner) => unturned(picture, crop.turns, corner))),
     );
   }));
 
 test('zooming in keeps what is under the fingers there', () =>
-  holds(framed, between(1, 3), ({ picture, crop }, factor) => {
+  holds(framed, between(1, 3), ({ picture, crop: padded }, factor) => {
+    const crop = zoomBy(picture, padded, Math.max(1, 1 / padded.zoom));
     const centre = centreOf(picture, crop);
     const reach = cropRect(picture, crop).width / 4;
     const pixel = { x: centre.x + reach, y: centre.y - reach };
@@ -107,7 +108,7 @@ test('zooming in keeps what is under the fingers there', () =>
 
 test('away from the edges, the picture follows a drag exactly and turns about the frame’s centre', () =>
   holds(framed, offset(0.5), ({ picture, crop: { turns } }, by) => {
-    const crop = { ...WHOLE, turns, zoom: 4 };
+    const crop = { ...FILLED, turns, zoom: 4 };
     const moved = panBy(picture, crop, by);
     const { x, y } = drawnAt(picture, moved, centreOf(picture, crop));
     expect(Math.hypot(x - by.x * FRAME.height, y - by.y * FRAME.height)).toBeLessThan(1e-6);
@@ -115,18 +116,12 @@ test('away from the edges, the picture follows a drag exactly and turns about th
     expect(Math.hypot(turned.x, turned.y)).toBeLessThan(1e-6);
   }));
 
-test('a tall photo starts nearer its top, and a wide one in its middle', () => {
-  const rectOf = (picture) => cropRect(picture, startingCrop(picture));
-  expect(rectOf({ width: 900, height: 1600 })).toEqual({
-    originX: 0,
-    originY: 100,
-    width: 900,
-    height: 1200,
-  });
-  expect(rectOf({ width: 1600, height: 1200 })).toEqual({
-    originX: 350,
-    originY: 0,
-    width: 900,
-    height: 1200,
-  });
-});
+test('a photo of any shape opens whole, stays whole as it is turned, and is sent unpadded', () =>
+  holds(framed, ({ picture }) => {
+    let crop = wholeCrop(picture);
+    for (let turn = 0; turn < 4; turn++, crop = turnClockwise(picture, crop)) {
+      const { rect, output } = cutOf(picture, crop);
+      expect(rect).toEqual({ originX: 0, originY: 0, ...picture });
+      expect(Math.max(output.width, output.height)).toBe(1024);
+    }
+  }));

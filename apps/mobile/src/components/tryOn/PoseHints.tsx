@@ -24,7 +24,7 @@ function Tip({ words, children }: { words: string; children: ReactNode }) {
   );
 }
 
-export function PhotoTips({ kind }: { kind: GarmentKind }) {
+export function PoseHints({ kind }: { kind: GarmentKind }) {
   const figure = (
     <G transform={kind === 'top' ? 'translate(0 6) scale(0.39)' : 'translate(0 7) scale(0.21)'}>
       <DressedFigure kind={kind} />
