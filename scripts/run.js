@@ -1,5 +1,7 @@
 // Runs with nothing installed, so it uses Node's own modules only.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -21,4 +23,18 @@ export function run(commandLine, { cwd = ROOT, env = {}, stdout = 'inherit' } = 
     env: { ...process.env, ...QUIET_TOOLS, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Runs command lines that each use one core, as many at a time as there are cores. */
+export async function runTogether(commandLines) {
+  const waiting = [...commandLines];
+  const statuses = [];
+  async function takeTurns() {
+    while (waiting.length > 0) {
+      const child = spawn(waiting.shift(), { cwd: ROOT, shell: true, stdio: 'inherit' });
+      statuses.push((await once(child, 'exit'))[0]);
+    }
+  }
+  await Promise.all(Array.from({ length: availableParallelism() }, takeTurns));
+  if (statuses.some((status) => status !== 0)) process.exit(1);
 }

@@ -1,6 +1,6 @@
 import { findChromium } from './chromium.js';
 import { buildAll, install } from './ready.js';
-import { run } from './run.js';
+import { run, runTogether } from './run.js';
 
 const WORKSPACES = [
   'packages/contract',
@@ -14,13 +14,8 @@ const WORKSPACES = [
 const NEVER_ON_POSTGRES = '**/{cli/**,contracts/**,platform/**,command.test.ts,upgrade.test.ts}';
 
 const STAGES = {
-  lint() {
-    run('npx prettier --check .');
-    run('npx eslint --max-warnings 0 .');
-  },
-  types() {
-    for (const workspace of WORKSPACES) run(`npx tsc -p ${workspace}`);
-  },
+  lint: () => runTogether(['npx eslint --max-warnings 0 .', 'npx prettier --check .']),
+  types: () => runTogether(WORKSPACES.map((workspace) => `npx tsc -p ${workspace}`)),
   async server() {
     await buildAll();
     run('npx vitest run', { env: { TEST_DATABASE_URL: '' } });
