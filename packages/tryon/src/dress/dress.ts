@@ -5,7 +5,7 @@ import type { Picture } from '../raster/types.ts';
 import { adviseOn } from './advice.ts';
 import { canWear, checkFolds, checkVisible, guardCoverage } from './checks.ts';
 import { coverOf } from './cloth/cover.ts';
-import { drawGarment } from './cloth/draw-garment.ts';
+import { drawPlies } from './cloth/draw-plies.ts';
 import { measureFigure } from './figure/measure-figure.ts';
 import type { Figure } from './figure/types.ts';
 import { fitLower } from './fit/lower/fit-lower.ts';
@@ -57,7 +57,7 @@ export function dress(body: Body, outfit: Garment[], { bare = false } = {}): Dre
     if (!fit) return [];
     checkFolds(fit);
     guardCoverage(body, figure, fit);
-    return { fit, plies: drawGarment(body, figure, fit, ambience.softness) };
+    return { fit, plies: drawPlies(body, figure, fit, ambience.softness) };
   });
   const plies = drawn.flatMap((each) => each.plies);
   const sleeves = plies.filter(({ piece }) => piece.isSleeve);

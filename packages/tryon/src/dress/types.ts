@@ -9,7 +9,7 @@ import type { Figure } from './figure/types.ts';
 import type { Ambience } from './light/ambience.ts';
 
 /** One panel of a garment, and where it goes on the photo. */
-export interface Piece {
+export interface FittedPanel {
   /** The `Panel` whose pixels it shows. */
   panel: number;
   mesh: Mesh;
@@ -26,7 +26,7 @@ export interface Piece {
 export interface Fit {
   garment: Garment;
   /** From back to front. */
-  pieces: Piece[];
+  pieces: FittedPanel[];
   /** The level of its hem: -1 at the shoulders, 0 at the hip, 1 at the knee, 2 at the ankle. */
   hem: number;
 }

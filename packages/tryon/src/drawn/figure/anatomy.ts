@@ -4,7 +4,7 @@ import { mix } from '../../geometry/scalar.ts';
 import { outline, points } from '../svg.ts';
 
 /** An arm or a leg. Places along it run from 0 at the first joint to 2 at the third. */
-export interface Limb {
+export interface DrawnLimb {
   joints: Point[];
   /** Half its width, at every quarter step. */
   radii: number[];
@@ -12,8 +12,8 @@ export interface Limb {
 
 /** The right half of a figure that is 1024 units tall with its margins, centred on x = 0. */
 export interface Anatomy {
-  arm: Limb;
-  leg: Limb;
+  arm: DrawnLimb;
+  leg: DrawnLimb;
   /** From the base of the neck to the tip of the shoulder. */
   shoulderLine: Point[];
   /** From the armpit to the top of the hip. */
@@ -51,12 +51,12 @@ export function anatomyOf(build: Build, arms: ArmPose): Anatomy {
   };
 }
 
-export function placeOn({ joints }: Limb, at: number): Point {
+export function placeOn({ joints }: DrawnLimb, at: number): Point {
   return at <= 1 ? between(joints[0], joints[1], at) : between(joints[1], joints[2], at - 1);
 }
 
 /** The outer and inner edge of a limb down to `end`, with `ease` of room for cloth. */
-export function edgesOf(limb: Limb, end: number, ease: (at: number) => number = () => 0) {
+export function edgesOf(limb: DrawnLimb, end: number, ease: (at: number) => number = () => 0) {
   const stops = [...limb.radii.map((_, i) => i / 4).filter((at) => at < end - 0.05), end];
   const edge = (sign: number) =>
     stops.map((at) => {

@@ -1,7 +1,7 @@
 import { between, point, subtract } from '../../geometry/point.ts';
 import { across, blurred, clipped, curve, darker, fill, grain, group, lighter } from '../svg.ts';
 import { mirrored, onBothSides, outline, oval, points, shifted, stroke } from '../svg.ts';
-import { armOutline, edgesOf, placeOn, type Anatomy, type Limb } from './anatomy.ts';
+import { armOutline, edgesOf, placeOn, type Anatomy, type DrawnLimb } from './anatomy.ts';
 import { skinShadow } from './head.ts';
 
 const HAND =
@@ -14,7 +14,7 @@ function rounded(path: string, colour: string, shadow: string, ...marks: string[
   return fill(path, colour) + clipped(path, blurred(4.5, stroke(path, shadow, 11, 0.42), ...marks));
 }
 
-const centreLine = (limb: Limb, end: number) =>
+const centreLine = (limb: DrawnLimb, end: number) =>
   curve([0.05, end / 2, end].map((at) => placeOn(limb, at)));
 
 export function arms(body: Anatomy, skin: string): string {

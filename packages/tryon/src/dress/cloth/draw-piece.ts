@@ -4,7 +4,7 @@ import { clamp } from '../../geometry/scalar.ts';
 import { type Box, boxAround } from '../../raster/box.ts';
 import type { Run } from '../../raster/runs.ts';
 import type { Picture } from '../../raster/types.ts';
-import type { Piece } from '../types.ts';
+import type { FittedPanel } from '../types.ts';
 import { areaOf, type Triangle, trianglesOf, type Vertex } from './mesh.ts';
 import { type Brush, paintRun, Plane } from './paint-run.ts';
 import { type Relief, reliefOf } from './relief.ts';
@@ -12,7 +12,7 @@ import { smoothOutline } from './smooth-outline.ts';
 
 /** A piece drawn into its own box of the photo. */
 export interface Ply extends Box, Relief {
-  piece: Piece;
+  piece: FittedPanel;
   /** sRGB, three bytes a pixel. */
   colour: Uint8ClampedArray;
   /** From 0 to 1. */
@@ -134,7 +134,7 @@ function facesCamera(triangle: Triangle): boolean {
  */
 export function drawPiece(
   garment: Garment,
-  piece: Piece,
+  piece: FittedPanel,
   { photo, span }: Body,
   softness = 1,
 ): Ply {

@@ -71,7 +71,7 @@ function tuckUnder(sleeve: Ply, arm: Arm, other: Ply, otherArm: Arm, { span }: B
 }
 
 /** A garment's pieces from back to front, less whatever the pose hides of its sleeves. */
-export function drawGarment(
+export function drawPlies(
   body: Body,
   figure: Figure,
   { garment, pieces }: Fit,

@@ -9,7 +9,7 @@ import { frameAt, isHanging } from './limb.ts';
 import { cutAcross, OUT_OF_FRAME, shareOn, SIGN, stepFrom } from './probe.ts';
 import { fromShoulders, onTrunk } from './trunk.ts';
 import { SIDE_ON } from './turn.ts';
-import type { ArmPose, Bones, Column } from './types.ts';
+import type { Bones, Column, PosedArm } from './types.ts';
 
 /** The far upper arm is behind the chest once the body is turned this much. */
 const FAR_TURN = 0.35;
@@ -61,13 +61,13 @@ function isHalfHidden(body: Body, side: Side, bones: Bones): boolean {
 }
 
 /** Where an arm's bones lie, and what becomes of its hand. */
-export function poseArm(body: Body, column: Column, side: Side, turn: number): ArmPose {
+export function poseArm(body: Body, column: Column, side: Side, turn: number): PosedArm {
   const { pose, span } = body;
   // Hot loops run faster when every point has the same fields.
   const [shoulder, elbow, wrist] = armBones(pose, side).map(({ x, y }) => point(x, y));
   const seen: Bones = { joints: [shoulder, elbow, wrist], outward: side === 'left' ? 1 : -1 };
   const isFar = SIGN[side] * turn > FAR_TURN;
-  const ending = (hand: ArmPose['hand'], end: Point): ArmPose => ({
+  const ending = (hand: PosedArm['hand'], end: Point): PosedArm => ({
     joints: [shoulder, elbow, end],
     outward: seen.outward,
     hand,
@@ -90,7 +90,7 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): A
 }
 
 /** From 0 to 1: how far the arm is behind the trunk at a position along it. */
-export function behindTrunk({ isFar, hand, peepsOut }: ArmPose, position: number): number {
+export function behindTrunk({ isFar, hand, peepsOut }: PosedArm, position: number): number {
   const elbow = peepsOut ? 0.75 : 1;
   return mix(
     Number(isFar),

@@ -17,7 +17,7 @@ import { ARM, CROTCH, POSITIONS, usualRadius, usualSide } from './anatomy.ts';
 import { middleAt, radiusAt } from './limb.ts';
 import { OUT_OF_FRAME, regionAt, SIGN, stepFrom, wornLayerAt } from './probe.ts';
 import { levelOfDepth } from './trunk.ts';
-import type { ArmPose, Column, Limb, Rib, Trunk } from './types.ts';
+import type { Column, Limb, PosedArm, Rib, Trunk } from './types.ts';
 
 /** In spans: no body's outline is further from its spine. */
 const FURTHEST = 1.05;
@@ -58,7 +58,7 @@ function kindAt(body: Body, p: Point): Flank['kind'] {
   return layer === Layer.Coat ? 'coat' : layer === Layer.Dress ? 'dress' : 'top';
 }
 
-export function sightFlank(body: Body, arms: Pair<ArmPose>, side: Side, rib: Rib): Flank {
+export function sightFlank(body: Body, arms: Pair<PosedArm>, side: Side, rib: Rib): Flank {
   const { span, wornSleeve } = body;
   const isSleeve = (p: Point) =>
     SIDES.some((each) => {

@@ -37,7 +37,7 @@ export interface Bones {
 /** From the bones to each edge of the flesh, at each of the `POSITIONS`. */
 export interface Limb extends Bones, Record<Edge, number[]> {}
 
-export interface ArmPose extends Bones {
+export interface PosedArm extends Bones {
   /** The hand is in view (or out of frame), under the other arm, or behind the trunk or in a pocket. */
   hand: 'shown' | 'tucked' | 'behind';
   /** The upper arm is behind the trunk, on the far side of a turned body. */
@@ -46,7 +46,7 @@ export interface ArmPose extends Bones {
   peepsOut: boolean;
 }
 
-export interface Arm extends Limb, ArmPose {}
+export interface Arm extends Limb, PosedArm {}
 
 /** Where the top of a shoulder runs, from the base of the neck to the tip. */
 export interface ShoulderLine {

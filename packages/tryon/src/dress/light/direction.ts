@@ -2,7 +2,7 @@ import { type Body, Region } from '../../body/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, steps } from '../../geometry/series.ts';
 import { lumaAt } from '../../raster/lab.ts';
-import { BLACK_LEVEL, FACE, SKIN, SURFACES } from './surfaces.ts';
+import { BLACK_LEVEL, FACIAL, SKIN, SURFACES } from './surfaces.ts';
 
 /** How the photo's light falls across the body. */
 export interface Direction {
@@ -58,7 +58,7 @@ export function readDirection({ photo, regions: { width, height, data }, span }:
       .reduce((sum, ratio, _, all) => sum + clamp(ratio, -SIDE.most, SIDE.most) / all.length, 0);
   return {
     // The face counts twice: it is round, and faces the camera.
-    sideLight: clamp(vote([FACE, ...SURFACES], 'side') / SIDE.full, -1, 1),
-    falloff: interpolate(RIM, [0, 1, 2], vote([FACE, SKIN], 'rim')),
+    sideLight: clamp(vote([FACIAL, ...SURFACES], 'side') / SIDE.full, -1, 1),
+    falloff: interpolate(RIM, [0, 1, 2], vote([FACIAL, SKIN], 'rim')),
   };
 }

@@ -4,7 +4,7 @@ import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Rgb } from '../../raster/lab.ts';
 import type { Picture } from '../../raster/types.ts';
 import { levelsOf, type Sample } from './samples.ts';
-import { FACE } from './surfaces.ts';
+import { FACIAL } from './surfaces.ts';
 
 /** The level of the highlights in a dim, a dull and a well-exposed photo, and how bright cloth is in each. */
 const EXPOSURE = { highlights: [80, 150, 228], gains: [0.44, 0.77, 1] };
@@ -38,7 +38,7 @@ export function whiteOf({ photo, pose, span }: Body, all: Sample[], glare: numbe
   const highlight = quantile(levels, 0.98);
   const whitest = Math.max(
     highlight,
-    WHITE_OVER_SKIN * quantile(levelsOf(samples, FACE), 0.9) || 0,
+    WHITE_OVER_SKIN * quantile(levelsOf(samples, FACIAL), 0.9) || 0,
   );
   const exposure = interpolate(EXPOSURE.highlights, EXPOSURE.gains, whitest);
 

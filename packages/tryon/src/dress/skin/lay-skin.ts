@@ -4,7 +4,7 @@ import { PixelSet } from '../../raster/pixel-set.ts';
 import { pixelsOf } from '../figure/parts.ts';
 import type { Fitting } from '../types.ts';
 import { newLattice, paintOn } from './lattice.ts';
-import type { Canvas, Paint, Painter } from './painter.ts';
+import type { Groundwork, Paint, Painter } from './painter.ts';
 import { awayAt, isSamePart, matchedToSkin, measureAway, SEAM, seamOn } from './seam.ts';
 import { grainAt, textureOf } from './texture.ts';
 
@@ -14,8 +14,8 @@ const UNDER_EDGE = 3;
 const CELL = 0.016;
 
 /** Paints a part of the body where its old cloth is gone, fading into the real skin beside it. */
-export function laySkin(canvas: Canvas, { body, ambience }: Fitting, painter: Painter): void {
-  const { picture, gone, hidden } = canvas;
+export function laySkin(work: Groundwork, { body, ambience }: Fitting, painter: Painter): void {
+  const { picture, gone, hidden } = work;
   const { regions, span } = body;
   const front = painter.front ?? new PixelSet(gone);
   const bared = gone.minus(hidden.minus(front)).and(painter.reach);
@@ -37,13 +37,13 @@ export function laySkin(canvas: Canvas, { body, ambience }: Fitting, painter: Pa
   const laid = new PixelSet(gone);
   bared
     .grown(UNDER_EDGE)
-    .and(gone.or(canvas.backdrop))
+    .and(gone.or(work.backdrop))
     .each((i, x, y) => {
       const paint = paintOn(lattice, x, y);
       if (paint && lay(i, x, y, paint, 1) > 0.5) laid.addRun(y, x, x + 1);
     });
-  canvas.backdrop = canvas.backdrop.minus(laid);
-  canvas.painted = canvas.painted.or(laid.and(front));
+  work.backdrop = work.backdrop.minus(laid);
+  work.painted = work.painted.or(laid.and(front));
 
   const skin = pixelsOf(body, Region.TorsoSkin, Region.LeftArm, Region.RightArm, Region.LegSkin);
   bared

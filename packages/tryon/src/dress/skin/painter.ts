@@ -3,7 +3,7 @@ import { PixelSet } from '../../raster/pixel-set.ts';
 import type { Picture } from '../../raster/types.ts';
 
 /** The underlay while it is being made. */
-export interface Canvas {
+export interface Groundwork {
   picture: Picture;
   /** What has been erased. */
   gone: PixelSet;

@@ -4,7 +4,7 @@ import type { Rgb } from '../../raster/lab.ts';
 import { CROTCH } from '../figure/anatomy.ts';
 import { trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel } from '../figure/trunk.ts';
-import type { Canvas } from '../skin/painter.ts';
+import type { Groundwork } from '../skin/painter.ts';
 import type { Fitting, UpperFit } from '../types.ts';
 
 /** The lining is the new cloth's own colour in this much light. */
@@ -36,15 +36,15 @@ export function liningOf({ body: { skinTone }, ambience }: Fitting, { texture }:
 }
 
 /** Lines whatever was erased inside the trunk, so that no backdrop shows through the body. */
-export function lineTrunk(canvas: Canvas, fitting: Fitting, { garment, hem }: UpperFit): void {
+export function lineTrunk(work: Groundwork, fitting: Fitting, { garment, hem }: UpperFit): void {
   const {
     body: { span },
     figure,
   } = fitting;
   const lining = liningOf(fitting, garment);
   const end = depthOfLevel(figure.trunk, Math.min(hem, CROTCH));
-  const inside = trunkShape(canvas.picture, figure, LINED.from * span, end, -LINED.inset * span);
-  const lined = inside.and(canvas.backdrop).and(canvas.gone);
-  lined.each((i) => blendColour(canvas.picture, i, lining, 1));
-  canvas.backdrop = canvas.backdrop.minus(lined);
+  const inside = trunkShape(work.picture, figure, LINED.from * span, end, -LINED.inset * span);
+  const lined = inside.and(work.backdrop).and(work.gone);
+  lined.each((i) => blendColour(work.picture, i, lining, 1));
+  work.backdrop = work.backdrop.minus(lined);
 }

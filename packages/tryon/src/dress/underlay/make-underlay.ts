@@ -5,7 +5,7 @@ import { pixelsOf } from '../figure/parts.ts';
 import { legPainter } from '../skin/bare-legs.ts';
 import { upperBodyPainter } from '../skin/bare-upper.ts';
 import { laySkin } from '../skin/lay-skin.ts';
-import type { Canvas } from '../skin/painter.ts';
+import type { Groundwork } from '../skin/painter.ts';
 import type { Fitting, Underlay } from '../types.ts';
 import { insideOfCuffs, legSkinAbove, sortArmSkin } from './bare-parts.ts';
 import { eraseToBackdrop, roundOff, softenOutline, withStrays } from './erase.ts';
@@ -60,26 +60,26 @@ export function makeUnderlay(fitting: Fitting, plan: CoverPlan): Underlay {
     : new PixelSet(picture);
   const gone = withStrays(fitting, unwanted.minus(madeUp), hidden);
   const erased = eraseToBackdrop(picture, body, gone, hidden.or(madeUp));
-  const canvas: Canvas = {
+  const work: Groundwork = {
     picture,
     gone,
     hidden,
     backdrop: erased,
     painted: new PixelSet(picture),
   };
-  if (upper) lineTrunk(canvas, fitting, upper);
-  if (plan.baresLegs) laySkin(canvas, fitting, legPainter(fitting, plan.baresLegs));
-  if (upper) laySkin(canvas, fitting, upperBodyPainter(fitting, upper, plan));
-  roundOff(picture, body, stays.or(madeUp).minus(hidden), canvas.backdrop.and(gone));
+  if (upper) lineTrunk(work, fitting, upper);
+  if (plan.baresLegs) laySkin(work, fitting, legPainter(fitting, plan.baresLegs));
+  if (upper) laySkin(work, fitting, upperBodyPainter(fitting, upper, plan));
+  roundOff(picture, body, stays.or(madeUp).minus(hidden), work.backdrop.and(gone));
   softenOutline(picture, erased.or(madeUp), hidden);
   if (upper) restoreStrands(picture, fitting, gone);
 
-  const arms = canvas.painted.or(top.overTrunk);
+  const arms = work.painted.or(top.overTrunk);
   const forearms = armsInFront(fitting, (side) => Math.max(1, sleeveEnd[side]) + CLEAR_OF_SLEEVE);
   return {
     picture,
     overAll: inFrontWith(body, skin.overSleeves.or(arms.and(forearms))),
     overTrunk: inFrontWith(body, skin.overTrunk.or(arms)),
-    backdrop: canvas.backdrop,
+    backdrop: work.backdrop,
   };
 }

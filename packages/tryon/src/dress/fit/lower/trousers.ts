@@ -19,7 +19,7 @@ import type { Mesh, Vertex } from '../../cloth/mesh.ts';
 import { CROTCH } from '../../figure/anatomy.ts';
 import { depthOfLevel, levelOfDepth } from '../../figure/trunk.ts';
 import type { Figure } from '../../figure/types.ts';
-import type { Fit, Piece } from '../../types.ts';
+import type { Fit, FittedPanel } from '../../types.ts';
 import type { FlatLower } from './flat-lower.ts';
 import { hemPosition } from './hem.ts';
 import { wornHemOn } from './legs.ts';
@@ -113,7 +113,7 @@ export function fitTrousers(
       ...across('left', left, COLUMNS).toReversed(),
       ...across('right', halves.right[i], COLUMNS.slice(1)),
     ]);
-  const leg = (side: Side): Piece => ({
+  const leg = (side: Side): FittedPanel => ({
     panel: LEG_PANEL[side],
     isSleeve: false,
     creases: creases[side],

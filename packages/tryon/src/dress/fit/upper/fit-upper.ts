@@ -6,7 +6,7 @@ import { CROTCH } from '../../figure/anatomy.ts';
 import { levelOfDepth } from '../../figure/trunk.ts';
 import { sideOnness } from '../../figure/turn.ts';
 import type { Figure } from '../../figure/types.ts';
-import type { Piece, UpperFit } from '../../types.ts';
+import type { FittedPanel, UpperFit } from '../../types.ts';
 import { chooseCuffs } from './cuffs.ts';
 import { measureFlatTorso } from './flat-torso.ts';
 import { hangOn } from './hang.ts';
@@ -37,7 +37,7 @@ export function fitUpper(
   );
   const creases = trunkCreases(body, figure, hang.hemDepth);
   const hem = levelOfDepth(figure.trunk, hang.hemDepth);
-  const bodyPiece: Piece = {
+  const bodyPiece: FittedPanel = {
     panel: Panel.Body,
     mesh,
     creases,
@@ -48,7 +48,7 @@ export function fitUpper(
 
   const { elbow, wrist } = body.pose;
   const sleeveEnd = chooseCuffs(body, figure, cut.sleeve, sleeves, flat, hang);
-  const sleeve = (side: Side): Piece => ({
+  const sleeve = (side: Side): FittedPanel => ({
     panel: SLEEVE_PANEL[side],
     isSleeve: true,
     creases: sleeveCreases(figure.arms[side], sleeveEnd[side], body.span),
