@@ -23,6 +23,7 @@ export function useTryOnImage(
   categoryKind: GarmentKind | undefined,
 ) {
   const [isChecking, setChecking] = useState(false);
+  const [visits, setVisits] = useState(0);
   const [earlier, setEarlier] = useState<GarmentInput[]>([]);
   const kind = value?.kind ?? categoryKind;
   const review = useGarmentReview(value ? toQuery({ ...value, kind }) : undefined);
@@ -57,12 +58,16 @@ export function useTryOnImage(
     cut,
     verdict: verdictOn(review, value?.confirmed === true),
     isChecking,
+    visits,
     isCopying: copy.isPending,
     canUndo: undone !== undefined,
     begin: (imageKey: string) => replace(imageKey),
     beginFromPhoto: (photoKey: string) => copy.mutate(photoKey),
     remove: () => replace(undefined),
-    check: () => setChecking(true),
+    check() {
+      setVisits(visits + 1);
+      setChecking(true);
+    },
     leave: () => setChecking(false),
     choose: (choice: Partial<GarmentCut>) => change((before) => withChoice(before, cut, choice)),
     correct: (corrections: GarmentCorrections) => change((before) => ({ ...before, corrections })),

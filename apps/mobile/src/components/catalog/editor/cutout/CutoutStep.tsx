@@ -66,7 +66,8 @@ function Step({ image }: { image: TryOnImage }) {
   const [firstTool, setFirstTool] = useState<Tool>();
   if (!firstTool && image.finished) setFirstTool(FIRST_TOOL[verdict.remedy ?? 'cutout']);
   const tool = chosenTool ?? firstTool ?? 'erase';
-  const needsNewPicture = verdict.state === 'unusable' && !traced;
+  const needsNewPicture =
+    verdict.state === 'unusable' && verdict.remedy === 'picture' && !(traced && image.canUndo);
 
   const footer = needsNewPicture ? (
     <Button label="Remove this image" onPress={image.remove} />
@@ -139,6 +140,8 @@ function Step({ image }: { image: TryOnImage }) {
 export function CutoutStep({ image }: { image: TryOnImage }) {
   return (
     <Modal
+      // iOS shows no modal over an open sheet, so asking again has to start afresh.
+      key={image.visits}
       aria-label={TITLE}
       visible={image.isChecking}
       statusBarTranslucent
