@@ -19,7 +19,7 @@ const searchSchema = productQuerySchema.pick({ q: true, cursor: true }).catch({}
 /** A product's name goes with its retailer's account, as the shop's does. */
 const named = ({ retailerId, name, shopName }: Product) => ({
   id: retailerId,
-  name: `“${name}” of ${shopName}`,
+  name: `“${name}” (${shopName})`,
 });
 
 const onSaleRow = ({ id, coverKey, name, shopName, priceMinor, currency }: Product) => [
