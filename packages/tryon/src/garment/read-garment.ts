@@ -1,56 +1,78 @@
-import { type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
-import type { Models } from '../models/load-models.ts';
+import { type GarmentConcern, type GarmentCut, hangsFromShoulders } from '@ar-clothing/contract';
+import { area } from '../raster/create.ts';
+import { open } from '../raster/morphology.ts';
 import { above } from '../raster/sets.ts';
-import type { Mask, Picture } from '../raster/types.ts';
-import { checkKind, checkProportions } from './checks/declared-cut.ts';
-import { checkOutline, checkSize, checkUnworn } from './checks/photo.ts';
-import { layOnCanvas } from './cutout/canvas.ts';
-import { cutOut } from './cutout/cut-out.ts';
-import { mayHaveStraps } from './cutout/faint-straps.ts';
-import { withoutHanger } from './cutout/hanger.ts';
-import { straighten } from './cutout/straighten.ts';
-import { withoutBlemishes } from './blemishes.ts';
-import { withLining } from './see-through.ts';
+import { CONCERNS } from './concerns.ts';
+import { suggestCut } from './cut.ts';
+import { applyEdits } from './edits.ts';
+import { type Flat, flatOf, trimmed } from './flat.ts';
+import { disputeCut, doubtAbout, faultIn, UNLIKELY } from './judge.ts';
+import { withNeckOpen } from './neckline.ts';
+import { WORN_PARTS } from './see/head-format.ts';
+import { chanceAt } from './see/look.ts';
+import type { Study } from './see/study.ts';
 import { fitLowerShape } from './shape/lower.ts';
 import { withStrapsAsWorn } from './shape/straps.ts';
 import { fitUpperShape } from './shape/upper.ts';
-import { makeTexture } from './texture.ts';
-import type { Garment } from './types.ts';
-import { deepenWhiteCollar } from './white-collar.ts';
+import { makeTexture } from './texture/make-texture.ts';
+import { mendHoles } from './texture/mend-holes.ts';
+import { withLining } from './texture/see-through.ts';
+import { deepenWhiteCollar } from './texture/white-collar.ts';
+import { trace } from './trace.ts';
+import { GarmentRefusal, type GarmentRequest, type GarmentTracing } from './tracing.ts';
+import type { Garment, Pattern } from './types.ts';
 
-/** Reads a flat-lay of the declared cut, or refuses it with `garment_unusable`. */
-export async function readGarment(
-  models: Pick<Models, 'sam' | 'poseDetector'>,
-  image: Uint8Array,
-  cut: GarmentCut,
-): Promise<Garment> {
-  const canvas = await layOnCanvas(image);
-  const mask = await cutOut(models.sam, canvas, cut);
-  await checkUnworn(models.poseDetector, canvas.picture, mask);
-  return readCutOut(canvas.picture, mask, cut);
+/** Shares of the image: less solid cloth than these is nothing, and too small to use. */
+const LEAST_CLOTH = { any: 0.004, usable: 0.03 };
+/** In pixels: half the width of what is solid. */
+const SOLID = 8;
+
+export interface ReadGarment {
+  garment: Garment;
+  tracing: GarmentTracing;
+  doubt: GarmentConcern | null;
 }
 
-/** The stages that need no model. `mask` marks the garment in the picture. */
-export async function readCutOut(picture: Picture, mask: Mask, cut: GarmentCut): Promise<Garment> {
-  checkSize(mask);
-  const laid = await straighten(picture, withoutHanger(picture, mask));
-  checkOutline(laid);
-  checkKind(laid, cut);
-  const flat = mayHaveStraps(cut) ? withStrapsAsWorn(laid) : laid;
-  const { shape, panels } = (hangsFromShoulders(cut.kind) ? fitUpperShape : fitLowerShape)(
-    flat,
-    cut,
-  );
-  checkProportions(shape, cut);
-  const cloth = above(panels, 0);
-  const lined = withLining(flat, cloth);
-  if (shape.hangsFrom === 'waist')
-    return { cut, texture: makeTexture(lined, panels), panels, shape };
+function garmentOf(flat: Flat, { panels, shape }: Pattern, cut: GarmentCut): Garment {
+  const picture = mendHoles(flat, panels);
   const texture = makeTexture(
-    withoutBlemishes({ ...flat, picture: lined }, cloth, shape),
+    withLining({ ...flat, picture }, above(panels, 0)),
     panels,
     flat.cords,
   );
-  deepenWhiteCollar(texture, shape.torso);
+  if (shape.hangsFrom === 'shoulders') deepenWhiteCollar(texture, shape.torso);
   return { cut, texture, panels, shape };
+}
+
+/** Makes a garment of a studied image and what its retailer says, or throws a `GarmentRefusal`. */
+export async function readGarment(study: Study, request: GarmentRequest): Promise<ReadGarment> {
+  const { look, imageSize } = study;
+  const { edits, points = {} } = request.corrections ?? {};
+  const cut = suggestCut(look.choices, request);
+  const isUpper = hangsFromShoulders(cut.kind);
+  const seen = flatOf(study, points);
+  const front = isUpper ? withNeckOpen(seen, (p) => chanceAt(look, p, WORN_PARTS), cut) : seen;
+  const laid = trimmed({ ...front, mask: applyEdits(study, front.mask, edits) });
+  const refusal = async (concern: GarmentConcern, pattern?: Pattern) =>
+    new GarmentRefusal(concern, await trace(study, laid, cut, pattern));
+
+  const share = area(open(laid.mask, SOLID)) / (imageSize.width * imageSize.height);
+  if (share < LEAST_CLOTH.usable)
+    throw await refusal(share < LEAST_CLOTH.any ? CONCERNS.empty : CONCERNS.small);
+  if (study.showsPerson) throw await refusal(CONCERNS.worn);
+  // A retailer who has placed points has seen the garment, and knows better than the head.
+  const dispute = Object.keys(points).length === 0 && disputeCut(look, cut, UNLIKELY.refused);
+  if (dispute) throw await refusal(dispute);
+
+  const flat = isUpper && cut.sleeve === 'none' ? withStrapsAsWorn(laid) : laid;
+  const pattern = isUpper ? fitUpperShape(flat, cut) : fitLowerShape(flat, cut);
+  if (!pattern) throw await refusal(CONCERNS.sleeveless);
+  const fault = faultIn(pattern, cut);
+  if (fault) throw await refusal(fault, pattern);
+
+  return {
+    garment: garmentOf(flat, pattern, cut),
+    tracing: await trace(study, flat, cut, pattern),
+    doubt: disputeCut(look, cut, UNLIKELY.doubted) ?? doubtAbout(study, pattern, cut) ?? null,
+  };
 }

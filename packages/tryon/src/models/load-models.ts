@@ -20,6 +20,7 @@ export interface Models {
   sam: Sam;
   embed: Embed;
   bodyParser: Head;
+  garmentHead: Head;
   /** Wall time spent inside model runs so far. */
   elapsedMs(): number;
 }
@@ -76,6 +77,7 @@ export async function loadModels({ weightsDir }: { weightsDir?: string } = {}): 
     sam: await loadSam(timed, weightsDir),
     embed: embedWith(timed(await loadEncoder(weightsDir))),
     bodyParser: await loadHead(WEIGHTS.bodyParser),
+    garmentHead: await loadHead(WEIGHTS.garmentHead),
     elapsedMs: () => elapsed,
   };
 }

@@ -40,6 +40,10 @@ export const WEIGHTS = {
     file: 'body.onnx',
     sha256: 'fb0e3c2e6c4b37d169048594cab8bd87ad34296a1b23b1c1465e8b670ff0ac49',
   },
+  garmentHead: {
+    file: 'garment.onnx',
+    sha256: 'ce7d395bdd1d2bb0fd5d3bbca70feb2cde6ee125f663861c53cb6cf950306679',
+  },
 } as const;
 
 export interface WeightsFile {

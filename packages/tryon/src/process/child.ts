@@ -6,6 +6,7 @@ import { GarmentRefusal } from '../garment/tracing.ts';
 import { THREADS } from '../models/threads.ts';
 import type { EngineOptions } from './engine.ts';
 import type { Call, CallName, Calls, Reply } from './protocol.ts';
+import { ENGINE_PROGRAM } from './version.ts';
 
 /** Enough for the API to answer first, and too little to starve a render on a busy machine. */
 const NICENESS = 3;
@@ -34,17 +35,13 @@ export interface Child {
 }
 
 export function forkChild({ weightsDir }: EngineOptions): Child {
-  const child = fork(
-    new URL('./engine-child.js', import.meta.url),
-    weightsDir ? [weightsDir] : [],
-    {
-      env: { GLIBC_TUNABLES: ALLOCATOR.join(':'), ...process.env },
-      execArgv: [...process.execArgv, `--v8-pool-size=${HELPER_THREADS}`],
-      serialization: 'advanced',
-      // The model runtimes print notices, which must stay out of the parent's own output.
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    },
-  );
+  const child = fork(ENGINE_PROGRAM, weightsDir ? [weightsDir] : [], {
+    env: { GLIBC_TUNABLES: ALLOCATOR.join(':'), ...process.env },
+    execArgv: [...process.execArgv, `--v8-pool-size=${HELPER_THREADS}`],
+    serialization: 'advanced',
+    // The model runtimes print notices, which must stay out of the parent's own output.
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
   if (child.pid)
     setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW));
 

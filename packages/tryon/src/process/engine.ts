@@ -1,4 +1,4 @@
-import type { Advice, CollarPoints, GarmentConcern } from '@ar-clothing/contract';
+import type { Advice, CollarPoints, GarmentConcern, GarmentKind } from '@ar-clothing/contract';
 import type { GarmentRequest, GarmentTracing } from '../garment/tracing.ts';
 
 export interface GarmentReading {
@@ -30,6 +30,8 @@ export interface Rendering {
   picture: Uint8Array;
   /** Empty when all is well. */
   advice: Advice[];
+  /** The kinds of garment that this photo shows too little to wear. */
+  unfitKinds: GarmentKind[];
 }
 
 /** What the running child has used since it started. */

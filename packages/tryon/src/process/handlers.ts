@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { USUAL_CUT } from '@ar-clothing/contract';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { readBody } from '../body/read-body.ts';
 import type { Body } from '../body/types.ts';
 import { dress } from '../dress/dress.ts';
 import { readGarment } from '../garment/read-garment.ts';
+import { type Study, studyImage } from '../garment/see/study.ts';
 import { cutoutOf, restoreGarment, storeGarment } from '../garment/stored.ts';
 import type { Garment } from '../garment/types.ts';
 import { loadModels } from '../models/load-models.ts';
@@ -18,10 +18,12 @@ export type Handlers = {
   [Name in CallName]: (input: Calls[Name]['input']) => Promise<Calls[Name]['output']>;
 };
 
-/** A body with its derived fields takes about 13 MB, and a garment up to 4 MB. */
-const REMEMBERED = { bodies: 6, garments: 8 };
+/** A body with its derived fields takes about 13 MB, a garment up to 4 MB, and a studied image about 8 MB. */
+const REMEMBERED = { bodies: 6, garments: 8, studies: 3 };
 /** Full colour resolution keeps thin coloured lettering sharp. */
 const JPEG = { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false };
+
+const digestOf = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
 async function recall<T extends object>(
   cache: LRUCache<string, T>,
@@ -44,28 +46,26 @@ export function createHandlers(options: EngineOptions): Handlers {
   loading.catch(() => undefined);
   const bodies = new LRUCache<string, Body>({ max: REMEMBERED.bodies });
   const garments = new LRUCache<string, Garment>({ max: REMEMBERED.garments });
+  const studies = new LRUCache<string, Study>({ max: REMEMBERED.studies });
   const recallGarment = (stored: Uint8Array) =>
-    recall(garments, createHash('sha256').update(stored).digest('hex'), async () =>
-      restoreGarment(stored),
-    );
+    recall(garments, digestOf(stored), async () => restoreGarment(stored));
 
   return {
     async readGarment({ image, request }) {
-      const usual = USUAL_CUT[request.kind ?? 'top'];
-      const { sleeve = usual.sleeve, length = usual.length } = request;
-      const cut = { kind: usual.kind, sleeve, length };
-      const garment = await readGarment(await loading, image, cut);
-      const { cutout, collar } = await cutoutOf(garment);
-      const { width, height } = garment.texture;
-      const tracing = { cut, suggested: usual, width, height, mask: cutout, points: {} };
-      return { stored: storeGarment(garment), cutout, collar, tracing, doubt: null };
+      const { crop, turn } = request.corrections ?? {};
+      const key = JSON.stringify([digestOf(image), crop, turn]);
+      const study = await recall(studies, key, async () =>
+        studyImage(await loading, image, { crop, turn }),
+      );
+      const { garment, tracing, doubt } = await readGarment(study, request);
+      return { stored: storeGarment(garment), ...(await cutoutOf(garment)), tracing, doubt };
     },
 
     async render({ photoId, photo, garment, withGarment, bare = false }) {
       const outfit = await Promise.all([garment, withGarment ?? []].flat().map(recallGarment));
       const body = await recall(bodies, photoId, async () => readBody(await loading, photo));
-      const { picture, advice } = dress(body, outfit, { bare });
-      return { picture: await fromPicture(picture).jpeg(JPEG).toBuffer(), advice };
+      const { picture, ...judged } = dress(body, outfit, { bare });
+      return { picture: await fromPicture(picture).jpeg(JPEG).toBuffer(), ...judged };
     },
 
     async forgetPhoto(photoId) {

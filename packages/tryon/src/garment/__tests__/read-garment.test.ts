@@ -1,146 +1,247 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { drawFigure, drawGarment } from '../../drawn/index.ts';
-import { loadModels } from '../../models/load-models.ts';
+import { distance, point, SIDES } from '../../geometry/point.ts';
+import { toPicture } from '../../picture/open.ts';
+import { planeOf } from '../../raster/create.ts';
 import { readGarment } from '../read-garment.ts';
 import { cutoutOf, restoreGarment, storeGarment } from '../stored.ts';
-import { LONG_HALF, LONG_TOP, mirrored, read, svg, TEE, TEE_HALF } from './flat-lay.ts';
+import { LONG_TOP, mirrored, read, study, svg, TEE, TEE_HALF, valueAt } from './flat-lay.ts';
 
-let models;
-beforeAll(async () => {
-  models = await loadModels();
-});
+const ON_GROUND = { ground: '#f4f1ea', shadow: true };
+const JEANS = { kind: 'trousers', sleeve: 'none', length: 'ankle' };
+const draw = (design, staging = ON_GROUND) =>
+  drawGarment({ colour: '#23406e', ...design }, staging);
+const spot = ({ x, y }) => point(x / 768, y / 1024);
 
-const png = (body) => sharp(svg(body)).png().toBuffer();
-const withoutSegmenter = () => ({ ...models, sam: undefined });
-
-it('leaves no ground colour in a flat-lay with a shadow', async () => {
-  const { image } = await drawGarment(
-    { ...LONG_TOP, colour: '#23406e' },
-    { ground: '#f4f1ea', shadow: true },
+/** Leaves out the pixels, which would take minutes to print in a failure. */
+const refusalOf = (reading) =>
+  reading.then(
+    ({ doubt }) => ({ doubt }),
+    ({ code, message, concern, tracing }) => ({
+      code,
+      message,
+      concern,
+      tracing: { ...tracing, mask: null },
+    }),
   );
-  const { texture, shape } = await readGarment(models, image, LONG_TOP);
 
-  const reds = texture.data.filter((_, at) => at % 4 === 0 && texture.data[at + 3] > 0);
-  expect(reds.length).toBeGreaterThan(150_000);
-  expect(reds.filter((red) => red > 150)).toHaveLength(0);
-  expect(shape.sleeves).toBeDefined();
-});
+async function keptIn({ mask }, ...places) {
+  const alpha = planeOf(await toPicture(sharp(mask)), 3);
+  return places.map(({ x, y }) => valueAt(alpha, x, y) > 0);
+}
 
-it('reads a transparent PNG by its alpha, and gives back what it stored', async () => {
-  const garment = await readGarment(withoutSegmenter(), await png(mirrored(TEE_HALF, '#246')), TEE);
-  const restored = restoreGarment(storeGarment(garment));
-  const { cutout, collar } = await cutoutOf(garment);
+function expectPoints({ points }, drawn, within) {
+  for (const [name, most] of Object.entries(within)) {
+    for (const side of SIDES) {
+      const { x, y } = points[name + (side === 'left' ? 'Left' : 'Right')];
+      expect(distance(point(768 * x, 1024 * y), drawn[name][side]), name).toBeLessThan(most);
+    }
+  }
+}
 
-  expect(restored.shape).toEqual(garment.shape);
-  expect(Buffer.compare(restored.texture.data, garment.texture.data)).toBe(0);
-  expect(await sharp(cutout).metadata()).toMatchObject({
-    width: collar.width,
-    height: collar.height,
-    hasAlpha: true,
+describe('an unaided reading', () => {
+  it.each([
+    [
+      { ...TEE, neckline: 'crew' },
+      { ...ON_GROUND, hanger: true },
+    ],
+    [{ ...LONG_TOP, neckline: 'v', print: { kind: 'stripes', ink: '#f4efe4' } }, {}],
+    [{ kind: 'dress', sleeve: 'three_quarter', length: 'knee', neckline: 'scoop' }, ON_GROUND],
+    [{ ...LONG_TOP, length: 'knee', neckline: 'band' }, ON_GROUND],
+  ])('is sure of the front and the points of %o', async (design, staging) => {
+    const { image, cut, points } = await draw(design, staging);
+
+    const { tracing, doubt } = await read(image, cut);
+
+    expect(doubt).toBeNull();
+    expectPoints(tracing, points, { armpit: 45, hem: 25, cuffOuter: 15, cuffInner: 15 });
+    expect(
+      await keptIn(tracing, points.centre, points.insideBack, points.hanger ?? point(0, 0)),
+    ).toEqual([true, false, false]);
   });
-  const xs = [collar.shoulderLeft, collar.neckLeft, collar.neckRight, collar.shoulderRight].map(
-    ({ x }) => x,
-  );
-  expect(xs).toEqual(xs.toSorted((a, b) => a - b));
+
+  it.each(['ankle', 'thigh'])('finds and names %s-length trousers', async (length) => {
+    const { image, cut, points } = await draw({ ...JEANS, length });
+
+    const { tracing, doubt } = await read(image);
+
+    expect([tracing.cut, doubt]).toEqual([cut, null]);
+    expectPoints(
+      tracing,
+      { ...points, hem: points.cuffOuter },
+      { waist: 15, hem: 15, cuffInner: 15 },
+    );
+    expect(distance(tracing.points.crotch, spot(points.crotch))).toBeLessThan(0.025);
+  });
+
+  it("leaves a jacket's lining clear", async () => {
+    const { image, cut, points } = await draw({ ...LONG_TOP, neckline: 'open', colour: '#a9713c' });
+
+    const { tracing, doubt } = await read(image, cut);
+
+    expect(doubt).toBeNull();
+    expect(await keptIn(tracing, points.centre)).toEqual([false]);
+  });
+
+  it.each([20, 90, 180])('stands up a garment that is turned by %i degrees', async (degrees) => {
+    const { image } = await draw(TEE);
+    const turned = await sharp(image).rotate(degrees, { background: ON_GROUND.ground }).toBuffer();
+
+    const { garment, tracing } = await read(turned);
+
+    const { left, right } = garment.shape.torso.shoulder;
+    expect(tracing.cut).toEqual(TEE);
+    expect(Math.abs(left.y - right.y)).toBeLessThan(0.06 * (right.x - left.x));
+  });
 });
 
-describe('refusals', () => {
-  const refusal = (reason) => ({
+describe('a long-sleeved top', () => {
+  let drawn, studied;
+  beforeAll(async () => {
+    drawn = await draw(LONG_TOP);
+    studied = await study(drawn.image);
+  });
+
+  it('has no ground colour in its texture, and comes back as it was stored', async () => {
+    const { garment } = await readGarment(studied, {});
+    const { data, width, height } = garment.texture;
+    const restored = restoreGarment(storeGarment(garment));
+    const { cutout, collar } = await cutoutOf(garment);
+
+    const reds = data.filter((_, at) => at % 4 === 0 && data[at + 3] > 0);
+    expect(reds.length).toBeGreaterThan(150_000);
+    expect(reds.filter((red) => red > 150)).toHaveLength(0);
+    expect([restored.cut, restored.shape]).toEqual([LONG_TOP, garment.shape]);
+    expect(Buffer.compare(restored.texture.data, data)).toBe(0);
+    expect(await sharp(cutout).metadata()).toMatchObject({ width, height, hasAlpha: true });
+    const xs = [collar.shoulderLeft, collar.neckLeft, collar.neckRight, collar.shoulderRight].map(
+      ({ x }) => x,
+    );
+    expect(xs).toEqual(xs.toSorted((a, b) => a - b));
+  });
+
+  it.each([
+    [{ kind: 'skirt' }, 'kind', /looks like a top, not a skirt.*Kind of garment/],
+    [{ sleeve: 'none' }, 'sleeve', /long sleeves.*Sleeves/],
+    [{ kind: 'dress', length: 'ankle' }, 'length', /Length/],
+  ])('is refused as %o, with the choice to change and a tracing', async (cut, remedy, words) => {
+    expect(await refusalOf(readGarment(studied, cut))).toMatchObject({
+      code: 'garment_unusable',
+      concern: { remedy, message: expect.stringMatching(words) },
+      tracing: { suggested: LONG_TOP },
+    });
+  });
+
+  it('is doubted as short-sleeved', async () => {
+    const outcome = await readGarment(studied, TEE).then(
+      ({ doubt }) => doubt,
+      ({ concern }) => concern,
+    );
+
+    expect(outcome.remedy).toBe('sleeve');
+  });
+
+  it('takes strokes in order', async () => {
+    const { left, right } = drawn.points.hem;
+    const stroke = (keep, ...path) => ({ tool: 'brush', keep, radius: 0.03, path: path.map(spot) });
+    const edits = [stroke(false, left, right), stroke(true, right)];
+
+    const { tracing } = await readGarment(studied, { corrections: { edits } });
+
+    expect(await keptIn(tracing, point(384, left.y - 10), point(right.x - 8, right.y - 8))).toEqual(
+      [false, true],
+    );
+  });
+
+  it('keeps a tapped part', async () => {
+    const edits = [{ tool: 'tap', keep: true, at: spot(drawn.points.insideBack) }];
+
+    const { tracing } = await readGarment(studied, { corrections: { edits } });
+
+    const { x, y } = drawn.points.insideBack;
+    expect(await keptIn(tracing, point(768 - x, y), point(20, 20))).toEqual([true, false]);
+  });
+
+  it('is refused when its points are crossed', async () => {
+    const points = { hemLeft: spot(drawn.points.hem.right), hemRight: spot(drawn.points.hem.left) };
+
+    expect(await refusalOf(readGarment(studied, { corrections: { points } }))).toMatchObject({
+      concern: { remedy: 'cutout' },
+      tracing: { points },
+    });
+  });
+});
+
+it('takes corrections in the coordinates of the image, through a crop and a turn', async () => {
+  const { image, points } = await draw(TEE);
+  const other = (await draw(JEANS)).image;
+  const pair = await sharp([image, other], { join: { across: 1 } })
+    .png()
+    .toBuffer();
+  const onItsSide = await sharp(pair).rotate(-90).toBuffer();
+  const inImage = ({ x, y }) => point(y / 2048, 1 - x / 768);
+  const moved = inImage(point(384, points.neckFront.y + 60));
+  const corrections = {
+    crop: { left: 0, top: 0, width: 0.5, height: 1 },
+    turn: 90,
+    points: { neckFront: moved },
+  };
+
+  const { tracing } = await read(onItsSide, { corrections });
+
+  const inMask = (p) => point(inImage(p).x * tracing.width, inImage(p).y * tracing.height);
+  expect(tracing.cut).toEqual(TEE);
+  expect(distance(tracing.points.neckFront, moved)).toBeLessThan(1e-6);
+  expect(distance(tracing.points.hemLeft, inImage(points.hem.left))).toBeLessThan(0.02);
+  expect(
+    await keptIn(
+      tracing,
+      ...[points.centre, point(384, points.neckFront.y + 40), point(384, 1200)].map(inMask),
+    ),
+  ).toEqual([true, false, false]);
+});
+
+it('doubts a garment that runs out of the picture', async () => {
+  const { image } = await draw(LONG_TOP);
+  const part = await sharp(image).extract({ left: 0, top: 0, width: 768, height: 620 }).toBuffer();
+
+  expect((await read(part)).doubt.message).toMatch(/outside the picture/);
+});
+
+it.each([
+  ['a blank picture', () => svg('<rect width="768" height="1024" fill="#fff"/>'), /No garment/],
+  ['a clear picture', () => svg(''), /No garment/],
+  [
+    'a distant garment',
+    () => svg(`<g transform="scale(0.25)">${mirrored(TEE_HALF)}</g>`),
+    /too small/,
+  ],
+  [
+    'a 12x16 picture',
+    async () =>
+      sharp((await draw(TEE)).image)
+        .resize(12)
+        .toBuffer(),
+    /too few pixels/,
+  ],
+  ['a file that is no picture', () => Buffer.from('text'), /JPEG or PNG/],
+  ['a garment that is being worn', async () => (await drawFigure()).image, /show a person/],
+])('refuses %s, and says why', async (_, make, words) => {
+  expect(await refusalOf(read(await make(), TEE))).toMatchObject({
     code: 'garment_unusable',
-    message: expect.stringMatching(reason),
+    message: expect.stringMatching(words),
   });
+});
 
-  it.each([
-    ['a blank picture', '<rect width="768" height="1024" fill="#fff"/>', /No garment/],
-    ['a clear picture', '', /No garment/],
-    [
-      'a distant garment',
-      `<g transform="scale(0.25)">${mirrored(TEE_HALF, '#246')}</g>`,
-      /too small/,
-    ],
-    ['a lopsided thing', '<path d="M100 100 H250 V700 H700 V850 H100Z"/>', /outline/],
-    ['a plain sheet', '<rect x="100" y="100" width="560" height="800"/>', /told apart/],
-    [
-      'an upside-down tee',
-      `<g transform="rotate(180 384 512)">${mirrored(TEE_HALF, '#246')}</g>`,
-      /upright/,
-    ],
-    [
-      'trousers declared as a top',
-      mirrored('M383 100 H480 L505 260 L490 920 H420 L395 290 H383Z', '#246'),
-      /Check the kind/,
-    ],
-    ['long sleeves declared as short', mirrored(LONG_HALF, '#246'), /sleeve/],
-  ])('refuses %s, and says why', async (_, body, reason) => {
-    await expect(readGarment(withoutSegmenter(), await png(body), TEE)).rejects.toMatchObject(
-      refusal(reason),
-    );
-  });
+it.each([
+  ['a lopsided thing', '<path d="M100 100 H250 V700 H700 V850 H100Z"/>'],
+  ['a plain sheet', '<rect x="100" y="100" width="560" height="800"/>'],
+])('never passes %s as a tee', async (_, body) => {
+  const outcome = await read(svg(body), TEE).then(
+    ({ doubt }) => doubt,
+    ({ concern }) => concern,
+  );
 
-  const SHORTS = 'M383 300 H540 L600 640 L410 660 L390 530 H383Z';
-  const SKIRT = 'M383 200 H490 L660 800 H383Z';
-  const CAMISOLE = 'M383 380 L480 300 V170 H488 V300 L545 400 V790 H383Z';
-  const JEANS = 'M383 100 H480 L505 260 L490 920 H420 L395 290 H383Z';
-  const MAXI = 'M383 100 L420 70 L470 90 L520 190 L480 210 L465 180 L540 980 H383Z';
-  it.each([
-    ['a tee', 'top none hip', TEE_HALF, /sleeve length/],
-    ['a tee', 'top long hip', TEE_HALF, /sleeve length/],
-    ['a tee', 'skirt none knee', TEE_HALF, /Check the kind/],
-    ['a camisole', 'top short hip', CAMISOLE, /sleeve length/],
-    ['a camisole', 'trousers none thigh', CAMISOLE, /Check the kind/],
-    ['a maxi dress', 'top short hip', MAXI, /Check the kind/],
-    ['shorts', 'top none hip', SHORTS, /Check the kind/],
-    ['shorts', 'skirt none thigh', SHORTS, /Check the kind/],
-    ['shorts', 'trousers none ankle', SHORTS, /Check the kind/],
-    ['jeans', 'trousers none thigh', JEANS, /Check the kind/],
-    ['a skirt', 'trousers none ankle', SKIRT, /Check the kind/],
-    ['a skirt', 'dress none knee', SKIRT, /Check the kind/],
-  ])('refuses %s declared as %s', async (_, declared, half, reason) => {
-    const [kind, sleeve, length] = declared.split(' ');
-    await expect(read(svg(mirrored(half, '#246')), { kind, sleeve, length })).rejects.toMatchObject(
-      refusal(reason),
-    );
-  });
-
-  const SHIFT = 'M383 140 L430 100 L470 110 Q470 220 500 240 L490 400 L640 920 H383Z';
-  const SWEATER = 'M383 215 Q440 215 455 150 L560 200 Q625 240 640 860 H570 L550 790 H383Z';
-  const TANK = 'M383 240 Q460 240 470 150 L540 165 L545 790 H383Z';
-  it.each([
-    ['a sleeveless dress', 'dress none knee', SHIFT],
-    ['a camisole', 'top none hip', CAMISOLE],
-    ['a top with spread sleeves', 'top long hip', LONG_HALF],
-    ['a top with close sleeves', 'top long hip', SWEATER],
-  ])('accepts %s upright, and refuses it upside down', async (_, declared, half) => {
-    const [kind, sleeve, length] = declared.split(' ');
-    const turned = (degrees) =>
-      read(svg(`<g transform="rotate(${degrees} 384 512)">${mirrored(half, '#246')}</g>`), {
-        kind,
-        sleeve,
-        length,
-      });
-
-    await expect(turned(0)).resolves.toBeDefined();
-    await expect(turned(180)).rejects.toMatchObject(refusal(/upright/));
-  });
-
-  it.each([
-    ['a vest', 'long', TANK],
-    ['a sweater', 'none', SWEATER],
-  ])('refuses %s whose sleeve is declared as %s', async (_, sleeve, half) => {
-    await expect(read(svg(mirrored(half, '#246')), { ...TEE, sleeve })).rejects.toMatchObject(
-      refusal(/sleeve length/),
-    );
-  });
-
-  it('refuses a file that is no picture', async () => {
-    await expect(readGarment(models, Buffer.from('text'), TEE)).rejects.toMatchObject(
-      refusal(/JPEG or PNG/),
-    );
-  });
-
-  it('refuses a garment that is being worn', async () => {
-    const { image } = await drawFigure();
-    await expect(readGarment(models, image, TEE)).rejects.toMatchObject(refusal(/shows a person/));
-  });
+  expect(outcome).toMatchObject({ message: expect.any(String) });
 });

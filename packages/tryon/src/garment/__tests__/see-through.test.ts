@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { AXIS, mirrored, readOnWhite, TEE, TEE_HALF } from './flat-lay.ts';
+import { withLining } from '../texture/see-through.ts';
+import { AXIS, colourAt, layOut, mirrored, TEE_HALF } from './flat-lay.ts';
 
 const NET = `<pattern id="net" width="4" height="4" patternUnits="userSpaceOnUse">
   <rect width="4" height="4" fill="#555"/><rect width="2" height="3" fill="#ccc"/></pattern>`;
@@ -9,8 +9,9 @@ const HEM_BAND = 'x="223" y="700" width="322" height="90"';
 
 /** The palest red along a short stretch of a row of a black tee. */
 async function palest(detail, y) {
-  const { colourAt } = await readOnWhite(mirrored(TEE_HALF, '#181818'), NET + detail, TEE);
-  return Math.max(...steps(-4, 4, 9).map((x) => colourAt(point(AXIS + x, y))[0]));
+  const flat = await layOut(mirrored(TEE_HALF, '#181818'), {}, { detail: NET + detail });
+  const lined = withLining(flat, flat.mask);
+  return Math.max(...steps(-4, 4, 9).map((x) => colourAt(lined, AXIS + x, y)[0]));
 }
 
 it('lines lace, and keeps its pattern', async () => {

@@ -9,7 +9,7 @@ import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { eachCovered, paintRuns, type Run, runsOf } from '../../raster/runs.ts';
 import { intersection, subset } from '../../raster/sets.ts';
 import type { Mask } from '../../raster/types.ts';
-import type { Flat } from '../cutout/straighten.ts';
+import type { Flat } from '../flat.ts';
 import { threadOf } from '../palette.ts';
 
 // Lengths are in chests: half the width of the bodice.
@@ -33,11 +33,12 @@ export function withStrapsAsWorn(flat: Flat): Flat {
   const cloth = Array.from({ length: height }, (_, y) =>
     data.subarray(y * width, (y + 1) * width).reduce((count, value) => count + (value >> 7), 0),
   );
-  const neckline = cloth.findIndex((_, y) => data[y * width + flat.axis] > 0);
-  const chest = Math.max(...cloth.slice(neckline, neckline + height / 15)) / 2;
+  const { armpitLeft, armpitRight } = flat.points;
+  const axis = Math.round((armpitLeft.x + armpitRight.x) / 2);
+  const chest = Math.max(1, Math.abs(armpitRight.x - armpitLeft.x) / 2);
   const bodice = cloth.findIndex((count) => count > STRAPS_ALONE * chest);
-  const mask = withEvenArmholes(takenUp(flat.mask, bodice, chest), flat.axis, bodice, chest);
-  return withCordsRedrawn({ ...flat, mask }, chest);
+  const mask = withEvenArmholes(takenUp(flat.mask, bodice, chest), axis, bodice, chest);
+  return withCordsRedrawn({ ...flat, mask }, axis, chest);
 }
 
 /** Takes off the frills and the bits of the back that peep out at the armholes, and would look torn. */
@@ -75,8 +76,8 @@ function takenUp(mask: Mask, bodice: number, chest: number): Mask {
 }
 
 /** A cord is a few pixels wide, so it is nicked and mixed with the ground. Draws it straight and plain. */
-function withCordsRedrawn(flat: Flat, chest: number): Flat {
-  const { ground, axis } = flat;
+function withCordsRedrawn(flat: Flat, axis: number, chest: number): Flat {
+  const { ground } = flat;
   if (!ground) return flat;
   const picture = { ...flat.picture, data: flat.picture.data.slice() };
   const mask = { ...flat.mask, data: flat.mask.data.slice() };

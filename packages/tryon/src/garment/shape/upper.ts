@@ -1,62 +1,94 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { forBothSides } from '../../geometry/point.ts';
-import { resample, smoothLine } from '../../geometry/polyline.ts';
-import { newMask } from '../../raster/create.ts';
+import { forBothSides, type Pair, point, type Point, type Side } from '../../geometry/point.ts';
+import { clamp } from '../../geometry/scalar.ts';
+import { keepComponents } from '../../raster/components.ts';
+import { maskOfLabels, newMask } from '../../raster/create.ts';
+import { open } from '../../raster/morphology.ts';
 import { indexAt } from '../../raster/resample.ts';
-import { eachCovered, paintRuns, runsOf } from '../../raster/runs.ts';
-import type { Flat } from '../cutout/straighten.ts';
-import { unusable } from '../refusal.ts';
+import { paintRuns, runsOf } from '../../raster/runs.ts';
+import { without } from '../../raster/sets.ts';
+import type { Mask } from '../../raster/types.ts';
+import type { Flat } from '../flat.ts';
+import { Part } from '../see/head-format.ts';
 import { Panel, type Pattern, SEAM_POINTS } from '../types.ts';
-import { clearPastCuffs } from './cuff.ts';
-import { findEdges } from './edges.ts';
-import { halvesOf } from './half.ts';
-import { traceSideSeams } from './side-seams.ts';
+import { lineDown, outermost, OUTWARDS, snapperTo, SUFFIX } from './outline.ts';
 import { findSleeve } from './sleeve.ts';
 
-import { readTop } from './top.ts';
+// Lengths are in chests: the distance between the armpits.
+/** A side seam strays no further in, or out, from the straight line between its ends. */
+const STRAY = { inwards: 0.3, outwards: 0.15 };
+/** Shoulders less than this above the armpits are a strapless top's edge. */
+const STRAPLESS = 0.14;
+/** The wearer's neck and shoulder are then this far in from the armpit, and above it. */
+const BARE = { neck: point(0.29, 0.65), shoulder: point(0.025, 0.55) };
+/** In pixels: cloth thinner than twice this is a thread or a misread sliver. */
+const THREAD = 5;
 
-/** Fits a top or a dress of the declared cut, and leaves the inside of its neck out of the panels. */
-export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern {
-  const hasSleeves = cut.sleeve !== 'none';
+/** Where a row of cloth first ends, going outwards from within the body. */
+function firstGap(mask: Mask, y: number, straight: number, side: Side, chest: number) {
+  for (let out = -STRAY.outwards * chest; out < STRAY.outwards * chest; out++) {
+    const x = straight + OUTWARDS[side] * out;
+    if (!mask.data[indexAt(mask, { x, y })]) return x - OUTWARDS[side];
+  }
+}
 
-  const halves = halvesOf(flat);
-  const edges = findEdges(flat);
-  const { seams, shoulders, neckFront, front } = readTop(
-    flat,
-    halves,
-    traceSideSeams(halves, edges.at, cut),
-    edges,
-    hasSleeves,
+function sideSeams({ mask, parts, points }: Flat, hasSleeves: boolean): Pair<Point[]> {
+  const chest = points.armpitRight.x - points.armpitLeft.x;
+  const sleeves = hasSleeves ? maskOfLabels(parts, Part.LeftLimb, Part.RightLimb) : newMask(mask);
+  const body = keepComponents(
+    open(without(mask, sleeves), THREAD),
+    (part, largest) => part.area > 0.2 * largest,
   );
-  const panels = paintRuns(newMask(front), runsOf(front), Panel.Body);
-  const sleeves = hasSleeves
-    ? forBothSides((side) => {
-        const half = halves[side];
-        const sleeve = findSleeve(
-          half,
-          shoulders[side].shoulder,
-          seams[side],
-          cut.sleeve === 'short',
-        );
-        if (!sleeve) throw unusable('sleeves');
-        eachCovered(sleeve.cloth, (_, x, y) => {
-          const at = indexAt(panels, half.place({ x, y }));
-          if (panels.data[at]) panels.data[at] = side === 'left' ? Panel.LeftLimb : Panel.RightLimb;
-        });
-        return {
-          outer: sleeve.tube.outer.map(half.place),
-          inner: sleeve.tube.inner.map(half.place),
-        };
-      })
-    : undefined;
-  if (sleeves) clearPastCuffs(flat.picture, panels, sleeves);
-  const torso = {
-    neck: forBothSides((side) => halves[side].place(shoulders[side].neck)),
-    neckFront,
-    shoulder: forBothSides((side) => halves[side].place(shoulders[side].shoulder)),
-    seam: forBothSides((side) =>
-      resample(smoothLine(seams[side], 2), SEAM_POINTS).map(halves[side].place),
-    ),
-  };
-  return { panels, shape: { hangsFrom: 'shoulders', torso, sleeves } };
+  if (!body.data.includes(255)) body.data.set(mask.data);
+  const snap = snapperTo(body);
+  return forBothSides((side) => {
+    const [armpit, hem] = [points[`armpit${SUFFIX[side]}`], points[`hem${SUFFIX[side]}`]];
+    // A moved end says that the head has misplaced the sleeve's edge, so only the ground counts.
+    const isMoved = hasSleeves && (armpit.isMoved || hem.isMoved);
+    const corner = snap(hem, point(0.6 * OUTWARDS[side], 0.5));
+    return lineDown(snap(armpit), corner, SEAM_POINTS, (y, straight) => {
+      if (isMoved) return firstGap(mask, y, straight, side, chest);
+      const out = OUTWARDS[side] * ((outermost(body, y, side) ?? straight) - straight);
+      return (
+        straight + OUTWARDS[side] * clamp(out, -STRAY.inwards * chest, 2 * STRAY.outwards * chest)
+      );
+    });
+  });
+}
+
+/** Fits a top or a dress to its points. Undefined when a sleeve that it should have is not there. */
+export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern | undefined {
+  const { mask, points } = flat;
+  const hasSleeves = cut.sleeve !== 'none';
+  const seam = sideSeams(flat, hasSleeves);
+  const armpits = forBothSides((side) => seam[side][0]);
+  const chest = armpits.right.x - armpits.left.x;
+  const snap = snapperTo(mask);
+  const seen = (name: 'neck' | 'shoulder') =>
+    forBothSides((side) => snap(points[`${name}${SUFFIX[side]}`], point(0, -0.3)));
+  const bare = (name: 'neck' | 'shoulder') =>
+    forBothSides((side) =>
+      point(
+        armpits[side].x - OUTWARDS[side] * BARE[name].x * chest,
+        armpits[side].y - BARE[name].y * chest,
+      ),
+    );
+  const isStrapless = !hasSleeves && armpits.left.y - seen('shoulder').left.y < STRAPLESS * chest;
+  const [neck, shoulder] = (['neck', 'shoulder'] as const).map(isStrapless ? bare : seen);
+  // Both ends of a thin strap snap to much the same place.
+  shoulder.left = point(Math.min(shoulder.left.x, neck.left.x - 4), shoulder.left.y);
+  shoulder.right = point(Math.max(shoulder.right.x, neck.right.x + 4), shoulder.right.y);
+
+  const neckFront = point(points.neckFront.x, points.neckFront.y);
+  const panels = paintRuns(newMask(mask), runsOf(mask), Panel.Body);
+  const shape = { hangsFrom: 'shoulders', torso: { neck, neckFront, shoulder, seam } } as const;
+  if (!hasSleeves) return { panels, shape };
+
+  const { left, right } = forBothSides((side) =>
+    findSleeve(flat, side, shoulder[side], seam[side]),
+  );
+  if (!left || !right) return undefined;
+  paintRuns(panels, runsOf(left.cloth), Panel.LeftLimb);
+  paintRuns(panels, runsOf(right.cloth), Panel.RightLimb);
+  return { panels, shape: { ...shape, sleeves: { left: left.tube, right: right.tube } } };
 }
