@@ -4,7 +4,7 @@ import { bestOf } from '../../geometry/series.ts';
 import { indexAt, inFrame } from '../../raster/resample.ts';
 import { eachCovered } from '../../raster/runs.ts';
 import { above } from '../../raster/sets.ts';
-import { pointsOf, suggestCut } from '../cut.ts';
+import { chanceOfChoice, pointsOf, suggestCut } from '../cut.ts';
 import { GARMENT_PARTS } from './head-format.ts';
 import { chanceOf, type Look, pointsIn } from './look.ts';
 
@@ -12,14 +12,23 @@ import { chanceOf, type Look, pointsIn } from './look.ts';
 const TILT = { search: 7, least: 2, most: 40 };
 /** An outline this much more symmetric about a level line than an upright one may lie on its side. */
 const SIDEWAYS = 0.02;
-/** Below this certainty, a garment may be upside down. */
-const UPRIGHT = 0.85;
+/** A quarter turn, and a half turn, must add this much certainty. */
+const GAIN = { quarter: 0.05, half: 0.2 };
 
 /** How sure the head is of the points that every garment of the kind it sees has. */
-export function certaintyOf(look: Look): number {
+function certaintyOf(look: Look): number {
   const seen = pointsIn(look);
   const names = pointsOf({ ...suggestCut(look.choices), sleeve: 'none' });
-  return names.reduce((sum, name) => sum + seen[name].certainty, 0) / names.length;
+  const mean = names.reduce((sum, name) => sum + seen[name].certainty, 0) / names.length;
+  // Turned the wrong way, most things pass for a skirt.
+  return mean * (1 - 0.4 * chanceOfChoice(look.choices, 'skirt'));
+}
+
+/** Whether another turn of the picture is plainly the right way up. */
+export function isMoreUpright(other: Look, degrees: number, than: Look): boolean {
+  if (degrees !== 180) return certaintyOf(other) > certaintyOf(than) + GAIN.quarter;
+  const hasSleeves = chanceOfChoice(other.choices, 'none') < 0.1;
+  return hasSleeves && certaintyOf(other) > certaintyOf(than) + GAIN.half;
 }
 
 /** Gives the share of the garment whose mirror image is garment too, once it is turned clockwise. */
@@ -46,7 +55,7 @@ export function turnsToTry(look: Look): number[] {
   const near = (degrees: number) =>
     Math.max(...[-12, -6, 0, 6, 12].map((by) => symmetry(degrees + by)));
   if (near(90) > near(0) + SIDEWAYS) return [90, -90];
-  return certaintyOf(look) < UPRIGHT ? [180] : [];
+  return certaintyOf(look) < 1 - GAIN.half ? [180] : [];
 }
 
 /** The degrees clockwise that would bring the garment's middle line upright. */

@@ -13,7 +13,7 @@ import { above, intersection, without } from '../../raster/sets.ts';
 import type { Mask, Picture, Size } from '../../raster/types.ts';
 import { CONCERNS } from '../concerns.ts';
 import { GarmentRefusal } from '../tracing.ts';
-import { certaintyOf, tiltOf, turnsToTry } from './bearing.ts';
+import { isMoreUpright, tiltOf, turnsToTry } from './bearing.ts';
 import { sharpenEdges } from './edges.ts';
 import { GARMENT_PARTS, Part } from './head-format.ts';
 import { chanceOf, type Eyes, type Look, lookBothWays, lookOnce } from './look.ts';
@@ -23,8 +23,6 @@ import { standUpright, type Upright } from './upright.ts';
 const SIDE = { working: 1024, least: 128 };
 /** An image with this share of clear pixels was cut out by its author. */
 const CLEAR_SHARE = 0.05;
-/** A quarter turn must make the head this much more certain of the points. */
-const WORTH_TURNING = 0.08;
 /** In 8-bit levels: a picture whose pixels all lie this close is blank. */
 const BLANK = 3;
 /** The close look takes in this share of the garment's size all round it, and is no narrower than this. */
@@ -108,14 +106,13 @@ export async function studyImage(
   const glance = async (degrees: number) => {
     const upright = await standUpright(image, kept, degrees);
     const look = await lookOnce(models, await shown(upright));
-    return { degrees, upright, look, certainty: certaintyOf(look) };
+    return { degrees, upright, look };
   };
 
   let first = await glance(turn ?? 0);
-  const least = first.certainty + WORTH_TURNING;
   for (const degrees of turn === undefined ? turnsToTry(first.look) : []) {
     const other = await glance(degrees);
-    if (other.certainty > Math.max(least, first.certainty)) first = other;
+    if (isMoreUpright(other.look, degrees, first.look)) first = other;
   }
   const tilt = tiltOf(first.look);
   const upright = tilt ? await standUpright(image, kept, first.degrees + tilt) : first.upright;
