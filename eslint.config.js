@@ -46,11 +46,12 @@ const featureLayer = (folder, later) =>
 
 const BACKEND = ['@ar-clothing/server', '@ar-clothing/tryon', '@ar-clothing/tryon/*'];
 const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `../**/${name}/**`]);
-const appLayer = (name, above, more = []) =>
+const appLayer = (name, above, packages = [], ...more) =>
   forbid(
     [`${APP}/${name}/**`],
-    [...BACKEND, ...layers(...above), ...more],
+    [...BACKEND, ...layers(...above), ...packages],
     'App imports run one way: navigation, screen, hook, service, client.',
+    ...more,
   );
 
 export default defineConfig(
@@ -105,7 +106,11 @@ export default defineConfig(
 
   forbid([`${APP}/**`], BACKEND, 'The app reaches the server over HTTP alone.'),
   appLayer('screens', ['services'], ['axios']),
-  appLayer('components', ['screens', 'navigation', 'services', 'stores'], ['axios']),
+  appLayer('components', ['screens', 'navigation', 'services', 'stores'], ['axios'], {
+    regex: '^@tanstack/|/hooks/(?!ui/(?!use-paged-query)|device/|live/use-live-fit)',
+    allowTypeImports: true,
+    message: 'Components take props and never fetch. Hoist the fetch, or move this to screens/.',
+  }),
   appLayer('hooks', ['screens', 'components'], ['axios']),
   appLayer('services', ['screens', 'navigation', 'components', 'hooks', 'providers']),
   appLayer('stores', ['screens', 'navigation', 'components', 'hooks', 'providers']),

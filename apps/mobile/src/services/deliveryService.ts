@@ -1,7 +1,7 @@
 import type {
   Delivery,
   DeliveryStatus,
-  Page,
+  ListPage,
   PartnerStatus,
   PartnerStatusInput,
   Position,
@@ -35,7 +35,7 @@ async function confirmed<Result>(
 }
 
 const status = () => api.get<PartnerStatus>('/partner/status');
-const current = async () => (await api.get<Page<Delivery>>('/deliveries')).items;
+const current = async () => (await api.get<ListPage<Delivery>>('/deliveries')).items;
 const one = (id: string) => api.get<Delivery>(`/deliveries/${id}`);
 
 const step = (id: string, name: string, leadsTo: DeliveryStatus, body?: object) =>
@@ -64,7 +64,7 @@ export const deliveryService = {
   setStatus,
   current,
   history: (cursor: string | undefined) =>
-    api.get<Page<Delivery>>('/deliveries/history', { params: { cursor } }),
+    api.get<ListPage<Delivery>>('/deliveries/history', { params: { cursor } }),
   one,
   accept: (id: string) => step(id, 'accept', 'assigned'),
   decline: (id: string) =>

@@ -2,7 +2,7 @@ import type {
   EditableProduct,
   GarmentQuery,
   GarmentReview,
-  Page,
+  ListPage,
   Product,
   ProductStatus,
   Uploaded,
@@ -11,7 +11,7 @@ import { api } from './client';
 
 export const listingService = {
   products: (status: ProductStatus, cursor?: string) =>
-    api.get<Page<Product>>('/shop/products', { params: { status, cursor } }),
+    api.get<ListPage<Product>>('/shop/products', { params: { status, cursor } }),
   product: (id: string) => api.get<EditableProduct>(`/shop/products/${id}`),
   archive: (id: string) => api.patch(`/products/${id}`, { status: 'archived' }),
 

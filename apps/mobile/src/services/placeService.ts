@@ -1,8 +1,8 @@
-import type { Address, AddressInput, Page, Shop, ShopInput } from '@ar-clothing/contract';
+import type { Address, AddressInput, ListPage, Shop, ShopInput } from '@ar-clothing/contract';
 import { api } from './client';
 
 export const placeService = {
-  addresses: async () => (await api.get<Page<Address>>('/addresses')).items,
+  addresses: async () => (await api.get<ListPage<Address>>('/addresses')).items,
   addAddress: (address: AddressInput, saveKey: string) =>
     api.post<Address>('/addresses', address, { headers: { 'Idempotency-Key': saveKey } }),
   changeAddress: (id: string, address: Partial<AddressInput>) =>

@@ -4,7 +4,7 @@ import type {
   Dashboard,
   Order,
   OrderStatus,
-  Page,
+  ListPage,
 } from '@ar-clothing/contract';
 import { hasCode } from '@/utils/errors';
 import { hasReached } from '@/utils/orders';
@@ -29,7 +29,7 @@ export const purchaseService = {
   checkOut: (input: CheckoutInput) => api.post<Checkout>('/checkout', input),
   openPayment: (orderId: string) => api.get<Checkout>(`/orders/${orderId}/payment`),
   orders: (statuses: readonly OrderStatus[] | undefined, cursor?: string) =>
-    api.get<Page<Order>>('/orders', { params: { status: statuses?.join(), cursor } }),
+    api.get<ListPage<Order>>('/orders', { params: { status: statuses?.join(), cursor } }),
   order,
   accept: (id: string) => takeStep(id, 'accept', 'accepted'),
   reject: (id: string, reason: string) => takeStep(id, 'reject', 'rejected', { reason }),

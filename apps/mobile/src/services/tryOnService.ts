@@ -1,4 +1,4 @@
-import type { Page, TryOnAllowance, TryOnJob, TryOnListQuery } from '@ar-clothing/contract';
+import type { ListPage, TryOnAllowance, TryOnJob, TryOnListQuery } from '@ar-clothing/contract';
 import { hasCode } from '@/utils/errors';
 import type { Attempt } from '@/utils/tryOn/attempt';
 import { api, type UploadOptions } from './client';
@@ -31,7 +31,7 @@ export const tryOnService = {
   job: (id: string, wait: number, signal?: AbortSignal) =>
     api.get<TryOnJob>(`/tryon/${id}`, { params: { wait }, signal }),
   jobs: (params: TryOnListQuery, signal?: AbortSignal) =>
-    api.get<Page<TryOnJob>>('/tryon', { params, signal }),
+    api.get<ListPage<TryOnJob>>('/tryon', { params, signal }),
   async jobsOnPhoto(inputPhotoKey: string, cursor?: string): Promise<TryOnJob[]> {
     const { items, nextCursor } = await tryOnService.jobs({ inputPhotoKey, cursor });
     return items.concat(

@@ -1,4 +1,4 @@
-import { PAGE_SIZE, type Page, type Product, type Wishlist } from '@ar-clothing/contract';
+import { PAGE_SIZE, type ListPage, type Product, type Wishlist } from '@ar-clothing/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { forgetMove, useWishlistMoves } from '@/stores/wishlistMoves';
@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 
 export { wishlistKey };
 
-type SavedPage = Page<Product> & Pick<Wishlist, 'productIds'>;
+type SavedPage = ListPage<Product> & Pick<Wishlist, 'productIds'>;
 export type SavedPages = InfiniteData<SavedPage>;
 
 /** So that a removal that was waiting never overtakes a later save of the same product. */

@@ -1,4 +1,4 @@
-import type { Page, Product, ProductQuery } from '@ar-clothing/contract';
+import type { ListPage, Product, ProductQuery } from '@ar-clothing/contract';
 import {
   type InfiniteData,
   type QueryClient,
@@ -46,7 +46,7 @@ export function useTryOnProducts(tryOn: NonNullable<ProductQuery['tryOn']> = 'tr
 /** Every product that a list has already brought to this phone. */
 const listedProducts = (client: QueryClient) =>
   [catalogKeys.lists, wishlistKey]
-    .flatMap((queryKey) => client.getQueriesData<InfiniteData<Page<Product>>>({ queryKey }))
+    .flatMap((queryKey) => client.getQueriesData<InfiniteData<ListPage<Product>>>({ queryKey }))
     .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
 
 /** Each product on this phone once, from the newest; a copy that was opened beats a list's. */

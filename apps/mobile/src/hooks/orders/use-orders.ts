@@ -1,4 +1,4 @@
-import { type Order, type OrderStatus, type Page, reasonSchema } from '@ar-clothing/contract';
+import { type Order, type OrderStatus, type ListPage, reasonSchema } from '@ar-clothing/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
@@ -45,7 +45,7 @@ function findListed(client: QueryClient, id: string, since: number): Order | und
     .filter(({ state }) => state.dataUpdatedAt > since)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap(
-      ({ queryKey }) => client.getQueryData<InfiniteData<Page<Order>>>(queryKey)?.pages ?? [],
+      ({ queryKey }) => client.getQueryData<InfiniteData<ListPage<Order>>>(queryKey)?.pages ?? [],
     )
     .flatMap(({ items }) => items)
     .find((order) => order.id === id);

@@ -1,4 +1,4 @@
-import type { Page } from '@ar-clothing/contract';
+import type { ListPage } from '@ar-clothing/contract';
 import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 
 export type PagedQuery<Item> = {
@@ -14,16 +14,19 @@ export type PagedQuery<Item> = {
 
 type Options<Item> = {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  fetchPage: (cursor: string | undefined) => Promise<ListPage<Item>>;
   enabled?: boolean;
   refetchInterval?:
-    number | false | ((query: { state: { data?: InfiniteData<Page<Item>> } }) => number | false);
+    | number
+    | false
+    | ((query: { state: { data?: InfiniteData<ListPage<Item>> } }) => number | false);
   staleTime?: number;
   gcTime?: number;
   meta?: Record<string, unknown>;
 };
 
-const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
+const allItems = <Item>({ pages }: InfiniteData<ListPage<Item>>) =>
+  pages.flatMap(({ items }) => items);
 
 /** A list that the server pages by cursor; `data` holds the items of all pages so far. */
 export function usePagedQuery<Item>({ fetchPage, ...options }: Options<Item>) {
@@ -31,7 +34,7 @@ export function usePagedQuery<Item>({ fetchPage, ...options }: Options<Item>) {
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
-    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    getNextPageParam: (page: ListPage<Item>) => page.nextCursor,
     select: allItems<Item>,
   });
 }

@@ -134,11 +134,13 @@ test('Pending shows a rejection, and a wrong password leaves the user signed in'
   const user = sampleUser({ role: 'retailer', approval: 'pending' });
   fakeApi({
     'GET /me': { ...user, approval: 'rejected' },
+    'GET /config': { supportEmail: 'help@example.com' },
     'POST /auth/delete-request': refusal('invalid_credentials', 'Wrong password'),
   });
   signInAs(user);
   open(PendingNavigator);
   await screen.findByText('Application rejected');
+  await screen.findByText('Help: help@example.com');
   await press('Check again');
   await screen.findByText('Check again');
   expect(screen.queryByText('No change yet')).toBeNull();

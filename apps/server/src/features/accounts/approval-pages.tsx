@@ -89,11 +89,17 @@ export const accountsPage = ({ db, settings }: Platform, trade: DeletionPart[]):
           Withdrawing a retailer's approval archives their products, and cancels and refunds their
           orders that are not yet picked up. A partner's job goes to Deliveries.
         </p>
-        <form>
-          <label>
-            Find by name or e-mail
-            <input type="search" name="q" value={q} />
-          </label>
+        <form role="search">
+          <p>
+            <input
+              type="search"
+              name="q"
+              value={q}
+              aria-label="Name or e-mail"
+              placeholder="Name or e-mail"
+            />{' '}
+            <button class="secondary">Find</button>
+          </p>
         </form>
         <Table
           empty={q ? 'No account matches.' : 'No retailer or partner has been decided on yet.'}

@@ -4,7 +4,7 @@ import {
   NO_TRY_ON_STATUSES,
   PAGE_SIZE,
   type GarmentKind,
-  type Page,
+  type ListPage,
   type Product,
   type ProductQuery,
   type ProductStatus,
@@ -101,7 +101,7 @@ const offersTryOn = (kinds: readonly GarmentKind[]) => sql`exists (select from $
   where ${garments.id} = ${products.garmentId} and ${inArray(garments.kind, kinds)}
     and ${notInArray(garments.status, [...NO_TRY_ON_STATUSES])})`;
 
-export async function browseProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {
+export async function browseProducts(db: Db, query: ProductQuery): Promise<ListPage<Product>> {
   const { cursor, categoryId, tryOn, q } = query;
   const wearable = tryOn && offersTryOn(TRY_ON_KINDS[tryOn]);
   if (!q) {
@@ -119,7 +119,7 @@ export const listOwnProducts = (
   db: Db,
   retailerId: string,
   { cursor, status }: { cursor?: string; status?: ProductStatus },
-): Promise<Page<Product>> =>
+): Promise<ListPage<Product>> =>
   loadPage(
     db,
     and(

@@ -2,7 +2,7 @@ import {
   distanceKm,
   isActiveJob,
   type Delivery,
-  type Page,
+  type ListPage,
   type Position,
   type Stop,
 } from '@ar-clothing/contract';
@@ -160,7 +160,7 @@ export const listHistory = async (
   db: Db,
   partnerId: string,
   cursor?: string,
-): Promise<Page<Delivery>> =>
+): Promise<ListPage<Delivery>> =>
   toPage(await loadEnded(db, partnerId, beforeCursor(deliveryEvents.seq, cursor)));
 
 /** For the order's customer, or a partner who holds, has held or is offered the job. */

@@ -1,4 +1,9 @@
-import { isUnderWay, type Page, type TryOnJob, type TryOnListQuery } from '@ar-clothing/contract';
+import {
+  isUnderWay,
+  type ListPage,
+  type TryOnJob,
+  type TryOnListQuery,
+} from '@ar-clothing/contract';
 import { subHours } from 'date-fns';
 import { and, desc, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
@@ -65,7 +70,7 @@ export async function listJobs(
   platform: Platform,
   userId: string,
   { cursor, inputPhotoKey }: TryOnListQuery,
-): Promise<Page<TryOnJob>> {
+): Promise<ListPage<TryOnJob>> {
   const { db, clock } = platform;
   const rows = await loadSettled(platform, () =>
     db

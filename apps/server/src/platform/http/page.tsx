@@ -7,6 +7,7 @@ body { margin: 0; background: #f9fafc; color: #1e2226; font: 16px/1.4 system-ui,
 main { max-width: 1040px; margin: 0 auto; padding: 16px }
 main.narrow { max-width: 400px; padding-top: 48px }
 h1 { font-size: 20px; color: #07090c }
+h2 { font-size: 16px; margin-top: 24px; color: #07090c }
 a { color: #d4313e }
 nav { display: flex; flex-wrap: wrap; gap: 8px; align-items: center }
 nav a { padding: 11px 14px; border-radius: 8px; color: #212c3d; text-decoration: none }
