@@ -1,4 +1,4 @@
-"""Labels the real photos in FOLDER/real with FOLDER/head.pt, and adds those it is sure of to train/.
+"""Labels the real photos in FOLDER/real with FOLDER/head.pt, and adds the sure ones to train/.
 
 The head's answer is first improved by what it was not trained to know: that like colours side by
 side belong together, and that a garment is one piece.
@@ -18,12 +18,12 @@ from garment.train import CHOICES, GarmentHead
 from shared.views import INPUTS, UNKNOWN, read_view, stack, views_in
 
 GROUND, INSIDE = 0, 5
-# In pixels: where a pixel looks for neighbours of like colour. Then how alike, and for how many rounds.
+# How many pixels away a pixel looks for neighbours, and how alike their colours must be.
 REACHES = (1, 3, 7)
 ALIKE = 0.25
 ROUNDS = 5
 PULL = 4.0
-# A label counts from this probability up, and a photo when all but this share of its garment has one.
+# A label counts from this probability up, and a photo when all but this share of it has one.
 SURE = 0.75
 MOST_UNSURE = 0.07
 # The heat that a point needs within three pixels of its peak.

@@ -1,4 +1,4 @@
-"""Trains the garment head: each pixel's part, the garment's points, and its kind, sleeve and length."""
+"""Trains the garment head: each pixel's part, and the garment's points and cut."""
 
 import torch
 import torch.nn.functional as F
@@ -79,7 +79,7 @@ class GarmentHead(Head):
 
 
 def point_loss(heat: Tensor, points: Tensor) -> Tensor:
-    """Cross-entropy with a small blob at each known point. One past the frame is put at its edge."""
+    """Cross-entropy with a small blob at each known point. One past the frame is at its edge."""
 
     def blob(shares: Tensor, count: int) -> Tensor:
         apart = torch.arange(count) + 0.5 - count * shares.clamp(0, 1).unsqueeze(2)

@@ -5,6 +5,7 @@ import {
   SLEEVES,
 } from '@ar-clothing/contract';
 import { between, distance, SIDES } from '../geometry/point.ts';
+import { lengthOf } from '../geometry/polyline.ts';
 import { area, maskWhere } from '../raster/create.ts';
 import { open } from '../raster/morphology.ts';
 import { eachCovered } from '../raster/runs.ts';
@@ -30,7 +31,7 @@ const LENGTH: Record<
   skirt: { thigh: [0.5, 2.3], knee: [0.8, 3.3], calf: [1.1, 6.5], ankle: [1.4, 6.5] },
 };
 /** Beyond any of these, a reading is doubtful. See `measure`. */
-const DOUBT = { unsure: 0.03, certainty: 0.2, symmetry: 0.8, cutOff: 0.35 };
+const DOUBT = { unsure: 0.03, certainty: 0.2, symmetry: 0.8, cutOff: 0.9, uneven: 0.3 };
 
 /** How the head disagrees with the retailer, if it gives their choice less than the `least` probability. */
 export function disputeCut(
@@ -94,6 +95,9 @@ export function measure(
     else if (!isPrecut && [-1, 1, -width, width].some((step) => data[4 * (i + step) + 3] < 128))
       atFrame++;
   });
+  const tubes = shape.hangsFrom === 'shoulders' ? shape.sleeves : shape.legs;
+  const reaches = SIDES.map((side) => (tubes ? lengthOf(tubes[side].outer) : 0));
+  const chest = distance(seam.left[0], seam.right[0]);
   return {
     /** The share of the cloth in patches that the head cannot call. */
     unsure: isPrecut ? 0 : area(wavering) / area(above(chance, 0.5)),
@@ -106,7 +110,9 @@ export function measure(
     /** The share of the body whose mirror image is cloth too. */
     symmetry: matched / body,
     /** How much of the outline is the picture's own edge, in widths across the chest or waist. */
-    cutOff: atFrame / distance(seam.left[0], seam.right[0]),
+    cutOff: atFrame / chest,
+    /** How much longer one sleeve or leg is than the other, in those widths too. */
+    uneven: Math.abs(reaches[0] - reaches[1]) / chest,
   };
 }
 
@@ -116,9 +122,9 @@ export function doubtAbout(
   pattern: Pattern,
   cut: GarmentCut,
 ): GarmentConcern | undefined {
-  const { unsure, certainty, symmetry, cutOff } = measure(study, pattern, cut);
+  const { unsure, certainty, symmetry, cutOff, uneven } = measure(study, pattern, cut);
   if (unsure > DOUBT.unsure) return CONCERNS.outline;
   if (cutOff > DOUBT.cutOff) return CONCERNS.cutOff;
   if (certainty < DOUBT.certainty) return CONCERNS.points;
-  return symmetry < DOUBT.symmetry ? CONCERNS.lopsided : undefined;
+  return symmetry < DOUBT.symmetry || uneven > DOUBT.uneven ? CONCERNS.lopsided : undefined;
 }

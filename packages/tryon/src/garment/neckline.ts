@@ -26,7 +26,7 @@ const ROUNDNESS = [1, 1.3, 1.65, 2, 2.6, 4];
 /** A front hangs open when the inside shows this far below the armpits. */
 const OPEN_BELOW = 0.3;
 /** Cutting through a collar can leave horns thinner than twice this. */
-const HORN = 0.012;
+const HORN = 0.018;
 /** In pixels: a neckline is cut this much lower than it is seen, so that no inside is left. */
 const ALLOWANCE = 3;
 

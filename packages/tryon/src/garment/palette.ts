@@ -9,6 +9,9 @@ const SIDE = CELLS + 2;
 /** A colour also counts this much for the cells beside its own. */
 const SPILL = 0.3;
 
+/** A median is taken over one pixel in this many of every other row. */
+const STRIDE = 7;
+
 const levelOf = (byte: number) => 1 + ((byte * CELLS) >> 8);
 const cellOf = (data: Uint8Array, at: number) =>
   (levelOf(data[at]) * SIDE + levelOf(data[at + 1])) * SIDE + levelOf(data[at + 2]);
@@ -36,7 +39,8 @@ export function threadOf({ data }: Picture, cloth: Mask, [red, green, blue]: Rgb
     Math.abs(data[4 * i] - red) +
     Math.abs(data[4 * i + 1] - green) +
     Math.abs(data[4 * i + 2] - blue);
-  const usual = medianOver(cloth, apart);
-  const threads = subset(cloth, (i) => apart(i) >= usual);
+  const sampled = subset(cloth, (_, x, y) => (x + y) % STRIDE === 0 && y % 2 === 0);
+  const usual = medianOver(sampled, apart);
+  const threads = subset(sampled, (i) => apart(i) >= usual);
   return [0, 1, 2].map((c) => medianOver(threads, (i) => data[4 * i + c])) as Rgb;
 }

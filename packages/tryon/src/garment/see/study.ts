@@ -63,7 +63,7 @@ function onPlainGround(picture: Picture): Promise<Picture> {
 /** The box in one upright picture round the garment that was seen in another. */
 function closeUpOf(look: Look, from: Upright, to: Upright): Box {
   const chance = chanceOf(look, ...GARMENT_PARTS);
-  const garment = keepComponents(above(chance, 0.3), (part, largest) => part.area > 0.1 * largest);
+  const garment = keepComponents(above(chance, 0.2), (part, largest) => part.area > 0.1 * largest);
   const box = boundsOf(garment) ?? { left: 0, top: 0, ...chance };
   const [across, down] = [look.box.width / chance.width, look.box.height / chance.height];
   const corners = [0, box.width].flatMap((x) =>
