@@ -48,7 +48,7 @@ function aimAtHand(body: Body, side: Side, bones: Bones): Point {
 /** Whether the worn clothes hide much of a bare forearm's width. */
 function isHalfHidden(body: Body, side: Side, bones: Bones): boolean {
   const start = Math.max(0.9, body.wornSleeve[side] + 0.15);
-  const positions = start < BARE_FROM ? steps(start, 1.9, 10) : [];
+  const positions = steps(start, 1.9, 10);
   const hidden = positions.filter((position) => {
     const frame = frameAt(bones, position);
     const radius = body.span * usualRadius(ARM, position);
@@ -67,6 +67,9 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): P
   const [shoulder, elbow, wrist] = armBones(pose, side).map(({ x, y }) => point(x, y));
   const seen: Bones = { joints: [shoulder, elbow, wrist], outward: side === 'left' ? 1 : -1 };
   const isFar = SIGN[side] * turn > FAR_TURN;
+  const forearm = steps(0, 1, 8).map((along) => between(elbow, wrist, along));
+  const isSleeved =
+    body.wornSleeve[side] >= BARE_FROM || shareOn(body, forearm, [Region.UpperCloth]) === 1;
   const ending = (hand: PosedArm['hand'], end: Point): PosedArm => ({
     joints: [shoulder, elbow, end],
     outward: seen.outward,
@@ -75,7 +78,7 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): P
     peepsOut:
       isHanging(seen) &&
       -SIGN[side] * turn < SIDE_ON &&
-      (isFar || hand === 'behind' || isHalfHidden(body, side, seen)),
+      (isFar || (isSleeved ? hand === 'behind' : isHalfHidden(body, side, seen))),
   });
   if (showsHand(body, side)) return ending('shown', aimAtHand(body, side, seen));
   const hasCrossed = SIGN[side] * fromShoulders(column, wrist).across < 0;
@@ -83,7 +86,7 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): P
   // Seen from the side, the near arm lies over the trunk all the way to its pocket.
   const isNearest = -SIGN[side] * turn > SIDE_ON;
   if (isNearest || (isFolded && (hasCrossed || !isFar))) return ending('tucked', wrist);
-  if (body.wornSleeve[side] < BARE_FROM) return ending('behind', wrist);
+  if (!isSleeved) return ending('behind', wrist);
   // The pocket goes with the worn coat, and would leave a sleeve that ends in the air.
   const depth = column.depth.hip - BEHIND_HIP.above * span;
   return ending('behind', onTrunk(column, SIGN[side] * BEHIND_HIP.across * span, depth));

@@ -9,7 +9,7 @@ import { measureShoulders } from './shoulder.ts';
 import { measureColumn } from './spine.ts';
 import { sightFlank, widenColumn } from './trunk-width.ts';
 import { levelOfDepth } from './trunk.ts';
-import { breadthOf, turnOf } from './turn.ts';
+import { breadthOf, SIDE_ON, turnOf } from './turn.ts';
 import type { Figure } from './types.ts';
 
 const WORN_ON_LEGS = [Region.LowerCloth, Region.UpperCloth];
@@ -46,7 +46,9 @@ export function measureFigure(body: Body): Figure {
   }));
   const flanks = column.slices
     .filter((_, i) => levelOfDepth(column, i * column.spacing) < CROTCH)
-    .map((rib) => forBothSides((side) => sightFlank(body, armPoses, side, rib)));
+    .map((rib) =>
+      forBothSides((side) => sightFlank(body, armPoses, side, rib, Math.abs(turn) > SIDE_ON)),
+    );
 
   const breadth = breadthOf(turn);
   const girth = estimateGirth(body, column, flanks, [...seenArms.bare, ...seenLegs.bare], breadth);

@@ -58,9 +58,17 @@ function kindAt(body: Body, p: Point): Flank['kind'] {
   return layer === Layer.Coat ? 'coat' : layer === Layer.Dress ? 'dress' : 'top';
 }
 
-export function sightFlank(body: Body, arms: Pair<PosedArm>, side: Side, rib: Rib): Flank {
+/** Seen from the side, the arms lie over the trunk, and the outline is the chest, belly and back. */
+export function sightFlank(
+  body: Body,
+  arms: Pair<PosedArm>,
+  side: Side,
+  rib: Rib,
+  isSideOn: boolean,
+): Flank {
   const { span, wornSleeve } = body;
   const isSleeve = (p: Point) =>
+    !isSideOn &&
     SIDES.some((each) => {
       const { index, distance } = nearestOn(arms[each].joints, p);
       const isWorn = index < wornSleeve[each] + 0.1;
@@ -81,11 +89,12 @@ export function sightFlank(body: Body, arms: Pair<PosedArm>, side: Side, rib: Ri
       else isPastArm = outline > BESIDE_SPINE * span;
     }
   }
+  const kind = kindAt(body, pointAt(last - 4 * stride));
   const isSeen = outline < FURTHEST * span && outline - last < 3 * stride;
   return {
     outline: outline - stride / 2,
     last,
-    kind: kindAt(body, pointAt(last - 4 * stride)),
+    kind: isSideOn && kind === 'coat' ? 'top' : kind,
     isSeen,
   };
 }

@@ -17,7 +17,9 @@ const CELL = 0.016;
 export function laySkin(work: Groundwork, { body, ambience }: Fitting, painter: Painter): void {
   const { picture, gone, hidden } = work;
   const { regions, span } = body;
-  const front = painter.front ?? new PixelSet(gone);
+  // Skin that lies over the new cloth is the real arm's, whichever arm it was taken for.
+  const arms = pixelsOf(body, Region.LeftArm, Region.RightArm);
+  const front = painter.front?.minus(arms) ?? new PixelSet(gone);
   const bared = gone.minus(hidden.minus(front)).and(painter.reach);
   const box = bared.bounds((SEAM.limb + 3 * CELL) * span);
   if (!box) return;
@@ -45,7 +47,7 @@ export function laySkin(work: Groundwork, { body, ambience }: Fitting, painter: 
   work.backdrop = work.backdrop.minus(laid);
   work.painted = work.painted.or(laid.and(front));
 
-  const skin = pixelsOf(body, Region.TorsoSkin, Region.LeftArm, Region.RightArm, Region.LegSkin);
+  const skin = arms.or(pixelsOf(body, Region.TorsoSkin, Region.LegSkin));
   bared
     .grown(SEAM.limb * span)
     .and(skin)

@@ -15,7 +15,7 @@ import type { Paint, PaintAt } from './painter.ts';
  * In spans: real skin this near old cloth lies in its shadow, on the `neck` and on a `limb`. It is
  * painted over, wholly within the share `whole` of that distance.
  */
-export const SEAM = { neck: 0.06, limb: 0.095, whole: 0.25 };
+export const SEAM = { neck: 0.06, limb: 0.07, whole: 0.25 };
 /**
  * In spans: painted skin is compared with real skin on cells of this size, and follows its `light`
  * and its `hue` about this far.

@@ -2,6 +2,8 @@ import { Region } from '../../body/types.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import { above } from '../../raster/sets.ts';
 import { pixelsOf } from '../figure/parts.ts';
+import { trunkShape } from '../figure/shapes.ts';
+import { depthOfLevel } from '../figure/trunk.ts';
 import { legPainter } from '../skin/bare-legs.ts';
 import { upperBodyPainter } from '../skin/bare-upper.ts';
 import { laySkin } from '../skin/lay-skin.ts';
@@ -19,10 +21,12 @@ import { restoreStrands } from './strands.ts';
 const NO_SLEEVES = { left: 0, right: 0 };
 /** A forearm that is this far past its own cuff and the elbow lies in front of any sleeve. */
 const CLEAR_OF_SLEEVE = 0.35;
+/** In spans: how far a kept sleeve overlaps the chest. */
+const ARMPIT = 0.04;
 
 /** Which worn cloth stays on the upper body, and which of that lies in front of the new cloth. */
 function sortTop(fitting: Fitting, plan: CoverPlan): { stays: PixelSet; overTrunk: PixelSet } {
-  const { body, upper } = fitting;
+  const { body, figure, upper } = fitting;
   if (!upper) {
     const stays = topOverLower(fitting);
     return { stays, overTrunk: stays };
@@ -31,8 +35,14 @@ function sortTop(fitting: Fitting, plan: CoverPlan): { stays: PixelSet; overTrun
   const sleeves = plan.hidesArms ? keptSleeves(fitting, upper.sleeveEnd) : none;
   const yoke = plan.keepsYoke ? yokeShape(fitting, upper) : none;
   const arms = plan.hidesArms ? armsInFront(fitting, (side) => upper.sleeveEnd[side]) : none;
+  // Above the elbows, what a sleeveless garment overlaps is as likely the worn top's side as its sleeve.
+  const chest =
+    upper.sleeveEnd.left > 0
+      ? none
+      : trunkShape(none, figure, 0, depthOfLevel(figure.trunk, -0.3), -ARMPIT * body.span);
+  const forearms = armsInFront(fitting, () => 1);
   const stays = pixelsOf(body, Region.UpperCloth).and(sleeves.or(yoke, hoodOf(body)));
-  return { stays, overTrunk: stays.and(arms) };
+  return { stays, overTrunk: stays.and(arms.minus(chest.minus(forearms))) };
 }
 
 /** The photo as it would be beneath the new clothes: each worn thing kept whole, or replaced whole. */
@@ -51,7 +61,7 @@ export function makeUnderlay(fitting: Fitting, plan: CoverPlan): Underlay {
     .minus(stays)
     .or(
       skin.inSleeves,
-      ...(upper && !plan.hidesArms ? [insideOfCuffs(fitting)] : []),
+      ...(upper && !plan.hidesArms ? [insideOfCuffs(fitting).minus(hidden)] : []),
       legSkinAbove(fitting, hem),
     );
 
