@@ -1,18 +1,8 @@
-import type {
-  Category,
-  ListPage,
-  Product,
-  ProductQuery,
-  ProductStatus,
-} from '@ar-clothing/contract';
+import type { Category, ListPage, Product, ProductQuery } from '@ar-clothing/contract';
 import { api } from './client';
 
 export const catalogService = {
   categories: async () => (await api.get<ListPage<Category>>('/categories')).items,
   products: (params: ProductQuery) => api.get<ListPage<Product>>('/products', { params }),
   product: (id: string) => api.get<Product>(`/products/${id}`),
-
-  ownProducts: (status: ProductStatus, cursor?: string) =>
-    api.get<ListPage<Product>>('/shop/products', { params: { status, cursor } }),
-  archiveProduct: (id: string) => api.patch(`/products/${id}`, { status: 'archived' }),
 };

@@ -6,7 +6,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { productSaves } from '../features/catalog/tables.ts';
+import { products, productSaves } from '../features/catalog/tables.ts';
 import { openTrackers } from '../sandbox/safepay/trackers.ts';
 import { ok } from './support/client.ts';
 import { firstMigrations } from './support/migrations.ts';
@@ -14,16 +14,22 @@ import { trackerOf } from './support/safepay.ts';
 import { useShop } from './support/shop.ts';
 
 const dataDir = await mkdtemp(join(tmpdir(), 'ar-test-'));
-const [customer, retailer, category, product] = Array.from({ length: 4 }, () => randomUUID());
+const [customer, retailer, erased, category, product] = Array.from({ length: 5 }, () =>
+  randomUUID(),
+);
 
 const FIRST_RELEASE_ROWS = `
   insert into users (id, email, name, role, approval, created_at) values
     ('${customer}', 'customer@example.com', 'Customer', 'customer', 'approved', now()),
-    ('${retailer}', 'retailer@example.com', 'Retailer', 'retailer', 'approved', now());
+    ('${retailer}', 'retailer@example.com', 'Retailer', 'retailer', 'approved', now()),
+    ('${erased}', 'erased@deleted.invalid', 'Deleted account', 'retailer', 'approved', now());
   insert into categories (id, name, sort, default_cut) values
     ('${category}', 'Tops', 0, '{"kind": "top", "sleeve": "short", "length": "hip"}');
-  insert into products (id, retailer_id, category_id, name, price_minor, currency, status, search_terms, created_at)
-    values ('${product}', '${retailer}', '${category}', 'Red tee', 1500, 'PKR', 'active', 'red ed d tee ee e', now());
+  insert into products (id, retailer_id, category_id, name, price_minor, currency, status, search_terms, created_at, first_published_at)
+    values ('${product}', '${retailer}', '${category}', 'Red tee', 1500, 'PKR', 'active', 'red ed d tee ee e', now(), now()),
+      (default, '${erased}', '${category}', 'Left behind', 1500, 'PKR', 'archived', '', now(), null);
+  insert into deletion_requests (user_id, requested_at, status)
+    values ('${erased}', now() - interval '40 days', 'done');
   insert into product_saves values ('digest', '${product}');
   insert into payments (ref, customer_id, page_token, amount_minor, currency, status, basket, expires_at)
     values ('track_late', '${customer}', '', 1700, 'PKR', 'cancelled', '', now() - interval '3 days');
@@ -45,7 +51,15 @@ const shop = useShop({ dataDir });
 test("the first schema's products are found, and their save keys kept", async () => {
   await shop.advanceClock(0);
   expect((await ok(shop.nobody.get('/products?q=re+tee'))).items).toMatchObject([{ id: product }]);
+  expect((await ok(shop.nobody.get('/products?q=tops'))).items).toMatchObject([{ id: product }]);
   expect(await shop.db.$count(productSaves)).toBe(1);
+});
+
+test("an erased retailer's listings go, and the rest count a price cut from their price", async () => {
+  await shop.advanceClock(0);
+  expect(await shop.db.select().from(products)).toMatchObject([
+    { id: product, listedPriceMinor: 1500 },
+  ]);
 });
 
 test('a late charge that was given up on under the first schema is refunded', async () => {
