@@ -6,18 +6,18 @@ import type {
   OrderStatus,
   ListPage,
 } from '@ar-clothing/contract';
-import { hasCode } from '@/utils/errors';
+import { hasCode, isUnanswered } from '@/utils/errors';
 import { hasReached } from '@/utils/orders';
 import { api } from './client';
 
 const order = (id: string) => api.get<Order>(`/orders/${id}`);
 
-/** A step that the order has taken is a success, even if this call, or an earlier one, lost its answer. */
+/** A step that the order has taken is a success, whichever call lost its answer. */
 async function takeStep(id: string, action: string, step: OrderStatus, body?: object) {
   try {
     return await api.post<Order>(`/orders/${id}/${action}`, body);
   } catch (error) {
-    if (!hasCode(error, 'conflict', 'network', 'timed_out', 'unavailable')) throw error;
+    if (!isUnanswered(error) && !hasCode(error, 'conflict')) throw error;
     const now = await order(id).catch(() => undefined);
     if (now && hasReached(now, step)) return now;
     throw error;

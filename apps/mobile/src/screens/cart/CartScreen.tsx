@@ -92,7 +92,7 @@ export function CartScreen() {
       {isWaiting && (
         <Notice
           tone="info"
-          message="Saved on this phone. Your cart syncs once the shop can be reached."
+          message="Saved on this phone. Your cart syncs once the server can be reached."
         />
       )}
       <Notice tone="warning" message={notices.join('\n')}>
