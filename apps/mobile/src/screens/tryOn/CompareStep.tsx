@@ -98,7 +98,7 @@ export function CompareStep({ left, others, onChoose, onBack }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm, marginHorizontal: -space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
   side: { flex: 1, gap: space.xs },
   picture: { borderRadius: radius.photo },
   choices: { gap: space.sm },

@@ -20,6 +20,8 @@ type Props = {
 };
 
 const TITLE = 'Frame your photo';
+const FILL_THE_OUTLINE = 'Drag and pinch until you roughly fill the outline.';
+const LEAVE_LEGS_IN = 'Leave your legs in to try trousers and skirts too.';
 
 export function CropStep({ draft, kind, onChange, onBack, onCropped }: Props) {
   const { submit, isBusy } = useCroppedPhoto(draft, onCropped);
@@ -51,7 +53,7 @@ export function CropStep({ draft, kind, onChange, onBack, onCropped }: Props) {
         {(frame) => <CropFrame {...draft} frame={frame} kind={kind} onChange={onChange} />}
       </Stage>
       <Text color="body" centered>
-        {FRAMING[kind]}. Drag and pinch until you roughly fill the outline.
+        {FRAMING[kind]}. {kind === 'top' ? LEAVE_LEGS_IN : FILL_THE_OUTLINE}
       </Text>
       <CropTools picture={draft.portrait} crop={draft.crop} onChange={onChange} />
     </Screen>
