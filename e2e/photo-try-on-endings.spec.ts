@@ -222,7 +222,7 @@ test('after a lost answer, the result comes by itself once the shop is back, fro
   await loseAnswers(page);
   await button(page, 'Retry').click();
   await expect(heading(page, 'No connection')).toBeVisible();
-  await page.unroute(SUBMISSIONS);
+  await page.unrouteAll({ behavior: 'wait' });
   await expectWearing(page, 'Red tee');
   expect(await jobsOf(customer)).toHaveLength(1);
 });
@@ -233,7 +233,7 @@ test('a try-on whose answer was lost, once deleted here or elsewhere, leaves a f
   const { page, customer } = await tryOn();
   await loseAnswers(page);
   await button(page, 'Back').click();
-  await page.unroute(SUBMISSIONS);
+  await page.unrouteAll({ behavior: 'wait' });
   await button(page, 'Back').click();
   await button(page, 'My try-ons').click();
   await button(page, 'Delete try-on of Red tee').click();
@@ -244,7 +244,7 @@ test('a try-on whose answer was lost, once deleted here or elsewhere, leaves a f
 
   await loseAnswers(page);
   await button(page, 'Back').click();
-  await page.unroute(SUBMISSIONS);
+  await page.unrouteAll({ behavior: 'wait' });
   await ok(customer.delete(`/tryon/${(await jobsOf(customer))[0].id}`));
   await button(page, 'Try on photo').click();
   await expect(page.getByText('That try-on was deleted')).toBeVisible();
