@@ -33,6 +33,8 @@ export function GarmentSwitcher<Garment extends Offer>({
       horizontal
       role="radiogroup"
       aria-label="Garment"
+      // A keyboard can only scroll what it can focus, and disabled garments take no focus.
+      tabIndex={disabled ? 0 : undefined}
       data={garments}
       extraData={[worn, disabled]}
       keyExtractor={({ product }) => product.id}
