@@ -324,7 +324,8 @@ export async function hideFace(example: Example): Promise<void> {
   const { x, y } = head.at(0, random.between(0, 0.5));
   const mask = await maskOfSvg(labels, oval(x, y, 1.3 * head.unit, 1.8 * head.unit, 'red'));
   const colour = meanColour(picture.data, maskOfLabels(labels, Part.Hair));
-  const strands = (i: number) => 1 + 0.3 * noise((i % labels.width) / 2, i / labels.width / 25);
+  const depth = random.pick([0, 0.15, 0.3]);
+  const strands = (i: number) => 1 + depth * noise((i % labels.width) / 2, i / labels.width / 25);
   paintOver(example, mask, (i, c) => colour[c] * strands(i), Part.Hair);
 }
 

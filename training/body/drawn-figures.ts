@@ -1,5 +1,6 @@
 import { Part } from '../../packages/tryon/src/body/parser/parts.ts';
-import { drawFigure } from '../../packages/tryon/src/drawn/index.ts';
+import { drawFigure, SKIN_TONES } from '../../packages/tryon/src/drawn/figure/figure.ts';
+import { blend } from '../../packages/tryon/src/drawn/svg.ts';
 import { openPicture, toPicture } from '../../packages/tryon/src/picture/open.ts';
 import { newMask } from '../../packages/tryon/src/raster/create.ts';
 import type { Mask, Picture } from '../../packages/tryon/src/raster/types.ts';
@@ -27,13 +28,15 @@ export async function drawLabelledFigure(
     wornSleeve: random.pick(['none', 'short', 'three_quarter', 'long'] as const),
     wornLength: random.pick(['thigh', 'knee', 'calf', 'ankle', 'ankle'] as const),
   };
+  const skin = random.pick(['light', 'medium', 'dark'] as const);
+  const clothColour = () =>
+    blend(hex(anyColour(random)), SKIN_TONES[skin], random.pick([0, 0, 0.85]));
   const colours = {
-    topColour: hex(anyColour(random)),
-    trouserColour: hex(anyColour(random)),
+    topColour: clothColour(),
+    trouserColour: clothColour(),
     hairColour: hex(hairColour(random)),
     ground: hex(paleColour(random)),
   };
-  const skin = random.pick(['light', 'medium', 'dark'] as const);
   const figure = await drawFigure({ ...cut, skin, ...(random.chance(0.75) && colours) });
   const keyed = await toPicture(openPicture((await drawFigure({ ...cut, ...KEYS })).image));
   const labels = newMask(keyed);

@@ -41,6 +41,7 @@ import {
   studioBackdrop,
 } from './restyle.ts';
 import { isHeldOut, PHOTOS, readStreetLabels, readStreetPhoto } from './street-photos.ts';
+import { replaceWithToy } from './toy.ts';
 
 /** These senders' photos are kept for judging the engine. */
 const JUDGED_SENDERS = [
@@ -141,6 +142,7 @@ async function alter(example: Example): Promise<void> {
   const wears = (part: number) => labels.data.includes(part);
   const maybe = (probability: number, change: (example: Example) => unknown) =>
     random.chance(probability) && change(example);
+  if (random.chance(0.015)) return replaceWithToy(example);
   await maybe(0.3, darkenSkin);
   await maybe(0.4, dyeClothes);
   if (wears(Part.Top)) await maybe(0.15, printOnTop);
@@ -201,6 +203,7 @@ async function saveFigureView(number: number, random: Random): Promise<void> {
   const posed = await poseOf(photo);
   if (!posed) return;
   const example = await exampleOf(photo, labels, posed, boxRoundPerson(photo, posed), random);
+  if (random.chance(0.15)) await hideFace(example);
   await save('train', `${pass}-${number}-drawn`, example);
 }
 

@@ -134,16 +134,14 @@ class Head(nn.Module):
     def forward(self, *inputs: Tensor) -> tuple[Tensor, ...]:
         return (self.logits(self.features(*inputs)[1]).softmax(1),)
 
-    def label_loss(self, cells: Tensor, quarter: Tensor, labels: Tensor) -> Tensor:
-        def entropy(logits: Tensor, truth: Tensor) -> Tensor:
-            pixels = logits.permute(0, 2, 3, 1).flatten(0, 2)
-            return F.cross_entropy(
-                pixels, truth.flatten(), self.class_weights, ignore_index=UNKNOWN
-            )
+    def entropy(self, logits: Tensor, labels: Tensor) -> Tensor:
+        pixels = logits.permute(0, 2, 3, 1).flatten(0, 2)
+        return F.cross_entropy(pixels, labels.flatten(), self.class_weights, ignore_index=UNKNOWN)
 
+    def label_loss(self, cells: Tensor, quarter: Tensor, labels: Tensor) -> Tensor:
         # Labelling the cells themselves only speeds up training.
-        rough = entropy(self.to_rough(cells), labels[:, 4::8, 4::8])
-        return entropy(self.logits(quarter), labels) + 0.3 * rough
+        rough = self.entropy(self.to_rough(cells), labels[:, 4::8, 4::8])
+        return self.entropy(self.logits(quarter), labels) + 0.3 * rough
 
     def loss(self, batch: View) -> Tensor:
         return self.label_loss(*self.features(*(batch[name] for name in INPUTS)), batch["labels"])

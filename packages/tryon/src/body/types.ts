@@ -55,6 +55,14 @@ export const Layer = {
 
 export const ARM_REGION: Pair<number> = { left: Region.LeftArm, right: Region.RightArm };
 
+export const SKIN_REGIONS: readonly number[] = [
+  Region.Face,
+  Region.TorsoSkin,
+  Region.LeftArm,
+  Region.RightArm,
+  Region.LegSkin,
+];
+
 export const isArm = (region: number): boolean =>
   region === Region.LeftArm || region === Region.RightArm;
 

@@ -12,13 +12,12 @@ import {
 /** In a shape: the length that the other axes leave. */
 export const THE_REST = -1;
 
-/** A node's settings: a list of whole numbers, a whole number, or a fraction. */
-type Attributes = Record<string, number[] | bigint | number>;
+/** A node's settings, which are whole numbers. */
+type Attributes = Record<string, bigint>;
 
 /** Changes to an ONNX graph. Values are known by name, and what adds one gives its name. */
 export interface GraphEditor {
   integers(...values: number[]): string;
-  floats(...values: number[]): string;
   add(operator: string, inputs: string[], attributes?: Attributes): string;
   /** A node's inputs, which may be changed in place. */
   inputsOf(nodeName: string): string[];
@@ -26,8 +25,6 @@ export interface GraphEditor {
   freeAxis(name: string, axis: number): void;
   /** Makes these values, which are floats, the graph's only outputs. */
   endAt(values: string[]): void;
-  /** Makes these values, which are floats, inputs of the graph. */
-  startAt(values: string[]): void;
 }
 
 const floatTensor = (name: string) =>
@@ -36,39 +33,34 @@ const floatTensor = (name: string) =>
     type: { value: { case: 'tensorType', value: { elemType: DataType.FLOAT } } },
   });
 
-function attributeOf([name, value]: [string, Attributes[string]]) {
-  if (typeof value === 'number') return { name, type: AttributeType.FLOAT, f: value };
-  if (typeof value === 'bigint') return { name, type: AttributeType.INT, i: value };
-  return { name, type: AttributeType.INTS, ints: value.map(BigInt) };
-}
-
-/** The GELU activation, spelt as the runtime recognises and fuses it. */
-export function gelu({ add, floats }: GraphEditor, value: string): string {
-  const gate = add('Add', [add('Erf', [add('Div', [value, floats(Math.SQRT2)])]), floats(1)]);
-  return add('Mul', [add('Mul', [value, gate]), floats(0.5)]);
-}
-
 function editorOf(graph: GraphProto): GraphEditor {
   let added = 0;
-  const constant = (
-    dataType: DataType,
-    values: ArrayBufferView<ArrayBuffer> & ArrayLike<unknown>,
-  ) => {
-    const name = `added_${added++}`;
-    const [dims, rawData] = [[BigInt(values.length)], new Uint8Array(values.buffer)];
-    graph.initializer.push(create(TensorProtoSchema, { name, dataType, dims, rawData }));
-    return name;
-  };
   return {
-    integers: (...values) => constant(DataType.INT64, BigInt64Array.from(values, BigInt)),
-    floats: (...values) => constant(DataType.FLOAT, Float32Array.from(values)),
+    integers(...values) {
+      const name = `added_${added++}`;
+      const rawData = new Uint8Array(BigInt64Array.from(values, BigInt).buffer);
+      const dims = [BigInt(values.length)];
+      graph.initializer.push(
+        create(TensorProtoSchema, { name, dataType: DataType.INT64, dims, rawData }),
+      );
+      return name;
+    },
     add(opType, input, attributes = {}) {
       const name = `added_${added++}`;
-      const attribute = Object.entries(attributes).map(attributeOf);
+      const attribute = Object.entries(attributes).map(([key, i]) => ({
+        name: key,
+        type: AttributeType.INT,
+        i,
+      }));
       graph.node.push(create(NodeProtoSchema, { name, opType, input, attribute, output: [name] }));
       return name;
     },
-    inputsOf: (nodeName) => graph.node.find(({ name }) => name === nodeName)!.input,
+    inputsOf(nodeName) {
+      const node = graph.node.find(({ name }) => name === nodeName);
+      if (!node)
+        throw new Error(`The model has no node named ${nodeName}, as the packaged one has.`);
+      return node.input;
+    },
     freeAxis(name, axis) {
       const type = [...graph.input, ...graph.output].find((each) => each.name === name)?.type
         ?.value;
@@ -77,10 +69,6 @@ function editorOf(graph: GraphProto): GraphEditor {
     },
     endAt(values) {
       graph.output = values.map(floatTensor);
-    },
-    startAt(values) {
-      graph.node = graph.node.filter(({ output }) => !values.includes(output[0]));
-      graph.input.push(...values.map(floatTensor));
     },
   };
 }
@@ -102,13 +90,9 @@ function tidy(graph: GraphProto): void {
   graph.initializer = graph.initializer.filter(({ name }) => used.has(name));
 }
 
-export function editGraph(
-  weights: Uint8Array,
-  ...edits: ((editor: GraphEditor) => void)[]
-): Uint8Array {
+export function editGraph(weights: Uint8Array, edit: (editor: GraphEditor) => void): Uint8Array {
   const model = fromBinary(ModelProtoSchema, weights);
-  const editor = editorOf(model.graph!);
-  for (const edit of edits) edit(editor);
+  edit(editorOf(model.graph!));
   tidy(model.graph!);
   return toBinary(ModelProtoSchema, model);
 }

@@ -3,16 +3,9 @@ import { nearestOn } from '../../geometry/polyline.ts';
 import { eachCovered, paintRuns } from '../../raster/runs.ts';
 import type { Mask } from '../../raster/types.ts';
 import { frontArm, headAxes, legBones, onTorso } from '../skeleton.ts';
-import { ARM_REGION, type Pose, Region } from '../types.ts';
-import { bestBy, bordersOf, piecesOfLabels } from './pieces.ts';
+import { ARM_REGION, type Pose, Region, SKIN_REGIONS } from '../types.ts';
+import { bestBy, eachAcrossBorder, piecesOfLabels } from './pieces.ts';
 
-const SKIN: number[] = [
-  Region.Face,
-  Region.TorsoSkin,
-  Region.LeftArm,
-  Region.RightArm,
-  Region.LegSkin,
-];
 const UNNAMED = 255;
 /** In pixels: the gap between those that are named from the bones. The rest follow the nearest. */
 const STRIDE = 2;
@@ -51,6 +44,8 @@ function claimsOf(pose: Pose, span: number): Claim[] {
       bones: [head.at(0, 1.8), onTorso(pose, 0, 0)],
       radius: 0.6 * head.unit,
     },
+    // A forearm strays from its bones, so skin beside them is left to whatever it is joined to.
+    ...forearms.map(({ bones, radius }) => ({ region: UNNAMED, bones, radius: 2.2 * radius })),
     {
       region: Region.TorsoSkin,
       bones: [onTorso(pose, 0, 0.1), onTorso(pose, 0, 0.75)],
@@ -92,23 +87,26 @@ export function nameSkin(regions: Mask, skin: Mask, pose: Pose, span: number): v
     const claim =
       x % STRIDE || y % STRIDE ? undefined : claims.find((each) => beyond(each, at) < 0);
     regions.data[i] = claim?.region ?? UNNAMED;
-    if (claim) named.push(i);
+    if (regions.data[i] !== UNNAMED) named.push(i);
   });
   flood(regions, named);
 
-  for (const piece of piecesOfLabels(regions, [...SKIN, UNNAMED])) {
+  for (const piece of piecesOfLabels(regions, [...SKIN_REGIONS, UNNAMED])) {
     if (piece.label === UNNAMED) {
       const { from, to, y } = piece.runs[piece.runs.length >> 1];
-      const nearest = bestBy(claims, (claim) => -beyond(claim, point((from + to) / 2, y)));
+      const nearest = bestBy(
+        claims.filter(({ region }) => region !== UNNAMED),
+        (claim) => -beyond(claim, point((from + to) / 2, y)),
+      );
       paintRuns(regions, piece.runs, nearest!.region);
     } else if (piece.area < LEAST_PIECE * span ** 2 && piece.label !== Region.Face) {
-      const borders = bordersOf(piece, regions);
-      const limbs = SKIN.filter((region) => region !== Region.Face && borders.has(region));
-      paintRuns(
-        regions,
-        piece.runs,
-        bestBy(limbs, (region) => borders.get(region)!) ?? piece.label,
+      const beside: number[] = [];
+      eachAcrossBorder(piece, regions, (_, __, other) => beside.push(other));
+      const limbs = SKIN_REGIONS.filter(
+        (region) => region !== Region.Face && beside.includes(region),
       );
+      const heir = bestBy(limbs, (region) => beside.filter((other) => other === region).length);
+      paintRuns(regions, piece.runs, heir ?? piece.label);
     }
   }
 }

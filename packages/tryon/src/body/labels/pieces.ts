@@ -12,27 +12,37 @@ export const piecesOfLabels = (labels: Mask, wanted: readonly number[]): Piece[]
     .flatMap((label) => piecesOf(maskOfLabels(labels, label)).map((piece) => ({ ...piece, label })))
     .sort((a, b) => a.area - b.area);
 
-export function eachInPiece(
-  { runs }: Component,
-  width: number,
-  visit: (index: number) => void,
-): void {
-  for (const { y, from, to } of runs) for (let x = from; x < to; x++) visit(y * width + x);
+/** Up to `most` of the piece's pixels, evenly spread. */
+export function spreadOver({ runs, area }: Component, width: number, most: number): number[] {
+  const stride = Math.ceil(area / most);
+  const samples: number[] = [];
+  let skipped = 0;
+  for (const { y, from, to } of runs) {
+    let x = from + skipped;
+    for (; x < to; x += stride) samples.push(y * width + x);
+    skipped = x - to;
+  }
+  return samples;
 }
 
-/** How long a border the piece has with each other label. */
-export function bordersOf(piece: Piece, { width, data }: Mask): Map<number, number> {
-  const borders = new Map<number, number>();
-  const meet = (label = piece.label) => {
-    if (label !== piece.label) borders.set(label, (borders.get(label) ?? 0) + 1);
+/** Visits each step that leads from a pixel of the piece to one with another label. */
+export function eachAcrossBorder(
+  piece: Piece,
+  { width, data }: Mask,
+  visit: (inside: number, step: number, other: number) => void,
+): void {
+  const cross = (i: number, step: number) => {
+    const other = data[i + step] ?? piece.label;
+    if (other !== piece.label) visit(i, step, other);
   };
-  eachInPiece(piece, width, (i) => {
-    meet(data[i - width]);
-    meet(data[i + width]);
-    if (i % width > 0) meet(data[i - 1]);
-    if (i % width < width - 1) meet(data[i + 1]);
-  });
-  return borders;
+  for (const { y, from, to } of piece.runs) {
+    if (from > 0) cross(y * width + from, -1);
+    if (to < width) cross(y * width + to - 1, 1);
+    for (let i = y * width + from; i < y * width + to; i++) {
+      if (data[i - width] !== piece.label) cross(i, -width);
+      if (data[i + width] !== piece.label) cross(i, width);
+    }
+  }
 }
 
 /** The choice that scores highest, if there is any. */

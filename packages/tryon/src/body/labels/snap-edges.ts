@@ -3,33 +3,37 @@ import { newMask } from '../../raster/create.ts';
 import { sample } from '../../raster/resample.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import type { Parse } from '../parser/parse-person.ts';
-import { GARMENTS, Part } from '../parser/parts.ts';
+import { ALL_PARTS, GARMENTS, Part } from '../parser/parts.ts';
 
-/** In cells: how far an edge may move, and how far round it each part's colours are sampled. */
-const PLAY = 2;
-const SAMPLED = [-4, -2, 0, 2, 4];
+/** In cells: where round an edge each part's colours are sampled. */
+const SAMPLED = [-3, -1, 1, 3];
 /** In sRGB levels: colours this far apart are half alike. */
 const ALIKE = 22;
 /** Cloth wins a tie, since a rim of it that is missed stays in the picture. */
-const FAVOUR = Object.values(Part).map((part) => (GARMENTS.includes(part) ? 1.5 : 1));
+const FAVOUR = ALL_PARTS.map((part) => (GARMENTS.includes(part) ? 1.5 : 1));
 /** The chance that even the parser's surest cell is another part. */
 const DOUBT = 0.01;
 
-/** Each part within reach of a cell, as one bit. */
-function partsNear({ width, height, data }: Mask): Uint16Array {
-  let near = Uint16Array.from(data, (part) => 1 << part);
-  for (const step of [1, width]) {
-    const source = near;
-    near = source.slice();
-    for (let y = 0, i = 0; y < height; y++) {
-      for (let x = 0; x < width; x++, i++) {
-        const [at, end] = step === 1 ? [x, width] : [y, height];
-        for (let k = Math.max(-PLAY, -at); k <= PLAY && at + k < end; k++)
-          near[i] |= source[i + k * step];
-      }
-    }
+/** Each part that a cell or its eight neighbours have, as one bit. */
+function partsNear({ width, height, data }: Mask, column: number, row: number): number {
+  let near = 0;
+  for (let y = Math.max(row - 1, 0); y <= Math.min(row + 1, height - 1); y++) {
+    for (let x = Math.max(column - 1, 0); x <= Math.min(column + 1, width - 1); x++)
+      near |= 1 << data[y * width + x];
   }
   return near;
+}
+
+/** Gives each of these pixels a part that five or more of the nine round it have. In place. */
+function smoothEdges({ width, data }: Mask, pixels: number[]): void {
+  const round = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+  for (const i of pixels) {
+    const other = data[i + (data[i - 1] === data[i] ? (data[i + 1] === data[i] ? width : 1) : -1)];
+    if (other === data[i]) continue;
+    let count = 0;
+    for (const step of round) if (data[i + step] === other) count++;
+    if (count >= 5) data[i] = other;
+  }
 }
 
 /** The first pixel of each cell along one side, and then the end of the last. */
@@ -43,7 +47,7 @@ const cellStarts = (first: number, pixels: number, cells: number) =>
 export function snapEdges(photo: Picture, { box, chances, cells }: Parse, coarse: Mask): Mask {
   const { width, height } = coarse;
   const parts = newMask(photo);
-  const near = partsNear(coarse);
+  const edges: number[] = [];
   const [lefts, tops] = [
     cellStarts(box.left, box.width, width),
     cellStarts(box.top, box.height, height),
@@ -57,7 +61,7 @@ export function snapEdges(photo: Picture, { box, chances, cells }: Parse, coarse
       for (const across of SAMPLED) {
         const i = clamp(row + down, 0, height - 1) * width + clamp(column + across, 0, width - 1);
         if (coarse.data[i] !== part) continue;
-        const weight = chances[part].data[i] ** 4;
+        const weight = chances[part].data[i] * chances[part].data[i];
         swatches.push(cells.data[4 * i], cells.data[4 * i + 1], cells.data[4 * i + 2], weight);
         total += weight;
       }
@@ -67,7 +71,7 @@ export function snapEdges(photo: Picture, { box, chances, cells }: Parse, coarse
   }
 
   function likeness(swatches: number[], pixel: number): number {
-    let sum = DOUBT;
+    let sum = swatches.length ? DOUBT : 0.5;
     for (let k = 0; k < swatches.length; k += 4) {
       const red = photo.data[4 * pixel] - swatches[k];
       const green = photo.data[4 * pixel + 1] - swatches[k + 1];
@@ -82,20 +86,26 @@ export function snapEdges(photo: Picture, { box, chances, cells }: Parse, coarse
 
   for (let row = 0, cell = 0; row < height; row++) {
     for (let column = 0; column < width; column++, cell++) {
-      if (near[cell] === 1 << Part.Background) continue;
-      const isEdge = near[cell] !== 1 << coarse.data[cell];
-      const rivals = isEdge
-        ? Object.values(Part)
-            .filter((part) => near[cell] & (1 << part))
-            .map((part) => ({ part, swatches: swatchesOf(part, column, row) }))
-        : [];
+      const near = partsNear(coarse, column, row);
+      if (near === 1 << coarse.data[cell]) {
+        if (coarse.data[cell] === Part.Background) continue;
+        for (let y = tops[row]; y < tops[row + 1]; y++) {
+          for (let x = lefts[column]; x < lefts[column + 1]; x++)
+            parts.data[y * photo.width + x] = coarse.data[cell];
+        }
+        continue;
+      }
+      const rivals = ALL_PARTS.filter((part) => near & (1 << part)).map((part) => ({
+        part,
+        swatches: swatchesOf(part, column, row),
+      }));
       for (let y = tops[row]; y < tops[row + 1]; y++) {
         const down = ((y + 0.5 - box.top) * height) / box.height - 0.5;
         for (let x = lefts[column]; x < lefts[column + 1]; x++) {
           const across = ((x + 0.5 - box.left) * width) / box.width - 0.5;
           const pixel = y * photo.width + x;
           let best = 0;
-          parts.data[pixel] = coarse.data[cell];
+          edges.push(pixel);
           for (const { part, swatches } of rivals) {
             const score =
               FAVOUR[part] *
@@ -109,5 +119,6 @@ export function snapEdges(photo: Picture, { box, chances, cells }: Parse, coarse
       }
     }
   }
+  smoothEdges(parts, edges);
   return parts;
 }

@@ -12,5 +12,7 @@ export const Part = {
   Carried: 9,
 } as const;
 
+export const ALL_PARTS: readonly number[] = Object.values(Part);
+
 /** The parts that a new garment may replace. */
 export const GARMENTS: readonly number[] = [Part.Top, Part.Coat, Part.Dress, Part.Lower];

@@ -30,6 +30,9 @@ const Mark = {
   viewCrown: 34,
 } as const;
 
+/** A phone over the face lowers the detector's score. Animals stay under this, and the parser tells the rest. */
+const LIKELY_PERSON = 0.55;
+
 /** A landmark moves to the centre of the heat within this many cells, if that heat is sure. */
 const HEAT_REACH = 3;
 const SURE_HEAT = 0.5;
@@ -109,6 +112,12 @@ function nameJoints(joints: Joint[], facesCamera: boolean): Pose {
   };
 }
 
+export const nobodyFound = (): TryOnFailure =>
+  new TryOnFailure(
+    'no_person',
+    'No person was found in this photo. Use a well-lit photo that shows your face and shoulders.',
+  );
+
 export async function poseInView(model: ImageModel, photo: Picture, view: View): Promise<Posed> {
   const { joints, logits } = await readLandmarks(model, photo, view);
   const facesCamera = isFront(joints);
@@ -119,13 +128,8 @@ export async function findPose(
   models: Pick<Models, 'poseDetector' | 'roughLandmarks' | 'poseLandmarks'>,
   photo: Picture,
 ): Promise<Posed> {
-  const firstView = await detectPerson(models.poseDetector, photo);
-  if (!firstView) {
-    throw new TryOnFailure(
-      'no_person',
-      'No person was found in this photo. Use a well-lit photo that shows your face and shoulders.',
-    );
-  }
+  const firstView = await detectPerson(models.poseDetector, photo, LIKELY_PERSON);
+  if (!firstView) throw nobodyFound();
   const rough = await readLandmarks(models.roughLandmarks, photo, firstView);
   const view = viewOfBody(rough.joints[Mark.viewCentre], rough.joints[Mark.viewCrown]);
   return poseInView(models.poseLandmarks, photo, view);

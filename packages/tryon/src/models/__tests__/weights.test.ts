@@ -13,8 +13,8 @@ it('refuses a packaged file that is not the pinned one', async () => {
 });
 
 it("takes a file from the operator's folder, and the others from their packages", async () => {
-  await writeFile(path.join(folder, WEIGHTS.samDecoder.file), 'own');
-  expect(String(await readWeights(WEIGHTS.samDecoder, folder))).toBe('own');
+  await writeFile(path.join(folder, WEIGHTS.bodyParser.file), 'own');
+  expect(String(await readWeights(WEIGHTS.bodyParser, folder))).toBe('own');
   const packaged = await readWeights(WEIGHTS.personMask);
   expect(Buffer.compare(await readWeights(WEIGHTS.personMask, folder), packaged)).toBe(0);
 });
