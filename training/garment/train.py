@@ -64,7 +64,7 @@ class GarmentHead(Head):
 
     def loss(self, batch: View) -> Tensor:
         cells, quarter = self.features(*(batch[name] for name in INPUTS))
-        right = batch["choices"].split(CHOICES, 1)
+        right = torch.split(batch["choices"], CHOICES, 1)
         wrong_choice = torch.stack(
             [
                 -(chances - 99 * (1 - allowed)).logsumexp(1).mean()

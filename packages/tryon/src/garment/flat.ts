@@ -6,13 +6,13 @@ import { dilate } from '../raster/morphology.ts';
 import { medianOver } from '../raster/runs.ts';
 import { without } from '../raster/sets.ts';
 import type { Mask, Picture } from '../raster/types.ts';
-import { pointsIn } from './see/look.ts';
+import { pointsIn, type SeenPoint } from './see/look.ts';
 import type { Study } from './see/study.ts';
 
 /** Clear pixels left round the garment. */
 const MARGIN = 12;
 
-export interface FlatPoint extends Point {
+export interface FlatPoint extends SeenPoint {
   /** The retailer put it here, so it is taken as it is. */
   isMoved: boolean;
 }
@@ -37,7 +37,7 @@ export function flatOf({ upright, cloth, parts, look }: Study, moved: GarmentPoi
   const seen = pointsIn(look);
   const points = GARMENT_POINTS.map((name) => {
     const { x, y } = moved[name] ? upright.fromImage(moved[name]) : seen[name];
-    return [name, { x, y, isMoved: name in moved }];
+    return [name, { ...seen[name], x, y, isMoved: name in moved }];
   });
   return {
     picture: upright.picture,

@@ -31,7 +31,7 @@ const LENGTH: Record<
   skirt: { thigh: [0.5, 2.3], knee: [0.8, 3.3], calf: [1.1, 6.5], ankle: [1.4, 6.5] },
 };
 /** Beyond any of these, a reading is doubtful. See `measure`. */
-const DOUBT = { unsure: 0.03, certainty: 0.2, symmetry: 0.8, cutOff: 0.9, uneven: 0.3 };
+const DOUBT = { unsure: 0.055, certainty: 0.15, symmetry: 0.8, cutOff: 1.3, uneven: 0.3 };
 
 /** How the head disagrees with the retailer, if it gives their choice less than the `least` probability. */
 export function disputeCut(

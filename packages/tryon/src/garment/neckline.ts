@@ -17,6 +17,8 @@ import { outermost } from './shape/outline.ts';
 const HOOD = { area: 0.03, across: 0.3, height: 0.14, opening: 0.16, crossing: 0.1 };
 /** The lowest point of a neckline is sought this far from where the head saw it. */
 const SEARCH = 0.14;
+/** A neck that stands this high, and is closed this near its base, is a roll neck. It opens only at its top. */
+const ROLL = { least: 0.15, most: 0.4, front: 0.16 };
 /** What each unit of that distance costs, against the area that the head gives to the wrong side. */
 const PULL = 0.02;
 /** An opening's half width, as a share of the neck's. Collars close in. */
@@ -66,7 +68,14 @@ function fitOpening({ mask, points }: Flat, worn: Chance, chest: number): Openin
     return point(x, y);
   };
   const middle = neckFront.isMoved ? neckFront.x : (neckFront.x + neckLeft.x + neckRight.x) / 3;
-  const depths = neckFront.isMoved ? [0] : steps(-SEARCH * chest, SEARCH * chest, 41);
+  const [base, crest] = [between(neckLeft, neckRight).y, onTop(middle, neckFront.y).y];
+  const rise = (base - crest) / chest;
+  const isRoll = rise > ROLL.least && rise < ROLL.most && neckFront.y - base < ROLL.front * chest;
+  const depths = neckFront.isMoved
+    ? [0]
+    : isRoll
+      ? [crest + 0.02 * chest - neckFront.y]
+      : steps(-SEARCH * chest, SEARCH * chest, 41);
   const isHeld = neckLeft.isMoved || neckRight.isMoved;
   const candidates = (isHeld ? [1] : WIDTHS).flatMap((share) => {
     const [left, right] = [neckLeft, neckRight].map(({ x, y }) =>

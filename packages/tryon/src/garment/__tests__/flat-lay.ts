@@ -1,6 +1,5 @@
 // Flat-lays for tests: plain SVG shapes, read by the models or laid out by hand.
 import sharp from 'sharp';
-import { point } from '../../geometry/point.ts';
 import { loadModels } from '../../models/load-models.ts';
 import { toPicture } from '../../picture/open.ts';
 import { maskWhere, newMask } from '../../raster/create.ts';
@@ -55,9 +54,9 @@ export async function layOut(cloth, points, { parts = [], detail = '' } = {}) {
   for (const [part, body] of parts)
     (await maskOf(body)).data.forEach((value, i) => value && (labels.data[i] = part));
   const both = Object.entries(points).flatMap(([name, [x, y]]) => [
-    [name, point(x, y)],
-    [`${name}Right`, point(x, y)],
-    [`${name}Left`, point(2 * AXIS - x, y)],
+    [name, { x, y, certainty: 1 }],
+    [`${name}Right`, { x, y, certainty: 1 }],
+    [`${name}Left`, { x: 2 * AXIS - x, y, certainty: 1 }],
   ]);
   return {
     picture: await toPicture(

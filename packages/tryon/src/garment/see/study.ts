@@ -6,9 +6,7 @@ import { fromPicture, openPicture, toPicture } from '../../picture/open.ts';
 import { boundsOf, type Box, boxAround, crop, eachInBox, paste } from '../../raster/box.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { area, newMask, planeOf } from '../../raster/create.ts';
-import { lumaAt } from '../../raster/lab.ts';
 import { resize } from '../../raster/resample.ts';
-import { medianOver } from '../../raster/runs.ts';
 import { above, intersection, without } from '../../raster/sets.ts';
 import type { Mask, Picture, Size } from '../../raster/types.ts';
 import { CONCERNS } from '../concerns.ts';
@@ -17,6 +15,7 @@ import { isMoreUpright, tiltOf, turnsToTry } from './bearing.ts';
 import { sharpenEdges } from './edges.ts';
 import { GARMENT_PARTS, Part } from './head-format.ts';
 import { chanceOf, type Eyes, type Look, lookBothWays, lookOnce } from './look.ts';
+import { onPlainGround, withWhitesApart } from './show.ts';
 import { standUpright, type Upright } from './upright.ts';
 
 /** In pixels: every image is read at the first size, and has too little detail below the second. */
@@ -52,12 +51,6 @@ async function decode(bytes: Uint8Array): Promise<Picture> {
   if (picture.data.every((level, at) => Math.abs(level - picture.data[at % 4]) <= BLANK))
     throw new GarmentRefusal(CONCERNS.empty);
   return toPicture(fromPicture(picture).resize(SIDE.working, SIDE.working, { fit: 'inside' }));
-}
-
-/** The head takes no alpha, so a cut-out is shown on a ground that it stands out from. */
-function onPlainGround(picture: Picture): Promise<Picture> {
-  const isPale = medianOver(planeOf(picture, 3), (i) => lumaAt(picture.data, i)) > 200;
-  return toPicture(fromPicture(picture).flatten({ background: isPale ? '#777' : '#fff' }));
 }
 
 /** The box in one upright picture round the garment that was seen in another. */
@@ -102,7 +95,8 @@ export async function studyImage(
 ): Promise<Study> {
   const image = await decode(bytes);
   const isPrecut = area(planeOf(image, 3)) < (1 - CLEAR_SHARE) * image.width * image.height;
-  const shown = ({ picture }: Upright) => (isPrecut ? onPlainGround(picture) : picture);
+  const shown = ({ picture }: Upright) =>
+    isPrecut ? onPlainGround(picture) : withWhitesApart(picture);
   const glance = async (degrees: number) => {
     const upright = await standUpright(image, kept, degrees);
     const look = await lookOnce(models, await shown(upright));

@@ -15,8 +15,10 @@ import { OUTWARDS, SUFFIX, TUBE_POINTS } from './outline.ts';
 const SLIVER = 4;
 /** How much a wide cuff counts against long edges when its corners are chosen. */
 const CUFF_WEIGHT = 0.8;
-/** How much a corner's distance from its point counts against it, as seen and as moved. */
-const PULL = { seen: 0.6, moved: 50 };
+/** In armholes. Any more is a frill's edge, and not the cuff. */
+const WIDEST_CUFF = 1.2;
+/** How much a corner's distance from its point counts against it, as seen for certain and as moved. */
+const PULL = { seen: 0.8, moved: 50 };
 
 export interface Sleeve {
   cloth: Mask;
@@ -68,14 +70,19 @@ function tubeOf(outline: Point[], shoulder: Point, armpit: Point, cuff: FlatPoin
 
   const [outerScores, innerScores] = [shoulder, armpit].map((root, k) =>
     rim.map(
-      (p) => distance(root, p) - PULL[cuff[k].isMoved ? 'moved' : 'seen'] * distance(cuff[k], p),
+      (p) =>
+        distance(root, p) -
+        (cuff[k].isMoved ? PULL.moved : PULL.seen * cuff[k].certainty) * distance(cuff[k], p),
     ),
   );
+  const widest = WIDEST_CUFF * distance(shoulder, armpit);
   let best = { outer: 1, inner: 2, score: -Infinity };
   for (let outer = 1; outer < rim.length - 2; outer++) {
     for (let inner = outer + 1; inner < rim.length - 1; inner++) {
       const score =
-        outerScores[outer] + innerScores[inner] + CUFF_WEIGHT * distance(rim[outer], rim[inner]);
+        outerScores[outer] +
+        innerScores[inner] +
+        CUFF_WEIGHT * Math.min(distance(rim[outer], rim[inner]), widest);
       if (score > best.score) best = { outer, inner, score };
     }
   }

@@ -1,5 +1,12 @@
 import type { GarmentCut } from '@ar-clothing/contract';
-import { forBothSides, type Pair, point, type Point, type Side } from '../../geometry/point.ts';
+import {
+  forBothSides,
+  type Pair,
+  point,
+  type Point,
+  type Side,
+  SIDES,
+} from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
@@ -17,6 +24,8 @@ import { findSleeve } from './sleeve.ts';
 // Lengths are in chests: the distance between the armpits.
 /** A side seam strays no further in, or out, from the straight line between its ends. */
 const STRAY = { inwards: 0.3, outwards: 0.15 };
+/** From the shoulder down to the armpit. */
+const ARMHOLE = { usual: 0.55, most: 0.9 };
 /** Shoulders less than this above the armpits are a strapless top's edge. */
 const STRAPLESS = 0.14;
 /** The wearer's neck and shoulder are then this far in from the armpit, and above it. */
@@ -43,10 +52,14 @@ function sideSeams({ mask, parts, points }: Flat, hasSleeves: boolean): Pair<Poi
   const snap = snapperTo(body);
   return forBothSides((side) => {
     const [armpit, hem] = [points[`armpit${SUFFIX[side]}`], points[`hem${SUFFIX[side]}`]];
+    const shoulder = points[`shoulder${SUFFIX[side]}`];
+    // Where a sleeve lies against the body, the head may take the point at which they part for the armpit.
+    const isTooLow = hasSleeves && !armpit.isMoved && armpit.y - shoulder.y > ARMHOLE.most * chest;
+    const start = isTooLow ? point(armpit.x, shoulder.y + ARMHOLE.usual * chest) : snap(armpit);
     // A moved end says that the head has misplaced the sleeve's edge, so only the ground counts.
-    const isMoved = hasSleeves && (armpit.isMoved || hem.isMoved);
+    const isMoved = hasSleeves && (armpit.isMoved || hem.isMoved || isTooLow);
     const corner = snap(hem, point(0.6 * OUTWARDS[side], 0.5));
-    return lineDown(snap(armpit), corner, SEAM_POINTS, (y, straight) => {
+    return lineDown(start, corner, SEAM_POINTS, (y, straight) => {
       if (isMoved) return firstGap(mask, y, straight, side, chest);
       const out = OUTWARDS[side] * ((outermost(body, y, side) ?? straight) - straight);
       return (
@@ -75,9 +88,17 @@ export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern | undefined 
     );
   const isStrapless = !hasSleeves && armpits.left.y - seen('shoulder').left.y < STRAPLESS * chest;
   const [neck, shoulder] = (['neck', 'shoulder'] as const).map(isStrapless ? bare : seen);
-  // Both ends of a thin strap snap to much the same place.
-  shoulder.left = point(Math.min(shoulder.left.x, neck.left.x - 4), shoulder.left.y);
-  shoulder.right = point(Math.max(shoulder.right.x, neck.right.x + 4), shoulder.right.y);
+  for (const side of SIDES) {
+    // A thin strap's top is the neck's point as well as the shoulder's, and they snap to much the same place.
+    const isDownStrap =
+      !points[`neck${SUFFIX[side]}`].isMoved && neck[side].y > shoulder[side].y + 0.08 * chest;
+    const width = OUTWARDS[side] * (shoulder[side].x - neck[side].x);
+    if ((isDownStrap && !hasSleeves) || width < 4)
+      neck[side] = point(
+        shoulder[side].x - OUTWARDS[side] * 4,
+        Math.min(neck[side].y, shoulder[side].y),
+      );
+  }
 
   const neckFront = point(points.neckFront.x, points.neckFront.y);
   const panels = paintRuns(newMask(mask), runsOf(mask), Panel.Body);
