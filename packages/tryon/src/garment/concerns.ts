@@ -34,6 +34,7 @@ export const CONCERNS = {
     'sleeve',
     'A sleeve could not be found. Choose none under “Sleeves”, or drag the armpit and cuff points to the sleeve.',
   ),
+  kind: concern('kind', 'It is hard to tell what this garment is. Check “Kind of garment”.'),
   length: concern(
     'length',
     'The garment’s proportions do not match the length chosen. Check “Length”, and the hem points.',

@@ -2,6 +2,7 @@ import {
   type GarmentConcern,
   type GarmentCut,
   hangsFromShoulders,
+  LENGTHS_BY_KIND,
   SLEEVES,
 } from '@ar-clothing/contract';
 import { between, distance, SIDES } from '../geometry/point.ts';
@@ -19,6 +20,8 @@ import { Panel, type Pattern, SEAM_POINTS } from './types.ts';
 
 /** The head's probability for the retailer's choice below which it is doubted, and refused. */
 export const UNLIKELY = { doubted: 0.15, refused: 0.01 };
+/** Its own suggestion of a kind is doubted below this. */
+const SURE_KIND = 0.8;
 
 /** From the top to the hem, in widths across the chest or the waistband, with room to spare. */
 const LENGTH: Record<
@@ -31,7 +34,13 @@ const LENGTH: Record<
   skirt: { thigh: [0.5, 2.3], knee: [0.8, 3.3], calf: [1.1, 6.5], ankle: [1.4, 6.5] },
 };
 /** Beyond any of these, a reading is doubtful. See `measure`. */
-const DOUBT = { unsure: 0.055, certainty: 0.15, symmetry: 0.8, cutOff: 1.3, uneven: 0.3 };
+const DOUBT = { unsure: 0.085, certainty: 0.15, symmetry: 0.8, cutOff: 1.3, uneven: 0.45 };
+
+/** A long top and a dress are put on alike, so either will do for the other. */
+const chanceOfKind = (choices: Float32Array, { kind }: GarmentCut) =>
+  hangsFromShoulders(kind)
+    ? chanceOfChoice(choices, 'top', 'dress')
+    : chanceOfChoice(choices, kind);
 
 /** How the head disagrees with the retailer, if it gives their choice less than the `least` probability. */
 export function disputeCut(
@@ -40,16 +49,15 @@ export function disputeCut(
   least: number,
 ): GarmentConcern | undefined {
   const seen = suggestCut(choices);
-  // A long top and a dress are put on alike.
-  const kinds = hangsFromShoulders(cut.kind) ? (['top', 'dress'] as const) : [cut.kind];
-  if (chanceOfChoice(choices, ...kinds) < least) return otherKind(seen, cut);
+  if (chanceOfKind(choices, cut) < least) return otherKind(seen, cut);
   const near = SLEEVES.filter((_, k) => Math.abs(k - SLEEVES.indexOf(cut.sleeve)) <= 1);
   const isDisputed = hangsFromShoulders(cut.kind) && chanceOfChoice(choices, ...near) < least;
   return isDisputed ? otherSleeves(seen, cut) : undefined;
 }
 
 /** Why a pattern cannot be worn: its points are out of order, or it is far from the length chosen. */
-export function faultIn({ shape }: Pattern, cut: GarmentCut): GarmentConcern | undefined {
+export function faultIn(pattern: Pattern, cut: GarmentCut): GarmentConcern | undefined {
+  const { shape } = pattern;
   const { seam } = shape.hangsFrom === 'shoulders' ? shape.torso : shape;
   const hem = { left: seam.left[SEAM_POINTS - 1], right: seam.right[SEAM_POINTS - 1] };
   const first = { left: seam.left[0], right: seam.right[0] };
@@ -63,10 +71,35 @@ export function faultIn({ shape }: Pattern, cut: GarmentCut): GarmentConcern | u
       .slice(1)
       .every((level, k) => SIDES.every((side) => level[side].y > levels[k][side].y + 8));
   if (!isInOrder) return CONCERNS.shapeless;
-  const length = distance(between(top.left, top.right), between(hem.left, hem.right)) / width;
-  const [least, most] = LENGTH[cut.kind][cut.length] ?? [0, Infinity];
-  return length > least && length < most ? undefined : CONCERNS.length;
+  return lengthsOf(pattern, cut.kind).includes(cut.length) ? undefined : CONCERNS.length;
 }
+
+/** The lengths that a pattern's proportions allow. */
+function lengthsOf({ shape }: Pattern, kind: GarmentCut['kind']): GarmentCut['length'][] {
+  const { seam } = shape.hangsFrom === 'shoulders' ? shape.torso : shape;
+  const top = shape.hangsFrom === 'shoulders' ? shape.torso.neck.left : seam.left[0];
+  const hem = between(seam.left[SEAM_POINTS - 1], seam.right[SEAM_POINTS - 1]);
+  const ratio = (hem.y - top.y) / distance(seam.left[0], seam.right[0]);
+  return LENGTHS_BY_KIND[kind].filter((length) => {
+    const [least, most] = LENGTH[kind][length]!;
+    return ratio > least && ratio < most;
+  });
+}
+
+/** A suggested cut, with the likeliest other length if the pattern rules out its own. */
+export function withFittingLength(
+  cut: GarmentCut,
+  pattern: Pattern,
+  { choices }: Look,
+): GarmentCut {
+  const fitting = lengthsOf(pattern, cut.kind).sort(
+    (a, b) => chanceOfChoice(choices, b) - chanceOfChoice(choices, a),
+  );
+  return fitting.includes(cut.length) ? cut : { ...cut, length: fitting[0] ?? cut.length };
+}
+
+export const doubtAboutKind = ({ choices }: Look, cut: GarmentCut): GarmentConcern | undefined =>
+  chanceOfKind(choices, cut) < SURE_KIND ? CONCERNS.kind : undefined;
 
 export function measure(
   { look, cloth, upright, isPrecut }: Study,

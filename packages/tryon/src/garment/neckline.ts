@@ -71,11 +71,11 @@ function fitOpening({ mask, points }: Flat, worn: Chance, chest: number): Openin
   const [base, crest] = [between(neckLeft, neckRight).y, onTop(middle, neckFront.y).y];
   const rise = (base - crest) / chest;
   const isRoll = rise > ROLL.least && rise < ROLL.most && neckFront.y - base < ROLL.front * chest;
-  const depths = neckFront.isMoved
-    ? [0]
-    : isRoll
-      ? [crest + 0.02 * chest - neckFront.y]
-      : steps(-SEARCH * chest, SEARCH * chest, 41);
+  if (isRoll && !neckFront.isMoved) {
+    const [left, right] = [neckLeft, neckRight].map(({ x }) => point(x, crest));
+    return { left, right, lowest: point(middle, crest + 0.04 * chest), roundness: 2 };
+  }
+  const depths = neckFront.isMoved ? [0] : steps(-SEARCH * chest, SEARCH * chest, 41);
   const isHeld = neckLeft.isMoved || neckRight.isMoved;
   const candidates = (isHeld ? [1] : WIDTHS).flatMap((share) => {
     const [left, right] = [neckLeft, neckRight].map(({ x, y }) =>

@@ -6,7 +6,14 @@ import { CONCERNS } from './concerns.ts';
 import { suggestCut } from './cut.ts';
 import { applyEdits } from './edits.ts';
 import { type Flat, flatOf, trimmed } from './flat.ts';
-import { disputeCut, doubtAbout, faultIn, UNLIKELY } from './judge.ts';
+import {
+  disputeCut,
+  doubtAbout,
+  doubtAboutKind,
+  faultIn,
+  UNLIKELY,
+  withFittingLength,
+} from './judge.ts';
 import { withNeckOpen } from './neckline.ts';
 import { WORN_PARTS } from './see/head-format.ts';
 import { chanceAt } from './see/look.ts';
@@ -48,7 +55,7 @@ function garmentOf(flat: Flat, { panels, shape }: Pattern, cut: GarmentCut): Gar
 export async function readGarment(study: Study, request: GarmentRequest): Promise<ReadGarment> {
   const { look, imageSize } = study;
   const { edits, points = {} } = request.corrections ?? {};
-  const cut = suggestCut(look.choices, request);
+  let cut = suggestCut(look.choices, request);
   const isUpper = hangsFromShoulders(cut.kind);
   const seen = flatOf(study, points);
   const front = isUpper ? withNeckOpen(seen, (p) => chanceAt(look, p, WORN_PARTS), cut) : seen;
@@ -67,12 +74,17 @@ export async function readGarment(study: Study, request: GarmentRequest): Promis
   const flat = isUpper && cut.sleeve === 'none' ? withStrapsAsWorn(laid) : laid;
   const pattern = isUpper ? fitUpperShape(flat, cut) : fitLowerShape(flat, cut);
   if (!pattern) throw await refusal(CONCERNS.sleeveless);
+  if (!request.length) cut = withFittingLength(cut, pattern, look);
   const fault = faultIn(pattern, cut);
   if (fault) throw await refusal(fault, pattern);
 
   return {
     garment: garmentOf(flat, pattern, cut),
     tracing: await trace(study, flat, cut, pattern),
-    doubt: disputeCut(look, cut, UNLIKELY.doubted) ?? doubtAbout(study, pattern, cut) ?? null,
+    doubt:
+      (request.kind ? undefined : doubtAboutKind(look, cut)) ??
+      disputeCut(look, cut, UNLIKELY.doubted) ??
+      doubtAbout(study, pattern, cut) ??
+      null,
   };
 }

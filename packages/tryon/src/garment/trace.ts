@@ -5,6 +5,7 @@ import { fromPicture } from '../picture/open.ts';
 import { newPicture } from '../raster/create.ts';
 import { pointsOf, suggestCut } from './cut.ts';
 import type { Flat } from './flat.ts';
+import { withFittingLength } from './judge.ts';
 import type { Study } from './see/study.ts';
 import { SUFFIX } from './shape/outline.ts';
 import type { GarmentTracing } from './tracing.ts';
@@ -58,6 +59,7 @@ export async function trace(
       if (!isKept) mask.data[4 * (row * width + column) + 3] = 0;
     }
   }
+  const seen = suggestCut(look.choices);
   const fitted = pattern ? fittedPoints(pattern) : {};
   const points = pointsOf(cut).map((name) => {
     const given = flat.points[name];
@@ -68,7 +70,7 @@ export async function trace(
   });
   return {
     cut,
-    suggested: suggestCut(look.choices),
+    suggested: pattern && seen.kind === cut.kind ? withFittingLength(seen, pattern, look) : seen,
     width,
     height,
     mask: await fromPicture(mask).png({ compressionLevel: 3 }).toBuffer(),

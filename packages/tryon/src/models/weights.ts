@@ -37,7 +37,7 @@ export const WEIGHTS = {
   },
   garmentHead: {
     file: 'garment.onnx',
-    sha256: 'ce7d395bdd1d2bb0fd5d3bbca70feb2cde6ee125f663861c53cb6cf950306679',
+    sha256: '2c72dee5d4a47c37e5ee8d66d03b699f1e7a91e9d95051ca5a31a43f4fc0fe17',
   },
 } as const;
 

@@ -41,7 +41,11 @@ function firstGap(mask: Mask, y: number, straight: number, side: Side, chest: nu
   }
 }
 
-function sideSeams({ mask, parts, points }: Flat, hasSleeves: boolean): Pair<Point[]> {
+function sideSeams(
+  { mask, parts, points }: Flat,
+  hasSleeves: boolean,
+  isStraight: boolean,
+): Pair<Point[]> {
   const chest = points.armpitRight.x - points.armpitLeft.x;
   const sleeves = hasSleeves ? maskOfLabels(parts, Part.LeftLimb, Part.RightLimb) : newMask(mask);
   const body = keepComponents(
@@ -57,7 +61,7 @@ function sideSeams({ mask, parts, points }: Flat, hasSleeves: boolean): Pair<Poi
     const isTooLow = hasSleeves && !armpit.isMoved && armpit.y - shoulder.y > ARMHOLE.most * chest;
     const start = isTooLow ? point(armpit.x, shoulder.y + ARMHOLE.usual * chest) : snap(armpit);
     // A moved end says that the head has misplaced the sleeve's edge, so only the ground counts.
-    const isMoved = hasSleeves && (armpit.isMoved || hem.isMoved || isTooLow);
+    const isMoved = hasSleeves && (armpit.isMoved || hem.isMoved || isTooLow || isStraight);
     const corner = snap(hem, point(0.6 * OUTWARDS[side], 0.5));
     return lineDown(start, corner, SEAM_POINTS, (y, straight) => {
       if (isMoved) return firstGap(mask, y, straight, side, chest);
@@ -70,10 +74,14 @@ function sideSeams({ mask, parts, points }: Flat, hasSleeves: boolean): Pair<Poi
 }
 
 /** Fits a top or a dress to its points. Undefined when a sleeve that it should have is not there. */
-export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern | undefined {
+export function fitUpperShape(
+  flat: Flat,
+  cut: GarmentCut,
+  isStraight = false,
+): Pattern | undefined {
   const { mask, points } = flat;
   const hasSleeves = cut.sleeve !== 'none';
-  const seam = sideSeams(flat, hasSleeves);
+  const seam = sideSeams(flat, hasSleeves, isStraight);
   const armpits = forBothSides((side) => seam[side][0]);
   const chest = armpits.right.x - armpits.left.x;
   const snap = snapperTo(mask);
@@ -108,7 +116,8 @@ export function fitUpperShape(flat: Flat, cut: GarmentCut): Pattern | undefined 
   const { left, right } = forBothSides((side) =>
     findSleeve(flat, side, shoulder[side], seam[side]),
   );
-  if (!left || !right) return undefined;
+  // The head may have taken a sleeve for part of the body, and then straight seams can still part them.
+  if (!left || !right) return isStraight ? undefined : fitUpperShape(flat, cut, true);
   paintRuns(panels, runsOf(left.cloth), Panel.LeftLimb);
   paintRuns(panels, runsOf(right.cloth), Panel.RightLimb);
   return { panels, shape: { ...shape, sleeves: { left: left.tube, right: right.tube } } };
