@@ -1,5 +1,5 @@
 import { publish } from '../apps/server/src/__tests__/support/catalog.ts';
-import { putInCart, shopper } from '../apps/server/src/__tests__/support/orders.ts';
+import { putInCart, shopper, withPhone } from '../apps/server/src/__tests__/support/orders.ts';
 import { expect, test } from './support/fixtures.ts';
 import { answerAsBank, button, field, heading, tab } from './support/screen.ts';
 
@@ -33,7 +33,7 @@ test("the browser's Back asks before it drops typed text", async ({ shop, phone 
 });
 
 test("the browser's Back still works after a payment in a frame", async ({ shop, phone }) => {
-  const customer = await shopper(shop);
+  const customer = await withPhone(await shopper(shop));
   await putInCart(customer, await publish(await shop.as('retailer')), 1);
   const page = await phone(customer);
   await tab(page, 'Cart').click();

@@ -7,10 +7,16 @@ import {
 } from '../apps/server/src/__tests__/support/deliveries.ts';
 import { paidOrder, reread } from '../apps/server/src/__tests__/support/orders.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, field, heading, tab, text } from './support/screen.ts';
+import {
+  button,
+  expectAccessible,
+  field,
+  heading,
+  locatedAt,
+  tab,
+  text,
+} from './support/screen.ts';
 
-const at = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
-const locatedAt = (position) => ({ permissions: ['geolocation'], geolocation: at(position) });
 const availableSwitch = (page) => page.getByRole('switch', { name: 'Available' });
 
 /** A card of a list, and not the toast that may be saying the same. */
@@ -24,7 +30,6 @@ async function openOnlyOrder(page) {
 }
 
 async function openInbox(page) {
-  await tab(page, 'Profile').click();
   await row(page, /^Inbox/).click();
 }
 
@@ -58,7 +63,7 @@ test('check 9: Delivery flow', async ({ shop, phone }) => {
   await expect(text(partner, 'PKR 2')).toBeVisible();
   await expect(partner.getByText('2 Canal Road')).toHaveCount(0);
   await expectAccessible(partner);
-  await partner.context().setGeolocation(at(SHOP));
+  await partner.context().setGeolocation(locatedAt(SHOP).geolocation);
   await button(partner, 'Accept').click();
   await expect(text(partner, '2 Canal Road, Lahore')).toBeVisible();
 
@@ -126,7 +131,7 @@ test('check 10: Wrong code lockout', async ({ shop, phone }) => {
 
 test('without location access, Accept is blocked with an explanation', async ({ shop, phone }) => {
   const job = await jobAfter(shop, []);
-  const partner = await phone(job.partner, { permissions: [], geolocation: at(job.town) });
+  const partner = await phone(job.partner, { ...locatedAt(job.town), permissions: [] });
   await expect(partner.getByText(/^Location access is off/)).toBeVisible();
   await expect(button(partner, 'Accept')).toBeDisabled();
 

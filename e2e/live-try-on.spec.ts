@@ -66,11 +66,37 @@ test('check 8: Camera denied', async ({ shop, phone }) => {
   await expectAccessible(page);
 });
 
-test('the garment follows a moving figure, and nothing is uploaded', async ({ shop, phone }) => {
+/** The figure at `place`, with its head held to one side of its shoulders. */
+async function craningAt(place) {
+  const frame = await frameOf(figure, place);
+  const height = Math.round(place.top + figure.points.chin.y * place.zoom);
+  const head = sharp(frame).extract({ left: 26, top: 0, width: FRAME.width - 26, height });
+  return sharp(frame)
+    .composite([{ input: await head.toBuffer(), left: 0, top: 0 }])
+    .jpeg()
+    .toBuffer();
+}
+
+const CAT = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="960">
+  <ellipse cx="420" cy="740" rx="190" ry="260" fill="#b9823f"/>
+  <path d="M300 400l10-150 80 80h60l80-80 10 150a120 105 0 0 1-240 0" fill="#c9924f"/>
+  <path d="M360 390a16 12 0 1 0 1 0M480 390a16 12 0 1 0 1 0M405 435h30l-15 20" fill="#333"/>
+</svg>`;
+
+test('the garment follows the shoulders and no cat, and nothing is uploaded', async ({
+  shop,
+  phone,
+}) => {
   await writeFilm(FILM, [
     [await frameOf(figure, NEAR), 4],
-    [await frameOf(figure, FAR), 4],
-    [await emptyRoom(figure).jpeg().toBuffer(), 4],
+    [await craningAt(FAR), 4],
+    [
+      await emptyRoom(figure)
+        .composite([{ input: Buffer.from(CAT) }])
+        .jpeg()
+        .toBuffer(),
+      4,
+    ],
   ]);
   const { page, requests } = await openLiveTryOn({ shop, phone }, ['camera']);
   const garment = page.getByRole('img', { name: 'Red tee on you' });
@@ -96,6 +122,45 @@ test('the garment follows a moving figure, and nothing is uploaded', async ({ sh
     (request) => !request.url().startsWith(shop.url) || !['GET', 'HEAD'].includes(request.method()),
   );
   expect(leaving.map((request) => request.url())).toEqual([]);
+});
+
+test('with the shoulders out of view, a drag moves the garment for good', async ({
+  shop,
+  phone,
+}) => {
+  const zoom = 2.2;
+  const { chin } = figure.points;
+  const closeUp = await sharp(
+    await sharp(figure.image)
+      .resize(Math.round(figure.width * zoom))
+      .toBuffer(),
+  )
+    .extend({ top: FRAME.height, background: figure.colours.ground })
+    .toBuffer();
+  const view = {
+    ...FRAME,
+    left: Math.round(chin.x * zoom) - 150,
+    top: Math.round(chin.y * zoom) + 400,
+  };
+  await writeFilm(FILM, [[await sharp(closeUp).extract(view).jpeg().toBuffer(), 1]]);
+  const { page } = await openLiveTryOn({ shop, phone }, ['camera']);
+  await page.getByText('Drag and pinch to fit it').waitFor(PATIENT);
+  const garment = page.getByRole('img', { name: 'Red tee on you' });
+  const topOf = async () => (await garment.boundingBox()).y;
+  const guessed = await topOf();
+
+  await page.mouse.move(200, 400);
+  await page.mouse.down();
+  await page.mouse.move(200, 300, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(topOf).toBeLessThan(guessed - 50);
+
+  await page.reload();
+  await page.getByText('Red tee').click();
+  await page.getByRole('button', { name: 'Try on live' }).click();
+  await garment.waitFor(PATIENT);
+  await expect.poll(topOf).toBeLessThan(guessed - 50);
+  await expectAccessible(page);
 });
 
 test('a saved snapshot shows the chosen garment on the mirrored figure', async ({

@@ -3,13 +3,16 @@ import { launchSandbox } from '../../apps/server/src/__tests__/support/command.t
 import { createDatabase, onPostgres } from '../../apps/server/src/__tests__/support/database.ts';
 import { storedSession } from './sign-in.ts';
 
+const QUICK_START = `--import=${new URL('quick-start.js', import.meta.url)}`;
+
 export const test = base.extend({
   /** An empty shop of the test's own, with the API helpers of the server's tests. */
   // eslint-disable-next-line no-empty-pattern
   async shop({}, use) {
     const database = onPostgres ? await createDatabase() : undefined;
     const flags = database ? ['--data', test.info().outputPath('data')] : ['--memory'];
-    const shop = await launchSandbox(flags, { env: { DATABASE_URL: database?.url ?? '' } });
+    const env = { DATABASE_URL: database?.url ?? '', NODE_OPTIONS: QUICK_START };
+    const shop = await launchSandbox(flags, { env });
     await use(shop);
     await shop.stop();
     await database?.drop();

@@ -10,6 +10,12 @@ export const field = (page, label) =>
 export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 
+/** A phone that may use its location, and is at this position. */
+export const locatedAt = ({ lat, lng }) => ({
+  permissions: ['geolocation'],
+  geolocation: { latitude: lat, longitude: lng },
+});
+
 export const answerAsBank = (page, answer) =>
   button(page.frameLocator('iframe[title="Payment page"]'), answer).click();
 
@@ -34,6 +40,10 @@ export async function expectAccessible(page) {
   );
   // A toast may be fading at any moment.
   const scan = new AxeBuilder({ page }).exclude('[data-testid="toastAnimatedContainer"]');
-  const { violations } = await scan.analyze();
+  // Every frame is the shop's own, so the scan needs no second page to gather them in.
+  const { violations } = await scan
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html)}`)).toEqual([]);
 }

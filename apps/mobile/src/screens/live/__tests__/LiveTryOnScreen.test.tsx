@@ -125,6 +125,7 @@ it('lets the shopper drag and pinch a garment hung from the face, and remembers 
   const layout = { width: 480, height: 640 };
   fireEvent(await screen.findByTestId('live-stage'), 'layout', { nativeEvent: { layout } });
   await screen.findByText('Drag and pinch to fit it to your shoulders.');
+  await waitFor(() => expect(getByGestureTestId('fit-drag').config.enabled).toBe(true));
 
   const { span } = overlay().anchor;
   await act(async () => {
