@@ -33,7 +33,7 @@ export const WEIGHTS = {
   },
   bodyParser: {
     file: 'body.onnx',
-    sha256: 'fb0e3c2e6c4b37d169048594cab8bd87ad34296a1b23b1c1465e8b670ff0ac49',
+    sha256: '355b8876b2e869a117df880a1a25c77ebd2bf7b9b4aa7b4ca4f7adc55722e2c1',
   },
   garmentHead: {
     file: 'garment.onnx',

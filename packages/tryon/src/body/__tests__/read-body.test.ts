@@ -1,19 +1,27 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { drawFigure } from '../../drawn/index.ts';
-import { distance, SIDES } from '../../geometry/point.ts';
+import { drawFigure, drawGarment } from '../../drawn/index.ts';
+import { between, distance, SIDES } from '../../geometry/point.ts';
 import { loadModels } from '../../models/load-models.ts';
+import { area, maskWhere } from '../../raster/create.ts';
 import { colourDistance, rgbToLab } from '../../raster/lab.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { openPhoto } from '../open-photo.ts';
 import { findPose } from '../pose/find-pose.ts';
 import { readBody } from '../read-body.ts';
-import { ARM_REGION, Region } from '../types.ts';
+import { ARM_REGION, Layer, Region } from '../types.ts';
 
 let models;
 beforeAll(async () => {
   models = await loadModels();
 });
+
+/** A body would print as millions of lines in a failed test. */
+const refusalOf = (using, photo) =>
+  readBody(using, photo).then(
+    () => ({}),
+    (error) => error,
+  );
 
 const blank = (width, height, background) =>
   sharp({ create: { width, height, channels: 4, background } }).png();
@@ -52,6 +60,28 @@ describe.each([
       Region.UpperCloth,
       Region.Background,
     ]);
+  });
+
+  it('wears a top and no coat or dress, and the parser is sure of it', () => {
+    expect(new Set(body.layers.data)).toEqual(new Set([Layer.None, Layer.Top]));
+    expect(body.confidence.data[indexAt(body.confidence, points.chest)]).toBeGreaterThan(200);
+  });
+
+  it('has gaps between its arms and its waist, and between its legs', () => {
+    const gaps = [
+      ...SIDES.map((side) => between(points.forearm[side], points.hip[side], 0.3)),
+      between(points.shin.left, points.shin.right),
+    ];
+    expect(gaps.map(regionAt)).toEqual(gaps.map(() => Region.Background));
+  });
+
+  it('leaves no rim of its top outside the top', () => {
+    const { photo, regions } = body;
+    const isGreen = (i) =>
+      photo.data[4 * i + 1] - photo.data[4 * i] > 18 &&
+      photo.data[4 * i + 1] > photo.data[4 * i + 2];
+    const missed = maskWhere(photo, (i) => isGreen(i) && regions.data[i] !== Region.UpperCloth);
+    expect(area(missed) / area(maskWhere(photo, isGreen))).toBeLessThan(0.005);
   });
 
   it('knows where its sleeves and hems end', () => {
@@ -95,6 +125,67 @@ it('divides a suit of one cloth at the waist', async () => {
     Region.LowerCloth,
     Region.LowerCloth,
   ]);
+});
+
+describe('a figure with something drawn over it', () => {
+  const drawnOver = async (draw, options = {}) => {
+    const { image, points, width, height } = await drawFigure(options);
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${draw(points)}</svg>`;
+    const photo = await sharp(image)
+      .composite([{ input: Buffer.from(svg) }])
+      .toBuffer();
+    return { photo, points };
+  };
+  const labelsAt = (labels, places) => places.map((at) => labels.data[indexAt(labels, at)]);
+
+  it('is a person with a phone over half the face, and the phone is no part of the top', async () => {
+    const { photo, points } = await drawnOver(
+      ({ nose }) =>
+        `<rect x="${nose.x - 5}" y="${nose.y - 20}" width="75" height="150" rx="10" fill="#1c1d22"/>`,
+      { framing: 'half' },
+    );
+    const { regions } = await readBody(models, photo);
+    const phone = { x: points.nose.x + 35, y: points.nose.y + 70 };
+    expect(labelsAt(regions, [phone, points.chest])).toEqual([Region.Carried, Region.UpperCloth]);
+  });
+
+  it('has no bare neck under a headscarf', async () => {
+    const { photo, points } = await drawnOver(
+      ({ nose: { x, y } }) =>
+        `<path fill-rule="evenodd" fill="#7b2d43" d="M${x} ${y - 112}C${x + 75} ${y - 112} ${x + 55} ${y + 30} ${x + 48} ${y + 60}Q${x + 85} ${y + 110} ${x} ${y + 150}Q${x - 85} ${y + 110} ${x - 48} ${y + 60}C${x - 55} ${y + 30} ${x - 75} ${y - 112} ${x} ${y - 112}Z
+          M${x - 33} ${y - 4}a33 44 0 1 0 66 0a33 44 0 1 0 -66 0Z"/>`,
+    );
+    const { regions } = await readBody(models, photo);
+    expect(labelsAt(regions, [points.nose, points.neck, points.belly])).toEqual([
+      Region.Face,
+      Region.Scarf,
+      Region.UpperCloth,
+    ]);
+  });
+
+  it('is refused when hair fills the place of the face', async () => {
+    const { photo } = await drawnOver(
+      ({ nose }) => `<ellipse cx="${nose.x}" cy="${nose.y - 10}" rx="46" ry="62" fill="#2e1d16"/>`,
+      { hair: 'long' },
+    );
+    await expect(refusalOf(models, photo)).resolves.toMatchObject({
+      code: 'body_not_visible',
+      reason: 'back_view',
+    });
+  });
+});
+
+it('refuses a top that nobody wears, even where the detector takes it for a person', async () => {
+  const [figure, top] = [
+    await drawFigure({ framing: 'half' }),
+    await drawGarment({ kind: 'top', sleeve: 'long', length: 'hip', colour: '#35507a' }),
+  ];
+  let sighting;
+  const poseDetector = async (input) => (sighting ??= await models.poseDetector(input));
+  await findPose({ ...models, poseDetector }, await openPhoto(figure.image));
+  await expect(refusalOf({ ...models, poseDetector }, top.image)).resolves.toMatchObject({
+    code: 'no_person',
+  });
 });
 
 it('chooses the larger of two people', async () => {

@@ -31,7 +31,7 @@ const Mark = {
 } as const;
 
 /** A phone over the face lowers the detector's score. Animals stay under this, and the parser tells the rest. */
-const LIKELY_PERSON = 0.55;
+const LIKELY_PERSON = 0.6;
 
 /** A landmark moves to the centre of the heat within this many cells, if that heat is sure. */
 const HEAT_REACH = 3;
