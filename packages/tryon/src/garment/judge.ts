@@ -34,7 +34,7 @@ const LENGTH: Record<
   skirt: { thigh: [0.5, 2.3], knee: [0.8, 3.3], calf: [1.1, 6.5], ankle: [1.4, 6.5] },
 };
 /** Beyond any of these, a reading is doubtful. See `measure`. */
-const DOUBT = { unsure: 0.085, certainty: 0.15, symmetry: 0.8, cutOff: 1.3, uneven: 0.45 };
+const DOUBT = { unsure: 0.07, certainty: 0.15, symmetry: 0.85, cutOff: 1.3, uneven: 0.45 };
 
 /** A long top and a dress are put on alike, so either will do for the other. */
 const chanceOfKind = (choices: Float32Array, { kind }: GarmentCut) =>

@@ -41,7 +41,7 @@ describe('the drawn figure', () => {
 
 describe('a drawn garment', () => {
   const cuts = GARMENT_KINDS.flatMap((kind) =>
-    LENGTHS_BY_KIND[kind].map((length, i) => ({ kind, length, sleeve: SLEEVES[3 - i] })),
+    LENGTHS_BY_KIND[kind].map((length, i) => ({ kind, length, sleeve: SLEEVES.at(3 - i) })),
   );
 
   it.each(cuts)('lies inside the frame and ends at its hem: %j', async (cut) => {

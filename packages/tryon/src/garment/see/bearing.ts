@@ -14,6 +14,8 @@ const TILT = { search: 7, least: 2, most: 40 };
 const SIDEWAYS = 0.02;
 /** A quarter turn, and a half turn, must add this much certainty. */
 const GAIN = { quarter: 0.05, half: 0.2 };
+/** Few pictures are upside down, and a flared skirt then passes for a tee, so a half turn must also reach this. */
+const PLAINLY_UPRIGHT = 0.8;
 
 /** How sure the head is of the points that every garment of the kind it sees has. */
 function certaintyOf(look: Look): number {
@@ -28,7 +30,9 @@ function certaintyOf(look: Look): number {
 export function isMoreUpright(other: Look, degrees: number, than: Look): boolean {
   if (degrees !== 180) return certaintyOf(other) > certaintyOf(than) + GAIN.quarter;
   const hasSleeves = chanceOfChoice(other.choices, 'none') < 0.1;
-  return hasSleeves && certaintyOf(other) > certaintyOf(than) + GAIN.half;
+  return (
+    hasSleeves && certaintyOf(other) > Math.max(PLAINLY_UPRIGHT, certaintyOf(than) + GAIN.half)
+  );
 }
 
 /** Gives the share of the garment whose mirror image is garment too, once it is turned clockwise. */
