@@ -1,11 +1,13 @@
 import { armBones } from '../../body/skeleton.ts';
 import { ARM_REGION, type Body, Region } from '../../body/types.ts';
-import { add, between, point, type Point, type Side } from '../../geometry/point.ts';
+import { between, point, type Point, type Side } from '../../geometry/point.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import { inFrame } from '../../raster/resample.ts';
 import { ARM, BARE_FROM, usualRadius } from './anatomy.ts';
 import { frameAt, isHanging } from './limb.ts';
+import { pixelsOf } from './parts.ts';
 import { cutAcross, OUT_OF_FRAME, shareOn, SIGN, stepFrom } from './probe.ts';
 import { fromShoulders, onTrunk } from './trunk.ts';
 import { SIDE_ON } from './turn.ts';
@@ -13,8 +15,8 @@ import type { Bones, Column, PosedArm } from './types.ts';
 
 /** The far upper arm is behind the chest once the body is turned this much. */
 const FAR_TURN = 0.35;
-/** A hand is looked for within this many spans of the palm, and shows if this share of that is skin. */
-const PALM = { radius: 0.17, share: 0.1 };
+/** A hand shows if there is this `area` of its skin, in square spans, within `radius` spans of its fingers. */
+const HAND = { radius: 0.24, area: 0.011 };
 /** A forearm that points down less steeply than this lies across the body. */
 const HANGING_FOREARM = 0.45;
 /** An arm that shows less than this share of its width is half hidden. */
@@ -24,13 +26,13 @@ const BEHIND_HIP = { across: 0.3, above: 0.12 };
 
 function showsHand(body: Body, side: Side): boolean {
   const { wrist, knuckles } = body.pose;
-  const palm = between(wrist[side], knuckles[side], 0.9);
-  const grid = steps(-PALM.radius * body.span, PALM.radius * body.span, 7);
-  const points = grid.flatMap((x) => grid.map((y) => add(palm, point(x, y))));
+  const fingers = between(wrist[side], knuckles[side], 1.3);
+  const skin = new PixelSet(body.photo)
+    .addDisc(fingers, HAND.radius * body.span)
+    .and(pixelsOf(body, ARM_REGION[side]));
+  const hand = steps(0.3, 1.3, 6).map((along) => between(wrist[side], knuckles[side], along));
   const inFront = [Region.Carried, Region.Hair, Region.Face, OUT_OF_FRAME];
-  return (
-    shareOn(body, points, [ARM_REGION[side]]) > PALM.share || shareOn(body, points, inFront) > 0.6
-  );
+  return skin.count() > HAND.area * body.span ** 2 || shareOn(body, hand, inFront) > 0.6;
 }
 
 /** The wrist, moved across the forearm so that a sleeve leads into the middle of the hand. */

@@ -30,6 +30,9 @@ const PROVEN = 0.96;
 /** How much the joints alone count, and the girth that goes with the distance between the hips' in spans. */
 const JOINTS = { say: 5, hips: [0.53, 0.57, 0.7], girths: [0.97, USUAL, 1.36] };
 
+/** By the shoulders' breadth over the spine's length: how much more girth than its joints show a frame can carry. */
+const FRAME = { breadths: [0.62, 0.85], carries: [0.18, 0.46] };
+
 interface Clue {
   girth: number;
   say: number;
@@ -96,5 +99,10 @@ export function estimateGirth(
   // Skin, or a waistband, proves a stout body whatever its limbs and joints say.
   const close = outlines.filter(({ isClose }) => isClose).map(({ girth }) => girth);
   const proven = close.length > 2 ? PROVEN * quantile(close, 0.15) : 0;
-  return clamp(Math.min(Math.max(likely, proven), quantile(rooms, 0.15)), GIRTH.least, GIRTH.most);
+  const most = byJoints + interpolate(FRAME.breadths, FRAME.carries, span / column.depth.hip);
+  return clamp(
+    Math.min(Math.max(likely, proven), most, quantile(rooms, 0.15)),
+    GIRTH.least,
+    GIRTH.most,
+  );
 }

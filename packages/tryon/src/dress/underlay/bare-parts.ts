@@ -26,6 +26,8 @@ const HAND = { from: 2.3, to: 2.7, radius: 0.17 };
 const WRIST = 1.85;
 /** In spans: how much of the inside of a cuff can show. */
 const CUFF_DEPTH = 0.04;
+/** In spans: skin further than this from the bones is no part of an arm. */
+const FURTHEST = 0.3;
 /** In pixels: skin is placed along its arm in stretches of a row no longer than this. */
 const STRETCH = 3;
 
@@ -46,8 +48,9 @@ const placesOf = oncePerBody((body: Body, { arms }: Figure) => {
         const p = point(x + 1, y);
         // Where arms cross, the reading cannot tell whose skin is whose.
         const crossing = nearestOn(otherForearm, p);
+        const own = nearestOn(bones, p);
         const index = Math.max(
-          nearestOn(bones, p).index,
+          own.distance < FURTHEST * span ? own.index : 0,
           crossing.distance < crossingReach ? 1 + crossing.index : 0,
         );
         const isHand = palms.some((palm) => distance(palm, p) < HAND.radius * span);

@@ -28,8 +28,11 @@ const ROOM = 0.016;
 const OLD_SHADOW = 0.035;
 /** From this far down a leg below a hem, its cloth may stand up to this many spans off it. */
 const ON_LEG = { clear: 0.15, room: 0.2 };
-/** Cloth hangs in upright folds, so a patch of it is better moved up than sideways. */
-const PATCH = { spans: 0.04, toll: { x: 40, y: 4 } };
+/**
+ * Cloth hangs in upright folds, so a patch of it is better moved up than sideways. With less than
+ * this share of the hole to copy from, patches would repeat, and plain colour is used.
+ */
+const PATCH = { spans: 0.04, toll: { x: 40, y: 4 }, least: 0.4 };
 /** Made-up trousers are shaded between the legs: this wide in spans, and this deep from the hips down. */
 const INSEAM = { width: 0.02, depths: [0.08, 0.15, 0.45] };
 
@@ -136,7 +139,7 @@ export function carryLowerUp(
   const clean = cloth.shrunk(2).minus(hole);
   inpaint(picture, hole, clean.count() > 0 ? clean : cloth, {
     cell: Math.ceil(PATCH.spans * span),
-    toll: PATCH.toll,
+    toll: clean.count() > PATCH.least * hole.count() ? PATCH.toll : point(Infinity, Infinity),
   });
   if (!isParted) return hole;
   const inseam = steps(0, 2, 12).map((position) => betweenLegs(figure, position));
