@@ -32,7 +32,7 @@ export const CONCERNS = {
   ),
   sleeveless: concern(
     'sleeve',
-    'A sleeve could not be found. Choose none under “Sleeves”, or drag the armpit and cuff points to the sleeve.',
+    'A sleeve could not be found. Check “Sleeves” and that the picture is upright, or drag the armpit and cuff points to the sleeve.',
   ),
   kind: concern('kind', 'It is hard to tell what this garment is. Check “Kind of garment”.'),
   length: concern(
@@ -73,7 +73,7 @@ const SLEEVES: Record<Sleeve, string> = {
 export const otherKind = (seen: GarmentCut, chosen: GarmentCut): GarmentConcern =>
   concern(
     'kind',
-    `This looks like ${KINDS[seen.kind]}, not ${KINDS[chosen.kind]}. Check “Kind of garment”.`,
+    `This looks like ${KINDS[seen.kind]}, not ${KINDS[chosen.kind]}. Check “Kind of garment”, and that the picture is upright.`,
   );
 
 export const otherSleeves = (seen: GarmentCut, chosen: GarmentCut): GarmentConcern =>

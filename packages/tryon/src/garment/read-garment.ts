@@ -73,10 +73,10 @@ export async function readGarment(study: Study, request: GarmentRequest): Promis
 
   const flat = isUpper && cut.sleeve === 'none' ? withStrapsAsWorn(laid) : laid;
   const pattern = isUpper ? fitUpperShape(flat, cut) : fitLowerShape(flat, cut);
-  if (!pattern) throw await refusal(CONCERNS.sleeveless);
+  if (!pattern) throw await refusal(request.sleeve ? CONCERNS.sleeveless : CONCERNS.shapeless);
   if (!request.length) cut = withFittingLength(cut, pattern, look);
   const fault = faultIn(pattern, cut);
-  if (fault) throw await refusal(fault, pattern);
+  if (fault) throw await refusal(request.length ? fault : CONCERNS.shapeless, pattern);
 
   return {
     garment: garmentOf(flat, pattern, cut),

@@ -12,10 +12,8 @@ import { chanceOf, type Look, pointsIn } from './look.ts';
 const TILT = { search: 7, least: 2, most: 40 };
 /** An outline this much more symmetric about a level line than an upright one may lie on its side. */
 const SIDEWAYS = 0.02;
-/** A quarter turn, and a half turn, must add this much certainty. */
-const GAIN = { quarter: 0.05, half: 0.2 };
-/** Few pictures are upside down, and a flared skirt then passes for a tee, so a half turn must also reach this. */
-const PLAINLY_UPRIGHT = 0.8;
+/** A quarter turn must add this much certainty. */
+const GAIN = 0.05;
 
 /** How sure the head is of the points that every garment of the kind it sees has. */
 function certaintyOf(look: Look): number {
@@ -26,14 +24,8 @@ function certaintyOf(look: Look): number {
   return mean * (1 - 0.4 * chanceOfChoice(look.choices, 'skirt'));
 }
 
-/** Whether another turn of the picture is plainly the right way up. */
-export function isMoreUpright(other: Look, degrees: number, than: Look): boolean {
-  if (degrees !== 180) return certaintyOf(other) > certaintyOf(than) + GAIN.quarter;
-  const hasSleeves = chanceOfChoice(other.choices, 'none') < 0.1;
-  return (
-    hasSleeves && certaintyOf(other) > Math.max(PLAINLY_UPRIGHT, certaintyOf(than) + GAIN.half)
-  );
-}
+export const isMoreUpright = (other: Look, than: Look): boolean =>
+  certaintyOf(other) > certaintyOf(than) + GAIN;
 
 /** Gives the share of the garment whose mirror image is garment too, once it is turned clockwise. */
 function symmetryOf(look: Look): (degrees: number) => number {
@@ -53,13 +45,12 @@ function symmetryOf(look: Look): (degrees: number) => number {
   };
 }
 
-/** The quarter turns that are worth a look of their own. */
+/** The quarter turns that are worth a look of their own. A half turn is not: a skirt would pass for a tee. */
 export function turnsToTry(look: Look): number[] {
   const symmetry = symmetryOf(look);
   const near = (degrees: number) =>
     Math.max(...[-12, -6, 0, 6, 12].map((by) => symmetry(degrees + by)));
-  if (near(90) > near(0) + SIDEWAYS) return [90, -90];
-  return certaintyOf(look) < 1 - GAIN.half ? [180] : [];
+  return near(90) > near(0) + SIDEWAYS ? [90, -90] : [];
 }
 
 /** The degrees clockwise that would bring the garment's middle line upright. */

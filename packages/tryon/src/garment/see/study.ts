@@ -106,7 +106,7 @@ export async function studyImage(
   let first = await glance(turn ?? 0);
   for (const degrees of turn === undefined ? turnsToTry(first.look) : []) {
     const other = await glance(degrees);
-    if (isMoreUpright(other.look, degrees, first.look)) first = other;
+    if (isMoreUpright(other.look, first.look)) first = other;
   }
   const tilt = tiltOf(first.look);
   const upright = tilt ? await standUpright(image, kept, first.degrees + tilt) : first.upright;

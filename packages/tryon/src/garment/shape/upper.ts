@@ -7,6 +7,7 @@ import {
   type Side,
   SIDES,
 } from '../../geometry/point.ts';
+import { lengthOf } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { keepComponents } from '../../raster/components.ts';
 import { maskOfLabels, newMask } from '../../raster/create.ts';
@@ -118,7 +119,16 @@ export function fitUpperShape(
   );
   // The head may have taken a sleeve for part of the body, and then straight seams can still part them.
   if (!left || !right) return isStraight ? undefined : fitUpperShape(flat, cut, true);
+  const isUneven = Math.abs(lengthOf(left.tube.outer) - lengthOf(right.tube.outer)) > chest;
+  const straight = isUneven && !isStraight && fitUpperShape(flat, cut, true);
+  if (straight) return straight;
   paintRuns(panels, runsOf(left.cloth), Panel.LeftLimb);
   paintRuns(panels, runsOf(right.cloth), Panel.RightLimb);
+  // What is left over beyond a sleeve, such as a mannequin's fingers, would float beside the wearer.
+  const scraps = keepComponents(
+    maskOfLabels(panels, Panel.Body),
+    (part, largest) => part.area < 0.03 * largest,
+  );
+  paintRuns(panels, runsOf(scraps), Panel.None);
   return { panels, shape: { ...shape, sleeves: { left: left.tube, right: right.tube } } };
 }
