@@ -19,6 +19,8 @@ const FAR_TURN = 0.35;
 const HAND = { radius: 0.24, area: 0.011 };
 /** A forearm that points down less steeply than this lies across the body. */
 const HANGING_FOREARM = 0.45;
+/** In spans from the spine: a hidden hand further out than this has nothing to hide under. */
+const OVER_BODY = 0.55;
 /** An arm that shows less than this share of its width is half hidden. */
 const SHOWN = 0.62;
 /** A hand in a pocket is put behind the hip, this many spans from the spine and above the joint. */
@@ -83,11 +85,12 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): P
       (isFar || (isSleeved ? hand === 'behind' : isHalfHidden(body, side, seen))),
   });
   if (showsHand(body, side)) return ending('shown', aimAtHand(body, side, seen));
-  const hasCrossed = SIGN[side] * fromShoulders(column, wrist).across < 0;
+  const fromSpine = (SIGN[side] * fromShoulders(column, wrist).across) / span;
   const isFolded = frameAt(seen, 2).along.y < HANGING_FOREARM;
   // Seen from the side, the near arm lies over the trunk all the way to its pocket.
   const isNearest = -SIGN[side] * turn > SIDE_ON;
-  if (isNearest || (isFolded && (hasCrossed || !isFar))) return ending('tucked', wrist);
+  if (isNearest || (isFolded && fromSpine < (isFar ? 0 : OVER_BODY)))
+    return ending('tucked', wrist);
   if (!isSleeved) return ending('behind', wrist);
   // The pocket goes with the worn coat, and would leave a sleeve that ends in the air.
   const depth = column.depth.hip - BEHIND_HIP.above * span;

@@ -1,12 +1,10 @@
 import { type Body, Layer, Region } from '../../body/types.ts';
 import { add, between, point, SIDES } from '../../geometry/point.ts';
-import { bump, smoothstep } from '../../geometry/scalar.ts';
-import { interpolate, steps } from '../../geometry/series.ts';
+import { smoothstep } from '../../geometry/scalar.ts';
+import { steps } from '../../geometry/series.ts';
 import { hullOf } from '../../raster/hull.ts';
-import { inpaint } from '../../raster/inpaint.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import { indexAt } from '../../raster/resample.ts';
-import type { Picture } from '../../raster/types.ts';
 import { CROTCH } from '../figure/anatomy.ts';
 import { innerEdgeAt } from '../figure/limb.ts';
 import { pixelsOf, pixelsOfLayer } from '../figure/parts.ts';
@@ -14,7 +12,6 @@ import { shareOn, SIGN, stepFrom } from '../figure/probe.ts';
 import { addLimb, shapeBetween, trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel, sliceAt } from '../figure/trunk.ts';
 import type { Figure } from '../figure/types.ts';
-import { shade } from '../light/shadow.ts';
 import type { Fitting } from '../types.ts';
 
 /** Kept cloth leaves a hem at this slope, which grows by as much again with each `bend` spans of drop. */
@@ -23,19 +20,10 @@ const FLARE = { slope: 0.16, bend: 0.5 };
 const HEM_CURVE = 0.12;
 /** In square spans: less of a lower garment than this is too little to carry up to a new hem. */
 const LEAST_CLOTH = 0.04;
-/** In spans: the room in made-up trousers, and the depth of the shadow that an old hem cast. */
+/** In spans: the room in made-up trousers. */
 const ROOM = 0.016;
-const OLD_SHADOW = 0.035;
 /** From this far down a leg below a hem, its cloth may stand up to this many spans off it. */
 const ON_LEG = { clear: 0.15, room: 0.2 };
-/**
- * Cloth hangs in upright folds, so a patch of it is better moved up than sideways. With less than
- * this share of the hole to copy from, patches would repeat, and plain colour is used.
- */
-const PATCH = { spans: 0.04, toll: { x: 40, y: 4 }, least: 0.4 };
-/** Made-up trousers are shaded between the legs: this wide in spans, and this deep from the hips down. */
-const INSEAM = { width: 0.02, depths: [0.08, 0.15, 0.45] };
-
 /** In spans. */
 const FOOT_RADIUS = 0.115;
 
@@ -88,7 +76,7 @@ function wornBelow(body: Body, below: PixelSet): PixelSet {
   return pixelsOf(body, Region.LowerCloth, Region.UpperCloth);
 }
 
-const betweenLegs = ({ legs }: Figure, position: number) =>
+export const betweenLegs = ({ legs }: Figure, position: number) =>
   between(innerEdgeAt(legs.left, position), innerEdgeAt(legs.right, position));
 
 /** A skirt shows between the legs where trousers show the backdrop. */
@@ -120,41 +108,6 @@ export function keptLowerOf(fitting: Fitting, hem: number): KeptLower {
   const [isParted, runs] = [!isSkirt(fitting, cloth), seen.runs()];
   const whole = isParted || runs.length === 0 ? seen : new PixelSet(cloth, hullOf(runs));
   return { cloth, shape: whole.and(below), isParted };
-}
-
-/** Continues the kept garment over the erased part of its outline, in place, and gives that part. */
-export function carryLowerUp(
-  picture: Picture,
-  { body: { span }, figure }: Fitting,
-  { cloth, shape, isParted }: KeptLower,
-  erased: PixelSet,
-): PixelSet {
-  const hidden = erased.minus(cloth).and(shape);
-  const hole = hidden.or(
-    hidden
-      .grown(OLD_SHADOW * span)
-      .and(cloth)
-      .and(shape),
-  );
-  const clean = cloth.shrunk(2).minus(hole);
-  inpaint(picture, hole, clean.count() > 0 ? clean : cloth, {
-    cell: Math.ceil(PATCH.spans * span),
-    toll: clean.count() > PATCH.least * hole.count() ? PATCH.toll : point(Infinity, Infinity),
-  });
-  if (!isParted) return hole;
-  const inseam = steps(0, 2, 12).map((position) => betweenLegs(figure, position));
-  const [ys, xs] = [inseam.map(({ y }) => y), inseam.map(({ x }) => x)];
-  const width = INSEAM.width * span;
-  for (const { y, from, to } of hole.runs()) {
-    const [centre, depth] = [interpolate(ys, xs, y), interpolate(ys.slice(0, 3), INSEAM.depths, y)];
-    for (
-      let x = Math.max(from, Math.ceil(centre - 2 * width));
-      x < Math.min(to, centre + 2 * width);
-      x++
-    )
-      shade(picture.data, 4 * (y * picture.width + x), depth * bump(x - centre, width));
-  }
-  return hole;
 }
 
 /** Cloth that reaches the floor stays on the feet that it hides, as plain shoes. */
