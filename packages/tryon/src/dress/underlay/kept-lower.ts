@@ -27,6 +27,9 @@ const ON_LEG = { clear: 0.15, room: 0.2 };
 /** In spans. */
 const FOOT_RADIUS = 0.115;
 
+/** A full-length skirt fills at least this share of the line between the legs. */
+const SKIRT_SHOWS = 0.25;
+
 /** What is worn below the new hem. */
 export interface KeptLower {
   /** The garment that it is made of, as the photo shows it. */
@@ -84,10 +87,10 @@ function isSkirt({ body, figure }: Fitting, cloth: PixelSet): boolean {
   const gaps = steps(0.45, 1.9, 30)
     .filter((position) => position < Math.min(body.wornHem.left, body.wornHem.right))
     .map((position) => betweenLegs(figure, position));
-  return (
-    gaps.filter((p) => cloth.has(p)).length >
-    4 * gaps.length * shareOn(body, gaps, [Region.Background])
-  );
+  const filled = gaps.filter((p) => cloth.has(p)).length / gaps.length;
+  // Under a long coat little shows either way, and bare shins are then the likelier sign.
+  const least = Math.max(body.wornHem.left, body.wornHem.right) < 2 ? 0 : SKIRT_SHOWS;
+  return filled > least + 4 * shareOn(body, gaps, [Region.Background]);
 }
 
 export function keptLowerOf(fitting: Fitting, hem: number): KeptLower {
