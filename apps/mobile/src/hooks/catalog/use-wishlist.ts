@@ -2,6 +2,7 @@ import type { Product } from '@ar-clothing/contract';
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { keptOffline } from '@/services/queryClient';
 import {
+  type SavedPages,
   showAsSaved,
   wishlistKey as queryKey,
   wishlistService,
@@ -14,23 +15,28 @@ import { toast } from '@/utils/toast';
 const FRESH_MS = 60_000;
 
 /** The server's list, less what was moved to the cart since. Fetching it also sends those moves. */
-export function useWishlist() {
+function useSavedPages<Picked>(pick: (pages: SavedPages['pages']) => Picked) {
   const moved = useWishlistMoves((state) => state.productIds);
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => wishlistService.sync(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: (list) => withoutProducts(list, moved).pages,
+    select: (list) => pick(withoutProducts(list, moved).pages),
     staleTime: moved.length > 0 ? 0 : FRESH_MS,
     ...keptOffline,
   });
+}
+
+export function useWishlist() {
+  const products = useSavedPages((pages) => pages.flatMap(({ items }) => items));
+  const savedIds = useSavedPages(([first]) => first.productIds ?? []).data;
   const change = useChangeWishlist();
   return {
-    products: { ...query, data: query.data?.flatMap(({ items }) => items) },
+    products,
     /** Props for a WishlistHeart. */
     heartOf(product: Product) {
-      const saved = query.data?.[0].productIds?.includes(product.id) ?? false;
+      const saved = savedIds?.includes(product.id) ?? false;
       return { saved, onPress: () => change({ product, saved: !saved }) };
     },
   };
