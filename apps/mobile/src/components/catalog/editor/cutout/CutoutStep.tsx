@@ -42,7 +42,11 @@ function Choices({ image }: { image: TryOnImage }) {
   return (
     <>
       <View style={styles.above}>
-        <FigurePreview image={image} label="Preview on a drawn figure" style={styles.fill} />
+        {image.verdict.state === 'unusable' && image.imageKey ? (
+          <SteadyPicture mediaKey={image.imageKey} label="Your try-on image" />
+        ) : (
+          <FigurePreview image={image} label="Preview on a drawn figure" style={styles.fill} />
+        )}
       </View>
       <ScrollView style={styles.choices} contentContainerStyle={styles.padded}>
         <CutChoices cut={image.cut} verdict={image.verdict} onChange={image.choose} />
