@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, OfflineBanner, SecondTapShield, ToastHost } from '@/components/ui';
+import { BlankState, OfflineBanner, SecondTapShield, ToastHost } from '@/components/ui';
 import { settings } from '@/constants/settings';
 import { useAppReady } from '@/hooks/app/use-app-ready';
 import { useOnline } from '@/hooks/device/use-online';
@@ -14,7 +14,7 @@ function Shell() {
   if (!ready) return null;
   if (settings.apiProblem) {
     return (
-      <EmptyState
+      <BlankState
         icon="construct-outline"
         title="This build has no server"
         message={settings.apiProblem}

@@ -1,4 +1,4 @@
-import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
+import { ResetRequestScreen } from '@/screens/auth/ResetRequestScreen';
 import { PendingScreen } from '@/screens/auth/PendingScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
@@ -9,7 +9,7 @@ export function AuthNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ForgotPassword" component={ResetRequestScreen} />
     </Stack.Navigator>
   );
 }

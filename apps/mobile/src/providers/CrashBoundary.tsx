@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '@/components/ui';
+import { BlankState } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { reportCrash } from '@/services/device/crashReports';
 
@@ -20,7 +20,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     if (!this.state.crashed) return this.props.children;
     return (
       <View role="main" style={styles.page}>
-        <EmptyState
+        <BlankState
           icon="alert-circle-outline"
           title="Something went wrong"
           message="Your cart and orders are safe."

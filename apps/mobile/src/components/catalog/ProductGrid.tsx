@@ -1,13 +1,13 @@
 import type { Product } from '@ar-clothing/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type EmptyStateProps, PagedList, Skeleton } from '@/components/ui';
+import { type BlankStateProps, PagedList, Skeleton } from '@/components/ui';
 import { PHOTO_ASPECT, radius, space } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/ui/use-paged-query';
 
 type Props = {
   query: PagedQuery<Product>;
-  empty: EmptyStateProps;
+  empty: BlankStateProps;
   renderItem: (product: Product) => ReactElement;
 };
 

@@ -1,7 +1,7 @@
 import { type Delivery, formatDistance, orderLabel } from '@ar-clothing/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AmountRow, Card, Text } from '@/components/ui';
+import { AmountRow, Surface, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { DeliveryChip } from './DeliveryChip';
 import { Route } from './Route';
@@ -11,7 +11,7 @@ type Props = { delivery: Delivery; fee: string; children?: ReactNode };
 /** An offer or an active job. */
 export function DeliveryCard({ delivery, fee, children }: Props) {
   return (
-    <Card>
+    <Surface>
       <View style={styles.head}>
         <Text role="heading" variant="heading" color="heading">
           Order {orderLabel(delivery.orderId)}
@@ -26,7 +26,7 @@ export function DeliveryCard({ delivery, fee, children }: Props) {
         <AmountRow total label="Your fee" amount={fee} />
       </View>
       {children}
-    </Card>
+    </Surface>
   );
 }
 

@@ -1,7 +1,7 @@
 import { formatMoney, type Order, orderLabel } from '@ar-clothing/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, StatusChip, Text, Touchable } from '@/components/ui';
+import { Surface, StatusChip, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { counted, lineDetail, parcelNews, type Standpoint, statusLook } from '@/utils/orders';
 import { formatMoment } from '@/utils/time';
@@ -38,7 +38,7 @@ export function OrderCard({ order, standpoint, onPress, children }: Props) {
   const party = isRetailer ? (order.addressSnapshot?.name ?? 'Deleted account') : order.shopName;
   const news = isRetailer && parcelNews(order);
   return (
-    <Card>
+    <Surface>
       <Touchable onPress={() => onPress()} style={styles.body}>
         <OrderHeading order={order} standpoint={standpoint} />
         {lines.slice(0, LINES_SHOWN).map((line) => (
@@ -66,7 +66,7 @@ export function OrderCard({ order, standpoint, onPress, children }: Props) {
         {!!news && <Text color="body">{news}</Text>}
       </Touchable>
       {children}
-    </Card>
+    </Surface>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { EmptyState } from '@/components/ui';
+import { BlankState } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { appLinkOf, endingAt, type PaymentPageProps, staysInPage } from '@/utils/paymentPage';
 import { toast } from '@/utils/toast';
@@ -43,7 +43,7 @@ export function PaymentPage({ url, onEnded }: PaymentPageProps) {
       )}
       renderError={() => (
         <View style={styles.cover}>
-          <EmptyState
+          <BlankState
             icon="cloud-offline-outline"
             title="Couldn't load the page"
             message="If you have already paid, this screen will show it shortly."

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { EmptyState } from '@/components/ui';
+import { BlankState } from '@/components/ui';
 import { endingAt, type PaymentPageProps } from '@/utils/paymentPage';
 
 const FILL = { flex: 1, width: '100%', border: 0 };
@@ -33,7 +33,7 @@ function PageInWindow({ url }: PaymentPageProps) {
   }, []);
 
   return (
-    <EmptyState
+    <BlankState
       icon="lock-closed-outline"
       title="Pay in SafePay's window"
       message="This screen moves on by itself once you have paid."

@@ -1,7 +1,7 @@
 import type { User } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Card, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
+import { Surface, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import type { useChangeAvatar } from '@/hooks/profile/use-profile';
@@ -22,7 +22,7 @@ type Props = {
 export function ProfileCard({ user, avatarBusy, onChangeAvatar }: Props) {
   const [choosing, setChoosing] = useState(false);
   return (
-    <Card style={styles.card}>
+    <Surface style={styles.card}>
       <Touchable
         aria-label="Change profile photo"
         disabled={avatarBusy}
@@ -74,7 +74,7 @@ export function ProfileCard({ user, avatarBusy, onChangeAvatar }: Props) {
           />
         )}
       </PictureSourceSheet>
-    </Card>
+    </Surface>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { GarmentKind } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, type IconName, Text } from '@/components/ui';
+import { Surface, Icon, type IconName, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import type { Ending, Halt } from '@/utils/tryOn/attempt';
@@ -27,7 +27,7 @@ export function EndingCard({ halt, kind }: { halt: Halt; kind: GarmentKind }) {
   const { title, message } = endingWords(halt, kind);
   useAnnouncement(`${title}. ${message}`);
   return (
-    <Card>
+    <Surface>
       <View role="alert" style={styles.row}>
         <View style={styles.disc}>
           <Icon name={ICONS[halt.ending]} color="accent" />
@@ -39,7 +39,7 @@ export function EndingCard({ halt, kind }: { halt: Halt; kind: GarmentKind }) {
           <Text color="body">{message}</Text>
         </View>
       </View>
-    </Card>
+    </Surface>
   );
 }
 

@@ -5,13 +5,13 @@ import { useMovedRows } from '@/hooks/ui/use-moved-rows';
 import type { PagedQuery } from '@/hooks/ui/use-paged-query';
 import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { Button } from './Button';
-import { EmptyState, type EmptyStateProps, Unloaded } from './States';
+import { BlankState, type BlankStateProps, Unloaded } from './States';
 
 type Props<T> = {
   /** From `usePagedQuery`; a plain query of an array also fits. */
   query: PagedQuery<T>;
   renderItem: (item: T) => ReactElement;
-  empty: EmptyStateProps;
+  empty: BlankStateProps;
   skeleton?: ReactNode;
   header?: ReactElement;
   columns?: number;
@@ -63,7 +63,7 @@ export function PagedList<T extends { id: string }>({
       ListHeaderComponent={header && <View onLayout={watchHeight('header', 0)}>{header}</View>}
       ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={
-        query.data ? <EmptyState {...empty} /> : <Unloaded query={query} skeleton={skeleton} />
+        query.data ? <BlankState {...empty} /> : <Unloaded query={query} skeleton={skeleton} />
       }
       ListFooterComponent={
         query.isFetchingNextPage ? (

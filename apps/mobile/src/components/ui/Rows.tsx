@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
-import { Card } from './Card';
+import { Surface } from './Surface';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -97,14 +97,14 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
           {title}
         </Text>
       )}
-      <Card style={styles.groupCard}>
+      <Surface style={styles.groupCard}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
             {index > 0 && <View style={styles.divider} />}
             {row}
           </Fragment>
         ))}
-      </Card>
+      </Surface>
     </View>
   );
 }

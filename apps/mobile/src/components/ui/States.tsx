@@ -7,14 +7,14 @@ import { Icon, type IconName } from './Icon';
 import { CardSkeletons } from './Skeleton';
 import { Text } from './Text';
 
-export type EmptyStateProps = {
+export type BlankStateProps = {
   icon: IconName;
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
 };
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function BlankState({ icon, title, message, action }: BlankStateProps) {
   return (
     <View style={styles.centre}>
       <View style={styles.disc}>
@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return (
-    <EmptyState
+    <BlankState
       icon="cloud-offline-outline"
       title="Couldn't load"
       message={messageOf(error)}

@@ -1,5 +1,5 @@
 export { Button } from './Button';
-export { Card } from './Card';
+export { Surface } from './Surface';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
@@ -24,7 +24,7 @@ export { SecondTapShield } from './secondTap';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
-export { EmptyState, type EmptyStateProps, Loaded, Unloaded } from './States';
+export { BlankState, type BlankStateProps, Loaded, Unloaded } from './States';
 export { StatusChip } from './StatusChip';
 export { Text } from './Text';
 export { ToastHost } from './ToastHost';

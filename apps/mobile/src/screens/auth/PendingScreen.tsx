@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ShopLinks } from '@/components/profile/ShopLinks';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, BlankState, Screen } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useShopConfig } from '@/hooks/app/use-shop-config';
 import { useAccountRefresh, useSignOut, useUser } from '@/hooks/auth/use-session';
@@ -40,13 +40,13 @@ export function PendingScreen() {
       }
     >
       {user.approval === 'rejected' ? (
-        <EmptyState
+        <BlankState
           icon="close-circle-outline"
           title="Application rejected"
           message={`The ${account} was not approved. You can sign out, or delete the account and its data.`}
         />
       ) : (
-        <EmptyState
+        <BlankState
           icon="hourglass-outline"
           title="Pending approval"
           message={`We are reviewing the ${account}. The app opens here as soon as it is approved.`}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { CartRow } from '@/components/cart/CartRow';
 import { CartWarnings } from '@/components/cart/CartWarnings';
 import { Sums } from '@/components/orders/Sums';
-import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '@/components/ui';
+import { Button, Surface, BlankState, Loaded, Notice, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import {
   confirmPrices,
@@ -22,7 +22,7 @@ function Groups({ cart }: { cart: PricedCart }) {
   const money = useMoney();
   if (cart.lines.length === 0) {
     return (
-      <EmptyState
+      <BlankState
         icon="bag-handle-outline"
         title="Your cart is empty"
         message="Pick a size on a product, and add it here."
@@ -34,7 +34,7 @@ function Groups({ cart }: { cart: PricedCart }) {
     );
   }
   return cart.groups.map((group) => (
-    <Card key={group.retailerId} title={group.lines[0].shopName}>
+    <Surface key={group.retailerId} title={group.lines[0].shopName}>
       {group.lines.map((item) => (
         <CartRow
           key={item.variantId}
@@ -45,7 +45,7 @@ function Groups({ cart }: { cart: PricedCart }) {
         />
       ))}
       <Sums amounts={group} money={money} />
-    </Card>
+    </Surface>
   ));
 }
 

@@ -9,8 +9,8 @@ import { Sums } from '@/components/orders/Sums';
 import {
   AmountRow,
   Button,
-  Card,
-  EmptyState,
+  Surface,
+  BlankState,
   Field,
   Loaded,
   Notice,
@@ -35,7 +35,7 @@ const TITLE = 'Checkout';
 function Summary({ cart }: { cart: PricedCart }) {
   const money = useMoney();
   return cart.groups.map((group) => (
-    <Card key={group.retailerId} title={group.lines[0].shopName}>
+    <Surface key={group.retailerId} title={group.lines[0].shopName}>
       {group.lines.map((item) => (
         <ItemRow
           key={item.variantId}
@@ -51,7 +51,7 @@ function Summary({ cart }: { cart: PricedCart }) {
         </ItemRow>
       ))}
       <Sums amounts={group} money={money} />
-    </Card>
+    </Surface>
   ));
 }
 
@@ -110,7 +110,7 @@ function Checkout({ cart }: { cart: PricedCart }) {
       }
     >
       {needsPhone && (
-        <Card>
+        <Surface>
           <FormikProvider value={phoneForm}>
             <Field
               name="phone"
@@ -120,9 +120,9 @@ function Checkout({ cart }: { cart: PricedCart }) {
               autoComplete="tel"
             />
           </FormikProvider>
-        </Card>
+        </Surface>
       )}
-      <Card title="Deliver to">
+      <Surface title="Deliver to">
         <Loaded query={addresses} skeleton={<Skeleton />}>
           {(list) =>
             list.length > 0 ? (
@@ -142,7 +142,7 @@ function Checkout({ cart }: { cart: PricedCart }) {
           }}
           style={address && styles.add}
         />
-      </Card>
+      </Surface>
       <Summary cart={cart} />
       <Text variant="caption" color="muted" centered>
         {cart.groups.length > 1 && 'Each shop sends its own parcel. '}
@@ -159,7 +159,7 @@ export function CheckoutScreen() {
   return (
     <Screen title={TITLE}>
       {cart.data ? (
-        <EmptyState
+        <BlankState
           icon="bag-handle-outline"
           title="Nothing left to pay for"
           message="Anything that you have paid for is in your orders."

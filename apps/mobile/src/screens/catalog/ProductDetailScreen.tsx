@@ -7,8 +7,8 @@ import { WishlistHeart } from '@/components/catalog/WishlistHeart';
 import {
   AmountRow,
   Button,
-  Card,
-  EmptyState,
+  Surface,
+  BlankState,
   Icon,
   Screen,
   Skeleton,
@@ -96,13 +96,13 @@ function ProductDetail({ product }: { product: Product }) {
           </Text>
         </View>
         <SizeChooser {...size} />
-        <Card title="Details">
+        <Surface title="Details">
           {!!product.description && <Text color="body">{product.description}</Text>}
           {!!product.colour && <AmountRow label="Colour" amount={product.colour} />}
           {size.variants.map(({ id, size, stock }) => (
             <AmountRow key={id} label={`Size ${size}`} amount={stockLabel(stock)} />
           ))}
-        </Card>
+        </Surface>
       </View>
     </Screen>
   );
@@ -117,7 +117,7 @@ export function ProductDetailScreen({ navigation, route }: ScreenProps<'ProductD
   return (
     <Screen title={TITLE}>
       {withdrawn ? (
-        <EmptyState
+        <BlankState
           icon="shirt-outline"
           title="No longer available"
           message="This product has been taken off sale."

@@ -2,13 +2,13 @@ import { ProductCard } from '@/components/catalog/ProductCard';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { CategoryChips, SearchBox } from '@/components/catalog/ShopFilters';
 import { WishlistHeart } from '@/components/catalog/WishlistHeart';
-import { type EmptyStateProps, IconButton, Screen } from '@/components/ui';
+import { type BlankStateProps, IconButton, Screen } from '@/components/ui';
 import { useWithOwnHolds } from '@/hooks/cart/use-cart';
 import { useShopBrowsing } from '@/hooks/catalog/use-shop-browsing';
 import { useWishlist } from '@/hooks/catalog/use-wishlist';
 import { useAppNavigation } from '@/navigation/routes';
 
-function whenEmpty(shop: ReturnType<typeof useShopBrowsing>): EmptyStateProps {
+function whenEmpty(shop: ReturnType<typeof useShopBrowsing>): BlankStateProps {
   if (!shop.search) {
     return {
       icon: 'shirt-outline',

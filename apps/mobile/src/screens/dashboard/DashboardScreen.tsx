@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RevenueCard } from '@/components/dashboard/RevenueCard';
 import { RevenueChart } from '@/components/dashboard/RevenueChart';
 import { ItemRow } from '@/components/orders/ItemRow';
-import { Card, Loaded, Screen, Skeleton, StatusChip, Text, Touchable } from '@/components/ui';
+import { Surface, Loaded, Screen, Skeleton, StatusChip, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useMoney } from '@/hooks/app/use-shop-config';
 import { useDashboard } from '@/hooks/orders/use-orders';
@@ -15,7 +15,7 @@ function LowStock({ lowStock, lowStockCount }: Dashboard) {
   const navigation = useAppNavigation();
   const unlisted = lowStockCount - lowStock.length;
   return (
-    <Card title="Low stock">
+    <Surface title="Low stock">
       {lowStockCount === 0 && (
         <Text color="muted">
           Sizes with fewer than {PRODUCT.lowStockBelow} left will show here.
@@ -35,7 +35,7 @@ function LowStock({ lowStock, lowStockCount }: Dashboard) {
         </Touchable>
       ))}
       {unlisted > 0 && <Text color="muted">and {counted(unlisted, 'more size')}</Text>}
-    </Card>
+    </Surface>
   );
 }
 
@@ -57,9 +57,9 @@ export function DashboardScreen() {
         {(dashboard) => (
           <>
             <RevenueCard {...dashboard} money={money} />
-            <Card title="Daily revenue">
+            <Surface title="Daily revenue">
               <RevenueChart daily={dashboard.daily} money={money} />
-            </Card>
+            </Surface>
             <LowStock {...dashboard} />
           </>
         )}

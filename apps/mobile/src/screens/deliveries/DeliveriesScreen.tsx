@@ -4,19 +4,19 @@ import { AvailabilityPanel } from '@/components/deliveries/AvailabilityPanel';
 import { DeliveryCard } from '@/components/deliveries/DeliveryCard';
 import { JobActions } from './JobActions';
 import { OfferCard } from './OfferCard';
-import { type EmptyStateProps, PagedList, Screen, Skeleton, Text } from '@/components/ui';
+import { type BlankStateProps, PagedList, Screen, Skeleton, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { useMoney } from '@/hooks/app/use-shop-config';
 import { useAvailability } from '@/hooks/deliveries/use-availability';
 import { useCurrentDeliveries } from '@/hooks/deliveries/use-deliveries';
 
-const WAITING: EmptyStateProps = {
+const WAITING: BlankStateProps = {
   icon: 'bicycle-outline',
   title: 'No offers yet',
   message: `Keep the app open. Parcels within ${DELIVERY.radiusKm} km appear here when they are ready.`,
 };
 
-const OFF_DUTY: EmptyStateProps = {
+const OFF_DUTY: BlankStateProps = {
   icon: 'moon-outline',
   title: 'You are off duty',
   message: 'Use the switch above to start.',

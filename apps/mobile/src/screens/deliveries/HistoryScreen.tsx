@@ -1,7 +1,7 @@
 import { type Delivery, formatDistance, orderLabel } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
 import { DeliveryChip } from '@/components/deliveries/DeliveryChip';
-import { Card, PagedList, Screen, Text } from '@/components/ui';
+import { Surface, PagedList, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useDeliveryHistory } from '@/hooks/deliveries/use-deliveries';
 import { useMoney } from '@/hooks/app/use-shop-config';
@@ -11,7 +11,7 @@ function EndedJob({ job }: { job: Delivery }) {
   const money = useMoney();
   const { orderId, status, pickup, dropoff, distanceKm, failReason, feeMinor, updatedAt } = job;
   return (
-    <Card style={styles.card}>
+    <Surface style={styles.card}>
       <View style={styles.row}>
         <Text variant="strong">Order {orderLabel(orderId)}</Text>
         <DeliveryChip status={status} />
@@ -27,7 +27,7 @@ function EndedJob({ job }: { job: Delivery }) {
         </Text>
         {status === 'delivered' && <Text variant="strong">{money(feeMinor)}</Text>}
       </View>
-    </Card>
+    </Surface>
   );
 }
 

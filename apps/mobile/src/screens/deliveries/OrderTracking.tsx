@@ -8,7 +8,7 @@ import {
   UNDER_WAY_STATUSES,
 } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Notice, Skeleton, Text } from '@/components/ui';
+import { Button, Surface, Notice, Skeleton, Text } from '@/components/ui';
 import { radius } from '@/constants/theme';
 import { useOrderDelivery } from '@/hooks/deliveries/use-deliveries';
 import { messageOf } from '@/utils/errors';
@@ -43,14 +43,14 @@ function LastPosition({ delivery, destination }: TripProps) {
 
 function CodeCard({ code }: { code: string }) {
   return (
-    <Card title="Delivery code">
+    <Surface title="Delivery code">
       <View accessible role="img" aria-label={`Delivery code ${[...code].join(' ')}`}>
         <CodeBoxes digits={code} />
       </View>
       <Text color="body" centered>
         Give it only once you have your parcel.
       </Text>
-    </Card>
+    </Surface>
   );
 }
 
@@ -75,7 +75,7 @@ export function OrderTracking({ order }: { order: Order }) {
   return (
     <>
       {status === 'picked_up' && addressSnapshot && (
-        <Card title="On its way">
+        <Surface title="On its way">
           {delivery ? (
             <LastPosition delivery={delivery} destination={positionOf(addressSnapshot)} />
           ) : error ? (
@@ -85,7 +85,7 @@ export function OrderTracking({ order }: { order: Order }) {
           ) : (
             <Skeleton style={styles.map} />
           )}
-        </Card>
+        </Surface>
       )}
       <CodeCard code={deliveryCode} />
     </>

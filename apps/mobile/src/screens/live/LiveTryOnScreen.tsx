@@ -1,7 +1,7 @@
 import { hangsFromShoulders } from '@ar-clothing/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentProps } from 'react';
-import { Button, EmptyState, Screen, Unloaded } from '@/components/ui';
+import { Button, BlankState, Screen, Unloaded } from '@/components/ui';
 import { useCameraAccess } from '@/hooks/device/use-camera-access';
 import { useProduct } from '@/hooks/catalog/use-catalog';
 import { useLiveGarments } from '@/hooks/live/use-live-garments';
@@ -13,12 +13,12 @@ import { LiveMirror } from './LiveMirror';
 const TITLE = 'Live try-on';
 const READING_POLL_MS = 2000;
 
-type MessageProps = ComponentProps<typeof EmptyState> &
+type MessageProps = ComponentProps<typeof BlankState> &
   Pick<ComponentProps<typeof Screen>, 'footer'>;
 
 const Message = ({ footer, ...message }: MessageProps) => (
   <Screen title={TITLE} footer={footer}>
-    <EmptyState {...message} />
+    <BlankState {...message} />
   </Screen>
 );
 

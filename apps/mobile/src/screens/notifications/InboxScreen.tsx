@@ -1,6 +1,6 @@
 import type { Notification } from '@ar-clothing/contract';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, IconButton, type IconName, PagedList, Screen, Text } from '@/components/ui';
+import { Surface, Icon, IconButton, type IconName, PagedList, Screen, Text } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/navigation/use-open-notification';
@@ -16,7 +16,7 @@ const ICONS: Record<Notification['kind'], IconName> = {
 function Message({ message, onPress }: { message: Notification; onPress: () => void }) {
   const isUnread = message.readAt === null;
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Surface onPress={onPress} style={styles.card}>
       <Icon name={ICONS[message.kind]} size={22} color={isUnread ? 'accent' : 'muted'} />
       <View style={styles.words}>
         <Text variant={isUnread ? 'strong' : 'label'} color={isUnread ? 'heading' : 'body'}>
@@ -28,7 +28,7 @@ function Message({ message, onPress }: { message: Notification; onPress: () => v
         </Text>
       </View>
       {isUnread && <View role="img" aria-label="Unread" style={styles.dot} />}
-    </Card>
+    </Surface>
   );
 }
 

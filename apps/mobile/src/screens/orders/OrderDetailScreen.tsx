@@ -6,7 +6,7 @@ import { OrderHeading } from '@/components/orders/OrderCard';
 import { OrderNotices } from '@/components/orders/OrderNotices';
 import { Sums } from '@/components/orders/Sums';
 import { Timeline } from '@/components/orders/Timeline';
-import { Card, Loaded, Screen, Text } from '@/components/ui';
+import { Surface, Loaded, Screen, Text } from '@/components/ui';
 import { useOrder, useStandpoint } from '@/hooks/orders/use-orders';
 import { useRefetchOnFocus } from '@/hooks/ui/use-refetch-on-focus';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,15 +21,15 @@ function Details({ order, standpoint }: { order: Order; standpoint: Standpoint }
   const address = order.addressSnapshot;
   return (
     <>
-      <Card>
+      <Surface>
         <OrderHeading order={order} standpoint={standpoint} />
         <OrderNotices order={order} standpoint={standpoint} />
-      </Card>
+      </Surface>
       <OrderTracking order={order} />
-      <Card title="Progress">
+      <Surface title="Progress">
         <Timeline order={order} />
-      </Card>
-      <Card title={order.shopName}>
+      </Surface>
+      <Surface title={order.shopName}>
         {order.lines.map((line) => (
           <ItemRow
             key={line.variantId}
@@ -41,15 +41,15 @@ function Details({ order, standpoint }: { order: Order; standpoint: Standpoint }
           </ItemRow>
         ))}
         <Sums amounts={order} money={money} withTotal />
-      </Card>
+      </Surface>
       {address && (
-        <Card title="Deliver to">
+        <Surface title="Deliver to">
           <View>
             <Text variant="label">{address.name}</Text>
             <Text color="body">{addressLine(address)}</Text>
             {!!address.phone && <Text color="body">{address.phone}</Text>}
           </View>
-        </Card>
+        </Surface>
       )}
     </>
   );

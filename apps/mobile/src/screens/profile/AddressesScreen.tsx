@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  Card,
+  Surface,
   ConfirmSheet,
   IconButton,
   PagedList,
@@ -50,7 +50,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
           message: 'Add one now, and checkout will be quicker.',
         }}
         renderItem={(address) => (
-          <Card style={styles.card}>
+          <Surface style={styles.card}>
             <View style={styles.words}>
               <Text variant="strong">{address.label}</Text>
               <Text color="body">{addressLine(address)}</Text>
@@ -68,7 +68,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
               label={`Remove ${address.label}`}
               onPress={() => setRemoving(address)}
             />
-          </Card>
+          </Surface>
         )}
       />
       {removing && <RemoveSheet address={removing} onClose={() => setRemoving(undefined)} />}

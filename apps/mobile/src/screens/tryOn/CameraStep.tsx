@@ -3,7 +3,7 @@ import type { CameraType, CameraView } from 'expo-camera';
 import { useState } from 'react';
 import { Stage } from '@/components/tryOn/Stage';
 import { Viewfinder } from '@/components/tryOn/Viewfinder';
-import { Button, EmptyState, IconButton, Notice, Screen, Segments, Text } from '@/components/ui';
+import { Button, BlankState, IconButton, Notice, Screen, Segments, Text } from '@/components/ui';
 import { useCameraAccess } from '@/hooks/device/use-camera-access';
 import type { PickedPicture } from '@/hooks/device/use-picture-picker';
 import { useOpenSettings } from '@/hooks/device/use-system-settings';
@@ -130,14 +130,14 @@ export function CameraStep(props: Props) {
       footer={<Button variant="outline" label="Try again" onPress={tryAgain} />}
     >
       {access === 'denied' ? (
-        <EmptyState
+        <BlankState
           icon="videocam-off-outline"
           title="Camera access is off"
           message="Allow the camera in Settings to take a photo, or go back and pick one that you have."
           action={{ label: 'Open settings', onPress: openSettings }}
         />
       ) : (
-        <EmptyState
+        <BlankState
           icon="videocam-off-outline"
           title="The camera couldn't start"
           message="Close any other app that uses it, or go back and pick a photo that you have."

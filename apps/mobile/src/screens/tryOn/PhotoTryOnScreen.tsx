@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { BareQuestion } from '@/components/tryOn/BareQuestion';
-import { EmptyState, Screen, Unloaded } from '@/components/ui';
+import { BlankState, Screen, Unloaded } from '@/components/ui';
 import { useProduct } from '@/hooks/catalog/use-catalog';
 import { useFitting } from '@/hooks/tryOn/use-fitting';
 import { useGarmentStrip } from '@/hooks/tryOn/use-garment-strip';
@@ -70,7 +70,7 @@ export function PhotoTryOnScreen({ navigation, route }: ScreenProps<'PhotoTryOn'
       return (
         <Screen title={TITLE}>
           {product || hasCode(query.error, 'not_found') ? (
-            <EmptyState
+            <BlankState
               icon="shirt-outline"
               title="This can't be tried on"
               message="The product has left the shop, or no longer offers try-on."

@@ -1,14 +1,6 @@
 import { headAxes } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
-import {
-  add,
-  between,
-  type Pair,
-  point,
-  type Point,
-  type Side,
-  SIDES,
-} from '../../geometry/point.ts';
+import { add, between, type Pair, point, type Point, type Side, SIDES } from '../../geometry/point.ts';
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';

@@ -1,16 +1,16 @@
 import { FORGOT_PASSWORD_MESSAGE } from '@ar-clothing/contract';
 import { FormikProvider } from 'formik';
 import { EmailField } from '@/components/auth/AuthFields';
-import { Button, EmptyState, Notice, Screen, Text } from '@/components/ui';
+import { Button, BlankState, Notice, Screen, Text } from '@/components/ui';
 import { useForgotPasswordForm } from '@/hooks/auth/use-auth-forms';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
+export function ResetRequestScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const { form, sent } = useForgotPasswordForm(route.params.email);
   return (
     <Screen title="Forgot password">
       {sent ? (
-        <EmptyState
+        <BlankState
           icon="mail-outline"
           title={FORGOT_PASSWORD_MESSAGE}
           message="Open it within an hour to choose a new password. It may be in your spam folder. Only a few links are sent each hour."

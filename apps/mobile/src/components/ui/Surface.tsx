@@ -12,7 +12,7 @@ type Props = {
   children: ReactNode;
 };
 
-export function Card({ title, onPress, style, children }: Props) {
+export function Surface({ title, onPress, style, children }: Props) {
   const content = (
     <>
       {!!title && (
