@@ -54,6 +54,17 @@ export class PixelSet implements Size {
     return ((this.words[row * this.stride + (column >> 5)] >>> column) & 1) === 1;
   }
 
+  /** Whether it has any pixel of a run. */
+  meets({ y, from, to }: Run): boolean {
+    const [first, last] = [y * this.stride + (from >> 5), y * this.stride + ((to - 1) >> 5)];
+    for (let at = first; at <= last; at++) {
+      const bits =
+        (at === first ? -1 << from : -1) & (at === last ? -1 >>> (31 - ((to - 1) & 31)) : -1);
+      if (this.words[at] & bits) return true;
+    }
+    return false;
+  }
+
   /** Adds a row's pixels from one place up to another, in place, as far as they are in frame. */
   addRun(y: number, start: number, end: number): this {
     const from = Math.max(0, Math.ceil(start));

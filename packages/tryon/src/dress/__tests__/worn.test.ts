@@ -108,6 +108,18 @@ describe('worn things', () => {
     },
   );
 
+  it('take with them a strap that hung from them alone, and never the head', () => {
+    const body = repainted(inCoat(), (region, { x, y }) => {
+      if (x >= 312 && x < 330 && y > 340 && y < 380) return [Region.Carried, COLOURS.print];
+      const isBesideHead = Math.abs(x - 240) < 36 && y > 40 && y < 116;
+      return isBesideHead && region === Region.Background ? [Region.Hair, COLOURS.hair] : undefined;
+    });
+    const picture = tryOn(body, dummyGarment({ sleeve: 'none', neckDepth: 70 }), { bare: true });
+    expect(rgbGap(colourAt(picture, point(320, 360)), COLOURS.ground)).toBeLessThan(6);
+    for (const p of [body.pose.nose, point(208, 60)])
+      expect(colourAt(picture, p)).toEqual(colourAt(body.photo, p));
+  });
+
   it('are cut at the hips when a dress would hide new trousers', () => {
     const body = repainted(dummyBody({ raise: 0.7 }), (_, { x, y }) =>
       y > 200 && y < 450 && Math.abs(x - 240) < 55

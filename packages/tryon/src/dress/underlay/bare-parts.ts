@@ -1,5 +1,13 @@
 import { ARM_REGION, type Body, Region } from '../../body/types.ts';
-import { between, distance, forBothSides, OTHER_SIDE, type Pair, point, SIDES } from '../../geometry/point.ts';
+import {
+  between,
+  distance,
+  forBothSides,
+  OTHER_SIDE,
+  type Pair,
+  point,
+  SIDES,
+} from '../../geometry/point.ts';
 import { atIndex, nearestOn } from '../../geometry/polyline.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import type { Run } from '../../raster/runs.ts';

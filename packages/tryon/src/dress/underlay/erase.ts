@@ -1,9 +1,8 @@
 import { type Body, Region } from '../../body/types.ts';
-import { point, SIDES } from '../../geometry/point.ts';
+import { SIDES } from '../../geometry/point.ts';
 import { joinRuns } from '../../raster/components.ts';
 import { inpaint } from '../../raster/inpaint.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
-import type { Run } from '../../raster/runs.ts';
 import type { Picture } from '../../raster/types.ts';
 import { pixelsOf } from '../figure/parts.ts';
 import { addLimb } from '../figure/shapes.ts';
@@ -84,10 +83,8 @@ export function withStrays({ body, figure }: Fitting, gone: PixelSet, hidden: Pi
   }
   const left = pixelsOf(body, Region.Background).or(gone).inverse();
   const [held, loosened] = [whole.grown(2), gone.grown(2)];
-  const touches = (runs: Run[], set: PixelSet) =>
-    runs.some(({ y, from, to }) => set.has(point(from, y)) || set.has(point(to - 1, y)));
   const strays = joinRuns(left.runs(), left).filter(
-    ({ runs }) => touches(runs, loosened) && !touches(runs, held),
+    ({ runs }) => runs.some((run) => loosened.meets(run)) && !runs.some((run) => held.meets(run)),
   );
   return gone.or(
     new PixelSet(

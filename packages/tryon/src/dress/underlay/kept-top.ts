@@ -1,6 +1,14 @@
 import { headAxes } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
-import { add, between, type Pair, point, type Point, type Side, SIDES } from '../../geometry/point.ts';
+import {
+  add,
+  between,
+  type Pair,
+  point,
+  type Point,
+  type Side,
+  SIDES,
+} from '../../geometry/point.ts';
 import { resample, smoothLine } from '../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { steps } from '../../geometry/series.ts';
@@ -67,8 +75,8 @@ export function armsInFront({ body, figure }: Fitting, startOf: (side: Side) => 
     const start = Math.max(startOf(side), arm.isFar ? 1.1 : 0);
     if (arm.peepsOut) continue;
     const end = arm.hand === 'behind' ? 1 : Math.max(2, cuffOf(body, side));
-    addLimb(shape, arm, start ? start + UNDER_CUFF : ARMHOLE.to, end, () => room);
-    for (const share of start ? [] : steps(0, 1, 16)) {
+    addLimb(shape, arm, Math.max(start + UNDER_CUFF, ARMHOLE.to), end, () => room);
+    for (const share of start > ARMHOLE.to ? [] : steps(0, 1, 16)) {
       const position = mix(ARMHOLE.from, ARMHOLE.to, share);
       const radius = radiusAt(arm, position) + room;
       shape.addDisc(

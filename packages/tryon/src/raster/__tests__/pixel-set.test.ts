@@ -27,6 +27,10 @@ it('grows by a true disc, at any width and right up to the frame', () =>
       const grown = set.grown(radius);
 
       expect(grown.toMask()).toEqual(near);
+      for (const { x, y } of inside)
+        expect(
+          set.meets({ y, from: 0, to: x + 1 }) && !set.inverse().meets({ y, from: x, to: x + 1 }),
+        ).toBe(true);
       expect(set.inverse().shrunk(radius).runs()).toEqual(grown.inverse().runs());
       expect(grown.minus(set).count() + set.and(grown).count()).toBe(grown.count());
     }),
