@@ -15,8 +15,12 @@ import { outermost } from './shape/outline.ts';
 // Lengths are in chests: the distance between the armpits.
 /** A hood covers at least this area. Worn down, it is a roll of this half width and height round an opening. */
 const HOOD = { area: 0.03, across: 0.3, height: 0.14, opening: 0.16, crossing: 0.1 };
-/** The lowest point of a neckline is sought this far from where the head saw it. */
-const SEARCH = 0.14;
+/** The lowest point of a neckline is sought this far above and below where the head saw it. */
+const SEARCH = { above: 0.5, below: 0.14 };
+/** Cutting into the front shows more than leaving some of the inside, so it counts this many times as much. */
+const CAUTION = 3.5;
+/** No neckline is more than this many times as deep as it is wide. */
+const DEEPEST = 2;
 /** A neck that stands this high, and is closed this near its base, is a roll neck. It opens only at its top. */
 const ROLL = { least: 0.15, most: 0.4, front: 0.16 };
 /** What each unit of that distance costs, against the area that the head gives to the wrong side. */
@@ -58,7 +62,9 @@ function fitOpening({ mask, points }: Flat, worn: Chance, chest: number): Openin
   const gains = columns.map((x) => {
     let sum = 0;
     return Array.from({ length: height }, (_, y) => {
-      return (sum += mask.data[indexAt(mask, { x, y })] ? 1 - 2 * worn({ x, y }) : 0);
+      return (sum += mask.data[indexAt(mask, { x, y })]
+        ? Math.max(-1, 1 - CAUTION * worn({ x, y }))
+        : 0);
     });
   });
   const onTop = (x: number, otherwise: number) => {
@@ -75,7 +81,7 @@ function fitOpening({ mask, points }: Flat, worn: Chance, chest: number): Openin
     const [left, right] = [neckLeft, neckRight].map(({ x }) => point(x, crest));
     return { left, right, lowest: point(middle, crest + 0.04 * chest), roundness: 2 };
   }
-  const depths = neckFront.isMoved ? [0] : steps(-SEARCH * chest, SEARCH * chest, 41);
+  const depths = neckFront.isMoved ? [0] : steps(-SEARCH.above * chest, SEARCH.below * chest, 65);
   const isHeld = neckLeft.isMoved || neckRight.isMoved;
   const candidates = (isHeld ? [1] : WIDTHS).flatMap((share) => {
     const [left, right] = [neckLeft, neckRight].map(({ x, y }) =>
@@ -86,7 +92,12 @@ function fitOpening({ mask, points }: Flat, worn: Chance, chest: number): Openin
         left,
         right,
         roundness,
-        lowest: point(middle, neckFront.y + down),
+        lowest: point(
+          middle,
+          neckFront.isMoved
+            ? neckFront.y
+            : Math.min(neckFront.y + down, base + DEEPEST * (right.x - left.x)),
+        ),
       })),
     );
   });
