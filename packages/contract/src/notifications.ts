@@ -24,7 +24,7 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 /** `GET /notifications`, newest first. */
 export const inboxSchema = pageSchema(notificationSchema).extend({ unreadCount: z.int() });
-export type Inbox = z.infer<typeof inboxSchema>;
+export type InboxPage = z.infer<typeof inboxSchema>;
 
 /** `POST /push-tokens`. */
 export const pushTokenSchema = z.object({

@@ -1,9 +1,9 @@
-import type { Inbox, PushToken } from '@ar-clothing/contract';
+import type { InboxPage, PushToken } from '@ar-clothing/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './client';
 
 export const notificationService = {
-  inbox: (cursor?: string) => api.get<Inbox>('/notifications', { params: { cursor } }),
+  inbox: (cursor?: string) => api.get<InboxPage>('/notifications', { params: { cursor } }),
   markRead: (id: string) => api.post(`/notifications/${id}/read`),
   markAllRead: () => api.post('/notifications/read'),
   registerToken: (token: PushToken) => api.post('/push-tokens', token),

@@ -1,7 +1,15 @@
 import type { User } from '@ar-clothing/contract';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Surface, Icon, MenuRow, Picture, PictureSourceSheet, Text, Touchable } from '@/components/ui';
+import {
+  Surface,
+  Icon,
+  MenuRow,
+  Picture,
+  PictureSourceSheet,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/roles';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import type { useChangeAvatar } from '@/hooks/profile/use-profile';

@@ -1,4 +1,4 @@
-import { NOTIFICATION, type Inbox } from '@ar-clothing/contract';
+import { NOTIFICATION, type InboxPage } from '@ar-clothing/contract';
 import { subDays } from 'date-fns';
 import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
@@ -10,7 +10,7 @@ import { notifications } from './tables.ts';
 const unreadBy = (userId: string) =>
   and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-export async function listInbox(db: Db, userId: string, cursor?: string): Promise<Inbox> {
+export async function listInbox(db: Db, userId: string, cursor?: string): Promise<InboxPage> {
   const rows = await db
     .select()
     .from(notifications)

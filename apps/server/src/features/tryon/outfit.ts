@@ -45,13 +45,13 @@ export async function findOutfit(db: Db, { productId, withProductId, bare = fals
     bare,
   };
 }
-export type Outfit = Awaited<ReturnType<typeof findOutfit>>;
+export type AskedOutfit = Awaited<ReturnType<typeof findOutfit>>;
 
 type Pair = 'productId' | 'garmentId';
 const OTHER_HALF = { productId: 'withProductId', garmentId: 'withGarmentId' } as const;
 
 /** Whichever half was named first, the picture is the same. */
-function hasSame(outfit: Outfit, column: Pair) {
+function hasSame(outfit: AskedOutfit, column: Pair) {
   const other = OTHER_HALF[column];
   const inOrder = (first: string | null, second: string | null) =>
     sql`(${tryOnJobs[column]} = ${first} and ${tryOnJobs[other]} is not distinct from ${second})`;
@@ -59,8 +59,8 @@ function hasSame(outfit: Outfit, column: Pair) {
 }
 
 /** Jobs that asked for these products. */
-export const asksFor = (outfit: Outfit) => hasSame(outfit, 'productId');
+export const asksFor = (outfit: AskedOutfit) => hasSame(outfit, 'productId');
 
 /** Jobs that draw this very picture. A retailer may have changed a try-on image since. */
-export const draws = (outfit: Outfit) =>
+export const draws = (outfit: AskedOutfit) =>
   and(asksFor(outfit), hasSame(outfit, 'garmentId'), eq(tryOnJobs.bare, outfit.bare));

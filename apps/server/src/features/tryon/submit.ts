@@ -10,7 +10,7 @@ import { cleanPicture } from '../media/clean-picture.ts';
 import { discardKeys, keepMedia, purgeMedia, storeBriefly } from '../media/store.ts';
 import { countTries, isReusable } from './allowance.ts';
 import { placeInLine } from './capacity.ts';
-import { asksFor, draws, findOutfit, type Outfit } from './outfit.ts';
+import { asksFor, draws, findOutfit, type AskedOutfit } from './outfit.ts';
 import {
   isKept,
   isOpen,
@@ -50,7 +50,7 @@ const onPhoto = (userId: string, key: string) =>
   and(eq(tryOnJobs.userId, userId), eq(tryOnJobs.inputPhotoKey, key));
 
 /** The job that has drawn this picture already, or is drawing it. */
-async function findDrawn(db: Db, now: Date, userId: string, key: string, outfit: Outfit) {
+async function findDrawn(db: Db, now: Date, userId: string, key: string, outfit: AskedOutfit) {
   const isSound = or(and(eq(tryOnJobs.status, 'done'), isKept(now)), isOpen(now));
   const [job] = await db
     .select()

@@ -1,6 +1,15 @@
 import { middle } from '../../body/skeleton.ts';
 import { ARM_REGION, type Body, Layer, Region } from '../../body/types.ts';
-import { between, forBothSides, type Pair, type Point, scale, type Side, subtract, unit } from '../../geometry/point.ts';
+import {
+  between,
+  forBothSides,
+  type Pair,
+  type Point,
+  scale,
+  type Side,
+  subtract,
+  unit,
+} from '../../geometry/point.ts';
 import { clamp, mix } from '../../geometry/scalar.ts';
 import { median, quantile } from '../../geometry/series.ts';
 import { frameAt, radiusAt } from './limb.ts';

@@ -1,5 +1,15 @@
 import { type Body, Layer, Region } from '../../body/types.ts';
-import { cross, dot, forBothSides, OTHER_SIDE, type Pair, type Point, type Side, SIDES, subtract } from '../../geometry/point.ts';
+import {
+  cross,
+  dot,
+  forBothSides,
+  OTHER_SIDE,
+  type Pair,
+  type Point,
+  type Side,
+  SIDES,
+  subtract,
+} from '../../geometry/point.ts';
 import { nearestOn } from '../../geometry/polyline.ts';
 import { bridge, median, smoothSeries } from '../../geometry/series.ts';
 import { indexAt } from '../../raster/resample.ts';

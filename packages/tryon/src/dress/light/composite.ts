@@ -11,7 +11,16 @@ import { pixelsOf } from '../figure/parts.ts';
 import { oncePerBody } from '../once-per-body.ts';
 import type { Underlay } from '../types.ts';
 import type { Ambience } from './ambience.ts';
-import { FAINTEST, readShadow, shade, type Shadow, type ShadowKind, shadowOf, shadowOfMask, SHADOWS } from './shadow.ts';
+import {
+  FAINTEST,
+  readShadow,
+  shade,
+  type Shadow,
+  type ShadowKind,
+  shadowOf,
+  shadowOfMask,
+  SHADOWS,
+} from './shadow.ts';
 
 /** In spans: a sleeve casts no shadow near the seam that joins it to the body. */
 const SEAM_REACH = { none: 0.02, full: 0.14 };

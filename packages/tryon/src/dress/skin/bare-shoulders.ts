@@ -1,6 +1,17 @@
 import { headAxes, middle } from '../../body/skeleton.ts';
 import { type Body, Region } from '../../body/types.ts';
-import { between, dot, forBothSides, point, type Point, scale, type Side, subtract, turned, unit } from '../../geometry/point.ts';
+import {
+  between,
+  dot,
+  forBothSides,
+  point,
+  type Point,
+  scale,
+  type Side,
+  subtract,
+  turned,
+  unit,
+} from '../../geometry/point.ts';
 import { atIndex, nearestOn, resample, smoothLine } from '../../geometry/polyline.ts';
 import { bump, clamp, mix, smoothMax, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';

@@ -13,7 +13,7 @@ const FULL_LENGTH = 1.8;
 /** A cuff or hem must end this far above the worn one to uncover anything. */
 const UNCOVERS = 0.03;
 /** In spans below the shoulder joints: a sleeved garment that is open here is worn over a top. */
-const OPEN_FRONT = 0.23;
+const OPEN_FRONT = 0.25;
 
 /** What becomes of the parts that the worn clothes cover and the new ones would not. */
 export interface CoverPlan {

@@ -1,5 +1,17 @@
 import { type Body, Region } from '../../../body/types.ts';
-import { between, dot, forBothSides, OTHER_SIDE, type Pair, type Point, scale, type Side, subtract, turned, unit } from '../../../geometry/point.ts';
+import {
+  between,
+  dot,
+  forBothSides,
+  OTHER_SIDE,
+  type Pair,
+  type Point,
+  scale,
+  type Side,
+  subtract,
+  turned,
+  unit,
+} from '../../../geometry/point.ts';
 import { atIndex, smoothLine } from '../../../geometry/polyline.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import { smoothSeries, steps, valueAt } from '../../../geometry/series.ts';

@@ -1,6 +1,15 @@
 import type { GarmentLength } from '@ar-clothing/contract';
 import { Panel } from '../../../garment/types.ts';
-import { between, cross, dot, forBothSides, point, type Point, SIDES, subtract } from '../../../geometry/point.ts';
+import {
+  between,
+  cross,
+  dot,
+  forBothSides,
+  point,
+  type Point,
+  SIDES,
+  subtract,
+} from '../../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate, steps } from '../../../geometry/series.ts';
 import type { Surface } from '../../cloth/creases.ts';

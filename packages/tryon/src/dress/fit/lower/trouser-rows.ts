@@ -1,5 +1,15 @@
 import type { Tube } from '../../../garment/types.ts';
-import { add, between, distance, point, type Point, scale, type Side, SIDES, subtract } from '../../../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  point,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  subtract,
+} from '../../../geometry/point.ts';
 import { smoothLine } from '../../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../../geometry/scalar.ts';
 import { smoothSeries, steps } from '../../../geometry/series.ts';

@@ -1,6 +1,18 @@
 import type { GarmentLength } from '@ar-clothing/contract';
 import { Panel, type Tube } from '../../../garment/types.ts';
-import { add, between, forBothSides, type Pair, point, type Point, scale, type Side, SIDES, subtract, unit } from '../../../geometry/point.ts';
+import {
+  add,
+  between,
+  forBothSides,
+  type Pair,
+  point,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  subtract,
+  unit,
+} from '../../../geometry/point.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate, steps } from '../../../geometry/series.ts';
 import type { Mesh, Vertex } from '../../cloth/mesh.ts';

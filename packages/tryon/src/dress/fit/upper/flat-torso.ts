@@ -1,5 +1,11 @@
 import { type Garment, Panel, type TorsoShape } from '../../../garment/types.ts';
-import { between, forBothSides, type Pair, type Point, type Side } from '../../../geometry/point.ts';
+import {
+  between,
+  forBothSides,
+  type Pair,
+  type Point,
+  type Side,
+} from '../../../geometry/point.ts';
 import { lengthOf, resample, smoothLine } from '../../../geometry/polyline.ts';
 import { smoothstep } from '../../../geometry/scalar.ts';
 import { interpolate, quantile, smoothSeries, steps, valueAt } from '../../../geometry/series.ts';

@@ -1,4 +1,13 @@
-import { add, between, distance, dot, type Point, scale, subtract, unit } from '../../../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  dot,
+  type Point,
+  scale,
+  subtract,
+  unit,
+} from '../../../geometry/point.ts';
 import { atIndex, lengthOf, onCurve } from '../../../geometry/polyline.ts';
 import { clamp, mix, smoothstep } from '../../../geometry/scalar.ts';
 import { bendOf, frameAt, reachAt } from '../../figure/limb.ts';

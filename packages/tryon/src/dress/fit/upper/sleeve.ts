@@ -1,5 +1,13 @@
 import type { Tube } from '../../../garment/types.ts';
-import { add, between, distance, type Point, scale, subtract, unit } from '../../../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  type Point,
+  scale,
+  subtract,
+  unit,
+} from '../../../geometry/point.ts';
 import { atIndex, lengthOf, resample, smoothLine } from '../../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../../geometry/scalar.ts';
 import { steps } from '../../../geometry/series.ts';

@@ -1,5 +1,13 @@
 import type { Body } from '../../../body/types.ts';
-import { add, between, distance, forBothSides, scale, SIDES, unit } from '../../../geometry/point.ts';
+import {
+  add,
+  between,
+  distance,
+  forBothSides,
+  scale,
+  SIDES,
+  unit,
+} from '../../../geometry/point.ts';
 import { atIndex } from '../../../geometry/polyline.ts';
 import { mix, smoothstep } from '../../../geometry/scalar.ts';
 import { type Family, layCreases, type Surface } from '../../cloth/creases.ts';
