@@ -30,7 +30,7 @@ function ChoiceRow<T extends Choice>({ label, error, choices, value, onChange }:
             key={choice}
             label={CUT_LABELS[choice]}
             selected={choice === value}
-            onPress={() => choice !== value && onChange(choice)}
+            onPress={() => onChange(choice)}
           />
         ))}
       </View>
