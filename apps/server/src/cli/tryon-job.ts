@@ -6,7 +6,7 @@ import {
   LENGTHS_BY_KIND,
   USUAL_CUT,
 } from '@ar-clothing/contract';
-import type { Engine, Rendering } from '@ar-clothing/tryon';
+import type { Engine, GarmentReading, Rendering } from '@ar-clothing/tryon';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
@@ -48,23 +48,37 @@ export type TryonJob = z.infer<typeof tryonJobSchema>;
 
 const digest = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
+type Reading = Pick<GarmentReading, 'stored' | 'doubt'>;
+
+export interface JobResult extends Rendering {
+  /** Why a shop would hold a garment of this job back until its retailer had checked it. */
+  doubt?: string;
+}
+
 /** Renders jobs. As in the shop, each garment and each photo is read only once. */
-export function createJobRunner(engine: Engine): (job: TryonJob) => Promise<Rendering> {
-  const garments = new LRUCache<string, Uint8Array>({
+export function createJobRunner(engine: Engine): (job: TryonJob) => Promise<JobResult> {
+  const garments = new LRUCache<string, Reading>({
     maxSize: REMEMBERED_GARMENT_BYTES,
-    sizeCalculation: (stored) => stored.length,
+    sizeCalculation: ({ stored }) => stored.length,
   });
-  async function read({ garment, kind, sleeve, length }: Worn): Promise<Uint8Array> {
+  async function read({ garment, kind, sleeve, length }: Worn): Promise<Reading> {
     const image = await readFile(garment);
     const key = [digest(image), kind, sleeve, length].join();
-    const stored =
-      garments.get(key) ?? (await engine.readGarment(image, { kind, sleeve, length })).stored;
-    garments.set(key, stored);
-    return stored;
+    const { stored, doubt } =
+      garments.get(key) ?? (await engine.readGarment(image, { kind, sleeve, length }));
+    garments.set(key, { stored, doubt });
+    return { stored, doubt };
   }
   return async (job) => {
     const photo = await readFile(job.person);
-    const [garment, withGarment] = [await read(job), job.with && (await read(job.with))];
-    return engine.render({ photoId: digest(photo), photo, garment, withGarment, bare: job.bare });
+    const [first, other] = [await read(job), job.with && (await read(job.with))];
+    const rendering = await engine.render({
+      photoId: digest(photo),
+      photo,
+      garment: first.stored,
+      withGarment: other?.stored,
+      bare: job.bare,
+    });
+    return { ...rendering, doubt: (first.doubt ?? other?.doubt)?.message };
   };
 }

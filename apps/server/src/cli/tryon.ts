@@ -33,8 +33,9 @@ async function readJobs({ batch, ...single }: Options): Promise<TryonJob[]> {
 
 async function runSingle(engine: Engine, job: TryonJob): Promise<void> {
   report('Loading the models and rendering…');
-  const { picture, advice } = await createJobRunner(engine)(job);
+  const { picture, advice, doubt } = await createJobRunner(engine)(job);
   await writeFile(job.out, picture);
+  if (doubt) report(`Doubt: ${doubt}`);
   if (advice.length > 0) report(`Advice: ${advice.join(', ')}`);
   print(job.out);
 }
@@ -47,11 +48,11 @@ async function runBatch(engine: Engine, jobs: TryonJob[]): Promise<void> {
     if (process.stderr.isTTY) process.stderr.write(`${index + 1}/${jobs.length}\r`);
     const start = performance.now();
     const outcome = await render(job)
-      .then(({ picture, advice }) => writeFile(job.out, picture).then(() => advice))
-      .then(
-        (advice) => ({ out: job.out, advice }),
-        (error: unknown) => ({ error: codeOf(error), message: messageOf(error) }),
-      );
+      .then(async ({ picture, advice, doubt }) => {
+        await writeFile(job.out, picture);
+        return { out: job.out, advice, doubt };
+      })
+      .catch((error: unknown) => ({ error: codeOf(error), message: messageOf(error) }));
     const ms = Math.round(performance.now() - start);
     const usage = await engine.usage();
     const figures = {
