@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { noise } from '../../../packages/tryon/src/geometry/noise.ts';
 import { clamp, mix } from '../../../packages/tryon/src/geometry/scalar.ts';
 import { openPicture, toPicture } from '../../../packages/tryon/src/picture/open.ts';
-import type { Rgb } from '../../../packages/tryon/src/raster/lab.ts';
+import type { Rgb } from '../../../packages/tryon/src/raster/colour.ts';
 import type { Picture, Size } from '../../../packages/tryon/src/raster/types.ts';
 import type { Random } from '../../shared/random.ts';
 import type { HomePhoto } from '../photos.ts';

@@ -11,7 +11,7 @@ import {
 } from '../../../packages/tryon/src/geometry/point.ts';
 import { lengthOf, onCurve, resample } from '../../../packages/tryon/src/geometry/polyline.ts';
 import { steps } from '../../../packages/tryon/src/geometry/series.ts';
-import type { Rgb } from '../../../packages/tryon/src/raster/lab.ts';
+import type { Rgb } from '../../../packages/tryon/src/raster/colour.ts';
 import type { Choices } from '../answers.ts';
 
 export type Fabric = 'cloth' | 'sleeve' | 'trim' | 'lining' | 'other' | 'print';

@@ -5,7 +5,7 @@ import {
   point,
   type Point,
 } from '../../../packages/tryon/src/geometry/point.ts';
-import type { Rgb } from '../../../packages/tryon/src/raster/lab.ts';
+import type { Rgb } from '../../../packages/tryon/src/raster/colour.ts';
 import type { Random } from '../../shared/random.ts';
 import { anyColour } from './materials.ts';
 import {

@@ -7,7 +7,7 @@ import { lengthOf, resample } from '../../../packages/tryon/src/geometry/polylin
 import { toPicture } from '../../../packages/tryon/src/picture/open.ts';
 import { fieldOf } from '../../../packages/tryon/src/raster/create.ts';
 import { resize } from '../../../packages/tryon/src/raster/resample.ts';
-import type { Rgb } from '../../../packages/tryon/src/raster/lab.ts';
+import type { Rgb } from '../../../packages/tryon/src/raster/colour.ts';
 import type { Mask, Picture, Size } from '../../../packages/tryon/src/raster/types.ts';
 import { type Random, seededRandom } from '../../shared/random.ts';
 import type { Choices } from '../answers.ts';

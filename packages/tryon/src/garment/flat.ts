@@ -1,7 +1,7 @@
 import { GARMENT_POINTS, type GarmentPoint, type GarmentPoints } from '@ar-clothing/contract';
 import { point, type Point, subtract } from '../geometry/point.ts';
 import { boundsOf, crop } from '../raster/box.ts';
-import type { Rgb } from '../raster/lab.ts';
+import type { Rgb } from '../raster/colour.ts';
 import { dilate } from '../raster/morphology.ts';
 import { medianOver } from '../raster/runs.ts';
 import { without } from '../raster/sets.ts';

@@ -101,7 +101,7 @@ export function withFittingLength(
 export const doubtAboutKind = ({ choices }: Look, cut: GarmentCut): GarmentConcern | undefined =>
   chanceOfKind(choices, cut) < SURE_KIND ? CONCERNS.kind : undefined;
 
-export function measure(
+function measure(
   { look, cloth, upright, isPrecut }: Study,
   { panels, shape }: Pattern,
   cut: GarmentCut,

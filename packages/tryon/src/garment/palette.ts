@@ -1,4 +1,4 @@
-import type { Rgb } from '../raster/lab.ts';
+import type { Rgb } from '../raster/colour.ts';
 import { medianOver, runsOf } from '../raster/runs.ts';
 import { subset } from '../raster/sets.ts';
 import type { Mask, Picture } from '../raster/types.ts';

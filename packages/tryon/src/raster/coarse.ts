@@ -86,7 +86,7 @@ export function readRow(
 }
 
 /** The field at full size. */
-export function enlarge(field: Coarse, { width, height }: Size): Field {
+function enlarge(field: Coarse, { width, height }: Size): Field {
   const data = new Float32Array(width * height);
   for (let y = 0; y < height; y++) readRow(field, 0, y, data.subarray(y * width, (y + 1) * width));
   return { width, height, data };

@@ -1,7 +1,9 @@
 import { clamp, mix } from '../geometry/scalar.ts';
 import { median } from '../geometry/series.ts';
-import type { Rgb } from './lab.ts';
-import type { Picture } from './types.ts';
+import { newField } from './create.ts';
+import type { Field, Picture } from './types.ts';
+
+export type Rgb = [number, number, number];
 
 /** Moves a pixel's colour towards another. */
 export function blendColour({ data }: Picture, index: number, colour: Rgb, share: number): void {
@@ -42,9 +44,6 @@ export const scaleRgb = ([red, green, blue]: Rgb, by: number): Rgb => [
   blue * by,
 ];
 
-export const rgbGap = (a: Rgb, b: Rgb): number =>
-  Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
-
 /** Added to each channel, so that noise gives near-black no hue. */
 const NOISE_FLOOR = 24;
 
@@ -53,4 +52,17 @@ export function hueGap(a: Rgb, b: Rgb): number {
   const ratio = (k: number) => Math.log((a[k] + NOISE_FLOOR) / (b[k] + NOISE_FLOOR));
   const green = ratio(1);
   return Math.max(Math.abs(ratio(0) - green), Math.abs(green - ratio(2)));
+}
+
+/** The brightness of a picture's pixel, from 0 to 255, as JPEG weighs it. */
+export const lumaAt = (data: Uint8Array | Uint8ClampedArray, i: number): number =>
+  0.299 * data[4 * i] + 0.587 * data[4 * i + 1] + 0.114 * data[4 * i + 2];
+
+export function lumaOf(picture: Picture): Field {
+  const luma = newField(picture);
+  const [from, to] = [picture.data, luma.data];
+  for (let i = 0; i < to.length; i++) {
+    to[i] = lumaAt(from, i);
+  }
+  return luma;
 }

@@ -10,15 +10,6 @@ export interface Component {
   runs: Run[];
 }
 
-export interface Components {
-  /** Each pixel's component, counted from 1; 0 outside the mask. */
-  ids: Int32Array;
-  /** In the order of their ids. */
-  parts: Component[];
-}
-
-export const heightOf = ({ runs }: Component): number => runs[runs.length - 1].y - runs[0].y + 1;
-
 /** Joins each run to those that it meets in the row above (union-find). */
 export function joinRuns(runs: Run[], { width, height }: Size): Component[] {
   const parents = new Int32Array(runs.length);
@@ -54,17 +45,6 @@ export const piecesOf = (mask: Mask): Component[] => joinRuns(runsOf(mask), mask
 export const maskOfPieces = (size: Size, pieces: Component[]): Mask =>
   pieces.reduce((mask, { runs }) => paintRuns(mask, runs), newMask(size));
 
-/** `piecesOf`, with a map of them. */
-export function findComponents(mask: Mask): Components {
-  const { width } = mask;
-  const ids = new Int32Array(mask.data.length);
-  const parts = piecesOf(mask);
-  for (const { id, runs } of parts) {
-    for (const { y, from, to } of runs) ids.fill(id, y * width + from, y * width + to);
-  }
-  return { ids, parts };
-}
-
 export function keepComponents(
   mask: Mask,
   keep: (part: Component, largestArea: number) => boolean,
@@ -76,9 +56,6 @@ export function keepComponents(
     parts.filter((part) => keep(part, largest)),
   );
 }
-
-export const largestComponent = (mask: Mask): Mask =>
-  keepComponents(mask, (part, largest) => part.area === largest);
 
 /** A piece's width or its height, whichever is more. */
 export function extentOf({ runs }: Component): number {

@@ -4,7 +4,7 @@ import { drawFigure, drawGarment } from '../../drawn/index.ts';
 import { between, distance, SIDES } from '../../geometry/point.ts';
 import { loadModels } from '../../models/load-models.ts';
 import { area, maskWhere } from '../../raster/create.ts';
-import { colourDistance, rgbToLab } from '../../raster/lab.ts';
+import { colourDistance, rgbToLab } from '../../raster/__tests__/colour-distance.ts';
 import { indexAt } from '../../raster/resample.ts';
 import { openPhoto } from '../open-photo.ts';
 import { findPose } from '../pose/find-pose.ts';

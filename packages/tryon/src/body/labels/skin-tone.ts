@@ -1,5 +1,5 @@
 import { median } from '../../geometry/series.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import type { Mask, Picture } from '../../raster/types.ts';
 import { isArm, Region } from '../types.ts';
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { Region } from '../../body/types.ts';
 import { between, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { rgbGap } from '../../raster/colour.ts';
+import { colourDistance } from '../../raster/__tests__/colour-distance.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { dress } from '../dress.ts';
 import {
@@ -98,7 +98,7 @@ describe('what the photo covers', () => {
     const body = dummyBody();
     const shin = along(body, 'knee', 'ankle', 0, 0.8);
     const [kept, bared] = [false, true].map((bare) => dress(body, [garment()], { bare }));
-    allAre((colour) => rgbGap(colour, COLOURS.trousers) < 20, kept.picture, shin);
+    allAre((colour) => colourDistance(colour, COLOURS.trousers) < 20, kept.picture, shin);
     expect(kept.advice).toContain('covered_legs');
     allAre(isSkin, bared.picture, shin);
     expect(colourAt(bared.picture, point(240, 500))).toEqual(COLOURS.ground);

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { between, point, SIDES } from '../../geometry/point.ts';
 import { atIndex } from '../../geometry/polyline.ts';
 import { median } from '../../geometry/series.ts';
+import { colourDistance, rgbToLab } from '../../raster/__tests__/colour-distance.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { maskWhere } from '../../raster/create.ts';
-import { colourDistance, rgbToLab } from '../../raster/lab.ts';
 import { colourAt, COLOURS, dummyBody, dummyGarment, isCloth, isPrint, tryOn } from './dummy.ts';
 
 const onArm = ({ pose }, side, position) =>

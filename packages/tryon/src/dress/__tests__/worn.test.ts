@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { isArm, Layer, Region } from '../../body/types.ts';
 import { between, point } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
-import { rgbGap } from '../../raster/colour.ts';
+import { colourDistance } from '../../raster/__tests__/colour-distance.ts';
 import { area, maskWhere } from '../../raster/create.ts';
 import { dress } from '../dress.ts';
 import {
@@ -24,7 +24,7 @@ const countOf = (picture, test) =>
   area(maskWhere(picture, (i) => test([...picture.data.subarray(4 * i, 4 * i + 3)])));
 const widthAt = (picture, y, test) =>
   steps(0, 479, 480).filter((x) => test(colourAt(picture, point(x, y)))).length;
-const isPerson = (colour) => rgbGap(colour, COLOURS.ground) > 30;
+const isPerson = (colour) => colourDistance(colour, COLOURS.ground) > 30;
 
 /** A wide coat to the knee, open below the waist. */
 const inCoat = () =>
@@ -67,8 +67,8 @@ describe('worn things', () => {
     const picture = tryOn(inCoat(), dummyGarment());
     expect(countOf(picture, isCoat)).toBe(0);
     for (const y of [320, 360, 390])
-      expect(rgbGap(colourAt(picture, point(208, y)), COLOURS.trousers)).toBeLessThan(25);
-    expect(rgbGap(colourAt(picture, point(174, 380)), COLOURS.ground)).toBeLessThan(6);
+      expect(colourDistance(colourAt(picture, point(208, y)), COLOURS.trousers)).toBeLessThan(25);
+    expect(colourDistance(colourAt(picture, point(174, 380)), COLOURS.ground)).toBeLessThan(6);
   });
 
   it('leave no scrap of a wide sleeve beside the part that is kept', () => {
@@ -115,7 +115,7 @@ describe('worn things', () => {
       return isBesideHead && region === Region.Background ? [Region.Hair, COLOURS.hair] : undefined;
     });
     const picture = tryOn(body, dummyGarment({ sleeve: 'none', neckDepth: 70 }), { bare: true });
-    expect(rgbGap(colourAt(picture, point(320, 360)), COLOURS.ground)).toBeLessThan(6);
+    expect(colourDistance(colourAt(picture, point(320, 360)), COLOURS.ground)).toBeLessThan(6);
     for (const p of [body.pose.nose, point(208, 60)])
       expect(colourAt(picture, p)).toEqual(colourAt(body.photo, p));
   });
@@ -129,7 +129,7 @@ describe('worn things', () => {
     const picture = tryOn(body, dummyTrousers());
     expect(isWornTop(colourAt(picture, point(240, 240)))).toBe(true);
     expect(isDenim(colourAt(picture, point(215, 330)))).toBe(true);
-    expect(widthAt(picture, 400, (colour) => rgbGap(colour, COLOURS.top) < 30)).toBe(0);
+    expect(widthAt(picture, 400, (colour) => colourDistance(colour, COLOURS.top) < 30)).toBe(0);
   });
 });
 

@@ -1,5 +1,5 @@
 import { dot, type Point, scale, subtract, turned, unit } from '../../geometry/point.ts';
-import { atIndex, nearestOn } from '../../geometry/polyline.ts';
+import { atIndex } from '../../geometry/polyline.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { valueAt } from '../../geometry/series.ts';
 import { stepFrom } from './probe.ts';
@@ -47,10 +47,4 @@ export const radiusAt = (limb: Limb, position: number): number =>
 export function middleAt(limb: Limb, position: number): Point {
   const { centre, out } = frameAt(limb, position);
   return stepFrom(centre, out, reachAt(limb, 'outer', position) - radiusAt(limb, position));
-}
-
-/** The position along the limb nearest to `p`, and the distance from there in limb radii. */
-export function locate(limb: Limb, p: Point): { position: number; radii: number } {
-  const { index, distance } = nearestOn(limb.joints, p);
-  return { position: index, radii: distance / radiusAt(limb, index) };
 }

@@ -1,7 +1,7 @@
 import { type Body, Region } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
 import type { Coarse } from '../../raster/coarse.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import { readDazzle } from './bloom.ts';
 import { type Camera, readCamera } from './camera.ts';
 import { type Direction, readDirection } from './direction.ts';

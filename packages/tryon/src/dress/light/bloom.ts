@@ -2,8 +2,8 @@ import { type Body, Region } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/scalar.ts';
 import { blur } from '../../raster/blur.ts';
 import { asCoarse, type Coarse, coarsen } from '../../raster/coarse.ts';
+import { lumaAt } from '../../raster/colour.ts';
 import { fieldOf } from '../../raster/create.ts';
-import { lumaAt } from '../../raster/lab.ts';
 import type { Mask } from '../../raster/types.ts';
 
 /** The levels between which the background starts to dazzle, and does. */

@@ -1,6 +1,6 @@
 import { type Body, Region } from '../../body/types.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
-import { lumaAt } from '../../raster/lab.ts';
+import { lumaAt } from '../../raster/colour.ts';
 import type { Sample } from './samples.ts';
 
 /** The marks that the camera leaves on everything in a photo. */

@@ -1,7 +1,7 @@
 import { type Body, Region } from '../../body/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, steps } from '../../geometry/series.ts';
-import { lumaAt } from '../../raster/lab.ts';
+import { lumaAt } from '../../raster/colour.ts';
 import { BLACK_LEVEL, FACIAL, SKIN, SURFACES } from './surfaces.ts';
 
 /** How the photo's light falls across the body. */

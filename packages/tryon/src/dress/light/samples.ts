@@ -1,5 +1,5 @@
 import type { Body } from '../../body/types.ts';
-import { lumaAt } from '../../raster/lab.ts';
+import { lumaAt } from '../../raster/colour.ts';
 
 /** Every this-many-th pixel is looked at; a prime, so that no column is favoured. */
 const STRIDE = 79;

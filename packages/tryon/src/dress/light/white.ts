@@ -1,7 +1,7 @@
 import type { Body } from '../../body/types.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { interpolate, median, quantile } from '../../geometry/series.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import type { Picture } from '../../raster/types.ts';
 import { levelsOf, type Sample } from './samples.ts';
 import { FACIAL } from './surfaces.ts';

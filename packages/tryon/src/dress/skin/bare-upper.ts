@@ -1,7 +1,6 @@
 import { point, type Side, SIDES } from '../../geometry/point.ts';
 import { bump } from '../../geometry/scalar.ts';
-import { mixRgb, scaleRgb } from '../../raster/colour.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import { mixRgb, type Rgb, scaleRgb } from '../../raster/colour.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import { SIGN } from '../figure/probe.ts';
 import { addLimb, shapeBetween } from '../figure/shapes.ts';

@@ -2,8 +2,7 @@ import { type Body, isArm, Region } from '../../body/types.ts';
 import { distance, forBothSides, point } from '../../geometry/point.ts';
 import { clamp } from '../../geometry/scalar.ts';
 import { steps, valueAt } from '../../geometry/series.ts';
-import { colourOf } from '../../raster/colour.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import { colourOf, type Rgb } from '../../raster/colour.ts';
 import { oncePerBody } from '../once-per-body.ts';
 
 /** A camera flattens highlights: levels near this one, and never reach it, as the light grows. */

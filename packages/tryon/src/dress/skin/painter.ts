@@ -1,4 +1,4 @@
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import type { Picture } from '../../raster/types.ts';
 

@@ -1,7 +1,7 @@
 import type { Body } from '../../body/types.ts';
 import { mix, smoothstep } from '../../geometry/scalar.ts';
 import { interpolate } from '../../geometry/series.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import type { Ambience } from '../light/ambience.ts';
 import { colourIn, type Complexion, complexionOf } from './complexion.ts';
 

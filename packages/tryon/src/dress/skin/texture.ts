@@ -2,8 +2,8 @@ import { type Body, isArm, Region } from '../../body/types.ts';
 import { scatter } from '../../geometry/noise.ts';
 import { median } from '../../geometry/series.ts';
 import { blur } from '../../raster/blur.ts';
+import { lumaAt } from '../../raster/colour.ts';
 import { fieldOf } from '../../raster/create.ts';
-import { lumaAt } from '../../raster/lab.ts';
 import { oncePerBody } from '../once-per-body.ts';
 
 /** The texture repeats after this many pixels, which is a power of two. */

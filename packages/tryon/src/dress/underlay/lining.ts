@@ -1,6 +1,12 @@
 import type { Garment } from '../../garment/types.ts';
-import { blendColour, colourOf, hueGap, medianRgb, scaleRgb } from '../../raster/colour.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import {
+  blendColour,
+  colourOf,
+  hueGap,
+  medianRgb,
+  type Rgb,
+  scaleRgb,
+} from '../../raster/colour.ts';
 import { CROTCH } from '../figure/anatomy.ts';
 import { trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel } from '../figure/trunk.ts';

@@ -1,10 +1,9 @@
 import { type Body, Region } from '../../body/types.ts';
 import { mix } from '../../geometry/scalar.ts';
 import { boundsOf } from '../../raster/box.ts';
-import { blendColour, colourOf, sampleColour } from '../../raster/colour.ts';
+import { blendColour, colourOf, type Rgb, sampleColour } from '../../raster/colour.ts';
 import { newMask, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import type { Rgb } from '../../raster/lab.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import { pointOf } from '../../raster/resample.ts';
 import { above } from '../../raster/sets.ts';

@@ -1,6 +1,6 @@
 import { fromPicture, toPicture } from '../../picture/open.ts';
 import { lookUp, planeOf } from '../../raster/create.ts';
-import { lumaAt } from '../../raster/lab.ts';
+import { lumaAt } from '../../raster/colour.ts';
 import { medianOver } from '../../raster/runs.ts';
 import type { Picture } from '../../raster/types.ts';
 

@@ -4,7 +4,7 @@ import { median } from '../../geometry/series.ts';
 import { blur } from '../../raster/blur.ts';
 import { boundsOf } from '../../raster/box.ts';
 import { newMask } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { eachCovered, paintRuns, type Run, runsOf } from '../../raster/runs.ts';
 import { intersection, subset } from '../../raster/sets.ts';

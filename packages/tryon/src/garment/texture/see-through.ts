@@ -4,7 +4,7 @@ import { boundsOf } from '../../raster/box.ts';
 import { meanNear } from '../../raster/coarse.ts';
 import { keepComponents, overlaps } from '../../raster/components.ts';
 import { area, fieldOf, newField, newMask } from '../../raster/create.ts';
-import type { Rgb } from '../../raster/lab.ts';
+import type { Rgb } from '../../raster/colour.ts';
 import { close, dilate, erode, open } from '../../raster/morphology.ts';
 import { eachCovered, medianOver } from '../../raster/runs.ts';
 import { intersection, subset, union, without } from '../../raster/sets.ts';

@@ -4,7 +4,7 @@ import { boundsOf, boxAround, crop, paste } from '../../raster/box.ts';
 import { meanNear } from '../../raster/coarse.ts';
 import { extentOf, keepComponents } from '../../raster/components.ts';
 import { area, maskWhere } from '../../raster/create.ts';
-import { lumaOf } from '../../raster/lab.ts';
+import { lumaOf } from '../../raster/colour.ts';
 import { close, erode } from '../../raster/morphology.ts';
 import { eachCovered } from '../../raster/runs.ts';
 import { subset } from '../../raster/sets.ts';

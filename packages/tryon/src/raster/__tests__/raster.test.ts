@@ -3,10 +3,10 @@ import { expect, it } from 'vitest';
 import { distance, point } from '../../geometry/point.ts';
 import { blur } from '../blur.ts';
 import { boundsOf, boxAround, crop, paste } from '../box.ts';
-import { fillHoles, findComponents } from '../components.ts';
+import { fillHoles, piecesOf } from '../components.ts';
 import { area, invert, maskWhere, newField, newMask, newPicture } from '../create.ts';
 import { distanceTo } from '../distance.ts';
-import { colourDistance, rgbToLab } from '../lab.ts';
+import { colourDistance, rgbToLab } from './colour-distance.ts';
 import { fillUnknown } from '../fill.ts';
 import { above, intersection, subset, union, without } from '../sets.ts';
 import { close, dilate, erode, open } from '../morphology.ts';
@@ -68,7 +68,10 @@ it('thresholds, inverts and bounds a soft mask as it would pixel by pixel', () =
 
 it('gives two pixels that meet along a side the same component', () =>
   forAnyMask((mask) => {
-    const { ids, parts } = findComponents(mask);
+    const parts = piecesOf(mask);
+    const ids = new Int32Array(mask.data.length);
+    for (const { id, runs } of parts)
+      for (const { y, from, to } of runs) ids.fill(id, y * mask.width + from, y * mask.width + to);
     const isSplit = (i, other) => ids[i] > 0 && ids[other] > 0 && ids[i] !== ids[other];
     const { width } = mask;
     expect(ids.some((_, i) => isSplit(i, i - width) || (i % width > 0 && isSplit(i, i - 1)))).toBe(
@@ -95,7 +98,7 @@ it('loses nothing by cropping to the bounds and pasting back', () =>
 
 it('tells pieces apart, and fills only enclosed holes', () => {
   const mask = drawn('.....#', '.###..', '.#.#..', '.###..', '......');
-  expect(findComponents(mask).parts).toMatchObject([
+  expect(piecesOf(mask)).toMatchObject([
     { id: 1, area: 1, touchesFrame: true },
     { id: 2, area: 8, touchesFrame: false },
   ]);
