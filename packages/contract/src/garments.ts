@@ -31,6 +31,10 @@ export const USUAL_CUT: Record<GarmentKind, GarmentCut> = {
   skirt: { kind: 'skirt', sleeve: 'none', length: 'knee' },
 };
 
+/** What a category says of its garments. A picture has no scale, so an unusual length, as a kurta's, is kept. */
+export const statedBy = ({ kind, length }: GarmentCut): Partial<GarmentCut> =>
+  length === USUAL_CUT[kind].length ? { kind } : { kind, length };
+
 export const hangsFromShoulders = (kind: GarmentKind) => kind === 'top' || kind === 'dress';
 
 const pixelSchema = z.object({ x: z.number(), y: z.number() });

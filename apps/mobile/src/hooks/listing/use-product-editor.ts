@@ -29,7 +29,7 @@ export function useProductEditor(
   const tryOn = useTryOnImage(
     form.values.tryOn,
     (value) => void form.setValues((values) => ({ ...values, tryOn: value })),
-    categories.find(({ id }) => id === form.values.categoryId)?.defaultCut.kind,
+    categories.find(({ id }) => id === form.values.categoryId)?.defaultCut,
   );
 
   const queue = useUploadQueue((purpose, key) => {

@@ -1,8 +1,8 @@
-import type {
-  GarmentCorrections,
-  GarmentCut,
-  GarmentInput,
-  GarmentKind,
+import {
+  statedBy,
+  type GarmentCorrections,
+  type GarmentCut,
+  type GarmentInput,
 } from '@ar-clothing/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,14 +20,15 @@ const toQuery = ({ confirmed: _, ...query }: GarmentInput) => query;
 export function useTryOnImage(
   value: GarmentInput | null,
   setValue: (value: GarmentInput | null) => void,
-  categoryKind: GarmentKind | undefined,
+  categoryCut: GarmentCut | undefined,
 ) {
   const [isChecking, setChecking] = useState(false);
   const [visits, setVisits] = useState(0);
   const [earlier, setEarlier] = useState<GarmentInput[]>([]);
-  const kind = value?.kind ?? categoryKind;
-  const review = useGarmentReview(value ? toQuery({ ...value, kind }) : undefined);
-  const cut = cutOnShow({ ...value, kind }, review.traced);
+  const kind = value?.kind ?? categoryCut?.kind;
+  const stated = categoryCut && kind === categoryCut.kind && statedBy(categoryCut);
+  const review = useGarmentReview(value ? toQuery({ ...stated, ...value, kind }) : undefined);
+  const cut = cutOnShow({ ...stated, ...value, kind }, review.traced);
 
   const corrections = value && withOneLess(value.corrections ?? {});
   const undone =

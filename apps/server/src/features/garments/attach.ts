@@ -1,4 +1,4 @@
-import type { GarmentCut, GarmentInput } from '@ar-clothing/contract';
+import { statedBy, type GarmentCut, type GarmentInput } from '@ar-clothing/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -28,7 +28,8 @@ async function withKnownAnswers(tx: Db, input: GarmentInput, listing: Listing) {
     : [];
   const kind = input.kind ?? (current && !hasNewCategory ? current : categoryCut).kind;
   const choices = current?.kind === kind && settledChoices(current);
-  return { ...choices, corrections: current?.corrections, ...input, kind };
+  const stated = kind === categoryCut.kind && statedBy(categoryCut);
+  return { ...stated, ...choices, corrections: current?.corrections, ...input, kind };
 }
 
 async function confirm(tx: Db, { id, status }: GarmentRow): Promise<void> {

@@ -51,8 +51,9 @@ export function uncheckedPaymentsPage(platform: Platform): OfficePage {
       return (
         <>
           <p>
-            These checkouts were cancelled, and SafePay has not said whether it charged them all the
-            same. Look each tracker up in SafePay. One that it answers for later leaves the list.
+            Listed here are cancelled checkouts that SafePay may have charged all the same. Look
+            each tracker up in SafePay. A checkout leaves the list by itself once SafePay gives a
+            clear answer.
           </p>
           <Table
             empty="No payment needs a person."

@@ -120,6 +120,16 @@ describe('choices and corrections', () => {
     expect(engine.calls).toEqual(['read', 'preview']);
   });
 
+  test('a kurta keeps the length of its category, whatever the picture suggests', async () => {
+    const { id: categoryId } = await categoryNamed(retailer, 'Kurtas');
+    const product = await publish(retailer, {
+      categoryId,
+      tryOn: { imageKey: await upload(retailer, 'garment') },
+    });
+    await shop.idle();
+    expect((await toEdit(product)).tryOn).toMatchObject({ kind: 'top', length: 'knee' });
+  });
+
   test('a save of the image key alone keeps them, and a new category changes the kind', async () => {
     engine.onRead = withDoubt;
     const imageKey = await upload(retailer, 'garment');
