@@ -142,7 +142,7 @@ test("a customer's second tap removes, pays and cancels once, and still counts o
 
 /** A shop whose SafePay has forgotten these orders' payments, so that each refund needs a person. */
 async function shopWithLostPayments(count) {
-  const data = test.info().outputPath('data');
+  const data = test.info().outputPath('lost-payments');
   const before = await launchSandbox(['--data', data]);
   const paid = [];
   while (paid.length < count) paid.push(await paidOrder(before));
