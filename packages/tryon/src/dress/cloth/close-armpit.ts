@@ -5,7 +5,8 @@ import { feather } from '../../raster/blur.ts';
 import { boundsOf, type Box, boxAround, crop, eachInBox } from '../../raster/box.ts';
 import { area, maskWhere, newMask, newPicture } from '../../raster/create.ts';
 import { fillUnknown } from '../../raster/fill.ts';
-import { dilate, erode } from '../../raster/morphology.ts';
+import { dilate } from '../../raster/morphology.ts';
+import { PixelSet } from '../../raster/pixel-set.ts';
 import type { Mask } from '../../raster/types.ts';
 import { coverOf } from './cover.ts';
 import { indexIn, type Ply } from './draw-piece.ts';
@@ -33,7 +34,10 @@ function findGaps(
   );
   const cover = coverOf([trunk, sleeve], near);
   // Shrinking by a little more than was grown leaves the outline's soft edge alone.
-  const inside = erode(dilate(cover, GAP * span), GAP * span + 2);
+  const inside = PixelSet.of(cover)
+    .grown(GAP * span)
+    .shrunk(GAP * span + 2)
+    .toMask();
   const isByTrunk = dilate(coverOf([trunk], near), 2 * GAP * span).data;
   // Near the edge of the box, what was grown is not shrunk back.
   const border = 2 * GAP * span;

@@ -28,9 +28,9 @@ export function upperBodyPainter(fitting: Fitting, fit: UpperFit, plan: CoverPla
   const [lamp, lining] = [skinLamp(body, ambience), liningOf(fitting, fit.garment)];
   const isSleeveless = fit.garment.cut.sleeve === 'none';
   const torso = plan.keepsYoke ? undefined : modelTorso(body, figure, ambience.sideLight);
-  const arms = SIDES.filter((side) => !plan.hidesArms && fit.sleeveEnd[side] < 1.8).map((side) =>
-    paintedArm(fitting, lamp, side, fit.sleeveEnd[side]),
-  );
+  const arms = SIDES.filter((side) => !plan.hidesArms && fit.sleeveEnd[side] < 1.8)
+    .map((side) => paintedArm(fitting, lamp, side, fit.sleeveEnd[side]))
+    .filter(({ start, end }) => start < end);
 
   // Over the shoulder, what a sleeve misses is backdrop and not a speck of skin.
   const halfWidth = span * (isSleeveless ? 0.85 : WIDEST_NECKLINE);

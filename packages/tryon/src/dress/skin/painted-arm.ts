@@ -16,6 +16,8 @@ import { type Form, mixForms, type SkinLamp } from './skin-lamp.ts';
 
 /** The model has no hand, so it ends at this position, or just past a cuff that is longer. */
 const WRIST = 2.05;
+/** Arms are painted this far past the worn cuff, to blend into the real skin. */
+const OVERLAP = 0.35;
 /** In spans: how far the bare shoulder's tip lies below the worn one, and how widely it is rounded. */
 const SHOULDER = { drop: 0.01, rounding: 0.17 };
 /**
@@ -80,7 +82,8 @@ export function paintedArm(
     slope: slopeOver(body, figure, side),
     formAt: limbForms(body, arm, { region, hem, marks: ARM_MARKS, reached }, lamp),
     start: sleeveEnd > 0 ? sleeveEnd - 0.25 : -Infinity,
-    end: Math.max(WRIST, hem + 0.15),
+    // The worn top may have hidden all of an arm that peeps out.
+    end: Math.max(hem + OVERLAP / 2, arm.peepsOut ? WRIST : Math.min(WRIST, hem + OVERLAP)),
   };
 }
 

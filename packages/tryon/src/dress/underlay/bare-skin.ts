@@ -5,16 +5,16 @@ import { PixelSet } from '../../raster/pixel-set.ts';
 import { inFrame } from '../../raster/resample.ts';
 import { above } from '../../raster/sets.ts';
 import { BARE_FROM } from '../figure/anatomy.ts';
-import { middleAt } from '../figure/limb.ts';
+import { frameAt, middleAt, radiusAt } from '../figure/limb.ts';
 import { pixelsOf } from '../figure/parts.ts';
-import { SIGN } from '../figure/probe.ts';
+import { SIGN, stepFrom } from '../figure/probe.ts';
 import { shapeBetween } from '../figure/shapes.ts';
 import type { Figure, Limb } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
 
 /** Out of 255: skin that is read with less confidence than this may be skin-coloured cloth. */
 const CONFIDENT = 150;
-/** A forearm or shin is bare if this share of the stretch past its cloth, up to `to`, is skin. */
+/** A limb is bare if this share of a stretch past its cloth is skin. The stretch ends by the position `to`. */
 const BARE_LIMB = { share: 0.6, to: 1.9, length: 0.3 };
 /** In spans from the middle of the neck's base: the throat, which is bare if its skin is this `share` of its cloth. */
 const THROAT = { across: 0.11, up: [0.16, -0.02], share: 0.6 };
@@ -29,9 +29,11 @@ export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
     Math.max(hems.left, hems.right) < BARE_FROM &&
     SIDES.some((side) => {
       const start = Math.min(hems[side] + 0.05, BARE_LIMB.to - BARE_LIMB.length);
-      const line = steps(start, BARE_LIMB.to, 16).map((position) =>
-        middleAt(limbs[side], position),
-      );
+      // An arm that passes behind the trunk shows only its outer edge.
+      const line = steps(start, start + BARE_LIMB.length, 12).map((position) => {
+        const { out } = frameAt(limbs[side], position);
+        return stepFrom(middleAt(limbs[side], position), out, radiusAt(limbs[side], position) / 2);
+      });
       const shown = line.filter((p) => inFrame(confidence, p));
       return (
         shown.length > 2 &&

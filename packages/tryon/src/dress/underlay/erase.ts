@@ -1,5 +1,5 @@
 import { type Body, Region } from '../../body/types.ts';
-import { SIDES } from '../../geometry/point.ts';
+import { point, SIDES } from '../../geometry/point.ts';
 import { joinRuns } from '../../raster/components.ts';
 import { inpaint } from '../../raster/inpaint.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
@@ -22,11 +22,24 @@ const ROUNDING = [
   { spans: 0.05, depth: 0.03 },
 ];
 
+/** In spans: how far hair that rests on worn cloth is continued down. */
+const HAIR_DROP = 0.08;
+
 const rimOf = (span: number) => Math.max(RIM.leastPixels, RIM.spans * span);
 
 const clearBackdropOf = oncePerBody((body: Body) =>
   pixelsOf(body, Region.Background).shrunk(0.8 * rimOf(body.span)),
 );
+
+/** Hair that rests on the worn top hangs on behind it. */
+const hairBehindOf = oncePerBody((body: Body) => {
+  const hair = pixelsOf(body, Region.Hair);
+  const resting = hair.shrunk(3).grown(3).and(pixelsOf(body, Region.UpperCloth).grown(4));
+  const behind = new PixelSet(hair);
+  for (const { y, from, to } of resting.runs())
+    for (let drop = 0; drop < HAIR_DROP * body.span; drop++) behind.addRun(y + drop, from, to);
+  return { behind, solid: hair.shrunk(3) };
+});
 
 /** Replaces what is gone, and the rim round it, with backdrop wherever that can show. In place. */
 export function eraseToBackdrop(
@@ -38,7 +51,12 @@ export function eraseToBackdrop(
   const rim = gone.grown(rimOf(body.span)).and(pixelsOf(body, Region.Background));
   const hole = gone.or(rim).minus(hidden);
   const cell = Math.max(4, Math.round(PATCH.spans * body.span));
+  const { behind, solid } = hairBehindOf(body);
   inpaint(picture, hole, clearBackdropOf(body).minus(hole), { cell, toll: PATCH.toll });
+  inpaint(picture, hole.and(behind), solid, {
+    cell: Math.ceil(cell / 2),
+    toll: point(PATCH.toll.y, PATCH.toll.x),
+  });
   return hole;
 }
 
