@@ -18,6 +18,7 @@ import { withNeckOpen } from './neckline.ts';
 import { WORN_PARTS } from './see/head-format.ts';
 import { chanceAt } from './see/look.ts';
 import type { Study } from './see/study.ts';
+import { withFineStraps } from './shape/fine-straps.ts';
 import { fitLowerShape } from './shape/lower.ts';
 import { withStrapsAsWorn } from './shape/straps.ts';
 import { fitUpperShape } from './shape/upper.ts';
@@ -58,7 +59,9 @@ export async function readGarment(study: Study, request: GarmentRequest): Promis
   let cut = suggestCut(look.choices, request);
   const isUpper = hangsFromShoulders(cut.kind);
   const seen = flatOf(study, points);
-  const front = isUpper ? withNeckOpen(seen, (p) => chanceAt(look, p, WORN_PARTS), cut) : seen;
+  const opened = isUpper ? withNeckOpen(seen, (p) => chanceAt(look, p, WORN_PARTS), cut) : seen;
+  const hangsByStraps = isUpper && cut.sleeve === 'none';
+  const front = hangsByStraps ? withFineStraps(opened) : opened;
   const laid = trimmed({ ...front, mask: applyEdits(study, front.mask, edits) });
   const refusal = async (concern: GarmentConcern, pattern?: Pattern) =>
     new GarmentRefusal(concern, await trace(study, laid, cut, pattern));
@@ -71,7 +74,7 @@ export async function readGarment(study: Study, request: GarmentRequest): Promis
   const dispute = Object.keys(points).length === 0 && disputeCut(look, cut, UNLIKELY.refused);
   if (dispute) throw await refusal(dispute);
 
-  const flat = isUpper && cut.sleeve === 'none' ? withStrapsAsWorn(laid) : laid;
+  const flat = hangsByStraps ? withStrapsAsWorn(laid) : laid;
   const pattern = isUpper ? fitUpperShape(flat, cut) : fitLowerShape(flat, cut);
   if (!pattern) throw await refusal(request.sleeve ? CONCERNS.sleeveless : CONCERNS.shapeless);
   if (!request.length) cut = withFittingLength(cut, pattern, look);

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { boundsOf } from '../../raster/box.ts';
+import { withFineStraps } from '../shape/fine-straps.ts';
 import { withStrapsAsWorn } from '../shape/straps.ts';
 import { AXIS, colourAt, layOut, mirrored, valueAt } from './flat-lay.ts';
 
@@ -32,4 +33,25 @@ it('takes shreds off an armhole', async () => {
   );
 
   expect(boundsOf(mask).width).toBeLessThan(2 * (548 - AXIS));
+});
+
+const BODICE = mirrored('M383 420 L474 340 L520 420 V820 H383Z', '#883322');
+
+async function withUnseen(detail) {
+  const points = { neck: [470, 342], shoulder: [476, 342], armpit: [520, 420] };
+  return withFineStraps(await layOut(BODICE, points, { detail }));
+}
+
+it('finds straps that are too fine for the head, and hangs the garment by them', async () => {
+  const { mask, points } = await withUnseen(mirrored('M472 200 H476 V344 H472Z', '#883322'));
+
+  expect([474, 2 * AXIS - 474].map((x) => valueAt(mask, x, 250))).toEqual([255, 255]);
+  expect([points.shoulderLeft.y, points.shoulderRight.y]).toEqual([200, 200]);
+});
+
+it.each([
+  ['a lone thread', '<rect x="472" y="200" width="4" height="144" fill="#883322"/>'],
+  ['the wires of a hanger', mirrored('M472 200 H476 V344 H472Z', '#2244cc')],
+])('does not take %s for straps', async (_, detail) => {
+  expect(valueAt((await withUnseen(detail)).mask, 474, 250)).toBe(0);
 });
