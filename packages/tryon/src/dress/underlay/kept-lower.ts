@@ -72,10 +72,12 @@ function belowHem(
   return shape;
 }
 
-/** Trousers, a skirt or a dress; or if a coat hides them all, the coat's own skirt. */
-function wornBelow(body: Body, below: PixelSet): PixelSet {
+/** Trousers, a skirt or a dress; or if a coat hides all of the legs, the coat's own skirt. */
+function wornBelow({ body, figure }: Fitting, below: PixelSet): PixelSet {
   const own = pixelsOf(body, Region.LowerCloth).or(pixelsOfLayer(body, Layer.Dress));
-  if (own.and(below).count() > LEAST_CLOTH * body.span ** 2) return own;
+  const legs = new PixelSet(own);
+  for (const side of SIDES) addLimb(legs, figure.legs[side], 0, 2, () => ROOM * body.span);
+  if (own.and(below).and(legs).count() > LEAST_CLOTH * body.span ** 2) return own;
   return pixelsOf(body, Region.LowerCloth, Region.UpperCloth);
 }
 
@@ -97,7 +99,7 @@ export function keptLowerOf(fitting: Fitting, hem: number): KeptLower {
   const { body, figure, lower } = fitting;
   const isUnderTrousers = lower?.garment.cut.kind === 'trousers';
   const below = belowHem(fitting, isUnderTrousers ? CROTCH : hem);
-  const cloth = wornBelow(body, below);
+  const cloth = wornBelow(fitting, below);
   const legs = new PixelSet(cloth);
   for (const side of SIDES)
     addLimb(legs, figure.legs[side], CROTCH, body.wornHem[side], () => ROOM * body.span);

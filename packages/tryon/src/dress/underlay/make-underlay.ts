@@ -4,6 +4,7 @@ import { above } from '../../raster/sets.ts';
 import { pixelsOf } from '../figure/parts.ts';
 import { trunkShape } from '../figure/shapes.ts';
 import { depthOfLevel } from '../figure/trunk.ts';
+import { SIDE_ON } from '../figure/turn.ts';
 import { legPainter } from '../skin/bare-legs.ts';
 import { upperBodyPainter } from '../skin/bare-upper.ts';
 import { laySkin } from '../skin/lay-skin.ts';
@@ -36,9 +37,9 @@ function sortTop(fitting: Fitting, plan: CoverPlan): { stays: PixelSet; overTrun
   const sleeves = plan.hidesArms ? keptSleeves(fitting, upper.sleeveEnd) : none;
   const yoke = plan.keepsYoke ? yokeShape(fitting, upper) : none;
   const arms = plan.hidesArms ? armsInFront(fitting, (side) => upper.sleeveEnd[side]) : none;
-  // Above the elbows, what a sleeveless garment overlaps is as likely the worn top's side as its sleeve.
+  // From the front, what a sleeveless garment overlaps above the elbows is as likely the worn top's side as its sleeve.
   const chest =
-    upper.sleeveEnd.left > 0
+    upper.sleeveEnd.left > 0 || Math.abs(figure.turn) > SIDE_ON
       ? none
       : trunkShape(none, figure, 0, depthOfLevel(figure.trunk, -0.3), -ARMPIT * body.span);
   const forearms = armsInFront(fitting, () => 1);
