@@ -1,7 +1,7 @@
 import { distance, type Point, type Side } from '../../geometry/point.ts';
 import { resample } from '../../geometry/polyline.ts';
 import { bestOf, interpolate } from '../../geometry/series.ts';
-import { maskOfPieces, piecesOf } from '../../raster/components.ts';
+import { keepComponents, maskOfPieces, piecesOf } from '../../raster/components.ts';
 import { traceOutline } from '../../raster/contour.ts';
 import { dilate, open } from '../../raster/morphology.ts';
 import { intersection, subset, union } from '../../raster/sets.ts';
@@ -47,7 +47,8 @@ export function findSleeve(
     .sort((a, b) => b.area - a.area);
   if (!core) return undefined;
   const whole = intersection(beyond, dilate(maskOfPieces(mask, [core]), SLIVER + 2));
-  const outline = traceOutline(whole);
+  // A crumb beside the sleeve would be traced in its place.
+  const outline = traceOutline(keepComponents(whole, ({ area }, largest) => area === largest));
   if (side === 'left') outline.reverse();
   const cuff = [points[`cuffOuter${SUFFIX[side]}`], points[`cuffInner${SUFFIX[side]}`]];
   return {
