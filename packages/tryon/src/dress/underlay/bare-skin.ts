@@ -1,5 +1,5 @@
-import { type Body, Region } from '../../body/types.ts';
-import { add, between, type Pair, point, SIDES } from '../../geometry/point.ts';
+import { ARM_REGION, type Body, Region } from '../../body/types.ts';
+import { add, between, type Pair, point, type Side, SIDES } from '../../geometry/point.ts';
 import { steps } from '../../geometry/series.ts';
 import { PixelSet } from '../../raster/pixel-set.ts';
 import { inFrame } from '../../raster/resample.ts';
@@ -19,7 +19,7 @@ const BARE_LIMB = { share: 0.6, to: 1.9, length: 0.3 };
 /** In spans from the middle of the neck's base: the throat, which is bare if its skin is this `share` of its cloth. */
 const THROAT = { across: 0.11, up: [0.16, -0.02], share: 0.6 };
 /** In square spans: less bare neck than this may be a slip of the reading. */
-const LEAST_NECK = 0.012;
+const LEAST_NECK = 0.022;
 
 /** Which parts are surely bare. In doubt, a part counts as covered. */
 export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
@@ -41,6 +41,14 @@ export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
       );
     });
 
+  // One arm's skin may be a misread strap or bag, so a near arm that is cloth all over outvotes it.
+  const isSleeved = (side: Side) =>
+    !figure.arms[side].isFar &&
+    pixelsOf(body, ARM_REGION[side]).count() === 0 &&
+    steps(1, 2, 6).every((at) =>
+      pixelsOf(body, Region.UpperCloth).has(middleAt(figure.arms[side], at)),
+    );
+
   const base = between(figure.shoulders.left.neck, figure.shoulders.right.neck);
   const throat = shapeBetween(sure, (side) =>
     THROAT.up.map((up) => add(base, point(SIGN[side] * THROAT.across * span, -up * span))),
@@ -53,11 +61,9 @@ export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
     neck:
       neck.and(sure).count() > LEAST_NECK * span ** 2 &&
       neck.and(throat).count() >= THROAT.share * collar.and(throat).count(),
-    forearms: areBare(
-      figure.arms,
-      body.wornSleeve,
-      pixelsOf(body, Region.LeftArm, Region.RightArm),
-    ),
+    forearms:
+      !SIDES.some(isSleeved) &&
+      areBare(figure.arms, body.wornSleeve, pixelsOf(body, Region.LeftArm, Region.RightArm)),
     shins: areBare(figure.legs, body.wornHem, pixelsOf(body, Region.LegSkin)),
   };
 });
