@@ -154,3 +154,13 @@ describe('what the photo covers', () => {
       { seed: 9, numRuns: 12 },
     ));
 });
+
+it('bares no arm when one is cloth all over and only the other seems bare', () => {
+  const body = repainted(dummyBody({ wornSleeve: 1.3 }), (region) =>
+    region === Region.LeftArm ? [Region.UpperCloth, COLOURS.top] : undefined,
+  );
+  const { picture, advice } = dress(body, [dummyGarment({ sleeve: 'short' })]);
+  allAre(isWornTop, picture, along(body, 'elbow', 'wrist', 0, 0.2));
+  allAre((colour) => !isSkin(colour), picture, along(body, 'elbow', 'wrist', 0, 0.8));
+  expect(advice).toContain('covered_arms');
+});
