@@ -71,9 +71,7 @@ export function poseArm(body: Body, column: Column, side: Side, turn: number): P
   const [shoulder, elbow, wrist] = armBones(pose, side).map(({ x, y }) => point(x, y));
   const seen: Bones = { joints: [shoulder, elbow, wrist], outward: side === 'left' ? 1 : -1 };
   const isFar = SIGN[side] * turn > FAR_TURN;
-  const forearm = steps(0, 1, 8).map((along) => between(elbow, wrist, along));
-  const isSleeved =
-    body.wornSleeve[side] >= BARE_FROM || shareOn(body, forearm, [Region.UpperCloth]) === 1;
+  const isSleeved = body.wornSleeve[side] >= BARE_FROM || isForearmOnCloth(body, side);
   const ending = (hand: PosedArm['hand'], end: Point): PosedArm => ({
     joints: [shoulder, elbow, end],
     outward: seen.outward,
@@ -105,4 +103,11 @@ export function behindTrunk({ isFar, hand, peepsOut }: PosedArm, position: numbe
     Number(peepsOut || hand === 'behind'),
     smoothstep(elbow - 0.25, elbow, position),
   );
+}
+
+/** Whether the photo shows the worn top all the way from an elbow to its wrist. */
+export function isForearmOnCloth(body: Body, side: Side): boolean {
+  const { elbow, wrist } = body.pose;
+  const forearm = steps(0, 1, 8).map((along) => between(elbow[side], wrist[side], along));
+  return shareOn(body, forearm, [Region.UpperCloth]) === 1;
 }

@@ -5,9 +5,10 @@ import { PixelSet } from '../../raster/pixel-set.ts';
 import { inFrame } from '../../raster/resample.ts';
 import { above } from '../../raster/sets.ts';
 import { BARE_FROM } from '../figure/anatomy.ts';
+import { isForearmOnCloth } from '../figure/arm-pose.ts';
 import { frameAt, middleAt, radiusAt } from '../figure/limb.ts';
 import { pixelsOf } from '../figure/parts.ts';
-import { shareOn, SIGN, stepFrom } from '../figure/probe.ts';
+import { SIGN, stepFrom } from '../figure/probe.ts';
 import { shapeBetween } from '../figure/shapes.ts';
 import type { Figure, Limb } from '../figure/types.ts';
 import { oncePerBody } from '../once-per-body.ts';
@@ -23,7 +24,7 @@ const LEAST_NECK = 0.022;
 
 /** Which parts are surely bare. In doubt, a part counts as covered. */
 export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
-  const { span, confidence, pose } = body;
+  const { span, confidence } = body;
   const sure = PixelSet.of(above(confidence, CONFIDENT));
   const areBare = (limbs: Pair<Limb>, hems: Pair<number>, skin: PixelSet) =>
     Math.max(hems.left, hems.right) < BARE_FROM &&
@@ -45,11 +46,7 @@ export const bareSkinOf = oncePerBody((body: Body, figure: Figure) => {
   const isSleeved = (side: Side) =>
     !figure.arms[side].isFar &&
     pixelsOf(body, ARM_REGION[side]).count() === 0 &&
-    shareOn(
-      body,
-      steps(0, 1, 8).map((along) => between(pose.elbow[side], pose.wrist[side], along)),
-      [Region.UpperCloth],
-    ) === 1;
+    isForearmOnCloth(body, side);
 
   const base = between(figure.shoulders.left.neck, figure.shoulders.right.neck);
   const throat = shapeBetween(sure, (side) =>
